@@ -1,0 +1,22 @@
+export const CHANGE_TOPICS = [
+  'company',
+  'member',
+  'branch',
+  'party',
+  'consignment',
+  'trip',
+  'invoice',
+  'partner',
+  'notification',
+] as const;
+export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
+
+/** Says that a record changed. Whoever shows it fetches it again, under their own access. */
+export interface Change {
+  topic: ChangeTopic;
+  id: string;
+  /** A member who hears of it even if they are a driver. */
+  memberId?: string;
+  /** Keeps it from the other staff. */
+  onlyMember?: boolean;
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { gstinFault, tidyGstin } from '../india/gstin';
+import { tidyPhone } from '../india/phone';
+import { isStateCode } from '../india/states';
+
+/** ₹100 crore: above any real charge, and far below where sums stop being exact. */
+export const MAX_PAISE = 100_000_000_000;
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+export function textField(max: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(max, `Use at most ${max} characters`)
+    .refine((text) => !UNSTORABLE.test(text), 'Remove the unreadable character');
+}
+
+export function requiredText(what: string, max: number): z.ZodString {
+  return textField(max).min(1, `Enter ${what}`);
+}
+
+export function idField(message = 'Not a valid id'): z.ZodGUID {
+  return z.guid(message).toLowerCase();
+}
+
+export const idParams = z.object({ id: idField() });
+
+export const paiseField = z
+  .int('Enter an amount in rupees and paise')
+  .min(0, 'Enter 0 or more')
+  .max(MAX_PAISE, 'Enter at most ₹100 crore');
+
+const inThisCentury = (text: string): boolean => text.startsWith('20');
+
+export const dayField = z.iso
+  .date('Enter a date')
+  .refine(inThisCentury, 'Enter a year from 2000 to 2099');
+
+/** Any ISO 8601 time with a zone, read as UTC so that two of them compare as text. */
+export const instantField = z.iso
+  .datetime({ offset: true, abort: true, error: 'Enter an ISO 8601 time with its zone' })
+  .refine(inThisCentury, 'Enter a year from 2000 to 2099')
+  .overwrite((text) => new Date(text).toJSON() ?? text);
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(z.regexes.email, 'Enter an e-mail address, like name@example.com');
+
+export const phoneField = z
+  .string()
+  .max(30)
+  .overwrite(tidyPhone)
+  .regex(/^\d{10}$/, 'Enter a 10-digit phone number');
+
+export const gstinField = z
+  .string()
+  .max(40)
+  .overwrite(tidyGstin)
+  .superRefine((gstin, context) => {
+    const message = gstinFault(gstin);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
+
+export const stateCodeField = z.string().refine(isStateCode, 'Choose a state');

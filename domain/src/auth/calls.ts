@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { defineCall } from '../api/call';
+import { emailField, idField } from '../api/fields';
+import { branchSchema } from '../company/branches';
+import { memberSchema, newMemberSchema } from '../company/members';
+import { ROLES } from '../company/roles';
+import { companySchema } from '../company/settings';
+
+const tokensSchema = z.object({ token: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const signInCodeField = z
+  .string()
+  .max(20)
+  .overwrite((code) => code.replace(/\s/g, ''))
+  .regex(/^\d{6}$/, 'Enter the 6-digit code');
+
+const inviteSchema = z.object({
+  memberId: z.string(),
+  companyName: z.string(),
+  role: z.enum(ROLES),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const meSchema = z.object({
+  user: z.object({ id: z.string(), email: z.string() }),
+  member: memberSchema.nullable(),
+  company: companySchema.nullable(),
+  /** The member's own branch, or else the company's first. */
+  branch: branchSchema.nullable(),
+  /** Open invites, for someone who has no company. */
+  invites: z.array(inviteSchema),
+  /** The base of tracking and payment links. */
+  publicUrl: z.string(),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const authCalls = {
+  start: defineCall({
+    method: 'POST',
+    path: '/auth/start',
+    summary: 'Mail a one-time sign-in code',
+    access: 'public',
+    body: z.object({ email: emailField }),
+    answer: z.object({
+      /** `outbox` where no mail server is set, and the code is in the server's terminal. */
+      sentTo: z.enum(['email', 'outbox']),
+    }),
+    status: 202,
+  }),
+  verify: defineCall({
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Exchange a sign-in code for tokens',
+    access: 'public',
+    body: z.object({ email: emailField, code: signInCodeField }),
+    answer: tokensSchema.extend({ member: memberSchema.nullable() }),
+  }),
+  refresh: defineCall({
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    access: 'public',
+    body: z.object({ refreshToken: z.string().max(200) }),
+    answer: tokensSchema,
+  }),
+  signOut: defineCall({
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End this session',
+    access: 'user',
+    status: 204,
+  }),
+};
+
+export const meCalls = {
+  read: defineCall({
+    method: 'GET',
+    path: '/me',
+    summary: 'Who is signed in, and their company',
+    access: 'user',
+    answer: meSchema,
+  }),
+  update: defineCall({
+    method: 'PATCH',
+    path: '/me',
+    summary: "Change one's own name or phone",
+    access: 'member',
+    body: newMemberSchema.pick({ name: true, phone: true }),
+    answer: memberSchema,
+  }),
+  join: defineCall({
+    method: 'POST',
+    path: '/me/join',
+    summary: 'Accept one of several invites',
+    access: 'user',
+    body: z.object({ memberId: idField() }),
+    answer: meSchema,
+  }),
+  leave: defineCall({
+    method: 'POST',
+    path: '/me/leave',
+    summary: 'Leave the company',
+    access: 'member',
+    status: 204,
+  }),
+};

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { defineCall } from '../api/call';
+import { idField, idParams, instantField, requiredText, textField } from '../api/fields';
+import { pageOf, searchQuery } from '../api/paging';
+import { bookingEditSchema, CONSIGNMENT_TYPES, newBookingSchema } from './input';
+import { consignmentDetailSchema, consignmentSchema } from './record';
+import { STATUSES } from './status';
+
+const bookingQuery = searchQuery.extend({
+  type: z.enum(CONSIGNMENT_TYPES).optional(),
+  status: z.enum(STATUSES).optional(),
+  /** Bookings from this branch or to it. */
+  branchId: idField().optional(),
+  /** Bookings with this consignor or consignee. */
+  partyId: idField().optional(),
+  /** Only undelivered goods that are on no trip, with no partner, and not flagged. */
+  needsTrip: z.enum(['true']).optional(),
+});
+export type BookingQuery = z.output<typeof bookingQuery>;
+
+export const statusChangeSchema = z.object({
+  id: idField(),
+  status: z.enum(STATUSES),
+  note: textField(400).default(''),
+  at: instantField.optional(),
+  partnerId: idField('Choose a partner').optional(),
+  partnerDocket: requiredText('the docket number', 60).optional(),
+});
+export type StatusChange = z.output<typeof statusChangeSchema>;
+
+export const bookingCalls = {
+  list: defineCall({
+    method: 'GET',
+    path: '/consignments',
+    summary: 'List consignments, newest first; `q` is a number or part of a party name',
+    access: 'staff',
+    query: bookingQuery,
+    answer: pageOf(consignmentSchema),
+  }),
+  read: defineCall({
+    method: 'GET',
+    path: '/consignments/:id',
+    summary: 'Read a consignment, with its packages and timeline',
+    access: 'staff',
+    params: idParams,
+    answer: consignmentDetailSchema,
+  }),
+  create: defineCall({
+    method: 'POST',
+    path: '/consignments',
+    summary: 'Book a consignment',
+    access: 'staff',
+    body: newBookingSchema,
+    answer: consignmentDetailSchema,
+    status: 201,
+  }),
+  update: defineCall({
+    method: 'PUT',
+    path: '/consignments/:id',
+    summary: 'Edit a consignment while it is booked',
+    access: 'staff',
+    params: idParams,
+    body: bookingEditSchema,
+    answer: consignmentDetailSchema,
+  }),
+  changeStatus: defineCall({
+    method: 'POST',
+    path: '/consignments/:id/status',
+    summary: 'Cancel, hand to a partner, or mark arrived. A driver gets no prices back',
+    access: 'member',
+    params: idParams,
+    body: statusChangeSchema,
+    answer: z.union([
+      consignmentDetailSchema,
+      consignmentSchema.pick({ id: true, number: true, status: true }),
+    ]),
+  }),
+};

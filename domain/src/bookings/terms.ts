@@ -1,0 +1,21 @@
+export const FREIGHT_TERMS = ['to_be_billed', 'paid', 'to_pay'] as const;
+export type FreightTerms = (typeof FREIGHT_TERMS)[number];
+
+export const FREIGHT_TERMS_LABELS: Record<FreightTerms, string> = {
+  to_be_billed: 'To Be Billed',
+  paid: 'Paid',
+  to_pay: 'To Pay',
+};
+
+interface Payers {
+  freightTerms: FreightTerms;
+  consignorId: string;
+  consigneeId: string;
+  payerId?: string | null;
+}
+
+/** The party who owes the freight. */
+export function payingPartyId(booking: Payers): string {
+  if (booking.payerId) return booking.payerId;
+  return booking.freightTerms === 'to_pay' ? booking.consigneeId : booking.consignorId;
+}

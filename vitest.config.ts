@@ -1,0 +1,29 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const patience = { testTimeout: 120_000, hookTimeout: 180_000 };
+const serverTests = ['server/src/**/*.test.ts'];
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
+  test: {
+    ...patience,
+    env: { TZ: 'UTC' },
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['domain/src/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'embedded', include: [...serverTests, 'e2e/node/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: serverTests,
+          globalSetup: 'server/src/testing/postgres-setup.ts',
+        },
+      },
+      { extends: true, test: { name: 'browser', include: ['e2e/*.test.ts'] } },
+    ],
+  },
+});
