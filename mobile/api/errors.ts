@@ -1,0 +1,24 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+
+const MESSAGES = {
+  offline: 'This needs a connection',
+  busy: 'The server is busy. Try again.',
+  signedOut: 'Sign in again to continue',
+};
+
+/** The call got no verdict. It may or may not have been stored, and is safe to send again. */
+export class Unreachable extends Error {
+  constructor(
+    readonly reason: keyof typeof MESSAGES,
+    detail: string = MESSAGES[reason]
+  ) {
+    super(detail);
+  }
+}
+
+/** A sentence about any failure, fit for a toast or an error state. */
+export function describeError(error: unknown): string {
+  return error instanceof Refusal || error instanceof Unreachable
+    ? error.message
+    : 'Something went wrong. Try again.';
+}

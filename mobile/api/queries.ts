@@ -1,0 +1,122 @@
+import type { Call, CallAnswer, CallInput } from '@lorrybook/domain/api/call';
+import type { Page } from '@lorrybook/domain/api/paging';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { send } from './client';
+import type { RequestParts, SendOptions } from './exchange';
+import { type CallKey, queryClient } from './query-client';
+import { refreshEverything } from './refresh';
+import { refreshMe } from './session';
+
+const CHANGES_ME = /^\/(me|company|companies|members|branches)(\/|$)/;
+
+export interface ReadOptions {
+  enabled?: boolean;
+  /** Shows the last answer while the one for a new input loads, as a search should. */
+  keepPrevious?: boolean;
+  refetchInterval?: number;
+  /** False keeps the answer out of the offline cache. */
+  saved?: boolean;
+}
+
+export type ItemOf<C extends Call> = CallAnswer<C> extends Page<infer T> ? T : never;
+
+export type PagesResult<T> = UseInfiniteQueryResult<InfiniteData<Page<T>>> & {
+  /** The rows of every page loaded so far. */
+  items: T[];
+  /** For a list's `onEndReached`. */
+  loadMore: () => void;
+};
+
+function keyOf(call: Call, shape: CallKey[1], input: RequestParts): CallKey {
+  return [call.path, shape, input];
+}
+
+function queryOptionsOf({ keepPrevious, saved, ...options }: ReadOptions): object {
+  return {
+    ...options,
+    meta: { saved },
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
+/** Reads a call. Offline, `data` is the saved answer and `error` is set beside it. */
+export function useCall<C extends Call>(
+  call: C,
+  input: CallInput<C>,
+  options: ReadOptions = {}
+): UseQueryResult<CallAnswer<C>> {
+  return useQuery({
+    queryKey: keyOf(call, 'one', input),
+    queryFn: ({ signal }) => send(call, input, { signal }),
+    ...queryOptionsOf(options),
+  });
+}
+
+/** Reads a list, a page at a time. */
+export function usePages<C extends Call>(
+  call: C,
+  input: CallInput<C>,
+  options: ReadOptions = {}
+): PagesResult<ItemOf<C>> {
+  const result = useInfiniteQuery({
+    queryKey: keyOf(call, 'pages', input),
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const query = { ...((input as RequestParts).query as object), cursor };
+      return (await send(call, { ...input, query }, { signal })) as Page<ItemOf<C>>;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...queryOptionsOf(options),
+  });
+  const { data, hasNextPage, isFetching, fetchNextPage } = result;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const loadMore = (): void => {
+    if (hasNextPage && !isFetching) void fetchNextPage();
+  };
+  return { ...result, items, loadMore };
+}
+
+/** Fetches an answer ahead of need, so that `useCall` has it offline. Never throws. */
+export function prefetch<C extends Call>(call: C, input: CallInput<C>): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: keyOf(call, 'one', input),
+    queryFn: () => send(call, input),
+  });
+}
+
+/** Hands `useCall` an answer that is already known, such as the record that a write returned. */
+export function primeCall<C extends Call>(
+  call: C,
+  input: CallInput<C>,
+  answer: CallAnswer<C>
+): void {
+  queryClient.setQueryData<unknown>(keyOf(call, 'one', input), answer);
+}
+
+/** A write that needs the server now. Whatever is on screen is refreshed after it. */
+export async function write<C extends Call>(
+  call: C,
+  input: CallInput<C>,
+  options?: SendOptions
+): Promise<CallAnswer<C>> {
+  const answer = await send(call, input, options);
+  if (CHANGES_ME.test(call.path)) await refreshMe().catch(() => {});
+  void refreshEverything();
+  return answer;
+}
+
+export function useWrite<C extends Call>(
+  call: C
+): UseMutationResult<CallAnswer<C>, Error, CallInput<C>> {
+  return useMutation({ mutationFn: (input) => write(call, input) });
+}

@@ -1,0 +1,67 @@
+import type { Change, ChangeTopic } from '@lorrybook/domain/api/changes';
+import type { Query } from '@tanstack/react-query';
+import { type CallKey, queryClient } from './query-client';
+import { refreshMe } from './session';
+
+/** A busy company changes many times a second, so live changes are gathered this long. */
+const GATHER_MS = 1_000;
+
+/**
+ * For each topic, the first path segment of its own calls, then those of the other answers
+ * that show its records. `*` is every answer.
+ */
+const SHOWN_IN: Record<ChangeTopic, string[]> = {
+  company: ['company', '*'],
+  member: ['members', 'trips'],
+  branch: ['branches'],
+  party: ['parties', 'consignments', 'invoices'],
+  consignment: ['consignments', '*'],
+  trip: ['trips', 'consignments', 'board', 'tracking'],
+  invoice: ['invoices', '*'],
+  partner: ['partners'],
+  notification: ['notifications'],
+};
+const SHOWN_IN_ME: ChangeTopic[] = ['company', 'member', 'branch'];
+
+let gathered: Change[] = [];
+let refreshing = false;
+
+function shows(query: Query, { topic, id }: Change): boolean {
+  const [path, , { params }] = query.queryKey as CallKey;
+  const root = path.split('/')[1] ?? '';
+  const [own, ...others] = SHOWN_IN[topic];
+  if (root !== own) return others.includes('*') || others.includes(root);
+  const shownId = (params as { id?: string } | undefined)?.id;
+  return shownId === undefined || shownId === id;
+}
+
+async function refresh(predicate?: (query: Query) => boolean): Promise<void> {
+  // An answer that is on its way may be from before the change.
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+/** After a write or a reconnection: what is on screen is fetched now, the rest when next shown. */
+export function refreshEverything(): Promise<void> {
+  return refresh();
+}
+
+async function refreshGathered(): Promise<void> {
+  refreshing = true;
+  while (gathered.length > 0) {
+    const changes = gathered;
+    gathered = [];
+    await Promise.allSettled([
+      refresh((query) => changes.some((change) => shows(query, change))),
+      changes.some(({ topic }) => SHOWN_IN_ME.includes(topic)) && refreshMe(),
+      new Promise((resolve) => setTimeout(resolve, GATHER_MS)),
+    ]);
+  }
+  refreshing = false;
+}
+
+/** Fetches again whatever shows these records: at once, and then at most once a second. */
+export function applyChanges(changes: Change[]): void {
+  gathered.push(...changes);
+  if (!refreshing) void refreshGathered();
+}
