@@ -1,0 +1,64 @@
+import type { Call, CallInput } from '@lorrybook/domain/api/call';
+import type { FieldError } from '@lorrybook/domain/api/problem';
+import type { RequestParts } from '../api/exchange';
+
+/** A write that can wait for a connection, as a screen describes it. */
+export interface JobDraft<C extends Call = Call, Display = unknown> {
+  /** The write's own client id. Saving it again replaces the job, in its place in line. */
+  id: string;
+  call: C;
+  input: CallInput<C>;
+  /** What the Sync screen calls it. */
+  label: string;
+  /** Jobs of one line are sent in the order of saving. A refused job holds nobody up. */
+  line: string;
+  /** Other jobs pass an upload in their line. This one waits for it. */
+  afterUploads?: boolean;
+  /** Ids of jobs that must be accepted first. It is parked for as long as one is refused. */
+  needs?: string[];
+  /** By form field, the URIs of files to upload. The outbox keeps its own copies. */
+  files?: Record<string, string>;
+  /** The screen that Fix opens. */
+  fix?: { screen: string; params: object };
+  /** Whatever a screen needs to show the job before the server has it. */
+  display?: Display;
+}
+
+export interface JobRefusal {
+  code: string;
+  detail: string;
+  errors?: FieldError[];
+}
+
+/**
+ * A job as it is stored. Phones hold these across updates of the app, so a field may be added
+ * as optional but never changed. Anything more needs a new format in `ports.ts`.
+ */
+export interface StoredJob
+  extends Pick<JobDraft, 'id' | 'label' | 'line' | 'afterUploads' | 'fix' | 'display'> {
+  call: Pick<Call, 'method' | 'path'>;
+  input: RequestParts;
+  needs: string[];
+  /** By form field, names in the file store. */
+  files?: Record<string, string>;
+  /** Its place in line, and also when it was first saved by the device's clock. */
+  position: number;
+  /** Changes with each save, so that a verdict on older content is not taken for this. */
+  revision: string;
+  state: 'waiting' | 'refused' | 'sent';
+  refusal?: JobRefusal;
+  /** By the device's clock. */
+  sentAt?: number;
+}
+
+export type Job<C extends Call, Display = unknown> = Omit<
+  StoredJob,
+  'input' | 'display'
+> & { input: CallInput<C>; display: Display };
+
+export function isJobOf<C extends Call>(
+  job: StoredJob,
+  call: C
+): job is StoredJob & { input: CallInput<C> } {
+  return job.call.method === call.method && job.call.path === call.path;
+}
