@@ -1,29 +1,45 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { join, relative, sep } from 'node:path';
+import { buildSync } from 'esbuild';
 import { ROOT, run } from './run';
 
 const WEB_APP = join(ROOT, 'mobile/dist');
 const STAMP = join(WEB_APP, '.sources');
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios)$|\.test\.tsx?$/;
 
-function sourceFiles(folder: string): string[] {
+function filesIn(folder: string, skipped: RegExp): string[] {
   return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .filter(({ name }) => !skipped.test(name))
     .flatMap((entry) => {
       const path = join(folder, entry.name);
-      return entry.isDirectory() ? sourceFiles(path) : [path];
+      return entry.isDirectory() ? filesIn(path, skipped) : [path];
     });
 }
 
 function sourcesHash(): string {
   const hash = createHash('sha256').update(readFileSync(join(ROOT, 'package-lock.json')));
   for (const file of ['mobile', 'domain'].flatMap((name) =>
-    sourceFiles(join(ROOT, name))
+    filesIn(join(ROOT, name), NOT_SOURCE)
   )) {
     hash.update(relative(ROOT, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
+}
+
+/** Adds the worker that keeps the app's files in the browser, for a start with no connection. */
+function buildServiceWorker(): void {
+  const files = filesIn(WEB_APP, /^\./).map((file) => ({
+    url: relative(WEB_APP, file).replaceAll(sep, '/'),
+    revision: createHash('sha256').update(readFileSync(file)).digest('hex').slice(0, 16),
+  }));
+  buildSync({
+    entryPoints: [join(ROOT, 'mobile/web/service-worker.ts')],
+    outfile: join(WEB_APP, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files) },
+  });
 }
 
 /** Exports the app for the web, unless the last export came from the same sources. */
@@ -36,5 +52,6 @@ export function buildWebApp(): void {
     EXPO_NO_TELEMETRY: '1',
     NODE_ENV: 'production',
   });
+  buildServiceWorker();
   writeFileSync(STAMP, sources);
 }

@@ -1,0 +1,2 @@
+/** Lets the app open with no connection. On a phone its files are installed already. */
+export function prepareOfflineStart(): void {}
