@@ -1,0 +1,41 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+import { lte, sql } from 'drizzle-orm';
+import { allowances } from '../db/schema/auth';
+import type { Services } from '../services';
+import { hashSecret } from './secrets';
+
+export interface Allowance {
+  name: string;
+  limit: number;
+  perMs: number;
+  /** Told to whoever runs out. */
+  message: string;
+}
+
+/** Counts one use by `who`, and refuses with a 429 past the limit. Call it outside a transaction. */
+export async function spendAllowance(
+  { database, now }: Services,
+  { name, limit, perMs, message }: Allowance,
+  who: string
+): Promise<void> {
+  const resetsAt = new Date(now().getTime() + perMs).toISOString();
+  const lapsed = lte(allowances.resetsAt, now().toISOString());
+  const [row] = await database.db
+    .insert(allowances)
+    .values({ key: hashSecret(`${name} ${who}`), spent: 1, resetsAt })
+    .onConflictDoUpdate({
+      target: allowances.key,
+      set: {
+        spent: sql`case when ${lapsed} then 1 else ${allowances.spent} + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${allowances.resetsAt} end`,
+      },
+    })
+    .returning({ spent: allowances.spent });
+  if (row && row.spent > limit) throw new Refusal(429, 'rate_limited', message);
+}
+
+export async function dropLapsedAllowances({ database, now }: Services): Promise<void> {
+  await database.db
+    .delete(allowances)
+    .where(lte(allowances.resetsAt, now().toISOString()));
+}

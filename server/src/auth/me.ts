@@ -1,0 +1,24 @@
+import type { Me } from '@lorrybook/domain/auth/calls';
+import { homeBranch } from '../company/branches';
+import { readCompany } from '../company/company';
+import { asMember } from '../db/work';
+import type { Services } from '../services';
+import { listInvites } from './invites';
+import type { Caller } from './sessions';
+
+export async function describeCaller(
+  services: Services,
+  { user, member }: Caller
+): Promise<Me> {
+  const known = { user, member, publicUrl: services.publicUrl() };
+  if (!member) {
+    const invites = await listInvites(services.database.db, user);
+    return { ...known, company: null, branch: null, invites };
+  }
+  return asMember(services, member, async (work) => ({
+    ...known,
+    company: await readCompany(work),
+    branch: await homeBranch(work),
+    invites: [],
+  }));
+}

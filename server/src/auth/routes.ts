@@ -1,0 +1,60 @@
+import { brokenRule, found } from '@lorrybook/domain/api/problem';
+import { authCalls, meCalls } from '@lorrybook/domain/auth/calls';
+import { HOUR_MS } from '@lorrybook/domain/time';
+import { updateMember } from '../company/members';
+import { repeatChore } from '../http/chores';
+import type { Router } from '../http/router';
+import { dropLapsedAllowances } from './allowances';
+import { dropExpiredCodes, redeemCode, sendCode } from './codes';
+import { acceptInvite, memberAtSignIn } from './invites';
+import { describeCaller } from './me';
+import {
+  closeSession,
+  dropExpiredSessions,
+  findOrAddUser,
+  openSession,
+  refreshSession,
+} from './sessions';
+
+export function authRoutes(router: Router): void {
+  const { services } = router;
+  const { db } = services.database;
+
+  router.direct(authCalls.start, async ({ body }, { request }) => {
+    await sendCode(services, body.email, request.ip);
+    return { sentTo: services.mailer.destination };
+  });
+  router.direct(authCalls.verify, async ({ body }) => {
+    await redeemCode(services, body.email, body.code);
+    const user = await findOrAddUser(db, body.email);
+    const member = await memberAtSignIn(db, user);
+    if (member)
+      services.changes.publish(member.companyId, [{ topic: 'member', id: member.id }]);
+    return { ...(await openSession(services, user.id)), member };
+  });
+  router.direct(authCalls.refresh, ({ body }) =>
+    refreshSession(services, body.refreshToken)
+  );
+  router.direct(authCalls.signOut, (_, { caller }) =>
+    closeSession(services, caller.sessionId)
+  );
+
+  router.direct(meCalls.read, (_, { caller }) => describeCaller(services, caller));
+  router.scoped(meCalls.update, (work, { body }) =>
+    updateMember(work, work.member.id, body)
+  );
+  router.direct(meCalls.join, async ({ body }, { caller }) => {
+    if (caller.member && caller.member.id !== body.memberId) {
+      throw brokenRule('already_member', 'Leave your company before you join another.');
+    }
+    const member = caller.member ?? (await acceptInvite(db, caller.user, body.memberId));
+    return describeCaller(services, { ...caller, member: found(member, 'Invite') });
+  });
+  router.scoped(meCalls.leave, async (work) => {
+    await updateMember(work, work.member.id, { active: false });
+  });
+
+  for (const drop of [dropExpiredCodes, dropExpiredSessions, dropLapsedAllowances]) {
+    repeatChore(router, HOUR_MS, () => drop(services));
+  }
+}

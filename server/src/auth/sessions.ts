@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@lorrybook/domain/api/problem';
+import type { Tokens } from '@lorrybook/domain/auth/calls';
+import type { Member } from '@lorrybook/domain/company/members';
+import { DAY_MS, MINUTE_MS } from '@lorrybook/domain/time';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { grants, users } from '../db/schema/auth';
+import { members } from '../db/schema/company';
+import type { Services } from '../services';
+import { hashSecret, newSecret } from './secrets';
+
+export const TOKEN_LIFE_MS = 15 * MINUTE_MS;
+const REFRESH_LIFE_MS = 90 * DAY_MS;
+
+export interface User {
+  id: string;
+  email: string;
+}
+
+export interface Caller {
+  user: User;
+  sessionId: string;
+  member: Member | null;
+}
+
+export const signedOut = (): Refusal =>
+  new Refusal(401, 'unauthenticated', 'Sign in to go on.');
+
+const ago = ({ now }: Services, ms: number): string =>
+  new Date(now().getTime() - ms).toISOString();
+
+async function issue(
+  db: Db,
+  now: Date,
+  grant: { userId: string; sessionId: string; generation: number }
+): Promise<Tokens> {
+  const tokens = { token: newSecret(), refreshToken: newSecret() };
+  await db.insert(grants).values({
+    ...grant,
+    tokenHash: hashSecret(tokens.token),
+    refreshHash: hashSecret(tokens.refreshToken),
+    issuedAt: now.toISOString(),
+  });
+  return tokens;
+}
+
+export async function findOrAddUser(db: Db, email: string): Promise<User> {
+  const [user] = await db
+    .insert(users)
+    .values({ email })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning();
+  return user as User;
+}
+
+export function openSession(
+  { database, now }: Services,
+  userId: string
+): Promise<Tokens> {
+  return issue(database.db, now(), { userId, sessionId: randomUUID(), generation: 0 });
+}
+
+/**
+ * A refresh token dies when its successor is used, not before. So a reply lost on the road,
+ * or two tabs that refresh at once, sign nobody out.
+ */
+export function refreshSession(
+  services: Services,
+  refreshToken: string
+): Promise<Tokens> {
+  return services.database.transaction(async (tx) => {
+    const [used] = await tx
+      .select()
+      .from(grants)
+      .where(
+        and(
+          eq(grants.refreshHash, hashSecret(refreshToken)),
+          gt(grants.issuedAt, ago(services, REFRESH_LIFE_MS))
+        )
+      );
+    if (!used) throw signedOut();
+    const { userId, sessionId, generation } = used;
+    await tx
+      .delete(grants)
+      .where(and(eq(grants.sessionId, sessionId), lt(grants.generation, generation)));
+    return issue(tx, services.now(), { userId, sessionId, generation: generation + 1 });
+  });
+}
+
+export async function closeSession(
+  { database }: Services,
+  sessionId: string
+): Promise<void> {
+  await database.db.delete(grants).where(eq(grants.sessionId, sessionId));
+}
+
+export async function dropExpiredSessions(services: Services): Promise<void> {
+  await services.database.db
+    .delete(grants)
+    .where(lt(grants.issuedAt, ago(services, REFRESH_LIFE_MS)));
+}
+
+/** Read afresh on every call, so a sign-out or a deactivation takes effect at once. */
+export async function findCaller(
+  services: Services,
+  token: string
+): Promise<Caller | undefined> {
+  const [caller] = await services.database.db
+    .select({ user: users, sessionId: grants.sessionId, member: members })
+    .from(grants)
+    .innerJoin(users, eq(users.id, grants.userId))
+    .leftJoin(members, and(eq(members.userId, grants.userId), sql`${members.active}`))
+    .where(
+      and(
+        eq(grants.tokenHash, hashSecret(token)),
+        gt(grants.issuedAt, ago(services, TOKEN_LIFE_MS))
+      )
+    );
+  return caller;
+}

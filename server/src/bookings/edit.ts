@@ -1,0 +1,64 @@
+import { brokenRule, invalidField, Refusal } from '@lorrybook/domain/api/problem';
+import type { BookingEdit } from '@lorrybook/domain/bookings/input';
+import { canEdit, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
+import { eq } from 'drizzle-orm';
+import { v5 as derivedId } from 'uuid';
+import { consignments, packageLines } from '../db/schema/bookings';
+import type { MemberWork } from '../db/work';
+import { claimWrite } from '../db/write-once';
+import { addEvents, lockConsignment } from './moves';
+import { bookedColumns, packageRows, readReferences } from './prepare';
+import { readConsignment } from './queries';
+
+export async function editBooking(
+  work: MemberWork,
+  id: string,
+  edit: BookingEdit
+): Promise<void> {
+  const { version, ...booking } = edit;
+  const stored = await lockConsignment(work, id);
+  // An edit whose reply was lost comes again with the old version, and is no conflict.
+  const write = {
+    id: derivedId(`${id} ${version}`, derivedId.URL),
+    kind: 'edit',
+    content: edit,
+  };
+  if ((await claimWrite(work, write)) === 'repeated') return;
+  if (!canEdit(stored.status)) {
+    const status = STATUS_LABELS[stored.status].toLowerCase();
+    throw brokenRule(
+      'not_editable',
+      `${stored.number} is ${status}, so it can no longer be edited.`
+    );
+  }
+  if (stored.version !== version) {
+    throw new Refusal(
+      409,
+      'stale_edit',
+      `Someone else changed ${stored.number} while you were editing it.`,
+      {
+        stored: await readConsignment(work, id),
+      }
+    );
+  }
+  const columns = bookedColumns(booking, await readReferences(work, [booking]));
+  if (booking.originBranchId !== stored.originBranchId) {
+    throw invalidField(
+      'originBranchId',
+      'The number belongs to its branch. Cancel and book again to change it'
+    );
+  }
+  await work.tx
+    .update(consignments)
+    .set({
+      ...columns,
+      custom: { ...stored.custom, ...columns.custom },
+      version: version + 1,
+      updatedAt: work.now,
+    })
+    .where(eq(consignments.id, id));
+  await work.tx.delete(packageLines).where(eq(packageLines.consignmentId, id));
+  const lines = packageRows(id, booking);
+  if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
+  await addEvents(work, 'note', [stored], { note: 'Booking edited' });
+}

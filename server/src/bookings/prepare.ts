@@ -1,0 +1,113 @@
+import { type FieldError, invalidField, Refusal } from '@lorrybook/domain/api/problem';
+import type { BookingFields } from '@lorrybook/domain/bookings/input';
+import { payingPartyId } from '@lorrybook/domain/bookings/terms';
+import { loadTotals } from '@lorrybook/domain/bookings/totals';
+import type { Branch } from '@lorrybook/domain/company/branches';
+import { customValueErrors } from '@lorrybook/domain/company/custom-fields';
+import type { Company } from '@lorrybook/domain/company/settings';
+import type { Party } from '@lorrybook/domain/parties/calls';
+import { addDays } from '@lorrybook/domain/time';
+import { readCompany } from '../company/company';
+import { isOneOf } from '../db/matching';
+import type { ConsignmentRow, packageLines } from '../db/schema/bookings';
+import { branches } from '../db/schema/company';
+import type { Work } from '../db/work';
+import { partiesById } from '../parties/queries';
+
+type Booking = Omit<BookingFields, 'advance'>;
+
+/** What a set of bookings points to, read in one go. */
+export interface References {
+  company: Company;
+  parties: Map<string, Party>;
+  branches: Map<string, Branch>;
+}
+
+const present = (ids: (string | null | undefined)[]): string[] => [
+  ...new Set(ids.filter((id) => typeof id === 'string')),
+];
+
+export async function readReferences(
+  work: Work,
+  bookings: readonly Booking[]
+): Promise<References> {
+  const partyIds = present(
+    bookings.flatMap((each) => [each.consignorId, each.consigneeId, each.payerId])
+  );
+  const branchIds = present(
+    bookings.flatMap((each) => [each.originBranchId, each.destBranchId])
+  );
+  const branchRows = await work.tx
+    .select()
+    .from(branches)
+    .where(isOneOf(branches.id, branchIds));
+  return {
+    company: await readCompany(work),
+    parties: await partiesById(work, partyIds),
+    branches: new Map(branchRows.map((branch) => [branch.id, branch])),
+  };
+}
+
+function unknownReferences(booking: Booking, known: References): FieldError[] {
+  const missing = (
+    path: keyof Booking,
+    records: Map<string, unknown>,
+    thing: string
+  ): FieldError[] => {
+    const id = booking[path];
+    return typeof id === 'string' && !records.has(id)
+      ? [{ path, message: `${thing} not found` }]
+      : [];
+  };
+  return [
+    ...missing('consignorId', known.parties, 'Consignor'),
+    ...missing('consigneeId', known.parties, 'Consignee'),
+    ...missing('payerId', known.parties, 'Payer'),
+    ...missing('originBranchId', known.branches, 'Origin branch'),
+    ...missing('destBranchId', known.branches, 'Destination branch'),
+  ];
+}
+
+type BookedColumns = Pick<
+  ConsignmentRow,
+  | Exclude<keyof Booking, 'packages'>
+  | 'payingPartyId'
+  | 'packageCount'
+  | 'weightKg'
+  | 'declaredValuePaise'
+>;
+
+/** Checks a booking against the company's records, and fills in what it left out. */
+export function bookedColumns(booking: Booking, known: References): BookedColumns {
+  const errors = unknownReferences(booking, known);
+  if (errors[0]) throw new Refusal(404, 'not_found', `${errors[0].message}.`, { errors });
+  const [badValue] = customValueErrors(known.company.customFields, booking.custom);
+  if (badValue) throw invalidField(badValue.path, badValue.message);
+  const { packages, ...fields } = booking;
+  const origin = known.branches.get(booking.originBranchId) as Branch;
+  const destination = known.branches.get(booking.destBranchId ?? '');
+  const isFtl = booking.type === 'ftl';
+  return {
+    ...fields,
+    ...loadTotals(packages),
+    payerId: booking.payerId ?? null,
+    payingPartyId: payingPartyId(booking),
+    pickupCity: booking.pickupCity || null,
+    pickupStateCode: booking.pickupStateCode ?? origin.stateCode,
+    destStateCode: booking.destStateCode ?? destination?.stateCode ?? null,
+    destBranchId: booking.destBranchId ?? null,
+    expectedDate:
+      booking.expectedDate ?? addDays(booking.pickupDate, known.company.transitDays),
+    vehicleType: (isFtl && booking.vehicleType) || null,
+    capacityT: (isFtl && booking.capacityT) || null,
+    ewayBillNo: booking.ewayBillNo ?? null,
+    ewayBillExpiry: booking.ewayBillExpiry ?? null,
+  };
+}
+
+export function packageRows(
+  consignmentId: string,
+  { packages }: Booking
+): (typeof packageLines.$inferInsert)[] {
+  return packages.map((line, position) => ({ ...line, consignmentId, position }));
+}

@@ -1,0 +1,32 @@
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { isStaff } from '@lorrybook/domain/company/roles';
+import type { Router } from '../http/router';
+import { assertMayHandle } from '../trips/arrive-one';
+import { changeStatus } from './change-status';
+import { book } from './create';
+import { editBooking } from './edit';
+import { listConsignments, readConsignment } from './queries';
+
+export function bookingRoutes(router: Router): void {
+  router.scoped(bookingCalls.list, (work, { query }) => listConsignments(work, query));
+  router.scoped(bookingCalls.read, (work, { params }) =>
+    readConsignment(work, params.id)
+  );
+  router.once(bookingCalls.create, {
+    write: (work, { body }) => book(work, body),
+    read: (work, { body }) => readConsignment(work, body.id),
+  });
+  router.scoped(bookingCalls.update, async (work, { params, body }) => {
+    await editBooking(work, params.id, body);
+    return readConsignment(work, params.id);
+  });
+  router.once(bookingCalls.changeStatus, {
+    write: (work, { params, body }) => changeStatus(work, params.id, body),
+    async read(work, { params }) {
+      await assertMayHandle(work, params.id);
+      const consignment = await readConsignment(work, params.id);
+      const { id, number, status } = consignment;
+      return isStaff(work.member.role) ? consignment : { id, number, status };
+    },
+  });
+}

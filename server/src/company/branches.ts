@@ -1,0 +1,95 @@
+import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
+import { brokenRule, found, Refusal } from '@lorrybook/domain/api/problem';
+import type { Branch, BranchEdit, NewBranch } from '@lorrybook/domain/company/branches';
+import { gstinStateCode } from '@lorrybook/domain/india/gstin';
+import { and, eq } from 'drizzle-orm';
+import { refuseBreach } from '../db/faults';
+import { anyContains } from '../db/matching';
+import { keyset } from '../db/paging';
+import { consignments } from '../db/schema/bookings';
+import { branches } from '../db/schema/company';
+import type { MemberWork, Work } from '../db/work';
+import { readCompany } from './company';
+
+function refuseTakenCode(code: string | undefined): (error: unknown) => never {
+  const message = `Another branch has the code ${code}`;
+  const errors = [{ path: 'code', message }];
+  return refuseBreach(
+    'branch_code',
+    new Refusal(409, 'branch_code_taken', `${message}.`, { errors })
+  );
+}
+
+export async function listBranches(
+  { tx }: Work,
+  query: SearchQuery
+): Promise<Page<Branch>> {
+  const keys = keyset(query, { sortName: branches.sortName, id: branches.id }, 'asc');
+  const rows = await tx
+    .select()
+    .from(branches)
+    .where(
+      and(keys.after, anyContains(query.q, branches.name, branches.code, branches.city))
+    )
+    .orderBy(...keys.order)
+    .limit(keys.limit);
+  return keys.page(rows);
+}
+
+export async function readBranch({ tx }: Work, id: string): Promise<Branch> {
+  const [branch] = await tx.select().from(branches).where(eq(branches.id, id));
+  return found(branch, 'Branch');
+}
+
+export async function homeBranch(work: MemberWork): Promise<Branch> {
+  if (work.member.branchId) return readBranch(work, work.member.branchId);
+  const [first] = await work.tx
+    .select()
+    .from(branches)
+    .orderBy(branches.ordinal)
+    .limit(1);
+  return found(first, 'Branch');
+}
+
+export async function addBranch(work: Work, branch: NewBranch): Promise<void> {
+  const stateCode = branch.stateCode ?? gstinStateCode((await readCompany(work)).gstin);
+  await work.tx
+    .insert(branches)
+    .values({ ...branch, city: branch.city || branch.name, stateCode })
+    .catch(refuseTakenCode(branch.code));
+  work.announce({ topic: 'branch', id: branch.id });
+}
+
+export async function updateBranch(
+  work: Work,
+  id: string,
+  changes: BranchEdit
+): Promise<Branch> {
+  const { tx } = work;
+  const [stored] = await tx
+    .select()
+    .from(branches)
+    .where(eq(branches.id, id))
+    .for('no key update');
+  const { code } = found(stored, 'Branch');
+  if (changes.code && changes.code !== code) {
+    const [booking] = await tx
+      .select({ id: consignments.id })
+      .from(consignments)
+      .where(eq(consignments.originBranchId, id))
+      .limit(1);
+    if (booking) {
+      throw brokenRule(
+        'branch_code_frozen',
+        `${code} is in consignment numbers, so it cannot change.`
+      );
+    }
+  }
+  await tx
+    .update(branches)
+    .set({ code, ...changes })
+    .where(eq(branches.id, id))
+    .catch(refuseTakenCode(changes.code));
+  work.announce({ topic: 'branch', id });
+  return readBranch(work, id);
+}

@@ -1,0 +1,25 @@
+import { found } from '@lorrybook/domain/api/problem';
+import type { Company, CompanySettings } from '@lorrybook/domain/company/settings';
+import { companies } from '../db/schema/company';
+import type { Work } from '../db/work';
+
+const alreadyRead = new WeakMap<Work, Company>();
+
+/** The company's settings, read once in a transaction however often they are asked for. */
+export async function readCompany(work: Work): Promise<Company> {
+  const company =
+    alreadyRead.get(work) ??
+    found((await work.tx.select().from(companies))[0], 'Company');
+  alreadyRead.set(work, company);
+  return company;
+}
+
+export async function updateCompany(
+  work: Work,
+  changes: Partial<CompanySettings>
+): Promise<Company> {
+  await work.tx.update(companies).set({ ...changes, id: work.companyId });
+  alreadyRead.delete(work);
+  work.announce({ topic: 'company', id: work.companyId });
+  return readCompany(work);
+}

@@ -1,0 +1,33 @@
+import { branchCalls } from '@lorrybook/domain/company/branches';
+import { companyCalls } from '@lorrybook/domain/company/calls';
+import { memberCalls } from '@lorrybook/domain/company/members';
+import type { Router } from '../http/router';
+import { addBranch, listBranches, readBranch, updateBranch } from './branches';
+import { updateCompany } from './company';
+import { inviteMember, listMembers, readMember, updateMember } from './members';
+import { setUpCompany } from './set-up';
+
+export function companyRoutes(router: Router): void {
+  router.direct(companyCalls.create, ({ body }, { caller }) =>
+    setUpCompany(router.services, caller, body)
+  );
+  router.scoped(companyCalls.update, (work, { body }) => updateCompany(work, body));
+
+  router.scoped(branchCalls.list, (work, { query }) => listBranches(work, query));
+  router.once(branchCalls.create, {
+    write: (work, { body }) => addBranch(work, body),
+    read: (work, { body }) => readBranch(work, body.id),
+  });
+  router.scoped(branchCalls.update, (work, { params, body }) =>
+    updateBranch(work, params.id, body)
+  );
+
+  router.scoped(memberCalls.list, (work, { query }) => listMembers(work, query));
+  router.once(memberCalls.invite, {
+    write: (work, { body }) => inviteMember(work, body),
+    read: (work, { body }) => readMember(work, body.id),
+  });
+  router.scoped(memberCalls.update, (work, { params, body }) =>
+    updateMember(work, params.id, body)
+  );
+}

@@ -1,0 +1,44 @@
+import type { SQL } from 'drizzle-orm';
+import type {
+  PgDatabase,
+  PgQueryResultHKT,
+  PgTransactionConfig,
+} from 'drizzle-orm/pg-core';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Settings } from '../settings';
+
+/** A connection or a transaction, on either database. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Listener {
+  onMessage(payload: string): void;
+  /** The connection was lost and is back, so messages may have been missed. */
+  onGap(): void;
+}
+
+export interface Database {
+  /** Sees every company. Never use it inside a transaction: the embedded database hangs. */
+  db: Db;
+  transaction<T>(run: (tx: Db) => Promise<T>, config?: PgTransactionConfig): Promise<T>;
+  listen(channel: string, listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Opens the database that the settings name, with its schema up to date. */
+export async function openDatabase(
+  settings: Settings,
+  log: FastifyBaseLogger
+): Promise<Database> {
+  if (settings.DATABASE_URL) {
+    const { openPostgres } = await import('./postgres');
+    return openPostgres(settings.DATABASE_URL, log);
+  }
+  const { openEmbedded } = await import('./embedded');
+  return openEmbedded(settings.DATA_DIR, log);
+}
+
+/** The rows of a raw query. `bigint`, `count` and `sum` come as numbers on both databases. */
+export async function selectRows<T>(db: Db, query: SQL): Promise<T[]> {
+  const { rows } = (await db.execute(query)) as { rows: T[] };
+  return rows;
+}

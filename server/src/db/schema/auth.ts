@@ -1,0 +1,37 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+});
+
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** A token and its refresh token. Each refresh adds the session's next generation. */
+export const grants = pgTable(
+  'grants',
+  {
+    tokenHash: text().primaryKey(),
+    refreshHash: text().notNull().unique('grants_refresh_hash'),
+    sessionId: uuid().notNull(),
+    generation: integer().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    issuedAt: instant().notNull(),
+  },
+  (table) => [index('grants_by_session').on(table.sessionId)]
+);
+
+/** Rate limits live here so that they hold across servers. */
+export const allowances = pgTable('allowances', {
+  key: text().primaryKey(),
+  spent: integer().notNull(),
+  resetsAt: instant().notNull(),
+});

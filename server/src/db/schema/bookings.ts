@@ -1,0 +1,193 @@
+import { CONSIGNMENT_TYPES } from '@lorrybook/domain/bookings/input';
+import { EVENT_SOURCES, FLAGS, STATUSES } from '@lorrybook/domain/bookings/status';
+import { FREIGHT_TERMS } from '@lorrybook/domain/bookings/terms';
+import type { CustomValues } from '@lorrybook/domain/company/custom-fields';
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  belongsTo,
+  companyId,
+  companyKey,
+  companyPolicy,
+  companyRules,
+  decimal,
+  instant,
+  ordinal,
+  paise,
+} from '../columns';
+import { branches, members } from './company';
+import { invoices } from './invoices';
+import { parties } from './parties';
+import { partners } from './partners';
+import { trips } from './trips';
+
+/** Written without parameters, so that a query and its partial index match. */
+export const NEEDS_TRIP = sql`(trip_id is null and flag is null and status in ('booked', 'assigned', 'in_transit', 'arrived'))`;
+
+export const consignments = pgTable(
+  'consignments',
+  {
+    ...companyKey(),
+    ordinal: ordinal(),
+    number: text().notNull(),
+    sequence: integer().notNull(),
+    /** Goes up when the booking's own fields change. */
+    version: integer().notNull().default(1),
+    type: text({ enum: CONSIGNMENT_TYPES }).notNull(),
+    status: text({ enum: STATUSES }).notNull(),
+    flag: text({ enum: FLAGS }),
+    flagReason: text(),
+    consignorId: uuid().notNull(),
+    consigneeId: uuid().notNull(),
+    payerId: uuid(),
+    /** Who owes the freight, from the terms and the named payer. */
+    payingPartyId: uuid().notNull(),
+    freightTerms: text({ enum: FREIGHT_TERMS }).notNull(),
+    originBranchId: uuid().notNull(),
+    pickupCity: text(),
+    pickupStateCode: text().notNull(),
+    destCity: text().notNull(),
+    destStateCode: text(),
+    destBranchId: uuid(),
+    pickupDate: date().notNull(),
+    expectedDate: date().notNull(),
+    vehicleType: text(),
+    capacityT: decimal(6, 3),
+    packageCount: integer().notNull(),
+    weightKg: decimal(15, 3).notNull(),
+    declaredValuePaise: paise().notNull(),
+    freightPaise: paise().notNull(),
+    loadingPaise: paise().notNull(),
+    otherPaise: paise().notNull(),
+    ewayBillNo: text(),
+    ewayBillExpiry: date(),
+    remark: text().notNull(),
+    custom: jsonb().$type<CustomValues>().notNull(),
+    partnerId: uuid(),
+    partnerDocket: text(),
+    tripId: uuid(),
+    /** When it last went aboard a running trip. It follows that trip's fixes from then. */
+    loadedAt: instant(),
+    invoiceId: uuid(),
+    /** Where it was when it left its last trip, or where a partner last saw it. */
+    lastLat: doublePrecision(),
+    lastLng: doublePrecision(),
+    lastCity: text(),
+    lastSeenAt: instant(),
+    deliveredAt: instant(),
+    createdBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    ...companyRules(table),
+    belongsTo('consignment_consignor', table, table.consignorId, parties),
+    belongsTo('consignment_consignee', table, table.consigneeId, parties),
+    belongsTo('consignment_payer', table, table.payerId, parties),
+    belongsTo('consignment_origin', table, table.originBranchId, branches),
+    belongsTo('consignment_destination', table, table.destBranchId, branches),
+    belongsTo('consignment_partner', table, table.partnerId, partners),
+    belongsTo('consignment_trip', table, table.tripId, trips),
+    belongsTo('consignment_invoice', table, table.invoiceId, invoices),
+    belongsTo('consignment_creator', table, table.createdBy, members),
+    // A tracking link holds the id alone, and the public may type the number alone.
+    uniqueIndex('consignment_id').on(table.id),
+    uniqueIndex('consignment_number').on(table.number, table.companyId),
+    uniqueIndex('consignment_docket')
+      .on(table.companyId, table.partnerId, table.partnerDocket)
+      .where(sql`partner_id is not null`),
+    index('consignments_newest').on(table.companyId, table.ordinal),
+    index('consignments_by_sequence').on(table.companyId, table.sequence),
+    index('consignments_by_status').on(table.companyId, table.status, table.ordinal),
+    index('consignments_by_origin').on(
+      table.companyId,
+      table.originBranchId,
+      table.ordinal
+    ),
+    index('consignments_by_destination')
+      .on(table.companyId, table.destBranchId, table.ordinal)
+      .where(sql`dest_branch_id is not null`),
+    index('consignments_by_consignor').on(
+      table.companyId,
+      table.consignorId,
+      table.ordinal
+    ),
+    index('consignments_by_consignee').on(
+      table.companyId,
+      table.consigneeId,
+      table.ordinal
+    ),
+    index('consignments_by_payer')
+      .on(table.companyId, table.payerId)
+      .where(sql`payer_id is not null`),
+    index('consignments_by_trip')
+      .on(table.companyId, table.tripId)
+      .where(sql`trip_id is not null`),
+    index('consignments_by_invoice')
+      .on(table.companyId, table.invoiceId)
+      .where(sql`invoice_id is not null`),
+    index('consignments_needing_trip')
+      .on(table.companyId, table.ordinal)
+      .where(NEEDS_TRIP),
+  ]
+);
+export type ConsignmentRow = typeof consignments.$inferSelect;
+
+export const packageLines = pgTable(
+  'package_lines',
+  {
+    ...companyKey(),
+    consignmentId: uuid().notNull(),
+    position: integer().notNull(),
+    count: integer().notNull(),
+    description: text().notNull(),
+    weightKg: decimal(8, 3).notNull(),
+    declaredValuePaise: paise().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'package_line',
+      columns: [table.companyId, table.consignmentId, table.position],
+    }),
+    companyPolicy(),
+    belongsTo('package_line_consignment', table, table.consignmentId, consignments),
+  ]
+);
+
+export const statusEvents = pgTable(
+  'status_events',
+  {
+    companyId: companyId(),
+    id: uuid().notNull().defaultRandom(),
+    ordinal: ordinal(),
+    consignmentId: uuid().notNull(),
+    status: text({ enum: STATUSES }).notNull(),
+    kind: text({ enum: ['move', 'note'] }).notNull(),
+    note: text().notNull().default(''),
+    city: text(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    source: text({ enum: EVENT_SOURCES }).notNull(),
+    byName: text(),
+    at: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'status_event',
+      columns: [table.companyId, table.consignmentId, table.ordinal],
+    }),
+    companyPolicy(),
+    belongsTo('status_event_consignment', table, table.consignmentId, consignments),
+  ]
+);

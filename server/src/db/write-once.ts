@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto';
+import { Refusal } from '@lorrybook/domain/api/problem';
+import { eq } from 'drizzle-orm';
+import { writes } from './schema/writes';
+import type { Work } from './work';
+
+export interface Write {
+  /** The client's id for it. */
+  id: string;
+  /** What kind of write it is, such as the call's path. */
+  kind: string;
+  content: unknown;
+}
+
+type Claim = 'new' | 'repeated' | 'changed' | 'other_kind';
+
+/** Records the write's id. A twin in flight waits here until the first commits or fails. */
+export async function claimWrite(
+  { tx }: Work,
+  { id, kind, content }: Write
+): Promise<Claim> {
+  const digest = createHash('sha256').update(JSON.stringify(content)).digest('base64url');
+  const claimed = await tx
+    .insert(writes)
+    .values({ id, kind, digest })
+    .onConflictDoNothing()
+    .returning({ id: writes.id });
+  if (claimed.length > 0) return 'new';
+  const [first] = await tx.select().from(writes).where(eq(writes.id, id));
+  if (first?.kind !== kind) return 'other_kind';
+  return first.digest === digest ? 'repeated' : 'changed';
+}
+
+/** Applies a write the first time that its id is seen, and answers with its record each time. */
+export async function writeOnce<T>(
+  work: Work,
+  write: Write,
+  apply: () => Promise<unknown>,
+  read: () => Promise<T>
+): Promise<T> {
+  const claim = await claimWrite(work, write);
+  if (claim === 'new') await apply();
+  if (claim === 'new' || claim === 'repeated') return read();
+  throw new Refusal(409, 'id_reused', 'This was already saved with different details.', {
+    stored: claim === 'changed' ? await read() : undefined,
+  });
+}

@@ -1,0 +1,75 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { notFound } from '@lorrybook/domain/api/problem';
+import Fastify, { type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Services } from '../services';
+import type { Settings } from '../settings';
+import { CAPABILITIES } from './capabilities';
+import { loggerOptions } from './logging';
+import { sendProblem } from './problems';
+import { Router } from './router';
+import { serveWebApp } from './web-app';
+
+const CONTENT_POLICY = {
+  'default-src': ["'self'"],
+  // React Native for the web writes its styles at run time.
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'connect-src': ["'self'", 'data:', 'blob:'],
+  'object-src': ["'none'"],
+  'base-uri': ["'none'"],
+  'form-action': ["'self'"],
+  'frame-ancestors': ["'none'"],
+};
+
+export function createApp(settings: Settings): FastifyInstance {
+  return Fastify({
+    logger: loggerOptions(settings),
+    trustProxy: settings.TRUST_PROXY ?? false,
+    bodyLimit: 1024 * 1024,
+    // Long enough for a photo over 2G.
+    requestTimeout: 15 * 60_000,
+    frameworkErrors: sendProblem,
+  });
+}
+
+export async function mountRoutes(
+  app: FastifyInstance,
+  services: Services
+): Promise<void> {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler(() => {
+    throw notFound('Call');
+  });
+  app.decorateRequest('caller', null);
+  // The app sets its clock by this, and knows by it that our server answered.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('x-server-time', services.now().getTime());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    strictTransportSecurity: services.settings.PUBLIC_URL?.startsWith('https:') ?? false,
+  });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Lorrybook', version: '0.1.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  for (const addRoutes of CAPABILITIES) {
+    await app.register(async (scope) => addRoutes(new Router(scope, services)));
+  }
+  await app.register(serveWebApp, { prefix: '/app' });
+  app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
+}

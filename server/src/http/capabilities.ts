@@ -1,0 +1,34 @@
+import { authRoutes } from '../auth/routes';
+import { bookingRoutes } from '../bookings/routes';
+import { companyRoutes } from '../company/routes';
+import { invoiceRoutes } from '../invoices/routes';
+import { liveRoutes } from '../live/routes';
+import { notificationRoutes } from '../notifications/routes';
+import { partyRoutes } from '../parties/routes';
+import { partnerRoutes } from '../partners/routes';
+import { podRoutes } from '../pods/routes';
+import { rateRoutes } from '../rates/routes';
+import { reportRoutes } from '../reports/routes';
+import { trackingRoutes } from '../tracking/routes';
+import { transferRoutes } from '../transfer/routes';
+import { tripRoutes } from '../trips/routes';
+import type { Router } from './router';
+import { serviceRoutes } from './service-routes';
+
+export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
+  serviceRoutes,
+  authRoutes,
+  companyRoutes,
+  partyRoutes,
+  bookingRoutes,
+  rateRoutes,
+  tripRoutes,
+  podRoutes,
+  trackingRoutes,
+  liveRoutes,
+  invoiceRoutes,
+  partnerRoutes,
+  reportRoutes,
+  transferRoutes,
+  notificationRoutes,
+];

@@ -1,0 +1,27 @@
+import { defineCall } from '@lorrybook/domain/api/call';
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Router } from './router';
+
+const health = defineCall({
+  method: 'GET',
+  path: '/health',
+  summary: 'Answers 200 while the server is ready and its database answers',
+  access: 'public',
+  answer: z.object({ status: z.literal('ok') }),
+});
+
+const openApi = defineCall({
+  method: 'GET',
+  path: '/openapi.json',
+  summary: 'This document',
+  access: 'public',
+});
+
+export function serviceRoutes(router: Router): void {
+  router.direct(health, async () => {
+    await router.services.database.db.execute(sql`select 1`);
+    return { status: 'ok' as const };
+  });
+  router.direct(openApi, async () => router.app.swagger());
+}

@@ -1,0 +1,3 @@
+import type { Router } from '../http/router';
+
+export function liveRoutes(_router: Router): void {}

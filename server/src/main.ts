@@ -1,0 +1,25 @@
+import { type RunningServer, type ServerOptions, startServer } from './server';
+import { type Settings, SetupError } from './settings';
+
+/** Runs the server as this process's whole job: until a signal, and then cleanly down. */
+export async function serveUntilStopped(
+  settings: () => Settings,
+  options: ServerOptions = {}
+): Promise<RunningServer> {
+  try {
+    const server = await startServer(settings(), {
+      onOutboxMail: console.log,
+      ...options,
+    });
+    const signalled = new Promise((stop) =>
+      process.on('SIGINT', stop).on('SIGTERM', stop)
+    );
+    void signalled.then(server.close).then(() => process.exit(0));
+    console.log(`Lorrybook is ready at ${server.services.publicUrl()}`);
+    return server;
+  } catch (error) {
+    if (!(error instanceof SetupError)) throw error;
+    console.error(`Lorrybook cannot start.\n${error.message}`);
+    process.exit(1);
+  }
+}

@@ -1,0 +1,53 @@
+import { openDatabase } from './db/database';
+import { openDiskStore } from './files/disk-store';
+import { createApp, mountRoutes } from './http/app';
+import { openChangeFeed } from './live/change-feed';
+import { openMailer } from './mail/mailer';
+import type { Services } from './services';
+import { type Settings, SetupError } from './settings';
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  /** Finishes the requests in hand, then lets go of the database. */
+  close(): Promise<void>;
+}
+
+export interface ServerOptions {
+  now?: () => Date;
+  /** Hears the subject and recipient of each mail that goes to the local outbox. */
+  onOutboxMail?: (line: string) => void;
+}
+
+export async function startServer(
+  settings: Settings,
+  { now = () => new Date(), onOutboxMail }: ServerOptions = {}
+): Promise<RunningServer> {
+  const app = createApp(settings);
+  const database = await openDatabase(settings, app.log);
+  const close = async (): Promise<void> => {
+    await app.close();
+    await database.close();
+  };
+  try {
+    const services: Services = {
+      settings,
+      database,
+      now,
+      log: app.log,
+      files: openDiskStore(settings.DATA_DIR),
+      mailer: openMailer(settings, onOutboxMail),
+      changes: await openChangeFeed(database, app.log),
+      publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
+    };
+    await mountRoutes(app, services);
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+    return { url: app.listeningOrigin, services, close };
+  } catch (error) {
+    await close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new SetupError(
+      `PORT: ${settings.PORT} is in use. Stop what uses it, or choose another.`
+    );
+  }
+}

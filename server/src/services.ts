@@ -1,0 +1,18 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './db/database';
+import type { FileStore } from './files/file-store';
+import type { ChangeFeed } from './live/change-feed';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+/** Everything outside the process that a capability may use. */
+export interface Services {
+  settings: Settings;
+  database: Database;
+  files: FileStore;
+  mailer: Mailer;
+  changes: ChangeFeed;
+  log: FastifyBaseLogger;
+  now(): Date;
+  publicUrl(): string;
+}

@@ -1,0 +1,63 @@
+import type { Call, CallAnswer, CallInput } from '@lorrybook/domain/api/call';
+import type { Problem } from '@lorrybook/domain/api/problem';
+import { callUrl } from '@lorrybook/domain/api/url';
+import { authCalls, type Tokens } from '@lorrybook/domain/auth/calls';
+
+/** A `FormData` body goes as multipart. */
+type Input<C extends Call> = Omit<CallInput<C>, 'body'> &
+  (CallInput<C> extends { body: infer Body } ? { body: Body | FormData } : unknown);
+
+/** Calls a running server over HTTP, as an outside program would. */
+export class Client {
+  constructor(
+    readonly url: string,
+    public tokens?: Tokens
+  ) {}
+
+  /** The response as it came, whatever its status. */
+  fetch<C extends Call>(call: C, input: Input<C>): Promise<Response> {
+    const { body } = input as { body?: unknown };
+    const isJson = body !== undefined && !(body instanceof FormData);
+    return fetch(this.url + callUrl(call, input as object), {
+      method: call.method,
+      headers: {
+        ...(this.tokens && { authorization: `Bearer ${this.tokens.token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+    });
+  }
+
+  private async fetchSignedIn<C extends Call>(
+    call: C,
+    input: Input<C>
+  ): Promise<Response> {
+    const response = await this.fetch(call, input);
+    if (response.status !== 401 || !this.tokens) return response;
+    const refreshed = await this.fetch(authCalls.refresh, { body: this.tokens });
+    if (!refreshed.ok) return response;
+    this.tokens = (await refreshed.json()) as Tokens;
+    return this.fetch(call, input);
+  }
+
+  /** The answer of a call that must succeed. One with no `answer` schema gives its bytes. */
+  async send<C extends Call>(call: C, input: Input<C>): Promise<CallAnswer<C>> {
+    const response = await this.fetchSignedIn(call, input);
+    if (!response.ok) {
+      throw new Error(
+        `${call.method} ${call.path}: ${response.status} ${await response.text()}`
+      );
+    }
+    const answer = call.answer
+      ? await response.json()
+      : Buffer.from(await response.arrayBuffer());
+    return answer as CallAnswer<C>;
+  }
+
+  /** The problem of a call that must fail. */
+  async refusal<C extends Call>(call: C, input: Input<C>): Promise<Problem> {
+    const response = await this.fetchSignedIn(call, input);
+    if (response.ok) throw new Error(`${call.method} ${call.path} was not refused`);
+    return (await response.json()) as Problem;
+  }
+}

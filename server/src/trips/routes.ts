@@ -1,0 +1,3 @@
+import type { Router } from '../http/router';
+
+export function tripRoutes(_router: Router): void {}
