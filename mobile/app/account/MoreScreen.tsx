@@ -1,0 +1,47 @@
+import { ArrowDownUp } from '@icons/ArrowDownUp';
+import { Bell } from '@icons/Bell';
+import { ChartColumn } from '@icons/ChartColumn';
+import { Contact } from '@icons/Contact';
+import { Handshake } from '@icons/Handshake';
+import { PackageSearch } from '@icons/PackageSearch';
+import { RefreshCw } from '@icons/RefreshCw';
+import { Settings } from '@icons/Settings';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import { MemberCard } from '@/components/account/MemberCard';
+import { Group, LinkRow, Screen } from '@/components/kit';
+import { useNav } from '@/navigation/useNav';
+
+export function MoreScreen(): ReactNode {
+  const nav = useNav();
+  const { member } = useMe();
+  return (
+    <Screen title="More">
+      <MemberCard onPress={() => nav.go('Profile')} />
+      <Group>
+        <LinkRow icon={Bell} label="Inbox" onPress={() => nav.go('Inbox')} />
+        <LinkRow icon={RefreshCw} label="Sync" onPress={() => nav.go('Sync')} />
+      </Group>
+      <Group>
+        <LinkRow icon={Contact} label="Parties" onPress={() => nav.go('Parties')} />
+        <LinkRow icon={Handshake} label="Partners" onPress={() => nav.go('Partners')} />
+        <LinkRow icon={ChartColumn} label="Reports" onPress={() => nav.go('Reports')} />
+        <LinkRow
+          icon={PackageSearch}
+          label="Track a shipment"
+          onPress={() => nav.go('PublicTrack')}
+        />
+      </Group>
+      {member.role === 'admin' && (
+        <Group>
+          <LinkRow icon={Settings} label="Settings" onPress={() => nav.go('Settings')} />
+          <LinkRow
+            icon={ArrowDownUp}
+            label="Import and export"
+            onPress={() => nav.go('Transfer')}
+          />
+        </Group>
+      )}
+    </Screen>
+  );
+}

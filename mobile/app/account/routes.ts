@@ -1,0 +1,22 @@
+import { BlankScreen } from '@/navigation/BlankScreen';
+import type { Routes } from '@/navigation/route';
+import { CompanySetupScreen } from './CompanySetupScreen';
+import { MoreScreen } from './MoreScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { WelcomeScreen } from './WelcomeScreen';
+
+export type AccountParams = {
+  Welcome: undefined;
+  CompanySetup: undefined;
+  More: undefined;
+  Profile: undefined;
+  Inbox: undefined;
+};
+
+export const accountRoutes: Routes<AccountParams> = {
+  Welcome: { screen: WelcomeScreen, path: 'welcome', access: 'signedOut' },
+  CompanySetup: { screen: CompanySetupScreen, path: 'setup', access: 'noCompany' },
+  More: { screen: MoreScreen, path: 'more', tab: 'More', access: 'staff' },
+  Profile: { screen: ProfileScreen, path: 'profile', tab: 'More', access: 'member' },
+  Inbox: { screen: BlankScreen, path: 'inbox', tab: 'More', access: 'member' },
+};

@@ -1,0 +1,118 @@
+import { Building2 } from '@icons/Building2';
+import { Hash } from '@icons/Hash';
+import { Landmark } from '@icons/Landmark';
+import { MapPin } from '@icons/MapPin';
+import { User } from '@icons/User';
+import { Warehouse } from '@icons/Warehouse';
+import { companyCalls, newCompanySchema } from '@lorrybook/domain/company/calls';
+import { type ReactNode, useState } from 'react';
+import { v4 as newId } from 'uuid';
+import { write } from '@/api/queries';
+import {
+  Button,
+  Group,
+  GstinField,
+  Screen,
+  SubmitContext,
+  TextField,
+  useSchemaForm,
+  useSubmit,
+} from '@/components/kit';
+
+interface CompanyFormProps {
+  subtitle: string;
+  actions: ReactNode;
+  /** Above the fields. */
+  children: ReactNode;
+}
+
+export function CompanyForm({ children, ...header }: CompanyFormProps): ReactNode {
+  const [blank] = useState(() => ({
+    id: newId(),
+    name: '',
+    gstin: '',
+    address: '',
+    adminName: '',
+    branch: { id: newId(), name: '', code: '', city: '' },
+  }));
+  const form = useSchemaForm(newCompanySchema, blank);
+  const { control } = form;
+  const { submit, busy } = useSubmit(form, async (body) => {
+    await write(companyCalls.create, { body });
+  });
+  return (
+    <Screen
+      title="Your company"
+      {...header}
+      footer={<Button label="Create company" busy={busy} onPress={submit} />}
+    >
+      {children}
+      <SubmitContext value={submit}>
+        <Group note="These print on your lorry receipts and invoices.">
+          <TextField
+            control={control}
+            name="name"
+            label="Company name"
+            placeholder="As on your GST certificate"
+            icon={Building2}
+            autoCapitalize="words"
+            stacked
+          />
+          <GstinField
+            control={control}
+            name="gstin"
+            label="GSTIN"
+            icon={Landmark}
+            stacked
+          />
+          <TextField
+            control={control}
+            name="address"
+            label="Address"
+            placeholder="Street, city and PIN code"
+            icon={MapPin}
+            multiline
+          />
+          <TextField
+            control={control}
+            name="adminName"
+            label="Your name"
+            placeholder="Optional"
+            icon={User}
+            autoCapitalize="words"
+            stacked
+          />
+        </Group>
+        <Group
+          title="First branch"
+          note="Every LR number from this branch starts with its code."
+        >
+          <TextField
+            control={control}
+            name="branch.name"
+            label="Branch name"
+            placeholder="Pune"
+            icon={Warehouse}
+            autoCapitalize="words"
+          />
+          <TextField
+            control={control}
+            name="branch.code"
+            label="Branch code"
+            placeholder="PUN"
+            icon={Hash}
+            autoCapitalize="characters"
+          />
+          <TextField
+            control={control}
+            name="branch.city"
+            label="City"
+            placeholder="Same as its name"
+            icon={MapPin}
+            autoCapitalize="words"
+          />
+        </Group>
+      </SubmitContext>
+    </Screen>
+  );
+}

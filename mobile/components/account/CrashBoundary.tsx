@@ -1,0 +1,33 @@
+import { TriangleAlert } from '@icons/TriangleAlert';
+import { Component, type ReactNode } from 'react';
+import { EmptyState, Screen } from '@/components/kit';
+
+interface CrashBoundaryProps {
+  children: ReactNode;
+}
+
+/** Around each screen, so that Back and the tabs survive its crash, and around the app. */
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <Screen title="Sorry">
+        <EmptyState
+          icon={TriangleAlert}
+          title="This screen stopped working"
+          message="What you saved is safe, and anything waiting to be sent is still waiting."
+          action={{
+            label: 'Try again',
+            onPress: () => this.setState({ crashed: false }),
+          }}
+        />
+      </Screen>
+    );
+  }
+}

@@ -1,0 +1,31 @@
+import { ChevronRight } from '@icons/ChevronRight';
+import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import { Caption, Card, Column, Strong } from '@/components/kit';
+import { Avatar } from './Avatar';
+
+/** Who is signed in. With `onPress` it leads to Profile. */
+export function MemberCard({ onPress }: { onPress?: () => void }): ReactNode {
+  const { member, company } = useMe();
+  return (
+    <Card
+      flexDirection="row"
+      alignItems="center"
+      gap={12}
+      label={`Profile of ${member.name}`}
+      onPress={onPress}
+    >
+      <Avatar name={member.name} size={52} />
+      <Column flex={1}>
+        <Strong fontSize={18} lineHeight={24} numberOfLines={2}>
+          {member.name}
+        </Strong>
+        <Caption numberOfLines={2}>
+          {ROLE_LABELS[member.role]} · {company.name}
+        </Caption>
+      </Column>
+      {onPress && <ChevronRight size={18} color="$inkSoft" />}
+    </Card>
+  );
+}

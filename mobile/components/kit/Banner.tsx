@@ -1,0 +1,53 @@
+import { Info } from '@icons/Info';
+import type { ReactNode } from 'react';
+import { usePalette } from '@/theme/appearance';
+import { TOUCH } from '@/theme/metrics';
+import { type Tone, wash } from '@/theme/palette';
+import { Button } from './Button';
+import type { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Caption, Strong } from './text';
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+}
+
+interface BannerProps {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: Icon;
+  action?: Action;
+}
+
+/** Says something that lasts, such as Offline. */
+export function Banner({
+  title,
+  message,
+  tone = 'waiting',
+  icon: Glyph = Info,
+  action,
+}: BannerProps): ReactNode {
+  const ink = usePalette()[tone];
+  return (
+    <Row
+      role={tone === 'fault' ? 'alert' : 'status'}
+      gap={10}
+      minHeight={TOUCH}
+      paddingLeft={12}
+      paddingRight={action ? 0 : 12}
+      borderRadius="$card"
+      backgroundColor={wash(ink)}
+    >
+      <Glyph size={20} color={ink} />
+      <Column flex={1} paddingVertical={10}>
+        <Strong color={ink} fontSize={14} lineHeight={20}>
+          {title}
+        </Strong>
+        {message ? <Caption color="$ink">{message}</Caption> : null}
+      </Column>
+      {action && <Button kind="plain" size="small" {...action} />}
+    </Row>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { usePalette } from '@/theme/appearance';
+import { RADIUS, TOUCH } from '@/theme/metrics';
+import { wash } from '@/theme/palette';
+import type { Icon } from './icon';
+import { Strong } from './text';
+
+const HEIGHTS = { small: TOUCH, regular: 50, large: 64 };
+const TEXT_SIZES = { small: 14, regular: 16, large: 19 };
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  kind?: 'primary' | 'secondary' | 'danger' | 'plain';
+  /** `large` is the driver's next action. */
+  size?: keyof typeof HEIGHTS;
+  icon?: Icon;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shares the width of a `Row` with its neighbours. */
+  grow?: boolean;
+  /** What a screen reader says, where the label alone is ambiguous. */
+  spokenLabel?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  size = 'regular',
+  icon: Glyph,
+  busy = false,
+  disabled = false,
+  grow = false,
+  spokenLabel = label,
+}: ButtonProps): ReactNode {
+  const palette = usePalette();
+  const [fill, ink] = {
+    primary: [palette.marigold, palette.onMarigold],
+    secondary: [palette.raised, palette.ink],
+    danger: [wash(palette.fault), palette.fault],
+    plain: ['transparent', palette.marigold],
+  }[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={({ pressed }) => ({
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        flexGrow: grow ? 1 : 0,
+        maxWidth: '100%',
+        gap: 8,
+        minHeight: HEIGHTS[size],
+        paddingHorizontal: size === 'small' ? 12 : 16,
+        paddingVertical: 8,
+        borderRadius: RADIUS,
+        backgroundColor: fill,
+        outlineOffset: 2,
+        opacity: disabled ? 0.45 : pressed ? 0.7 : 1,
+      })}
+    >
+      {busy ? (
+        <ActivityIndicator color={ink} aria-hidden />
+      ) : (
+        Glyph && <Glyph size={size === 'large' ? 24 : 20} color={ink} />
+      )}
+      <Strong color={ink} fontSize={TEXT_SIZES[size]} textAlign="center">
+        {label}
+      </Strong>
+    </Pressable>
+  );
+}

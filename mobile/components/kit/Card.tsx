@@ -1,0 +1,64 @@
+import { type GetProps, styled } from '@tamagui/core';
+import { type ReactNode, useState } from 'react';
+import { Animated, Platform, Pressable } from 'react-native';
+import { RADIUS } from '@/theme/metrics';
+import { Column } from './layout';
+
+const Surface = styled(Column, {
+  backgroundColor: '$card',
+  borderRadius: RADIUS,
+  borderWidth: 1.5,
+  borderColor: 'transparent',
+  padding: 14,
+  gap: 8,
+});
+
+type CardProps = Omit<GetProps<typeof Surface>, 'onPress' | 'onLongPress'> & {
+  onPress?: () => unknown;
+  onLongPress?: () => unknown;
+  /** The spoken name of a pressable card, in place of all of its text. */
+  label?: string;
+  /** Makes a pressable card a checkbox. */
+  checked?: boolean;
+};
+
+export function Card({
+  onPress,
+  onLongPress,
+  label,
+  checked,
+  ...surface
+}: CardProps): ReactNode {
+  const [scale] = useState(() => new Animated.Value(1));
+  if (!onPress) return <Surface {...surface} />;
+
+  const springTo = (toValue: number): void =>
+    Animated.spring(scale, {
+      toValue,
+      speed: 40,
+      bounciness: 6,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  return (
+    <Pressable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      onPressIn={() => springTo(0.975)}
+      onPressOut={() => springTo(1)}
+      style={{ borderRadius: RADIUS, outlineOffset: 0 }}
+    >
+      {({ pressed }) => (
+        <Animated.View style={{ transform: [{ scale }] }}>
+          <Surface
+            backgroundColor={pressed ? '$raised' : '$card'}
+            borderColor={checked ? '$marigold' : 'transparent'}
+            {...surface}
+          />
+        </Animated.View>
+      )}
+    </Pressable>
+  );
+}

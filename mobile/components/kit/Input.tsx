@@ -1,0 +1,32 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { usePalette, useScheme } from '@/theme/appearance';
+import { FONTS } from '@/theme/fonts';
+import { TOUCH } from '@/theme/metrics';
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** A bare text input in the app's type and colours. */
+export function Input({ style, ...props }: InputProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <TextInput
+      autoCorrect={false}
+      placeholderTextColor={`${palette.inkSoft}CC`}
+      selectionColor={palette.marigold}
+      keyboardAppearance={useScheme()}
+      {...props}
+      style={[
+        {
+          minWidth: 0,
+          minHeight: TOUCH,
+          padding: 0,
+          fontFamily: FONTS.medium,
+          fontSize: 16,
+          color: props.readOnly ? palette.inkSoft : palette.ink,
+        },
+        style,
+      ]}
+    />
+  );
+}

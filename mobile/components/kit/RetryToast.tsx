@@ -1,0 +1,61 @@
+import { CircleAlert } from '@icons/CircleAlert';
+import { X } from '@icons/X';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MARGIN, SHEET_WIDTH } from '@/theme/metrics';
+import { Button } from './Button';
+import { Column, Row } from './layout';
+import { Pill } from './Pill';
+import { useIsTopLayer } from './sheet/layers';
+import { Body } from './text';
+import { useRetryOffer, withdrawRetryOffer } from './toast';
+
+/**
+ * The system's toasts hold no button, so this one is ours. The app and each open sheet
+ * mount one, and only the topmost shows.
+ */
+export function RetryToast(): ReactNode {
+  const { offer } = useRetryOffer();
+  const { top } = useSafeAreaInsets();
+  const onTop = useIsTopLayer();
+  if (!offer || !onTop) return null;
+
+  const retry = (): void => {
+    withdrawRetryOffer();
+    offer.retry();
+  };
+  return (
+    <Column
+      position="absolute"
+      top={top + 8}
+      left={MARGIN}
+      right={MARGIN}
+      alignItems="center"
+      pointerEvents="box-none"
+    >
+      <Row
+        role="alert"
+        width="100%"
+        maxWidth={SHEET_WIDTH}
+        paddingLeft={14}
+        borderRadius="$card"
+        borderWidth={1}
+        borderColor="$fault"
+        backgroundColor="$card"
+      >
+        <CircleAlert size={20} color="$fault" />
+        <Body
+          flex={1}
+          fontSize={14}
+          lineHeight={20}
+          paddingVertical={12}
+          paddingLeft={10}
+        >
+          {offer.message}
+        </Body>
+        <Button kind="plain" size="small" label="Retry" onPress={retry} />
+        <Pill kind="plain" icon={X} label="Dismiss" onPress={withdrawRetryOffer} />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,92 @@
+import { type ReactNode, useContext, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, MARGIN } from '@/theme/metrics';
+import { BodyPaddingContext, FrameContext } from './frame';
+import { Column, Divider } from './layout';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** `scroll` pads and spaces its children. `list` holds a `PagedList`. `fill` just pads. */
+  body?: 'scroll' | 'list' | 'fill';
+  /** Stays under the title while the body scrolls, such as a search box. */
+  toolbar?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** Pull to refresh, for a `scroll` body. */
+  onRefresh?: () => unknown;
+  /** Off while a finger draws, as on the signature pad. */
+  scrollEnabled?: boolean;
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+export function Screen({
+  body = 'scroll',
+  toolbar,
+  footer,
+  onRefresh,
+  scrollEnabled,
+  maxWidth = COLUMN_WIDTH,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const { tabBarHeight } = useContext(FrameContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const refreshControl = useRefreshControl(onRefresh);
+
+  const gutter = Math.max(MARGIN + insets.left, (width - maxWidth) / 2);
+  const barHeight = tabBarHeight + insets.bottom;
+  const paddingBottom = footer ? MARGIN : barHeight + MARGIN;
+  const padding = useMemo(
+    () => ({ paddingHorizontal: gutter, paddingBottom }),
+    [gutter, paddingBottom]
+  );
+
+  return (
+    <Column flex={1} backgroundColor="$ground" paddingTop={insets.top + 8}>
+      <Column gap={8} paddingHorizontal={gutter} paddingBottom={8}>
+        <ScreenHeader {...header} />
+        {toolbar}
+      </Column>
+      {body === 'scroll' ? (
+        <KeyboardAwareScrollView
+          style={{ flex: 1 }}
+          contentContainerStyle={{ ...padding, flexGrow: 1, paddingTop: 4, gap: MARGIN }}
+          bottomOffset={(footer ? footerHeight : 0) + 40}
+          keyboardShouldPersistTaps="handled"
+          scrollEnabled={scrollEnabled}
+          refreshControl={refreshControl}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <Column flex={1} {...(body === 'fill' && { ...padding, gap: MARGIN })}>
+          <BodyPaddingContext value={padding}>{children}</BodyPaddingContext>
+        </Column>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: barHeight }}>
+          <Column backgroundColor="$ground" paddingBottom={barHeight}>
+            <Divider />
+            <Column
+              gap={8}
+              paddingHorizontal={gutter}
+              paddingVertical={12}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </Column>
+          </Column>
+        </KeyboardStickyView>
+      ) : null}
+    </Column>
+  );
+}

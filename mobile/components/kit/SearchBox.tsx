@@ -1,0 +1,50 @@
+import { Search } from '@icons/Search';
+import { X } from '@icons/X';
+import { type ReactNode, useState } from 'react';
+import { Input } from './Input';
+import { Row } from './layout';
+import { Pill } from './Pill';
+
+interface SearchBoxProps {
+  /** Its spoken name, and its placeholder unless one is given. */
+  label: string;
+  placeholder?: string;
+  value: string;
+  onChange: (text: string) => void;
+  onSubmit?: () => void;
+  autoFocus?: boolean;
+}
+
+export function SearchBox({
+  label,
+  placeholder = label,
+  value,
+  onChange,
+  onSubmit,
+  autoFocus,
+}: SearchBoxProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  return (
+    <Row gap={8} paddingLeft={14} borderRadius="$card" backgroundColor="$raised">
+      <Search size={18} color={focused ? '$marigold' : '$inkSoft'} />
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        maxLength={100}
+        style={{ flex: 1 }}
+      />
+      {value ? (
+        <Pill kind="plain" icon={X} label="Clear" onPress={() => onChange('')} />
+      ) : null}
+    </Row>
+  );
+}

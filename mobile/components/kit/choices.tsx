@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { usePalette } from '@/theme/appearance';
+import { PILL, RADIUS, TOUCH } from '@/theme/metrics';
+import { Row } from './layout';
+import { Strong } from './text';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  /** A second line, where the options are shown in a sheet. */
+  detail?: string;
+}
+
+interface ChoiceProps<T> {
+  /** The spoken name of the group. */
+  label: string;
+  options: readonly Option<T>[];
+  value: T | null | undefined;
+  onChange: (value: T) => void;
+}
+
+/** Options from a table of labels, such as `ROLE_LABELS`. */
+export function optionsOf<T extends string>(labels: Record<T, string>): Option<T>[] {
+  return (Object.keys(labels) as T[]).map((value) => ({ value, label: labels[value] }));
+}
+
+interface ChipProps {
+  label: string;
+  onPress: () => unknown;
+  /** Left out, the chip is a plain button, such as a suggestion. */
+  selected?: boolean;
+}
+
+export function Chip({ label, onPress, selected }: ChipProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={({ pressed }) => ({
+        justifyContent: 'center',
+        minHeight: TOUCH,
+        maxWidth: '100%',
+        paddingHorizontal: 16,
+        borderRadius: PILL,
+        backgroundColor: selected ? palette.ink : palette.raised,
+        opacity: pressed ? 0.6 : 1,
+      })}
+    >
+      <Strong fontSize={14} color={selected ? '$ground' : '$ink'} numberOfLines={1}>
+        {label}
+      </Strong>
+    </Pressable>
+  );
+}
+
+/** One of many short options, wrapping over lines. */
+export function Chips<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label={label} flexWrap="wrap" gap={8}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** One of two to four options, side by side. */
+export function Segmented<T>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<T>): ReactNode {
+  const palette = usePalette();
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      alignItems="stretch"
+      padding={2}
+      borderRadius="$card"
+      backgroundColor="$raised"
+    >
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => ({
+              flexGrow: 1,
+              flexShrink: 1,
+              justifyContent: 'center',
+              minHeight: TOUCH,
+              paddingHorizontal: 8,
+              borderRadius: RADIUS - 2,
+              backgroundColor: selected ? palette.ink : 'transparent',
+              opacity: pressed ? 0.6 : 1,
+            })}
+          >
+            <Strong
+              fontSize={14}
+              lineHeight={18}
+              textAlign="center"
+              color={selected ? '$ground' : '$inkSoft'}
+            >
+              {option.label}
+            </Strong>
+          </Pressable>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,133 @@
+import { ChevronRight } from '@icons/ChevronRight';
+import type { ReactNode, Ref } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { View } from 'react-native';
+import { MARGIN, ROW_HEIGHT } from '@/theme/metrics';
+import type { Icon } from '../icon';
+import { Column, Row } from '../layout';
+import { PressableRow } from '../rows';
+import { Body, Caption } from '../text';
+
+export interface FieldLook {
+  label: string;
+  icon?: Icon;
+  /** Help under the row, until an error takes its place. */
+  hint?: string;
+  placeholder?: string;
+  disabled?: boolean;
+}
+
+/** What ties a field to its form. */
+export interface Bound<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+interface FieldNoteProps {
+  error?: string;
+  warning?: string;
+  hint?: string;
+}
+
+export function FieldNote({ error, warning, hint }: FieldNoteProps): ReactNode {
+  const note = error ?? warning ?? hint;
+  if (!note) return null;
+  return (
+    <Caption
+      role={error ? 'alert' : undefined}
+      color={error ? '$fault' : warning ? '$waiting' : '$inkSoft'}
+      paddingBottom={10}
+    >
+      {note}
+    </Caption>
+  );
+}
+
+interface FieldRowProps extends FieldLook, FieldNoteProps {
+  focused?: boolean;
+  /** The label above the value, which leaves a long value the whole width. */
+  stacked?: boolean;
+  children: ReactNode;
+}
+
+/** Icon, label and control on one line, with the error under them. */
+export function FieldRow({
+  label,
+  icon: Glyph,
+  focused = false,
+  stacked = false,
+  error,
+  warning,
+  hint,
+  children,
+}: FieldRowProps): ReactNode {
+  const accent = error ? '$fault' : focused ? '$marigold' : undefined;
+  return (
+    <Column paddingHorizontal={MARGIN}>
+      <Row gap={12} minHeight={ROW_HEIGHT}>
+        {Glyph && <Glyph size={20} color={accent ?? '$inkSoft'} />}
+        {stacked ? (
+          <Column flex={1} paddingTop={10}>
+            <Caption color={accent ?? '$inkSoft'} marginBottom={-6}>
+              {label}
+            </Caption>
+            {children}
+          </Column>
+        ) : (
+          <>
+            <Body
+              color={accent ?? '$ink'}
+              flexShrink={0}
+              maxWidth="55%"
+              paddingVertical={8}
+            >
+              {label}
+            </Body>
+            {children}
+          </>
+        )}
+      </Row>
+      <FieldNote error={error} warning={warning} hint={hint} />
+    </Column>
+  );
+}
+
+export interface PickRowProps extends FieldLook {
+  value: string | null | undefined;
+  /** A second line under the value. */
+  detail?: string;
+  error?: string;
+  onPress: () => void;
+  /** Pass a form field's `ref`, and a failed save brings the row into view. */
+  ref?: Ref<View>;
+}
+
+/** A row that shows a chosen value, and opens whatever chooses it. */
+export function PickRow({
+  value,
+  detail,
+  placeholder = 'Choose',
+  onPress,
+  ref,
+  ...row
+}: PickRowProps): ReactNode {
+  return (
+    <PressableRow ref={ref} disabled={row.disabled} onPress={onPress}>
+      <FieldRow {...row}>
+        <Column flex={1} paddingVertical={8}>
+          <Body textAlign="right" numberOfLines={2} color={value ? '$ink' : '$inkSoft'}>
+            {value || placeholder}
+          </Body>
+          {detail ? (
+            <Caption textAlign="right" numberOfLines={1}>
+              {detail}
+            </Caption>
+          ) : null}
+        </Column>
+        <Column marginLeft={-6} marginRight={-4}>
+          <ChevronRight size={18} color="$inkSoft" />
+        </Column>
+      </FieldRow>
+    </PressableRow>
+  );
+}

@@ -1,0 +1,43 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+import { createContext } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useAction } from '../useAction';
+
+/** Within it, Enter in a one-line field submits. */
+export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
+
+/** Puts a refusal's errors on the fields that they name. False if it names none of them. */
+export function showFieldErrors<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  error: unknown
+): boolean {
+  if (!(error instanceof Refusal)) return false;
+  // An error on a value that has no field, such as an id, would be seen by nobody.
+  const shown = (error.extras.errors ?? []).filter(({ path }) =>
+    form.control._names.mount.has(path)
+  );
+  shown.forEach(({ path, message }, index) => {
+    form.setError(path as Path<Values>, { message }, { shouldFocus: index === 0 });
+  });
+  return shown.length > 0;
+}
+
+/**
+ * Checks the form, then saves. A refusal lands on its field, and any other failure in a
+ * toast with Retry. Either way the form stays filled.
+ */
+export function useSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => unknown
+): { submit: () => Promise<void>; busy: boolean } {
+  const { run, busy } = useAction(() =>
+    form.handleSubmit(async (values) => {
+      try {
+        await save(values);
+      } catch (error) {
+        if (!showFieldErrors(form, error)) throw error;
+      }
+    })()
+  );
+  return { submit: () => run(), busy };
+}

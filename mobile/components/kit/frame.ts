@@ -1,0 +1,22 @@
+import { createContext, type ReactNode } from 'react';
+import { MARGIN } from '@/theme/metrics';
+
+/** What the navigator tells the screen that it holds. */
+export interface Frame {
+  /** Left out on a tab's own screen. */
+  onBack?: () => void;
+  /** Zero where there is no tab bar. */
+  tabBarHeight: number;
+  /** False while another screen is over it. */
+  focused?: boolean;
+  /** Shown under every screen's title. */
+  banner?: ReactNode;
+}
+
+export const FrameContext = createContext<Frame>({ tabBarHeight: 0 });
+
+/** The padding that keeps scrolling content in its column and clear of the bars. */
+export const BodyPaddingContext = createContext({
+  paddingHorizontal: MARGIN,
+  paddingBottom: MARGIN,
+});

@@ -1,0 +1,50 @@
+export { usePalette } from '@/theme/appearance';
+export type { Tone } from '@/theme/palette';
+export { Badge } from './Badge';
+export { type Action, Banner } from './Banner';
+export { Button, type ButtonProps } from './Button';
+export { Card } from './Card';
+export { Chip, Chips, type Option, optionsOf, Segmented } from './choices';
+export { ProgressBar, type Summary, SummaryCards } from './figures';
+export { ChoiceRow, ChoiceSheet } from './form/ChoiceRow';
+export {
+  ChoiceField,
+  DateField,
+  SegmentedField,
+  StateField,
+  SwitchField,
+} from './form/choice-fields';
+export { DateRow } from './form/DateRow';
+export {
+  type Bound,
+  type FieldLook,
+  FieldNote,
+  FieldRow,
+  PickRow,
+} from './form/FieldRow';
+export { InputRow } from './form/InputRow';
+export { AmountField, NumberField, RupeesField } from './form/number-fields';
+export { EmailField, GstinField, PhoneField, TextField } from './form/text-fields';
+export { useSchemaForm } from './form/useSchemaForm';
+export { SubmitContext, showFieldErrors, useSubmit } from './form/useSubmit';
+export { Group, Section } from './Group';
+export { Input } from './Input';
+export type { Icon } from './icon';
+export { Column, Divider, Row } from './layout';
+export { PagedList } from './list/PagedList';
+export { type PagedSource, wholeList } from './list/paged-source';
+export { type SwipeAction, SwipeActions } from './list/SwipeActions';
+export { Pill } from './Pill';
+export { LinkRow, PressableRow, SwitchRow, ValueRow } from './rows';
+export { Screen } from './Screen';
+export { SearchBox } from './SearchBox';
+export { chooseAction, confirm } from './sheet/action-sheet';
+export { FormSheet } from './sheet/FormSheet';
+export { OptionRow } from './sheet/OptionRow';
+export { PickerSheet } from './sheet/PickerSheet';
+export { ReasonSheet } from './sheet/ReasonSheet';
+export { Sheet } from './sheet/Sheet';
+export { EmptyState, Loaded, Loading, Unavailable } from './states';
+export { Amount, Body, Caption, Heading, Strong, Title } from './text';
+export { toastDone, toastFailure } from './toast';
+export { useAction } from './useAction';

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { messageOf } from '@/lib/errors';
+import { Banner } from '../Banner';
+import { Loading, type QueryStatus } from '../states';
+
+/** A list that arrives page by page. */
+export interface PagedSource<T> extends QueryStatus {
+  items: readonly T[];
+  isPending: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage: () => unknown;
+}
+
+/** A list that is all here already. */
+export function wholeList<T>(items: readonly T[]): PagedSource<T> {
+  return {
+    items,
+    error: null,
+    fetchStatus: 'idle',
+    isPending: false,
+    hasNextPage: false,
+    isFetchingNextPage: false,
+    fetchNextPage: () => {},
+    refetch: () => {},
+  };
+}
+
+export function loadMore(source: PagedSource<unknown>): void {
+  if (source.hasNextPage && !source.isFetchingNextPage) source.fetchNextPage();
+}
+
+export function ListEnd({ source }: { source: PagedSource<unknown> }): ReactNode {
+  if (source.isFetchingNextPage) return <Loading />;
+  if (!source.isFetchNextPageError) return null;
+  return (
+    <Banner
+      tone="fault"
+      title="Could not load more"
+      message={messageOf(source.error)}
+      action={{ label: 'Retry', onPress: () => loadMore(source) }}
+    />
+  );
+}

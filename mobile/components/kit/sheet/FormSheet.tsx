@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Button } from '../Button';
+import { SubmitContext, useSubmit } from '../form/useSubmit';
+import { confirmDiscard } from './action-sheet';
+import { Sheet } from './Sheet';
+
+interface FormSheetProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The sheet closes once this resolves. If it throws, the form stays filled. */
+  onSave: (values: Output) => unknown;
+  onClose: () => void;
+  action?: string;
+  danger?: boolean;
+  /** Under the main button, such as Delete. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A small form in a sheet. It asks before typed text is lost, and Enter saves. */
+export function FormSheet<Values extends FieldValues, Output>({
+  title,
+  form,
+  onSave,
+  onClose,
+  action = 'Save',
+  danger = false,
+  footer,
+  children,
+}: FormSheetProps<Values, Output>): ReactNode {
+  const { submit, busy } = useSubmit(form, async (values) => {
+    await onSave(values);
+    onClose();
+  });
+  const mayClose = form.formState.isDirty ? confirmDiscard : undefined;
+  return (
+    <Sheet title={title} onClose={onClose} mayClose={mayClose}>
+      <SubmitContext value={submit}>{children}</SubmitContext>
+      <Button
+        label={action}
+        kind={danger ? 'danger' : 'primary'}
+        busy={busy}
+        onPress={submit}
+      />
+      {footer}
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { SearchX } from '@icons/SearchX';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Searching } from '@/hooks/useSearch';
+import { MARGIN } from '@/theme/metrics';
+import { Column, Divider } from '../layout';
+import { ListEnd, loadMore, type PagedSource } from '../list/paged-source';
+import type { RowProps } from '../rows';
+import { SearchBox } from '../SearchBox';
+import { EmptyState, Unavailable } from '../states';
+import { OptionRow } from './OptionRow';
+import { SheetFrame } from './SheetFrame';
+
+interface PickerSheetProps<T> {
+  title: string;
+  search: Searching;
+  searchLabel?: string;
+  /** A result of `usePages`, or `wholeList(items)`. */
+  source: PagedSource<T>;
+  keyOf: (item: T) => string;
+  describe: (item: T) => RowProps;
+  selectedKey?: string | null;
+  /** The sheet closes after this. */
+  onPick: (item: T) => void;
+  onClose: () => void;
+  /** Above the list, such as an "Add" row, and any sheet that it opens. */
+  header?: ReactNode;
+  emptyMessage?: string;
+}
+
+/** Picks one of any number of things, by search. Enter takes the first match. */
+export function PickerSheet<T>({
+  title,
+  search,
+  searchLabel = 'Search',
+  source,
+  keyOf,
+  describe,
+  selectedKey,
+  onPick,
+  onClose,
+  header,
+  emptyMessage,
+}: PickerSheetProps<T>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const pick = (item: T): void => {
+    onPick(item);
+    onClose();
+  };
+  const pickFirst = (): void => {
+    const [first] = source.items;
+    const caughtUp = search.settled && source.fetchStatus !== 'fetching';
+    if (first !== undefined && caughtUp) pick(first);
+  };
+  return (
+    <SheetFrame tall title={title} onClose={onClose}>
+      <Column paddingHorizontal={MARGIN} paddingBottom={8}>
+        <SearchBox
+          autoFocus
+          label={searchLabel}
+          value={search.text}
+          onChange={search.setText}
+          onSubmit={pickFirst}
+        />
+      </Column>
+      {header}
+      <BottomSheetFlatList
+        data={source.items}
+        keyExtractor={keyOf}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
+        renderItem={({ item }: { item: T }) => (
+          <OptionRow
+            {...describe(item)}
+            selected={keyOf(item) === selectedKey}
+            onPress={() => pick(item)}
+          />
+        )}
+        ItemSeparatorComponent={Rule}
+        onEndReached={() => loadMore(source)}
+        ListFooterComponent={<ListEnd source={source} />}
+        ListEmptyComponent={
+          source.isPending || source.error ? (
+            <Unavailable query={source} />
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title={search.q ? 'No matches' : 'Nothing to choose yet'}
+              message={emptyMessage}
+            />
+          )
+        }
+      />
+    </SheetFrame>
+  );
+}
+
+function Rule(): ReactNode {
+  return <Divider marginLeft={MARGIN} />;
+}

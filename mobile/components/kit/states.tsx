@@ -1,0 +1,93 @@
+import { CircleAlert } from '@icons/CircleAlert';
+import { CloudOff } from '@icons/CloudOff';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { messageOf } from '@/lib/errors';
+import { usePalette } from '@/theme/appearance';
+import type { Action } from './Banner';
+import { Button } from './Button';
+import type { Icon } from './icon';
+import { Column } from './layout';
+import { Body, Heading } from './text';
+
+export interface EmptyStateProps {
+  icon: Icon;
+  title: string;
+  message?: string;
+  action?: Action & { kind?: 'primary' | 'secondary' };
+}
+
+export function EmptyState({
+  icon: Glyph,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  return (
+    <Column alignItems="center" gap={8} paddingVertical={48} paddingHorizontal={16}>
+      <Column padding={20} marginBottom={8} borderRadius="$pill" backgroundColor="$card">
+        <Glyph size={32} color="$inkSoft" />
+      </Column>
+      <Heading aria-level={2} textAlign="center">
+        {title}
+      </Heading>
+      {message ? (
+        <Body color="$inkSoft" textAlign="center" maxWidth={340}>
+          {message}
+        </Body>
+      ) : null}
+      {action && (
+        <Column marginTop={12} minWidth={160}>
+          <Button {...action} />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+export function Loading(): ReactNode {
+  return (
+    <Column padding={32}>
+      <ActivityIndicator aria-label="Loading" color={usePalette().inkSoft} />
+    </Column>
+  );
+}
+
+/** What the states below need of a react-query result. */
+export interface QueryStatus {
+  error: unknown;
+  fetchStatus: 'fetching' | 'paused' | 'idle';
+  refetch: () => unknown;
+}
+
+/** Stands in for data that is not here: it is on its way, it failed, or we are offline. */
+export function Unavailable({ query }: { query: QueryStatus }): ReactNode {
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Not saved on this device"
+        message="It will load as soon as you have a connection."
+      />
+    );
+  }
+  if (!query.error || query.fetchStatus === 'fetching') return <Loading />;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title="Could not load this"
+      message={messageOf(query.error)}
+      action={{ label: 'Retry', kind: 'secondary', onPress: () => query.refetch() }}
+    />
+  );
+}
+
+interface LoadedProps<T> {
+  query: QueryStatus & { data: T | undefined };
+  children: (data: T) => ReactNode;
+}
+
+/** Draws a query's data once there is any, cached or fresh. */
+export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
+  return query.data === undefined ? <Unavailable query={query} /> : children(query.data);
+}

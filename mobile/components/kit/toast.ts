@@ -1,0 +1,26 @@
+import { toast } from 'burnt';
+import { create } from 'zustand';
+import { isWorthRetrying, messageOf } from '@/lib/errors';
+
+export const useRetryOffer = create<{
+  offer: { message: string; retry: () => unknown } | null;
+}>(() => ({ offer: null }));
+
+export function withdrawRetryOffer(): void {
+  useRetryOffer.setState({ offer: null });
+}
+
+// Android shows only a toast's title, so the whole sentence goes there.
+export function toastDone(title: string): void {
+  toast({ title, preset: 'done', duration: 2.5, haptic: 'success' });
+}
+
+/** Shows why something failed, with Retry where trying again could help. */
+export function toastFailure(error: unknown, retry?: () => unknown): void {
+  const message = messageOf(error);
+  if (retry && isWorthRetrying(error)) {
+    useRetryOffer.setState({ offer: { message, retry } });
+  } else {
+    toast({ title: message, preset: 'error', duration: 6, haptic: 'error' });
+  }
+}

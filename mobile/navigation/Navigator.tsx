@@ -1,0 +1,79 @@
+import type { Me } from '@lorrybook/domain/auth/calls';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { type ComponentType, type ReactNode, useState } from 'react';
+import { usePalette } from '@/theme/appearance';
+import { TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { linking, takeOpeningLink } from './linking';
+import type { ScreenName } from './params';
+import { mayReach, rootFor, rootsOf, tabsOf } from './reach';
+import { ROUTES } from './routes';
+import { Scene } from './Scene';
+import { TabBar } from './TabBar';
+import { trailRouter } from './trail-router';
+
+const Tabs = createBottomTabNavigator<ParamListBase>();
+
+interface NavigatorProps {
+  me: Me | null;
+  /** Shown under the title of every screen. */
+  banner?: ReactNode;
+  /** What needs to navigate, and belongs to no screen. */
+  children?: ReactNode;
+}
+
+/** One tab navigator holds every screen that this person may reach. Key it by their role. */
+export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
+  const { ground } = usePalette();
+  const [initialState] = useState(() => (me?.member ? takeOpeningLink() : undefined));
+  const tabs = tabsOf(me);
+  const roots = rootsOf(me);
+  const details = (Object.keys(ROUTES) as ScreenName[]).filter(
+    (name) => !roots.includes(name) && mayReach(me, ROUTES[name].access)
+  );
+  const rootOf = (name: string): string =>
+    rootFor(name, ROUTES[name as ScreenName].tab, roots);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      theme={{ ...DarkTheme, colors: { ...DarkTheme.colors, background: ground } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        UNSTABLE_router={(router) => trailRouter(router, rootOf)}
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) =>
+          tabs.length > 0 && (
+            <TabBar
+              tabs={tabs}
+              lit={rootOf(state.routeNames[state.index] ?? 'Trips')}
+              onOpen={(tab) => navigation.navigate(tab)}
+            />
+          )
+        }
+      >
+        {[...roots, ...details].map((name) => (
+          <Tabs.Screen key={name} name={name}>
+            {({ route, navigation }) => (
+              <Scene
+                screen={ROUTES[name].screen as ComponentType<object>}
+                params={route.params}
+                onBack={roots.includes(name) ? undefined : () => navigation.goBack()}
+                tabBarHeight={tabs.length > 0 ? TAB_BAR_HEIGHT : 0}
+                banner={banner}
+              />
+            )}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

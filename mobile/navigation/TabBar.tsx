@@ -1,0 +1,80 @@
+import { CircleUser } from '@icons/CircleUser';
+import { LayoutGrid } from '@icons/LayoutGrid';
+import { Package } from '@icons/Package';
+import { ReceiptIndianRupee } from '@icons/ReceiptIndianRupee';
+import { Truck } from '@icons/Truck';
+import { BlurView } from 'expo-blur';
+import type { ReactNode } from 'react';
+import { Platform, Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Divider, type Icon, Row, Strong } from '@/components/kit';
+import { usePalette, useScheme } from '@/theme/appearance';
+import { RADIUS, SHEET_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import type { TabName } from './route';
+
+const ICONS: Record<TabName, Icon> = {
+  Bookings: Package,
+  Trips: Truck,
+  Invoices: ReceiptIndianRupee,
+  More: LayoutGrid,
+  Profile: CircleUser,
+};
+
+// Android blurs only at a cost that a cheap phone cannot pay, so its bar is nearly solid.
+const VEIL_OPACITY = Platform.OS === 'android' ? 'F5' : 'B3';
+
+interface TabBarProps {
+  tabs: readonly TabName[];
+  lit: string;
+  onOpen: (tab: TabName) => void;
+}
+
+export function TabBar({ tabs, lit, onOpen }: TabBarProps): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BlurView
+      tint={useScheme()}
+      intensity={60}
+      style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}
+    >
+      <Column paddingBottom={bottom} backgroundColor={palette.ground + VEIL_OPACITY}>
+        <Divider />
+        <Row role="tablist" alignSelf="center" width="100%" maxWidth={SHEET_WIDTH}>
+          {tabs.map((tab) => {
+            const Glyph = ICONS[tab];
+            const ink = tab === lit ? palette.marigold : palette.inkSoft;
+            return (
+              <Pressable
+                key={tab}
+                role="tab"
+                aria-label={tab}
+                aria-selected={tab === lit}
+                onPress={() => onOpen(tab)}
+                style={({ pressed }) => ({
+                  flex: 1,
+                  alignItems: 'center',
+                  justifyContent: 'center',
+                  gap: 2,
+                  height: TAB_BAR_HEIGHT - 1,
+                  borderRadius: RADIUS,
+                  opacity: pressed ? 0.6 : 1,
+                })}
+              >
+                <Glyph size={24} color={ink} />
+                <Strong
+                  color={ink}
+                  fontSize={11}
+                  lineHeight={14}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {tab}
+                </Strong>
+              </Pressable>
+            );
+          })}
+        </Row>
+      </Column>
+    </BlurView>
+  );
+}

@@ -1,0 +1,19 @@
+import type { AccountParams } from '@/app/account/routes';
+import type { BookingParams } from '@/app/bookings/routes';
+import type { InvoiceParams } from '@/app/invoices/routes';
+import type { OfficeParams } from '@/app/office/routes';
+import type { SettingsParams } from '@/app/settings/routes';
+import type { SyncParams } from '@/app/sync/routes';
+import type { TrackingParams } from '@/app/tracking/routes';
+import type { TripParams } from '@/app/trips/routes';
+
+export type ScreenParams = BookingParams &
+  TripParams &
+  TrackingParams &
+  InvoiceParams &
+  OfficeParams &
+  SyncParams &
+  AccountParams &
+  SettingsParams;
+
+export type ScreenName = keyof ScreenParams;

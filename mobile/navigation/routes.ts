@@ -1,0 +1,21 @@
+import { accountRoutes } from '@/app/account/routes';
+import { bookingRoutes } from '@/app/bookings/routes';
+import { invoiceRoutes } from '@/app/invoices/routes';
+import { officeRoutes } from '@/app/office/routes';
+import { settingsRoutes } from '@/app/settings/routes';
+import { syncRoutes } from '@/app/sync/routes';
+import { trackingRoutes } from '@/app/tracking/routes';
+import { tripRoutes } from '@/app/trips/routes';
+import type { ScreenParams } from './params';
+import type { Routes } from './route';
+
+export const ROUTES: Routes<ScreenParams> = {
+  ...bookingRoutes,
+  ...tripRoutes,
+  ...trackingRoutes,
+  ...invoiceRoutes,
+  ...officeRoutes,
+  ...syncRoutes,
+  ...accountRoutes,
+  ...settingsRoutes,
+};

@@ -1,0 +1,22 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export interface PickedDocument {
+  name: string;
+  uri: string;
+  size: number | undefined;
+  mimeType: string | undefined;
+  bytes: () => Promise<Uint8Array>;
+}
+
+/** Null if the user picks nothing. */
+export async function pickDocument(mimeTypes: string[]): Promise<PickedDocument | null> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
+  const [picked] = assets ?? [];
+  if (!picked) return null;
+  const { name, uri, size, mimeType, file } = picked;
+  // Only a browser gives `file`.
+  const bytes = async (): Promise<Uint8Array> =>
+    new Uint8Array(await (file ?? new File(uri)).arrayBuffer());
+  return { name, uri, size, mimeType, bytes };
+}

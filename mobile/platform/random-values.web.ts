@@ -1,0 +1,2 @@
+// Browsers have the Web Crypto API already.
+export {};

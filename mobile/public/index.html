@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en-IN">
+  <head>
+    <meta charset="utf-8">
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    >
+    <title>Lorrybook</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: var(--page, #000);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty::after {
+        content: "Opening Lorrybook…";
+        margin: auto;
+        color: #a6a3a0;
+        font: 16px system-ui, sans-serif;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: -2px;
+      }
+      /* A field shows its focus through the row that holds it. */
+      :is(input, textarea, [tabindex="-1"]):focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Lorrybook needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
