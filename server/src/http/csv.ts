@@ -1,0 +1,42 @@
+import { Readable } from 'node:stream';
+import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
+import {
+  BYTE_ORDER_MARK,
+  CSV_MIME_TYPE,
+  type CsvColumn,
+  csvHeading,
+  csvRecords,
+} from '@lorrybook/domain/csv/write';
+import type { FastifyReply } from 'fastify';
+
+const PAGE_ROWS = 1000;
+
+export interface CsvDownload<T> {
+  /** Made by us from plain ASCII, never from a user's text. */
+  name: string;
+  columns: readonly CsvColumn<T>[];
+  /** Opens its own transaction, so that a slow download holds no connection. */
+  readPage(query: PageQuery): Promise<Page<T>>;
+  byteOrderMark?: boolean;
+}
+
+/** Streams a file page by page, as fast as the caller takes it. Return it from `router.direct`. */
+export async function sendCsv<T>(
+  reply: FastifyReply,
+  { name, columns, readPage, byteOrderMark = true }: CsvDownload<T>
+): Promise<unknown> {
+  // Read before anything is sent, so that a refusal still gets its own status.
+  let page = await readPage({ limit: PAGE_ROWS });
+  async function* chunks(): AsyncGenerator<string> {
+    const mark = byteOrderMark ? BYTE_ORDER_MARK : '';
+    yield mark + csvHeading(columns) + csvRecords(columns, page.items);
+    while (page.nextCursor) {
+      page = await readPage({ limit: PAGE_ROWS, cursor: page.nextCursor });
+      yield csvRecords(columns, page.items);
+    }
+  }
+  return reply
+    .type(`${CSV_MIME_TYPE}; charset=utf-8`)
+    .header('content-disposition', `attachment; filename="${name}"`)
+    .send(Readable.from(chunks(), { objectMode: false }));
+}
