@@ -1,18 +1,17 @@
-const EARTH_RADIUS_M = 6_371_000;
-
 export interface Point {
   lat: number;
   lng: number;
 }
 
-const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+const EARTH_RADIUS_M = 6_371_000;
+const RADIANS = Math.PI / 180;
 
-/** As the crow flies. */
-export function metresBetween(from: Point, to: Point): number {
+/** The great-circle distance in metres. */
+export function distanceM(from: Point, to: Point): number {
   const haversine =
-    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(radians(from.lat)) *
-      Math.cos(radians(to.lat)) *
-      Math.sin(radians(to.lng - from.lng) / 2) ** 2;
+    Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS) *
+      Math.cos(to.lat * RADIANS) *
+      Math.sin(((to.lng - from.lng) * RADIANS) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
