@@ -7,7 +7,7 @@ const EARTH_RADIUS_M = 6_371_000;
 const RADIANS = Math.PI / 180;
 
 /** The great-circle distance in metres. */
-export function distanceM(from: Point, to: Point): number {
+export function metresBetween(from: Point, to: Point): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
     Math.cos(from.lat * RADIANS) *

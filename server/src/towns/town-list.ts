@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { STATES } from '@lorrybook/domain/india/states';
-import { distanceM, type Point } from '@lorrybook/domain/tracking/distance';
+import { metresBetween, type Point } from '@lorrybook/domain/tracking/distance';
 import { CITIES, CITY_LATITUDES, OTHER_NAMES, RENAMED } from './cities';
 
 export interface Town extends Point {
@@ -71,7 +71,8 @@ function takeCity(
     (town) =>
       town.name === name &&
       town.stateCode === stateCode &&
-      distanceM(town, { lat: CITY_LATITUDES[name] ?? town.lat, lng: town.lng }) < 20_000
+      metresBetween(town, { lat: CITY_LATITUDES[name] ?? town.lat, lng: town.lng }) <
+        20_000
   );
   if (index < 0) throw new Error(`${name} is missing from the town list`);
   return { ...(towns.splice(index, 1)[0] as Town), reachM: reachKm * 1000 };

@@ -1,5 +1,5 @@
 import type { TownMatch } from '@lorrybook/domain/tracking/calls';
-import { distanceM, type Point } from '@lorrybook/domain/tracking/distance';
+import { metresBetween, type Point } from '@lorrybook/domain/tracking/distance';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { loadTowns, type Town, withoutAccents } from './town-list';
@@ -44,7 +44,7 @@ export function nearestTown(point: Point): Town | undefined {
   let depth = 1;
   // A city stops at its state's border: Noida is not Delhi.
   for (const city of CITIES_BY_STATE.get(nearest.stateCode) ?? []) {
-    const share = distanceM(point, city) / city.reachM;
+    const share = metresBetween(point, city) / city.reachM;
     if (share < depth) [named, depth] = [city, share];
   }
   return named;
