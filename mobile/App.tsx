@@ -8,6 +8,8 @@ import { DataProvider } from '@/api/DataProvider';
 import { useSession } from '@/api/session';
 import { CrashBoundary } from '@/components/account/CrashBoundary';
 import { Overlays } from '@/components/kit/Overlays';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { Navigator } from '@/navigation/Navigator';
 import { FONT_FILES } from '@/theme/fonts';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -35,5 +37,12 @@ export function App(): ReactNode {
 
 function Screens(): ReactNode {
   const { me } = useSession();
-  return <Navigator key={me?.member?.role ?? me?.user.id} me={me} />;
+  useBackgroundSync(me?.member?.id);
+  return (
+    <Navigator
+      key={me?.member?.role ?? me?.user.id}
+      me={me}
+      banner={me?.member && <SyncBanner />}
+    />
+  );
 }

@@ -1,5 +1,8 @@
 import './platform/random-values';
+import './features/sync/tracking';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { prepareOfflineStart } from './platform/offline-start';
 
+prepareOfflineStart();
 registerRootComponent(App);

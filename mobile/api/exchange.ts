@@ -1,5 +1,6 @@
 import type { Call } from '@lorrybook/domain/api/call';
 import { problemSchema, Refusal } from '@lorrybook/domain/api/problem';
+import { callUrl } from '@lorrybook/domain/api/url';
 import { Unreachable } from './errors';
 
 const CALL_TIMEOUT_MS = 20_000;
@@ -39,15 +40,6 @@ function givenFields(part: unknown): [string, string][] {
       name,
       typeof value === 'object' ? JSON.stringify(value) : String(value),
     ]);
-}
-
-function pathOf({ call, params, query }: Exchange): string {
-  const values = new Map(givenFields(params));
-  const path = call.path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(values.get(name) ?? '')
-  );
-  const search = new URLSearchParams(givenFields(query)).toString();
-  return search ? `${path}?${search}` : path;
 }
 
 function requestOf({ call, body, files, token }: Exchange): RequestInit {
@@ -101,7 +93,10 @@ export async function exchange(network: Network, request: Exchange): Promise<unk
   let content: unknown;
   try {
     const began = performance.now();
-    response = await network.fetch(network.baseUrl + pathOf(request), init);
+    response = await network.fetch(
+      network.baseUrl + callUrl(request.call, request),
+      init
+    );
     // Only our server sends this header. A Wi-Fi login page answers 200 without it.
     const serverTime = Number(response.headers.get('X-Server-Time'));
     if (!serverTime) throw new Error('Not our server');

@@ -3,6 +3,7 @@ import { emailField } from '@lorrybook/domain/api/fields';
 import { authCalls, type Me, meCalls } from '@lorrybook/domain/auth/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
+import { within } from '@/lib/within';
 import { onOtherTabWrite } from '@/platform/other-tabs';
 import { exchangeAs, send } from './client';
 import { restoreClock } from './clock';
@@ -95,10 +96,10 @@ export function onSignOut(work: () => unknown): () => void {
 
 /** Works offline too. What waits in the outbox stays there for this member's next sign-in. */
 export async function signOut(): Promise<void> {
-  await Promise.race([
-    Promise.allSettled([...signOutWork].map(async (work) => work())),
-    new Promise((resolve) => setTimeout(resolve, SIGN_OUT_PATIENCE_MS)),
-  ]);
+  await within(
+    SIGN_OUT_PATIENCE_MS,
+    Promise.allSettled([...signOutWork].map(async (work) => work()))
+  );
   await send(authCalls.signOut, {}, { timeoutMs: SIGN_OUT_PATIENCE_MS }).catch(() => {});
   await credentialStore.write(null);
   await forgetMe({ expired: false });

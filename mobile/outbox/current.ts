@@ -11,7 +11,7 @@ import { queuedFiles } from '@/platform/queued-files';
 import { type Outbox, type OutboxState, openOutbox } from './outbox';
 import type { Clock } from './ports';
 
-const EMPTY: OutboxState = { jobs: [], pings: {}, refusedPings: {} };
+const EMPTY: OutboxState = { jobs: [], pings: {}, refusedPings: {}, endedTrips: [] };
 /** A backlog is many jobs in a row, and the screens need refreshing only once they pause. */
 const REFRESH_DELAY_MS = 150;
 
@@ -19,7 +19,7 @@ const REFRESH_DELAY_MS = 150;
 export const useOutbox = create<OutboxState>(() => EMPTY);
 
 /** By job id, whoever waits for the server's answer or `Refusal`. */
-export const verdictListeners = new Set<(id: string, verdict: unknown) => void>();
+export const verdictListeners = new Map<string, (verdict: unknown) => void>();
 
 const deviceClock: Clock = {
   now: () => Date.now(),
@@ -49,7 +49,7 @@ async function open(memberId: string, email: string): Promise<Outbox> {
     {
       onChange: show,
       onVerdict: ({ id }, verdict) => {
-        for (const listener of verdictListeners) listener(id, verdict);
+        verdictListeners.get(id)?.(verdict);
         cancelRefresh?.();
         cancelRefresh = deviceClock.after(REFRESH_DELAY_MS, refreshEverything);
       },

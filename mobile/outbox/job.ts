@@ -62,3 +62,8 @@ export function isJobOf<C extends Call>(
 ): job is StoredJob & { input: CallInput<C> } {
   return job.call.method === call.method && job.call.path === call.path;
 }
+
+/** Whether the job makes this call on the record with this id. */
+export function isStepOf(job: StoredJob, call: StoredJob['call'], id: string): boolean {
+  return isJobOf(job, call as Call) && (job.input.params as { id?: string }).id === id;
+}

@@ -2,6 +2,7 @@ import type { Call, CallAnswer } from '@lorrybook/domain/api/call';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { useMemo } from 'react';
 import { isOnline } from '@/api/connection';
+import { within } from '@/lib/within';
 import { currentOutbox, useOutbox, verdictListeners } from './current';
 import { isJobOf, type Job, type JobDraft, type StoredJob } from './job';
 import { parkedJobs } from './order';
@@ -37,19 +38,11 @@ export async function submitJob<C extends Call>(draft: JobDraft<C>): Promise<Out
   throw heard.verdict;
 }
 
-function hearVerdict(jobId: string): Promise<{ verdict: unknown } | undefined> {
-  return new Promise((resolve) => {
-    const finish = (heard?: { verdict: unknown }): void => {
-      clearTimeout(timer);
-      verdictListeners.delete(listener);
-      resolve(heard);
-    };
-    const listener = (id: string, verdict: unknown): void => {
-      if (id === jobId) finish({ verdict });
-    };
-    const timer = setTimeout(finish, PATIENCE_MS);
-    verdictListeners.add(listener);
+async function hearVerdict(jobId: string): Promise<{ verdict: unknown } | undefined> {
+  const heard = new Promise<{ verdict: unknown }>((resolve) => {
+    verdictListeners.set(jobId, (verdict) => resolve({ verdict }));
   });
+  return within(PATIENCE_MS, heard).finally(() => verdictListeners.delete(jobId));
 }
 
 export async function discardJob(id: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
-import type { StoredJob } from './job';
+import { isStepOf, type StoredJob } from './job';
 import type { Task } from './lane';
 import { openPingStore, type PingStore } from './ping-store';
 import { keyPrefix, type Ports, readOne } from './ports';
 
 const UPLOAD = { method: 'POST', path: '/trips/:id/pings' } as const;
-const START_PATH = '/trips/:id/start';
+const START = { method: 'POST', path: '/trips/:id/start' } as const;
 /** A batch gets the time that it needs over 2G. */
 const BASE_TIMEOUT_MS = 20_000;
 const TIMEOUT_PER_PING_MS = 200;
@@ -15,6 +15,8 @@ export interface PingState {
   pings: Record<string, number>;
   /** By trip, why the server turned down a whole batch. Those pings stay on the device. */
   refusedPings: Record<string, string>;
+  /** Trips that the server said were no longer running. */
+  endedTrips: string[];
   /** Single pings that the server found impossible, and the last reason that it gave. */
   dropped?: { count: number; reason: string };
 }
@@ -27,11 +29,7 @@ export interface PingQueue extends Pick<PingStore, 'add' | 'discard' | 'reload'>
 }
 
 function isUnsentStart(job: StoredJob, tripId: string): boolean {
-  return (
-    job.state !== 'sent' &&
-    job.call.path === START_PATH &&
-    (job.input.params as { id: string }).id === tripId
-  );
+  return job.state !== 'sent' && isStepOf(job, START, tripId);
 }
 
 export async function openPingQueue(
@@ -41,18 +39,20 @@ export async function openPingQueue(
   const store = await openPingStore(ports, onChange);
   const droppedKey = keyPrefix(ports.memberId, 'dropped');
   const refused = new Map<string, string>();
+  const ended = new Set<string>();
   let dropped = await readOne<PingState['dropped']>(ports.storage, droppedKey);
 
   async function upload(tripId: string): Promise<void> {
     const { pings, clear } = await store.oldestBatch(tripId);
     if (pings.length === 0) return;
-    const { rejected } = (await ports.send({
+    const { rejected, running } = (await ports.send({
       call: UPLOAD,
       params: { id: tripId },
       body: { pings },
       expects: 'json',
       timeoutMs: BASE_TIMEOUT_MS + pings.length * TIMEOUT_PER_PING_MS,
-    })) as { rejected: { reason: string }[] };
+    })) as { rejected: { reason: string }[]; running?: boolean };
+    if (running === false) ended.add(tripId);
     if (rejected[0]) {
       dropped = {
         count: (dropped?.count ?? 0) + rejected.length,
@@ -79,6 +79,7 @@ export async function openPingQueue(
     state: () => ({
       pings: store.counts(),
       refusedPings: Object.fromEntries(refused),
+      endedTrips: [...ended],
       dropped,
     }),
     tasks: (jobs) =>

@@ -60,3 +60,8 @@ export async function stopLocationUpdates(): Promise<void> {
     await Location.stopLocationUpdatesAsync(TASK);
   }
 }
+
+/** A phone gives no such notice. Access is checked each time the app comes to the front. */
+export function onLocationAccessChange(_listener: () => void): () => void {
+  return () => {};
+}

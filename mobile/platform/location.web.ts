@@ -46,3 +46,11 @@ export async function stopLocationUpdates(): Promise<void> {
   stop?.();
   stop = undefined;
 }
+
+export function onLocationAccessChange(listener: () => void): () => void {
+  const permission = navigator.permissions.query({ name: 'geolocation' });
+  void permission.then((status) => status.addEventListener('change', listener));
+  return () => {
+    void permission.then((status) => status.removeEventListener('change', listener));
+  };
+}

@@ -2,7 +2,7 @@ import type { Call } from './call';
 
 /** The call's path and query string, with every value escaped. */
 export function callUrl(
-  call: Call,
+  call: Pick<Call, 'path'>,
   input: { params?: unknown; query?: unknown } = {}
 ): string {
   const params = (input.params ?? {}) as Record<string, string>;

@@ -1,10 +1,10 @@
-import { BlankScreen } from '@/navigation/BlankScreen';
 import type { Routes } from '@/navigation/route';
+import { SyncScreen } from './SyncScreen';
 
 export type SyncParams = {
   Sync: undefined;
 };
 
 export const syncRoutes: Routes<SyncParams> = {
-  Sync: { screen: BlankScreen, path: 'sync', tab: 'More', access: 'member' },
+  Sync: { screen: SyncScreen, path: 'sync', tab: 'More', access: 'member' },
 };

@@ -2,6 +2,7 @@ import { CircleAlert } from '@icons/CircleAlert';
 import { CloudOff } from '@icons/CloudOff';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { Unreachable } from '@/api/errors';
 import { messageOf } from '@/lib/errors';
 import { usePalette } from '@/theme/appearance';
 import type { Action } from './Banner';
@@ -62,7 +63,7 @@ export interface QueryStatus {
 
 /** Stands in for data that is not here: it is on its way, it failed, or we are offline. */
 export function Unavailable({ query }: { query: QueryStatus }): ReactNode {
-  if (query.fetchStatus === 'paused') {
+  if (query.error instanceof Unreachable && query.error.reason === 'offline') {
     return (
       <EmptyState
         icon={CloudOff}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import {
+  Badge,
+  Body,
+  Button,
+  Caption,
+  Card,
+  Column,
+  confirm,
+  Row,
+  Strong,
+  useAction,
+} from '@/components/kit';
+
+const BADGES = {
+  waiting: { label: 'Waiting', tone: 'waiting' },
+  held: { label: 'On hold', tone: 'inkSoft' },
+  refused: { label: 'Refused', tone: 'fault' },
+} as const;
+
+interface QueueCardProps {
+  title: string;
+  detail: string;
+  state: keyof typeof BADGES;
+  reason?: string;
+  onFix?: () => void;
+  onRetry: () => Promise<void>;
+  onDiscard: () => Promise<void>;
+}
+
+/** One thing that has not reached the server. */
+export function QueueCard(props: QueueCardProps): ReactNode {
+  const { title, detail, state, reason, onFix } = props;
+  const retry = useAction(props.onRetry);
+  const discard = useAction(async () => {
+    const sure = await confirm({
+      title: 'Discard this for good?',
+      message: `“${title}” is only on this device. It will be deleted and never sent.`,
+      action: 'Discard',
+      cancelLabel: 'Keep it',
+      danger: true,
+    });
+    if (sure) await props.onDiscard();
+  });
+  const button = (label: string) =>
+    ({ label, spokenLabel: `${label} ${title}`, size: 'small' }) as const;
+
+  return (
+    <Card>
+      <Row gap={8} alignItems="flex-start">
+        <Column flex={1} gap={2}>
+          <Strong numberOfLines={3}>{title}</Strong>
+          <Caption>{detail}</Caption>
+        </Column>
+        <Badge {...BADGES[state]} />
+      </Row>
+      {reason ? (
+        <Body color={state === 'refused' ? '$fault' : '$inkSoft'}>{reason}</Body>
+      ) : null}
+      {state === 'refused' ? (
+        <Row gap={8} flexWrap="wrap" paddingTop={4}>
+          {onFix && <Button {...button('Fix')} grow onPress={onFix} />}
+          <Button {...button('Retry')} grow kind="secondary" onPress={retry.run} />
+          <Button {...button('Discard')} grow kind="danger" onPress={discard.run} />
+        </Row>
+      ) : (
+        <Row justifyContent="flex-end" marginVertical={-8} marginRight={-8}>
+          <Button {...button('Discard')} kind="plain" onPress={discard.run} />
+        </Row>
+      )}
+    </Card>
+  );
+}
