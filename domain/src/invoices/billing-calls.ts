@@ -1,0 +1,164 @@
+import { z } from 'zod';
+import { defineCall } from '../api/call';
+import { dayField, idField, idParams, paiseField } from '../api/fields';
+import { pageOf, pageQuery, searchQuery } from '../api/paging';
+import { STATUSES } from '../bookings/status';
+import { TAX_TREATMENTS } from '../company/settings';
+import { reasonField } from './calls';
+import { invoiceSchema, paymentSchema } from './record';
+
+export const CHARGE_HEADS = ['freight', 'loading', 'other'] as const;
+export type ChargeHead = (typeof CHARGE_HEADS)[number];
+
+export const CHARGE_HEAD_LABELS: Record<ChargeHead, string> = {
+  freight: 'Freight',
+  loading: 'Loading',
+  other: 'Other',
+};
+
+export const newAdjustmentSchema = z.object({
+  id: idField(),
+  kind: z.enum(['charge', 'deduction']),
+  head: z.enum(CHARGE_HEADS),
+  amountPaise: paiseField.min(1, 'Enter an amount above 0'),
+  reason: reasonField,
+});
+export type NewAdjustment = z.output<typeof newAdjustmentSchema>;
+
+const consignmentBillingSchema = z.object({
+  /** Its invoice or draft. */
+  invoice: invoiceSchema.nullable(),
+  canInvoice: z.boolean(),
+  canAdjust: z.boolean(),
+  /** A deduction's amount is below 0. */
+  adjustments: z.array(
+    z.object({
+      id: z.string(),
+      head: z.enum(CHARGE_HEADS),
+      amountPaise: z.int(),
+      reason: z.string(),
+      byName: z.string(),
+      at: z.string(),
+    })
+  ),
+  receipts: z.array(paymentSchema),
+  treatment: z.enum(TAX_TREATMENTS),
+  taxRatePct: z.number(),
+  /** This consignment alone, with its adjustments. */
+  subtotalPaise: z.int(),
+  taxPaise: z.int(),
+  totalPaise: z.int(),
+  /** Its receipts that stand, with their TDS. */
+  receivedPaise: z.int(),
+  /** With GST, and never more than its invoice's balance. */
+  leftToCollectPaise: z.int(),
+  /** Money held for a booking that was cancelled. Reversing its receipts records the refund. */
+  refundDuePaise: z.int(),
+});
+export type ConsignmentBilling = z.infer<typeof consignmentBillingSchema>;
+
+const unbilledFilter = z.object({
+  /** Only goods picked up on or before this day. */
+  upTo: dayField.optional(),
+  /** Left out, both count. */
+  status: z.enum(['delivered', 'in_transit']).optional(),
+});
+export type UnbilledFilter = z.output<typeof unbilledFilter>;
+
+const unbilledPayerSchema = z.object({
+  partyId: z.string(),
+  partyName: z.string(),
+  consignmentCount: z.int(),
+  subtotalPaise: z.int(),
+  oldestPickupDate: z.string(),
+});
+export type UnbilledPayer = z.infer<typeof unbilledPayerSchema>;
+
+const unbilledTotalSchema = z.object({
+  payerCount: z.int(),
+  consignmentCount: z.int(),
+  subtotalPaise: z.int(),
+});
+export type UnbilledTotal = z.infer<typeof unbilledTotalSchema>;
+
+const unbilledConsignmentSchema = z.object({
+  id: z.string(),
+  number: z.string(),
+  status: z.enum(STATUSES),
+  pickupDate: z.string(),
+  originCity: z.string(),
+  destCity: z.string(),
+  /** Consignments with different places of supply need separate invoices. */
+  placeOfSupply: z.string(),
+  subtotalPaise: z.int(),
+});
+export type UnbilledConsignment = z.infer<typeof unbilledConsignmentSchema>;
+
+const billingRunSchema = unbilledFilter.extend({
+  /** Bills this payer alone. */
+  partyId: idField().optional(),
+});
+export type BillingRun = z.output<typeof billingRunSchema>;
+
+const billingStepSchema = z.object({
+  invoiceCount: z.int(),
+  consignmentCount: z.int(),
+  totalPaise: z.int(),
+  done: z.boolean(),
+});
+export type BillingStep = z.infer<typeof billingStepSchema>;
+
+export const billingCalls = {
+  ofConsignment: defineCall({
+    method: 'GET',
+    path: '/consignments/:id/billing',
+    summary:
+      "Read a consignment's invoice, adjustments, receipts and what is left to collect",
+    access: 'staff',
+    params: idParams,
+    answer: consignmentBillingSchema,
+  }),
+  adjust: defineCall({
+    method: 'POST',
+    path: '/consignments/:id/adjustments',
+    summary: 'Add a charge or a deduction to a consignment that is not yet invoiced',
+    access: 'staff',
+    params: idParams,
+    body: newAdjustmentSchema,
+    answer: consignmentBillingSchema,
+    status: 201,
+  }),
+  payers: defineCall({
+    method: 'GET',
+    path: '/unbilled',
+    summary: 'List the payers who have unbilled consignments, by name',
+    access: 'staff',
+    query: searchQuery.extend(unbilledFilter.shape),
+    answer: pageOf(unbilledPayerSchema),
+  }),
+  total: defineCall({
+    method: 'GET',
+    path: '/unbilled/total',
+    summary: 'Count all that is unbilled',
+    access: 'staff',
+    query: unbilledFilter,
+    answer: unbilledTotalSchema,
+  }),
+  consignments: defineCall({
+    method: 'GET',
+    path: '/parties/:id/unbilled',
+    summary: "List a payer's unbilled consignments, oldest first",
+    access: 'staff',
+    params: idParams,
+    query: pageQuery.extend(unbilledFilter.shape),
+    answer: pageOf(unbilledConsignmentSchema),
+  }),
+  billNext: defineCall({
+    method: 'POST',
+    path: '/unbilled/bill',
+    summary: 'Invoice the next 1,000 or so unbilled consignments; repeat until `done`',
+    access: 'staff',
+    body: billingRunSchema,
+    answer: billingStepSchema,
+  }),
+};

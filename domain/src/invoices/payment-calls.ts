@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { defineCall } from '../api/call';
+import { idField, idParams, instantField, paiseField, textField } from '../api/fields';
+import { reasonField } from './calls';
+import { PAYMENT_METHODS, paymentSchema } from './record';
+
+export const newPaymentSchema = z
+  .object({
+    id: idField(),
+    /** The money received. */
+    amountPaise: paiseField,
+    /** Tax that the payer deducted. It settles the invoice, but is not money collected. */
+    tdsPaise: paiseField.default(0),
+    method: z.enum(PAYMENT_METHODS),
+    reference: textField(120).default(''),
+    /** When it was received. Left out or in the future, it is now. */
+    at: instantField.optional(),
+  })
+  .refine(({ amountPaise, tdsPaise }) => amountPaise + tdsPaise > 0, {
+    path: ['amountPaise'],
+    message: 'Enter an amount above 0',
+  });
+export type NewPayment = z.output<typeof newPaymentSchema>;
+
+const reversalSchema = z.object({
+  reason: reasonField,
+  /** Also reverses the other parts of a receipt that was spread over invoices. */
+  wholeReceipt: z.boolean().default(false),
+});
+export type Reversal = z.output<typeof reversalSchema>;
+
+const spreadSchema = z.object({
+  id: z.string(),
+  /** Oldest invoice first. The opening balance has no number. */
+  parts: z.array(paymentSchema.extend({ invoiceNumber: z.string().nullable() })),
+});
+export type Spread = z.infer<typeof spreadSchema>;
+
+export const paymentCalls = {
+  record: defineCall({
+    method: 'POST',
+    path: '/invoices/:id/payments',
+    summary: 'Record a payment on an invoice',
+    access: 'staff',
+    params: idParams,
+    body: newPaymentSchema,
+    answer: paymentSchema,
+    status: 201,
+  }),
+  receive: defineCall({
+    method: 'POST',
+    path: '/consignments/:id/receipts',
+    summary: 'Record money taken on a consignment; it counts towards its invoice',
+    access: 'staff',
+    params: idParams,
+    body: newPaymentSchema,
+    answer: paymentSchema,
+    status: 201,
+  }),
+  spread: defineCall({
+    method: 'POST',
+    path: '/parties/:id/receipts',
+    summary: "Spread one receipt over a party's open invoices, oldest first",
+    access: 'staff',
+    params: idParams,
+    body: newPaymentSchema,
+    answer: spreadSchema,
+    status: 201,
+  }),
+  reverse: defineCall({
+    method: 'POST',
+    path: '/payments/:id/reverse',
+    summary: 'Reverse a payment or a receipt',
+    access: 'admin',
+    params: idParams,
+    body: reversalSchema,
+    answer: paymentSchema,
+  }),
+};
