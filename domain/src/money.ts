@@ -4,7 +4,7 @@ const GROUPED = /^(?:\d*|\d{1,3}(?:,\d{2,3})*,\d{3})$/;
 
 /** Reads `1,25,000.50`, `₹500` or `Rs. 500/-` as whole paise; null if it is no amount. */
 export function parseRupees(typed: string): number | null {
-  const match = AMOUNT.exec(typed.replace(/\s/g, ''));
+  const match = AMOUNT.exec(typed.replace(/\s/g, '').replace('−', '-'));
   if (!match) return null;
   const [, signBefore, signAfter, rupees = '', fraction = ''] = match;
   if (!GROUPED.test(rupees) || rupees + fraction === '') return null;
