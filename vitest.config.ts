@@ -23,6 +23,7 @@ export default defineConfig({
           globalSetup: 'server/src/testing/postgres-setup.ts',
         },
       },
+      { extends: true, test: { name: 's3', include: ['e2e/s3/*.test.ts'] } },
       { extends: true, test: { name: 'browser', include: ['e2e/*.test.ts'] } },
     ],
   },

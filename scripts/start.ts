@@ -1,6 +1,7 @@
-import { serveUntilStopped } from '../server/src/main';
+import { explainingFaults, serveUntilStopped } from '../server/src/main';
 import { readSettings } from '../server/src/settings';
 import { buildWebApp } from './web-app';
 
+const settings = await explainingFaults(() => readSettings(process.env));
 await buildWebApp();
-await serveUntilStopped(() => readSettings(process.env));
+await serveUntilStopped(settings);

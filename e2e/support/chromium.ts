@@ -1,15 +1,11 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
+import { findProgram } from '../../server/src/testing/find-program';
 
 /** The browser named by `CHROMIUM`, or the first one on the PATH. */
 export function findChromium(): string | undefined {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name))
-    );
-  return process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));
+  return (
+    process.env.CHROMIUM ?? findProgram(['chromium', 'chromium-browser', 'google-chrome'])
+  );
 }
 
 export function launchChromium(): Promise<Browser> {

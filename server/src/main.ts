@@ -1,25 +1,27 @@
 import { type RunningServer, type ServerOptions, startServer } from './server';
 import { type Settings, SetupError } from './settings';
 
-/** Runs the server as this process's whole job: until a signal, and then cleanly down. */
-export async function serveUntilStopped(
-  settings: () => Settings,
-  options: ServerOptions = {}
-): Promise<RunningServer> {
+/** Runs a command. A fault that its user can put right is shown plainly, with no stack. */
+export async function explainingFaults<T>(command: () => T | Promise<T>): Promise<T> {
   try {
-    const server = await startServer(settings(), {
-      onOutboxMail: console.log,
-      ...options,
-    });
-    const signalled = new Promise((stop) =>
-      process.on('SIGINT', stop).on('SIGTERM', stop)
-    );
-    void signalled.then(server.close).then(() => process.exit(0));
-    console.log(`Lorrybook is ready at ${server.services.publicUrl()}`);
-    return server;
+    return await command();
   } catch (error) {
     if (!(error instanceof SetupError)) throw error;
-    console.error(`Lorrybook cannot start.\n${error.message}`);
+    console.error(error.message);
     process.exit(1);
   }
+}
+
+/** Runs the server as this process's whole job: until a signal, and then cleanly down. */
+export async function serveUntilStopped(
+  settings: Settings,
+  options: ServerOptions = {}
+): Promise<RunningServer> {
+  const server = await explainingFaults(() =>
+    startServer(settings, { onOutboxMail: console.log, ...options })
+  );
+  const signalled = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  void signalled.then(server.close).then(() => process.exit(0));
+  console.log(`Lorrybook is ready at ${server.services.publicUrl()}`);
+  return server;
 }

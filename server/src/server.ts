@@ -1,10 +1,12 @@
 import { openDatabase } from './db/database';
-import { openDiskStore } from './files/disk-store';
+import { openFileStore } from './files/file-store';
 import { createApp, mountRoutes } from './http/app';
 import { openChangeFeed } from './live/change-feed';
 import { openMailer } from './mail/mailer';
 import type { Services } from './services';
 import { type Settings, SetupError } from './settings';
+
+const SHUTDOWN_GRACE_MS = 20_000;
 
 export interface RunningServer {
   url: string;
@@ -26,7 +28,9 @@ export async function startServer(
   const app = createApp(settings);
   const database = await openDatabase(settings, app.log);
   const close = async (): Promise<void> => {
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await app.close();
+    clearTimeout(cutOff);
     await database.close();
   };
   try {
@@ -35,7 +39,7 @@ export async function startServer(
       database,
       now,
       log: app.log,
-      files: openDiskStore(settings.DATA_DIR),
+      files: openFileStore(settings),
       mailer: openMailer(settings, onOutboxMail),
       changes: await openChangeFeed(database, app.log),
       publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,

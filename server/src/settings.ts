@@ -1,12 +1,21 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { isAddressList } from './network';
+import { unsafeChoices } from './unsafe-settings';
+
+const PORT_RANGE = 'Use a whole number up to 65535';
 
 const url = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `Write it like ${example}` });
 
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('Use a number').int().min(0).max(65_535).default(4000),
+  PORT: z.coerce
+    .number(PORT_RANGE)
+    .int(PORT_RANGE)
+    .min(0, PORT_RANGE)
+    .max(65_535, PORT_RANGE)
+    .default(4000),
   PUBLIC_URL: url(/^https?$/, 'https://cargo.example.com')
     .overwrite((address) => address.replace(/\/+$/, ''))
     .optional(),
@@ -19,8 +28,18 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Write it like postgres://user:password@host/database')
     .optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  S3_URL: url(
+    /^https?$/,
+    'https://key:secret@s3.example.com/bucket?region=ap-south-1'
+  ).optional(),
   MAIL_FROM: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isAddressList,
+      'List the addresses of your proxies, like 10.0.0.5,10.0.1.0/24'
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });
 
@@ -28,16 +47,6 @@ export type Settings = z.output<typeof environmentSchema>;
 
 /** A reason not to start, which the person at the terminal can put right. */
 export class SetupError extends Error {}
-
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
-
-function unsafeChoices({ HOST, PUBLIC_URL, SMTP_URL, TRUST_PROXY }: Settings): string[] {
-  const publicHost = PUBLIC_URL ? new URL(PUBLIC_URL).hostname : HOST;
-  if (LOOPBACK.test(HOST) && LOOPBACK.test(publicHost) && !TRUST_PROXY) return [];
-  return SMTP_URL
-    ? []
-    : ['SMTP_URL: a server that others can reach must mail its sign-in codes. Set it.'];
-}
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(environment).filter(([, value]) => value !== '');

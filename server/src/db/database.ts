@@ -4,11 +4,15 @@ import type {
   PgQueryResultHKT,
   PgTransactionConfig,
 } from 'drizzle-orm/pg-core';
-import type { FastifyBaseLogger } from 'fastify';
 import type { Settings } from '../settings';
 
 /** A connection or a transaction, on either database. */
 export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Log {
+  warn(details: object, message: string): void;
+  error(details: object, message: string): void;
+}
 
 export interface Listener {
   onMessage(payload: string): void;
@@ -25,16 +29,22 @@ export interface Database {
 }
 
 /** Opens the database that the settings name, with its schema up to date. */
-export async function openDatabase(
-  settings: Settings,
-  log: FastifyBaseLogger
-): Promise<Database> {
+export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
   if (settings.DATABASE_URL) {
     const { openPostgres } = await import('./postgres');
     return openPostgres(settings.DATABASE_URL, log);
   }
   const { openEmbedded } = await import('./embedded');
   return openEmbedded(settings.DATA_DIR, log);
+}
+
+/** For a command that needs the database for one job. */
+export async function withDatabase<T>(
+  settings: Settings,
+  use: (database: Database) => Promise<T>
+): Promise<T> {
+  const database = await openDatabase(settings, console);
+  return use(database).finally(database.close);
 }
 
 /** The rows of a raw query. `bigint`, `count` and `sum` come as numbers on both databases. */

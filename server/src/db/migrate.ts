@@ -18,22 +18,29 @@ export interface Migrator {
   applyMigrations(config: typeof MIGRATIONS): Promise<void>;
 }
 
-async function refuseUnknownSchema(db: Db): Promise<void> {
+/** Names the format of stored data: the time stamp of the newest migration. */
+export function currentFormat(): number {
+  return Math.max(...readMigrationFiles(MIGRATIONS).map((each) => each.folderMillis));
+}
+
+export function refuseNewerFormat(thing: string, format: number): void {
+  if (format <= currentFormat()) return;
+  throw new SetupError(
+    `This ${thing} was written by a newer Lorrybook. Upgrade to open it.`
+  );
+}
+
+async function refuseNewerSchema(db: Db): Promise<void> {
   const [table] = await selectRows<{ exists: boolean }>(
     db,
     sql`select to_regclass('drizzle.__drizzle_migrations') is not null as exists`
   );
   if (!table?.exists) return;
-  const known = new Set(readMigrationFiles(MIGRATIONS).map((each) => each.folderMillis));
-  const applied = await selectRows<{ created_at: number }>(
+  const [applied] = await selectRows<{ newest: number | null }>(
     db,
-    sql`select created_at from drizzle.__drizzle_migrations`
+    sql`select max(created_at) as newest from drizzle.__drizzle_migrations`
   );
-  if (applied.some((each) => !known.has(each.created_at))) {
-    throw new SetupError(
-      'This database was written by a newer version of Lorrybook. Upgrade, or restore an older backup.'
-    );
-  }
+  refuseNewerFormat('database', applied?.newest ?? 0);
 }
 
 /** Tables change by numbered migrations. The role, routines and grants are restated each time. */
@@ -42,7 +49,7 @@ export async function migrate({
   runScript,
   applyMigrations,
 }: Migrator): Promise<void> {
-  await refuseUnknownSchema(db);
+  await refuseNewerSchema(db);
   await runScript(readScript('prepare.sql'));
   await applyMigrations(MIGRATIONS);
   for (const name of readdirSync(join(HERE, 'sql/routines')).sort()) {

@@ -1,9 +1,8 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
-import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { SetupError } from '../settings';
-import type { Database, Db, Listener } from './database';
+import type { Database, Db, Listener, Log } from './database';
 import { migrate } from './migrate';
 
 const MIGRATION_LOCK = 7_202_601;
@@ -67,10 +66,7 @@ async function keepListening(
   };
 }
 
-export async function openPostgres(
-  url: string,
-  log: FastifyBaseLogger
-): Promise<Database> {
+export async function openPostgres(url: string, log: Log): Promise<Database> {
   const config = {
     connectionString: url,
     keepAlive: true,

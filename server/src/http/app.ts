@@ -30,7 +30,7 @@ const CONTENT_POLICY = {
 export function createApp(settings: Settings): FastifyInstance {
   return Fastify({
     logger: loggerOptions(settings),
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: settings.TRUST_PROXY ?? 'loopback',
     bodyLimit: 1024 * 1024,
     // Long enough for a photo over 2G.
     requestTimeout: 15 * 60_000,

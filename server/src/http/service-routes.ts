@@ -11,6 +11,12 @@ const health = defineCall({
   answer: z.object({ status: z.literal('ok') }),
 });
 
+const liveness = defineCall({
+  ...health,
+  path: '/health/live',
+  summary: 'Answers 200 while the process runs, whatever its database does',
+});
+
 const openApi = defineCall({
   method: 'GET',
   path: '/openapi.json',
@@ -23,5 +29,6 @@ export function serviceRoutes(router: Router): void {
     await router.services.database.db.execute(sql`select 1`);
     return { status: 'ok' as const };
   });
+  router.direct(liveness, async () => ({ status: 'ok' as const }));
   router.direct(openApi, async () => router.app.swagger());
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Refusal } from '@lorrybook/domain/api/problem';
 import nodemailer from 'nodemailer';
+import { reachOf } from '../network';
 import type { Settings } from '../settings';
+import { unavailable } from '../unavailable';
 
 export interface Mail {
   to: string;
@@ -21,6 +22,8 @@ const PATIENCE_MS = 8000;
 function smtpMailer(url: string, from: string): Mailer {
   const transport = nodemailer.createTransport({
     url,
+    // Sign-in codes never cross the internet in the clear.
+    requireTLS: reachOf(new URL(url).hostname) === 'public',
     connectionTimeout: PATIENCE_MS,
     greetingTimeout: PATIENCE_MS,
     socketTimeout: PATIENCE_MS,
@@ -29,8 +32,7 @@ function smtpMailer(url: string, from: string): Mailer {
     destination: 'email',
     async send(mail) {
       await transport.sendMail({ ...mail, from }).catch((cause: unknown) => {
-        const detail = 'The e-mail could not be sent. Try again in a minute.';
-        throw Object.assign(new Refusal(503, 'mail_unavailable', detail), { cause });
+        throw unavailable('mail_unavailable', 'The e-mail could not be sent.', cause);
       });
     },
   };

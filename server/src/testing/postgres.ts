@@ -2,8 +2,9 @@ import { execFileSync, type SpawnSyncOptions } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import pg from 'pg';
+import { findProgram } from './find-program';
 import { freePort } from './free-port';
 
 const DEBIAN = '/usr/lib/postgresql';
@@ -13,8 +14,8 @@ export function findPostgres(): string | undefined {
   const debian = existsSync(DEBIAN)
     ? readdirSync(DEBIAN).map((v) => join(DEBIAN, v, 'bin'))
     : [];
-  const folders = [...debian, ...(process.env.PATH ?? '').split(delimiter)];
-  return folders.find((folder) => existsSync(join(folder, 'initdb')));
+  const initdb = findProgram(['initdb'], debian);
+  return initdb && dirname(initdb);
 }
 
 /** PostgreSQL refuses to run as root. */

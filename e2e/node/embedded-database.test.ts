@@ -1,0 +1,57 @@
+import fs from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { afterAll, expect, test, vi } from 'vitest';
+import { selectRows } from '../../server/src/db/database';
+import { openEmbedded } from '../../server/src/db/embedded';
+import { currentFormat } from '../../server/src/db/migrate';
+import { tidyEmbedded } from '../../server/src/db/tidy';
+
+const newFolder = () => fs.mkdtempSync(join(tmpdir(), 'lorrybook-'));
+const folder = newFolder();
+const { db, close } = await openEmbedded(folder, console);
+afterAll(async () => {
+  await close();
+  fs.rmSync(folder, { recursive: true });
+});
+
+test('a commit reaches the disk before it returns, and a read does not wait for it', async () => {
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  syncBuiltinESMExports();
+  await db.execute(sql`select 1`);
+  expect(fsync).not.toHaveBeenCalled();
+  await db.execute(sql`insert into users (email) values ('a@example.com')`);
+  expect(fsync).toHaveBeenCalled();
+  fsync.mockRestore();
+});
+
+test('a folder that is in use cannot be opened again', async () => {
+  await expect(openEmbedded(folder, console)).rejects.toThrow(
+    /another Lorrybook is using/
+  );
+});
+
+test('rows that are rewritten again and again do not grow their table', async () => {
+  await db.execute(
+    sql`create table churn as select n, 0 as turns from generate_series(1, 5000) n`
+  );
+  const sizes = [];
+  for (let round = 0; round < 12; round++) {
+    await db.execute(sql`update churn set turns = turns + 1`);
+    await tidyEmbedded(db);
+    sizes.push(
+      (await selectRows(db, sql`select pg_relation_size('churn') as size`))[0].size
+    );
+  }
+  expect(sizes.at(-1)).toBeLessThan(sizes[0] * 1.5);
+});
+
+test('a folder from a newer version is refused, untouched', async () => {
+  const newer = newFolder();
+  fs.writeFileSync(join(newer, 'format'), String(currentFormat() + 1));
+  await expect(openEmbedded(newer, console)).rejects.toThrow(/newer Lorrybook/);
+  expect(fs.readdirSync(newer)).toEqual(['format']);
+  fs.rmSync(newer, { recursive: true });
+});

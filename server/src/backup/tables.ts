@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { type Db, selectRows } from '../db/database';
+
+export interface Table {
+  name: string;
+  /** Those that hold data of their own: a generated column is worked out again. */
+  columns: string[];
+  counters: string[];
+  parents: string[];
+}
+
+/** Every table, read from the database itself so that none is forgotten, parents first. */
+export async function listTables(db: Db): Promise<Table[]> {
+  const tables = await selectRows<Table>(
+    db,
+    sql`select relname as name,
+          array(select attname::text from pg_attribute
+                where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = ''
+                order by attnum) as columns,
+          array(select attname::text from pg_attribute
+                where attrelid = t.oid and attidentity <> '') as counters,
+          array(select confrelid::regclass::text from pg_constraint
+                where conrelid = t.oid and contype = 'f' and confrelid <> t.oid) as parents
+        from pg_class t
+        where relnamespace = 'public'::regnamespace and relkind in ('r', 'p') and not relispartition
+        order by relname`
+  );
+  const ordered = new Set<Table>();
+  const place = (table: Table): void => {
+    for (const parent of tables.filter(({ name }) => table.parents.includes(name)))
+      place(parent);
+    ordered.add(table);
+  };
+  tables.forEach(place);
+  return [...ordered];
+}
+
+export const columnList = ({ columns }: Table): ReturnType<typeof sql.join> =>
+  sql.join(
+    columns.map((column) => sql.identifier(column)),
+    sql`, `
+  );

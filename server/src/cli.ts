@@ -1,0 +1,31 @@
+import { resolve } from 'node:path';
+import { countOf } from '@lorrybook/domain/words';
+import { backUp } from './backup/back-up';
+import type { Manifest } from './backup/manifest';
+import { restore } from './backup/restore';
+import { explainingFaults, serveUntilStopped } from './main';
+import { readSettings, SetupError } from './settings';
+
+function contents({ rows, files }: Manifest): string {
+  const records = Object.values(rows).reduce((sum, count) => sum + count, 0);
+  return `${countOf(records, 'record')} and ${countOf(files, 'file')}`;
+}
+
+await explainingFaults(async () => {
+  const [command, folder] = process.argv.slice(2);
+  const settings = readSettings(process.env);
+  if (command === 'serve') {
+    await serveUntilStopped(settings);
+  } else if (command === 'backup' && folder) {
+    console.log(
+      `Saved ${contents(await backUp(settings, resolve(folder)))} in ${folder}.`
+    );
+  } else if (command === 'restore' && folder) {
+    const manifest = await restore(settings, resolve(folder));
+    console.log(`Restored ${contents(manifest)}, as they were at ${manifest.takenAt}.`);
+  } else {
+    throw new SetupError(
+      'Name a folder: npm run backup FOLDER, or npm run restore FOLDER.'
+    );
+  }
+});

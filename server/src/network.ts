@@ -1,0 +1,22 @@
+import ipaddr from 'ipaddr.js';
+
+export type Reach = 'loopback' | 'private' | 'public';
+
+/** How far away a host name or address can be. `0.0.0.0` listens everywhere, so it is public. */
+export function reachOf(host: string): Reach {
+  const name = host.replace(/^\[|\]$/g, '');
+  if (name === 'localhost') return 'loopback';
+  if (!ipaddr.isValid(name))
+    return /^[^.]+$|\.(local|internal)$/.test(name) ? 'private' : 'public';
+  const range = ipaddr.process(name).range();
+  if (range === 'loopback') return range;
+  return ['private', 'uniqueLocal', 'carrierGradeNat'].includes(range)
+    ? 'private'
+    : 'public';
+}
+
+export function isAddressList(list: string): boolean {
+  return list
+    .split(/\s*,\s*/)
+    .every((each) => ipaddr.isValid(each) || ipaddr.isValidCIDR(each));
+}
