@@ -2,7 +2,7 @@ import { CONSIGNMENT_TYPES } from '@lorrybook/domain/bookings/input';
 import { EVENT_SOURCES, FLAGS, STATUSES } from '@lorrybook/domain/bookings/status';
 import { FREIGHT_TERMS } from '@lorrybook/domain/bookings/terms';
 import type { CustomValues } from '@lorrybook/domain/company/custom-fields';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import {
   date,
   doublePrecision,
@@ -34,6 +34,8 @@ import { trips } from './trips';
 
 /** Written without parameters, so that a query and its partial index match. */
 export const NEEDS_TRIP = sql`(trip_id is null and flag is null and status in ('booked', 'assigned', 'in_transit', 'arrived'))`;
+
+export const docketKeyOf = (docket: SQL): SQL => sql`upper(replace(${docket}, ' ', ''))`;
 
 export const consignments = pgTable(
   'consignments',
@@ -76,6 +78,8 @@ export const consignments = pgTable(
     custom: jsonb().$type<CustomValues>().notNull(),
     partnerId: uuid(),
     partnerDocket: text(),
+    /** The docket as it is compared: a clerk and a partner differ in case and spacing. */
+    docketKey: text().generatedAlwaysAs(docketKeyOf(sql`partner_docket`)),
     tripId: uuid(),
     /** When it last went aboard a running trip. It follows that trip's fixes from then. */
     loadedAt: instant(),
@@ -105,7 +109,7 @@ export const consignments = pgTable(
     uniqueIndex('consignment_id').on(table.id),
     uniqueIndex('consignment_number').on(table.number, table.companyId),
     uniqueIndex('consignment_docket')
-      .on(table.companyId, table.partnerId, table.partnerDocket)
+      .on(table.companyId, table.partnerId, table.docketKey)
       .where(sql`partner_id is not null`),
     index('consignments_newest').on(table.companyId, table.ordinal),
     index('consignments_by_sequence').on(table.companyId, table.sequence),
