@@ -1,0 +1,96 @@
+import { financialYearLabel } from '../invoices/number';
+import type { InvoiceDetail } from '../invoices/record';
+import { invoiceTitle } from '../invoices/tax';
+import { upiLink } from '../invoices/upi';
+import { formatRupees } from '../money';
+import { type Day, formatDay, indianDay } from '../time';
+import {
+  ACCOUNT_STYLE,
+  addressPanel,
+  letterhead,
+  moneyRow,
+  noteBlock,
+  signaturePanel,
+  stamp,
+  supplyFacts,
+  totalsPanel,
+} from './account-parts';
+import { type Html, html } from './html';
+import { LINES_STYLE, linesTable } from './invoice-lines';
+import { type Paper, paper } from './paper';
+import { qrSvg } from './qr';
+
+const STYLE = `
+.upi{display:flex;align-items:center;gap:6pt}
+.upi .code{flex:none;width:30mm;margin:-3pt 0 -3pt -5pt}`;
+
+export function forwardChargeDeclaration(sinceYear: number): string {
+  return `We are registered under the CGST Act, 2017, have exercised the option to pay tax on our services as a goods transport agency under forward charge from the financial year ${financialYearLabel(sinceYear)}, and have not reverted to reverse charge.`;
+}
+
+function notInForce({ status, voidedAt, voidReason }: InvoiceDetail): Html | false {
+  if (status === 'draft') {
+    return stamp('DRAFT', 'This has not been issued. Do not pay it or claim tax on it.');
+  }
+  return (
+    voidedAt !== null &&
+    stamp(
+      'VOID',
+      `Cancelled on ${formatDay(indianDay(voidedAt))}, so nothing is payable. Reason: ${voidReason}`
+    )
+  );
+}
+
+function settlementRows({ paidPaise, balancePaise, excessPaise }: InvoiceDetail): Html[] {
+  if (paidPaise === 0) return [];
+  return [
+    moneyRow('Less paid, TDS and credit notes', paidPaise),
+    excessPaise > 0
+      ? moneyRow('In your credit', excessPaise, 'total')
+      : moneyRow('Balance due', balancePaise, 'total'),
+  ];
+}
+
+/** The QR asks for the balance, so that nobody pays an advance twice. */
+function howToPay({ supplier, balancePaise, number }: InvoiceDetail): Html | false {
+  const { bankDetails, upiId, name } = supplier;
+  const link = upiLink({
+    upiId,
+    payeeName: name,
+    amountPaise: balancePaise,
+    note: number ?? '',
+  });
+  const ways = [
+    bankDetails &&
+      html`<div><h2>Bank details</h2><p class="lines">${bankDetails}</p></div>`,
+    upiId &&
+      balancePaise > 0 &&
+      html`<div class="narrow upi"><div class="code">${qrSvg(link)}</div><div><h2>Pay by UPI</h2><p>Scan to pay ${formatRupees(balancePaise)}</p><p><b>${upiId}</b></p></div></div>`,
+  ];
+  return ways.some(Boolean) && html`<section class="panel">${ways}</section>`;
+}
+
+/** A tax invoice under Rules 46 and 54(3) of the CGST Rules, or a Bill of Supply. */
+export function invoicePaper(invoice: InvoiceDetail): Paper {
+  const { supplier, recipient, number, forwardChargeSince } = invoice;
+  const title = invoiceTitle(invoice.treatment);
+  const name = number ? `${title} ${number}` : `Draft ${title}`;
+  const dayOf = (day: Day | null): string => (day ? formatDay(day) : 'Set at issue');
+  const body = html`${letterhead(supplier, title, number ? 'Original for recipient' : 'Draft')}
+${notInForce(invoice)}
+${addressPanel('Billed to', recipient, [
+  ['Number', number ?? 'Set at issue'],
+  ['Date', dayOf(invoice.issuedAt)],
+  ['Due date', dayOf(invoice.dueAt)],
+  ...supplyFacts(invoice),
+])}
+${linesTable(invoice, name)}
+${totalsPanel(invoice, invoice, 'Total', settlementRows(invoice))}
+${invoice.status !== 'void' && howToPay(invoice)}
+${signaturePanel(supplier.name, [
+  forwardChargeSince !== null &&
+    noteBlock('Declaration', forwardChargeDeclaration(forwardChargeSince)),
+  noteBlock('Terms', invoice.terms),
+])}`;
+  return paper(name, ACCOUNT_STYLE + LINES_STYLE + STYLE, body);
+}
