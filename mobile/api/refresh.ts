@@ -18,6 +18,7 @@ const SHOWN_IN: Record<ChangeTopic, string[]> = {
   consignment: ['consignments', '*'],
   trip: ['trips', 'consignments', 'board', 'tracking'],
   invoice: ['invoices', '*'],
+  rate: ['rates'],
   partner: ['partners'],
   notification: ['notifications'],
 };

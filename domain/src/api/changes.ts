@@ -3,6 +3,7 @@ export const CHANGE_TOPICS = [
   'member',
   'branch',
   'party',
+  'rate',
   'consignment',
   'trip',
   'invoice',

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { idField, idParams, instantField, requiredText, textField } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
-import { bookingEditSchema, CONSIGNMENT_TYPES, newBookingSchema } from './input';
+import {
+  bookingEditSchema,
+  CONSIGNMENT_TYPES,
+  ewayBillSchema,
+  newBookingSchema,
+} from './input';
 import { consignmentDetailSchema, consignmentSchema } from './record';
 import { STATUSES } from './status';
 
@@ -61,6 +66,15 @@ export const bookingCalls = {
     access: 'staff',
     params: idParams,
     body: bookingEditSchema,
+    answer: consignmentDetailSchema,
+  }),
+  setEwayBill: defineCall({
+    method: 'PUT',
+    path: '/consignments/:id/eway-bill',
+    summary: 'Set the e-way bill’s number and expiry, at any time before delivery',
+    access: 'staff',
+    params: idParams,
+    body: ewayBillSchema,
     answer: consignmentDetailSchema,
   }),
   changeStatus: defineCall({

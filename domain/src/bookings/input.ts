@@ -37,6 +37,17 @@ export const packageLineSchema = z.object({
 });
 export type PackageLine = z.output<typeof packageLineSchema>;
 
+export const ewayBillSchema = z.object({
+  ewayBillNo: z
+    .string()
+    .max(30)
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(/^\d{12}$/, 'An e-way bill number has 12 digits')
+    .nullish(),
+  ewayBillExpiry: dayField.nullish(),
+});
+export type EwayBill = z.output<typeof ewayBillSchema>;
+
 const bookingFields = z.object({
   type: z.enum(CONSIGNMENT_TYPES),
   consignorId: idField('Choose the consignor'),
@@ -72,13 +83,7 @@ const bookingFields = z.object({
       method: z.enum(['cash', 'upi', 'bank']),
     })
     .nullish(),
-  ewayBillNo: z
-    .string()
-    .max(30)
-    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-    .regex(/^\d{12}$/, 'An e-way bill number has 12 digits')
-    .nullish(),
-  ewayBillExpiry: dayField.nullish(),
+  ...ewayBillSchema.shape,
   remark: textField(400).default(''),
   custom: customValuesSchema.default({}),
 });

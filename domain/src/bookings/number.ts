@@ -1,5 +1,8 @@
 import { type Day, financialYear } from '../time';
 
+/** Stands for the number of a booking that has not reached the server. */
+export const PENDING_NUMBER = 'Pending number';
+
 const padded = (sequence: number | string): string => String(sequence).padStart(6, '0');
 
 export function consignmentNumber(

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { branchSchema } from '../company/branches';
 import { partySchema } from '../parties/calls';
 import { CONSIGNMENT_TYPES } from './input';
 import { EVENT_SOURCES, FLAGS, STATUSES } from './status';
@@ -82,6 +83,7 @@ export const consignmentDetailSchema = consignmentSchema.extend({
   consignor: partySchema,
   consignee: partySchema,
   payer: partySchema.nullable(),
+  originBranch: branchSchema,
   destBranchName: optionalText,
   partnerName: optionalText,
   packages: z.array(

@@ -83,8 +83,13 @@ export async function readConsignment(
     consigneeId,
     payerId ?? consignorId,
   ]);
+  const [originBranch] = await tx
+    .select()
+    .from(branches)
+    .where(eq(branches.id, consignment.originBranchId));
   return {
     ...consignment,
+    originBranch: found(originBranch, 'Branch'),
     consignor: found(named.get(consignorId), 'Consignor'),
     consignee: found(named.get(consigneeId), 'Consignee'),
     payer: named.get(payerId ?? '') ?? null,

@@ -1,10 +1,13 @@
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import { MINUTE_MS } from '@lorrybook/domain/time';
+import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import { assertMayHandle } from '../trips/arrive-one';
 import { changeStatus } from './change-status';
 import { book } from './create';
 import { editBooking } from './edit';
+import { remindOfLapsingBills, setEwayBill } from './eway-bill';
 import { listConsignments, readConsignment } from './queries';
 
 export function bookingRoutes(router: Router): void {
@@ -20,6 +23,11 @@ export function bookingRoutes(router: Router): void {
     await editBooking(work, params.id, body);
     return readConsignment(work, params.id);
   });
+  router.scoped(bookingCalls.setEwayBill, async (work, { params, body }) => {
+    await setEwayBill(work, params.id, body);
+    return readConsignment(work, params.id);
+  });
+  repeatChore(router, 5 * MINUTE_MS, () => remindOfLapsingBills(router.services));
   router.once(bookingCalls.changeStatus, {
     write: (work, { params, body }) => changeStatus(work, params.id, body),
     async read(work, { params }) {

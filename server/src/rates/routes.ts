@@ -1,3 +1,11 @@
+import { rateCalls } from '@lorrybook/domain/rates/calls';
 import type { Router } from '../http/router';
+import { listRates, removeRate, saveRate } from './rate-card';
 
-export function rateRoutes(_router: Router): void {}
+export function rateRoutes(router: Router): void {
+  router.scoped(rateCalls.list, (work, { query }) => listRates(work, query));
+  router.scoped(rateCalls.save, (work, { params, body }) =>
+    saveRate(work, params.id, body)
+  );
+  router.scoped(rateCalls.remove, (work, { params }) => removeRate(work, params.id));
+}

@@ -61,6 +61,7 @@ CREATE TABLE "consignments" (
 	"other_paise" bigint NOT NULL,
 	"eway_bill_no" text,
 	"eway_bill_expiry" date,
+	"eway_reminded_of" date,
 	"remark" text NOT NULL,
 	"custom" jsonb NOT NULL,
 	"partner_id" uuid,
@@ -229,6 +230,24 @@ CREATE TABLE "partners" (
 );
 --> statement-breakpoint
 ALTER TABLE "partners" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "rates" (
+	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"from_city" text NOT NULL,
+	"to_city" text NOT NULL,
+	"to_state_code" text,
+	"basis" text NOT NULL,
+	"vehicle_type" text,
+	"rate_paise" bigint NOT NULL,
+	"minimum_paise" bigint NOT NULL,
+	"from_key" text NOT NULL,
+	"to_key" text NOT NULL,
+	"vehicle_key" text NOT NULL,
+	CONSTRAINT "rates_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "rate_lane" UNIQUE NULLS NOT DISTINCT("company_id","from_key","to_key","vehicle_key","to_state_code")
+);
+--> statement-breakpoint
+ALTER TABLE "rates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "trip_positions" (
 	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
 	"trip_id" uuid NOT NULL,
@@ -297,6 +316,7 @@ CREATE INDEX "consignments_by_payer" ON "consignments" USING btree ("company_id"
 CREATE INDEX "consignments_by_trip" ON "consignments" USING btree ("company_id","trip_id") WHERE trip_id is not null;--> statement-breakpoint
 CREATE INDEX "consignments_by_invoice" ON "consignments" USING btree ("company_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
 CREATE INDEX "consignments_needing_trip" ON "consignments" USING btree ("company_id","ordinal") WHERE (trip_id is null and flag is null and status in ('booked', 'assigned', 'in_transit', 'arrived'));--> statement-breakpoint
+CREATE INDEX "consignments_by_eway_expiry" ON "consignments" USING btree ("eway_bill_expiry") WHERE eway_bill_expiry is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "branch_code" ON "branches" USING btree ("company_id","code");--> statement-breakpoint
 CREATE UNIQUE INDEX "member_email" ON "members" USING btree ("email","company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "member_user" ON "members" USING btree ("user_id");--> statement-breakpoint
@@ -318,6 +338,7 @@ CREATE POLICY "own_company" ON "notifications" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "partner_events" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "partners" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "rates" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "trip_positions" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "trips" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "writes" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);

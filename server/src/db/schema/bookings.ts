@@ -74,6 +74,8 @@ export const consignments = pgTable(
     otherPaise: paise().notNull(),
     ewayBillNo: text(),
     ewayBillExpiry: date(),
+    /** The expiry that staff were last told of. */
+    ewayRemindedOf: date(),
     remark: text().notNull(),
     custom: jsonb().$type<CustomValues>().notNull(),
     partnerId: uuid(),
@@ -144,6 +146,9 @@ export const consignments = pgTable(
     index('consignments_needing_trip')
       .on(table.companyId, table.ordinal)
       .where(NEEDS_TRIP),
+    index('consignments_by_eway_expiry')
+      .on(table.ewayBillExpiry)
+      .where(sql`eway_bill_expiry is not null`),
   ]
 );
 export type ConsignmentRow = typeof consignments.$inferSelect;

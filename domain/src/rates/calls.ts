@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { defineCall } from '../api/call';
+import {
+  idParams,
+  paiseField,
+  requiredText,
+  stateCodeField,
+  textField,
+} from '../api/fields';
+import { pageOf, searchQuery } from '../api/paging';
+
+export const RATE_BASES = ['per_kg', 'per_package', 'per_vehicle'] as const;
+export type RateBasis = (typeof RATE_BASES)[number];
+
+export const RATE_BASIS_LABELS: Record<RateBasis, string> = {
+  per_kg: 'Per kg',
+  per_package: 'Per package',
+  per_vehicle: 'Per vehicle',
+};
+
+/** The app keeps all the rates from its city, so that it can quote offline. */
+export const MAX_RATES_FROM_A_CITY = 1_000;
+
+export const rateSchema = z.object({
+  id: z.string(),
+  fromCity: z.string(),
+  toCity: z.string(),
+  toStateCode: z.string().nullable(),
+  basis: z.enum(RATE_BASES),
+  /** Only for `per_vehicle`. */
+  vehicleType: z.string().nullable(),
+  ratePaise: z.int(),
+  /** The least that a parcel is charged. */
+  minimumPaise: z.int(),
+});
+export type Rate = z.infer<typeof rateSchema>;
+
+export const rateTermsSchema = z
+  .object({
+    fromCity: requiredText('the origin', 80),
+    toCity: requiredText('the destination', 80),
+    toStateCode: stateCodeField.nullish(),
+    basis: z.enum(RATE_BASES),
+    vehicleType: textField(80).nullish(),
+    ratePaise: paiseField.min(1, 'Enter a rate above 0'),
+    minimumPaise: paiseField.default(0),
+  })
+  .refine(({ basis, vehicleType }) => basis !== 'per_vehicle' || Boolean(vehicleType), {
+    path: ['vehicleType'],
+    error: 'Enter the vehicle type',
+  });
+export type RateTerms = z.output<typeof rateTermsSchema>;
+
+export const rateCalls = {
+  list: defineCall({
+    method: 'GET',
+    path: '/rates',
+    summary: 'List the rate card by lane; `q` is part of either city',
+    access: 'staff',
+    query: searchQuery.extend({ fromCity: textField(80).optional() }),
+    answer: pageOf(rateSchema),
+  }),
+  save: defineCall({
+    method: 'PUT',
+    path: '/rates/:id',
+    summary: 'Add or replace a rate. A lane has one for parcels and one a vehicle type',
+    access: 'admin',
+    params: idParams,
+    body: rateTermsSchema,
+    answer: rateSchema,
+  }),
+  remove: defineCall({
+    method: 'DELETE',
+    path: '/rates/:id',
+    summary: 'Delete a rate',
+    access: 'admin',
+    params: idParams,
+    status: 204,
+  }),
+};

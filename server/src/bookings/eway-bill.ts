@@ -1,0 +1,75 @@
+import { brokenRule } from '@lorrybook/domain/api/problem';
+import {
+  EWAY_DONE_STATUSES,
+  ewayReminder,
+  formatEwayBill,
+  lastLapsingDay,
+} from '@lorrybook/domain/bookings/eway-bill';
+import type { EwayBill } from '@lorrybook/domain/bookings/input';
+import { formatDay, indianDay } from '@lorrybook/domain/time';
+import { and, between, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { consignments } from '../db/schema/bookings';
+import { inCompany, type MemberWork } from '../db/work';
+import { notify } from '../notifications/notify';
+import type { Services } from '../services';
+import { addEvents, lockConsignment } from './moves';
+
+/** A bill is often made late, or extended on the road, so this outlasts Edit. */
+export async function setEwayBill(
+  work: MemberWork,
+  id: string,
+  bill: EwayBill
+): Promise<void> {
+  const { ewayBillNo = null, ewayBillExpiry = null } = bill;
+  const stored = await lockConsignment(work, id);
+  if (stored.ewayBillNo === ewayBillNo && stored.ewayBillExpiry === ewayBillExpiry)
+    return;
+  if (EWAY_DONE_STATUSES.includes(stored.status)) {
+    throw brokenRule(
+      'not_editable',
+      `${stored.number} is ${stored.status}, so its e-way bill can no longer be changed.`
+    );
+  }
+  await work.tx
+    .update(consignments)
+    .set({ ewayBillNo, ewayBillExpiry, version: stored.version + 1, updatedAt: work.now })
+    .where(eq(consignments.id, id));
+  const validity = ewayBillExpiry ? `, valid until ${formatDay(ewayBillExpiry)}` : '';
+  const note = `E-way bill ${ewayBillNo ? formatEwayBill(ewayBillNo) : 'number removed'}${validity}`;
+  await addEvents(work, 'note', [stored], { note });
+}
+
+/** Tells staff once of each expiry. Rows are claimed first, so two servers cannot both tell. */
+export async function remindOfLapsingBills(services: Services): Promise<void> {
+  const today = indianDay(services.now());
+  const isDue = and(
+    between(consignments.ewayBillExpiry, today, lastLapsingDay(today)),
+    sql`${consignments.ewayRemindedOf} is distinct from ${consignments.ewayBillExpiry}`,
+    notInArray(consignments.status, EWAY_DONE_STATUSES),
+    isNull(consignments.flag)
+  );
+  const companies = await services.database.db
+    .selectDistinct({ companyId: consignments.companyId })
+    .from(consignments)
+    .where(isDue);
+  for (const { companyId } of companies) {
+    await inCompany(services, { companyId, member: null }, async (work) => {
+      const claimed = await work.tx
+        .update(consignments)
+        .set({ ewayRemindedOf: sql`${consignments.ewayBillExpiry}` })
+        .where(isDue)
+        .returning();
+      for (const consignment of claimed) {
+        const reminder = ewayReminder(consignment, today);
+        if (!reminder) continue;
+        await notify(work, {
+          event: 'needs_attention',
+          title: `${consignment.number}: ${reminder.title}`,
+          body: reminder.message,
+          subject: 'consignment',
+          subjectId: consignment.id,
+        });
+      }
+    });
+  }
+}

@@ -1,0 +1,73 @@
+import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
+import { found, invalidField } from '@lorrybook/domain/api/problem';
+import { nameKey } from '@lorrybook/domain/bookings/route';
+import {
+  MAX_RATES_FROM_A_CITY,
+  type Rate,
+  type RateTerms,
+} from '@lorrybook/domain/rates/calls';
+import { countOf } from '@lorrybook/domain/words';
+import { and, eq } from 'drizzle-orm';
+import { refuseBreach } from '../db/faults';
+import { anyContains } from '../db/matching';
+import { keyset } from '../db/paging';
+import { rates } from '../db/schema/rates';
+import type { Work } from '../db/work';
+
+export async function listRates(
+  { tx }: Work,
+  query: SearchQuery & { fromCity?: string }
+): Promise<Page<Rate>> {
+  const { fromKey, toKey, vehicleKey, id } = rates;
+  const keys = keyset(query, { fromKey, toKey, vehicleKey, id }, 'asc');
+  const rows = await tx
+    .select()
+    .from(rates)
+    .where(
+      and(
+        keys.after,
+        query.fromCity ? eq(fromKey, nameKey(query.fromCity)) : undefined,
+        anyContains(query.q, rates.fromCity, rates.toCity)
+      )
+    )
+    .orderBy(...keys.order)
+    .limit(keys.limit);
+  return keys.page(rows);
+}
+
+export async function saveRate(work: Work, id: string, terms: RateTerms): Promise<Rate> {
+  const vehicleType = (terms.basis === 'per_vehicle' && terms.vehicleType) || null;
+  const columns = {
+    ...terms,
+    vehicleType,
+    toStateCode: terms.toStateCode ?? null,
+    minimumPaise: vehicleType ? 0 : terms.minimumPaise,
+    fromKey: nameKey(terms.fromCity),
+    toKey: nameKey(terms.toCity),
+    vehicleKey: nameKey(vehicleType ?? ''),
+  };
+  const taken = invalidField(
+    'toCity',
+    `This lane already has a rate for ${vehicleType ?? 'parcels'}. Change that one`
+  );
+  await work.tx
+    .insert(rates)
+    .values({ id, ...columns })
+    .onConflictDoUpdate({ target: [rates.companyId, rates.id], set: columns })
+    .catch(refuseBreach('rate_lane', taken));
+  const fromHere = await work.tx.$count(rates, eq(rates.fromKey, columns.fromKey));
+  if (fromHere > MAX_RATES_FROM_A_CITY) {
+    throw invalidField(
+      'fromCity',
+      `A city can have at most ${countOf(MAX_RATES_FROM_A_CITY, 'rate')}`
+    );
+  }
+  work.announce({ topic: 'rate', id });
+  return { id, ...columns };
+}
+
+export async function removeRate(work: Work, id: string): Promise<void> {
+  const removed = await work.tx.delete(rates).where(eq(rates.id, id)).returning();
+  found(removed[0], 'Rate');
+  work.announce({ topic: 'rate', id });
+}
