@@ -41,6 +41,17 @@ export type NewParty = z.output<typeof newPartySchema>;
 const partyEditSchema = newPartySchema.omit({ id: true }).partial();
 export type PartyEdit = z.output<typeof partyEditSchema>;
 
+const recentPartiesQuery = z.object({
+  /** Which end of those bookings. Left out, both. */
+  side: z.enum(['consignor', 'consignee']).optional(),
+  /** Only the bookings of this consignor. */
+  consignorId: idField().optional(),
+  /** Only the bookings made at this branch. */
+  branchId: idField().optional(),
+  limit: z.coerce.number<number>().int().min(1).max(300).default(8),
+});
+export type RecentPartiesQuery = z.output<typeof recentPartiesQuery>;
+
 export const partyCalls = {
   list: defineCall({
     method: 'GET',
@@ -49,6 +60,14 @@ export const partyCalls = {
     access: 'staff',
     query: searchQuery,
     answer: pageOf(partySchema),
+  }),
+  recent: defineCall({
+    method: 'GET',
+    path: '/parties/recent',
+    summary: 'List the parties of the newest 1,000 bookings, the latest first',
+    access: 'staff',
+    query: recentPartiesQuery,
+    answer: z.object({ items: z.array(partySchema) }),
   }),
   read: defineCall({
     method: 'GET',

@@ -1,7 +1,7 @@
 import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
 import { found } from '@lorrybook/domain/api/problem';
-import { tidyPhone } from '@lorrybook/domain/india/phone';
 import type { Party } from '@lorrybook/domain/parties/calls';
+import { phoneDigitsIn } from '@lorrybook/domain/parties/matching';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { selectRows } from '../db/database';
@@ -20,8 +20,8 @@ export async function partyMatcher(
   { tx }: Work,
   text: string
 ): Promise<(column: PgColumn) => SQL> {
-  const digits = tidyPhone(text);
-  const phonePattern = /^\d{3,}$/.test(digits) ? containing(digits) : null;
+  const digits = phoneDigitsIn(text);
+  const phonePattern = digits && containing(digits);
   const matches = sql`select id from matching_parties(${containing(text)}, ${phonePattern}) as id`;
   const first = await selectRows<{ id: string }>(
     tx,

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { SearchX } from '@icons/SearchX';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Searching } from '@/hooks/useSearch';
 import { MARGIN } from '@/theme/metrics';
@@ -48,11 +48,15 @@ export function PickerSheet<T>({
     onPick(item);
     onClose();
   };
-  const pickFirst = (): void => {
+  // A quick typist's Enter comes before the answer does, so it waits for it.
+  const [enteredOn, setEnteredOn] = useState<string | null>(null);
+  useEffect(() => {
+    if (enteredOn === null || !search.settled || source.fetchStatus === 'fetching')
+      return;
+    setEnteredOn(null);
     const [first] = source.items;
-    const caughtUp = search.settled && source.fetchStatus !== 'fetching';
-    if (first !== undefined && caughtUp) pick(first);
-  };
+    if (first !== undefined && enteredOn === search.text) pick(first);
+  });
   return (
     <SheetFrame tall title={title} onClose={onClose}>
       <Column paddingHorizontal={MARGIN} paddingBottom={8}>
@@ -61,7 +65,7 @@ export function PickerSheet<T>({
           label={searchLabel}
           value={search.text}
           onChange={search.setText}
-          onSubmit={pickFirst}
+          onSubmit={() => setEnteredOn(search.text)}
         />
       </Column>
       {header}

@@ -1,0 +1,67 @@
+import { ewayReminder } from '@lorrybook/domain/bookings/eway-bill';
+import { describeLoad } from '@lorrybook/domain/bookings/load';
+import { PENDING_NUMBER } from '@lorrybook/domain/bookings/number';
+import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { describeRoute } from '@lorrybook/domain/bookings/route';
+import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
+import { chargesTotal } from '@lorrybook/domain/bookings/totals';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { serverToday } from '@/api/clock';
+import { Caption, Card, Row, Strong } from '@/components/kit';
+import { StatusBadge } from './StatusBadge';
+
+interface BookingCardProps {
+  booking: Consignment;
+  onPress?: () => unknown;
+  /** Makes the card a checkbox. */
+  checked?: boolean;
+  /** In place of the status. */
+  badge?: ReactNode;
+}
+
+export function BookingCard({ booking, badge, ...card }: BookingCardProps): ReactNode {
+  const reminder = ewayReminder(booking, serverToday());
+  const terms =
+    booking.freightTerms === 'to_be_billed'
+      ? ''
+      : FREIGHT_TERMS_LABELS[booking.freightTerms];
+  return (
+    <Card gap={4} paddingVertical={12} {...card}>
+      <Row justifyContent="space-between" gap={8}>
+        <Caption fontFamily="$bold" numberOfLines={1}>
+          {booking.number || PENDING_NUMBER}
+        </Caption>
+        {badge ?? <StatusBadge booking={booking} />}
+      </Row>
+      <Row justifyContent="space-between" gap={12}>
+        <Strong numberOfLines={1}>{describeRoute(booking)}</Strong>
+        <Strong flexShrink={0}>
+          {formatRupees(chargesTotal(booking), { short: true })}
+        </Strong>
+      </Row>
+      <Row gap={4}>
+        <Caption color="$ink" numberOfLines={1} flexShrink={0} maxWidth="52%">
+          {booking.consignorName}
+        </Caption>
+        <Caption flexShrink={0}>to</Caption>
+        <Caption color="$ink" numberOfLines={1}>
+          {booking.consigneeName}
+        </Caption>
+      </Row>
+      <Row justifyContent="space-between" gap={12}>
+        <Caption numberOfLines={1}>
+          {booking.type === 'ftl'
+            ? `FTL · ${describeLoad(booking)}`
+            : describeLoad(booking)}
+        </Caption>
+        <Caption flexShrink={0}>{terms}</Caption>
+      </Row>
+      {reminder && (
+        <Caption color={reminder.kind === 'lapsed' ? '$fault' : '$waiting'}>
+          {reminder.title}
+        </Caption>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,143 @@
+import { Landmark } from '@icons/Landmark';
+import { MapPin } from '@icons/MapPin';
+import { MapPinHouse } from '@icons/MapPinHouse';
+import { Percent } from '@icons/Percent';
+import { Phone } from '@icons/Phone';
+import { User } from '@icons/User';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import {
+  type NewParty,
+  newPartySchema,
+  type Party,
+  partyCalls,
+} from '@lorrybook/domain/parties/calls';
+import { phoneDigitsIn } from '@lorrybook/domain/parties/matching';
+import { type ReactNode, useState } from 'react';
+import { v4 as newId } from 'uuid';
+import { addParty } from '@/api/parties';
+import { write } from '@/api/queries';
+import { useMe } from '@/api/session';
+import {
+  ChoiceField,
+  FormSheet,
+  Group,
+  GstinField,
+  optionsOf,
+  PhoneField,
+  TextField,
+  useSchemaForm,
+} from '@/components/kit';
+import { CityField } from './CityField';
+
+interface PartyFormSheetProps {
+  /** The party to change. Left out, one is added. */
+  party?: Party;
+  /** The party still waits in the outbox. */
+  queued?: boolean;
+  /** What was typed in a search, which starts a new party's name or phone. */
+  typed?: string;
+  onSaved?: (party: Party) => void;
+  onClose: () => void;
+}
+
+function blankParty(typed: string): NewParty {
+  const phone = phoneDigitsIn(typed);
+  return {
+    id: newId(),
+    name: phone ? '' : typed,
+    phone: phone ?? '',
+    address: '',
+    city: '',
+    stateCode: null,
+    gstin: null,
+    taxTreatment: null,
+  };
+}
+
+export function PartyFormSheet({
+  party,
+  queued = false,
+  typed = '',
+  onSaved,
+  onClose,
+}: PartyFormSheetProps): ReactNode {
+  const { company } = useMe();
+  const [start] = useState(() => party ?? blankParty(typed));
+  const form = useSchemaForm(newPartySchema, start);
+  const { control } = form;
+  const save = async (values: NewParty): Promise<void> => {
+    const { id, ...body } = values;
+    const saved =
+      party && !queued
+        ? await write(partyCalls.update, { params: { id }, body })
+        : await addParty(company.id, values);
+    onSaved?.(saved);
+  };
+  const treatments = [
+    {
+      value: null,
+      label: 'Company’s default',
+      detail: TREATMENT_LABELS[company.taxTreatment],
+    },
+    ...optionsOf(TREATMENT_LABELS),
+  ];
+  return (
+    <FormSheet
+      title={party ? 'Edit party' : 'New party'}
+      action="Save party"
+      form={form}
+      onSave={save}
+      onClose={onClose}
+    >
+      <Group>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Firm or person"
+          icon={User}
+          autoCapitalize="words"
+          autoFocus={!start.name}
+        />
+        <PhoneField
+          control={control}
+          name="phone"
+          label="Phone"
+          icon={Phone}
+          autoFocus={!party && Boolean(start.name)}
+        />
+        <CityField
+          control={control}
+          name="city"
+          stateName="stateCode"
+          label="City"
+          icon={MapPin}
+        />
+        <TextField
+          control={control}
+          name="address"
+          label="Address"
+          placeholder="Optional"
+          icon={MapPinHouse}
+          multiline
+        />
+      </Group>
+      <Group>
+        <GstinField
+          control={control}
+          name="gstin"
+          label="GSTIN"
+          icon={Landmark}
+          optional
+        />
+        <ChoiceField
+          control={control}
+          name="taxTreatment"
+          label="GST on freight"
+          icon={Percent}
+          options={treatments}
+        />
+      </Group>
+    </FormSheet>
+  );
+}
