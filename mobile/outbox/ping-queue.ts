@@ -1,10 +1,10 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { type PingReceipt, trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { isStepOf, type StoredJob } from './job';
 import type { Task } from './lane';
 import { openPingStore, type PingStore } from './ping-store';
 import { keyPrefix, type Ports, readOne } from './ports';
 
-const UPLOAD = { method: 'POST', path: '/trips/:id/pings' } as const;
 const START = { method: 'POST', path: '/trips/:id/start' } as const;
 /** A batch gets the time that it needs over 2G. */
 const BASE_TIMEOUT_MS = 20_000;
@@ -46,13 +46,13 @@ export async function openPingQueue(
     const { pings, clear } = await store.oldestBatch(tripId);
     if (pings.length === 0) return;
     const { rejected, running } = (await ports.send({
-      call: UPLOAD,
+      call: trackingCalls.sendPings,
       params: { id: tripId },
       body: { pings },
       expects: 'json',
       timeoutMs: BASE_TIMEOUT_MS + pings.length * TIMEOUT_PER_PING_MS,
-    })) as { rejected: { reason: string }[]; running?: boolean };
-    if (running === false) ended.add(tripId);
+    })) as PingReceipt;
+    if (!running) ended.add(tripId);
     if (rejected[0]) {
       dropped = {
         count: (dropped?.count ?? 0) + rejected.length,

@@ -14,6 +14,7 @@ import {
 } from '@/features/sync/tracking';
 import { useLasting } from '@/features/sync/useLasting';
 import { useOutbox } from '@/outbox/current';
+import { CheckInButton } from './CheckInButton';
 
 const ON_PHONE = Platform.OS !== 'web';
 
@@ -63,6 +64,7 @@ export function LocationStatus({ tripId }: { tripId: string }): ReactNode {
               needsSettings ? Linking.openSettings() : startTracking(tripId),
           }}
         />
+        <CheckInButton tripId={tripId} />
       </Column>
     );
   }

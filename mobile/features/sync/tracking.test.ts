@@ -1,0 +1,273 @@
+import type { LocationObject } from 'expo-location';
+
+const MINUTE = 60_000;
+const NOON = Date.UTC(2027, 0, 6, 6, 30);
+const ME = { user: { id: 'u1', email: 'ravi@example.com' }, member: { id: 'm1' } };
+
+/** What outlives the app's process. */
+const mockPhone = {
+  stored: new Map<string, string>(),
+  keychain: new Map<string, string>(),
+  permission: { granted: true, canAskAgain: true },
+  switchedOn: true,
+  updates: undefined as object | undefined,
+  task: async (_event: object) => {},
+};
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: require('@/outbox/testing').memoryStorage(mockPhone.stored),
+}));
+jest.mock('@react-native-community/netinfo', () => ({}));
+jest.mock('uuid', () => ({ v4: require('node:crypto').randomUUID }));
+jest.mock('@/platform/queued-files', () => ({
+  queuedFiles: require('@/outbox/testing').memoryFiles(),
+}));
+jest.mock('expo-secure-store', () => {
+  // A locked phone yields only what was stored as readable after its first unlock.
+  const usable = (key: string, options: { keychainAccessible?: string }) => {
+    if (options?.keychainAccessible !== 'after first unlock') throw new Error('Locked');
+    return key;
+  };
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+    getItemAsync: async (key: string, options: object) =>
+      mockPhone.keychain.get(usable(key, options)) ?? null,
+    setItemAsync: async (key: string, value: string, options: object) =>
+      mockPhone.keychain.set(usable(key, options), value),
+    deleteItemAsync: async (key: string) => mockPhone.keychain.delete(key),
+  };
+});
+jest.mock('expo-task-manager', () => ({
+  defineTask: (_name: string, task: typeof mockPhone.task) => {
+    mockPhone.task = task;
+  },
+}));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  requestForegroundPermissionsAsync: async () => mockPhone.permission,
+  getForegroundPermissionsAsync: async () => mockPhone.permission,
+  hasServicesEnabledAsync: async () => mockPhone.switchedOn,
+  hasStartedLocationUpdatesAsync: async () => Boolean(mockPhone.updates),
+  startLocationUpdatesAsync: async (_name: string, options: object) => {
+    mockPhone.updates = options;
+  },
+  stopLocationUpdatesAsync: async () => {
+    mockPhone.updates = undefined;
+  },
+}));
+
+const server = {
+  reachable: true,
+  running: true,
+  token: 'first',
+  aheadMs: 0,
+  pings: [] as { trip: string; at: string }[],
+};
+
+async function answer(url: string, { headers, body }: RequestInit) {
+  if (!server.reachable) throw new TypeError('Network request failed');
+  const reply = (status: number, content: object) => ({
+    status,
+    ok: status < 400,
+    headers: new Map([
+      ['X-Server-Time', String(Date.now() + server.aheadMs)],
+      ['Content-Type', 'application/json'],
+    ]),
+    text: async () => JSON.stringify(content),
+  });
+  if (url === '/auth/refresh')
+    return reply(200, { token: server.token, refreshToken: 'r2' });
+  if ((headers as Record<string, string>).Authorization !== `Bearer ${server.token}`) {
+    return reply(401, { title: '', status: 401, code: 'unauthenticated', detail: '' });
+  }
+  const trip = url.match(/^\/trips\/(.+)\/pings$/)?.[1];
+  if (trip) {
+    for (const { at } of JSON.parse(body as string).pings)
+      server.pings.push({ trip, at });
+  }
+  return reply(200, { rejected: [], running: server.running });
+}
+
+/** A new process, as when the system starts the app for its task alone. */
+function launch() {
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+  jest.resetModules();
+  // Expo installs its own fetch as it loads.
+  require('expo');
+  globalThis.fetch = answer as never;
+  return {
+    ...(require('./tracking') as typeof import('./tracking')),
+    ...(require('@/api/session') as typeof import('@/api/session')),
+    ...(require('@/outbox/jobs') as typeof import('@/outbox/jobs')),
+  };
+}
+
+async function open() {
+  const app = launch();
+  await app.restoreSession();
+  await app.resumeTracking();
+  return app;
+}
+
+async function fixAfter(ms: number, metresNorth = 0) {
+  jest.setSystemTime(Date.now() + ms);
+  const coords = {
+    latitude: 18.52 + metresNorth / 111_195,
+    longitude: 73.85,
+    accuracy: 8,
+  };
+  const locations = [{ coords, timestamp: Date.now() } as LocationObject];
+  await mockPhone.task({ data: { locations }, error: null });
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+const secondsOfPings = () => server.pings.map(({ at }) => (Date.parse(at) - NOON) / 1000);
+
+async function driving() {
+  const app = await open();
+  await app.startTracking('t1');
+  await fixAfter(0);
+  return app;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOON });
+  Object.assign(server, {
+    reachable: true,
+    running: true,
+    token: 'first',
+    aheadMs: 0,
+    pings: [],
+  });
+  Object.assign(mockPhone, {
+    permission: { granted: true, canAskAgain: true },
+    switchedOn: true,
+    updates: undefined,
+  });
+  mockPhone.stored.clear();
+  mockPhone.stored.set('me', JSON.stringify(ME));
+  mockPhone.keychain.set(
+    'lorrybook.credentials',
+    JSON.stringify({ email: ME.user.email, token: 'first', refreshToken: 'r1' })
+  );
+});
+afterEach(() => jest.useRealTimers());
+
+test('asks the system for steady fixes that neither stillness nor the background stops', async () => {
+  await driving();
+  expect(mockPhone.updates).toMatchObject({
+    distanceInterval: 0,
+    timeInterval: 5000,
+    pausesUpdatesAutomatically: false,
+    foregroundService: { killServiceOnDestroy: false },
+  });
+});
+
+test('uploads one ping per 2 minutes or 200 m, before the task ends', async () => {
+  await driving();
+  for (let count = 0; count < 25; count++) await fixAfter(5000);
+  await fixAfter(5000, 250);
+  expect(secondsOfPings()).toEqual([0, 120, 130]);
+});
+
+test('with no screen, the phone locked and the token expired, the task still uploads', async () => {
+  await driving();
+  launch();
+  server.token = 'second';
+  await fixAfter(MINUTE);
+  await fixAfter(MINUTE);
+  expect(secondsOfPings()).toEqual([0, 120]);
+});
+
+test('pings taken offline go up in order with a later fix, though no timer has run', async () => {
+  await driving();
+  server.reachable = false;
+  for (let count = 0; count < 5; count++) await fixAfter(2 * MINUTE);
+  expect(secondsOfPings()).toEqual([0]);
+  server.reachable = true;
+  await fixAfter(MINUTE);
+  expect(secondsOfPings()).toEqual([0, 120, 240, 360, 480, 600]);
+});
+
+test("a phone three hours slow reports by the server's clock, also after a restart", async () => {
+  jest.setSystemTime(NOON - 180 * MINUTE);
+  server.aheadMs = 180 * MINUTE;
+  const app = await open();
+  await require('@/api/client').send({ method: 'GET', path: '/me', access: 'user' }, {});
+  await app.startTracking('t1');
+  launch();
+  await fixAfter(1000);
+  expect(secondsOfPings()).toEqual([1]);
+});
+
+test('after a battery saver killed it, opening the app resumes and says for how long', async () => {
+  await driving();
+  mockPhone.updates = undefined;
+  jest.setSystemTime(NOON + 90 * MINUTE);
+  const app = await open();
+  expect(mockPhone.updates).toBeDefined();
+  expect(app.useTracking.getState()).toMatchObject({
+    mode: 'on',
+    trip: { tripId: 't1', pausedMs: 90 * MINUTE },
+  });
+});
+
+test.each([
+  ['refused', { permission: { granted: false, canAskAgain: true } }],
+  ['blocked', { permission: { granted: false, canAskAgain: false } }],
+  ['switchedOff', { switchedOn: false }],
+])('with location %s it is manual, until that is undone', async (mode, change) => {
+  const app = await driving();
+  Object.assign(mockPhone, change);
+  await app.resumeTracking();
+  expect(app.useTracking.getState().mode).toBe(mode);
+
+  jest.setSystemTime(NOON + 90 * MINUTE);
+  Object.assign(mockPhone, { permission: { granted: true }, switchedOn: true });
+  await app.resumeTracking();
+  expect(app.useTracking.getState().mode).toBe('on');
+  expect(app.useTracking.getState().trip?.pausedMs).toBeUndefined();
+});
+
+test('stops at End Trip, even if the app was killed as the End was saved', async () => {
+  await driving();
+  server.reachable = false;
+  const app = launch();
+  await app.restoreSession();
+  await app.queueJob({
+    id: 'end',
+    call: { method: 'POST', path: '/trips/:id/end' },
+    input: { params: { id: 't1' } },
+    label: 'End',
+    line: 'trips',
+  } as never);
+  await open();
+  expect(mockPhone.updates).toBeUndefined();
+});
+
+test('stops in the background once the office has ended the trip', async () => {
+  await driving();
+  launch();
+  server.running = false;
+  await fixAfter(2 * MINUTE);
+  expect(mockPhone.updates).toBeUndefined();
+});
+
+test('stops at sign-out, and a last fix is recorded for nobody', async () => {
+  const app = await driving();
+  await app.signOut();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(mockPhone.updates).toBeUndefined();
+  await fixAfter(2 * MINUTE);
+  expect(secondsOfPings()).toEqual([0]);
+  expect([...mockPhone.stored.keys()].filter((key) => key.includes('pings'))).toEqual([]);
+});
+
+test('an error from the system is no fix', async () => {
+  await driving();
+  await mockPhone.task({ data: null, error: { message: 'kCLErrorDomain 0' } });
+  expect(secondsOfPings()).toEqual([0]);
+});
