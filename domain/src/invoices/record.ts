@@ -152,6 +152,8 @@ export const invoiceDetailSchema = invoiceSchema.extend({
   /** Oldest first, reversed ones too. */
   payments: z.array(paymentSchema),
   creditNotes: z.array(creditNoteSchema),
+  /** Null where it was issued on a partner's delivery. */
+  issuedByName: optionalText,
   voidedAt: optionalText,
   voidedByName: optionalText,
   voidReason: optionalText,

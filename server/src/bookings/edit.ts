@@ -6,6 +6,7 @@ import { v5 as derivedId } from 'uuid';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { claimWrite } from '../db/write-once';
+import { passReceiptsToPayer } from '../invoices/receipts';
 import { addEvents, lockConsignment } from './moves';
 import { bookedColumns, packageRows, readReferences } from './prepare';
 import { readConsignment } from './queries';
@@ -57,6 +58,8 @@ export async function editBooking(
       updatedAt: work.now,
     })
     .where(eq(consignments.id, id));
+  if (columns.payingPartyId !== stored.payingPartyId)
+    await passReceiptsToPayer(work, [id]);
   await work.tx.delete(packageLines).where(eq(packageLines.consignmentId, id));
   const lines = packageRows(id, booking);
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);

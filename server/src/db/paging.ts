@@ -1,7 +1,6 @@
 import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
 import { invalidField } from '@lorrybook/domain/api/problem';
-import { asc, desc, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { asc, desc, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 const cursorSchema = z.array(z.union([z.string(), z.number()]));
@@ -26,7 +25,7 @@ export interface Keyset<K extends string> {
 /** Pages by key, so that the last page costs what the first does. `key` must be unique. */
 export function keyset<K extends string>(
   { cursor, limit }: PageQuery,
-  key: Record<K, PgColumn>,
+  key: Record<K, SQLWrapper>,
   direction: 'asc' | 'desc'
 ): Keyset<K> {
   const names = Object.keys(key) as K[];

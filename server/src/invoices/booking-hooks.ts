@@ -1,16 +1,45 @@
+import { randomUUID } from 'node:crypto';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import { lockConsignment } from '../bookings/moves';
+import { readCompany } from '../company/company';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import type { MemberWork, Work } from '../db/work';
+import { readParty } from '../parties/queries';
+import { joinAutomaticDraft } from './drafts';
+import { issueNew } from './issue';
+import { addReceipt } from './receipts';
 
 /** Records money taken with the booking as a receipt on its consignment. */
 export async function takeAdvance(
-  _work: MemberWork,
-  _consignmentId: string,
-  _advance: NonNullable<NewBooking['advance']>
-): Promise<void> {}
+  work: MemberWork,
+  consignmentId: string,
+  advance: NonNullable<NewBooking['advance']>
+): Promise<void> {
+  await addReceipt(work, await lockConsignment(work, consignmentId), {
+    ...advance,
+    id: randomUUID(),
+    tdsPaise: 0,
+    reference: 'Taken with the booking',
+  });
+}
+
+async function issueAlone(work: Work, row: ConsignmentRow): Promise<void> {
+  const payer = await readParty(work, row.payingPartyId);
+  await issueNew(work, [{ id: randomUUID(), payer, rows: [row], automatic: true }]);
+}
 
 /** Invoices a consignment that was just delivered, as the company's setting says. */
 export async function billOnDelivery(
-  _work: Work,
-  _consignment: ConsignmentRow
-): Promise<void> {}
+  work: Work,
+  consignment: ConsignmentRow
+): Promise<void> {
+  const { autoInvoice } = await readCompany(work);
+  if (autoInvoice === 'off' || consignment.invoiceId) return;
+  const bill = autoInvoice === 'issue' ? issueAlone : joinAutomaticDraft;
+  try {
+    // In a savepoint: whatever goes wrong here, the delivery stands and shows as unbilled.
+    await work.tx.transaction(() => bill(work, consignment));
+  } catch (error) {
+    work.services.log.error({ err: error }, 'Automatic invoicing failed');
+  }
+}

@@ -1,3 +1,110 @@
+import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
+import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
+import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
+import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import type { Router } from '../http/router';
+import { adjustCharges, readBilling } from './adjustments';
+import { listAgeing, readAccount, readAgeing, readSummary } from './ageing';
+import { issueCreditNote } from './credit-notes';
+import { previewInvoice, readInvoice } from './detail';
+import { createInvoice, discardDraft, issueInvoice, voidInvoice } from './lifecycle';
+import { setOpeningBalances } from './opening';
+import {
+  readPayment,
+  readSpread,
+  recordPayment,
+  reversePayment,
+  spreadPayment,
+} from './payments';
+import { listInvoices } from './queries';
+import { receiveOnConsignment } from './receipts';
+import { raiseSeries, readSeries } from './series';
+import { readStatement } from './statement';
+import { billNext, countUnbilled, listUnbilled, listUnbilledPayers } from './unbilled';
 
-export function invoiceRoutes(_router: Router): void {}
+function serveInvoices(router: Router): void {
+  router.scoped(invoiceCalls.list, (work, { query }) => listInvoices(work, query));
+  router.scoped(invoiceCalls.summary, readSummary);
+  router.scoped(invoiceCalls.read, (work, { params }) => readInvoice(work, params.id));
+  router.scoped(invoiceCalls.preview, (work, { body }) => previewInvoice(work, body));
+  router.once(invoiceCalls.create, {
+    write: (work, { body }) => createInvoice(work, body),
+    read: (work, { body }) => readInvoice(work, body.id),
+  });
+  router.scoped(invoiceCalls.issue, async (work, { params, body }) => {
+    await issueInvoice(work, params.id, body.totalPaise);
+    return readInvoice(work, params.id);
+  });
+  router.scoped(invoiceCalls.discard, (work, { params }) =>
+    discardDraft(work, params.id)
+  );
+  router.scoped(invoiceCalls.void, async (work, { params, body }) => {
+    await voidInvoice(work, params.id, body.reason);
+    return readInvoice(work, params.id);
+  });
+  router.once(invoiceCalls.credit, {
+    write: (work, { params, body }) => issueCreditNote(work, params.id, body),
+    read: (work, { params }) => readInvoice(work, params.id),
+  });
+  router.scoped(invoiceCalls.series, readSeries);
+  router.scoped(invoiceCalls.setSeries, (work, { body }) =>
+    raiseSeries(work, body.nextSequence)
+  );
+}
+
+function servePayments(router: Router): void {
+  router.once(paymentCalls.record, {
+    write: (work, { params, body }) => recordPayment(work, params.id, body),
+    read: (work, { body }) => readPayment(work, body.id),
+  });
+  router.once(paymentCalls.receive, {
+    write: (work, { params, body }) => receiveOnConsignment(work, params.id, body),
+    read: (work, { body }) => readPayment(work, body.id),
+  });
+  router.once(paymentCalls.spread, {
+    write: (work, { params, body }) => spreadPayment(work, params.id, body),
+    read: (work, { body }) => readSpread(work, body.id),
+  });
+  router.scoped(paymentCalls.reverse, async (work, { params, body }) => {
+    await reversePayment(work, params.id, body);
+    return readPayment(work, params.id);
+  });
+}
+
+function serveBilling(router: Router): void {
+  router.scoped(billingCalls.ofConsignment, (work, { params }) =>
+    readBilling(work, params.id)
+  );
+  router.once(billingCalls.adjust, {
+    write: (work, { params, body }) => adjustCharges(work, params.id, body),
+    read: (work, { params }) => readBilling(work, params.id),
+  });
+  router.scoped(billingCalls.payers, (work, { query }) =>
+    listUnbilledPayers(work, query)
+  );
+  router.scoped(billingCalls.total, (work, { query }) => countUnbilled(work, query));
+  router.scoped(billingCalls.consignments, (work, { params, query }) =>
+    listUnbilled(work, params.id, query)
+  );
+  router.scoped(billingCalls.billNext, (work, { body }) => billNext(work, body));
+}
+
+function serveAccounts(router: Router): void {
+  router.scoped(accountCalls.read, (work, { params }) => readAccount(work, params.id));
+  router.scoped(accountCalls.statement, (work, { params, query }) =>
+    readStatement(work, params.id, query)
+  );
+  router.scoped(accountCalls.setOpening, async (work, { params, body }) => {
+    await setOpeningBalances(work, [{ ...body, partyId: params.id }]);
+    return readAccount(work, params.id);
+  });
+  router.scoped(accountCalls.ageing, (work, { query }) => listAgeing(work, query));
+  router.scoped(accountCalls.ageingTotal, (work) => readAgeing(work));
+}
+
+export function invoiceRoutes(router: Router): void {
+  serveInvoices(router);
+  servePayments(router);
+  serveBilling(router);
+  serveAccounts(router);
+}

@@ -4,6 +4,7 @@ import { FREIGHT_TERMS } from '@lorrybook/domain/bookings/terms';
 import type { CustomValues } from '@lorrybook/domain/company/custom-fields';
 import { type SQL, sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -36,6 +37,8 @@ import { trips } from './trips';
 export const NEEDS_TRIP = sql`(trip_id is null and flag is null and status in ('booked', 'assigned', 'in_transit', 'arrived'))`;
 
 export const docketKeyOf = (docket: SQL): SQL => sql`upper(replace(${docket}, ' ', ''))`;
+
+export const IS_UNBILLED = sql`(not billed and flag is null and status in ('in_transit', 'delivered'))`;
 
 export const consignments = pgTable(
   'consignments',
@@ -72,6 +75,10 @@ export const consignments = pgTable(
     freightPaise: paise().notNull(),
     loadingPaise: paise().notNull(),
     otherPaise: paise().notNull(),
+    /** The sums of its adjustments. The charges as booked stay as they were. */
+    addedFreightPaise: paise().notNull().default(0),
+    addedLoadingPaise: paise().notNull().default(0),
+    addedOtherPaise: paise().notNull().default(0),
     ewayBillNo: text(),
     ewayBillExpiry: date(),
     /** The expiry that staff were last told of. */
@@ -86,6 +93,8 @@ export const consignments = pgTable(
     /** When it last went aboard a running trip. It follows that trip's fixes from then. */
     loadedAt: instant(),
     invoiceId: uuid(),
+    /** It has an invoice, and that is not an automatic draft. */
+    billed: boolean().notNull().default(false),
     /** Where it was when it left its last trip, or where a partner last saw it. */
     lastLat: doublePrecision(),
     lastLng: doublePrecision(),
@@ -143,6 +152,9 @@ export const consignments = pgTable(
     index('consignments_by_invoice')
       .on(table.companyId, table.invoiceId)
       .where(sql`invoice_id is not null`),
+    index('consignments_unbilled')
+      .on(table.companyId, table.payingPartyId, table.ordinal)
+      .where(IS_UNBILLED),
     index('consignments_needing_trip')
       .on(table.companyId, table.ordinal)
       .where(NEEDS_TRIP),

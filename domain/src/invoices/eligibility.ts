@@ -1,0 +1,65 @@
+import { brokenRule, type Refusal } from '../api/problem';
+import { STATUS_LABELS, type Status } from '../bookings/status';
+import { stateName } from '../india/states';
+import type { Party } from '../parties/calls';
+import { canBeInvoiced } from './status';
+import { placeOfSupply } from './tax';
+
+interface Billable {
+  number: string;
+  status: Status;
+  consignorId: string;
+  consigneeId: string;
+  payerId: string | null;
+  pickupStateCode: string;
+}
+
+type Payer = Pick<Party, 'id' | 'name' | 'gstin'>;
+
+/** The parties to whom its invoice may go. */
+export function possiblePayerIds({
+  consignorId,
+  consigneeId,
+  payerId,
+}: Billable): string[] {
+  return [...new Set([consignorId, consigneeId, payerId ?? consignorId])];
+}
+
+export function statusObstacle(consignments: readonly Billable[]): Refusal | undefined {
+  const early = consignments.find(({ status }) => !canBeInvoiced(status));
+  return (
+    early &&
+    brokenRule(
+      'not_invoiceable',
+      `${early.number} is ${STATUS_LABELS[early.status].toLowerCase()}. Only goods that are in transit or delivered can be invoiced.`
+    )
+  );
+}
+
+export function payerObstacle(
+  consignments: readonly Billable[],
+  payer: Payer
+): Refusal | undefined {
+  const other = consignments.find((each) => !possiblePayerIds(each).includes(payer.id));
+  return (
+    other &&
+    brokenRule(
+      'wrong_party',
+      `${payer.name} is not the consignor, the consignee or the payer of ${other.number}.`
+    )
+  );
+}
+
+export function placeObstacle(
+  consignments: readonly Billable[],
+  payer: Payer
+): Refusal | undefined {
+  const places = new Set(
+    consignments.map((each) => placeOfSupply(payer, each.pickupStateCode))
+  );
+  if (places.size < 2) return undefined;
+  return brokenRule(
+    'mixed_places_of_supply',
+    `${payer.name} has no GSTIN, and these goods were handed over in different states (${[...places].map(stateName).join(', ')}). Make one invoice for each state.`
+  );
+}

@@ -1,0 +1,53 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+import type { NewCreditNote } from '@lorrybook/domain/invoices/calls';
+import type { CreditNote } from '@lorrybook/domain/invoices/record';
+import { creditAmounts } from '@lorrybook/domain/invoices/tax';
+import { sumOf } from '@lorrybook/domain/lists';
+import { formatRupees } from '@lorrybook/domain/money';
+import { indianDay } from '@lorrybook/domain/time';
+import { eq } from 'drizzle-orm';
+import { creditNotes } from '../db/schema/invoices';
+import type { MemberWork, Work } from '../db/work';
+import { assertInForce, lockInvoice, settle } from './rows';
+import { takeNumbers } from './series';
+
+export function creditNotesOf({ tx }: Work, invoiceId: string): Promise<CreditNote[]> {
+  return tx
+    .select()
+    .from(creditNotes)
+    .where(eq(creditNotes.invoiceId, invoiceId))
+    .orderBy(creditNotes.ordinal);
+}
+
+export async function issueCreditNote(
+  work: MemberWork,
+  invoiceId: string,
+  { id, subtotalPaise, reason }: NewCreditNote
+): Promise<void> {
+  const invoice = await lockInvoice(work, invoiceId);
+  assertInForce(invoice, 'take a credit note');
+  const credited = sumOf(
+    await creditNotesOf(work, invoiceId),
+    (note) => note.subtotalPaise
+  );
+  const left = invoice.subtotalPaise - credited;
+  if (subtotalPaise > left) {
+    const message = `Only ${formatRupees(left)} of ${invoice.number} is left to credit, before tax.`;
+    throw new Refusal(409, 'credit_too_large', message, {
+      errors: [{ path: 'subtotalPaise', message }],
+    });
+  }
+  const amounts = creditAmounts(subtotalPaise, credited, invoice);
+  await settle(work, [invoice], () => amounts.totalPaise);
+  const numberAt = await takeNumbers(work, 'credit_note', 1);
+  await work.tx.insert(creditNotes).values({
+    id,
+    invoiceId,
+    partyId: invoice.partyId,
+    ...numberAt(0),
+    issuedAt: indianDay(work.now),
+    reason,
+    byName: work.member.name,
+    ...amounts,
+  });
+}

@@ -1,0 +1,110 @@
+import { settledBy } from '@lorrybook/domain/invoices/spread';
+import { settledStatus } from '@lorrybook/domain/invoices/status';
+import { groupBy, sumOf } from '@lorrybook/domain/lists';
+import { addDays, indianDay } from '@lorrybook/domain/time';
+import { eq, sql } from 'drizzle-orm';
+import { readCompany } from '../company/company';
+import { isOneOf } from '../db/matching';
+import type { ConsignmentRow } from '../db/schema/bookings';
+import { type BranchShares, invoiceSnapshots, invoices } from '../db/schema/invoices';
+import { payments } from '../db/schema/payments';
+import type { Work } from '../db/work';
+import { leavingAutomaticDrafts } from './drafts';
+import {
+  attachConsignments,
+  invoiceIdByConsignment,
+  type Plan,
+  plannedColumns,
+} from './plan';
+import { standingReceipts } from './receipts';
+import { idsOf, subtotalOf, valueFor } from './rows';
+import { takeNumbers } from './series';
+import { snapshotWriter } from './snapshot';
+
+type Issued = typeof invoices.$inferInsert;
+
+function branchShares(rows: readonly ConsignmentRow[]): BranchShares {
+  const shares: BranchShares = {};
+  let reached = 0;
+  for (const [branchId, own] of groupBy(rows, (row) => row.originBranchId)) {
+    const from = reached;
+    reached += subtotalOf(own);
+    shares[branchId] = [from, reached];
+  }
+  return shares;
+}
+
+/** Numbers the plans and stores what they print, in a fixed number of statements. */
+async function issue(
+  work: Work,
+  plans: readonly Plan[],
+  save: (issued: Issued[]) => Promise<unknown>
+): Promise<Issued[]> {
+  const company = await readCompany(work);
+  const rows = plans.flatMap((plan) => plan.rows);
+  const snapshotOf = await snapshotWriter(work, rows);
+  const invoiceIds = invoiceIdByConsignment(plans);
+  const receipts = await standingReceipts(work, idsOf(rows));
+  const receiptsOf = groupBy(receipts, (each) =>
+    invoiceIds.get(each.consignmentId ?? '')
+  );
+  const issuedAt = indianDay(work.now);
+  const dueAt = addDays(issuedAt, company.dueDays);
+  const prepared = plans.map((plan) => {
+    const columns = plannedColumns(company, plan);
+    const paidPaise = sumOf(receiptsOf.get(plan.id) ?? [], settledBy);
+    const status = settledStatus(columns.totalPaise, paidPaise);
+    return {
+      invoice: { ...columns, paidPaise, status, branchShares: branchShares(plan.rows) },
+      snapshot: {
+        id: plan.id,
+        content: snapshotOf(plan.payer, plan.rows, columns.treatment),
+      },
+    };
+  });
+  // As late as can be, since every other clerk now waits for this commit.
+  const numberAt = await takeNumbers(work, 'invoice', plans.length);
+  const issued = prepared.map(({ invoice }, index) => ({
+    ...invoice,
+    ...numberAt(index),
+    issuedAt,
+    dueAt,
+    issuedByName: work.member?.name,
+    createdAt: work.now,
+  }));
+  await save(issued);
+  await work.tx.insert(invoiceSnapshots).values(prepared.map(({ snapshot }) => snapshot));
+  await attachConsignments(work, plans, { billed: true });
+  if (receipts.length > 0) {
+    const partyIds = plans.flatMap(({ payer, rows: own }) =>
+      own.map(({ id }) => [id, payer.id] as const)
+    );
+    await work.tx
+      .update(payments)
+      .set({
+        invoiceId: sql`${valueFor(payments.consignmentId, invoiceIds)}::uuid`,
+        partyId: sql`${valueFor(payments.consignmentId, partyIds)}::uuid`,
+      })
+      .where(isOneOf(payments.id, idsOf(receipts)));
+  }
+  return issued;
+}
+
+/** Issues up to 1,000 invoices. Their consignments must be locked and unbilled. */
+export function issueNew(work: Work, plans: readonly Plan[]): Promise<Issued[]> {
+  return leavingAutomaticDrafts(
+    work,
+    plans.flatMap((plan) => plan.rows),
+    () => issue(work, plans, (issued) => work.tx.insert(invoices).values(issued))
+  );
+}
+
+/** Issues a locked draft, which moves to the head of the list. */
+export async function issueDraft(work: Work, plan: Plan): Promise<void> {
+  await issue(work, [plan], ([issued]) =>
+    work.tx
+      .update(invoices)
+      .set({ ...issued, ordinal: sql`default` })
+      .where(eq(invoices.id, plan.id))
+  );
+}

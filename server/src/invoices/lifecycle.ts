@@ -1,0 +1,134 @@
+import { brokenRule } from '@lorrybook/domain/api/problem';
+import type { NewInvoice } from '@lorrybook/domain/invoices/calls';
+import { placeObstacle } from '@lorrybook/domain/invoices/eligibility';
+import { formatRupees } from '@lorrybook/domain/money';
+import { and, eq, isNull } from 'drizzle-orm';
+import { lockConsignments } from '../bookings/moves';
+import { readCompany } from '../company/company';
+import type { ConsignmentRow } from '../db/schema/bookings';
+import { creditNotes, type InvoiceRow, invoices } from '../db/schema/invoices';
+import { payments } from '../db/schema/payments';
+import type { MemberWork, Work } from '../db/work';
+import { readParty } from '../parties/queries';
+import { leavingAutomaticDrafts, saveDraft } from './drafts';
+import { issueDraft, issueNew } from './issue';
+import { freeConsignments, inBookingOrder, plannedColumns, planObstacle } from './plan';
+import { passReceiptsToPayer } from './receipts';
+import { assertInForce, idsOf, lockInvoice, readInvoiceRow } from './rows';
+
+export async function createInvoice(work: Work, request: NewInvoice): Promise<void> {
+  const rows = inBookingOrder(await lockConsignments(work, request.consignmentIds));
+  const payer = await readParty(work, request.partyId);
+  const plan = { id: request.id, payer, rows, treatment: request.treatment };
+  const obstacle = await planObstacle(work, plan);
+  if (obstacle) throw obstacle;
+  if (request.draft)
+    await leavingAutomaticDrafts(work, rows, () => saveDraft(work, plan));
+  else await issueNew(work, [plan]);
+}
+
+async function lockWithConsignments(
+  work: Work,
+  id: string
+): Promise<{ invoice: InvoiceRow; rows: ConsignmentRow[] }> {
+  const { consignmentIds } = await readInvoiceRow(work, id);
+  const locked = await lockConsignments(work, consignmentIds);
+  const invoice = await lockInvoice(work, id);
+  const held = new Set(idsOf(locked));
+  // A delivery joined it meanwhile, and its lock would now be out of order.
+  if (invoice.consignmentIds.some((each) => !held.has(each))) {
+    throw brokenRule(
+      'draft_changed',
+      'A delivery has just joined this draft. Check it again.'
+    );
+  }
+  return { invoice, rows: inBookingOrder(locked.filter((row) => row.invoiceId === id)) };
+}
+
+/** Asked again, it leaves the issued invoice as it is. */
+export async function issueInvoice(
+  work: Work,
+  id: string,
+  seenTotalPaise: number | undefined
+): Promise<void> {
+  const { invoice, rows } = await lockWithConsignments(work, id);
+  if (invoice.status !== 'draft') return assertInForce(invoice, 'be issued again');
+  const payer = await readParty(work, invoice.partyId);
+  const obstacle = placeObstacle(rows, payer);
+  if (obstacle) throw obstacle;
+  const { chosenTreatment: treatment, automatic } = invoice;
+  const plan = { id, payer, rows, treatment, automatic };
+  const { totalPaise } = plannedColumns(await readCompany(work), plan);
+  if (totalPaise !== (seenTotalPaise ?? totalPaise)) {
+    throw brokenRule(
+      'draft_changed',
+      `This draft has changed, and now comes to ${formatRupees(totalPaise)}. Check it again.`
+    );
+  }
+  await issueDraft(work, plan);
+}
+
+export async function discardDraft(work: Work, id: string): Promise<void> {
+  const { invoice } = await lockWithConsignments(work, id);
+  if (invoice.status !== 'draft') {
+    throw brokenRule(
+      'invoice_is_issued',
+      `${invoice.number} has been issued, so it can be voided but never deleted.`
+    );
+  }
+  await freeConsignments(work, invoice);
+  await work.tx.delete(invoices).where(eq(invoices.id, id));
+}
+
+async function assertNothingSettles(
+  { tx }: Work,
+  { id, number }: InvoiceRow
+): Promise<void> {
+  if ((await tx.$count(creditNotes, eq(creditNotes.invoiceId, id))) > 0) {
+    throw brokenRule(
+      'invoice_has_credit_notes',
+      `${number} has a credit note, so it cannot be voided. Credit the rest of it instead.`
+    );
+  }
+  const isDirect = and(isNull(payments.reversedAt), isNull(payments.consignmentId));
+  if ((await tx.$count(payments, and(eq(payments.invoiceId, id), isDirect))) > 0) {
+    throw brokenRule(
+      'invoice_has_payments',
+      `Reverse the payments on ${number} before you void it.`
+    );
+  }
+}
+
+/** Money taken on a consignment was never the invoice's alone, and waits for the next one. */
+export async function voidInvoice(
+  work: MemberWork,
+  id: string,
+  reason: string
+): Promise<void> {
+  const { invoice } = await lockWithConsignments(work, id);
+  if (invoice.status === 'void') return;
+  if (invoice.status === 'draft') {
+    throw brokenRule(
+      'invoice_is_draft',
+      'A draft has no number to void. Discard it instead.'
+    );
+  }
+  await assertNothingSettles(work, invoice);
+  await work.tx
+    .update(payments)
+    .set({ invoiceId: null })
+    .where(and(eq(payments.invoiceId, id), isNull(payments.reversedAt)));
+  await passReceiptsToPayer(work, invoice.consignmentIds);
+  await freeConsignments(work, invoice);
+  await work.tx
+    .update(invoices)
+    .set({
+      status: 'void',
+      paidPaise: 0,
+      paymentLinkId: null,
+      voidedAt: work.now,
+      voidedByName: work.member.name,
+      voidReason: reason,
+    })
+    .where(eq(invoices.id, id));
+}

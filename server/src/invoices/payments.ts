@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { brokenRule, found } from '@lorrybook/domain/api/problem';
+import type {
+  NewPayment,
+  Reversal,
+  Spread,
+} from '@lorrybook/domain/invoices/payment-calls';
+import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
+import { settledBy, spreadReceipt } from '@lorrybook/domain/invoices/spread';
+import { groupBy, sumOf } from '@lorrybook/domain/lists';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { NotificationSubject } from '@lorrybook/domain/notifications/events';
+import { indianDay } from '@lorrybook/domain/time';
+import { countOf } from '@lorrybook/domain/words';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { happenedAt, lockConsignment } from '../bookings/moves';
+import { isOneOf } from '../db/matching';
+import { type InvoiceRow, IS_UNPAID, invoices } from '../db/schema/invoices';
+import { type PaymentRow, payments } from '../db/schema/payments';
+import type { MemberWork, Work } from '../db/work';
+import { notify } from '../notifications/notify';
+import { readParty } from '../parties/queries';
+import { assertInForce, lockInvoice, lockInvoices, settle } from './rows';
+
+const MAX_SPREAD_PARTS = 1000;
+
+export function paymentColumns(
+  work: MemberWork,
+  payment: NewPayment
+): NewPayment & Pick<PaymentRow, 'at' | 'receivedOn' | 'byName'> {
+  const at = happenedAt(work, payment.at);
+  return { ...payment, at, receivedOn: indianDay(at), byName: work.member.name };
+}
+
+/** `what` follows the method: "Cash, from Konkan Hardware on INV/26-27/00001". */
+export async function tellOfPayment(
+  work: MemberWork,
+  { amountPaise, method }: NewPayment,
+  what: string,
+  subject: NotificationSubject,
+  subjectId: string
+): Promise<void> {
+  if (amountPaise === 0) return;
+  await notify(work, {
+    event: 'payment_received',
+    title: `${formatRupees(amountPaise, { short: true })} received`,
+    body: `${METHOD_LABELS[method]}, ${what}, recorded by ${work.member.name}.`,
+    subject,
+    subjectId,
+  });
+}
+
+export async function readPayment({ tx }: Work, id: string): Promise<PaymentRow> {
+  const [payment] = await tx.select().from(payments).where(eq(payments.id, id));
+  return found(payment, 'Payment');
+}
+
+export async function recordPayment(
+  work: MemberWork,
+  invoiceId: string,
+  payment: NewPayment
+): Promise<void> {
+  const invoice = await lockInvoice(work, invoiceId);
+  assertInForce(invoice, 'take a payment');
+  await work.tx
+    .insert(payments)
+    .values({ ...paymentColumns(work, payment), invoiceId, partyId: invoice.partyId });
+  await settle(work, [invoice], () => settledBy(payment));
+  const what = `from ${invoice.partyName} on ${invoice.number}`;
+  await tellOfPayment(work, payment, what, 'invoice', invoiceId);
+}
+
+const oldestFirst = (a: InvoiceRow, b: InvoiceRow): number =>
+  Number(b.kind === 'opening') - Number(a.kind === 'opening') || a.ordinal - b.ordinal;
+
+export async function spreadPayment(
+  work: MemberWork,
+  partyId: string,
+  payment: NewPayment
+): Promise<void> {
+  const { name } = await readParty(work, partyId);
+  const open = await lockInvoices(work, and(eq(invoices.partyId, partyId), IS_UNPAID));
+  if (open.length === 0) {
+    throw brokenRule(
+      'nothing_due',
+      `${name} has no unpaid invoice. Record an advance on one of their bookings.`
+    );
+  }
+  const balances = open.sort(oldestFirst).map((each) => each.totalPaise - each.paidPaise);
+  const columns = { ...paymentColumns(work, payment), partyId, spreadId: payment.id };
+  const parts = spreadReceipt(payment, balances).map((part, index) => ({
+    ...columns,
+    ...part,
+    id: randomUUID(),
+    invoiceId: open[index]?.id,
+  }));
+  if (parts.length > MAX_SPREAD_PARTS) {
+    const most = countOf(MAX_SPREAD_PARTS, 'invoice');
+    throw brokenRule(
+      'too_many_invoices',
+      `One receipt settles at most ${most}. Record it in parts.`
+    );
+  }
+  await work.tx.insert(payments).values(parts);
+  const reached = open.slice(0, parts.length);
+  const shares = new Map(parts.map((part) => [part.invoiceId, settledBy(part)]));
+  await settle(work, reached, ({ id }) => shares.get(id) ?? 0);
+  const first = reached.find(({ kind }) => kind === 'invoice');
+  if (first) await tellOfPayment(work, payment, `from ${name}`, 'invoice', first.id);
+}
+
+export async function readSpread({ tx }: Work, id: string): Promise<Spread> {
+  const parts = await tx
+    .select({ ...getTableColumns(payments), invoiceNumber: invoices.number })
+    .from(payments)
+    .innerJoin(invoices, eq(invoices.id, payments.invoiceId))
+    .where(eq(payments.spreadId, id))
+    .orderBy(payments.ordinal);
+  return { id, parts };
+}
+
+/** Asked again, it leaves the first reversal as it is. */
+export async function reversePayment(
+  work: MemberWork,
+  id: string,
+  { reason, wholeReceipt }: Reversal
+): Promise<void> {
+  const { consignmentId, spreadId } = await readPayment(work, id);
+  // While its consignment is locked, a receipt can neither join an invoice nor leave one.
+  if (consignmentId) {
+    await lockConsignment(work, consignmentId);
+    work.announce({ topic: 'consignment', id: consignmentId });
+  }
+  const isChosen = and(
+    wholeReceipt && spreadId ? eq(payments.spreadId, spreadId) : eq(payments.id, id),
+    isNull(payments.reversedAt)
+  );
+  const chosen = await work.tx.select().from(payments).where(isChosen);
+  const settled = await lockInvoices(
+    work,
+    isOneOf(
+      invoices.id,
+      chosen.flatMap(({ invoiceId }) => invoiceId ?? [])
+    )
+  );
+  const reversed = await work.tx
+    .update(payments)
+    .set({
+      reversedAt: work.now,
+      reversedOn: indianDay(work.now),
+      reversedByName: work.member.name,
+      reversalReason: reason,
+    })
+    .where(isChosen)
+    .returning();
+  const reversedOn = groupBy(reversed, ({ invoiceId }) => invoiceId);
+  await settle(
+    work,
+    settled.filter((invoice) => reversedOn.has(invoice.id)),
+    (invoice) => -sumOf(reversedOn.get(invoice.id) ?? [], settledBy)
+  );
+}

@@ -1,0 +1,92 @@
+import { brokenRule, found } from '@lorrybook/domain/api/problem';
+import { type Charges, chargesTotal } from '@lorrybook/domain/bookings/totals';
+import { isInForce, settledStatus } from '@lorrybook/domain/invoices/status';
+import { sumOf } from '@lorrybook/domain/lists';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { isOneOf } from '../db/matching';
+import type { ConsignmentRow } from '../db/schema/bookings';
+import { type InvoiceRow, invoices } from '../db/schema/invoices';
+import type { Work } from '../db/work';
+
+// Every write here takes its locks in one order, so that two of them queue and never deadlock:
+// consignments by id, then the party, then invoices by id, then the number series.
+
+export const idsOf = (rows: readonly { id: string }[]): string[] =>
+  rows.map(({ id }) => id);
+
+/** A value for each row, picked by a column's id, so that one statement updates them all. */
+export function valueFor(
+  column: PgColumn,
+  values: Iterable<readonly [string, string | number]>
+): SQL {
+  return sql`(${JSON.stringify(Object.fromEntries(values))}::jsonb ->> ${column}::text)`;
+}
+
+/** The charges as booked, with what was added or deducted since. */
+export function billedCharges(row: ConsignmentRow): Charges {
+  return {
+    freightPaise: row.freightPaise + row.addedFreightPaise,
+    loadingPaise: row.loadingPaise + row.addedLoadingPaise,
+    otherPaise: row.otherPaise + row.addedOtherPaise,
+  };
+}
+
+export function subtotalOf(rows: readonly ConsignmentRow[]): number {
+  return sumOf(rows, (row) => chargesTotal(billedCharges(row)));
+}
+
+export const isInvoice = (id: string): SQL | undefined =>
+  and(eq(invoices.id, id), eq(invoices.kind, 'invoice'));
+
+export async function readInvoiceRow({ tx }: Work, id: string): Promise<InvoiceRow> {
+  const [row] = await tx.select().from(invoices).where(isInvoice(id));
+  return found(row, 'Invoice');
+}
+
+export function lockInvoices(
+  { tx }: Work,
+  where: SQL | undefined
+): Promise<InvoiceRow[]> {
+  return tx
+    .select()
+    .from(invoices)
+    .where(where)
+    .orderBy(invoices.id)
+    .for('no key update');
+}
+
+export async function lockInvoice(work: Work, id: string): Promise<InvoiceRow> {
+  return found((await lockInvoices(work, isInvoice(id)))[0], 'Invoice');
+}
+
+/** `action` ends the sentence "It cannot …". */
+export function assertInForce({ status, number }: InvoiceRow, action: string): void {
+  if (isInForce(status)) return;
+  throw status === 'draft'
+    ? brokenRule('invoice_is_draft', `A draft cannot ${action}. Issue it first.`)
+    : brokenRule('invoice_is_void', `${number} is void, so it cannot ${action}.`);
+}
+
+/** The only way that an issued invoice's `paidPaise` and status change. The rows must be locked. */
+export async function settle(
+  work: Work,
+  rows: readonly InvoiceRow[],
+  changeFor: (row: InvoiceRow) => number
+): Promise<void> {
+  if (rows.length === 0) return;
+  const paid = (row: InvoiceRow): number => row.paidPaise + changeFor(row);
+  const each = (value: (row: InvoiceRow) => string | number): SQL =>
+    valueFor(
+      invoices.id,
+      rows.map((row) => [row.id, value(row)])
+    );
+  await work.tx
+    .update(invoices)
+    .set({
+      paidPaise: sql`${each(paid)}::bigint`,
+      status: each((row) => settledStatus(row.totalPaise, paid(row))),
+    })
+    .where(isOneOf(invoices.id, idsOf(rows)));
+  for (const { id } of rows) work.announce({ topic: 'invoice', id });
+}
