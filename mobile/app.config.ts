@@ -1,18 +1,24 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import firebaseFiles from './firebase-files';
 
 const APP_ID = 'in.lorrybook.app';
 const GROUND = '#000000';
 const LOCATION_USE =
   'Lorrybook shares the truck’s position with your office while your trip is running.';
 
-function ifPresent(file: string): string | undefined {
-  return existsSync(join(__dirname, file)) ? `./${file}` : undefined;
-}
-
-const firebaseAndroid = ifPresent('google-services.json');
-const firebaseIos = ifPresent('GoogleService-Info.plist');
+const FIREBASE_PLUGINS: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    {
+      ios: {
+        useFrameworks: 'static',
+        forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+      },
+    },
+  ],
+];
 
 const config: ExpoConfig = {
   name: 'Lorrybook',
@@ -26,11 +32,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    googleServicesFile: firebaseIos,
+    googleServicesFile: firebaseFiles?.ios,
   },
   android: {
     package: APP_ID,
-    googleServicesFile: firebaseAndroid,
+    googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GROUND },
     // expo-task-manager schedules jobs that outlive a restart.
     permissions: ['RECEIVE_BOOT_COMPLETED'],
@@ -39,6 +45,7 @@ const config: ExpoConfig = {
   // The server holds its API at the root, and the web build here.
   experiments: { baseUrl: '/app' },
   plugins: [
+    ...(firebaseFiles ? FIREBASE_PLUGINS : []),
     'expo-font',
     'expo-secure-store',
     '@react-native-community/datetimepicker',

@@ -1,0 +1,12 @@
+const firebaseFiles = require('./firebase-files');
+
+const unlinked = { platforms: { android: null, ios: null } };
+
+module.exports = {
+  dependencies: firebaseFiles
+    ? {}
+    : {
+        '@react-native-firebase/app': unlinked,
+        '@react-native-firebase/crashlytics': unlinked,
+      },
+};
