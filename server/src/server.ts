@@ -3,6 +3,7 @@ import { openFileStore } from './files/file-store';
 import { createApp, mountRoutes } from './http/app';
 import { openChangeFeed } from './live/change-feed';
 import { openMailer } from './mail/mailer';
+import { type PushSender, relayPushes } from './notifications/push';
 import type { Services } from './services';
 import { type Settings, SetupError } from './settings';
 
@@ -19,11 +20,13 @@ export interface ServerOptions {
   now?: () => Date;
   /** Hears the subject and recipient of each mail that goes to the local outbox. */
   onOutboxMail?: (line: string) => void;
+  /** Reaches closed apps. Open ones hear through the live connection without it. */
+  pushSender?: PushSender;
 }
 
 export async function startServer(
   settings: Settings,
-  { now = () => new Date(), onOutboxMail }: ServerOptions = {}
+  { now = () => new Date(), onOutboxMail, pushSender }: ServerOptions = {}
 ): Promise<RunningServer> {
   const app = createApp(settings);
   const database = await openDatabase(settings, app.log);
@@ -44,6 +47,7 @@ export async function startServer(
       changes: await openChangeFeed(database, app.log),
       publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
     };
+    if (pushSender) relayPushes(services, pushSender);
     await mountRoutes(app, services);
     await app.listen({ host: settings.HOST, port: settings.PORT });
     return { url: app.listeningOrigin, services, close };

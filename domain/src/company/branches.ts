@@ -49,6 +49,14 @@ export const branchCalls = {
     query: searchQuery,
     answer: pageOf(branchSchema),
   }),
+  read: defineCall({
+    method: 'GET',
+    path: '/branches/:id',
+    summary: 'One branch',
+    access: 'staff',
+    params: idParams,
+    answer: branchSchema,
+  }),
   create: defineCall({
     method: 'POST',
     path: '/branches',

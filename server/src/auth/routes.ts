@@ -4,6 +4,7 @@ import { HOUR_MS } from '@lorrybook/domain/time';
 import { updateMember } from '../company/members';
 import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
+import { forgetDevice } from '../notifications/devices';
 import { dropLapsedAllowances } from './allowances';
 import { dropExpiredCodes, redeemCode, sendCode } from './codes';
 import { acceptInvite, memberAtSignIn } from './invites';
@@ -35,9 +36,10 @@ export function authRoutes(router: Router): void {
   router.direct(authCalls.refresh, ({ body }) =>
     refreshSession(services, body.refreshToken)
   );
-  router.direct(authCalls.signOut, (_, { caller }) =>
-    closeSession(services, caller.sessionId)
-  );
+  router.direct(authCalls.signOut, async (_, { caller }) => {
+    await forgetDevice(db, caller.sessionId);
+    await closeSession(services, caller.sessionId);
+  });
 
   router.direct(meCalls.read, (_, { caller }) => describeCaller(services, caller));
   router.scoped(meCalls.update, (work, { body }) =>

@@ -1,5 +1,5 @@
 import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
-import { brokenRule, found, Refusal } from '@lorrybook/domain/api/problem';
+import { found, Refusal } from '@lorrybook/domain/api/problem';
 import type { Branch, BranchEdit, NewBranch } from '@lorrybook/domain/company/branches';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
 import { and, eq } from 'drizzle-orm';
@@ -79,10 +79,9 @@ export async function updateBranch(
       .where(eq(consignments.originBranchId, id))
       .limit(1);
     if (booking) {
-      throw brokenRule(
-        'branch_code_frozen',
-        `${code} is in consignment numbers, so it cannot change.`
-      );
+      const message = `${code} is in consignment numbers, so it cannot change`;
+      const errors = [{ path: 'code', message }];
+      throw new Refusal(409, 'branch_code_frozen', `${message}.`, { errors });
     }
   }
   await tx

@@ -14,6 +14,7 @@ export function companyRoutes(router: Router): void {
   router.scoped(companyCalls.update, (work, { body }) => updateCompany(work, body));
 
   router.scoped(branchCalls.list, (work, { query }) => listBranches(work, query));
+  router.scoped(branchCalls.read, (work, { params }) => readBranch(work, params.id));
   router.once(branchCalls.create, {
     write: (work, { body }) => addBranch(work, body),
     read: (work, { body }) => readBranch(work, body.id),

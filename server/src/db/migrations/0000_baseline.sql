@@ -250,6 +250,25 @@ CREATE TABLE "invoices" (
 );
 --> statement-breakpoint
 ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	CONSTRAINT "device_tokens_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "device_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "inbox_marks" (
+	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"read_through" bigint NOT NULL,
+	CONSTRAINT "inbox_marks_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "inbox_marks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -262,6 +281,8 @@ CREATE TABLE "notifications" (
 	"subject" text NOT NULL,
 	"subject_id" uuid NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
+	"read_by" uuid[] DEFAULT '{}' NOT NULL,
+	"pushed" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "notifications_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -414,6 +435,8 @@ ALTER TABLE "members" ADD CONSTRAINT "member_branch" FOREIGN KEY ("company_id","
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_note_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_snapshots" ADD CONSTRAINT "snapshot_invoice" FOREIGN KEY ("company_id","id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoice_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_member" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_marks" ADD CONSTRAINT "inbox_mark_member" FOREIGN KEY ("company_id","id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_events" ADD CONSTRAINT "partner_event_partner" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "adjustments" ADD CONSTRAINT "adjustment_consignment" FOREIGN KEY ("company_id","consignment_id") REFERENCES "public"."consignments"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payment_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -457,6 +480,8 @@ CREATE INDEX "invoices_by_day" ON "invoices" USING btree ("company_id","issued_a
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("company_id","ordinal") WHERE (status in ('issued', 'part_paid'));--> statement-breakpoint
 CREATE INDEX "invoices_unsettled" ON "invoices" USING btree ("company_id","party_id") WHERE (status in ('issued', 'part_paid') or paid_paise > total_paise);--> statement-breakpoint
 CREATE INDEX "automatic_drafts" ON "invoices" USING btree ("company_id","party_id") WHERE (status = 'draft' and automatic);--> statement-breakpoint
+CREATE UNIQUE INDEX "device_token" ON "device_tokens" USING btree ("token");--> statement-breakpoint
+CREATE INDEX "devices_by_session" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_newest" ON "notifications" USING btree ("company_id","member_id","ordinal");--> statement-breakpoint
 CREATE INDEX "parties_by_name" ON "parties" USING btree ("company_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "parties_search" ON "parties" USING gin ("name" gin_trgm_ops,"phone" gin_trgm_ops);--> statement-breakpoint
@@ -480,6 +505,8 @@ CREATE POLICY "own_company" ON "credit_notes" AS PERMISSIVE FOR ALL TO public US
 CREATE POLICY "own_company" ON "document_series" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "invoice_snapshots" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "invoices" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "device_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "inbox_marks" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "partner_events" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint

@@ -2,8 +2,17 @@ import {
   NOTIFICATION_EVENTS,
   NOTIFICATION_SUBJECTS,
 } from '@lorrybook/domain/notifications/events';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { companyKey, companyRules, instant, ordinal } from '../columns';
+import {
+  bigint,
+  boolean,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { belongsTo, companyKey, companyRules, instant, ordinal } from '../columns';
+import { members } from './company';
 
 export const notifications = pgTable(
   'notifications',
@@ -19,9 +28,40 @@ export const notifications = pgTable(
     subject: text({ enum: NOTIFICATION_SUBJECTS }).notNull(),
     subjectId: uuid().notNull(),
     at: instant().notNull(),
+    /** Members who opened it. "Mark all read" moves their inbox mark instead. */
+    readBy: uuid().array().notNull().default([]),
+    /** Set by the one server that hands it to the push sender. */
+    pushed: boolean().notNull().default(false),
   },
   (table) => [
     ...companyRules(table),
     index('notifications_newest').on(table.companyId, table.memberId, table.ordinal),
+  ]
+);
+
+/** How far each member has marked their inbox as read. `id` is the member's. */
+export const inboxMarks = pgTable(
+  'inbox_marks',
+  { ...companyKey(), readThrough: bigint({ mode: 'number' }).notNull() },
+  (table) => [
+    ...companyRules(table),
+    belongsTo('inbox_mark_member', table, table.id, members),
+  ]
+);
+
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    ...companyKey(),
+    memberId: uuid().notNull(),
+    sessionId: uuid().notNull(),
+    token: text().notNull(),
+    platform: text().notNull(),
+  },
+  (table) => [
+    ...companyRules(table),
+    belongsTo('device_member', table, table.memberId, members),
+    uniqueIndex('device_token').on(table.token),
+    index('devices_by_session').on(table.sessionId),
   ]
 );

@@ -1,0 +1,32 @@
+import type { InboxItem } from '@lorrybook/domain/notifications/calls';
+import { formatTime } from '@lorrybook/domain/time';
+import type { ReactNode } from 'react';
+import { Badge, Body, Caption, Card, Column, Strong, usePalette } from '@/components/kit';
+import { NOTIFICATION_KINDS } from '@/data/notification-kinds';
+import { wash } from '@/theme/palette';
+
+interface InboxCardProps {
+  item: InboxItem;
+  onPress: () => void;
+}
+
+export function InboxCard({ item, onPress }: InboxCardProps): ReactNode {
+  const { icon: Glyph, tone } = NOTIFICATION_KINDS[item.event];
+  const ink = usePalette()[item.read ? 'inkSoft' : tone];
+  const Headline = item.read ? Body : Strong;
+  return (
+    <Card flexDirection="row" alignItems="flex-start" gap={12} onPress={onPress}>
+      <Column padding={10} borderRadius="$pill" backgroundColor={wash(ink)}>
+        <Glyph size={20} color={ink} />
+      </Column>
+      <Column flex={1} gap={2}>
+        <Headline numberOfLines={2}>{item.title}</Headline>
+        <Caption numberOfLines={4}>{item.body}</Caption>
+      </Column>
+      <Column alignItems="flex-end" gap={4} paddingTop={2}>
+        <Caption>{formatTime(item.at)}</Caption>
+        {!item.read && <Badge tone="marigold" label="New" />}
+      </Column>
+    </Card>
+  );
+}
