@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,9 +8,12 @@ import { DataProvider } from '@/api/DataProvider';
 import { useSession } from '@/api/session';
 import { CrashBoundary } from '@/components/account/CrashBoundary';
 import { Overlays } from '@/components/kit/Overlays';
+import { Pushes } from '@/components/notifications/Pushes';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { livePushChannel } from '@/features/notifications/live-channel';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { Navigator } from '@/navigation/Navigator';
+import { nameCrashReports } from '@/platform/crash-reports';
 import { FONT_FILES } from '@/theme/fonts';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -37,12 +40,16 @@ export function App(): ReactNode {
 
 function Screens(): ReactNode {
   const { me } = useSession();
-  useBackgroundSync(me?.member?.id);
+  const memberId = me?.member?.id;
+  useBackgroundSync(memberId);
+  useEffect(() => nameCrashReports(memberId), [memberId]);
   return (
     <Navigator
       key={me?.member?.role ?? me?.user.id}
       me={me}
       banner={me?.member && <SyncBanner />}
-    />
+    >
+      {me?.member && <Pushes channel={livePushChannel} />}
+    </Navigator>
   );
 }

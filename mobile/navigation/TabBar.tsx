@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Divider, type Icon, Row, Strong } from '@/components/kit';
+import { pressOrSpace } from '@/components/kit/press';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { RADIUS, SHEET_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import type { TabName } from './route';
@@ -50,7 +51,7 @@ export function TabBar({ tabs, lit, onOpen }: TabBarProps): ReactNode {
                 role="tab"
                 aria-label={tab}
                 aria-selected={tab === lit}
-                onPress={() => onOpen(tab)}
+                {...pressOrSpace(() => onOpen(tab))}
                 style={({ pressed }) => ({
                   flex: 1,
                   alignItems: 'center',

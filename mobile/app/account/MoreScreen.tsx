@@ -1,13 +1,12 @@
 import { ArrowDownUp } from '@icons/ArrowDownUp';
-import { Bell } from '@icons/Bell';
 import { ChartColumn } from '@icons/ChartColumn';
 import { Contact } from '@icons/Contact';
 import { Handshake } from '@icons/Handshake';
 import { PackageSearch } from '@icons/PackageSearch';
-import { RefreshCw } from '@icons/RefreshCw';
 import { Settings } from '@icons/Settings';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
+import { DeviceLinks } from '@/components/account/DeviceLinks';
 import { MemberCard } from '@/components/account/MemberCard';
 import { Group, LinkRow, Screen } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
@@ -18,10 +17,7 @@ export function MoreScreen(): ReactNode {
   return (
     <Screen title="More">
       <MemberCard onPress={() => nav.go('Profile')} />
-      <Group>
-        <LinkRow icon={Bell} label="Inbox" onPress={() => nav.go('Inbox')} />
-        <LinkRow icon={RefreshCw} label="Sync" onPress={() => nav.go('Sync')} />
-      </Group>
+      <DeviceLinks />
       <Group>
         <LinkRow icon={Contact} label="Parties" onPress={() => nav.go('Parties')} />
         <LinkRow icon={Handshake} label="Partners" onPress={() => nav.go('Partners')} />

@@ -1,13 +1,81 @@
-import type { ReactNode } from 'react';
-import { signOut } from '@/api/session';
+import { LogOut } from '@icons/LogOut';
+import { Mail } from '@icons/Mail';
+import { Pencil } from '@icons/Pencil';
+import { Phone } from '@icons/Phone';
+import { isStaff } from '@lorrybook/domain/company/roles';
+import { formatPhone } from '@lorrybook/domain/india/phone';
+import { type ReactNode, useState } from 'react';
+import { useMe } from '@/api/session';
+import { DeviceLinks } from '@/components/account/DeviceLinks';
 import { MemberCard } from '@/components/account/MemberCard';
-import { Button, Screen } from '@/components/kit';
+import { OwnDetailsSheet } from '@/components/account/OwnDetailsSheet';
+import {
+  Button,
+  Group,
+  optionsOf,
+  Pill,
+  Screen,
+  Section,
+  Segmented,
+  useAction,
+  ValueRow,
+} from '@/components/kit';
+import { askToLeave, askToSignOut } from '@/features/account/leaving';
+import { type Appearance, chooseAppearance, useAppearance } from '@/theme/appearance';
+
+const APPEARANCES = optionsOf<Appearance>({
+  dark: 'Dark',
+  light: 'Light',
+  system: 'System',
+});
 
 export function ProfileScreen(): ReactNode {
+  const { member, company } = useMe();
+  const { appearance } = useAppearance();
+  const [editing, setEditing] = useState(false);
+  const signOut = useAction(askToSignOut);
+  const leave = useAction(() => askToLeave(company.name));
   return (
-    <Screen title="Profile">
+    <Screen
+      title="Profile"
+      actions={
+        <Pill icon={Pencil} label="Edit your details" onPress={() => setEditing(true)} />
+      }
+    >
       <MemberCard />
-      <Button kind="secondary" label="Sign out" onPress={signOut} />
+      {!isStaff(member.role) && <DeviceLinks />}
+      <Group>
+        <ValueRow icon={Mail} label="E-mail" detail={member.email} />
+        <ValueRow
+          icon={Phone}
+          label="Phone"
+          detail={member.phone ? formatPhone(member.phone) : 'Not given'}
+        />
+      </Group>
+      <Section title="Appearance">
+        <Segmented
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={chooseAppearance}
+        />
+      </Section>
+      <Section title="Account">
+        <Button
+          kind="secondary"
+          icon={LogOut}
+          label="Sign out"
+          busy={signOut.busy}
+          onPress={signOut.run}
+        />
+        <Button
+          kind="plain"
+          label="Not my company"
+          busy={leave.busy}
+          onPress={leave.run}
+        />
+      </Section>
+      {editing && <OwnDetailsSheet onClose={() => setEditing(false)} />}
     </Screen>
   );
 }

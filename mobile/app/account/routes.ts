@@ -1,6 +1,6 @@
-import { BlankScreen } from '@/navigation/BlankScreen';
 import type { Routes } from '@/navigation/route';
 import { CompanySetupScreen } from './CompanySetupScreen';
+import { InboxScreen } from './InboxScreen';
 import { MoreScreen } from './MoreScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -18,5 +18,5 @@ export const accountRoutes: Routes<AccountParams> = {
   CompanySetup: { screen: CompanySetupScreen, path: 'setup', access: 'noCompany' },
   More: { screen: MoreScreen, path: 'more', tab: 'More', access: 'staff' },
   Profile: { screen: ProfileScreen, path: 'profile', tab: 'More', access: 'member' },
-  Inbox: { screen: BlankScreen, path: 'inbox', tab: 'More', access: 'member' },
+  Inbox: { screen: InboxScreen, path: 'inbox', tab: 'More', access: 'member' },
 };

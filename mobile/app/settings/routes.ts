@@ -1,10 +1,28 @@
-import { BlankScreen } from '@/navigation/BlankScreen';
 import type { Routes } from '@/navigation/route';
+import { BranchesScreen } from './BranchesScreen';
+import { CustomFieldsScreen } from './CustomFieldsScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { StaffScreen } from './StaffScreen';
 
 export type SettingsParams = {
   Settings: undefined;
+  Branches: undefined;
+  Staff: undefined;
+  CustomFields: undefined;
+  NotificationSettings: undefined;
 };
 
+const forAdmins = { tab: 'More', access: 'admin' } as const;
+
 export const settingsRoutes: Routes<SettingsParams> = {
-  Settings: { screen: BlankScreen, path: 'settings', tab: 'More', access: 'admin' },
+  Settings: { ...forAdmins, screen: SettingsScreen, path: 'settings' },
+  Branches: { ...forAdmins, screen: BranchesScreen, path: 'settings/branches' },
+  Staff: { ...forAdmins, screen: StaffScreen, path: 'settings/staff' },
+  CustomFields: { ...forAdmins, screen: CustomFieldsScreen, path: 'settings/fields' },
+  NotificationSettings: {
+    ...forAdmins,
+    screen: NotificationSettingsScreen,
+    path: 'settings/notifications',
+  },
 };

@@ -1,6 +1,6 @@
 import { KeyRound } from '@icons/KeyRound';
 import { invalidField, Refusal } from '@lorrybook/domain/api/problem';
-import { authCalls } from '@lorrybook/domain/auth/calls';
+import { authCalls, signInCodeField } from '@lorrybook/domain/auth/calls';
 import type { ReactNode } from 'react';
 import { startSignIn, verifyCode } from '@/api/session';
 import {
@@ -59,6 +59,7 @@ export function CodeStep({ email, sentTo, onChangeEmail }: CodeStepProps): React
           autoComplete="one-time-code"
           autoFocus
           onSubmitEditing={submit}
+          onChangeText={(text) => signInCodeField.safeParse(text).success && submit()}
         />
       </Group>
       <Button label="Sign in" busy={busy} onPress={submit} />

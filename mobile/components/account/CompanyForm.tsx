@@ -1,6 +1,4 @@
-import { Building2 } from '@icons/Building2';
 import { Hash } from '@icons/Hash';
-import { Landmark } from '@icons/Landmark';
 import { MapPin } from '@icons/MapPin';
 import { User } from '@icons/User';
 import { Warehouse } from '@icons/Warehouse';
@@ -11,13 +9,13 @@ import { write } from '@/api/queries';
 import {
   Button,
   Group,
-  GstinField,
   Screen,
   SubmitContext,
   TextField,
   useSchemaForm,
   useSubmit,
 } from '@/components/kit';
+import { CompanyFields } from './CompanyFields';
 
 interface CompanyFormProps {
   subtitle: string;
@@ -48,31 +46,10 @@ export function CompanyForm({ children, ...header }: CompanyFormProps): ReactNod
     >
       {children}
       <SubmitContext value={submit}>
-        <Group note="These print on your lorry receipts and invoices.">
-          <TextField
-            control={control}
-            name="name"
-            label="Company name"
-            placeholder="As on your GST certificate"
-            icon={Building2}
-            autoCapitalize="words"
-            stacked
-          />
-          <GstinField
-            control={control}
-            name="gstin"
-            label="GSTIN"
-            icon={Landmark}
-            stacked
-          />
-          <TextField
-            control={control}
-            name="address"
-            label="Address"
-            placeholder="Street, city and PIN code"
-            icon={MapPin}
-            multiline
-          />
+        <CompanyFields
+          control={control}
+          note="These print on your lorry receipts and invoices."
+        >
           <TextField
             control={control}
             name="adminName"
@@ -82,7 +59,7 @@ export function CompanyForm({ children, ...header }: CompanyFormProps): ReactNod
             autoCapitalize="words"
             stacked
           />
-        </Group>
+        </CompanyFields>
         <Group
           title="First branch"
           note="Every LR number from this branch starts with its code."

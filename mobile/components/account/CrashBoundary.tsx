@@ -1,6 +1,7 @@
 import { TriangleAlert } from '@icons/TriangleAlert';
 import { Component, type ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/kit';
+import { reportCrash } from '@/platform/crash-reports';
 
 interface CrashBoundaryProps {
   children: ReactNode;
@@ -12,6 +13,10 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    reportCrash(error);
   }
 
   override render(): ReactNode {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
 import { RADIUS } from '@/theme/metrics';
 import { Column } from './layout';
+import { pressOrSpace } from './press';
 
 const Surface = styled(Column, {
   backgroundColor: '$card',
@@ -44,7 +45,7 @@ export function Card({
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={checked}
-      onPress={() => onPress()}
+      {...(checked === undefined ? { onPress: () => onPress() } : pressOrSpace(onPress))}
       onLongPress={onLongPress}
       onPressIn={() => springTo(0.975)}
       onPressOut={() => springTo(1)}

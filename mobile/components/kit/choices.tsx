@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 import { usePalette } from '@/theme/appearance';
 import { PILL, RADIUS, TOUCH } from '@/theme/metrics';
 import { Row } from './layout';
+import { pressOrSpace } from './press';
 import { Strong } from './text';
 
 export interface Option<T> {
@@ -38,7 +39,7 @@ export function Chip({ label, onPress, selected }: ChipProps): ReactNode {
     <Pressable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      onPress={() => onPress()}
+      {...(selected === undefined ? { onPress: () => onPress() } : pressOrSpace(onPress))}
       style={({ pressed }) => ({
         justifyContent: 'center',
         minHeight: TOUCH,
@@ -96,7 +97,7 @@ export function Segmented<T>({
             key={option.label}
             role="radio"
             aria-checked={selected}
-            onPress={() => onChange(option.value)}
+            {...pressOrSpace(() => onChange(option.value))}
             style={({ pressed }) => ({
               flexGrow: 1,
               flexShrink: 1,

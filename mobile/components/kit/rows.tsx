@@ -6,6 +6,7 @@ import { MARGIN, ROW_HEIGHT } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import type { Icon } from './icon';
 import { Column, Row } from './layout';
+import { pressOrSpace } from './press';
 import { Body, Caption, Strong } from './text';
 
 export interface RowProps {
@@ -110,7 +111,7 @@ export function SwitchRow({
       aria-label={row.label}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      {...pressOrSpace(() => disabled || onChange(!value))}
     >
       <ValueRow
         {...row}

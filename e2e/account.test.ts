@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { memberCalls } from '@lorrybook/domain/company/members';
+import { expect, test } from 'vitest';
+import { Firm, newEmail } from '../server/src/testing/firm';
+import { openStage, snap } from './support/stage';
+
+const { server, visit, signIn } = await openStage();
+
+const button = (page, name) => page.getByRole('button', { name });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const tabNames = (page) => page.getByRole('tab').allInnerTexts();
+const litTab = (page) => page.getByRole('tab', { selected: true }).innerText();
+
+const invite = (firm, email, role) =>
+  firm.admin.send(memberCalls.invite, {
+    body: { id: randomUUID(), email, name: 'Ravi Pawar', role },
+  });
+
+test('acceptance 1: a new company opens on an empty Bookings list', async () => {
+  const page = await signIn(newEmail());
+  await heading(page, 'Your company').waitFor();
+  await snap(page, 'setup');
+
+  await field(page, 'GSTIN').fill('27ZZZCR1001');
+  await button(page, 'Create company').click();
+  await page.getByText('Enter the company name').waitFor();
+  await page.getByText('A GSTIN has 15 characters; this has 11').waitFor();
+  await snap(page, 'setup-errors');
+
+  await field(page, 'GSTIN').fill('27ZZZCR1001A1ZM');
+  await page.getByText('This GSTIN looks mistyped').waitFor();
+  await field(page, 'GSTIN').fill('27zzzcr1001a1zl');
+  await field(page, 'Company name').fill('Sahyadri Roadlines');
+  await field(page, 'Address').fill('21 Transport Nagar, Pune');
+  await field(page, 'Branch name').fill('Pune');
+  await field(page, 'Branch code').fill('PUN');
+  await button(page, 'Create company').click();
+
+  await heading(page, 'Bookings').waitFor();
+  await page.getByText('No bookings yet').waitFor();
+  expect(await tabNames(page)).toEqual(['Bookings', 'Trips', 'Invoices', 'More']);
+});
+
+test('a failed send keeps the address and offers Retry, and a wrong code says so on its field', async () => {
+  const email = newEmail();
+  const page = await visit();
+  await field(page, 'E-mail').fill(email);
+  await snap(page, 'welcome');
+  await page.context().setOffline(true);
+  await button(page, 'Send code').click();
+  await button(page, 'Retry').waitFor();
+  await snap(page, 'welcome-retry');
+  expect(await field(page, 'E-mail').inputValue()).toBe(email);
+
+  await page.context().setOffline(false);
+  await button(page, 'Retry').click();
+  await page.getByText("Your code is in the server's terminal").waitFor();
+  const code = await server.codeFor(email);
+  await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
+  await page.locator('input[aria-invalid="true"]').waitFor();
+  await snap(page, 'welcome-wrong-code');
+
+  await field(page, 'Code').fill(code);
+  await heading(page, 'Your company').waitFor();
+});
+
+test('an invited driver gets two tabs, and can say that it is not their company', async () => {
+  const email = newEmail();
+  await invite(await Firm.open(server), email, 'driver');
+  const page = await signIn(email);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  expect(await tabNames(page)).toEqual(['Trips', 'Profile']);
+  await page.getByText('Driver · Sahyadri Roadlines').waitFor();
+  await snap(page, 'profile-driver');
+
+  await page.goto('/app/settings');
+  await heading(page, 'Trips').waitFor();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Not my company').click();
+  await snap(page, 'leave');
+  await button(page, 'Leave company').click();
+  await heading(page, 'Your company').waitFor();
+});
+
+test('someone with two invites chooses', async () => {
+  const email = newEmail();
+  await invite(await Firm.open(server), email, 'driver');
+  await invite(
+    await Firm.open(server, { name: 'Malabar Cargo Movers' }),
+    email,
+    'operator'
+  );
+  const page = await signIn(email);
+  await heading(page, 'Your invites').waitFor();
+  await snap(page, 'invites');
+  await button(page, 'Malabar Cargo Movers').click();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByText('Operator · Malabar Cargo Movers').waitFor();
+  expect(await button(page, 'Settings').count()).toBe(0);
+});
+
+test('a link survives signing in, keeps its tab lit, and has somewhere to go Back to', async () => {
+  const { admin } = await Firm.open(server);
+  const page = await visit('/app/settings/branches');
+  await field(page, 'E-mail').fill(admin.email);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').waitFor();
+  await field(page, 'Code').fill(await server.codeFor(admin.email));
+
+  await heading(page, 'Branches').waitFor();
+  expect(await litTab(page)).toBe('More');
+  await button(page, 'Back').click();
+  await heading(page, 'More').waitFor();
+  await snap(page, 'more');
+
+  await button(page, 'Settings').click();
+  await button(page, 'Staff and drivers').click();
+  await page.waitForURL('**/app/settings/staff');
+  await page.goBack();
+  await heading(page, 'Settings').waitFor();
+  await page.goForward();
+  await heading(page, 'Staff and drivers').waitFor();
+  expect(await page.getByRole('heading', { level: 1 }).count()).toBe(1);
+});
+
+test('the light theme outlives a reload, and signing out returns to Welcome', async () => {
+  const { admin } = await Firm.open(server);
+  const page = await signIn(admin.email);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, 'Profile of Meera Joshi').click();
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await snap(page, 'profile-light');
+  await page.reload();
+  await page.getByRole('radio', { name: 'Light', checked: true }).waitFor();
+  expect(
+    await heading(page, 'Profile').evaluate((title) => getComputedStyle(title).color)
+  ).toBe('rgb(25, 23, 21)');
+
+  await button(page, 'Edit your details').click();
+  await field(page, 'Phone').fill('+91 98765-43210');
+  await field(page, 'Phone').press('Enter');
+  await page.getByText('98765 43210').waitFor();
+
+  await button(page, 'Sign out').click();
+  await button(page, 'Send code').waitFor();
+  await page.reload();
+  await button(page, 'Send code').waitFor();
+});

@@ -1,0 +1,44 @@
+import {
+  NOTIFICATION_EVENTS,
+  type NotificationEvent,
+} from '@lorrybook/domain/notifications/events';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import { saveSettings } from '@/api/settings';
+import { Group, Screen, SwitchRow, useAction } from '@/components/kit';
+import { NOTIFICATION_KINDS } from '@/data/notification-kinds';
+
+const FOR_STAFF = NOTIFICATION_EVENTS.filter((event) => event !== 'trip_assigned');
+
+export function NotificationSettingsScreen(): ReactNode {
+  const muted = useMe().company.mutedNotifications;
+  const change = useAction((event: NotificationEvent, on: boolean) => {
+    const others = muted.filter((other) => other !== event);
+    return saveSettings({ mutedNotifications: on ? others : [...others, event] });
+  });
+  const toggle = (event: NotificationEvent): ReactNode => {
+    const { label, detail, icon } = NOTIFICATION_KINDS[event];
+    return (
+      <SwitchRow
+        key={event}
+        label={label}
+        detail={detail}
+        icon={icon}
+        value={!muted.includes(event)}
+        disabled={change.busy}
+        onChange={(on) => change.run(event, on)}
+      />
+    );
+  };
+  return (
+    <Screen title="Notifications" subtitle="For everyone in the company">
+      <Group
+        title="Admins and operators"
+        note="Nobody is alerted to what they did themselves."
+      >
+        {FOR_STAFF.map(toggle)}
+      </Group>
+      <Group title="The trip's driver">{toggle('trip_assigned')}</Group>
+    </Screen>
+  );
+}

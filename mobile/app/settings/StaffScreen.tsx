@@ -1,0 +1,65 @@
+import { UserPlus } from '@icons/UserPlus';
+import { UserX } from '@icons/UserX';
+import { type Member, memberCalls } from '@lorrybook/domain/company/members';
+import { type ReactNode, useState } from 'react';
+import { usePages } from '@/api/queries';
+import { PagedList, Pill, Screen, SearchBox, Segmented } from '@/components/kit';
+import { MemberSheet } from '@/components/settings/MemberSheet';
+import { StaffCard } from '@/components/settings/StaffCard';
+import { useSearch } from '@/hooks/useSearch';
+
+const STANDINGS = [
+  { value: 'true', label: 'Active' },
+  { value: 'false', label: 'Deactivated' },
+] as const;
+
+export function StaffScreen(): ReactNode {
+  const search = useSearch();
+  const [active, setActive] = useState<'true' | 'false'>('true');
+  const members = usePages(
+    memberCalls.list,
+    { query: { q: search.q, active } },
+    { keepPrevious: true }
+  );
+  const [editing, setEditing] = useState<{ member?: Member } | null>(null);
+  return (
+    <Screen
+      title="Staff and drivers"
+      body="list"
+      actions={
+        <Pill
+          kind="primary"
+          icon={UserPlus}
+          label="Invite"
+          onPress={() => setEditing({})}
+        />
+      }
+      toolbar={
+        <SearchBox
+          label="Search by name, e-mail or phone"
+          value={search.text}
+          onChange={search.setText}
+        />
+      }
+    >
+      <PagedList
+        source={members}
+        keyOf={({ id }) => id}
+        header={
+          <Segmented
+            label="Show"
+            options={STANDINGS}
+            value={active}
+            onChange={setActive}
+          />
+        }
+        empty={{ icon: UserX, title: 'Nobody is deactivated' }}
+        onClearFilters={search.q ? () => search.setText('') : undefined}
+        renderItem={(member) => (
+          <StaffCard member={member} onPress={() => setEditing({ member })} />
+        )}
+      />
+      {editing && <MemberSheet {...editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}

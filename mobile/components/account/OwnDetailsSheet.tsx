@@ -1,0 +1,31 @@
+import { Phone } from '@icons/Phone';
+import { User } from '@icons/User';
+import { meCalls } from '@lorrybook/domain/auth/calls';
+import type { ReactNode } from 'react';
+import { write } from '@/api/queries';
+import { useMe } from '@/api/session';
+import { FormSheet, Group, PhoneField, TextField, useSchemaForm } from '@/components/kit';
+
+export function OwnDetailsSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const form = useSchemaForm(meCalls.update.body, useMe().member);
+  const { control } = form;
+  return (
+    <FormSheet
+      title="Your details"
+      form={form}
+      onSave={(body) => write(meCalls.update, { body })}
+      onClose={onClose}
+    >
+      <Group>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          icon={User}
+          autoCapitalize="words"
+        />
+        <PhoneField control={control} name="phone" label="Phone" icon={Phone} optional />
+      </Group>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { Phone } from '@icons/Phone';
+import { companySettingsSchema } from '@lorrybook/domain/company/settings';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import { saveSettings } from '@/api/settings';
+import { CompanyFields } from '@/components/account/CompanyFields';
+import { FormSheet, PhoneField, useSchemaForm } from '@/components/kit';
+
+const schema = companySettingsSchema.pick({
+  name: true,
+  gstin: true,
+  address: true,
+  phone: true,
+});
+
+export function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const form = useSchemaForm(schema, useMe().company);
+  const { control } = form;
+  return (
+    <FormSheet
+      title="Company details"
+      form={form}
+      onSave={saveSettings}
+      onClose={onClose}
+    >
+      <CompanyFields
+        control={control}
+        note="Invoices already issued keep the details that they have."
+      >
+        <PhoneField
+          control={control}
+          name="phone"
+          label="Phone"
+          icon={Phone}
+          stacked
+          optional
+        />
+      </CompanyFields>
+    </FormSheet>
+  );
+}

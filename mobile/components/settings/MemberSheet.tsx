@@ -1,0 +1,142 @@
+import { Mail } from '@icons/Mail';
+import { Phone } from '@icons/Phone';
+import { User } from '@icons/User';
+import {
+  type Member,
+  memberCalls,
+  type NewMember,
+  newMemberSchema,
+} from '@lorrybook/domain/company/members';
+import { ROLE_LABELS, type Role } from '@lorrybook/domain/company/roles';
+import type { ReactNode } from 'react';
+import { v4 as newId } from 'uuid';
+import { write } from '@/api/queries';
+import {
+  Button,
+  confirm,
+  EmailField,
+  FormSheet,
+  Group,
+  optionsOf,
+  PhoneField,
+  Section,
+  SegmentedField,
+  TextField,
+  toastDone,
+  useAction,
+  useSchemaForm,
+} from '@/components/kit';
+import { HomeBranchRow } from './HomeBranchRow';
+
+const ROLE_POWERS: Record<Role, string> = {
+  admin:
+    'Does all that an operator does, changes settings and staff, and voids invoices.',
+  operator: 'Books, plans trips, issues invoices and records payments.',
+  driver: 'Sees only their own trips, and delivers.',
+};
+
+interface MemberSheetProps {
+  /** Left out to invite someone. */
+  member?: Member;
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
+  const form = useSchemaForm(
+    newMemberSchema,
+    member ?? {
+      id: newId(),
+      email: '',
+      name: '',
+      phone: null,
+      role: 'operator',
+      branchId: null,
+    }
+  );
+  const { control } = form;
+  const [role, branchId] = form.watch(['role', 'branchId']);
+  const save = async ({ id, email, ...body }: NewMember): Promise<void> => {
+    if (member) await write(memberCalls.update, { params: { id }, body });
+    else await write(memberCalls.invite, { body: { id, email, ...body } });
+    toastDone(member ? 'Saved' : 'Invite sent');
+  };
+  return (
+    <FormSheet
+      title={member ? 'Edit member' : 'Invite someone'}
+      action={member ? 'Save' : 'Send invite'}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+      footer={member && <AccessButton member={member} onDone={onClose} />}
+    >
+      <Section note={ROLE_POWERS[role]}>
+        <SegmentedField
+          control={control}
+          name="role"
+          label="Role"
+          options={optionsOf(ROLE_LABELS)}
+        />
+      </Section>
+      <Group
+        note={
+          role === 'driver'
+            ? undefined
+            : 'Their lists and new bookings open on their branch.'
+        }
+      >
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Full name"
+          icon={User}
+          autoCapitalize="words"
+        />
+        <EmailField
+          control={control}
+          name="email"
+          label="E-mail"
+          icon={Mail}
+          disabled={Boolean(member)}
+        />
+        <PhoneField control={control} name="phone" label="Phone" icon={Phone} optional />
+        <HomeBranchRow
+          branchId={branchId ?? null}
+          onChange={(id) => form.setValue('branchId', id, { shouldDirty: true })}
+        />
+      </Group>
+    </FormSheet>
+  );
+}
+
+function AccessButton({
+  member,
+  onDone,
+}: {
+  member: Member;
+  onDone: () => void;
+}): ReactNode {
+  const { id, name, active } = member;
+  const toggle = useAction(async () => {
+    const sure =
+      !active ||
+      (await confirm({
+        title: `Deactivate ${name}?`,
+        message: 'They lose access at once. Their bookings and trips stay on record.',
+        action: 'Deactivate',
+        danger: true,
+      }));
+    if (!sure) return;
+    await write(memberCalls.update, { params: { id }, body: { active: !active } });
+    toastDone(active ? 'Deactivated' : 'They can sign in again');
+    onDone();
+  });
+  return (
+    <Button
+      kind={active ? 'danger' : 'secondary'}
+      label={active ? 'Deactivate' : 'Reactivate'}
+      busy={toggle.busy}
+      onPress={toggle.run}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { Member } from '@lorrybook/domain/company/members';
+import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/account/Avatar';
+import { Badge, Caption, Card, Column, Strong } from '@/components/kit';
+
+interface StaffCardProps {
+  member: Member;
+  onPress: () => void;
+}
+
+export function StaffCard({ member, onPress }: StaffCardProps): ReactNode {
+  return (
+    <Card flexDirection="row" alignItems="center" gap={12} onPress={onPress}>
+      <Avatar name={member.name} size={40} />
+      <Column flex={1}>
+        <Strong numberOfLines={1}>{member.name}</Strong>
+        <Caption numberOfLines={1}>
+          {ROLE_LABELS[member.role]} · {member.email}
+        </Caption>
+      </Column>
+      {member.active && !member.userId && <Badge tone="waiting" label="Invited" />}
+    </Card>
+  );
+}
