@@ -7,7 +7,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '@/api/DataProvider';
 import { useSession } from '@/api/session';
 import { CrashBoundary } from '@/components/account/CrashBoundary';
-import { Overlays } from '@/components/kit/Overlays';
+import { RetryToast } from '@/components/kit/RetryToast';
+import { ActionSheetHost } from '@/components/kit/sheet/action-sheet';
+import { ToastHost } from '@/components/kit/ToastHost';
 import { Pushes } from '@/components/notifications/Pushes';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { livePushChannel } from '@/features/notifications/live-channel';
@@ -30,7 +32,9 @@ export function App(): ReactNode {
                 <Screens />
               </DataProvider>
             </CrashBoundary>
-            <Overlays />
+            <ActionSheetHost />
+            <RetryToast />
+            <ToastHost />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -14,7 +14,7 @@ export const tamaguiConfig = createTamagui({
     color: {},
     space: { true: MARGIN },
     size: { true: TOUCH },
-    radius: { true: RADIUS, card: RADIUS, pill: PILL },
+    radius: { true: RADIUS, block: RADIUS, pill: PILL },
     zIndex: { true: 0 },
   }),
   // An icon with no colour of its own reads `color`.

@@ -28,6 +28,12 @@
         color: #a6a3a0;
         font: 16px system-ui, sans-serif;
       }
+      button {
+        text-align: start;
+      }
+      svg {
+        flex-shrink: 0;
+      }
       :focus-visible {
         outline: 2px solid var(--focus);
         outline-offset: -2px;

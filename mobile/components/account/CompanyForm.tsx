@@ -68,7 +68,7 @@ export function CompanyForm({ children, ...header }: CompanyFormProps): ReactNod
             control={control}
             name="branch.name"
             label="Branch name"
-            placeholder="Pune"
+            placeholder="e.g. Pune"
             icon={Warehouse}
             autoCapitalize="words"
           />
@@ -76,7 +76,7 @@ export function CompanyForm({ children, ...header }: CompanyFormProps): ReactNod
             control={control}
             name="branch.code"
             label="Branch code"
-            placeholder="PUN"
+            placeholder="e.g. PUN"
             icon={Hash}
             autoCapitalize="characters"
           />

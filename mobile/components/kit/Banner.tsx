@@ -37,15 +37,17 @@ export function Banner({
       minHeight={TOUCH}
       paddingLeft={12}
       paddingRight={action ? 0 : 12}
-      borderRadius="$card"
+      borderRadius="$block"
       backgroundColor={wash(ink)}
     >
       <Glyph size={20} color={ink} />
       <Column flex={1} paddingVertical={10}>
-        <Strong color={ink} fontSize={14} lineHeight={20}>
+        <Strong color={tone === 'inkSoft' ? '$ink' : ink} fontSize={14} lineHeight={20}>
           {title}
         </Strong>
-        {message ? <Caption color="$ink">{message}</Caption> : null}
+        {message ? (
+          <Caption color={tone === 'inkSoft' ? ink : '$ink'}>{message}</Caption>
+        ) : null}
       </Column>
       {action && <Button kind="plain" size="small" {...action} />}
     </Row>

@@ -31,7 +31,7 @@ export function Group({ children, ...section }: SectionProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Section {...section}>
-      <Column backgroundColor="$card" borderRadius="$card" overflow="hidden">
+      <Column backgroundColor="$card" borderRadius="$block" overflow="hidden">
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider marginLeft={16} />}

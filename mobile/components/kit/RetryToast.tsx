@@ -38,7 +38,7 @@ export function RetryToast(): ReactNode {
         width="100%"
         maxWidth={SHEET_WIDTH}
         paddingLeft={14}
-        borderRadius="$card"
+        borderRadius="$block"
         borderWidth={1}
         borderColor="$fault"
         backgroundColor="$card"

@@ -25,7 +25,7 @@ export function SearchBox({
 }: SearchBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
   return (
-    <Row gap={8} paddingLeft={14} borderRadius="$card" backgroundColor="$raised">
+    <Row gap={8} paddingLeft={14} borderRadius="$block" backgroundColor="$raised">
       <Search size={18} color={focused ? '$marigold' : '$inkSoft'} />
       <Input
         role="searchbox"

@@ -87,7 +87,7 @@ export function Segmented<T>({
       aria-label={label}
       alignItems="stretch"
       padding={2}
-      borderRadius="$card"
+      borderRadius="$block"
       backgroundColor="$raised"
     >
       {options.map((option) => {

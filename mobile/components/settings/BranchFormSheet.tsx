@@ -53,7 +53,7 @@ export function BranchFormSheet({ branch, onClose }: BranchFormSheetProps): Reac
           control={control}
           name="name"
           label="Name"
-          placeholder="Nashik"
+          placeholder="e.g. Nashik"
           icon={Warehouse}
           autoCapitalize="words"
           autoFocus={!branch}

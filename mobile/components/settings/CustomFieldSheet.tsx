@@ -92,7 +92,7 @@ export function CustomFieldSheet({ field, onClose }: CustomFieldSheetProps): Rea
           control={form.control}
           name="label"
           label="Label"
-          placeholder="Customer PO number"
+          placeholder="e.g. PO number"
           autoFocus={!field}
         />
         {field && <ValueRow label="Type" value={FIELD_TYPE_LABELS[field.type]} />}

@@ -90,6 +90,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
           label="Name"
           placeholder="Full name"
           icon={User}
+          stacked
           autoCapitalize="words"
         />
         <EmailField
@@ -97,9 +98,17 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
           name="email"
           label="E-mail"
           icon={Mail}
+          stacked
           disabled={Boolean(member)}
         />
-        <PhoneField control={control} name="phone" label="Phone" icon={Phone} optional />
+        <PhoneField
+          control={control}
+          name="phone"
+          label="Phone"
+          icon={Phone}
+          stacked
+          optional
+        />
         <HomeBranchRow
           branchId={branchId ?? null}
           onChange={(id) => form.setValue('branchId', id, { shouldDirty: true })}

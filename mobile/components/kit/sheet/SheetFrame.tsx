@@ -119,7 +119,8 @@ export function SheetFrame({
                 animationConfigs={SLIDE}
                 handleComponent={TitleBar}
                 backgroundComponent={null}
-                containerStyle={CLIPPED}
+                // Detached, it does no clipping of its own, which leaves that to CLIPPED.
+                detached={IN_BROWSER}
                 style={[
                   styles.panel,
                   {

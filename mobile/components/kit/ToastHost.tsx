@@ -1,0 +1,4 @@
+/** A phone draws burnt's toasts itself. */
+export function ToastHost(): null {
+  return null;
+}
