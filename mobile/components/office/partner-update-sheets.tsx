@@ -1,0 +1,96 @@
+import { Hash } from '@icons/Hash';
+import { MapPin } from '@icons/MapPin';
+import { StickyNote } from '@icons/StickyNote';
+import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import {
+  docketSchema,
+  manualUpdateSchema,
+  partnerCalls,
+} from '@lorrybook/domain/partners/calls';
+import { type ReactNode, useState } from 'react';
+import { v4 as newId } from 'uuid';
+import { write } from '@/api/queries';
+import { Chip, FormSheet, Group, Row, TextField, useSchemaForm } from '@/components/kit';
+
+export interface BookingSheetProps {
+  booking: ConsignmentDetail;
+  onClose: () => void;
+}
+
+export const DOCKET_LOOK = {
+  icon: Hash,
+  label: 'Docket',
+  placeholder: 'Their number',
+  autoCapitalize: 'characters',
+} as const;
+
+const USUAL_STEPS = ['Picked up', 'In transit', 'At their hub', 'Out for delivery'];
+
+export function ManualUpdateSheet({ booking, onClose }: BookingSheetProps): ReactNode {
+  const [id] = useState(() => newId());
+  const form = useSchemaForm(manualUpdateSchema, { id, note: '', city: null });
+  const { control } = form;
+  return (
+    <FormSheet
+      title="Partner update"
+      form={form}
+      onClose={onClose}
+      onSave={(body) =>
+        write(partnerCalls.addUpdate, { params: { id: booking.id }, body })
+      }
+    >
+      <Row flexWrap="wrap" gap={8}>
+        {USUAL_STEPS.map((step) => (
+          <Chip
+            key={step}
+            label={step}
+            onPress={() => form.setValue('note', step, { shouldValidate: true })}
+          />
+        ))}
+      </Row>
+      <Group note="Public tracking shows the city, and never the update's words.">
+        <TextField
+          control={control}
+          name="note"
+          icon={StickyNote}
+          label="Update"
+          stacked
+        />
+        <TextField
+          control={control}
+          name="city"
+          icon={MapPin}
+          label="Now at"
+          placeholder="City, if they said"
+          autoCapitalize="words"
+          optional
+        />
+      </Group>
+    </FormSheet>
+  );
+}
+
+export function DocketSheet({ booking, onClose }: BookingSheetProps): ReactNode {
+  const form = useSchemaForm(docketSchema, {
+    partnerDocket: booking.partnerDocket ?? '',
+  });
+  return (
+    <FormSheet
+      title="Correct the docket"
+      form={form}
+      onClose={onClose}
+      onSave={(body) =>
+        write(partnerCalls.correctDocket, { params: { id: booking.id }, body })
+      }
+    >
+      <Group>
+        <TextField
+          control={form.control}
+          name="partnerDocket"
+          autoFocus
+          {...DOCKET_LOOK}
+        />
+      </Group>
+    </FormSheet>
+  );
+}
