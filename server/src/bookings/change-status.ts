@@ -5,7 +5,7 @@ import { isStaff } from '@lorrybook/domain/company/roles';
 import { forbidden } from '../auth/access';
 import type { MemberWork } from '../db/work';
 import { handToPartner } from '../partners/hand-over';
-import { arriveOne } from '../trips/arrive-one';
+import { arriveOne } from '../trips/arrive';
 import { lockConsignment, moveConsignments } from './moves';
 
 export async function changeStatus(

@@ -3,7 +3,7 @@ import { isStaff } from '@lorrybook/domain/company/roles';
 import { MINUTE_MS } from '@lorrybook/domain/time';
 import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
-import { assertMayHandle } from '../trips/arrive-one';
+import { handlingTrip } from '../trips/access';
 import { changeStatus } from './change-status';
 import { book } from './create';
 import { editBooking } from './edit';
@@ -31,7 +31,7 @@ export function bookingRoutes(router: Router): void {
   router.once(bookingCalls.changeStatus, {
     write: (work, { params, body }) => changeStatus(work, params.id, body),
     async read(work, { params }) {
-      await assertMayHandle(work, params.id);
+      await handlingTrip(work, params.id);
       const consignment = await readConsignment(work, params.id);
       const { id, number, status } = consignment;
       return isStaff(work.member.role) ? consignment : { id, number, status };

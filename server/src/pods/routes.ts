@@ -1,3 +1,54 @@
+import multipart from '@fastify/multipart';
+import { found } from '@lorrybook/domain/api/problem';
+import { type PodPart, podCalls } from '@lorrybook/domain/pods/calls';
+import type { FastifyReply } from 'fastify';
+import { asMember } from '../db/work';
 import type { Router } from '../http/router';
+import { listPods, type NumberedPod, readPod } from './queries';
+import { savePod } from './save';
+import { podUploadSchema, readForm, UPLOAD_LIMITS } from './upload';
 
-export function podRoutes(_router: Router): void {}
+const FILES = {
+  pdf: { path: 'pdfPath', type: 'application/pdf', ending: '.pdf' },
+  photo: { path: 'photoPath', type: 'image/jpeg', ending: '-photo.jpg' },
+  signature: { path: 'signaturePath', type: 'image/png', ending: '-signature.png' },
+} as const;
+
+export async function podRoutes(router: Router): Promise<void> {
+  const { services } = router;
+  await router.app.register(multipart, { limits: UPLOAD_LIMITS });
+
+  async function download(
+    reply: FastifyReply,
+    pod: NumberedPod,
+    part: PodPart
+  ): Promise<Buffer> {
+    const { path, type, ending } = FILES[part];
+    const bytes = await services.files.get(found(pod[path], 'Signature'));
+    reply
+      .type(type)
+      .header('content-disposition', `attachment; filename="POD-${pod.number}${ending}"`);
+    return bytes;
+  }
+
+  router.direct(
+    { ...podCalls.create, body: podUploadSchema },
+    ({ params, body }, { caller }) => savePod(services, caller.member, params.id, body),
+    { preValidation: readForm, schema: { consumes: ['multipart/form-data'] } }
+  );
+  router.scoped(podCalls.list, async (work, { params }) => ({
+    items: await listPods(work, params.id),
+  }));
+  router.direct(podCalls.pdf, async ({ params }, { caller, reply }) => {
+    const [first] = await asMember(services, caller.member, (work) =>
+      listPods(work, params.id)
+    );
+    return download(reply, found(first, 'Proof of delivery'), 'pdf');
+  });
+  router.direct(podCalls.file, async ({ params }, { caller, reply }) => {
+    const pod = await asMember(services, caller.member, (work) =>
+      readPod(work, params.id)
+    );
+    return download(reply, pod, params.part);
+  });
+}

@@ -1,0 +1,120 @@
+import { defineCall } from '../api/call';
+import { idParams } from '../api/fields';
+import { pageOf } from '../api/paging';
+import { consignmentDetailSchema } from '../bookings/record';
+import {
+  attemptSchema,
+  callOffSchema,
+  crewFields,
+  endSchema,
+  flagSchema,
+  loadingSchema,
+  loadStepSchema,
+  newTripSchema,
+  tripQuery,
+  unloadingSchema,
+} from './input';
+import { tripDetailSchema, tripSchema } from './record';
+
+const onTrip = { method: 'POST', params: idParams, answer: tripDetailSchema } as const;
+
+export const tripCalls = {
+  list: defineCall({
+    method: 'GET',
+    path: '/trips',
+    summary:
+      'List trips, newest first; `q` is a vehicle, a driver or a consignment number. A driver gets their own',
+    access: 'member',
+    query: tripQuery,
+    answer: pageOf(tripSchema),
+  }),
+  read: defineCall({
+    ...onTrip,
+    method: 'GET',
+    path: '/trips/:id',
+    summary: 'Read a trip, with its consignments',
+    access: 'member',
+  }),
+  create: defineCall({
+    method: 'POST',
+    path: '/trips',
+    summary: 'Plan a trip for one FTL consignment or many parcels',
+    access: 'staff',
+    body: newTripSchema,
+    answer: tripDetailSchema,
+    status: 201,
+  }),
+  update: defineCall({
+    ...onTrip,
+    method: 'PATCH',
+    path: '/trips/:id',
+    summary: 'Change the driver or the capacity, or before departure the vehicle',
+    access: 'staff',
+    body: crewFields.partial(),
+  }),
+  load: defineCall({
+    ...onTrip,
+    path: '/trips/:id/consignments',
+    summary: 'Add consignments, or move them here from `fromTripId`',
+    access: 'staff',
+    body: loadingSchema,
+  }),
+  unload: defineCall({
+    ...onTrip,
+    path: '/trips/:id/unload',
+    summary: 'Take consignments off the trip. Before departure only staff can',
+    access: 'member',
+    body: unloadingSchema,
+  }),
+  start: defineCall({
+    ...onTrip,
+    path: '/trips/:id/start',
+    summary: 'Start the trip; `consignmentIds` is the load that the driver saw',
+    access: 'member',
+    body: loadStepSchema,
+  }),
+  arrive: defineCall({
+    ...onTrip,
+    path: '/trips/:id/arrive',
+    summary: 'Mark the given consignments arrived, or else all that are in transit',
+    access: 'member',
+    body: loadStepSchema,
+  }),
+  attempt: defineCall({
+    ...onTrip,
+    path: '/trips/:id/attempts',
+    summary: 'Record a failed attempt to deliver',
+    access: 'member',
+    body: attemptSchema,
+  }),
+  end: defineCall({
+    ...onTrip,
+    path: '/trips/:id/end',
+    summary: 'End the trip. With goods aboard it needs a reason',
+    access: 'member',
+    body: endSchema,
+  }),
+  callOff: defineCall({
+    ...onTrip,
+    path: '/trips/:id/call-off',
+    summary: 'Close a trip that has not left. Its goods wait for another',
+    access: 'staff',
+    body: callOffSchema,
+  }),
+  clearAlerts: defineCall({
+    ...onTrip,
+    method: 'DELETE',
+    path: '/trips/:id/alerts',
+    summary: 'Mark the trip’s alerts as seen',
+    access: 'staff',
+  }),
+  flag: defineCall({
+    method: 'POST',
+    path: '/consignments/:id/flag',
+    summary: 'Flag assigned goods as withdrawn or returned, or lift the flag',
+    access: 'staff',
+    params: idParams,
+    body: flagSchema,
+    answer: consignmentDetailSchema,
+  }),
+};

@@ -1,0 +1,67 @@
+import { brokenRule, type Refusal } from '../api/problem';
+import type { Consignment } from '../bookings/record';
+import { sumKg } from '../bookings/totals';
+import { formatKg } from '../words';
+
+export const MAX_TRIP_CONSIGNMENTS = 500;
+
+export type Cargo = Pick<Consignment, 'number' | 'type' | 'status' | 'weightKg'>;
+
+/** Delivered goods have made room. */
+export function weightAboard(load: readonly Cargo[]): number {
+  return sumKg(
+    load.filter(({ status }) => status !== 'delivered').map(({ weightKg }) => weightKg)
+  );
+}
+
+/** Why these goods cannot share one trip, if they cannot. */
+export function loadFault(
+  load: readonly Cargo[],
+  capacityKg: number | null | undefined
+): Refusal | undefined {
+  const [fullLoad, secondFullLoad] = load.filter(({ type }) => type === 'ftl');
+  if (fullLoad && secondFullLoad) {
+    return brokenRule(
+      'ftl_alone',
+      `An FTL trip holds one consignment, and this one has ${fullLoad.number}. Give ${secondFullLoad.number} its own trip.`
+    );
+  }
+  if (fullLoad && load.length > 1) {
+    return brokenRule(
+      'ftl_alone',
+      `${fullLoad.number} is a full truck load, so it cannot share a trip with parcels.`
+    );
+  }
+  if (load.length > MAX_TRIP_CONSIGNMENTS) {
+    return brokenRule(
+      'too_many_consignments',
+      `A trip holds at most ${MAX_TRIP_CONSIGNMENTS} consignments.`
+    );
+  }
+  const weightKg = weightAboard(load);
+  if (fullLoad || !capacityKg || weightKg <= capacityKg) return undefined;
+  return brokenRule(
+    'over_capacity',
+    `The load would be ${formatKg(weightKg)}, which is ${formatKg(weightKg - capacityKg)} over the vehicle’s ${formatKg(capacityKg)}.`
+  );
+}
+
+export function assertLoadFits(
+  load: readonly Cargo[],
+  capacityKg: number | null | undefined
+): void {
+  const fault = loadFault(load, capacityKg);
+  if (fault) throw fault;
+}
+
+type Standing = Pick<Consignment, 'status' | 'flag'>;
+
+/** Undelivered goods that are in the company's own hands. */
+export function canTravel({ status, flag }: Standing): boolean {
+  return !flag && ['booked', 'assigned', 'in_transit', 'arrived'].includes(status);
+}
+
+/** A booking is cancelled up to its assignment. From then to delivery it can be flagged. */
+export function canFlag({ status }: Standing): boolean {
+  return ['assigned', 'in_transit', 'arrived', 'handed_to_partner'].includes(status);
+}

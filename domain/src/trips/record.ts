@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { consignmentSchema } from '../bookings/record';
+
+export const TRIP_STATUSES = ['planned', 'running', 'completed'] as const;
+export type TripStatus = (typeof TRIP_STATUSES)[number];
+
+export const TRIP_STATUS_LABELS: Record<TripStatus, string> = {
+  planned: 'Planned',
+  running: 'Running',
+  completed: 'Completed',
+};
+
+/** How goods left a trip. `removed` is before they were loaded, `unloaded` after. */
+export const LEG_OUTCOMES = ['delivered', 'unloaded', 'removed'] as const;
+export type LegOutcome = (typeof LEG_OUTCOMES)[number];
+
+const optionalText = z.string().nullable();
+
+const contactSchema = z.object({
+  name: z.string(),
+  phone: z.string(),
+  address: z.string(),
+  city: z.string(),
+});
+
+/** A consignment as one trip knows it. Drivers see this, so it holds no charges. */
+export const legSchema = consignmentSchema
+  .pick({
+    id: true,
+    number: true,
+    type: true,
+    status: true,
+    flag: true,
+    originCity: true,
+    destCity: true,
+    packageCount: true,
+    weightKg: true,
+    vehicleType: true,
+    freightTerms: true,
+    ewayBillNo: true,
+    remark: true,
+  })
+  .extend({
+    consignor: contactSchema,
+    consignee: contactSchema,
+    goods: z.string(),
+    /** What the receiver still has to pay at the door, with GST. */
+    collectPaise: z.int(),
+    loadedAt: optionalText,
+    leftAt: optionalText,
+    /** Null while the goods are on this trip. */
+    outcome: z.enum(LEG_OUTCOMES).nullable(),
+    /** Why the last attempt to deliver failed, or why the goods left the trip. */
+    note: z.string(),
+  });
+export type Leg = z.infer<typeof legSchema>;
+
+export const tripSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  vehicleNo: z.string(),
+  /** The driver or, for a hired truck, the staff member who runs it. */
+  driverMemberId: z.string(),
+  driverName: z.string(),
+  driverPhone: optionalText,
+  hiredDriverName: optionalText,
+  hiredDriverPhone: optionalText,
+  capacityKg: z.number().nullable(),
+  status: z.enum(TRIP_STATUSES),
+  /** Null on a completed trip means that it was called off before it left. */
+  startedAt: optionalText,
+  endedAt: optionalText,
+  endReason: z.string(),
+  createdAt: z.string(),
+  /** These six leave out goods that were removed before they were loaded. */
+  type: consignmentSchema.shape.type.nullable(),
+  originCity: optionalText,
+  destCities: z.array(z.string()),
+  consignmentCount: z.int(),
+  deliveredCount: z.int(),
+  weightKg: z.number(),
+  needsAttention: z.boolean(),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+/** Something that happened on the road and disagrees with what the office had entered. */
+const tripAlertSchema = z.object({
+  id: z.string(),
+  message: z.string(),
+  at: z.string(),
+  /** Who marked it as seen. */
+  clearedBy: optionalText,
+});
+
+export const tripDetailSchema = tripSchema.extend({
+  /** What it carries or has delivered, in the order of loading. */
+  consignments: z.array(legSchema),
+  /** What left it undelivered. */
+  takenOff: z.array(legSchema),
+  /** Empty for a driver. */
+  alerts: z.array(tripAlertSchema),
+});
+export type TripDetail = z.infer<typeof tripDetailSchema>;
+
+export function isHired(trip: { hiredDriverName: string | null }): boolean {
+  return trip.hiredDriverName !== null;
+}
+
+/** The person at the wheel. */
+export function driverOf(trip: Trip): { name: string; phone: string | null } {
+  return trip.hiredDriverName === null
+    ? { name: trip.driverName, phone: trip.driverPhone }
+    : { name: trip.hiredDriverName, phone: trip.hiredDriverPhone };
+}
+
+export function wasCalledOff(trip: Pick<Trip, 'status' | 'startedAt'>): boolean {
+  return trip.status === 'completed' && trip.startedAt === null;
+}

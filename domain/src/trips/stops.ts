@@ -1,0 +1,59 @@
+import { countOf } from '../words';
+import type { Leg, TripDetail } from './record';
+
+interface Bound {
+  destCity: string;
+}
+
+export interface Stop<T extends Bound = Leg> {
+  city: string;
+  consignments: T[];
+}
+
+/** The load by destination town, in the order in which each town first appears. */
+export function stopsOf<T extends Bound>(load: readonly T[]): Stop<T>[] {
+  const stops = new Map<string, Stop<T>>();
+  for (const each of load) {
+    const key = each.destCity.toLowerCase();
+    const stop = stops.get(key) ?? { city: each.destCity, consignments: [] };
+    stop.consignments.push(each);
+    stops.set(key, stop);
+  }
+  return [...stops.values()];
+}
+
+/** `Mumbai`, `Nashik, Mumbai`, or `Nashik, Mumbai and 2 more`. */
+export function nameTowns(towns: readonly string[]): string {
+  const rest = towns.length - 2;
+  return rest > 1 ? `${towns.slice(0, 2).join(', ')} and ${rest} more` : towns.join(', ');
+}
+
+/** `3 consignments to Nashik, Mumbai`. */
+export function describeLoad(load: readonly Bound[]): string {
+  if (load.length === 0) return 'Nothing is loaded';
+  const towns = nameTowns(stopsOf(load).map(({ city }) => city));
+  return `${countOf(load.length, 'consignment')} to ${towns}`;
+}
+
+export function stillAboard(trip: Pick<TripDetail, 'consignments'>): Leg[] {
+  return trip.consignments.filter(({ outcome }) => outcome === null);
+}
+
+export type NextStep =
+  | { kind: 'start' }
+  | { kind: 'arrive'; stops: Stop[] }
+  | { kind: 'deliver'; consignment: Leg }
+  | { kind: 'end' };
+
+/** What the driver does next. Goods that could not be delivered hold nothing up. */
+export function nextStep(
+  trip: Pick<TripDetail, 'status' | 'consignments'>
+): NextStep | undefined {
+  const aboard = stillAboard(trip);
+  if (trip.status === 'planned') return aboard.length > 0 ? { kind: 'start' } : undefined;
+  if (trip.status === 'completed') return undefined;
+  const consignment = aboard.find(({ status, note }) => status === 'arrived' && !note);
+  if (consignment) return { kind: 'deliver', consignment };
+  const stops = stopsOf(aboard.filter(({ status }) => status === 'in_transit'));
+  return stops.length > 0 ? { kind: 'arrive', stops } : { kind: 'end' };
+}

@@ -1,0 +1,28 @@
+import { sumKg } from '../bookings/totals';
+import type { Leg, Trip } from './record';
+import { stopsOf } from './stops';
+
+export type LoadSummary = Pick<
+  Trip,
+  'type' | 'originCity' | 'destCities' | 'consignmentCount' | 'deliveredCount' | 'weightKg'
+>;
+
+/** Legs that share a destination and an outcome may come as one row, with their `count`. */
+type Counted = Pick<Leg, 'type' | 'originCity' | 'destCity' | 'weightKg' | 'outcome'> & {
+  count?: number;
+};
+
+const total = (legs: readonly Counted[]): number =>
+  legs.reduce((sum, { count = 1 }) => sum + count, 0);
+
+export function summariseLegs(legs: readonly Counted[]): LoadSummary {
+  const carried = legs.filter(({ outcome }) => outcome !== 'removed');
+  return {
+    type: carried[0]?.type ?? null,
+    originCity: carried[0]?.originCity ?? null,
+    destCities: stopsOf(carried).map(({ city }) => city),
+    consignmentCount: total(carried),
+    deliveredCount: total(carried.filter(({ outcome }) => outcome === 'delivered')),
+    weightKg: sumKg(carried.map(({ weightKg }) => weightKg)),
+  };
+}

@@ -1,0 +1,72 @@
+import { LEG_OUTCOMES } from '@lorrybook/domain/trips/record';
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  belongsTo,
+  companyId,
+  companyKey,
+  companyPolicy,
+  companyRules,
+  instant,
+  ordinal,
+  paise,
+} from '../columns';
+import { consignments } from './bookings';
+import { trips } from './trips';
+
+/** A consignment's stay on one trip. It remains after the goods have moved on. */
+export const legs = pgTable(
+  'legs',
+  {
+    companyId: companyId(),
+    tripId: uuid().notNull(),
+    consignmentId: uuid().notNull(),
+    ordinal: ordinal(),
+    loadedAt: instant(),
+    leftAt: instant(),
+    outcome: text({ enum: LEG_OUTCOMES }),
+    note: text().notNull().default(''),
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.tripId, table.consignmentId] }),
+    companyPolicy(),
+    belongsTo('leg_trip', table, table.tripId, trips),
+    belongsTo('leg_consignment', table, table.consignmentId, consignments),
+    index('legs_by_consignment').on(table.companyId, table.consignmentId),
+  ]
+);
+
+export const pods = pgTable(
+  'pods',
+  {
+    ...companyKey(),
+    ordinal: ordinal(),
+    consignmentId: uuid().notNull(),
+    receiverName: text().notNull(),
+    receiverPhone: text(),
+    remark: text().notNull(),
+    shortCount: integer().notNull(),
+    damagedCount: integer().notNull(),
+    collectedPaise: paise().notNull(),
+    photoPath: text().notNull(),
+    signaturePath: text(),
+    pdfPath: text().notNull(),
+    city: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    byName: text().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [
+    ...companyRules(table),
+    belongsTo('pod_consignment', table, table.consignmentId, consignments),
+    index('pods_by_consignment').on(table.companyId, table.consignmentId, table.ordinal),
+  ]
+);

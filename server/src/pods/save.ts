@@ -1,0 +1,97 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Member } from '@lorrybook/domain/company/members';
+import type { Pod } from '@lorrybook/domain/pods/calls';
+import { eq } from 'drizzle-orm';
+import { happenedAt } from '../bookings/moves';
+import { readConsignment } from '../bookings/queries';
+import { readCompany } from '../company/company';
+import { pods } from '../db/schema/deliveries';
+import { asMember, type MemberWork } from '../db/work';
+import { writeOnce } from '../db/write-once';
+import type { Services } from '../services';
+import { checkDelivery, deliver } from './deliver';
+import { preparePhoto, prepareSignature } from './images';
+import { drawPod, type PodSheet } from './pdf';
+import { placeOf } from './place';
+import { readPod } from './queries';
+import type { PodUpload } from './upload';
+
+type Facts = Omit<PodSheet, 'photo' | 'signature'>;
+
+/** What the PDF will say, or nothing if this proof is stored already. */
+async function gatherFacts(
+  work: MemberWork,
+  consignmentId: string,
+  upload: PodUpload
+): Promise<Facts | undefined> {
+  if (await work.tx.$count(pods, eq(pods.id, upload.id))) return undefined;
+  const consignment = await readConsignment(work, consignmentId);
+  const { trip } = await checkDelivery(work, consignment, upload);
+  const { id, receiverName, remark, shortCount, damagedCount, collectedPaise } = upload;
+  const at = happenedAt(work, upload.at);
+  return {
+    company: await readCompany(work),
+    consignment,
+    vehicleNo: trip?.vehicleNo ?? null,
+    pod: {
+      ...{ id, consignmentId, receiverName, remark, at },
+      ...{ shortCount, damagedCount, collectedPaise },
+      ...placeOf(consignment, upload, at),
+      receiverPhone: upload.receiverPhone ?? null,
+      byName: work.member.name,
+    },
+  };
+}
+
+async function storeFiles(
+  { files }: Services,
+  facts: Facts,
+  upload: PodUpload
+): Promise<Pod> {
+  const [photo, signature] = await Promise.all([
+    preparePhoto(upload.photo),
+    upload.signature && prepareSignature(upload.signature),
+  ]);
+  const pdf = await drawPod({ ...facts, photo, signature });
+  // Not named by the proof's id, or a clashing upload could overwrite a saved proof's files.
+  const stem = `${facts.company.id}/pods/${facts.pod.at.slice(0, 10)}/${randomUUID()}`;
+  const put = async (extension: string, bytes: Buffer): Promise<string> => {
+    await files.put(stem + extension, bytes);
+    return stem + extension;
+  };
+  const [photoPath, signaturePath, pdfPath] = await Promise.all([
+    put('.jpg', photo),
+    signature ? put('.png', signature) : null,
+    put('.pdf', pdf),
+  ]);
+  return { ...facts.pod, photoPath, signaturePath, pdfPath };
+}
+
+const digestOf = (bytes: Buffer | undefined): string | undefined =>
+  bytes && createHash('sha256').update(bytes).digest('base64url');
+
+/**
+ * Checks, then draws and stores the files with no transaction open, then commits. A crash can
+ * leave files without a proof, but never a proof without its files.
+ */
+export async function savePod(
+  services: Services,
+  member: Member,
+  consignmentId: string,
+  upload: PodUpload
+): Promise<Pod> {
+  const facts = await asMember(services, member, (work) =>
+    gatherFacts(work, consignmentId, upload)
+  );
+  const pod = facts && (await storeFiles(services, facts, upload));
+  const { photo, signature, ...fields } = upload;
+  const content = [consignmentId, fields, digestOf(photo), digestOf(signature)];
+  return asMember(services, member, (work) =>
+    writeOnce(
+      work,
+      { id: upload.id, kind: 'pod', content },
+      async () => pod && deliver(work, pod, upload),
+      () => readPod(work, upload.id)
+    )
+  );
+}

@@ -1,0 +1,57 @@
+import { found, notFound } from '@lorrybook/domain/api/problem';
+import { isStaff } from '@lorrybook/domain/company/roles';
+import { and, arrayContains, desc, eq, or, type SQL, sql } from 'drizzle-orm';
+import { legs } from '../db/schema/deliveries';
+import { type TripRow, trips } from '../db/schema/trips';
+import type { MemberWork } from '../db/work';
+
+/** Staff reach every trip. A driver reaches those that are or once were theirs. */
+export function withinReach({ member }: MemberWork): SQL | undefined {
+  if (isStaff(member.role)) return undefined;
+  return or(
+    eq(trips.driverMemberId, member.id),
+    arrayContains(trips.formerDriverIds, [member.id])
+  );
+}
+
+/** Lock a trip before its consignments, never after. */
+export async function lockTrip(work: MemberWork, id: string): Promise<TripRow> {
+  const [trip] = await work.tx
+    .select()
+    .from(trips)
+    .where(and(eq(trips.id, id), withinReach(work)))
+    .for('no key update');
+  return found(trip, 'Trip');
+}
+
+/** A driver whose trip has been given to someone else. */
+export function isReplaced(
+  { member }: MemberWork,
+  trip: Pick<TripRow, 'driverMemberId'>
+): boolean {
+  return !isStaff(member.role) && trip.driverMemberId !== member.id;
+}
+
+/** Its driver, now or earlier: someone who may have acted on the road with no signal. */
+export function hasDriven({ member }: MemberWork, trip: TripRow): boolean {
+  return trip.driverMemberId === member.id || trip.formerDriverIds.includes(member.id);
+}
+
+/**
+ * The trip through which this member handles a consignment: the one that has it now, or else
+ * the last that had it. To a driver, goods that were on no trip of theirs do not exist.
+ */
+export async function handlingTrip(
+  work: MemberWork,
+  consignmentId: string
+): Promise<TripRow | undefined> {
+  const [row] = await work.tx
+    .select({ trip: trips })
+    .from(legs)
+    .innerJoin(trips, eq(trips.id, legs.tripId))
+    .where(and(eq(legs.consignmentId, consignmentId), withinReach(work)))
+    .orderBy(sql`${legs.outcome} is not null`, desc(legs.ordinal))
+    .limit(1);
+  if (!row && !isStaff(work.member.role)) throw notFound('Consignment');
+  return row?.trip;
+}

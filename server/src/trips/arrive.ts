@@ -1,0 +1,140 @@
+import { brokenRule } from '@lorrybook/domain/api/problem';
+import type { StatusChange } from '@lorrybook/domain/bookings/calls';
+import { formatInstant } from '@lorrybook/domain/time';
+import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
+import { and, eq } from 'drizzle-orm';
+import {
+  addEvents,
+  type EventDetails,
+  happenedAt,
+  lockConsignment,
+  moveConsignments,
+} from '../bookings/moves';
+import type { ConsignmentRow } from '../db/schema/bookings';
+import { legs } from '../db/schema/deliveries';
+import type { TripRow } from '../db/schema/trips';
+import type { MemberWork } from '../db/work';
+import { notify } from '../notifications/notify';
+import { handlingTrip, hasDriven, isReplaced, lockTrip } from './access';
+import { alertStaff, announceTrip, numbersOf } from './alerts';
+import { lockLoad } from './legs';
+import { assertOpen, standingOf } from './loading';
+
+/** A step on the road needs a running trip, unless the office changed it behind its driver. */
+export function assertOnRoad(work: MemberWork, trip: TripRow): void {
+  if (trip.status === 'running' || isReplaced(work, trip)) return;
+  if (trip.status === 'planned') {
+    throw brokenRule('trip_not_started', `${trip.vehicleNo} has not left yet.`);
+  }
+  const endedByOffice = trip.startedAt !== null && trip.endedBy !== work.member.id;
+  if (!endedByOffice || !hasDriven(work, trip)) assertOpen(trip);
+}
+
+/** Flags a step that a driver took with goods which the office has since put elsewhere. */
+async function flagIfOvertaken(
+  work: MemberWork,
+  trip: TripRow,
+  rows: readonly ConsignmentRow[],
+  did: string,
+  at: string | undefined
+): Promise<void> {
+  const strays = rows.filter((row) => row.tripId !== trip.id || isReplaced(work, trip));
+  if (strays.length === 0) return;
+  const numbers = numbersOf(strays);
+  if (!hasDriven(work, trip)) {
+    throw brokenRule('not_aboard', `No longer on this trip: ${numbers}.`);
+  }
+  await alertStaff(
+    work,
+    trip,
+    `${work.member.name} ${did} ${numbers} on ${formatInstant(happenedAt(work, at))}, without having seen the office’s changes.`
+  );
+}
+
+async function markArrived(
+  work: MemberWork,
+  rows: readonly ConsignmentRow[],
+  details: EventDetails
+): Promise<void> {
+  for (const city of new Set(rows.map(({ destCity }) => destCity))) {
+    const here = rows.filter(({ destCity }) => destCity === city);
+    await moveConsignments(work, here, 'arrived', { ...details, city });
+  }
+}
+
+/** In transit, and not on some other truck. */
+function canArriveWith(trip: TripRow, row: ConsignmentRow): boolean {
+  return row.status === 'in_transit' && !row.flag && (row.tripId ?? trip.id) === trip.id;
+}
+
+export async function arriveTrip(
+  work: MemberWork,
+  id: string,
+  { consignmentIds, at }: LoadStep
+): Promise<void> {
+  const trip = await lockTrip(work, id);
+  assertOnRoad(work, trip);
+  const { aboard, named } = await lockLoad(work, trip, consignmentIds);
+  const rows = consignmentIds ? named : aboard;
+  const arriving = rows.filter((row) => canArriveWith(trip, row));
+  if (!consignmentIds && arriving.length === 0) {
+    throw brokenRule('invalid_transition', 'Nothing on this trip is in transit.');
+  }
+  await flagIfOvertaken(work, trip, rows, 'arrived with', at);
+  await markArrived(work, arriving, { at });
+  announceTrip(work, trip);
+}
+
+/** For one consignment, which may be waiting at a branch and on no trip. */
+export async function arriveOne(
+  work: MemberWork,
+  id: string,
+  { note, at }: StatusChange
+): Promise<void> {
+  const trip = await handlingTrip(work, id);
+  const row = await lockConsignment(work, id);
+  if (row.flag) {
+    throw brokenRule('flagged', `${row.number} is ${standingOf(row)}.`);
+  }
+  if (trip && hasDriven(work, trip)) {
+    await flagIfOvertaken(work, trip, [row], 'arrived with', at);
+  }
+  await markArrived(work, [row], { note, at });
+  if (trip) announceTrip(work, trip);
+}
+
+export async function recordAttempt(
+  work: MemberWork,
+  id: string,
+  { consignmentId, reason, at }: FailedAttempt
+): Promise<void> {
+  const trip = await lockTrip(work, id);
+  assertOnRoad(work, trip);
+  const { named } = await lockLoad(work, trip, [consignmentId]);
+  const [row] = named as [ConsignmentRow];
+  if (row.status === 'delivered' && !hasDriven(work, trip)) {
+    throw brokenRule('invalid_transition', `${row.number} is already delivered.`);
+  }
+  await flagIfOvertaken(work, trip, named, 'could not deliver', at);
+  const arrives = canArriveWith(trip, row);
+  if (arrives) await markArrived(work, named, { at });
+  const note = `Could not deliver: ${reason}`;
+  await addEvents(work, 'note', [arrives ? { ...row, status: 'arrived' } : row], {
+    note,
+    at,
+  });
+  if (row.tripId === id && row.status !== 'delivered') {
+    await work.tx
+      .update(legs)
+      .set({ note })
+      .where(and(eq(legs.tripId, id), eq(legs.consignmentId, consignmentId)));
+  }
+  await notify(work, {
+    event: 'needs_attention',
+    title: `${row.number} could not be delivered`,
+    body: reason,
+    subject: 'consignment',
+    subjectId: row.id,
+  });
+  announceTrip(work, trip);
+}

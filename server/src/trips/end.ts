@@ -1,0 +1,56 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+import { formatInstant } from '@lorrybook/domain/time';
+import type { TripEnd } from '@lorrybook/domain/trips/input';
+import { happenedAt } from '../bookings/moves';
+import type { ConsignmentRow } from '../db/schema/bookings';
+import type { MemberWork } from '../db/work';
+import { isReplaced, lockTrip } from './access';
+import { alertStaff, numbersOf } from './alerts';
+import { assertOnRoad } from './arrive';
+import { lockLoad, takeOff } from './legs';
+import { saveTrip } from './planning';
+
+function reasonNeeded(aboard: readonly ConsignmentRow[]): Refusal {
+  return new Refusal(
+    409,
+    'goods_aboard',
+    `Still aboard: ${numbersOf(aboard)}. Give a reason to end the trip without delivering.`,
+    { errors: [{ path: 'reason', message: 'Enter a reason' }] }
+  );
+}
+
+export async function endTrip(
+  work: MemberWork,
+  id: string,
+  { reason = '', at: claimedAt, consignmentIds: seenIds }: TripEnd
+): Promise<void> {
+  const trip = await lockTrip(work, id);
+  assertOnRoad(work, trip);
+  const { member } = work;
+  const at = happenedAt(work, claimedAt);
+  if (isReplaced(work, trip)) {
+    const ended = `${member.name} ended this trip on ${formatInstant(at)}, but it is with another driver now.`;
+    return alertStaff(work, trip, reason ? `${ended} Their reason: ${reason}` : ended);
+  }
+  if (trip.status === 'completed') {
+    await saveTrip(work, trip, { endedBy: member.id, endReason: trip.endReason || reason });
+    return;
+  }
+  const { aboard } = await lockLoad(work, trip);
+  const known = aboard.filter((row) => seenIds?.includes(row.id) ?? true);
+  if (known.length > 0 && !reason) throw reasonNeeded(known);
+  const why = reason || 'The driver’s phone did not show them as aboard';
+  await takeOff(work, aboard, { at, note: `Trip of ${trip.vehicleNo} ended: ${why}` });
+  const ended = await saveTrip(work, trip, {
+    status: 'completed',
+    endedAt: trip.startedAt && at < trip.startedAt ? trip.startedAt : at,
+    endedBy: member.id,
+    endReason: reason,
+  });
+  if (aboard.length === 0) return;
+  await alertStaff(
+    work,
+    ended,
+    `Ended with goods aboard, which now need a trip: ${numbersOf(aboard)}. ${why}`
+  );
+}

@@ -1,0 +1,71 @@
+import type { Leg } from '@lorrybook/domain/trips/record';
+import { type LoadSummary, summariseLegs } from '@lorrybook/domain/trips/summary';
+import { count, eq, getTableColumns, min, sql, sum } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { isOneOf } from '../db/matching';
+import { consignments, packageLines } from '../db/schema/bookings';
+import { branches } from '../db/schema/company';
+import { legs } from '../db/schema/deliveries';
+import { parties } from '../db/schema/parties';
+import type { Work } from '../db/work';
+
+const consignor = alias(parties, 'consignor');
+const consignee = alias(parties, 'consignee');
+
+const originCity = sql<string>`coalesce(${consignments.pickupCity}, ${branches.city})`;
+const goods = sql<string>`(
+  select coalesce(string_agg(${packageLines.description}, ', ' order by ${packageLines.position}), '')
+  from ${packageLines}
+  where ${packageLines.consignmentId} = ${consignments.id} and ${packageLines.description} <> ''
+)`;
+
+export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
+  const rows = await work.tx
+    .select({
+      ...getTableColumns(consignments),
+      originCity,
+      goods,
+      consignor,
+      consignee,
+      loadedAt: legs.loadedAt,
+      leftAt: legs.leftAt,
+      outcome: legs.outcome,
+      note: legs.note,
+    })
+    .from(legs)
+    .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
+    .innerJoin(consignor, eq(consignor.id, consignments.consignorId))
+    .innerJoin(consignee, eq(consignee.id, consignments.consigneeId))
+    .innerJoin(branches, eq(branches.id, consignments.originBranchId))
+    .where(eq(legs.tripId, tripId))
+    .orderBy(legs.ordinal);
+  return rows.map((row) => ({ ...row, collectPaise: 0 }));
+}
+
+export async function summariseTrips(
+  { tx }: Work,
+  tripIds: readonly string[]
+): Promise<Map<string, LoadSummary>> {
+  const alike = {
+    tripId: legs.tripId,
+    outcome: legs.outcome,
+    type: consignments.type,
+    destCity: consignments.destCity,
+    originCity,
+  };
+  const groups = await tx
+    .select({
+      ...alike,
+      count: count(),
+      weightKg: sum(consignments.weightKg).mapWith(Number),
+    })
+    .from(legs)
+    .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
+    .innerJoin(branches, eq(branches.id, consignments.originBranchId))
+    .where(isOneOf(legs.tripId, tripIds))
+    .groupBy(...Object.values(alike))
+    .orderBy(min(legs.ordinal));
+  return new Map(
+    tripIds.map((id) => [id, summariseLegs(groups.filter(({ tripId }) => tripId === id))])
+  );
+}

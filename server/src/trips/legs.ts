@@ -1,0 +1,169 @@
+import { notFound } from '@lorrybook/domain/api/problem';
+import { stepsTo } from '@lorrybook/domain/pods/rules';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import {
+  addEvents,
+  type EventDetails,
+  happenedAt,
+  lockConsignments,
+  moveConsignments,
+} from '../bookings/moves';
+import { isOneOf } from '../db/matching';
+import { type ConsignmentRow, consignments } from '../db/schema/bookings';
+import { legs } from '../db/schema/deliveries';
+import { type TripRow, trips } from '../db/schema/trips';
+import type { Work } from '../db/work';
+import { keepLastLocation } from '../tracking/last-location';
+import { announceTrip } from './alerts';
+
+// Every function here that takes consignment rows needs them locked.
+
+export const idsOf = (rows: readonly { id: string }[]): string[] =>
+  rows.map(({ id }) => id);
+
+export function isAboard(row: ConsignmentRow, trip: TripRow): boolean {
+  return row.tripId === trip.id && row.status !== 'delivered';
+}
+
+/** Locks what is aboard, together with `alsoIds`, which must have been on this trip. */
+export async function lockLoad(
+  work: Work,
+  trip: TripRow,
+  alsoIds: readonly string[] = []
+): Promise<{ aboard: ConsignmentRow[]; named: ConsignmentRow[] }> {
+  const everOn = await work.tx
+    .select({ id: legs.consignmentId, outcome: legs.outcome })
+    .from(legs)
+    .where(eq(legs.tripId, trip.id));
+  const wanted = new Set(alsoIds);
+  if (everOn.filter(({ id }) => wanted.has(id)).length < wanted.size) {
+    throw notFound('Consignment');
+  }
+  const rows = await lockConsignments(
+    work,
+    idsOf(everOn.filter(({ id, outcome }) => outcome === null || wanted.has(id)))
+  );
+  return {
+    aboard: rows.filter((row) => isAboard(row, trip)),
+    named: rows.filter(({ id }) => wanted.has(id)),
+  };
+}
+
+/** Ends the goods' stay on whichever trips hold them, and tells those trips' screens. */
+export async function closeLegs(
+  work: Work,
+  ids: readonly string[],
+  { at, note, delivered }: { at: string; note: string; delivered?: boolean }
+): Promise<void> {
+  const closed = await work.tx
+    .update(legs)
+    .set({
+      leftAt: sql`greatest(${at}::timestamptz, ${legs.loadedAt})`,
+      outcome: delivered
+        ? 'delivered'
+        : sql`case when ${legs.loadedAt} is null then 'removed' else 'unloaded' end`,
+      note,
+    })
+    .from(trips)
+    .where(
+      and(
+        eq(trips.id, legs.tripId),
+        isOneOf(legs.consignmentId, ids),
+        isNull(legs.outcome)
+      )
+    )
+    .returning({ id: trips.id, driverMemberId: trips.driverMemberId });
+  for (const trip of new Map(closed.map((each) => [each.id, each])).values()) {
+    announceTrip(work, trip);
+  }
+}
+
+/** Leaves the goods on no trip, with the status and the last location that they have. */
+export async function takeOff(
+  work: Work,
+  rows: readonly ConsignmentRow[],
+  details: { note: string; at?: string | undefined }
+): Promise<void> {
+  if (rows.length === 0) return;
+  const ids = idsOf(rows);
+  await keepLastLocation(work, ids);
+  await closeLegs(work, ids, { note: details.note, at: happenedAt(work, details.at) });
+  await work.tx
+    .update(consignments)
+    .set({ tripId: null, loadedAt: null, updatedAt: work.now })
+    .where(and(isOneOf(consignments.id, ids), ne(consignments.status, 'delivered')));
+  await addEvents(work, 'note', rows, details);
+}
+
+/** Gives the goods to a trip, taking them off any other. They come back as changed. */
+export async function assign(
+  work: Work,
+  trip: TripRow,
+  rows: readonly ConsignmentRow[],
+  at?: string
+): Promise<ConsignmentRow[]> {
+  if (rows.length === 0) return [];
+  const moving = rows.filter(({ tripId }) => tripId !== null);
+  await takeOff(work, moving, { note: `Moved to ${trip.vehicleNo}`, at });
+  await work.tx
+    .insert(legs)
+    .values(rows.map(({ id }) => ({ tripId: trip.id, consignmentId: id })))
+    .onConflictDoUpdate({
+      target: [legs.companyId, legs.tripId, legs.consignmentId],
+      set: { leftAt: null, outcome: null, note: '' },
+    });
+  const placed = await work.tx
+    .update(consignments)
+    .set({ tripId: trip.id, updatedAt: work.now })
+    .where(isOneOf(consignments.id, idsOf(rows)))
+    .returning();
+  const details = { note: `Assigned to ${trip.vehicleNo}`, at };
+  const booked = placed.filter(({ status }) => status === 'booked');
+  const others = placed.filter(({ status }) => status !== 'booked');
+  const moved = new Set(idsOf(moving));
+  const held = others.filter(({ id }) => !moved.has(id));
+  await addEvents(work, 'note', held, details);
+  announceTrip(work, trip);
+  return [...(await moveConsignments(work, booked, 'assigned', details)), ...others];
+}
+
+/** Puts assigned goods on the road. From `at` they follow this trip's fixes. */
+export async function board(
+  work: Work,
+  trip: TripRow,
+  rows: readonly ConsignmentRow[],
+  at: string
+): Promise<void> {
+  if (rows.length === 0) return;
+  const ids = idsOf(rows);
+  await work.tx
+    .update(legs)
+    .set({ loadedAt: sql`coalesce(${legs.loadedAt}, ${at}::timestamptz)` })
+    .where(and(eq(legs.tripId, trip.id), isOneOf(legs.consignmentId, ids)));
+  const details = { at, note: `Left on ${trip.vehicleNo}` };
+  const fresh = rows.filter(({ status }) => status === 'assigned');
+  await moveConsignments(work, fresh, 'in_transit', details);
+  const underWay = rows.filter(({ status }) => status !== 'assigned');
+  if (underWay.length === 0) return;
+  await work.tx
+    .update(consignments)
+    .set({ loadedAt: at, updatedAt: work.now })
+    .where(isOneOf(consignments.id, idsOf(underWay)));
+  await addEvents(work, 'note', underWay, details);
+}
+
+/** Writes each step between the consignment's status and `to`. Only the last has the note. */
+export async function advance(
+  work: Work,
+  consignment: ConsignmentRow,
+  to: 'arrived' | 'delivered',
+  { note, ...place }: EventDetails
+): Promise<ConsignmentRow> {
+  let row = consignment;
+  for (const status of stepsTo(to, row.status)) {
+    const where = status === 'in_transit' ? { at: place.at } : place;
+    const details = status === to ? { ...where, note } : where;
+    [row = consignment] = await moveConsignments(work, [row], status, details);
+  }
+  return row;
+}

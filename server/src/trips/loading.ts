@@ -1,0 +1,121 @@
+import { brokenRule } from '@lorrybook/domain/api/problem';
+import { FLAG_LABELS, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
+import { isStaff } from '@lorrybook/domain/company/roles';
+import type { FlagChange, Loading, Unloading } from '@lorrybook/domain/trips/input';
+import { assertLoadFits, canFlag, canTravel } from '@lorrybook/domain/trips/load';
+import { eq } from 'drizzle-orm';
+import { forbidden } from '../auth/access';
+import {
+  addEvents,
+  happenedAt,
+  lockConsignment,
+  lockConsignments,
+} from '../bookings/moves';
+import { type ConsignmentRow, consignments } from '../db/schema/bookings';
+import type { TripRow } from '../db/schema/trips';
+import type { MemberWork, Work } from '../db/work';
+import { hasDriven, isReplaced, lockTrip } from './access';
+import { alertStaff, numbersOf } from './alerts';
+import { assign, board, isAboard, lockLoad, takeOff } from './legs';
+import { describeTrip } from './queries';
+
+export function standingOf({ flag, status }: ConsignmentRow): string {
+  return (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status]).toLowerCase();
+}
+
+export function assertOpen(trip: TripRow): void {
+  if (trip.status !== 'completed') return;
+  throw brokenRule('trip_ended', `The trip of ${trip.vehicleNo} has ended.`);
+}
+
+export function readLoad({ tx }: Work, trip: TripRow): Promise<ConsignmentRow[]> {
+  return tx.select().from(consignments).where(eq(consignments.tripId, trip.id));
+}
+
+async function assertFree(
+  work: Work,
+  row: ConsignmentRow,
+  fromTripId: Loading['fromTripId']
+): Promise<void> {
+  if (!canTravel(row)) {
+    throw brokenRule(
+      'invalid_transition',
+      `${row.number} is ${standingOf(row)}, so it cannot go on a trip.`
+    );
+  }
+  if (row.tripId === null || row.tripId === fromTripId) return;
+  throw brokenRule(
+    'on_another_trip',
+    `${row.number} is already on ${await describeTrip(work, row.tripId)}.`
+  );
+}
+
+/** Goods that are on this trip already are left as they are, so a repeat changes nothing. */
+export async function loadTrip(
+  work: Work,
+  trip: TripRow,
+  { consignmentIds, fromTripId, at }: Loading
+): Promise<ConsignmentRow[]> {
+  assertOpen(trip);
+  const coming = (await lockConsignments(work, consignmentIds))
+    .filter((row) => !isAboard(row, trip))
+    .sort((a, b) => consignmentIds.indexOf(a.id) - consignmentIds.indexOf(b.id));
+  if (coming.length === 0) return [];
+  for (const row of coming) await assertFree(work, row, fromTripId);
+  assertLoadFits([...(await readLoad(work, trip)), ...coming], trip.capacityKg);
+  const assigned = await assign(work, trip, coming, at);
+  if (trip.status === 'running') await board(work, trip, assigned, happenedAt(work, at));
+  return assigned;
+}
+
+export async function unloadTrip(
+  work: MemberWork,
+  tripId: string,
+  { consignmentIds, reason, at }: Unloading
+): Promise<void> {
+  const trip = await lockTrip(work, tripId);
+  const replaced = isReplaced(work, trip);
+  const isPlanned = trip.status === 'planned';
+  if (isPlanned && !replaced && !isStaff(work.member.role)) throw forbidden('staff');
+  const { named } = await lockLoad(work, trip, consignmentIds);
+  const leaving = replaced ? [] : named.filter((row) => isAboard(row, trip));
+  const others = named.filter((row) => !leaving.includes(row));
+  if (others.length > 0) {
+    if (!hasDriven(work, trip)) {
+      throw brokenRule('not_aboard', `No longer on this trip: ${numbersOf(others)}.`);
+    }
+    await alertStaff(
+      work,
+      trip,
+      `${work.member.name} unloaded ${numbersOf(others)} without having seen the office’s changes: ${reason}`
+    );
+  }
+  const verb = isPlanned ? 'Held off' : 'Unloaded from';
+  await takeOff(work, leaving, { at, note: `${verb} ${trip.vehicleNo}: ${reason}` });
+}
+
+export async function flagConsignment(
+  work: Work,
+  id: string,
+  { flag, reason }: FlagChange
+): Promise<void> {
+  const row = await lockConsignment(work, id);
+  if (flag === row.flag) {
+    const state = flag ? `already ${flag}` : 'neither withdrawn nor returned';
+    throw brokenRule('flag_unchanged', `${row.number} is ${state}.`);
+  }
+  if (!canFlag(row)) {
+    const instead = row.status === 'booked' ? ' Cancel the booking instead.' : '';
+    throw brokenRule(
+      'invalid_transition',
+      `${row.number} is ${standingOf(row)}, so it cannot be ${flag}.${instead}`
+    );
+  }
+  const note = `${flag ? FLAG_LABELS[flag] : 'Back in service'}: ${reason}`;
+  if (row.tripId) await takeOff(work, [row], { note });
+  else await addEvents(work, 'note', [row], { note });
+  await work.tx
+    .update(consignments)
+    .set({ flag, flagReason: flag && reason, updatedAt: work.now })
+    .where(eq(consignments.id, id));
+}

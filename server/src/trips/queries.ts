@@ -1,0 +1,130 @@
+import type { Page } from '@lorrybook/domain/api/paging';
+import { found, notFound } from '@lorrybook/domain/api/problem';
+import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
+import { isStaff } from '@lorrybook/domain/company/roles';
+import { tidyPlate } from '@lorrybook/domain/india/plate';
+import type { TripQuery } from '@lorrybook/domain/trips/input';
+import type { Trip, TripDetail } from '@lorrybook/domain/trips/record';
+import { summariseLegs } from '@lorrybook/domain/trips/summary';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import { anyContains } from '../db/matching';
+import { keyset } from '../db/paging';
+import { consignments } from '../db/schema/bookings';
+import { members } from '../db/schema/company';
+import { legs } from '../db/schema/deliveries';
+import { tripAlerts, trips } from '../db/schema/trips';
+import type { MemberWork, Work } from '../db/work';
+import { isReplaced, withinReach } from './access';
+import { readLegs, summariseTrips } from './leg-queries';
+
+function selectTrips({ tx }: Work, where: SQL | undefined) {
+  return tx
+    .select({
+      ...getTableColumns(trips),
+      driverName: members.name,
+      driverPhone: members.phone,
+      needsAttention: sql<boolean>`exists (select from ${tripAlerts} where ${tripAlerts.tripId} = ${trips.id} and ${tripAlerts.clearedBy} is null)`,
+    })
+    .from(trips)
+    .innerJoin(members, eq(members.id, trips.driverMemberId))
+    .where(where);
+}
+
+/** `MH12AB1234 with Ravi Pawar`. */
+export async function describeTrip(work: Work, id: string): Promise<string> {
+  const [row] = await selectTrips(work, eq(trips.id, id));
+  const { vehicleNo, hiredDriverName, driverName } = found(row, 'Trip');
+  return `${vehicleNo} with ${hiredDriverName ?? driverName}`;
+}
+
+function textMatches({ tx }: Work, text: string): SQL | undefined {
+  const number = readConsignmentNumber(text);
+  if (!number) {
+    return or(
+      anyContains(tidyPlate(text), trips.vehicleNo),
+      anyContains(text, members.name, trips.hiredDriverName)
+    );
+  }
+  const carriers = tx
+    .select({ id: legs.tripId })
+    .from(legs)
+    .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
+    .where(eq(consignments.number, number));
+  // `MH 12 3456`, an old plate, reads as a consignment number too.
+  return or(inArray(trips.id, carriers), eq(trips.vehicleNo, tidyPlate(text)));
+}
+
+export async function listTrips(work: MemberWork, query: TripQuery): Promise<Page<Trip>> {
+  const { tx, member } = work;
+  const staff = isStaff(member.role);
+  const keys = keyset(query, { ordinal: trips.ordinal }, 'desc');
+  const alerted = tx
+    .select({ id: tripAlerts.tripId })
+    .from(tripAlerts)
+    .where(isNull(tripAlerts.clearedBy));
+  const filter = and(
+    keys.after,
+    staff ? undefined : eq(trips.driverMemberId, member.id),
+    query.driverMemberId ? eq(trips.driverMemberId, query.driverMemberId) : undefined,
+    query.status && eq(trips.status, query.status),
+    query.open && inArray(trips.status, ['planned', 'running']),
+    query.needsAttention && inArray(trips.id, alerted),
+    query.q ? textMatches(work, query.q) : undefined
+  );
+  const { items, nextCursor } = keys.page(
+    await selectTrips(work, filter)
+      .orderBy(...keys.order)
+      .limit(keys.limit)
+  );
+  const summaries = await summariseTrips(
+    work,
+    items.map(({ id }) => id)
+  );
+  return {
+    items: items.map((trip) => ({
+      ...trip,
+      ...(summaries.get(trip.id) ?? summariseLegs([])),
+      needsAttention: staff && trip.needsAttention,
+    })),
+    nextCursor,
+  };
+}
+
+/** The answer to a write. A driver whom the office has replaced gets it without its load. */
+export async function tripAnswer(work: MemberWork, id: string): Promise<TripDetail> {
+  const [row] = await selectTrips(work, and(eq(trips.id, id), withinReach(work)));
+  const trip = found(row, 'Trip');
+  const staff = isStaff(work.member.role);
+  const all = isReplaced(work, trip) ? [] : await readLegs(work, id);
+  const isKept = ({ outcome }: (typeof all)[number]): boolean =>
+    outcome === null || outcome === 'delivered';
+  return {
+    ...trip,
+    ...summariseLegs(all),
+    needsAttention: staff && trip.needsAttention,
+    consignments: all.filter(isKept),
+    takenOff: all.filter((leg) => !isKept(leg)),
+    alerts: staff
+      ? await work.tx
+          .select()
+          .from(tripAlerts)
+          .where(eq(tripAlerts.tripId, id))
+          .orderBy(tripAlerts.ordinal)
+      : [],
+  };
+}
+
+export async function readTrip(work: MemberWork, id: string): Promise<TripDetail> {
+  const trip = await tripAnswer(work, id);
+  if (isReplaced(work, trip)) throw notFound('Trip');
+  return trip;
+}

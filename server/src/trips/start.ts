@@ -1,0 +1,151 @@
+import { brokenRule } from '@lorrybook/domain/api/problem';
+import { formatInstant } from '@lorrybook/domain/time';
+import type { LoadStep } from '@lorrybook/domain/trips/input';
+import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
+import { wasCalledOff } from '@lorrybook/domain/trips/record';
+import { describeLoad } from '@lorrybook/domain/trips/stops';
+import { and, eq } from 'drizzle-orm';
+import { happenedAt } from '../bookings/moves';
+import { isOneOf } from '../db/matching';
+import { type ConsignmentRow, consignments } from '../db/schema/bookings';
+import { legs } from '../db/schema/deliveries';
+import { type TripRow } from '../db/schema/trips';
+import type { MemberWork } from '../db/work';
+import { notify } from '../notifications/notify';
+import { hasDriven, isReplaced, lockTrip } from './access';
+import { alertStaff, numbersOf } from './alerts';
+import { assign, board, idsOf, lockLoad, takeOff } from './legs';
+import { assertOpen } from './loading';
+import { busyElsewhere, saveTrip } from './planning';
+
+/**
+ * Makes the trip's load what left the yard, which is what the driver saw. Whatever the office
+ * changed in the meantime is undone where it can be, and reported.
+ */
+async function settleLoad(
+  work: MemberWork,
+  trip: TripRow,
+  seenIds: string[] | undefined,
+  at: string
+): Promise<{ load: ConsignmentRow[]; differences: string[] }> {
+  const { aboard, named } = await lockLoad(work, trip, seenIds);
+  if (!seenIds) return { load: aboard, differences: [] };
+  const unseen = aboard.filter((row) => !named.includes(row));
+  const kept = aboard.filter((row) => named.includes(row));
+  const gone = named.filter((row) => !aboard.includes(row));
+  // Goods that have left on another truck stay with it.
+  const regained = gone.filter((row) => canTravel(row) && row.loadedAt === null);
+  const disputed = gone.filter((row) => !regained.includes(row));
+  assertLoadFits([...kept, ...regained], null);
+  await takeOff(work, unseen, { note: `Left behind by ${trip.vehicleNo}`, at });
+  const load = [...kept, ...(await assign(work, trip, regained, at))];
+  const report = (rows: ConsignmentRow[], text: string): string[] =>
+    rows.length > 0 ? [`${text}: ${numbersOf(rows)}.`] : [];
+  return {
+    load,
+    differences: [
+      ...report(unseen, 'Added too late, and now in need of a trip'),
+      ...report(regained, 'Taken off too late, and back on this trip'),
+      ...report(disputed, 'On the driver’s list, but recorded elsewhere'),
+    ],
+  };
+}
+
+/** The driver left before the office marked the start, so their earlier fixes count too. */
+async function backdateStart(work: MemberWork, trip: TripRow, at: string): Promise<void> {
+  const { startedAt } = trip;
+  const isEarlier = startedAt !== null && at < startedAt;
+  await saveTrip(work, trip, {
+    startedBy: work.member.id,
+    ...(isEarlier && { startedAt: at }),
+  });
+  if (!isEarlier) return;
+  const { aboard } = await lockLoad(work, trip);
+  const ids = idsOf(aboard.filter(({ loadedAt }) => loadedAt === startedAt));
+  await work.tx
+    .update(consignments)
+    .set({ loadedAt: at })
+    .where(isOneOf(consignments.id, ids));
+  await work.tx
+    .update(legs)
+    .set({ loadedAt: at })
+    .where(and(eq(legs.tripId, trip.id), isOneOf(legs.consignmentId, ids)));
+}
+
+async function compareLateStart(
+  work: MemberWork,
+  trip: TripRow,
+  seenIds: string[]
+): Promise<void> {
+  const { aboard, named } = await lockLoad(work, trip, seenIds);
+  const differing = [
+    ...aboard.filter((row) => !named.includes(row)),
+    ...named.filter((row) => row.tripId !== trip.id),
+  ];
+  if (differing.length === 0) return;
+  await alertStaff(
+    work,
+    trip,
+    `${work.member.name} left with a different list from the office’s. Check ${numbersOf(differing)}.`
+  );
+}
+
+export async function startTrip(
+  work: MemberWork,
+  id: string,
+  step: LoadStep
+): Promise<void> {
+  const trip = await lockTrip(work, id);
+  const { member } = work;
+  const at = happenedAt(work, step.at);
+  const replaced = isReplaced(work, trip);
+  const started = `${member.name} started this trip on ${formatInstant(at)}`;
+  if (
+    replaced &&
+    (trip.startedAt || (await busyElsewhere(work, { id, driverMemberId: member.id })))
+  ) {
+    return alertStaff(work, trip, `${started}, but it is with another driver now.`);
+  }
+  if (trip.startedAt) {
+    if (!hasDriven(work, trip) || trip.startedBy === member.id) {
+      assertOpen(trip);
+      throw brokenRule('trip_started', `${trip.vehicleNo} has already left.`);
+    }
+    await backdateStart(work, trip, at);
+    if (step.consignmentIds) await compareLateStart(work, trip, step.consignmentIds);
+    return;
+  }
+  if (!hasDriven(work, trip) || !step.consignmentIds) assertOpen(trip);
+  const running = await saveTrip(work, trip, {
+    status: 'running',
+    startedAt: at,
+    startedBy: member.id,
+    endedAt: null,
+    endedBy: null,
+    endReason: '',
+    // The goods are on the road with this driver, so the trip has to be theirs.
+    ...(replaced && {
+      driverMemberId: member.id,
+      hiredDriverName: null,
+      hiredDriverPhone: null,
+    }),
+  });
+  const { load, differences } = await settleLoad(work, running, step.consignmentIds, at);
+  if (load.length === 0 && !step.consignmentIds) {
+    throw brokenRule('empty_trip', 'This trip has nothing to carry. Add a consignment.');
+  }
+  await board(work, running, load, at);
+  if (replaced) differences.unshift('It had gone to another driver, and is theirs again.');
+  if (wasCalledOff(trip)) differences.unshift('It had been called off, and is running.');
+  if (differences.length > 0) {
+    const unaware = `${started} without having seen the office’s changes.`;
+    await alertStaff(work, running, [unaware, ...differences].join(' '));
+  }
+  await notify(work, {
+    event: 'trip_started',
+    title: `${trip.vehicleNo} has left`,
+    body: `${describeLoad(load)}.`,
+    subject: 'trip',
+    subjectId: id,
+  });
+}
