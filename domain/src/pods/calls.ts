@@ -35,8 +35,9 @@ export const podFields = z.object({
 });
 
 // Every field of a multipart body arrives as text.
-const fromText = <T extends z.ZodType<number | undefined, number | undefined>>(field: T) =>
-  z.coerce.number<number | undefined>('Enter a number').optional().pipe(field);
+const fromText = <T extends z.ZodType<number | undefined, number | undefined>>(
+  field: T
+) => z.coerce.number<number | undefined>('Enter a number').optional().pipe(field);
 
 export const newPodSchema = podFields.extend({
   id: idField(),

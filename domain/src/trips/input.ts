@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idField, instantField, phoneField, requiredText, textField } from '../api/fields';
+import {
+  idField,
+  instantField,
+  phoneField,
+  requiredText,
+  textField,
+} from '../api/fields';
 import { searchQuery } from '../api/paging';
 import { FLAGS } from '../bookings/status';
 import { tidyPlate } from '../india/plate';

@@ -4,7 +4,12 @@ import { stopsOf } from './stops';
 
 export type LoadSummary = Pick<
   Trip,
-  'type' | 'originCity' | 'destCities' | 'consignmentCount' | 'deliveredCount' | 'weightKg'
+  | 'type'
+  | 'originCity'
+  | 'destCities'
+  | 'consignmentCount'
+  | 'deliveredCount'
+  | 'weightKg'
 >;
 
 /** Legs that share a destination and an outcome may come as one row, with their `count`. */

@@ -13,6 +13,7 @@ import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
+import { recordCollection } from '../invoices/collection';
 import { notify } from '../notifications/notify';
 import { handlingTrip, hasDriven, isReplaced } from '../trips/access';
 import { alertStaff } from '../trips/alerts';
@@ -25,7 +26,11 @@ type Goods = Pick<
 >;
 
 /** The driver had these goods on the road, and the office has changed that since. */
-function wasOvertaken(work: MemberWork, goods: Goods, trip: TripRow | undefined): boolean {
+function wasOvertaken(
+  work: MemberWork,
+  goods: Goods,
+  trip: TripRow | undefined
+): boolean {
   if (!trip || !hasDriven(work, trip)) return false;
   if (isReplaced(work, trip)) return true;
   // Staff who drive also deliver from the office, knowing where the goods are.
@@ -50,7 +55,10 @@ export async function checkDelivery(
   const trip = await handlingTrip(work, goods.id);
   const overtaken = wasOvertaken(work, goods, trip);
   if (!overtaken && goods.flag) {
-    throw brokenRule('flagged', `${goods.number} is ${goods.flag}, so it is not to be delivered.`);
+    throw brokenRule(
+      'flagged',
+      `${goods.number} is ${goods.flag}, so it is not to be delivered.`
+    );
   }
   if (!overtaken && !takesPod(goods.status)) assertCanMove(goods, 'delivered');
   const isOthersTruck = goods.partnerId !== null || (trip !== undefined && isHired(trip));
@@ -120,16 +128,35 @@ export async function deliver(
       at,
     });
     if (earlierPods > 0) {
-      await raise(work, goods, trip, `${did}, but it had a proof already. Both are kept.`);
+      await raise(
+        work,
+        goods,
+        trip,
+        `${did}, but it had a proof already. Both are kept.`
+      );
     }
   } else {
     if (overtaken && trip) {
       await takeBack(work, goods, trip, at);
       const unaware = `${did}, without having seen the office’s changes.`;
-      await raise(work, goods, trip, goods.flag ? `${unaware} It was ${goods.flag}.` : unaware);
+      await raise(
+        work,
+        goods,
+        trip,
+        goods.flag ? `${unaware} It was ${goods.flag}.` : unaware
+      );
     }
     await closeLegs(work, [goods.id], { at, note: loss, delivered: true });
     await advance(work, goods, 'delivered', { at, city, lat, lng, note });
+  }
+  if (pod.collectedPaise > 0) {
+    // Read again, since the delivery may have invoiced it.
+    await recordCollection(work, await lockConsignment(work, goods.id), {
+      id: pod.id,
+      amountPaise: pod.collectedPaise,
+      method: upload.collectedBy,
+      at,
+    });
   }
   if (loss) await raise(work, goods, trip, `${goods.number} was delivered with ${loss}.`);
 }

@@ -22,7 +22,8 @@ export type Script = (typeof SCRIPTS)[number] | 'Latin';
 // A run goes on through the joiners, dandas and marks that its script shares with others.
 const RUN = new RegExp(
   `${SCRIPTS.map(
-    (name) => `(?<${name}>\\p{scx=${name}}(?<![\\u02bc\\p{sc=Inherited}])[\\p{scx=${name}}\\u200c\\u200d]*)`
+    (name) =>
+      `(?<${name}>\\p{scx=${name}}(?<![\\u02bc\\p{sc=Inherited}])[\\p{scx=${name}}\\u200c\\u200d]*)`
   ).join('|')}|[^]`,
   'gu'
 );

@@ -57,7 +57,12 @@ function drawHeading(
 ): number {
   const left = { x: MARGIN, width: WIDTH - 190 };
   const phone = company.phone ? ` · Phone ${formatPhone(company.phone)}` : '';
-  let y = typeset(document, company.name, { ...left, y: MARGIN }, { size: 16, bold: true });
+  let y = typeset(
+    document,
+    company.name,
+    { ...left, y: MARGIN },
+    { size: 16, bold: true }
+  );
   y = typeset(document, company.address, { ...left, y }, PLAIN);
   y = typeset(document, `GSTIN ${company.gstin}${phone}`, { ...left, y }, PLAIN);
   const right = { x: MARGIN, width: WIDTH };
@@ -152,7 +157,10 @@ function drawPictures(
     align: 'center',
     valign: 'bottom',
   });
-  document.moveTo(box.x, line).lineTo(box.x + box.width, line).stroke();
+  document
+    .moveTo(box.x, line)
+    .lineTo(box.x + box.width, line)
+    .stroke();
   typeset(document, pod.receiverName, { ...box, y: line + 4 }, PLAIN);
 }
 

@@ -1,6 +1,7 @@
+import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import type { NewPod, Pod } from '@lorrybook/domain/pods/calls';
 import { MINUTE_MS } from '@lorrybook/domain/time';
-import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { nearestTown } from '../towns/towns';
 
 const FRESH_MS = 15 * MINUTE_MS;
 
@@ -11,7 +12,9 @@ export function placeOf(
   at: string
 ): Pick<Pod, 'city' | 'lat' | 'lng'> {
   const { destCity, lastCity, lastLat, lastLng, lastSeenAt } = consignment;
-  if (lat !== undefined && lng !== undefined) return { city: destCity, lat, lng };
+  if (lat !== undefined && lng !== undefined) {
+    return { city: nearestTown({ lat, lng })?.name ?? destCity, lat, lng };
+  }
   if (lastSeenAt && Math.abs(Date.parse(at) - Date.parse(lastSeenAt)) <= FRESH_MS) {
     return { city: lastCity ?? destCity, lat: lastLat, lng: lastLng };
   }

@@ -99,7 +99,10 @@ export function typeset(
     for (const word of inDrawingOrder(line)) {
       for (const run of word.runs) {
         select(document, run, style);
-        document.text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+        document.text(run.text, x, baseline, {
+          lineBreak: false,
+          baseline: 'alphabetic',
+        });
         x += run.width;
       }
       x += space;

@@ -33,7 +33,10 @@ export async function endTrip(
     return alertStaff(work, trip, reason ? `${ended} Their reason: ${reason}` : ended);
   }
   if (trip.status === 'completed') {
-    await saveTrip(work, trip, { endedBy: member.id, endReason: trip.endReason || reason });
+    await saveTrip(work, trip, {
+      endedBy: member.id,
+      endReason: trip.endReason || reason,
+    });
     return;
   }
   const { aboard } = await lockLoad(work, trip);

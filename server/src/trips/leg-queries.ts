@@ -8,6 +8,7 @@ import { branches } from '../db/schema/company';
 import { legs } from '../db/schema/deliveries';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
+import { amountsToCollect } from '../invoices/collection';
 
 const consignor = alias(parties, 'consignor');
 const consignee = alias(parties, 'consignee');
@@ -39,7 +40,11 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
     .innerJoin(branches, eq(branches.id, consignments.originBranchId))
     .where(eq(legs.tripId, tripId))
     .orderBy(legs.ordinal);
-  return rows.map((row) => ({ ...row, collectPaise: 0 }));
+  const due = await amountsToCollect(
+    work,
+    rows.filter(({ outcome }) => outcome === null)
+  );
+  return rows.map((row) => ({ ...row, collectPaise: due.get(row.id) ?? 0 }));
 }
 
 export async function summariseTrips(

@@ -158,7 +158,9 @@ export async function callOffTrip(
     throw brokenRule('trip_started', `${trip.vehicleNo} has left. End the trip instead.`);
   }
   const { aboard } = await lockLoad(work, trip);
-  await takeOff(work, aboard, { note: `Trip of ${trip.vehicleNo} called off: ${reason}` });
+  await takeOff(work, aboard, {
+    note: `Trip of ${trip.vehicleNo} called off: ${reason}`,
+  });
   await saveTrip(work, trip, {
     status: 'completed',
     endedAt: work.now,

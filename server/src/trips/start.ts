@@ -9,7 +9,7 @@ import { happenedAt } from '../bookings/moves';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
-import { type TripRow } from '../db/schema/trips';
+import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { notify } from '../notifications/notify';
 import { hasDriven, isReplaced, lockTrip } from './access';
@@ -135,7 +135,8 @@ export async function startTrip(
     throw brokenRule('empty_trip', 'This trip has nothing to carry. Add a consignment.');
   }
   await board(work, running, load, at);
-  if (replaced) differences.unshift('It had gone to another driver, and is theirs again.');
+  if (replaced)
+    differences.unshift('It had gone to another driver, and is theirs again.');
   if (wasCalledOff(trip)) differences.unshift('It had been called off, and is running.');
   if (differences.length > 0) {
     const unaware = `${started} without having seen the office’s changes.`;
