@@ -77,3 +77,22 @@ export const paymentCalls = {
     answer: paymentSchema,
   }),
 };
+
+const linkParams = z.object({ link: z.string() });
+
+export const paymentPageCalls = {
+  page: defineCall({
+    method: 'GET',
+    path: '/pay/:link',
+    summary: "An invoice's payment page. Opening it marks nothing paid",
+    access: 'public',
+    params: linkParams,
+  }),
+  invoice: defineCall({
+    method: 'GET',
+    path: '/pay/:link/invoice',
+    summary: 'The invoice behind a payment link, as a page to print',
+    access: 'public',
+    params: linkParams,
+  }),
+};

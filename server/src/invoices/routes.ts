@@ -7,8 +7,10 @@ import { adjustCharges, readBilling } from './adjustments';
 import { listAgeing, readAccount, readAgeing, readSummary } from './ageing';
 import { issueCreditNote } from './credit-notes';
 import { previewInvoice, readInvoice } from './detail';
+import { serveMonthEnd, servePaymentPage } from './document-routes';
 import { createInvoice, discardDraft, issueInvoice, voidInvoice } from './lifecycle';
 import { setOpeningBalances } from './opening';
+import { paymentLink } from './payment-link';
 import {
   readPayment,
   readSpread,
@@ -46,6 +48,9 @@ function serveInvoices(router: Router): void {
     write: (work, { params, body }) => issueCreditNote(work, params.id, body),
     read: (work, { params }) => readInvoice(work, params.id),
   });
+  router.scoped(invoiceCalls.paymentLink, (work, { params }) =>
+    paymentLink(work, params.id)
+  );
   router.scoped(invoiceCalls.series, readSeries);
   router.scoped(invoiceCalls.setSeries, (work, { body }) =>
     raiseSeries(work, body.nextSequence)
@@ -107,4 +112,6 @@ export function invoiceRoutes(router: Router): void {
   servePayments(router);
   serveBilling(router);
   serveAccounts(router);
+  serveMonthEnd(router);
+  servePaymentPage(router);
 }

@@ -1,0 +1,96 @@
+import type { CsvColumn } from '../csv/write';
+import { gstinLooksMistyped } from '../india/gstin';
+import { plainRupees } from '../money';
+import { countOf } from '../words';
+import { gstr1Sheets, gstr1Table } from './gstr1';
+import {
+  type BookEntry,
+  dateCell,
+  netOf,
+  placeCell,
+  type Sheet,
+  signed,
+} from './month-book';
+import { MONTH_FILES, type MonthFile, type MonthSummary } from './month-end-calls';
+import { type Amounts, invoiceTitle, TREATMENT_LABELS } from './tax';
+
+const NAMED_IN_A_WARNING = 5;
+
+const money = (heading: string, amount: keyof Amounts): CsvColumn<BookEntry> => [
+  heading,
+  (entry) => plainRupees(signed(entry, amount)),
+];
+
+const isNote = ({ kind }: BookEntry): boolean => kind === 'credit_note';
+
+const REGISTER: CsvColumn<BookEntry>[] = [
+  ['Date', dateCell],
+  ['Number', (entry) => entry.number],
+  [
+    'Document',
+    (entry) => (isNote(entry) ? 'Credit Note' : invoiceTitle(entry.treatment)),
+  ],
+  ['Status', (entry) => (entry.isVoid ? 'Void' : 'Issued')],
+  ['Against invoice', (entry) => (isNote(entry) ? entry.invoiceNumber : '')],
+  ['Party', (entry) => entry.partyName],
+  ['GSTIN', (entry) => entry.partyGstin],
+  ['Place of supply', placeCell],
+  ['Treatment', (entry) => TREATMENT_LABELS[entry.treatment]],
+  ['SAC', (entry) => entry.sac],
+  ['Rate', (entry) => entry.taxRatePct],
+  money('Taxable value', 'subtotalPaise'),
+  money('CGST', 'cgstPaise'),
+  money('SGST/UTGST', 'sgstPaise'),
+  money('IGST', 'igstPaise'),
+  money('Round off', 'roundOffPaise'),
+  money('Total', 'totalPaise'),
+];
+
+export function monthSheet(entries: readonly BookEntry[], file: MonthFile): Sheet {
+  if (file !== 'register') return gstr1Sheets(entries)[file]();
+  return {
+    headings: REGISTER.map(([heading]) => heading),
+    rows: entries.map((entry) => REGISTER.map(([, cell]) => cell(entry))),
+  };
+}
+
+function warning(entries: readonly BookEntry[], problem: string): string[] {
+  if (entries.length === 0) return [];
+  const named = entries.slice(0, NAMED_IN_A_WARNING).map(({ number }) => number);
+  const more = entries.length - named.length;
+  return [
+    `${problem}: ${named.join(', ')}${more > 0 ? ` and ${countOf(more, 'other')}` : ''}.`,
+  ];
+}
+
+export function summariseMonth(entries: readonly BookEntry[]): MonthSummary {
+  const standing = entries.filter(({ isVoid }) => !isVoid);
+  const creditNoteCount = standing.filter(isNote).length;
+  return {
+    invoiceCount: standing.length - creditNoteCount,
+    voidCount: entries.length - standing.length,
+    creditNoteCount,
+    subtotalPaise: netOf(entries, 'subtotalPaise'),
+    cgstPaise: netOf(entries, 'cgstPaise'),
+    sgstPaise: netOf(entries, 'sgstPaise'),
+    igstPaise: netOf(entries, 'igstPaise'),
+    roundOffPaise: netOf(entries, 'roundOffPaise'),
+    taxPaise: netOf(entries, 'taxPaise'),
+    totalPaise: netOf(entries, 'totalPaise'),
+    files: MONTH_FILES.map((file) => ({
+      file,
+      rowCount:
+        file === 'register' ? entries.length : monthSheet(entries, file).rows.length,
+    })),
+    warnings: [
+      ...warning(
+        standing.filter((entry) => gstr1Table(entry) === null),
+        'GSTR-1 has no table for reverse charge to a party with no GSTIN, so these are only in the sales register'
+      ),
+      ...warning(
+        standing.filter(({ partyGstin }) => gstinLooksMistyped(partyGstin ?? '')),
+        "The party's GSTIN looks mistyped on these, so the GST portal may refuse them"
+      ),
+    ],
+  };
+}

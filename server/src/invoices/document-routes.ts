@@ -1,0 +1,51 @@
+import { CSV_MIME_TYPE } from '@lorrybook/domain/csv/write';
+import { invoicePaper } from '@lorrybook/domain/documents/invoice';
+import { summariseMonth } from '@lorrybook/domain/invoices/month-end';
+import { monthEndCalls, monthFileName } from '@lorrybook/domain/invoices/month-end-calls';
+import { paymentPageCalls } from '@lorrybook/domain/invoices/payment-calls';
+import { indianDay } from '@lorrybook/domain/time';
+import { asMember } from '../db/work';
+import { sendPublicPage } from '../http/public-page';
+import type { Router } from '../http/router';
+import { monthCsv, readMonth } from './month-end';
+import { type LinkedInvoice, readLinkedInvoice } from './payment-link';
+import { endedLinkPage, paymentPage } from './payment-page';
+
+export function serveMonthEnd(router: Router): void {
+  router.scoped(monthEndCalls.summary, async (work, { params }) =>
+    summariseMonth(await readMonth(work, params.month))
+  );
+  router.direct(
+    monthEndCalls.file,
+    async ({ params: { month, file } }, { caller, reply }) => {
+      const entries = await asMember(router.services, caller.member, (work) =>
+        readMonth(work, month)
+      );
+      return reply
+        .type(`${CSV_MIME_TYPE}; charset=utf-8`)
+        .header(
+          'content-disposition',
+          `attachment; filename="${monthFileName(month, file)}"`
+        )
+        .send(monthCsv(entries, file));
+    }
+  );
+}
+
+export function servePaymentPage(router: Router): void {
+  const { services } = router;
+  const serve = (
+    call: (typeof paymentPageCalls)[keyof typeof paymentPageCalls],
+    draw: (linked: LinkedInvoice) => string
+  ): void =>
+    router.direct(call, async ({ params }, { reply }) => {
+      const linked = await readLinkedInvoice(services, params.link);
+      return linked
+        ? sendPublicPage(reply, draw(linked))
+        : sendPublicPage(reply.status(404), endedLinkPage());
+    });
+  serve(paymentPageCalls.page, (linked) =>
+    paymentPage(linked, indianDay(services.now()))
+  );
+  serve(paymentPageCalls.invoice, ({ invoice }) => invoicePaper(invoice).markup);
+}

@@ -1,0 +1,132 @@
+import type { Company } from '@lorrybook/domain/company/settings';
+import { type Html, html } from '@lorrybook/domain/documents/html';
+import { qrSvg } from '@lorrybook/domain/documents/qr';
+import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import { daysOverdue } from '@lorrybook/domain/invoices/status';
+import { invoiceTitle, taxRows } from '@lorrybook/domain/invoices/tax';
+import { upiLink } from '@lorrybook/domain/invoices/upi';
+import { sumOf } from '@lorrybook/domain/lists';
+import { formatRupees } from '@lorrybook/domain/money';
+import { type Day, formatDay } from '@lorrybook/domain/time';
+import { countOf } from '@lorrybook/domain/words';
+import { publicPage } from '../http/public-page';
+import type { LinkedInvoice } from './payment-link';
+
+const LINES_SHOWN = 5;
+
+const STYLE = `
+.card{display:grid;grid-template-columns:minmax(0,1fr);gap:12px}
+.amount{font-size:clamp(26px,9.5vw,40px);font-weight:700;line-height:1.15;letter-spacing:-.02em}
+.state{font-weight:600}
+.good{color:var(--good)}.waiting{color:var(--waiting)}.fault{color:var(--fault)}
+.code{width:216px;margin:auto;border-radius:14px;overflow:hidden}
+.code svg{display:block}
+.centred{text-align:center}
+.copy{padding:12px;border-radius:10px;background:var(--raised);white-space:pre-line}
+.copy.centred{font-weight:600;-webkit-user-select:all;user-select:all}
+dl{display:grid;gap:8px;padding-top:12px;border-top:1px solid var(--line)}
+dl div{display:flex;justify-content:space-between;gap:16px}
+dd{flex:none;font-variant-numeric:tabular-nums}
+small{display:block}
+.total{font-weight:700}
+.quiet{background:var(--raised);color:var(--ink)}`;
+
+function row(label: string | Html, paise: number, kind = ''): Html {
+  return html`<div class="${kind}"><dt>${label}</dt><dd>${formatRupees(paise)}</dd></div>`;
+}
+
+function stateLine(invoice: InvoiceDetail, today: Day): Html {
+  const { balancePaise, excessPaise, dueAt } = invoice;
+  if (balancePaise === 0) {
+    const credit = excessPaise > 0 && ` ${formatRupees(excessPaise)} is in your credit.`;
+    return html`<p class="state good">Nothing is due. Thank you.${credit}</p>`;
+  }
+  const late = daysOverdue(invoice, today);
+  const due = formatDay(dueAt ?? today);
+  return late > 0
+    ? html`<p class="state fault">Overdue by ${countOf(late, 'day')}, since ${due}</p>`
+    : html`<p class="state waiting">Due by ${due}</p>`;
+}
+
+/** Apps block a tapped link to a personal UPI id, so the QR and the id itself are here too. */
+function waysToPay({ number, balancePaise }: InvoiceDetail, company: Company): Html {
+  const { upiId, bankDetails, name } = company;
+  const link = upiLink({
+    upiId,
+    payeeName: name,
+    amountPaise: balancePaise,
+    note: number ?? '',
+  });
+  const byUpi = html`<section class="card"><h2>Pay by UPI</h2>
+<a class="button" href="${link}">Open a UPI app</a>
+<div class="code">${qrSvg(link)}</div>
+<p class="soft centred">Scan this, or pay to the UPI id</p><p class="copy centred">${upiId}</p></section>`;
+  const byBank = html`<section class="card"><h2>Pay by bank transfer</h2>
+<p class="copy">${bankDetails}</p><p class="soft">Quote ${number} as the reference.</p></section>`;
+  const byAsking = html`<section class="card"><h2>How to pay</h2><p>Ask ${name} for their bank or UPI details, and quote ${number}.</p></section>`;
+  return html`${upiId && byUpi}${bankDetails && byBank}${!upiId && !bankDetails && byAsking}`;
+}
+
+function settlementRows(invoice: InvoiceDetail): Html | false {
+  const standing = invoice.payments.filter(({ reversedAt }) => !reversedAt);
+  const settled: [string, number][] = [
+    ['Received', sumOf(standing, (payment) => payment.amountPaise)],
+    ['TDS deducted', sumOf(standing, (payment) => payment.tdsPaise)],
+    ['Credit notes', sumOf(invoice.creditNotes, (note) => note.totalPaise)],
+  ];
+  return (
+    invoice.paidPaise > 0 &&
+    html`<dl>${settled.map(([label, paise]) => paise > 0 && row(label, -paise))}${row('Balance', invoice.balancePaise, 'total')}</dl>`
+  );
+}
+
+function invoiceCard(invoice: InvoiceDetail): Html {
+  const { lines, recipient, issuedAt } = invoice;
+  const rest = lines.slice(LINES_SHOWN);
+  return html`<section class="card">
+<div><h2>${invoiceTitle(invoice.treatment)} ${invoice.number}</h2>
+<p class="soft">To ${recipient.name}${issuedAt && ` · ${formatDay(issuedAt)}`}</p></div>
+<dl>${lines
+    .slice(0, LINES_SHOWN)
+    .map(({ number, origin, destination, amountPaise }) =>
+      row(
+        html`${number}<small class="soft">${origin} to ${destination}</small>`,
+        amountPaise
+      )
+    )}${
+    rest.length > 0 &&
+    row(
+      countOf(rest.length, 'more consignment'),
+      sumOf(rest, (line) => line.amountPaise)
+    )
+  }</dl>
+<dl>${row('Subtotal', invoice.subtotalPaise)}${taxRows(invoice, invoice).map(({ label, paise }) => row(label, paise))}${row('Total', invoice.totalPaise, 'total')}</dl>
+${invoice.treatment === 'reverse' && html`<p class="soft">GST is payable by you under reverse charge, and is not in this total.</p>`}
+${settlementRows(invoice)}
+<a class="button quiet" href="${invoice.paymentLinkId}/invoice">View or print the invoice</a></section>`;
+}
+
+export function paymentPage({ invoice, company }: LinkedInvoice, today: Day): string {
+  const isDue = invoice.balancePaise > 0;
+  const phone =
+    company.phone &&
+    html` Questions? Call <a href="tel:+91${company.phone}">${company.phone}</a>.`;
+  return publicPage(
+    `${invoice.number} from ${company.name}`,
+    STYLE,
+    html`<header><h1>${company.name}</h1><p class="soft">GSTIN ${invoice.supplier.gstin}</p></header>
+<section class="card"><div><p class="soft">${isDue ? 'To pay on' : 'Settled:'} ${invoice.number}</p>
+<p class="amount">${formatRupees(isDue ? invoice.balancePaise : invoice.totalPaise)}</p></div>${stateLine(invoice, today)}</section>
+${isDue && waysToPay(invoice, company)}${invoiceCard(invoice)}
+<p class="soft centred">${isDue && `A payment shows here once ${company.name} has recorded it, so pay only once.`}${phone}</p>`
+  );
+}
+
+export function endedLinkPage(): string {
+  return publicPage(
+    'Link not found',
+    STYLE,
+    html`<section class="card"><h1>This payment link does not work</h1>
+<p>The invoice may have been cancelled, or the link was cut short. Ask the transporter for a new one before you pay.</p></section>`
+  );
+}
