@@ -20,6 +20,7 @@ export const TYPE_LABELS: Record<ConsignmentType, string> = {
 };
 
 const MAX_WEIGHT_KG = 50_000;
+export const MAX_PACKAGE_LINES = 100;
 
 export const packageLineSchema = z.object({
   id: idField(),
@@ -65,7 +66,10 @@ const bookingFields = z.object({
   /** The pickup date plus the company's transit days, if left out. */
   expectedDate: dayField.nullish(),
   /** Needed for a parcel. An FTL booking may list its goods here too. */
-  packages: z.array(packageLineSchema).max(100, 'Use at most 100 lines').default([]),
+  packages: z
+    .array(packageLineSchema)
+    .max(MAX_PACKAGE_LINES, `Use at most ${MAX_PACKAGE_LINES} lines`)
+    .default([]),
   vehicleType: textField(80).nullish(),
   capacityT: z
     .number('Enter the capacity')

@@ -1,3 +1,5 @@
+import { stateName } from '../india/states';
+
 /** A town as it was picked or typed. Names repeat across states, so the state helps. */
 export interface Place {
   name: string;
@@ -15,6 +17,10 @@ export function isSamePlace(one: Place, other: Place): boolean {
     nameKey(one.name) === nameKey(other.name) &&
     (!one.stateCode || !other.stateCode || one.stateCode === other.stateCode)
   );
+}
+
+export function describePlace(name: string, stateCode: string | null): string {
+  return stateCode ? `${name}, ${stateName(stateCode)}` : name;
 }
 
 export interface Journey {

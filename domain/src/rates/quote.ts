@@ -1,16 +1,9 @@
 import type { ConsignmentType } from '../bookings/input';
 import { isSamePlace, nameKey, type Place } from '../bookings/route';
+import type { LoadTotals } from '../bookings/totals';
+import { fractionOf } from '../invoices/tax';
 import { formatRupees } from '../money';
 import type { Rate } from './calls';
-
-export interface Shipment {
-  type: ConsignmentType;
-  fromCity: string;
-  to: Place;
-  vehicleType?: string | null;
-  packageCount: number;
-  weightKg: number;
-}
 
 /** The lane's rates. Those that name the destination's state come first. */
 export function laneRates(rates: readonly Rate[], fromCity: string, to: Place): Rate[] {
@@ -25,25 +18,27 @@ export function laneRates(rates: readonly Rate[], fromCity: string, to: Place): 
     );
 }
 
-export function rateFor(rates: readonly Rate[], shipment: Shipment): Rate | undefined {
-  return laneRates(rates, shipment.fromCity, shipment.to).find(({ vehicleType }) =>
+/** Among a lane's rates, the one for parcels or for this type of vehicle. */
+export function rateFor(
+  lane: readonly Rate[],
+  load: { type: ConsignmentType; vehicleType?: string | null }
+): Rate | undefined {
+  return lane.find(({ vehicleType }) =>
     vehicleType === null
-      ? shipment.type === 'parcel'
-      : shipment.type === 'ftl' &&
-        nameKey(vehicleType) === nameKey(shipment.vehicleType ?? '')
+      ? load.type === 'parcel'
+      : load.type === 'ftl' && nameKey(vehicleType) === nameKey(load.vehicleType ?? '')
   );
 }
 
 /** Rounded half up to the paisa. Zero until there is something to weigh or count. */
 export function freightAt(
   { basis, ratePaise, minimumPaise }: Rate,
-  { packageCount, weightKg }: Pick<Shipment, 'packageCount' | 'weightKg'>
+  { packageCount, weightKg }: Pick<LoadTotals, 'packageCount' | 'weightKg'>
 ): number {
   if (basis === 'per_vehicle') return ratePaise;
   const thousandths = Math.round(1000 * (basis === 'per_kg' ? weightKg : packageCount));
   if (!Number.isSafeInteger(thousandths) || thousandths <= 0) return 0;
-  const paise = (BigInt(thousandths) * BigInt(ratePaise) + 500n) / 1000n;
-  return Math.max(minimumPaise, Number(paise));
+  return Math.max(minimumPaise, fractionOf(ratePaise, thousandths, 1000));
 }
 
 /** `₹8 per kg, minimum ₹300`, or `₹18,000 per 32 ft container`. */

@@ -1,20 +1,20 @@
 import { type FieldError, invalidField, Refusal } from '@lorrybook/domain/api/problem';
-import type { BookingFields } from '@lorrybook/domain/bookings/input';
+import {
+  type BookedFacts,
+  type Booking,
+  bookedFacts,
+} from '@lorrybook/domain/bookings/facts';
 import { payingPartyId } from '@lorrybook/domain/bookings/terms';
-import { loadTotals } from '@lorrybook/domain/bookings/totals';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import { customValueErrors } from '@lorrybook/domain/company/custom-fields';
 import type { Company } from '@lorrybook/domain/company/settings';
 import type { Party } from '@lorrybook/domain/parties/calls';
-import { addDays } from '@lorrybook/domain/time';
 import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
-import type { ConsignmentRow, packageLines } from '../db/schema/bookings';
+import type { packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-
-type Booking = Omit<BookingFields, 'advance'>;
 
 /** What a set of bookings points to, read in one go. */
 export interface References {
@@ -68,14 +68,7 @@ function unknownReferences(booking: Booking, known: References): FieldError[] {
   ];
 }
 
-type BookedColumns = Pick<
-  ConsignmentRow,
-  | Exclude<keyof Booking, 'packages'>
-  | 'payingPartyId'
-  | 'packageCount'
-  | 'weightKg'
-  | 'declaredValuePaise'
->;
+type BookedColumns = BookedFacts & { payingPartyId: string };
 
 /** Checks a booking against the company's records, and fills in what it left out. */
 export function bookedColumns(booking: Booking, known: References): BookedColumns {
@@ -83,26 +76,12 @@ export function bookedColumns(booking: Booking, known: References): BookedColumn
   if (errors[0]) throw new Refusal(404, 'not_found', `${errors[0].message}.`, { errors });
   const [badValue] = customValueErrors(known.company.customFields, booking.custom);
   if (badValue) throw invalidField(badValue.path, badValue.message);
-  const { packages, ...fields } = booking;
-  const origin = known.branches.get(booking.originBranchId) as Branch;
-  const destination = known.branches.get(booking.destBranchId ?? '');
-  const isFtl = booking.type === 'ftl';
-  return {
-    ...fields,
-    ...loadTotals(packages),
-    payerId: booking.payerId ?? null,
-    payingPartyId: payingPartyId(booking),
-    pickupCity: booking.pickupCity || null,
-    pickupStateCode: booking.pickupStateCode ?? origin.stateCode,
-    destStateCode: booking.destStateCode ?? destination?.stateCode ?? null,
-    destBranchId: booking.destBranchId ?? null,
-    expectedDate:
-      booking.expectedDate ?? addDays(booking.pickupDate, known.company.transitDays),
-    vehicleType: (isFtl && booking.vehicleType) || null,
-    capacityT: (isFtl && booking.capacityT) || null,
-    ewayBillNo: booking.ewayBillNo ?? null,
-    ewayBillExpiry: booking.ewayBillExpiry ?? null,
-  };
+  const facts = bookedFacts(booking, {
+    company: known.company,
+    originBranch: known.branches.get(booking.originBranchId) as Branch,
+    destBranch: known.branches.get(booking.destBranchId ?? ''),
+  });
+  return { ...facts, payingPartyId: payingPartyId(booking) };
 }
 
 export function packageRows(

@@ -1,0 +1,40 @@
+import type { Branch } from '../company/branches';
+import type { Company } from '../company/settings';
+import { addDays } from '../time';
+import type { BookingFields } from './input';
+import type { Consignment } from './record';
+import { type LoadTotals, loadTotals } from './totals';
+
+export type Booking = Omit<BookingFields, 'advance'>;
+
+export type BookedFacts = Pick<Consignment, Exclude<keyof Booking, 'packages'>> &
+  LoadTotals;
+
+interface Surroundings {
+  company: Pick<Company, 'transitDays'>;
+  originBranch: Branch;
+  destBranch?: Branch | undefined;
+}
+
+/** A booking with its totals, and with whatever it left out filled in. */
+export function bookedFacts(
+  { packages, ...booking }: Booking,
+  { company, originBranch, destBranch }: Surroundings
+): BookedFacts {
+  const isFtl = booking.type === 'ftl';
+  return {
+    ...booking,
+    ...loadTotals(packages),
+    payerId: booking.payerId ?? null,
+    pickupCity: booking.pickupCity || null,
+    pickupStateCode: booking.pickupStateCode ?? originBranch.stateCode,
+    destStateCode: booking.destStateCode ?? destBranch?.stateCode ?? null,
+    destBranchId: booking.destBranchId ?? null,
+    expectedDate:
+      booking.expectedDate ?? addDays(booking.pickupDate, company.transitDays),
+    vehicleType: (isFtl && booking.vehicleType) || null,
+    capacityT: (isFtl && booking.capacityT) || null,
+    ewayBillNo: booking.ewayBillNo ?? null,
+    ewayBillExpiry: booking.ewayBillExpiry ?? null,
+  };
+}
