@@ -1,0 +1,38 @@
+import type { Locator, Page } from 'playwright-core';
+
+export const field = (page: Page, name: string): Locator =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const button = (page: Page | Locator, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
+
+/** Text on the screen in front. Screens behind it stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp): Locator =>
+  page.getByText(text).filter({ visible: true }).first();
+
+export async function openNewBooking(page: Page): Promise<void> {
+  await button(page, 'New Booking').first().click();
+  await page.getByRole('heading', { name: 'New Booking' }).waitFor();
+}
+
+/** Opens a picker's row and taps the option that starts with `option`. */
+export async function pick(page: Page, row: string, option: string, typed?: string): Promise<void> {
+  await button(page, new RegExp(`^${row}`)).last().click();
+  const sheet = page.getByRole('dialog', { name: row, exact: true });
+  if (typed) await sheet.getByRole('searchbox').fill(typed);
+  await button(sheet, new RegExp(`^${option}`)).first().click();
+  await sheet.waitFor({ state: 'hidden' });
+}
+
+/** Three packages of 10 kg between the two parties that a test firm starts with. */
+export async function fillParcel(page: Page): Promise<void> {
+  await pick(page, 'Consignor', 'Deccan Auto Parts');
+  await pick(page, 'Consignee', 'Konkan Hardware');
+  await field(page, 'Count').fill('3');
+  await field(page, 'Weight of each').fill('10');
+}
+
+/** The document that the app last sent to the printer. */
+export function printed(page: Page): Locator {
+  return page.frameLocator('iframe#paper').locator('body');
+}

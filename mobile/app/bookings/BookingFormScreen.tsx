@@ -1,0 +1,42 @@
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { type ReactNode, useState } from 'react';
+import { serverToday } from '@/api/clock';
+import { useCall } from '@/api/queries';
+import { useMe } from '@/api/session';
+import { BookingForm } from '@/components/bookings/form/BookingForm';
+import { Screen, Unavailable } from '@/components/kit';
+import { blankValues, copyOf, valuesOf } from '@/features/bookings/form-values';
+import { useQueuedBookings } from '@/features/bookings/queued-bookings';
+import type { BookingParams } from './routes';
+
+export function BookingFormScreen({
+  editId,
+  copyId,
+  queuedId,
+}: NonNullable<BookingParams['BookingForm']>): ReactNode {
+  const { company, branch } = useMe();
+  const id = editId ?? copyId ?? queuedId;
+  const queue = useQueuedBookings();
+  // Taken once, so that the form stays as it is if the job is sent meanwhile.
+  const [queued] = useState(() => queue.find((booking) => booking.id === id));
+  const query = useCall(
+    bookingCalls.read,
+    { params: { id: id ?? '' } },
+    { enabled: Boolean(id) && !queued }
+  );
+  const source = queued ?? query.data;
+
+  if (!id) return <BookingForm start={blankValues(company, branch, serverToday())} />;
+  if (!source) {
+    return (
+      <Screen title={copyId ? 'New Booking' : 'Edit Booking'}>
+        <Unavailable query={query} />
+      </Screen>
+    );
+  }
+  if (copyId) return <BookingForm start={copyOf(company, source, serverToday())} />;
+  const start = valuesOf(company, source);
+  if (!queued) return <BookingForm start={start} stored={source} />;
+  const advance = queued.job.input.body.advance ?? start.advance;
+  return <BookingForm start={{ ...start, advance }} job={queued.job} />;
+}

@@ -1,0 +1,104 @@
+import { ListFilter } from '@icons/ListFilter';
+import { Package } from '@icons/Package';
+import { Plus } from '@icons/Plus';
+import { ScanLine } from '@icons/ScanLine';
+import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
+import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
+import { type ReactNode, useEffect, useState } from 'react';
+import { keepRegulars } from '@/api/parties';
+import { keepRatesFrom } from '@/api/rates';
+import { useMe } from '@/api/session';
+import {
+  BookingFilterSheet,
+  type BookingFilters,
+  NO_FILTERS,
+} from '@/components/bookings/BookingFilterSheet';
+import { BookingList } from '@/components/bookings/BookingList';
+import { Column, Pill, Row, Screen, SearchBox } from '@/components/kit';
+import { useSearch } from '@/hooks/useSearch';
+import { useNav } from '@/navigation/useNav';
+
+export function BookingsScreen(): ReactNode {
+  const { member, branch: ownBranch } = useMe();
+  const nav = useNav();
+  const search = useSearch();
+  const [usual] = useState<BookingFilters>(() =>
+    member.role === 'operator' && member.branchId
+      ? { ...NO_FILTERS, branch: ownBranch }
+      : NO_FILTERS
+  );
+  const [filters, setFilters] = useState(usual);
+  const [filtering, setFiltering] = useState(false);
+  useEffect(() => {
+    void keepRegulars(ownBranch.id);
+    void keepRatesFrom(ownBranch.city);
+  }, [ownBranch.id, ownBranch.city]);
+
+  const { type, status, branch } = filters;
+  const inForce = [
+    branch?.name,
+    type && TYPE_LABELS[type],
+    status && STATUS_LABELS[status],
+  ].filter(Boolean);
+  const narrowed = Boolean(search.q) || (inForce.length > 0 && filters !== usual);
+  const clear = (): void => {
+    search.setText('');
+    setFilters(usual);
+  };
+  const newBooking = { label: 'New Booking', onPress: (): void => nav.go('BookingForm') };
+  return (
+    <Screen
+      title="Bookings"
+      subtitle={inForce.join(' · ')}
+      body="list"
+      actions={
+        <>
+          <Pill
+            icon={ListFilter}
+            label="Filter"
+            count={inForce.length}
+            onPress={() => setFiltering(true)}
+          />
+          <Pill icon={Plus} kind="primary" text="New" {...newBooking} />
+        </>
+      }
+      toolbar={
+        <Row gap={8}>
+          <Column flex={1}>
+            <SearchBox
+              label="Search bookings"
+              placeholder="Number, party or phone"
+              value={search.text}
+              onChange={search.setText}
+            />
+          </Column>
+          <Pill icon={ScanLine} label="Scan a label" onPress={() => nav.go('Scan')} />
+        </Row>
+      }
+    >
+      <BookingList
+        filter={{
+          q: search.q,
+          type: type ?? undefined,
+          status: status ?? undefined,
+          branchId: branch?.id,
+        }}
+        onClearFilters={narrowed ? clear : undefined}
+        empty={{
+          icon: Package,
+          title: 'No bookings yet',
+          message:
+            'Book a parcel or a full truck. It gets its number, labels and lorry receipt at once.',
+          action: newBooking,
+        }}
+      />
+      {filtering && (
+        <BookingFilterSheet
+          filters={filters}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </Screen>
+  );
+}

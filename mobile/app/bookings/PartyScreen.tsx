@@ -1,0 +1,109 @@
+import { Landmark } from '@icons/Landmark';
+import { MapPin } from '@icons/MapPin';
+import { Package } from '@icons/Package';
+import { Pencil } from '@icons/Pencil';
+import { Percent } from '@icons/Percent';
+import { Phone } from '@icons/Phone';
+import { ScrollText } from '@icons/ScrollText';
+import { Trash2 } from '@icons/Trash2';
+import { formatPhone } from '@lorrybook/domain/india/phone';
+import { stateName } from '@lorrybook/domain/india/states';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { addressOf } from '@lorrybook/domain/parties/address';
+import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
+import { type ReactNode, useState } from 'react';
+import { useCall, write } from '@/api/queries';
+import { useMe } from '@/api/session';
+import { BookingList } from '@/components/bookings/BookingList';
+import { PartyFormSheet } from '@/components/bookings/PartyFormSheet';
+import {
+  confirm,
+  Group,
+  LinkRow,
+  Pill,
+  Screen,
+  toastDone,
+  toastFailure,
+  Unavailable,
+  useAction,
+  ValueRow,
+} from '@/components/kit';
+import { useNav } from '@/navigation/useNav';
+import { callPhone } from '@/platform/links';
+
+export function PartyScreen({ id }: { id: string }): ReactNode {
+  const nav = useNav();
+  const query = useCall(partyCalls.read, { params: { id } });
+  const party = query.data;
+  const [editing, setEditing] = useState(false);
+  const remove = useAction(async () => {
+    const agreed = await confirm({
+      title: `Delete ${party?.name}?`,
+      message: 'Only a party with no bookings or accounts can be deleted.',
+      action: 'Delete party',
+      danger: true,
+    });
+    if (!agreed) return;
+    await write(partyCalls.remove, { params: { id } });
+    toastDone('Party deleted');
+    nav.finish();
+  });
+  if (!party) {
+    return (
+      <Screen title="Party">
+        <Unavailable query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={party.name}
+      body="list"
+      actions={
+        <>
+          <Pill icon={Pencil} label="Edit" onPress={() => setEditing(true)} />
+          <Pill icon={Trash2} label="Delete" onPress={remove.run} />
+        </>
+      }
+    >
+      <BookingList
+        filter={{ partyId: id }}
+        header={<PartyFacts party={party} />}
+        empty={{ icon: Package, title: 'No bookings with this party' }}
+      />
+      {editing && <PartyFormSheet party={party} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
+
+function PartyFacts({ party }: { party: Party }): ReactNode {
+  const nav = useNav();
+  const { company } = useMe();
+  return (
+    <Group>
+      <ValueRow
+        icon={MapPin}
+        label={addressOf(party)}
+        detail={party.stateCode ? stateName(party.stateCode) : undefined}
+      />
+      <LinkRow
+        icon={Phone}
+        label="Phone"
+        value={formatPhone(party.phone)}
+        trailing={null}
+        onPress={() => callPhone(party.phone).catch(toastFailure)}
+      />
+      <ValueRow icon={Landmark} label="GSTIN" value={party.gstin ?? 'Unregistered'} />
+      <ValueRow
+        icon={Percent}
+        label="GST on freight"
+        value={TREATMENT_LABELS[party.taxTreatment ?? company.taxTreatment]}
+      />
+      <LinkRow
+        icon={ScrollText}
+        label="Statement"
+        onPress={() => nav.go('Statement', { partyId: party.id })}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,91 @@
+import { CloudUpload } from '@icons/CloudUpload';
+import { Copy } from '@icons/Copy';
+import { Pencil } from '@icons/Pencil';
+import { Share2 } from '@icons/Share2';
+import { Wrench } from '@icons/Wrench';
+import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
+import { canEdit } from '@lorrybook/domain/bookings/status';
+import { indianDay } from '@lorrybook/domain/time';
+import type { ComponentProps, ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import {
+  Badge,
+  PagedList,
+  type SwipeAction,
+  SwipeActions,
+  toastFailure,
+} from '@/components/kit';
+import type { QueuedBooking } from '@/features/bookings/queued-bookings';
+import { shareTracking } from '@/features/bookings/share-tracking';
+import { type ListedBooking, useBookingList } from '@/features/bookings/useBookingList';
+import { useNav } from '@/navigation/useNav';
+import { BookingCard } from './BookingCard';
+
+type BookingListProps = { filter: Partial<BookingQuery> } & Pick<
+  ComponentProps<typeof PagedList>,
+  'header' | 'empty' | 'onClearFilters'
+>;
+
+export function BookingList({ filter, ...list }: BookingListProps): ReactNode {
+  return (
+    <PagedList
+      {...list}
+      source={useBookingList(filter)}
+      keyOf={({ id }) => id}
+      dayOf={({ createdAt }) => indianDay(createdAt)}
+      renderItem={(booking) => <BookingRow booking={booking} />}
+    />
+  );
+}
+
+export function QueuedBadge({ booking }: { booking: QueuedBooking }): ReactNode {
+  return booking.job.state === 'refused' ? (
+    <Badge label="Refused" tone="fault" />
+  ) : (
+    <Badge label="Waiting to send" icon={CloudUpload} />
+  );
+}
+
+function BookingRow({ booking }: { booking: ListedBooking }): ReactNode {
+  const me = useMe();
+  const nav = useNav();
+  const { id } = booking;
+  const queued = 'job' in booking ? booking : undefined;
+
+  const actions: SwipeAction[] = [];
+  if (queued) {
+    const onPress = (): void => nav.go('BookingForm', { queuedId: id });
+    actions.push(
+      queued.job.state === 'refused'
+        ? { label: 'Fix', icon: Wrench, tone: 'fault', onPress }
+        : { label: 'Edit', icon: Pencil, tone: 'inkSoft', onPress }
+    );
+  } else {
+    actions.push(
+      {
+        label: 'Book again',
+        icon: Copy,
+        onPress: () => nav.go('BookingForm', { copyId: id }),
+      },
+      {
+        label: 'Share',
+        icon: Share2,
+        tone: 'moving',
+        onPress: () => shareTracking(me, booking).catch(toastFailure),
+      }
+    );
+    if (canEdit(booking.status)) {
+      const onPress = (): void => nav.go('BookingForm', { editId: id });
+      actions.push({ label: 'Edit', icon: Pencil, tone: 'inkSoft', onPress });
+    }
+  }
+  return (
+    <SwipeActions id={id} actions={actions}>
+      <BookingCard
+        booking={booking}
+        badge={queued && <QueuedBadge booking={queued} />}
+        onPress={() => nav.go('BookingDetail', { id })}
+      />
+    </SwipeActions>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  RATE_BASIS_LABELS,
+  type Rate,
+  rateCalls,
+  rateTermsSchema,
+} from '@lorrybook/domain/rates/calls';
+import { type ReactNode, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { v4 as newId } from 'uuid';
+import { write } from '@/api/queries';
+import { useMe } from '@/api/session';
+import {
+  Button,
+  confirm,
+  FormSheet,
+  Group,
+  optionsOf,
+  RupeesField,
+  SegmentedField,
+  TextField,
+  useAction,
+  useSchemaForm,
+} from '@/components/kit';
+import { CityField } from './CityField';
+import { CityPicker } from './CityPicker';
+
+interface RateSheetProps {
+  /** Left out, a rate is added. */
+  rate?: Rate;
+  onClose: () => void;
+}
+
+export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
+  const { branch } = useMe();
+  const [params] = useState(() => ({ id: rate?.id ?? newId() }));
+  const form = useSchemaForm(
+    rateTermsSchema,
+    rate ?? {
+      fromCity: branch.city,
+      toCity: '',
+      toStateCode: null,
+      basis: 'per_kg',
+      vehicleType: null,
+      ratePaise: 0,
+      minimumPaise: 0,
+    }
+  );
+  const { control } = form;
+  const { field: from, fieldState } = useController({ control, name: 'fromCity' });
+  const perVehicle = useWatch({ control, name: 'basis' }) === 'per_vehicle';
+  const remove = useAction(async () => {
+    const title = 'Delete this rate?';
+    const message = 'Bookings that used it keep their freight.';
+    if (!(await confirm({ title, message, action: 'Delete rate', danger: true }))) return;
+    await write(rateCalls.remove, { params });
+    onClose();
+  });
+  return (
+    <FormSheet
+      title={rate ? 'Edit rate' : 'New rate'}
+      action="Save rate"
+      form={form}
+      onSave={(body) => write(rateCalls.save, { params, body })}
+      onClose={onClose}
+      footer={
+        rate && (
+          <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
+        )
+      }
+    >
+      <Group>
+        <CityPicker
+          label="From"
+          value={{ name: from.value, stateCode: null }}
+          error={fieldState.error?.message}
+          onChange={({ name }) => from.onChange(name)}
+        />
+        <CityField control={control} name="toCity" stateName="toStateCode" label="To" />
+      </Group>
+      <SegmentedField
+        control={control}
+        name="basis"
+        label="Charged"
+        options={optionsOf(RATE_BASIS_LABELS)}
+      />
+      <Group>
+        {perVehicle && (
+          <TextField
+            control={control}
+            name="vehicleType"
+            label="Vehicle type"
+            placeholder="32 ft container"
+          />
+        )}
+        <RupeesField control={control} name="ratePaise" label="Rate" emptyAs={0} />
+        {!perVehicle && (
+          <RupeesField
+            control={control}
+            name="minimumPaise"
+            label="Minimum"
+            emptyAs={0}
+          />
+        )}
+      </Group>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { CameraOff } from '@icons/CameraOff';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Banner, Column } from '@/components/kit';
+import { type CameraFault, QrCamera } from '@/platform/QrCamera';
+
+/** A label counts again only after it has been out of view for this long. */
+const OUT_OF_VIEW_MS = 2_000;
+
+const FAULTS: Record<CameraFault, { title: string; message: string }> = {
+  refused: {
+    title: 'The camera is not allowed',
+    message: 'Allow it in your settings, or type the number below.',
+  },
+  unavailable: {
+    title: 'No camera is available',
+    message: 'Type the number below, or use a USB scanner.',
+  },
+};
+
+export function Viewfinder({ onCode }: { onCode: (text: string) => void }): ReactNode {
+  const focused = useIsFocused();
+  const [fault, setFault] = useState<CameraFault | null>(null);
+  const lastSeen = useRef(new Map<string, number>());
+  const see = (text: string): void => {
+    const now = performance.now();
+    const before = lastSeen.current.get(text);
+    lastSeen.current.set(text, now);
+    if (before === undefined || now - before > OUT_OF_VIEW_MS) onCode(text);
+  };
+  if (fault) {
+    return (
+      <Banner
+        {...FAULTS[fault]}
+        icon={CameraOff}
+        action={{ label: 'Retry', onPress: () => setFault(null) }}
+      />
+    );
+  }
+  return (
+    <Column
+      role="img"
+      aria-label="Camera"
+      position="relative"
+      height={280}
+      alignItems="center"
+      justifyContent="center"
+      overflow="hidden"
+      borderRadius="$card"
+      backgroundColor="$card"
+    >
+      {focused && <QrCamera onCode={see} onFault={setFault} />}
+      <Column
+        position="relative"
+        width={200}
+        height={200}
+        borderWidth={3}
+        borderRadius={22}
+        borderColor="$marigold"
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,27 @@
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { ewayBillSchema } from '@lorrybook/domain/bookings/input';
+import type { Consignment } from '@lorrybook/domain/bookings/record';
+import type { ReactNode } from 'react';
+import { write } from '@/api/queries';
+import { FormSheet, useSchemaForm } from '@/components/kit';
+import { EwayBillFields } from '../EwayBillFields';
+
+interface EwayBillSheetProps {
+  booking: Consignment;
+  onClose: () => void;
+}
+
+export function EwayBillSheet({ booking, onClose }: EwayBillSheetProps): ReactNode {
+  const { id, ewayBillNo, ewayBillExpiry } = booking;
+  const form = useSchemaForm(ewayBillSchema, { ewayBillNo, ewayBillExpiry });
+  return (
+    <FormSheet
+      title="E-way bill"
+      form={form}
+      onSave={(body) => write(bookingCalls.setEwayBill, { params: { id }, body })}
+      onClose={onClose}
+    >
+      <EwayBillFields control={form.control} />
+    </FormSheet>
+  );
+}

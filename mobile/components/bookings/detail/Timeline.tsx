@@ -1,0 +1,54 @@
+import type { StatusEvent } from '@lorrybook/domain/bookings/record';
+import { type EventSource, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
+import { formatInstant } from '@lorrybook/domain/time';
+import type { ReactNode } from 'react';
+import { Body, Caption, Card, Column, Row, Section, Strong } from '@/components/kit';
+import { STATUS_TONES } from '../StatusBadge';
+
+const SOURCE_LABELS: Record<EventSource, string> = {
+  staff: 'Staff',
+  driver: 'Driver',
+  partner: 'Partner',
+};
+
+function byline({ at, city, source, byName }: StatusEvent): string {
+  const who =
+    byName && source === 'driver'
+      ? `${byName} (driver)`
+      : (byName ?? SOURCE_LABELS[source]);
+  return [formatInstant(at), city, who].filter(Boolean).join(' · ');
+}
+
+/** Newest first. A move has a filled dot in its status's colour, and a note a hollow one. */
+export function Timeline({ events }: { events: readonly StatusEvent[] }): ReactNode {
+  return (
+    <Section title="Timeline">
+      <Card role="list" aria-label="Timeline" gap={0}>
+        {[...events].reverse().map((event, index) => {
+          const isMove = event.kind === 'move';
+          const isOldest = index === events.length - 1;
+          return (
+            <Row key={event.id} role="listitem" gap={12} alignItems="stretch">
+              <Column alignItems="center" width={12} paddingTop={5} gap={5}>
+                <Column
+                  width={12}
+                  height={12}
+                  borderRadius="$pill"
+                  {...(isMove
+                    ? { backgroundColor: `$${STATUS_TONES[event.status]}` }
+                    : { borderWidth: 2, borderColor: '$inkSoft' })}
+                />
+                {!isOldest && <Column flex={1} width={2} backgroundColor="$line" />}
+              </Column>
+              <Column flex={1} gap={2} paddingBottom={isOldest ? 0 : 16}>
+                {isMove && <Strong>{STATUS_LABELS[event.status]}</Strong>}
+                {event.note ? <Body fontSize={15}>{event.note}</Body> : null}
+                <Caption>{byline(event)}</Caption>
+              </Column>
+            </Row>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}

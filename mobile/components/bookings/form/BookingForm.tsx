@@ -1,0 +1,83 @@
+import { TriangleAlert } from '@icons/TriangleAlert';
+import { Refusal } from '@lorrybook/domain/api/problem';
+import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+import { useMe } from '@/api/session';
+import {
+  Banner,
+  Screen,
+  SubmitContext,
+  showFieldErrors,
+  useSchemaForm,
+} from '@/components/kit';
+import { type BookingValues, bookingFormSchema } from '@/features/bookings/form-values';
+import { useBookingSave } from '@/features/bookings/useBookingSave';
+import { useLeaveGuard } from '@/navigation/useLeaveGuard';
+import type { StoredJob } from '@/outbox/job';
+import { ChargeFields } from './ChargeFields';
+import { CustomFields } from './CustomFields';
+import { LoadFields, TypeChoice } from './LoadFields';
+import { MoreFields } from './MoreFields';
+import { PaymentFields } from './PaymentFields';
+import { RouteFields } from './RouteFields';
+import { SaveBar } from './SaveBar';
+
+interface BookingFormProps {
+  start: BookingValues;
+  /** The stored booking, for an edit. */
+  stored?: ConsignmentDetail;
+  /** The outbox job, for a booking that is waiting or was refused. */
+  job?: StoredJob;
+}
+
+/** Each part watches only its own fields, so a keystroke never redraws the whole form. */
+export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode {
+  const { company } = useMe();
+  // The id is made once, as the form opens, so a second Save is the same booking.
+  const [opening] = useState(start);
+  const form = useSchemaForm(
+    useMemo(() => bookingFormSchema(company), [company]),
+    opening
+  );
+  const { submit, busy, edited, conflict } = useBookingSave(
+    form,
+    stored,
+    job !== undefined
+  );
+  useLeaveGuard(form.formState.isDirty);
+
+  const refusal = job?.refusal;
+  useEffect(() => {
+    if (refusal)
+      showFieldErrors(form, new Refusal(422, refusal.code, refusal.detail, refusal));
+  }, [form, refusal]);
+
+  const isNew = !edited && !job;
+  const held =
+    conflict ??
+    (refusal && { title: 'This booking was refused', message: refusal.detail });
+  return (
+    <Screen
+      title={isNew ? 'New Booking' : 'Edit Booking'}
+      subtitle={edited?.number}
+      footer={
+        <>
+          {held && <Banner tone="fault" icon={TriangleAlert} {...held} />}
+          <SaveBar form={form} busy={busy} onSave={submit} />
+        </>
+      }
+    >
+      {/* On a phone the keypad's Done key only puts the keypad away. */}
+      <SubmitContext value={Platform.OS === 'web' ? submit : undefined}>
+        <TypeChoice form={form} />
+        <RouteFields form={form} numbered={edited !== undefined} />
+        <LoadFields form={form} />
+        <ChargeFields form={form} isNew={isNew} />
+        <PaymentFields form={form} isNew={isNew} takesMoney={!edited} />
+        <CustomFields form={form} />
+        <MoreFields form={form} />
+      </SubmitContext>
+    </Screen>
+  );
+}

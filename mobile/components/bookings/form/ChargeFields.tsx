@@ -1,0 +1,64 @@
+import { CirclePlus } from '@icons/CirclePlus';
+import { Forklift } from '@icons/Forklift';
+import { IndianRupee } from '@icons/IndianRupee';
+import { formatRupees } from '@lorrybook/domain/money';
+import { describeRate, freightAt, rateFor } from '@lorrybook/domain/rates/quote';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Group, LinkRow, RupeesField } from '@/components/kit';
+import type { FormPart } from '@/features/bookings/form-values';
+import { useLoadTotals } from '@/features/bookings/running-totals';
+import { useLaneRates } from '@/features/bookings/useLaneRates';
+import { useSuggestedAmount } from '@/features/bookings/useSuggestedAmount';
+
+export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): ReactNode {
+  const { control, setValue } = form;
+  const [type, vehicleType, freightPaise] = useWatch({
+    control,
+    name: ['type', 'vehicleType', 'freightPaise'],
+  });
+  const load = useLoadTotals(form);
+  const rate = rateFor(useLaneRates(form), { type, vehicleType });
+  const quotedPaise = rate ? freightAt(rate, load) : 0;
+  useSuggestedAmount(form, 'freightPaise', quotedPaise, isNew);
+  const overridden = quotedPaise > 0 && quotedPaise !== freightPaise;
+  return (
+    <Group title="Charges">
+      <RupeesField
+        control={control}
+        name="freightPaise"
+        label={type === 'ftl' ? 'Agreed freight' : 'Freight'}
+        icon={IndianRupee}
+        emptyAs={0}
+        hint={rate && `Rate card: ${describeRate(rate)}`}
+      />
+      {overridden && (
+        <LinkRow
+          label={`Use the rate card’s ${formatRupees(quotedPaise, { short: true })}`}
+          tone="marigold"
+          trailing={null}
+          onPress={() =>
+            setValue('freightPaise', quotedPaise, {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
+        />
+      )}
+      <RupeesField
+        control={control}
+        name="loadingPaise"
+        label="Loading"
+        icon={Forklift}
+        emptyAs={0}
+      />
+      <RupeesField
+        control={control}
+        name="otherPaise"
+        label="Other"
+        icon={CirclePlus}
+        emptyAs={0}
+      />
+    </Group>
+  );
+}

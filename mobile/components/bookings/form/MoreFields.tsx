@@ -1,0 +1,168 @@
+import { CalendarCheck } from '@icons/CalendarCheck';
+import { ChevronDown } from '@icons/ChevronDown';
+import { Map as MapIcon } from '@icons/Map';
+import { MapPinned } from '@icons/MapPinned';
+import { StickyNote } from '@icons/StickyNote';
+import { Wallet } from '@icons/Wallet';
+import { Warehouse } from '@icons/Warehouse';
+import { ewayReminder } from '@lorrybook/domain/bookings/eway-bill';
+import { stateName } from '@lorrybook/domain/india/states';
+import { addDays, formatDay } from '@lorrybook/domain/time';
+import { type ReactNode, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { serverToday } from '@/api/clock';
+import { useMe } from '@/api/session';
+import {
+  DateField,
+  Group,
+  LinkRow,
+  Section,
+  StateField,
+  TextField,
+} from '@/components/kit';
+import type { FormPart } from '@/features/bookings/form-values';
+import { useLoadTotals } from '@/features/bookings/running-totals';
+import { BranchPicker } from '../BranchPicker';
+import { CityField } from '../CityField';
+import { EwayBanner } from '../EwayBanner';
+import { EwayBillFields } from '../EwayBillFields';
+import { PartyField } from './PartyField';
+
+const RARE_FIELDS = [
+  'pickupCity',
+  'pickupStateCode',
+  'destBranchId',
+  'expectedDate',
+  'payerId',
+  'remark',
+] as const;
+
+/** True from the first time that `shown` is, so that a field never vanishes under the cursor. */
+function useOnceShown(shown: boolean): boolean {
+  const [was, setWas] = useState(shown);
+  if (shown && !was) setWas(true);
+  return shown || was;
+}
+
+/** Rarely used fields. They stay folded until they are asked for, needed, or hold a value. */
+export function MoreFields({ form }: FormPart): ReactNode {
+  const { control } = form;
+  const [asked, setAsked] = useState(false);
+  const filled = useWatch({
+    control,
+    name: RARE_FIELDS,
+    compute: (values) => values.some(Boolean),
+  });
+  const [ewayBillNo, ewayBillExpiry] = useWatch({
+    control,
+    name: ['ewayBillNo', 'ewayBillExpiry'],
+  });
+  const { declaredValuePaise } = useLoadTotals(form);
+  const reminder = ewayReminder(
+    { declaredValuePaise, ewayBillNo, ewayBillExpiry },
+    serverToday()
+  );
+  const open = useOnceShown(asked || filled);
+  const showsBill = useOnceShown(
+    open || Boolean(reminder ?? ewayBillNo ?? ewayBillExpiry)
+  );
+  return (
+    <>
+      {showsBill && (
+        <Section title="E-way bill">
+          <EwayBillFields control={control} />
+          <EwayBanner reminder={reminder} />
+        </Section>
+      )}
+      {open ? (
+        <RareFields form={form} />
+      ) : (
+        <Group>
+          <LinkRow
+            label="More details"
+            detail="E-way bill, pickup city, delivery branch, third-party payer, remark"
+            trailing={<ChevronDown size={18} color="$inkSoft" />}
+            onPress={() => setAsked(true)}
+          />
+        </Group>
+      )}
+    </>
+  );
+}
+
+function RareFields({ form }: FormPart): ReactNode {
+  const { control, setValue } = form;
+  const { transitDays } = useMe().company;
+  const { field: destBranch, fieldState } = useController({
+    control,
+    name: 'destBranchId',
+  });
+  const [origin, destBranchName, pickupDate] = useWatch({
+    control,
+    name: ['named.originBranch', 'named.destBranchName', 'pickupDate'],
+  });
+  return (
+    <Group title="More details">
+      <CityField
+        control={control}
+        name="pickupCity"
+        stateName="pickupStateCode"
+        label="Pickup city"
+        placeholder="At the branch"
+        icon={MapPinned}
+        optional
+      />
+      <StateField
+        control={control}
+        name="pickupStateCode"
+        label="Pickup state"
+        placeholder={stateName(origin.stateCode)}
+        icon={MapIcon}
+      />
+      <BranchPicker
+        ref={destBranch.ref}
+        label="Delivery branch"
+        placeholder="None"
+        icon={Warehouse}
+        value={
+          destBranch.value ? { id: destBranch.value, name: destBranchName ?? '' } : null
+        }
+        error={fieldState.error?.message}
+        onClear={() => {
+          destBranch.onChange(null);
+          setValue('named.destBranchName', null);
+        }}
+        onChange={({ id, name, city, stateCode }) => {
+          destBranch.onChange(id);
+          setValue('named.destBranchName', name);
+          setValue('destStateCode', stateCode);
+          setValue('destCity', city, { shouldValidate: true });
+        }}
+      />
+      <DateField
+        control={control}
+        name="expectedDate"
+        label="Expected by"
+        placeholder={pickupDate ? formatDay(addDays(pickupDate, transitDays)) : undefined}
+        min={pickupDate ?? undefined}
+        icon={CalendarCheck}
+        optional
+      />
+      <PartyField
+        form={form}
+        part="payer"
+        label="Third-party payer"
+        placeholder="None"
+        icon={Wallet}
+      />
+      <TextField
+        control={control}
+        name="remark"
+        label="Remark"
+        placeholder="Prints on the lorry receipt"
+        icon={StickyNote}
+        multiline
+      />
+    </Group>
+  );
+}

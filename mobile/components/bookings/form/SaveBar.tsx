@@ -1,0 +1,41 @@
+import { describeLoad } from '@lorrybook/domain/bookings/load';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button, Caption, Column, Row, Strong } from '@/components/kit';
+import type { FormPart } from '@/features/bookings/form-values';
+import { useLoadTotals, useMoneyTotals } from '@/features/bookings/running-totals';
+
+interface SaveBarProps extends FormPart {
+  busy: boolean;
+  onSave: () => unknown;
+}
+
+export function SaveBar({ form, busy, onSave }: SaveBarProps): ReactNode {
+  const [type, vehicleType, capacityT] = useWatch({
+    control: form.control,
+    name: ['type', 'vehicleType', 'capacityT'],
+  });
+  const load = useLoadTotals(form);
+  const { subtotalPaise, totalPaise } = useMoneyTotals(form);
+  return (
+    <Row gap={12}>
+      <Column flex={1} role="group" aria-label="Totals">
+        <Row columnGap={6} alignItems="baseline" flexWrap="wrap">
+          <Strong fontSize={20} lineHeight={26}>
+            {formatRupees(subtotalPaise, { short: true })}
+          </Strong>
+          {totalPaise !== subtotalPaise && (
+            <Caption>{formatRupees(totalPaise, { short: true })} with GST</Caption>
+          )}
+        </Row>
+        <Caption numberOfLines={1}>
+          {describeLoad({ type, vehicleType, capacityT, ...load })}
+        </Caption>
+      </Column>
+      <Column minWidth={112}>
+        <Button label="Save" busy={busy} onPress={onSave} />
+      </Column>
+    </Row>
+  );
+}

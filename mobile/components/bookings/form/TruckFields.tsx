@@ -1,0 +1,62 @@
+import { Truck } from '@icons/Truck';
+import { Weight } from '@icons/Weight';
+import { nameKey } from '@lorrybook/domain/bookings/route';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Chip, Column, Group, NumberField, Row, TextField } from '@/components/kit';
+import { COMMON_TRUCKS, type TruckKind } from '@/data/trucks';
+import type { FormPart } from '@/features/bookings/form-values';
+import { useLaneRates } from '@/features/bookings/useLaneRates';
+import { uniqueBy } from '@/lib/unique';
+import { thenGoTo } from './next-field';
+
+const MOST_SUGGESTED = 6;
+
+export function TruckFields({ form }: FormPart): ReactNode {
+  const { control, setValue } = form;
+  const typed = nameKey(useWatch({ control, name: 'vehicleType' }) ?? '');
+  const rated = useLaneRates(form).flatMap(({ vehicleType: name }) =>
+    name
+      ? (COMMON_TRUCKS.find((truck) => nameKey(truck.name) === nameKey(name)) ?? { name })
+      : []
+  );
+  const suggested = uniqueBy<TruckKind>([...rated, ...COMMON_TRUCKS], ({ name }) =>
+    nameKey(name)
+  )
+    .filter(({ name }) => nameKey(name).includes(typed) && nameKey(name) !== typed)
+    .slice(0, MOST_SUGGESTED);
+  const choose = ({ name, capacityT }: TruckKind): void => {
+    const typedByHand = { shouldDirty: true, shouldValidate: true };
+    setValue('vehicleType', name, typedByHand);
+    if (capacityT) setValue('capacityT', capacityT, typedByHand);
+  };
+  return (
+    <Group title="Truck">
+      <Column>
+        <TextField
+          control={control}
+          name="vehicleType"
+          label="Vehicle type"
+          placeholder="Type or choose"
+          icon={Truck}
+          {...thenGoTo(form, 'capacityT')}
+        />
+        {suggested.length > 0 && (
+          <Row flexWrap="wrap" gap={8} paddingHorizontal={16} paddingBottom={12}>
+            {suggested.map((truck) => (
+              <Chip key={truck.name} label={truck.name} onPress={() => choose(truck)} />
+            ))}
+          </Row>
+        )}
+      </Column>
+      <NumberField
+        control={control}
+        name="capacityT"
+        label="Capacity"
+        unit="tonnes"
+        icon={Weight}
+        {...thenGoTo(form, 'freightPaise')}
+      />
+    </Group>
+  );
+}

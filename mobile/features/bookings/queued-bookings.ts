@@ -1,0 +1,116 @@
+import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { bookedFacts } from '@lorrybook/domain/bookings/facts';
+import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import type { Party } from '@lorrybook/domain/parties/calls';
+import { partyMatches } from '@lorrybook/domain/parties/matching';
+import { useMemo } from 'react';
+import { serverNowIso } from '@/api/clock';
+import { primeCall } from '@/api/queries';
+import { type Membership, useMe } from '@/api/session';
+import type { Job } from '@/outbox/job';
+import { submitJob, useJobsOf } from '@/outbox/jobs';
+import type { Named } from './form-values';
+
+type Display = Named & { consignor: Party; consignee: Party; savedAt: string };
+type BookingJob = Job<typeof bookingCalls.create, Display>;
+
+/** A booking in the outbox, in the shape of a stored one. Its number is empty. */
+export type QueuedBooking = ConsignmentDetail & { job: BookingJob };
+
+/** Books now, or queues the booking. Resolves to its number if the server gave one in time. */
+export async function submitBooking(
+  body: NewBooking,
+  named: Named
+): Promise<string | null> {
+  const outcome = await submitJob({
+    id: body.id,
+    call: bookingCalls.create,
+    input: { body },
+    label: `Booking for ${named.consignor?.name} to ${body.destCity}`,
+    line: 'bookings',
+    needs: [body.consignorId, body.consigneeId, body.payerId].flatMap((id) => id ?? []),
+    fix: { screen: 'BookingForm', params: { queuedId: body.id } },
+    display: { ...named, savedAt: serverNowIso() },
+  });
+  if (!outcome.sent) return null;
+  primeCall(bookingCalls.read, { params: { id: body.id } }, outcome.answer);
+  return outcome.answer.number;
+}
+
+const NOT_YET = {
+  flag: null,
+  flagReason: null,
+  partnerId: null,
+  partnerName: null,
+  partnerDocket: null,
+  tripId: null,
+  vehicleNo: null,
+  invoiceId: null,
+  lastLat: null,
+  lastLng: null,
+  lastCity: null,
+  lastSeenAt: null,
+  deliveredAt: null,
+};
+
+function asBooking(job: BookingJob, { company, member }: Membership): QueuedBooking {
+  const { id, advance: _, ...body } = job.input.body as NewBooking;
+  const { savedAt, ...named } = job.display;
+  const { originBranch } = named;
+  return {
+    ...bookedFacts(body, { company, originBranch }),
+    ...named,
+    ...NOT_YET,
+    job,
+    id,
+    companyId: company.id,
+    number: '',
+    version: 0,
+    status: 'booked',
+    consignorName: named.consignor.name,
+    consigneeName: named.consignee.name,
+    originBranchName: originBranch.name,
+    originCity: body.pickupCity || originBranch.city,
+    packages: body.packages.map((line) => ({ ...line, consignmentId: id })),
+    events: [],
+    createdBy: member.id,
+    createdAt: savedAt,
+    updatedAt: savedAt,
+  };
+}
+
+/** The bookings that data fetched at `dataUpdatedAt` lacks, newest first. */
+export function useQueuedBookings(dataUpdatedAt?: number): QueuedBooking[] {
+  const me = useMe();
+  const jobs = useJobsOf<typeof bookingCalls.create, Display>(
+    bookingCalls.create,
+    dataUpdatedAt
+  );
+  return useMemo(() => jobs.map((job) => asBooking(job, me)).reverse(), [jobs, me]);
+}
+
+/** One booking's job, whether or not it has been sent. */
+export function useQueuedBooking(id: string | undefined): QueuedBooking | undefined {
+  const me = useMe();
+  const job = useJobsOf<typeof bookingCalls.create, Display>(bookingCalls.create, 0).find(
+    (each) => each.id === id
+  );
+  return useMemo(() => job && asBooking(job, me), [job, me]);
+}
+
+/** The list's filters, applied to a booking that the server has not seen. */
+export function fitsQuery(
+  booking: ConsignmentDetail,
+  { q, type, status, branchId, partyId }: Partial<BookingQuery>
+): boolean {
+  const parties = [booking.consignor, booking.consignee];
+  return (
+    (!q || parties.some((party) => partyMatches(party, q))) &&
+    (!type || type === booking.type) &&
+    (!status || status === booking.status) &&
+    (!branchId || [booking.originBranchId, booking.destBranchId].includes(branchId)) &&
+    (!partyId || parties.some(({ id }) => id === partyId))
+  );
+}

@@ -1,0 +1,74 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { type LabelTarget, readLabel } from '@lorrybook/domain/bookings/tracking-link';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
+import { send } from '@/api/client';
+import { isOnline } from '@/api/connection';
+import { Unreachable } from '@/api/errors';
+import { primeCall, write } from '@/api/queries';
+import { savedItems } from '@/api/saved-items';
+import { unsentJobs } from '@/outbox/jobs';
+
+function targetOf(text: string): LabelTarget {
+  const target = readLabel(text);
+  if (target) return target;
+  throw new Refusal(
+    422,
+    'not_a_label',
+    'That is not a label or a consignment number like PUN-26-123.'
+  );
+}
+
+const isQueued = (target: LabelTarget): boolean =>
+  'id' in target && unsentJobs().some(({ id }) => id === target.id);
+
+async function fetchBooking(target: LabelTarget): Promise<Consignment> {
+  if ('number' in target) {
+    const { items } = await send(bookingCalls.list, { query: { q: target.number } });
+    const booking = items.find(({ number }) => number === target.number);
+    if (booking) return booking;
+    throw new Refusal(404, 'not_found', `No booking has the number ${target.number}.`);
+  }
+  const input = { params: target };
+  const booking = await send(bookingCalls.read, input).catch((error: unknown) => {
+    if (!(error instanceof Refusal && error.status === 404)) throw error;
+    throw new Refusal(
+      404,
+      'not_found',
+      'This label is another company’s, or its booking has not been sent yet.'
+    );
+  });
+  primeCall(bookingCalls.read, input, booking);
+  return booking;
+}
+
+/** The id of the booking to open. Offline, it is looked for among what the device has saved. */
+export async function bookingIdFor(text: string): Promise<string> {
+  const target = targetOf(text);
+  if (isOnline() && !isQueued(target)) return (await fetchBooking(target)).id;
+  if ('id' in target) return target.id;
+  const saved = savedItems<Consignment>(bookingCalls.list).find(
+    ({ number }) => number === target.number
+  );
+  if (!saved) throw new Unreachable('offline');
+  return saved.id;
+}
+
+export interface Loaded {
+  booking: Consignment;
+  /** Every package of a booking has the same code, so this is common and no fault. */
+  wasAboard: boolean;
+}
+
+export async function loadOntoTrip(tripId: string, text: string): Promise<Loaded> {
+  const booking = await fetchBooking(targetOf(text));
+  const wasAboard = booking.tripId === tripId;
+  if (!wasAboard) {
+    await write(tripCalls.load, {
+      params: { id: tripId },
+      body: { consignmentIds: [booking.id] },
+    });
+  }
+  return { booking, wasAboard };
+}

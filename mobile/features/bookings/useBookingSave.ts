@@ -1,0 +1,96 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import {
+  type ConsignmentDetail,
+  consignmentDetailSchema,
+} from '@lorrybook/domain/bookings/record';
+import { useState } from 'react';
+import { primeCall, write } from '@/api/queries';
+import { useMe } from '@/api/session';
+import { toastDone, useSubmit } from '@/components/kit';
+import { useNav } from '@/navigation/useNav';
+import { discardJob } from '@/outbox/jobs';
+import { type BookingFormState, valuesOf } from './form-values';
+import { submitBooking } from './queued-bookings';
+import { mergeEdits } from './stale-edit';
+
+export interface Conflict {
+  title: string;
+  message: string;
+}
+
+interface BookingSave {
+  submit: () => Promise<void>;
+  busy: boolean;
+  /** The stored booking that Save will change, if there is one. */
+  edited: ConsignmentDetail | undefined;
+  /** Why the last save was held back. */
+  conflict: Conflict | null;
+}
+
+/** Saves a new booking through the outbox, or an edit straight to the server. */
+export function useBookingSave(
+  form: BookingFormState,
+  opened: ConsignmentDetail | undefined,
+  isQueued: boolean
+): BookingSave {
+  const { company } = useMe();
+  const nav = useNav();
+  const [edited, setEdited] = useState(opened);
+  const [conflict, setConflict] = useState<Conflict | null>(null);
+
+  async function create(body: NewBooking): Promise<void> {
+    const number = await submitBooking(body, form.getValues('named'));
+    toastDone(number ? `Booked ${number}` : 'Saved on this device');
+    if (isQueued) nav.finish();
+    else nav.replace('BookingDetail', { id: body.id });
+  }
+
+  async function update(
+    { id, advance: _, ...body }: NewBooking,
+    version: number
+  ): Promise<void> {
+    const params = { id };
+    const saved = await write(bookingCalls.update, {
+      params,
+      body: { ...body, version },
+    });
+    primeCall(bookingCalls.read, { params }, saved);
+    toastDone('Changes saved');
+    nav.finish();
+  }
+
+  /** The form goes on as an edit of what is stored now, and loses nothing that was typed. */
+  async function catchUp(stored: ConsignmentDetail): Promise<void> {
+    setEdited(stored);
+    if (!edited) {
+      await discardJob(stored.id);
+      setConflict({
+        title: `Already booked as ${stored.number}`,
+        message: 'It reached the office before this change did. Save again to edit it.',
+      });
+      return;
+    }
+    const [base, theirs] = [valuesOf(company, edited), valuesOf(company, stored)];
+    const { values, changes } = mergeEdits(
+      { base, mine: form.getValues(), theirs },
+      company.customFields
+    );
+    form.reset(values, { keepDefaultValues: true });
+    setConflict({
+      title: 'Someone else changed this booking',
+      message: [...changes, 'Check the form, then save again.'].join('\n'),
+    });
+  }
+
+  const { submit, busy } = useSubmit(form, async (body) => {
+    try {
+      await (edited ? update(body, edited.version) : create(body));
+    } catch (error) {
+      if (!(error instanceof Refusal && error.extras.stored)) throw error;
+      await catchUp(consignmentDetailSchema.parse(error.extras.stored));
+    }
+  });
+  return { submit, busy, edited, conflict };
+}
