@@ -5,7 +5,15 @@ import { companyCalls } from '@lorrybook/domain/company/calls';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { beforeEach, expect, test } from 'vitest';
 import { Firm } from '../server/src/testing/firm';
-import { button, field, fillParcel, openNewBooking, pick, printed, shown } from './support/counter';
+import {
+  button,
+  field,
+  fillParcel,
+  openNewBooking,
+  pick,
+  printed,
+  shown,
+} from './support/counter';
 import { openStage, snap } from './support/stage';
 
 const stage = await openStage();
@@ -15,7 +23,8 @@ beforeEach(async () => {
   firm = await Firm.open(stage.server);
 });
 
-const bookings = async () => (await firm.admin.send(bookingCalls.list, { query: {} })).items;
+const bookings = async () =>
+  (await firm.admin.send(bookingCalls.list, { query: {} })).items;
 const save = async (page, number = 'PUN-26-000001') => {
   await button(page, 'Save').click();
   await page.getByRole('heading', { name: number }).waitFor();
@@ -33,7 +42,9 @@ test('acceptance 2: a parcel of 3 × 10 kg is booked as PUN-26-000001, with its 
   await fillParcel(page);
   await field(page, 'Freight').fill('1,000');
   await field(page, 'Loading').fill('50.50');
-  await expect.poll(() => totals(page)).toMatch(/₹1,050.50\s+₹1,103.03 with GST\s+3 packages · 30 kg/);
+  await expect
+    .poll(() => totals(page))
+    .toMatch(/₹1,050.50\s+₹1,103.03 with GST\s+3 packages · 30 kg/);
   await snap(page, 'form-filled');
 
   expect(await save(page)).toMatchObject({
@@ -66,12 +77,20 @@ test('acceptance 3: a weight of 0 blocks Save, with the error on the weight fiel
 });
 
 test('an empty form names all that is missing, and asks before typed text is lost', async () => {
-  const page = await stage.signIn(firm.admin.email, { viewport: { width: 360, height: 640 }, colorScheme: 'light' });
+  const page = await stage.signIn(firm.admin.email, {
+    viewport: { width: 360, height: 640 },
+    colorScheme: 'light',
+  });
   await openNewBooking(page);
   await button(page, 'Save').click();
   await expect
     .poll(() => page.getByRole('alert').allInnerTexts())
-    .toEqual(['Choose the consignor', 'Choose the consignee', 'Enter the destination', 'Enter the weight']);
+    .toEqual([
+      'Choose the consignor',
+      'Choose the consignee',
+      'Enter the destination',
+      'Enter the weight',
+    ]);
   await snap(page, 'form-errors-small');
   await field(page, 'Description').fill('Bearings');
   await button(page, 'Back').click();
@@ -81,23 +100,41 @@ test('an empty form names all that is missing, and asks before typed text is los
 });
 
 test('a repeat customer’s parcel takes at most 10 taps besides typing', async () => {
-  await Promise.all(Array.from({ length: 30 }, (_, n) => firm.addParty({ name: `Agarwal ${n}` })));
+  await Promise.all(
+    Array.from({ length: 30 }, (_, n) => firm.addParty({ name: `Agarwal ${n}` }))
+  );
   await firm.book();
   const page = await stage.signIn(firm.admin.email);
-  await page.evaluate('window.taps = 0; addEventListener("pointerdown", () => window.taps++, true)');
+  await page.evaluate(
+    'window.taps = 0; addEventListener("pointerdown", () => window.taps++, true)'
+  );
   await openNewBooking(page);
-  for (const [row, party] of [['Consignor', /^Deccan/], ['Consignee', /^Konkan/]] as const) {
+  for (const [row, party] of [
+    ['Consignor', /^Deccan/],
+    ['Consignee', /^Konkan/],
+  ] as const) {
     await button(page, new RegExp(`^${row}`)).click();
-    const options = page.getByRole('dialog').getByRole('button').filter({ hasText: ' · ' });
+    const options = page
+      .getByRole('dialog')
+      .getByRole('button')
+      .filter({ hasText: ' · ' });
     await expect.poll(() => options.first().innerText()).toMatch(party);
     await snap(page, `picker-${row}`);
     await options.first().click();
   }
-  for (const [name, text] of Object.entries({ Count: '4', 'Weight of each': '12', Description: 'Gears', Freight: '900' })) {
+  for (const [name, text] of Object.entries({
+    Count: '4',
+    'Weight of each': '12',
+    Description: 'Gears',
+    Freight: '900',
+  })) {
     await field(page, name).click();
     await page.keyboard.type(text);
   }
-  expect(await save(page, 'PUN-26-000002')).toMatchObject({ weightKg: 48, freightPaise: 90_000 });
+  expect(await save(page, 'PUN-26-000002')).toMatchObject({
+    weightKg: 48,
+    freightPaise: 90_000,
+  });
   expect(await page.evaluate('window.taps')).toBeLessThanOrEqual(10);
 });
 
@@ -114,7 +151,10 @@ test('a clerk at a desk books with the keyboard alone', async () => {
   };
   await tabTo(button(page, 'New Booking').first());
   await keyboard.press('Enter');
-  for (const [row, typed] of [['Consignor', 'decc'], ['Consignee', '91234']]) {
+  for (const [row, typed] of [
+    ['Consignor', 'decc'],
+    ['Consignee', '91234'],
+  ]) {
     await tabTo(button(page, new RegExp(`^${row}`)));
     await keyboard.press('Enter');
     await page.getByRole('dialog').locator('input:focus').waitFor();
@@ -130,7 +170,12 @@ test('a clerk at a desk books with the keyboard alone', async () => {
   await keyboard.type('750\n');
   await page.getByRole('heading', { name: 'PUN-26-000001' }).waitFor();
   expect(await bookings()).toMatchObject([
-    { consigneeName: 'Konkan Hardware', weightKg: 30, declaredValuePaise: 800_000, freightPaise: 75_000 },
+    {
+      consigneeName: 'Konkan Hardware',
+      weightKg: 30,
+      declaredValuePaise: 800_000,
+      freightPaise: 75_000,
+    },
   ]);
   await snap(page, 'detail-desk');
 });
@@ -153,7 +198,9 @@ test('an FTL booking takes a new party, a third-party payer and every rare field
   await button(page, /^Destination\s*Nashik\s*Maharashtra/).waitFor();
 
   await button(page, 'Save').click();
-  await expect.poll(() => page.getByRole('alert').allInnerTexts()).toEqual(['Enter the vehicle type', 'Enter the capacity']);
+  await expect
+    .poll(() => page.getByRole('alert').allInnerTexts())
+    .toEqual(['Enter the vehicle type', 'Enter the capacity']);
   await snap(page, 'form-ftl');
   await button(page, '32 ft container').click();
   await field(page, 'Agreed freight').fill('1,25,000');
@@ -171,7 +218,12 @@ test('an FTL booking takes a new party, a third-party payer and every rare field
     vehicleType: '32 ft container',
     capacityT: 9,
     packages: [],
-    consignee: { name: 'श्री गणेश ट्रेडर्स', phone: '9822011223', city: 'Nashik', stateCode: '27' },
+    consignee: {
+      name: 'श्री गणेश ट्रेडर्स',
+      phone: '9822011223',
+      city: 'Nashik',
+      stateCode: '27',
+    },
     payerId: broker.id,
     freightTerms: 'to_pay',
     freightPaise: 12_500_000,
@@ -200,15 +252,24 @@ test('Paid terms offer the full amount with GST, and it follows the charges unti
   await snap(page, 'form-paid');
 
   const { id } = await save(page);
-  expect(await firm.admin.send(billingCalls.ofConsignment, { params: { id } })).toMatchObject({
+  expect(
+    await firm.admin.send(billingCalls.ofConsignment, { params: { id } })
+  ).toMatchObject({
     receipts: [{ amountPaise: 50_000, method: 'upi' }],
   });
   await button(page, 'Lorry receipt').click();
-  await expect.poll(() => printed(page).textContent()).toContain('Left to collect₹550.00');
+  await expect
+    .poll(() => printed(page).textContent())
+    .toContain('Left to collect₹550.00');
 });
 
 test('Book again keeps the parties, goods and charges, and drops what belonged to that day', async () => {
-  const first = await firm.book({ pickupDate: '2026-12-01', ewayBillNo: '181234567890', remark: 'Fragile', loadingPaise: 5_000 });
+  const first = await firm.book({
+    pickupDate: '2026-12-01',
+    ewayBillNo: '181234567890',
+    remark: 'Fragile',
+    loadingPaise: 5_000,
+  });
   const page = await stage.signIn(firm.admin.email);
   await page.goto(`/app/bookings/${first.id}`);
   await button(page, 'Book again').click();
@@ -236,12 +297,19 @@ test('a failed edit stays filled with Retry, and a stale one shows what changed 
   expect(await field(page, 'Count').inputValue()).toBe('5');
   await snap(page, 'form-retry');
 
-  await firm.admin.send(bookingCalls.update, { params: { id }, body: { ...body, freightPaise: 120_000, version: 1 } });
+  await firm.admin.send(bookingCalls.update, {
+    params: { id },
+    body: { ...body, freightPaise: 120_000, version: 1 },
+  });
   await button(page, 'Retry').click();
   await shown(page, 'Freight: ₹1,000 → ₹1,200').waitFor();
   expect(await field(page, 'Count').inputValue()).toBe('5');
   await snap(page, 'form-stale');
-  expect(await save(page)).toMatchObject({ packageCount: 5, freightPaise: 120_000, version: 3 });
+  expect(await save(page)).toMatchObject({
+    packageCount: 5,
+    freightPaise: 120_000,
+    version: 3,
+  });
 });
 
 test('custom fields show on the form, the detail and the lorry receipt', async () => {
@@ -250,7 +318,9 @@ test('custom fields show on the form, the detail and the lorry receipt', async (
     { key: 'pallets', label: 'Pallets', type: 'number' },
     { key: 'gate', label: 'Gate pass date', type: 'date' },
   ] as const;
-  await firm.admin.send(companyCalls.update, { body: { customFields: [...customFields] } });
+  await firm.admin.send(companyCalls.update, {
+    body: { customFields: [...customFields] },
+  });
   const page = await stage.signIn(firm.admin.email);
   await openNewBooking(page);
   await fillParcel(page);
@@ -261,10 +331,16 @@ test('custom fields show on the form, the detail and the lorry receipt', async (
   expect(await page.getByRole('alert').innerText()).toBe('Enter a number');
   await field(page, 'Pallets').fill('2');
 
-  expect((await save(page)).custom).toEqual({ po: 'PO/881', pallets: 2, gate: '2027-01-08' });
+  expect((await save(page)).custom).toEqual({
+    po: 'PO/881',
+    pallets: 2,
+    gate: '2027-01-08',
+  });
   await shown(page, 'PO/881').waitFor();
   await button(page, 'Lorry receipt').click();
-  await expect.poll(() => printed(page).textContent()).toMatch(/PO numberPO\/881.*Gate pass date8 Jan 2027/s);
+  await expect
+    .poll(() => printed(page).textContent())
+    .toMatch(/PO numberPO\/881.*Gate pass date8 Jan 2027/s);
 });
 
 test('goods over ₹50,000 bring up the e-way bill, which can be added and extended later', async () => {
@@ -289,7 +365,9 @@ test('goods over ₹50,000 bring up the e-way bill, which can be added and exten
   await button(page, 'Save').click();
   await shown(page, 'E-way bill lapses').waitFor({ state: 'hidden' });
   await button(page, 'Lorry receipt').click();
-  await expect.poll(() => printed(page).textContent()).toMatch(/1812 3456 7890.*12 Jan 2027/s);
+  await expect
+    .poll(() => printed(page).textContent())
+    .toMatch(/1812 3456 7890.*12 Jan 2027/s);
 });
 
 test('a delivery within one city books like any other', async () => {

@@ -16,11 +16,20 @@ export async function openNewBooking(page: Page): Promise<void> {
 }
 
 /** Opens a picker's row and taps the option that starts with `option`. */
-export async function pick(page: Page, row: string, option: string, typed?: string): Promise<void> {
-  await button(page, new RegExp(`^${row}`)).last().click();
+export async function pick(
+  page: Page,
+  row: string,
+  option: string,
+  typed?: string
+): Promise<void> {
+  await button(page, new RegExp(`^${row}`))
+    .last()
+    .click();
   const sheet = page.getByRole('dialog', { name: row, exact: true });
   if (typed) await sheet.getByRole('searchbox').fill(typed);
-  await button(sheet, new RegExp(`^${option}`)).first().click();
+  await button(sheet, new RegExp(`^${option}`))
+    .first()
+    .click();
   await sheet.waitFor({ state: 'hidden' });
 }
 
