@@ -1,4 +1,5 @@
 import type { InvoiceDetail, InvoiceLine } from '../invoices/record';
+import { sumOf } from '../lists';
 import { formatRupees } from '../money';
 import { formatDay } from '../time';
 import { countOf, formatKg } from '../words';
@@ -54,12 +55,10 @@ export const LINES_STYLE = `
 /** One row a consignment. `name` is repeated with the headings, so a loose page can be placed. */
 export function linesTable({ lines, sac }: InvoiceDetail, name: string): Html {
   const money = moneyColumns(lines);
-  const sumOf = (key: MoneyColumn[1]): number =>
-    lines.reduce((sum, line) => sum + line[key], 0);
   return html`<table class="ruled consignments"><thead>
 <tr class="running"><th colspan="${TEXT_COLUMN_COUNT + money.length}"><div class="spread"><span>Transport of goods by road, <b>SAC ${sac}</b></span><span>${name}</span></div></th></tr>
 <tr><th class="figure">#</th><th class="whole">LR no. and date</th><th class="parties">Consignor and consignee</th><th class="route">Route and vehicle</th><th class="goods">Goods and gross weight</th>
 ${money.map(([heading]) => html`<th class="figure">${heading} ₹</th>`)}</tr>
 </thead>${lines.map((line, index) => lineRows(line, index, money))}
-<tbody class="sum"><tr><td colspan="${TEXT_COLUMN_COUNT}">${countOf(lines.length, 'consignment')}</td>${money.map(([, key]) => figure(sumOf(key)))}</tr></tbody></table>`;
+<tbody class="sum"><tr><td colspan="${TEXT_COLUMN_COUNT}">${countOf(lines.length, 'consignment')}</td>${money.map(([, key]) => figure(sumOf(lines, (line) => line[key])))}</tr></tbody></table>`;
 }

@@ -5,6 +5,7 @@ import {
   type StatementEntry,
 } from '../invoices/account-calls';
 import { METHOD_LABELS } from '../invoices/record';
+import { sumOf } from '../lists';
 import { formatRupees } from '../money';
 import type { Party } from '../parties/calls';
 import { type Day, formatDay } from '../time';
@@ -58,9 +59,7 @@ export function statementPaper(statement: PrintedStatement): Paper {
     statement;
   const period = `${from ? `${formatDay(from)} to` : 'Up to'} ${formatDay(to)}`;
   const sideTotal = (sign: 1 | -1): string =>
-    formatRupees(
-      items.reduce((sum, entry) => sum + Math.max(sign * entry.amountPaise, 0), 0)
-    );
+    formatRupees(sumOf(items, (entry) => Math.max(sign * entry.amountPaise, 0)));
   const body = html`${letterhead(company, 'Statement', 'of account')}
 ${addressPanel('Account of', party, [
   ['Period', period],

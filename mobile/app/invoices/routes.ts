@@ -1,11 +1,19 @@
-import { BlankScreen } from '@/navigation/BlankScreen';
+import type { InvoiceStart } from '@/features/invoices/useInvoiceChoice';
 import type { Routes } from '@/navigation/route';
+import { AgeingScreen } from './AgeingScreen';
+import { InvoiceDetailScreen } from './InvoiceDetailScreen';
+import { InvoiceFormScreen } from './InvoiceFormScreen';
+import { InvoicesScreen } from './InvoicesScreen';
+import { MonthEndScreen } from './MonthEndScreen';
+import { StatementScreen } from './StatementScreen';
+import { TaxSettingsScreen } from './TaxSettingsScreen';
+import { UnbilledScreen } from './UnbilledScreen';
 
 export type InvoiceParams = {
   Invoices: undefined;
   InvoiceDetail: { id: string };
-  InvoiceForm: { consignmentIds: string[] };
-  Unbilled: undefined;
+  InvoiceForm: InvoiceStart;
+  Unbilled: { upTo?: string } | undefined;
   Ageing: undefined;
   Statement: { partyId: string };
   MonthEnd: undefined;
@@ -13,30 +21,45 @@ export type InvoiceParams = {
 };
 
 export const invoiceRoutes: Routes<InvoiceParams> = {
-  Invoices: { screen: BlankScreen, path: 'invoices', tab: 'Invoices', access: 'staff' },
+  Invoices: {
+    screen: InvoicesScreen,
+    path: 'invoices',
+    tab: 'Invoices',
+    access: 'staff',
+  },
   InvoiceDetail: {
-    screen: BlankScreen,
+    screen: InvoiceDetailScreen,
     path: 'invoices/:id',
     tab: 'Invoices',
     access: 'staff',
   },
   InvoiceForm: {
-    screen: BlankScreen,
+    screen: InvoiceFormScreen,
     path: 'invoices/new',
     tab: 'Invoices',
     access: 'staff',
   },
-  Unbilled: { screen: BlankScreen, path: 'unbilled', tab: 'Invoices', access: 'staff' },
-  Ageing: { screen: BlankScreen, path: 'ageing', tab: 'Invoices', access: 'staff' },
+  Unbilled: {
+    screen: UnbilledScreen,
+    path: 'unbilled',
+    tab: 'Invoices',
+    access: 'staff',
+  },
+  Ageing: { screen: AgeingScreen, path: 'ageing', tab: 'Invoices', access: 'staff' },
   Statement: {
-    screen: BlankScreen,
+    screen: StatementScreen,
     path: 'statement/:partyId',
     tab: 'Invoices',
     access: 'staff',
   },
-  MonthEnd: { screen: BlankScreen, path: 'month-end', tab: 'Invoices', access: 'staff' },
+  MonthEnd: {
+    screen: MonthEndScreen,
+    path: 'month-end',
+    tab: 'Invoices',
+    access: 'staff',
+  },
   TaxSettings: {
-    screen: BlankScreen,
+    screen: TaxSettingsScreen,
     path: 'settings/tax',
     tab: 'More',
     access: 'admin',

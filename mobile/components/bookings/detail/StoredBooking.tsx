@@ -9,6 +9,7 @@ import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
+import { BookingBilling } from '@/components/invoices/BookingBilling';
 import { Banner, Button, Pill, Screen, useAction } from '@/components/kit';
 import { BookingPartner } from '@/components/office/BookingPartner';
 import { shareTracking } from '@/features/bookings/share-tracking';
@@ -78,6 +79,7 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
       <Timeline events={booking.events} />
       <BookingGoods booking={booking} />
       <BookingCharges booking={booking} />
+      <BookingBilling booking={booking} />
       <BookingDetails
         booking={booking}
         onEwayBill={EWAY_DONE_STATUSES.includes(status) ? undefined : editBill}

@@ -1,0 +1,108 @@
+import { CircleCheck } from '@icons/CircleCheck';
+import { Download } from '@icons/Download';
+import { accountCalls, type PartyAgeing } from '@lorrybook/domain/invoices/account-calls';
+import { formatRupees } from '@lorrybook/domain/money';
+import { formatDay } from '@lorrybook/domain/time';
+import type { ReactNode } from 'react';
+import { serverToday } from '@/api/clock';
+import { useCall, usePages } from '@/api/queries';
+import { refreshEverything } from '@/api/refresh';
+import { AgeingBands } from '@/components/invoices/AgeingBands';
+import { BigAmount } from '@/components/invoices/InvoiceHeadline';
+import { MoneyLine } from '@/components/invoices/Totals';
+import {
+  Caption,
+  Card,
+  PagedList,
+  Pill,
+  Row,
+  Screen,
+  SearchBox,
+  Strong,
+  useAction,
+} from '@/components/kit';
+import { shareAgeingCsv } from '@/features/invoices/exports';
+import { useSearch } from '@/hooks/useSearch';
+import { useNav } from '@/navigation/useNav';
+
+function DebtorCard({
+  party,
+  onPress,
+}: {
+  party: PartyAgeing;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Card onPress={onPress}>
+      <Row justifyContent="space-between" gap={12}>
+        <Strong numberOfLines={1}>{party.partyName}</Strong>
+        <Strong flexShrink={0}>{formatRupees(party.outstandingPaise)}</Strong>
+      </Row>
+      <AgeingBands brief ageing={party} />
+      {party.excessPaise > 0 && (
+        <MoneyLine minor label="Paid in excess" paise={-party.excessPaise} />
+      )}
+    </Card>
+  );
+}
+
+export function AgeingScreen(): ReactNode {
+  const nav = useNav();
+  const search = useSearch();
+  const parties = usePages(
+    accountCalls.ageing,
+    { query: { q: search.q } },
+    { keepPrevious: true }
+  );
+  const total = useCall(accountCalls.ageingTotal, {}).data;
+  const csv = useAction(shareAgeingCsv);
+  const isOwed = total !== undefined && total.outstandingPaise > 0;
+  return (
+    <Screen
+      title="Ageing"
+      subtitle={`On ${formatDay(serverToday())}`}
+      body="list"
+      actions={
+        isOwed && (
+          <Pill
+            icon={Download}
+            label="Export as CSV"
+            disabled={csv.busy}
+            onPress={csv.run}
+          />
+        )
+      }
+      toolbar={
+        <SearchBox label="Search parties" value={search.text} onChange={search.setText} />
+      }
+    >
+      <PagedList
+        source={{ ...parties, refetch: refreshEverything }}
+        keyOf={({ partyId }) => partyId}
+        headingOf={() => 'Largest debt first'}
+        renderItem={(party) => (
+          <DebtorCard
+            party={party}
+            onPress={() => nav.go('Statement', { partyId: party.partyId })}
+          />
+        )}
+        header={
+          isOwed &&
+          !search.q && (
+            <Card role="group" aria-label="All parties" gap={4} padding={16}>
+              <Caption>Outstanding</Caption>
+              <BigAmount paise={total.outstandingPaise} />
+              <AgeingBands ageing={total} />
+            </Card>
+          )
+        }
+        empty={{
+          icon: CircleCheck,
+          title: 'Nobody owes you',
+          message: 'Unpaid invoices show here by how late they are.',
+        }}
+        onClearFilters={search.q ? () => search.setText('') : undefined}
+      />
+    </Screen>
+  );
+}

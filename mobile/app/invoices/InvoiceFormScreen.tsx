@@ -1,0 +1,143 @@
+import { PackageCheck } from '@icons/PackageCheck';
+import { MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
+import { formatRupees } from '@lorrybook/domain/money';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { v4 } from 'uuid';
+import { createInvoice } from '@/api/invoices';
+import { CandidateCard } from '@/components/invoices/CandidateCard';
+import { InvoiceReview } from '@/components/invoices/InvoiceReview';
+import { OfflineNote } from '@/components/invoices/OfflineNote';
+import {
+  Banner,
+  Body,
+  Button,
+  Heading,
+  PagedList,
+  Row,
+  Screen,
+  toastDone,
+  useAction,
+} from '@/components/kit';
+import { mostForOneInvoice } from '@/features/invoices/invoice-choice';
+import {
+  type InvoiceChoice,
+  type InvoiceStart,
+  useInvoiceChoice,
+} from '@/features/invoices/useInvoiceChoice';
+import { messageOf } from '@/lib/errors';
+import { useNav } from '@/navigation/useNav';
+
+function Opening({ choice }: { choice: InvoiceChoice }): ReactNode {
+  const { preview, candidates, chosenIds } = choice;
+  const most = mostForOneInvoice(candidates.items, choice.placeOfSupply);
+  const hasAll = chosenIds.length >= most.length;
+  return (
+    <>
+      {preview.error && (
+        <Banner
+          tone="fault"
+          title="Could not work out the totals"
+          message={messageOf(preview.error)}
+          action={{ label: 'Retry', onPress: preview.refetch }}
+        />
+      )}
+      {preview.data && <InvoiceReview preview={preview.data} choice={choice} />}
+      {chosenIds.length >= MAX_INVOICE_LINES && (
+        <Banner
+          title={`An invoice holds ${MAX_INVOICE_LINES} consignments`}
+          message="Any others stay unbilled, ready for the next one."
+        />
+      )}
+      <Row justifyContent="space-between" minHeight={44} marginBottom={-8}>
+        <Heading aria-level={2}>Consignments</Heading>
+        {candidates.items.length > 1 && (
+          <Button
+            kind="plain"
+            size="small"
+            label={hasAll ? 'Clear' : `Select all ${most.length}`}
+            onPress={() => choice.choose(hasAll ? [] : most)}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNode {
+  const nav = useNav();
+  const [asDraft, setAsDraft] = useState(false);
+  const { chosenIds: consignmentIds, treatment } = choice;
+  const preview = choice.isCurrent ? choice.preview.data : undefined;
+  const save = useAction(async (draft: boolean) => {
+    if (!preview) return;
+    setAsDraft(draft);
+    const { partyId } = preview;
+    const { number } = await createInvoice({
+      id,
+      partyId,
+      consignmentIds,
+      treatment,
+      draft,
+    });
+    toastDone(number ? `${number} issued` : 'Draft saved');
+    nav.replace('InvoiceDetail', { id });
+  });
+  return (
+    <>
+      <OfflineNote />
+      <Row justifyContent="space-between" gap={12}>
+        <Body color="$inkSoft">{countOf(consignmentIds.length, 'consignment')}</Body>
+        <Heading role={undefined}>
+          {preview ? formatRupees(preview.totalPaise) : '—'}
+        </Heading>
+      </Row>
+      <Row gap={8} flexWrap="wrap">
+        <Button
+          grow
+          kind="secondary"
+          label="Save as draft"
+          disabled={!preview}
+          busy={save.busy && asDraft}
+          onPress={() => save.run(true)}
+        />
+        <Button
+          grow
+          label="Create Invoice"
+          disabled={preview?.obstacle !== null}
+          busy={save.busy && !asDraft}
+          onPress={() => save.run(false)}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function InvoiceFormScreen(start: InvoiceStart): ReactNode {
+  const nav = useNav();
+  const [id] = useState(() => v4());
+  const choice = useInvoiceChoice(start);
+  const hasAny = choice.candidates.items.length > 0;
+  return (
+    <Screen
+      title="New invoice"
+      body="list"
+      footer={hasAny && <Saving id={id} choice={choice} />}
+    >
+      <PagedList
+        source={choice.candidates}
+        keyOf={(candidate) => candidate.id}
+        renderItem={(candidate) => (
+          <CandidateCard candidate={candidate} choice={choice} />
+        )}
+        header={hasAny && <Opening choice={choice} />}
+        empty={{
+          icon: PackageCheck,
+          title: 'Nothing to invoice',
+          message: 'This payer has no unbilled consignments.',
+          action: { label: 'Go back', kind: 'secondary', onPress: nav.back },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,185 @@
+import { CalendarX } from '@icons/CalendarX';
+import { ChevronLeft } from '@icons/ChevronLeft';
+import { ChevronRight } from '@icons/ChevronRight';
+import { Download } from '@icons/Download';
+import { TriangleAlert } from '@icons/TriangleAlert';
+import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
+import {
+  MONTH_FILE_LABELS,
+  type MonthFile,
+  type MonthSummary,
+  monthEndCalls,
+} from '@lorrybook/domain/invoices/month-end-calls';
+import { formatRupees } from '@lorrybook/domain/money';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { serverToday } from '@/api/clock';
+import { useCall } from '@/api/queries';
+import { MoneyLine } from '@/components/invoices/Totals';
+import {
+  Banner,
+  Button,
+  Caption,
+  Card,
+  Divider,
+  EmptyState,
+  Group,
+  Heading,
+  LinkRow,
+  Loaded,
+  Pill,
+  Row,
+  Screen,
+  useAction,
+} from '@/components/kit';
+import { shareMonthFile, shareMonthZip } from '@/features/invoices/month-files';
+import {
+  addMonths,
+  formatMonth,
+  type Month,
+  monthOf,
+  monthPeriod,
+} from '@/features/invoices/periods';
+import { useNav } from '@/navigation/useNav';
+
+function MonthTotals({ summary }: { summary: MonthSummary }): ReactNode {
+  const counts = [
+    countOf(summary.invoiceCount, 'invoice'),
+    summary.creditNoteCount > 0 &&
+      `less ${countOf(summary.creditNoteCount, 'credit note')}`,
+    summary.voidCount > 0 && `not counting ${summary.voidCount} void`,
+  ];
+  return (
+    <Card role="group" aria-label="Totals" gap={6}>
+      <MoneyLine label="Sales before GST" paise={summary.subtotalPaise} />
+      <MoneyLine label="GST charged" paise={summary.taxPaise} />
+      <MoneyLine minor label="CGST" paise={summary.cgstPaise} />
+      <MoneyLine minor label="SGST or UTGST" paise={summary.sgstPaise} />
+      <MoneyLine minor label="IGST" paise={summary.igstPaise} />
+      {summary.roundOffPaise !== 0 && (
+        <MoneyLine minor label="Round off" paise={summary.roundOffPaise} />
+      )}
+      <Divider marginVertical={4} />
+      <MoneyLine strong label="Total" paise={summary.totalPaise} />
+      <Caption>{counts.filter(Boolean).join(', ')}</Caption>
+    </Card>
+  );
+}
+
+function MonthFiles({
+  month,
+  files,
+}: {
+  month: Month;
+  files: MonthSummary['files'];
+}): ReactNode {
+  const share = useAction((file: MonthFile) => shareMonthFile(month, file));
+  const rowOf = ({ file, rowCount }: MonthSummary['files'][number]): ReactNode => (
+    <LinkRow
+      key={file}
+      label={MONTH_FILE_LABELS[file]}
+      detail={`${file === 'register' ? 'For a spreadsheet' : file} · ${countOf(rowCount, 'row')}`}
+      disabled={share.busy}
+      trailing={<Download size={20} color="$marigold" />}
+      onPress={() => share.run(file)}
+    />
+  );
+  return (
+    <>
+      <Group>{files.filter(({ file }) => file === 'register').map(rowOf)}</Group>
+      <Group
+        title="GSTR-1"
+        note="Import each file into its section of the GST offline tool. A section with nothing to report has no file."
+      >
+        {files.filter(({ file }) => file !== 'register').map(rowOf)}
+      </Group>
+    </>
+  );
+}
+
+function StillUnbilled({ month }: { month: Month }): ReactNode {
+  const nav = useNav();
+  const upTo = monthPeriod(month).to;
+  const unbilled = useCall(billingCalls.total, { query: { upTo } }).data;
+  if (!unbilled?.consignmentCount) return null;
+  return (
+    <Banner
+      title={`${countOf(unbilled.consignmentCount, 'consignment')} still unbilled`}
+      message={`${formatRupees(unbilled.subtotalPaise)} before GST. An invoice counts in the month of its issue.`}
+      action={{ label: 'Bill', onPress: () => nav.go('Unbilled', { upTo }) }}
+    />
+  );
+}
+
+export function MonthEndScreen(): ReactNode {
+  const thisMonth = monthOf(serverToday());
+  const [month, setMonth] = useState(thisMonth);
+  const query = useCall(monthEndCalls.summary, { params: { month } });
+  const files = query.data?.files.filter(({ rowCount }) => rowCount > 0) ?? [];
+  const zip = useAction(() =>
+    shareMonthZip(
+      month,
+      files.map(({ file }) => file)
+    )
+  );
+  return (
+    <Screen
+      title="Month end"
+      onRefresh={query.refetch}
+      toolbar={
+        <Row justifyContent="space-between" backgroundColor="$card" borderRadius="$pill">
+          <Pill
+            kind="plain"
+            icon={ChevronLeft}
+            label="Earlier month"
+            onPress={() => setMonth(addMonths(month, -1))}
+          />
+          <Heading aria-level={2}>{formatMonth(month)}</Heading>
+          <Pill
+            kind="plain"
+            icon={ChevronRight}
+            label="Later month"
+            disabled={month === thisMonth}
+            onPress={() => setMonth(addMonths(month, 1))}
+          />
+        </Row>
+      }
+      footer={
+        files.length > 0 && (
+          <Button
+            icon={Download}
+            label="Export all as zip"
+            busy={zip.busy}
+            onPress={zip.run}
+          />
+        )
+      }
+    >
+      <StillUnbilled month={month} />
+      <Loaded query={query}>
+        {(summary) =>
+          files.length === 0 ? (
+            <EmptyState
+              icon={CalendarX}
+              title="Nothing issued this month"
+              message="The sales register and GSTR-1 files appear with the month’s first invoice."
+            />
+          ) : (
+            <>
+              {summary.warnings.map((warning) => (
+                <Banner
+                  key={warning}
+                  icon={TriangleAlert}
+                  title="Check before filing"
+                  message={warning}
+                />
+              ))}
+              <MonthTotals summary={summary} />
+              <MonthFiles month={month} files={files} />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,146 @@
+import { ListFilter } from '@icons/ListFilter';
+import { PackageCheck } from '@icons/PackageCheck';
+import {
+  billingCalls,
+  type UnbilledFilter,
+  type UnbilledPayer,
+} from '@lorrybook/domain/invoices/billing-calls';
+import { formatRupees } from '@lorrybook/domain/money';
+import { formatDay } from '@lorrybook/domain/time';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { useCall, usePages } from '@/api/queries';
+import { refreshEverything } from '@/api/refresh';
+import { BillEveryoneSheet } from '@/components/invoices/BillEveryoneSheet';
+import {
+  describeUnbilled,
+  UnbilledFilterSheet,
+} from '@/components/invoices/UnbilledFilterSheet';
+import {
+  Button,
+  Caption,
+  Card,
+  PagedList,
+  Pill,
+  Row,
+  Screen,
+  SearchBox,
+  Strong,
+  SummaryCards,
+} from '@/components/kit';
+import { useSearch } from '@/hooks/useSearch';
+import { useNav } from '@/navigation/useNav';
+
+function PayerCard({
+  payer,
+  onPress,
+}: {
+  payer: UnbilledPayer;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Card gap={2} onPress={onPress}>
+      <Row justifyContent="space-between" gap={12}>
+        <Strong numberOfLines={1}>{payer.partyName}</Strong>
+        <Strong flexShrink={0}>{formatRupees(payer.subtotalPaise)}</Strong>
+      </Row>
+      <Caption>
+        {countOf(payer.consignmentCount, 'consignment')} since{' '}
+        {formatDay(payer.oldestPickupDate)}
+      </Caption>
+    </Card>
+  );
+}
+
+export function UnbilledScreen({ upTo }: Pick<UnbilledFilter, 'upTo'>): ReactNode {
+  const nav = useNav();
+  const search = useSearch();
+  const [filter, setFilter] = useState<UnbilledFilter>({ upTo });
+  const [sheet, setSheet] = useState<'filter' | 'bill' | null>(null);
+  const payers = usePages(
+    billingCalls.payers,
+    { query: { ...filter, q: search.q } },
+    { keepPrevious: true }
+  );
+  const total = useCall(billingCalls.total, { query: filter }).data;
+
+  const filterCount = Object.values(filter).filter(Boolean).length;
+  // Under a search, "everyone" could be taken to mean just those who are listed.
+  const everyone = total?.consignmentCount && !search.q ? total : undefined;
+  const close = (): void => setSheet(null);
+  const clear = (): void => {
+    setFilter({});
+    search.setText('');
+  };
+  return (
+    <Screen
+      title="Unbilled"
+      subtitle={describeUnbilled(filter)}
+      body="list"
+      actions={
+        <Pill
+          icon={ListFilter}
+          label="Filter"
+          count={filterCount}
+          onPress={() => setSheet('filter')}
+        />
+      }
+      toolbar={
+        <SearchBox label="Search payers" value={search.text} onChange={search.setText} />
+      }
+      footer={
+        everyone && <Button label="Bill everyone" onPress={() => setSheet('bill')} />
+      }
+    >
+      <PagedList
+        source={{ ...payers, refetch: refreshEverything }}
+        keyOf={({ partyId }) => partyId}
+        headingOf={() => 'Choose a payer to invoice'}
+        renderItem={(payer) => (
+          <PayerCard
+            payer={payer}
+            onPress={() => nav.go('InvoiceForm', { partyId: payer.partyId, ...filter })}
+          />
+        )}
+        header={
+          everyone && (
+            <SummaryCards
+              items={[
+                {
+                  label: 'To bill, before GST',
+                  value: formatRupees(everyone.subtotalPaise),
+                  detail: `${countOf(everyone.consignmentCount, 'consignment')} for ${countOf(everyone.payerCount, 'payer')}`,
+                },
+              ]}
+            />
+          )
+        }
+        empty={{
+          icon: PackageCheck,
+          title: 'Nothing to bill',
+          message: 'Consignments wait here once they are in transit or delivered.',
+          action: {
+            label: 'See bookings',
+            kind: 'secondary',
+            onPress: () => nav.go('Bookings'),
+          },
+        }}
+        onClearFilters={filterCount > 0 || search.q ? clear : undefined}
+      />
+      {sheet === 'filter' && (
+        <UnbilledFilterSheet value={filter} onChange={setFilter} onClose={close} />
+      )}
+      {sheet === 'bill' && total && (
+        <BillEveryoneSheet
+          filter={filter}
+          total={total}
+          onClose={close}
+          onDone={() => {
+            close();
+            nav.go('Invoices');
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { CircleCheck } from '@icons/CircleCheck';
+import type {
+  UnbilledFilter,
+  UnbilledTotal,
+} from '@lorrybook/domain/invoices/billing-calls';
+import { groupDigits } from '@lorrybook/domain/money';
+import { formatDay } from '@lorrybook/domain/time';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { serverToday } from '@/api/clock';
+import {
+  Banner,
+  Body,
+  Button,
+  Caption,
+  Card,
+  ProgressBar,
+  Sheet,
+} from '@/components/kit';
+import { useBillingRun } from '@/features/invoices/useBillingRun';
+import { messageOf } from '@/lib/errors';
+import { BigAmount } from './InvoiceHeadline';
+import { OfflineNote } from './OfflineNote';
+
+interface BillEveryoneSheetProps {
+  filter: UnbilledFilter;
+  total: UnbilledTotal;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+export function BillEveryoneSheet({
+  filter,
+  total,
+  onDone,
+  onClose,
+}: BillEveryoneSheetProps): ReactNode {
+  // The live total shrinks as the run goes on, and progress needs the one that it began with.
+  const [atStart] = useState(total);
+  const { billed, state, error, start, stop } = useBillingRun(filter);
+  const all = countOf(atStart.consignmentCount, 'consignment');
+  const invoices = countOf(billed.invoiceCount, 'invoice');
+  const isBusy = state === 'running' || state === 'stopping';
+  return (
+    <Sheet title="Bill everyone" onClose={onClose}>
+      {state === 'ready' ? (
+        <>
+          <OfflineNote />
+          <Card gap={4} padding={16}>
+            <Caption>Before GST</Caption>
+            <BigAmount paise={atStart.subtotalPaise} />
+            <Caption>
+              {all} for {countOf(atStart.payerCount, 'payer')}
+            </Caption>
+          </Card>
+          <Body color="$inkSoft">
+            Each payer gets an invoice dated {formatDay(serverToday())}, or one for each
+            place of supply. An issued invoice cannot be changed, so add any detention or
+            deductions first.
+          </Body>
+          <Button label="Issue invoices" onPress={start} />
+        </>
+      ) : (
+        <>
+          <Card gap={8} padding={16}>
+            <Caption>{invoices}, with GST</Caption>
+            <BigAmount paise={billed.totalPaise} />
+            <ProgressBar
+              label="Billed"
+              tone={state === 'done' ? 'good' : 'marigold'}
+              share={
+                state === 'done' ? 1 : billed.consignmentCount / atStart.consignmentCount
+              }
+            />
+            <Caption role="status">
+              {groupDigits(String(billed.consignmentCount))} of {all} billed
+            </Caption>
+          </Card>
+          {state === 'stopped' && (
+            <Banner
+              tone={error ? 'fault' : 'waiting'}
+              title={error ? messageOf(error) : 'Stopped'}
+              message="What is billed stays billed. Going on bills only the rest."
+            />
+          )}
+          {isBusy && (
+            <Button
+              kind="secondary"
+              label="Stop"
+              busy={state === 'stopping'}
+              onPress={stop}
+            />
+          )}
+          {state === 'stopped' && <Button label="Go on" onPress={start} />}
+          {state === 'done' && (
+            <Button icon={CircleCheck} label="See invoices" onPress={onDone} />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

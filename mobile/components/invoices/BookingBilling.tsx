@@ -1,0 +1,160 @@
+import { CircleMinus } from '@icons/CircleMinus';
+import { CirclePlus } from '@icons/CirclePlus';
+import { ReceiptIndianRupee } from '@icons/ReceiptIndianRupee';
+import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import {
+  billingCalls,
+  CHARGE_HEAD_LABELS,
+  type ConsignmentBilling,
+} from '@lorrybook/domain/invoices/billing-calls';
+import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { formatRupees } from '@lorrybook/domain/money';
+import { type ReactNode, useState } from 'react';
+import { useCall, write } from '@/api/queries';
+import {
+  Badge,
+  Banner,
+  Button,
+  Column,
+  Group,
+  LinkRow,
+  Loaded,
+  Row,
+  Section,
+  toastDone,
+} from '@/components/kit';
+import { statusBadge } from '@/features/invoices/standing';
+import { useNav } from '@/navigation/useNav';
+import { MARGIN } from '@/theme/metrics';
+import { AdjustmentSheet } from './AdjustmentSheet';
+import { EntryRow } from './EntryRow';
+import { PaymentRow, whenAndWho } from './PaymentRow';
+import { PaymentSheet } from './PaymentSheet';
+import { MoneyLine } from './Totals';
+
+function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
+  const { treatment, leftToCollectPaise } = billing;
+  return (
+    <Column role="group" aria-label="Amount to collect" gap={6} padding={MARGIN}>
+      <MoneyLine label="Charges" paise={billing.subtotalPaise} />
+      <MoneyLine
+        label={
+          treatment === 'forward'
+            ? `GST at ${billing.taxRatePct}%`
+            : `GST (${TREATMENT_LABELS[treatment].toLowerCase()})`
+        }
+        paise={billing.taxPaise}
+      />
+      {billing.receivedPaise > 0 && (
+        <MoneyLine label="Received" paise={-billing.receivedPaise} />
+      )}
+      <MoneyLine
+        strong
+        label="Left to collect"
+        paise={leftToCollectPaise}
+        tone={leftToCollectPaise > 0 ? undefined : 'good'}
+      />
+    </Column>
+  );
+}
+
+interface BillingProps {
+  booking: ConsignmentDetail;
+  billing: ConsignmentBilling;
+}
+
+function Billing({ booking, billing }: BillingProps): ReactNode {
+  const nav = useNav();
+  const [sheet, setSheet] = useState<'adjustment' | 'receipt' | null>(null);
+  const { invoice, refundDuePaise } = billing;
+  const isLive = booking.status !== 'cancelled';
+  const small = { kind: 'secondary', size: 'small', grow: true } as const;
+  const close = (): void => setSheet(null);
+  return (
+    <>
+      {refundDuePaise > 0 && (
+        <Banner
+          title={`${formatRupees(refundDuePaise)} to refund`}
+          message="Once it is paid back, an admin reverses the receipt."
+        />
+      )}
+      <Group>
+        {invoice && (
+          <LinkRow
+            icon={ReceiptIndianRupee}
+            label={
+              invoice.number ?? (invoice.automatic ? 'Automatic draft' : 'Draft invoice')
+            }
+            detail={`${invoice.partyName} · ${formatRupees(invoice.totalPaise)}`}
+            trailing={<Badge {...statusBadge(invoice.status)} />}
+            onPress={() => nav.go('InvoiceDetail', { id: invoice.id })}
+          />
+        )}
+        {billing.adjustments.map(({ id, reason, amountPaise, head, at, byName }) => (
+          <EntryRow
+            key={id}
+            icon={amountPaise > 0 ? CirclePlus : CircleMinus}
+            title={reason}
+            paise={amountPaise}
+            lines={[`${CHARGE_HEAD_LABELS[head]} · ${whenAndWho(at, byName)}`]}
+          />
+        ))}
+        {billing.receipts.map((receipt) => (
+          <PaymentRow key={receipt.id} payment={receipt} />
+        ))}
+        {isLive && <Sum billing={billing} />}
+      </Group>
+      {billing.canInvoice && (
+        <Button
+          icon={ReceiptIndianRupee}
+          label="Create Invoice"
+          kind={booking.status === 'delivered' ? 'primary' : 'secondary'}
+          onPress={() => nav.go('InvoiceForm', { consignmentIds: [booking.id] })}
+        />
+      )}
+      <Row gap={8} flexWrap="wrap">
+        {billing.canAdjust && (
+          <Button
+            {...small}
+            label="Charge or deduct"
+            onPress={() => setSheet('adjustment')}
+          />
+        )}
+        {isLive && billing.leftToCollectPaise > 0 && (
+          <Button {...small} label="Record receipt" onPress={() => setSheet('receipt')} />
+        )}
+      </Row>
+      {sheet === 'adjustment' && (
+        <AdjustmentSheet consignmentId={booking.id} onClose={close} />
+      )}
+      {sheet === 'receipt' && (
+        <PaymentSheet
+          title="Record receipt"
+          note={`Money taken on ${booking.number} counts towards its invoice.`}
+          method="cash"
+          duePaise={billing.leftToCollectPaise}
+          taxablePaise={billing.subtotalPaise}
+          onClose={close}
+          onSave={async (body) => {
+            await write(paymentCalls.receive, { params: { id: booking.id }, body });
+            toastDone('Receipt recorded');
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** A booking's money: its invoice, later charges, receipts and what is left to collect. */
+export function BookingBilling({ booking }: { booking: ConsignmentDetail }): ReactNode {
+  const query = useCall(billingCalls.ofConsignment, { params: { id: booking.id } });
+  if (booking.status === 'cancelled' && !query.data?.receipts.length) return null;
+  return (
+    <Section title="Billing">
+      <Loaded query={query}>
+        {(billing) => <Billing booking={booking} billing={billing} />}
+      </Loaded>
+    </Section>
+  );
+}

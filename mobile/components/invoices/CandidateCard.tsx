@@ -1,0 +1,57 @@
+import { Circle } from '@icons/Circle';
+import { CircleCheck } from '@icons/CircleCheck';
+import { stateName } from '@lorrybook/domain/india/states';
+import { formatRupees } from '@lorrybook/domain/money';
+import { formatDay } from '@lorrybook/domain/time';
+import type { ReactNode } from 'react';
+import { Body, Caption, Card, Column, Row, Strong } from '@/components/kit';
+import type { Candidate } from '@/features/invoices/invoice-choice';
+import type { InvoiceChoice } from '@/features/invoices/useInvoiceChoice';
+
+interface CandidateCardProps {
+  candidate: Candidate;
+  choice: Pick<InvoiceChoice, 'chosenIds' | 'placeOfSupply' | 'choose'>;
+}
+
+export function CandidateCard({ candidate, choice }: CandidateCardProps): ReactNode {
+  const { id, placeOfSupply } = candidate;
+  const { chosenIds, choose } = choice;
+  const isChosen = chosenIds.includes(id);
+  const fits = isChosen || (choice.placeOfSupply ?? placeOfSupply) === placeOfSupply;
+  const toggle = (): void =>
+    choose(isChosen ? chosenIds.filter((other) => other !== id) : [...chosenIds, id]);
+  return (
+    <Card
+      checked={isChosen}
+      borderColor="transparent"
+      paddingVertical={10}
+      onPress={fits ? toggle : undefined}
+    >
+      <Row gap={12}>
+        {isChosen ? (
+          <CircleCheck size={22} color="$marigold" />
+        ) : (
+          <Circle size={22} color={fits ? '$inkSoft' : '$line'} />
+        )}
+        <Column flex={1}>
+          <Row justifyContent="space-between" columnGap={12} flexWrap="wrap">
+            <Strong color={fits ? '$ink' : '$inkSoft'}>{candidate.number}</Strong>
+            <Body color={isChosen ? '$ink' : '$inkSoft'}>
+              {formatRupees(candidate.subtotalPaise)}
+            </Body>
+          </Row>
+          <Caption>
+            {candidate.originCity} to {candidate.destCity} ·{' '}
+            {formatDay(candidate.pickupDate, 'D MMM')}
+            {candidate.status === 'in_transit' && ' · In transit'}
+          </Caption>
+          {!fits && (
+            <Caption color="$waiting">
+              Needs its own invoice: its place of supply is {stateName(placeOfSupply)}
+            </Caption>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

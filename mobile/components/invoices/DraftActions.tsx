@@ -1,0 +1,47 @@
+import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
+import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import type { ReactNode } from 'react';
+import { issueDraft } from '@/api/invoices';
+import { write } from '@/api/queries';
+import { Button, confirm, Row, toastDone, useAction } from '@/components/kit';
+import { useNav } from '@/navigation/useNav';
+import { OfflineNote } from './OfflineNote';
+
+export function DraftActions({ invoice }: { invoice: InvoiceDetail }): ReactNode {
+  const nav = useNav();
+  const issue = useAction(async () => {
+    toastDone(`${(await issueDraft(invoice)).number} issued`);
+  });
+  const discard = useAction(async () => {
+    const agreed = await confirm({
+      title: 'Discard this draft?',
+      message: 'Its consignments stay unbilled, and can be invoiced later.',
+      action: 'Discard draft',
+      danger: true,
+    });
+    if (!agreed) return;
+    await write(invoiceCalls.discard, { params: { id: invoice.id } });
+    toastDone('Draft discarded');
+    nav.finish();
+  });
+  return (
+    <>
+      <OfflineNote />
+      <Row gap={8}>
+        <Button
+          kind="secondary"
+          label="Discard"
+          busy={discard.busy}
+          onPress={discard.run}
+        />
+        <Button
+          grow
+          label="Issue invoice"
+          disabled={invoice.obstacle !== null}
+          busy={issue.busy}
+          onPress={issue.run}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { Body, Caption, Column, type Icon, Row, type Tone } from '@/components/kit';
+import { MARGIN } from '@/theme/metrics';
+
+interface EntryRowProps {
+  icon: Icon;
+  title: string;
+  paise?: number;
+  tone?: Tone;
+  /** It no longer counts. */
+  struck?: boolean;
+  /** When, by whom and why, a line each. */
+  lines: readonly (string | false | null)[];
+  action?: ReactNode;
+}
+
+/** One thing that happened to the money. */
+export function EntryRow({
+  icon: Glyph,
+  title,
+  paise,
+  tone,
+  struck = false,
+  lines,
+  action,
+}: EntryRowProps): ReactNode {
+  const color = `$${struck ? 'inkSoft' : (tone ?? 'ink')}` as const;
+  return (
+    <Row alignItems="flex-start" gap={12} paddingHorizontal={MARGIN} paddingVertical={12}>
+      <Glyph size={20} color="$inkSoft" />
+      <Column flex={1} gap={2}>
+        <Row justifyContent="space-between" alignItems="flex-start" gap={12}>
+          <Body>{title}</Body>
+          {paise !== undefined && (
+            <Body
+              flexShrink={0}
+              color={color}
+              textDecorationLine={struck ? 'line-through' : 'none'}
+            >
+              {formatRupees(paise)}
+            </Body>
+          )}
+        </Row>
+        <Row alignItems="flex-start" gap={8}>
+          <Caption flex={1}>{lines.filter(Boolean).join('\n')}</Caption>
+          {action ? (
+            <Column marginRight={-12} marginTop={-8} marginBottom={-12}>
+              {action}
+            </Column>
+          ) : null}
+        </Row>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Invoice } from '@lorrybook/domain/invoices/record';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { serverToday } from '@/api/clock';
+import { Amount, Badge, Caption, Card, ProgressBar, Row } from '@/components/kit';
+import { balanceNote, dueLine, statusBadge } from '@/features/invoices/standing';
+
+/** The big figure, which steps down in size rather than wrap in crores. */
+export function BigAmount({
+  paise,
+  struck,
+}: {
+  paise: number;
+  struck?: boolean;
+}): ReactNode {
+  const text = formatRupees(paise);
+  return (
+    <Amount
+      maxFontSizeMultiplier={1.2}
+      {...(text.length > 12 && { fontSize: 28, lineHeight: 36 })}
+      {...(struck && { color: '$inkSoft', textDecorationLine: 'line-through' })}
+    >
+      {text}
+    </Amount>
+  );
+}
+
+export function InvoiceHeadline({ invoice }: { invoice: Invoice }): ReactNode {
+  const { status, balancePaise, totalPaise } = invoice;
+  const due = dueLine(invoice, serverToday());
+  const isOwed = balancePaise > 0;
+  return (
+    <Card role="group" aria-label="Standing" gap={4} padding={16}>
+      <Row justifyContent="space-between" gap={12}>
+        <Caption>{isOwed ? 'Balance due' : 'Total'}</Caption>
+        <Badge {...statusBadge(status)} />
+      </Row>
+      <BigAmount paise={isOwed ? balancePaise : totalPaise} struck={status === 'void'} />
+      {status === 'part_paid' && (
+        <ProgressBar label="Settled" share={invoice.paidPaise / totalPaise} tone="good" />
+      )}
+      <Row justifyContent="space-between" columnGap={12} flexWrap="wrap" paddingTop={4}>
+        <Caption color={`$${due.tone}`}>
+          {status === 'paid' ? 'Settled in full' : due.text}
+        </Caption>
+        <Caption>
+          {status === 'part_paid'
+            ? `of ${formatRupees(totalPaise)}`
+            : balanceNote(invoice)}
+        </Caption>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,139 @@
+import { CalendarDays } from '@icons/CalendarDays';
+import { Hash } from '@icons/Hash';
+import { Percent } from '@icons/Percent';
+import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
+import { METHOD_LABELS, type PaymentMethod } from '@lorrybook/domain/invoices/record';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { v4 } from 'uuid';
+import { serverToday } from '@/api/clock';
+import {
+  AmountField,
+  Caption,
+  Chip,
+  DateField,
+  FormSheet,
+  Group,
+  optionsOf,
+  Row,
+  RupeesField,
+  SegmentedField,
+  TextField,
+  useSchemaForm,
+} from '@/components/kit';
+import {
+  paymentEffect,
+  paymentEntrySchema,
+  paymentOf,
+  USUAL_TDS_RATES,
+  withTds,
+} from '@/features/invoices/payment-entry';
+import { OfflineNote } from './OfflineNote';
+
+const REFERENCE_HINTS: Record<PaymentMethod, string> = {
+  cash: 'Receipt no., optional',
+  bank: 'UTR or cheque no.',
+  upi: 'UPI transaction id',
+  link: 'UPI transaction id',
+};
+
+interface PaymentSheetProps {
+  title: string;
+  /** Where the money will go, if that is not plain. */
+  note?: string;
+  duePaise: number;
+  /** What TDS is worked out on. Left out, no rates are offered. */
+  taxablePaise?: number;
+  method?: PaymentMethod;
+  onSave: (payment: NewPayment) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Takes money on an invoice, on a consignment, or on a party's whole account. */
+export function PaymentSheet({
+  note,
+  duePaise,
+  taxablePaise,
+  method = 'bank',
+  onSave,
+  ...sheet
+}: PaymentSheetProps): ReactNode {
+  const today = serverToday();
+  const form = useSchemaForm(paymentEntrySchema, {
+    id: v4(),
+    amountPaise: duePaise,
+    tdsPaise: 0,
+    method,
+    reference: '',
+    day: today,
+  });
+  const { control } = form;
+  const { amountPaise, tdsPaise = 0, method: chosenMethod } = form.watch();
+  const typed = { amountPaise, tdsPaise };
+
+  const deduct = (ratePct: number, taxable: number): void => {
+    const next = withTds(typed, ratePct, { duePaise, taxablePaise: taxable });
+    const how = { shouldDirty: true, shouldValidate: true };
+    form.setValue('tdsPaise', next.tdsPaise, how);
+    form.setValue('amountPaise', next.amountPaise, how);
+  };
+  return (
+    <FormSheet
+      {...sheet}
+      form={form}
+      action="Save payment"
+      onSave={(entry) => onSave(paymentOf(entry, today))}
+    >
+      <OfflineNote />
+      {note ? <Caption>{note}</Caption> : null}
+      <AmountField
+        control={control}
+        name="amountPaise"
+        label="Amount received"
+        emptyAs={0}
+        hint={paymentEffect(typed, duePaise)}
+      />
+      <SegmentedField
+        control={control}
+        name="method"
+        label="Method"
+        options={optionsOf(METHOD_LABELS)}
+      />
+      <Group>
+        <DateField
+          control={control}
+          name="day"
+          label="Received on"
+          icon={CalendarDays}
+          max={today}
+        />
+        <TextField
+          control={control}
+          name="reference"
+          label="Reference"
+          icon={Hash}
+          placeholder={REFERENCE_HINTS[chosenMethod]}
+        />
+        <RupeesField
+          control={control}
+          name="tdsPaise"
+          label="TDS deducted"
+          icon={Percent}
+          emptyAs={0}
+        />
+      </Group>
+      {taxablePaise ? (
+        <Row gap={8} flexWrap="wrap">
+          {USUAL_TDS_RATES.map((rate) => (
+            <Chip
+              key={rate}
+              label={`TDS ${rate}%`}
+              onPress={() => deduct(rate, taxablePaise)}
+            />
+          ))}
+          <Caption>of {formatRupees(taxablePaise, { short: true })}</Caption>
+        </Row>
+      ) : null}
+    </FormSheet>
+  );
+}

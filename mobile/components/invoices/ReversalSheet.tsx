@@ -1,0 +1,70 @@
+import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { write } from '@/api/queries';
+import {
+  Body,
+  FormSheet,
+  Group,
+  SwitchField,
+  TextField,
+  toastDone,
+  useSchemaForm,
+} from '@/components/kit';
+import { OfflineNote } from './OfflineNote';
+
+export interface Reversible {
+  id: string;
+  amountPaise: number;
+  /** It is one part of a receipt that was spread over invoices. */
+  isPart: boolean;
+}
+
+interface ReversalSheetProps {
+  payment: Reversible;
+  onClose: () => void;
+}
+
+export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNode {
+  const form = useSchemaForm(paymentCalls.reverse.body, {
+    reason: '',
+    wholeReceipt: payment.isPart,
+  });
+  return (
+    <FormSheet
+      danger
+      title="Reverse payment"
+      action="Reverse payment"
+      form={form}
+      onClose={onClose}
+      onSave={async (body) => {
+        await write(paymentCalls.reverse, { params: { id: payment.id }, body });
+        toastDone('Payment reversed');
+      }}
+    >
+      <OfflineNote />
+      <Body color="$inkSoft">
+        {formatRupees(payment.amountPaise)} and any TDS with it will no longer count as
+        paid. The payment stays on record, with your name and reason.
+      </Body>
+      <Group>
+        <TextField
+          stacked
+          autoFocus
+          control={form.control}
+          name="reason"
+          label="Reason"
+          placeholder="Cheque bounced, wrong invoice, refunded…"
+        />
+        {payment.isPart && (
+          <SwitchField
+            control={form.control}
+            name="wholeReceipt"
+            label="Reverse the whole receipt"
+            detail="Also its parts on this party’s other invoices"
+          />
+        )}
+      </Group>
+    </FormSheet>
+  );
+}

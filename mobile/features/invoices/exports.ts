@@ -1,0 +1,95 @@
+import type { Company } from '@lorrybook/domain/company/settings';
+import { CSV_MIME_TYPE, type CsvColumn, csvFile } from '@lorrybook/domain/csv/write';
+import type { Paper } from '@lorrybook/domain/documents/paper';
+import { entryDetail, statementPaper } from '@lorrybook/domain/documents/statement';
+import {
+  ENTRY_KIND_LABELS,
+  type PartyAgeing,
+  type StatementEntry,
+} from '@lorrybook/domain/invoices/account-calls';
+import { AGEING_BANDS } from '@lorrybook/domain/invoices/status';
+import { plainRupees } from '@lorrybook/domain/money';
+import type { Party } from '@lorrybook/domain/parties/calls';
+import { countOf } from '@lorrybook/domain/words';
+import { serverToday } from '@/api/clock';
+import { readWholeAgeing, readWholeStatement } from '@/api/invoices';
+import { shareFile } from '@/platform/share-file';
+import type { Period } from './periods';
+
+/** About 100 pages, which is as much as a phone lays out in good time. */
+const MOST_PRINTED_ENTRIES = 5000;
+
+type StatementRow = Pick<StatementEntry, 'date' | 'balancePaise'> &
+  Partial<Pick<StatementEntry, 'number' | 'amountPaise'>> & {
+    label: string;
+    detail?: string;
+  };
+
+const ifAbove0 = (paise: number): string => (paise > 0 ? plainRupees(paise) : '');
+
+const STATEMENT_COLUMNS: CsvColumn<StatementRow>[] = [
+  ['Date', (row) => row.date],
+  ['Entry', (row) => row.label],
+  ['Number', (row) => row.number],
+  ['Detail', (row) => row.detail],
+  ['Debit', ({ amountPaise = 0 }) => ifAbove0(amountPaise)],
+  ['Credit', ({ amountPaise = 0 }) => ifAbove0(-amountPaise)],
+  ['Balance', (row) => plainRupees(row.balancePaise)],
+];
+
+const AGEING_COLUMNS: CsvColumn<PartyAgeing>[] = [
+  ['Party', (row) => row.partyName],
+  ...AGEING_BANDS.map(
+    ({ key, label }): CsvColumn<PartyAgeing> => [label, (row) => plainRupees(row[key])]
+  ),
+  ['Outstanding', (row) => plainRupees(row.outstandingPaise)],
+  ['Credit', (row) => plainRupees(row.excessPaise)],
+];
+
+function lastDay({ to }: Period): string {
+  return to && to < serverToday() ? to : serverToday();
+}
+
+export async function readStatementPaper(
+  company: Company,
+  party: Party,
+  period: Period
+): Promise<Paper> {
+  const statement = await readWholeStatement({ params: { id: party.id }, query: period });
+  if (statement.items.length > MOST_PRINTED_ENTRIES) {
+    const most = countOf(MOST_PRINTED_ENTRIES, 'entry', 'entries');
+    throw new Error(`A PDF holds ${most}. Choose a shorter period, or export CSV.`);
+  }
+  const { from } = period;
+  return statementPaper({ ...statement, company, party, from, to: lastDay(period) });
+}
+
+export async function shareStatementCsv(party: Party, period: Period): Promise<void> {
+  const { items, broughtForwardPaise: balancePaise } = await readWholeStatement({
+    params: { id: party.id },
+    query: period,
+  });
+  const rows: StatementRow[] = [
+    ...(period.from
+      ? [{ date: period.from, label: 'Brought forward', balancePaise }]
+      : []),
+    ...items.map((entry) => ({
+      ...entry,
+      label: ENTRY_KIND_LABELS[entry.kind],
+      detail: entryDetail(entry),
+    })),
+  ];
+  await shareFile({
+    name: `Statement ${party.name} ${lastDay(period)}.csv`,
+    mimeType: CSV_MIME_TYPE,
+    content: csvFile(STATEMENT_COLUMNS, rows),
+  });
+}
+
+export async function shareAgeingCsv(): Promise<void> {
+  await shareFile({
+    name: `ageing-${serverToday()}.csv`,
+    mimeType: CSV_MIME_TYPE,
+    content: csvFile(AGEING_COLUMNS, await readWholeAgeing()),
+  });
+}

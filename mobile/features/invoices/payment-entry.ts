@@ -1,0 +1,50 @@
+import { dayField } from '@lorrybook/domain/api/fields';
+import {
+  type NewPayment,
+  newPaymentSchema,
+} from '@lorrybook/domain/invoices/payment-calls';
+import { fractionOf } from '@lorrybook/domain/invoices/tax';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { Day } from '@lorrybook/domain/time';
+import type { z } from 'zod';
+
+export const paymentEntrySchema = newPaymentSchema.safeExtend({ day: dayField });
+export type PaymentEntry = z.output<typeof paymentEntrySchema>;
+
+export const USUAL_TDS_RATES = [1, 2] as const;
+
+/** Today's payment takes the server's time. An earlier one is put at noon in India. */
+export function paymentOf({ day, ...payment }: PaymentEntry, today: Day): NewPayment {
+  return day === today ? payment : { ...payment, at: `${day}T12:00:00+05:30` };
+}
+
+interface Settlement {
+  amountPaise: number;
+  tdsPaise: number;
+}
+
+/** Fills in TDS. An amount that was going to settle the balance shrinks so that it still does. */
+export function withTds(
+  { amountPaise, tdsPaise: before }: Settlement,
+  ratePct: number,
+  { duePaise, taxablePaise }: { duePaise: number; taxablePaise: number }
+): Settlement {
+  const tdsPaise = fractionOf(taxablePaise, ratePct, 100);
+  const settles = amountPaise + before === duePaise;
+  return {
+    tdsPaise,
+    amountPaise: settles ? Math.max(duePaise - tdsPaise, 0) : amountPaise,
+  };
+}
+
+export function paymentEffect(
+  { amountPaise, tdsPaise }: Settlement,
+  duePaise: number
+): string {
+  const left = duePaise - (amountPaise || 0) - (tdsPaise || 0);
+  if (left === duePaise) return `${formatRupees(duePaise)} is due`;
+  if (left === 0) return `Settles the ${formatRupees(duePaise)} due`;
+  return left > 0
+    ? `Leaves ${formatRupees(left)} due`
+    : `${formatRupees(-left)} more than is due, kept as credit`;
+}

@@ -1,0 +1,87 @@
+import type { TaxTreatment } from '@lorrybook/domain/company/settings';
+import {
+  billingCalls,
+  type UnbilledFilter,
+} from '@lorrybook/domain/invoices/billing-calls';
+import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
+import type { InvoicePreview } from '@lorrybook/domain/invoices/record';
+import { MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useCall, usePages } from '@/api/queries';
+import type { PagedSource } from '@/components/kit';
+import { type Candidate, candidatesOf, mostForOneInvoice } from './invoice-choice';
+
+/** An invoice starts from some consignments, or from all that a payer has unbilled. */
+export type InvoiceStart = {
+  consignmentIds?: string[];
+  partyId?: string;
+  upTo?: UnbilledFilter['upTo'];
+  status?: UnbilledFilter['status'];
+};
+
+export interface InvoiceChoice {
+  candidates: PagedSource<Candidate>;
+  chosenIds: string[];
+  /** Of the chosen consignments. No other can join them. */
+  placeOfSupply: string | undefined;
+  partyId: string | undefined;
+  treatment: TaxTreatment | undefined;
+  preview: UseQueryResult<InvoicePreview>;
+  /** Whether the preview is of exactly what is chosen. */
+  isCurrent: boolean;
+  choose: (ids: string[]) => void;
+  chooseParty: (id: string) => void;
+  chooseTreatment: (treatment: TaxTreatment) => void;
+}
+
+export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
+  const { consignmentIds: openedIds = [], upTo, status } = start;
+  const [pickedPartyId, setPartyId] = useState(start.partyId);
+  const [pickedIds, choose] = useState<string[] | null>(null);
+  const [treatment, chooseTreatment] = useState<TaxTreatment>();
+
+  const opened = useCall(
+    invoiceCalls.preview,
+    { body: { consignmentIds: openedIds, partyId: pickedPartyId } },
+    { enabled: openedIds.length > 0, saved: false, keepPrevious: true }
+  );
+  const partyId = pickedPartyId ?? opened.data?.partyId;
+  const unbilled = usePages(
+    billingCalls.consignments,
+    { params: { id: partyId ?? '' }, query: { upTo, status, limit: MAX_INVOICE_LINES } },
+    { enabled: partyId !== undefined, saved: false }
+  );
+
+  const items = candidatesOf(opened.data, unbilled.items);
+  const wanted = new Set(
+    pickedIds ?? (openedIds.length > 0 ? openedIds : mostForOneInvoice(items))
+  );
+  // One that another clerk bills meanwhile leaves the list, and so the invoice.
+  const chosen = items.filter(({ id }) => wanted.has(id));
+  const chosenIds = chosen.map(({ id }) => id);
+  const preview = useCall(
+    invoiceCalls.preview,
+    { body: { consignmentIds: chosenIds, partyId: pickedPartyId, treatment } },
+    { enabled: chosenIds.length > 0, saved: false, keepPrevious: true }
+  );
+
+  const { error, fetchStatus, isPending, refetch } =
+    openedIds.length > 0 && !opened.data ? opened : unbilled;
+  return {
+    candidates: { ...unbilled, error, fetchStatus, isPending, refetch, items },
+    chosenIds,
+    placeOfSupply: chosen[0]?.placeOfSupply,
+    partyId,
+    treatment,
+    preview,
+    isCurrent:
+      chosenIds.length > 0 && preview.data !== undefined && !preview.isPlaceholderData,
+    choose,
+    chooseParty: (id) => {
+      setPartyId(id);
+      choose(null);
+    },
+    chooseTreatment,
+  };
+}
