@@ -12,6 +12,7 @@ import { ActionSheetHost } from '@/components/kit/sheet/action-sheet';
 import { ToastHost } from '@/components/kit/ToastHost';
 import { Pushes } from '@/components/notifications/Pushes';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { LiveUpdates } from '@/components/tracking/LiveUpdates';
 import { livePushChannel } from '@/features/notifications/live-channel';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { Navigator } from '@/navigation/Navigator';
@@ -53,6 +54,7 @@ function Screens(): ReactNode {
       me={me}
       banner={me?.member && <SyncBanner />}
     >
+      {me?.member && <LiveUpdates />}
       {me?.member && <Pushes channel={livePushChannel} />}
     </Navigator>
   );

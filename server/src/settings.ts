@@ -40,6 +40,7 @@ const environmentSchema = z.object({
       'List the addresses of your proxies, like 10.0.0.5,10.0.1.0/24'
     )
     .optional(),
+  PING_DAYS: z.coerce.number('Use a number of days').int().min(1).max(36_500).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });
 

@@ -12,21 +12,22 @@ export interface Allowance {
   message: string;
 }
 
-/** Counts one use by `who`, and refuses with a 429 past the limit. Call it outside a transaction. */
+/** Counts a use by `who`, and refuses with a 429 past the limit. Call it outside a transaction. */
 export async function spendAllowance(
   { database, now }: Services,
   { name, limit, perMs, message }: Allowance,
-  who: string
+  who: string,
+  uses = 1
 ): Promise<void> {
   const resetsAt = new Date(now().getTime() + perMs).toISOString();
   const lapsed = lte(allowances.resetsAt, now().toISOString());
   const [row] = await database.db
     .insert(allowances)
-    .values({ key: hashSecret(`${name} ${who}`), spent: 1, resetsAt })
+    .values({ key: hashSecret(`${name} ${who}`), spent: uses, resetsAt })
     .onConflictDoUpdate({
       target: allowances.key,
       set: {
-        spent: sql`case when ${lapsed} then 1 else ${allowances.spent} + 1 end`,
+        spent: sql`case when ${lapsed} then 0 else ${allowances.spent} end + excluded.spent`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${allowances.resetsAt} end`,
       },
     })

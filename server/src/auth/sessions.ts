@@ -89,10 +89,11 @@ export function refreshSession(
 }
 
 export async function closeSession(
-  { database }: Services,
+  { database, changes }: Services,
   sessionId: string
 ): Promise<void> {
   await database.db.delete(grants).where(eq(grants.sessionId, sessionId));
+  changes.send({ kind: 'signOut', sessionId });
 }
 
 export async function dropExpiredSessions(services: Services): Promise<void> {

@@ -95,7 +95,7 @@ export async function moveConsignments(
   for (const row of rows) assertCanMove(row, status);
   const ids = rows.map(({ id }) => id);
   const at = happenedAt(work, details.at);
-  if (status === 'delivered') await keepLastLocation(work, ids);
+  if (status === 'delivered') await keepLastLocation(work, ids, at);
   const moved = await work.tx
     .update(consignments)
     .set({

@@ -1,48 +1,105 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Change } from '@lorrybook/domain/api/changes';
+import type { TripPosition } from '@lorrybook/domain/tracking/position';
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../db/database';
 
 const CHANNEL = 'lorrybook_changes';
 // NOTIFY takes under 8,000 bytes.
-const CHANGES_PER_MESSAGE = 50;
+const MAX_PAYLOAD_BYTES = 7_900;
+const CHANGES_PER_EVENT = 50;
+/** NOTIFY takes a lock on the whole cluster, so a busy server sends one this often. */
+const GATHER_MS = 20;
 
-export interface ChangeSubscriber {
-  onChanges(companyId: string, changes: Change[]): void;
+export type FeedEvent =
+  | { kind: 'changes'; companyId: string; changes: Change[] }
+  | { kind: 'position'; companyId: string; position: TripPosition }
+  | { kind: 'signOut'; sessionId: string };
+
+export interface FeedSubscriber {
+  onEvents(events: FeedEvent[]): void;
+  /** Events may have been missed. */
   onGap(): void;
 }
 
-/** Carries committed changes to every server on the database. */
+/** Carries what was committed to every server on the database, this one included. */
 export interface ChangeFeed {
   publish(companyId: string, changes: Change[]): void;
-  subscribe(subscriber: ChangeSubscriber): void;
+  send(event: FeedEvent): void;
+  subscribe(subscriber: FeedSubscriber): void;
+  /** Resolves once all that was published has left this server. */
+  drained(): Promise<void>;
+}
+
+function packPayloads(events: FeedEvent[]): string[] {
+  const payloads: string[][] = [];
+  let bytes = Number.POSITIVE_INFINITY;
+  for (const event of events) {
+    const json = JSON.stringify(event);
+    const size = Buffer.byteLength(json) + 1;
+    if (bytes + size > MAX_PAYLOAD_BYTES) {
+      payloads.push([]);
+      bytes = 0;
+    }
+    payloads.at(-1)?.push(json);
+    bytes += size;
+  }
+  return payloads.map((parts) => `[${parts.join(',')}]`);
 }
 
 export async function openChangeFeed(
   database: Database,
   log: FastifyBaseLogger
 ): Promise<ChangeFeed> {
-  const subscribers: ChangeSubscriber[] = [];
+  const subscribers: FeedSubscriber[] = [];
+  let waiting: FeedEvent[] = [];
+  let sending: Promise<void> | undefined;
+
+  const onGap = (): void => {
+    for (const subscriber of subscribers) subscriber.onGap();
+  };
   await database.listen(CHANNEL, {
+    onGap,
     onMessage(payload) {
-      const [companyId, changes] = JSON.parse(payload) as [string, Change[]];
-      for (const subscriber of subscribers) subscriber.onChanges(companyId, changes);
-    },
-    onGap() {
-      for (const subscriber of subscribers) subscriber.onGap();
+      const events: FeedEvent[] = JSON.parse(payload);
+      for (const subscriber of subscribers) subscriber.onEvents(events);
     },
   });
+
+  async function sendWaiting(): Promise<void> {
+    while (waiting.length > 0) {
+      const payloads = sql.param(packPayloads(waiting));
+      waiting = [];
+      try {
+        await database.db.execute(
+          sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`
+        );
+      } catch (error) {
+        log.warn({ err: error }, 'A live update was not sent');
+        onGap();
+      }
+      await sleep(GATHER_MS);
+    }
+    sending = undefined;
+  }
+
+  function send(event: FeedEvent): void {
+    waiting.push(event);
+    sending ??= Promise.resolve().then(sendWaiting);
+  }
+
   return {
+    send,
     subscribe: (subscriber) => subscribers.push(subscriber),
-    publish(companyId, changes) {
-      for (let from = 0; from < changes.length; from += CHANGES_PER_MESSAGE) {
-        const payload = JSON.stringify([
-          companyId,
-          changes.slice(from, from + CHANGES_PER_MESSAGE),
-        ]);
-        database.db
-          .execute(sql`select pg_notify(${CHANNEL}, ${payload})`)
-          .catch((error) => log.warn({ err: error }, 'A live update was not sent'));
+    drained: async () => sending,
+    publish(companyId, announced) {
+      const changes = [
+        ...new Map(announced.map((each) => [JSON.stringify(each), each])).values(),
+      ];
+      for (let from = 0; from < changes.length; from += CHANGES_PER_EVENT) {
+        const part = changes.slice(from, from + CHANGES_PER_EVENT);
+        send({ kind: 'changes', companyId, changes: part });
       }
     },
   };

@@ -1,14 +1,29 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
+import { type LastLocation, newerOf } from '@lorrybook/domain/tracking/position';
+import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import { isOneOf } from '../db/matching';
 import { consignments } from '../db/schema/bookings';
-import { tripPositions } from '../db/schema/tracking';
+import { townsPassed, tripPositions } from '../db/schema/tracking';
+import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
+import { nearestTown } from '../towns/towns';
+import { pings } from './ping-table';
+
+export const IS_ABOARD = sql`${consignments.status} in ('in_transit', 'arrived')`;
+
+/**
+ * The time from which a consignment follows its trip. Null for goods that were there from the
+ * start, since the office may press Start hours after the truck has left.
+ */
+const FOLLOWS_SINCE = sql`greatest(${consignments.lastSeenAt}, (
+  select ${consignments.loadedAt} from trips carrier
+  where carrier.id = ${consignments.tripId} and carrier.started_at < ${consignments.loadedAt}))`;
 
 /** Joins a consignment to its trip's position, only while it is aboard. */
 export const FOLLOWS_TRIP = and(
   eq(tripPositions.tripId, consignments.tripId),
-  sql`${consignments.status} in ('in_transit', 'arrived')`,
-  sql`${tripPositions.at} >= greatest(${consignments.loadedAt}, ${consignments.lastSeenAt})`
+  IS_ABOARD,
+  sql`${tripPositions.at} >= coalesce(${FOLLOWS_SINCE}, '-infinity')`
 ) as SQL;
 
 const following = sql`${tripPositions.tripId} is not null`;
@@ -29,20 +44,113 @@ export const LAST_LOCATION = {
   ) as SQL<string | null>,
 };
 
-/** Keeps the trip's position on goods that are about to leave it. */
-export async function keepLastLocation(
+/** The trip whose moves are this consignment's, and from when. */
+export async function readFollowed(
   { tx }: Work,
-  ids: readonly string[]
-): Promise<void> {
-  const { lat, lng, city, at } = tripPositions;
-  await tx
+  id: string
+): Promise<{ tripId: string; since: string | null } | undefined> {
+  const [row] = await tx
+    .select({
+      tripId: consignments.tripId,
+      since: FOLLOWS_SINCE.mapWith(consignments.loadedAt),
+    })
+    .from(consignments)
+    .where(and(eq(consignments.id, id), IS_ABOARD));
+  return row?.tripId ? { tripId: row.tripId, since: row.since } : undefined;
+}
+
+/** Where each consignment's trip was at a moment, which need not be where it is now. */
+async function placesAt(
+  { tx }: Work,
+  goods: SQL | undefined,
+  moment: SQL
+): Promise<(LastLocation & { id: string })[]> {
+  const fix = tx
+    .select({ lat: pings.lat, lng: pings.lng, at: pings.at })
+    .from(pings)
+    .where(
+      and(eq(pings.tripOrdinal, trips.ordinal), lte(pings.at, moment), pings.trusted)
+    )
+    .orderBy(desc(pings.at))
+    .limit(1)
+    .as('fix');
+  const town = tx
+    .select({ city: townsPassed.city, at: townsPassed.at })
+    .from(townsPassed)
+    .where(and(eq(townsPassed.tripId, trips.id), lte(townsPassed.at, moment)))
+    .orderBy(desc(townsPassed.at))
+    .limit(1)
+    .as('town');
+  const rows = await tx
+    .select({
+      id: consignments.id,
+      fix: { lat: fix.lat, lng: fix.lng, at: fix.at },
+      town: { city: town.city, at: town.at },
+    })
+    .from(consignments)
+    .innerJoin(trips, eq(trips.id, consignments.tripId))
+    .leftJoinLateral(fix, sql`true`)
+    .leftJoinLateral(town, sql`true`)
+    .where(goods);
+  return rows.flatMap(({ id, fix, town }) => {
+    const place = newerOf<LastLocation>(
+      fix && { ...fix, city: nearestTown(fix)?.name ?? null },
+      town && { ...town, lat: null, lng: null }
+    );
+    return place ? [{ id, ...place }] : [];
+  });
+}
+
+async function pinDown(work: Work, goods: SQL | undefined, moment: SQL): Promise<void> {
+  const places = await placesAt(work, goods, moment);
+  if (places.length === 0) return;
+  const pinned = await work.tx
     .update(consignments)
     .set({
-      lastLat: sql`${lat}`,
-      lastLng: sql`${lng}`,
-      lastCity: sql`${city}`,
-      lastSeenAt: sql`${at}`,
+      lastLat: sql`place.lat`,
+      lastLng: sql`place.lng`,
+      lastCity: sql`place.city`,
+      lastSeenAt: sql`place.at`,
     })
-    .from(tripPositions)
-    .where(and(isOneOf(consignments.id, ids), FOLLOWS_TRIP));
+    .from(
+      sql`json_to_recordset(${JSON.stringify(places)}::text::json)
+          as place (id uuid, lat float8, lng float8, city text, at timestamptz)`
+    )
+    .where(
+      sql`${consignments.id} = place.id and place.at > coalesce(${FOLLOWS_SINCE}, '-infinity')`
+    )
+    .returning({ id: consignments.id });
+  for (const { id } of pinned) work.announce({ topic: 'consignment', id });
+}
+
+/** Keeps, on goods that are about to leave their trip, where it was when they left. */
+export async function keepLastLocation(
+  work: Work,
+  ids: readonly string[],
+  at: string = work.now
+): Promise<void> {
+  const goods = and(isOneOf(consignments.id, ids), IS_ABOARD);
+  // An upload in flight either commits before the pings are read below, or sees this mark.
+  await work.tx.execute(sql`
+    insert into trip_positions (trip_id, unloaded_at)
+    select distinct trip_id, ${at}::timestamptz from ${consignments}
+    where ${goods} and trip_id is not null order by trip_id
+    on conflict (company_id, trip_id) do update set
+      version = trip_positions.version + 1,
+      unloaded_at = greatest(trip_positions.unloaded_at, excluded.unloaded_at)`);
+  await pinDown(work, goods, sql`${at}::timestamptz`);
+}
+
+/** A POD can reach the server before the pings that led up to it. */
+export function correctDeliveredPlaces(
+  work: Work,
+  tripId: string,
+  fixes: Pick<Fix, 'at'>[]
+): Promise<void> {
+  const oldest = new Date(Math.min(...fixes.map(({ at }) => at))).toISOString();
+  const goods = and(
+    eq(consignments.tripId, tripId),
+    gte(consignments.deliveredAt, oldest)
+  );
+  return pinDown(work, goods, sql`${consignments.deliveredAt}`);
 }

@@ -1,10 +1,88 @@
+import { found } from '@lorrybook/domain/api/problem';
+import type { Member } from '@lorrybook/domain/company/members';
+import { HOUR_MS } from '@lorrybook/domain/time';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
+import { journeyCalls } from '@lorrybook/domain/tracking/journey';
+import { publicCalls } from '@lorrybook/domain/tracking/public';
+import { admit } from '../auth/access';
+import { asMember } from '../db/work';
+import { writeOnce } from '../db/write-once';
+import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import { searchTowns } from '../towns/towns';
+import { countBoard, listBoard } from './board';
+import { checkIn, placeNamed } from './check-in';
+import { readConsignmentJourney, readTripJourney } from './journey';
+import { publicTracker } from './public-track';
+import { listPings, readPositions } from './queries';
+import { pingReceiver } from './receive-pings';
+import { tendPings } from './retention';
 
-export function trackingRoutes(router: Router): void {
+export async function trackingRoutes(router: Router): Promise<void> {
+  const { services } = router;
+  const receivePings = pingReceiver(services);
+  const track = publicTracker(services);
+
+  router.direct(trackingCalls.sendPings, ({ params, body }, { caller, request }) => {
+    const readmit = async (): Promise<Member> =>
+      (await admit(services, 'member', request.headers.authorization))?.member as Member;
+    return receivePings({ member: caller.member, readmit }, params.id, body.pings);
+  });
+  router.scoped(trackingCalls.listPings, (work, { params, query }) =>
+    listPings(work, params.id, query)
+  );
+  router.direct(
+    trackingCalls.checkIn,
+    async ({ params, body }, { caller: { member } }) => {
+      const write = {
+        id: body.id,
+        kind: trackingCalls.checkIn.path,
+        content: [params, body],
+      };
+      const answer = { id: body.id, tripId: params.id, city: placeNamed(body).city };
+      const [position] = await asMember(services, member, async (work) => {
+        await writeOnce(
+          work,
+          write,
+          () => checkIn(work, params.id, body),
+          async () => answer
+        );
+        return readPositions(work, [params.id]);
+      });
+      if (position) {
+        services.changes.send({
+          kind: 'position',
+          companyId: member.companyId,
+          position,
+        });
+      }
+      return answer;
+    }
+  );
   router.direct(trackingCalls.searchTowns, async ({ query }) => ({
     items: searchTowns(query.q ?? '', query.limit),
     nextCursor: null,
   }));
+
+  router.scoped(journeyCalls.ofTrip, (work, { params }) =>
+    readTripJourney(work, params.id)
+  );
+  router.scoped(journeyCalls.ofConsignment, (work, { params }) =>
+    readConsignmentJourney(work, params.id)
+  );
+  router.scoped(journeyCalls.board, (work, { query }) => listBoard(work, query));
+  router.scoped(journeyCalls.boardCounts, countBoard);
+
+  router.direct(publicCalls.track, async ({ params, query }, { request }) =>
+    found(
+      await track({ text: params.number, company: query.company, address: request.ip }),
+      'Consignment'
+    )
+  );
+
+  // Pings have somewhere to go even if this fails, so it must not keep the server from starting.
+  await tendPings(services).catch((error) =>
+    services.log.warn({ err: error }, 'Could not prepare the ping partitions')
+  );
+  repeatChore(router, HOUR_MS, () => tendPings(services));
 }

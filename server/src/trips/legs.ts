@@ -86,7 +86,7 @@ export async function takeOff(
 ): Promise<void> {
   if (rows.length === 0) return;
   const ids = idsOf(rows);
-  await keepLastLocation(work, ids);
+  await keepLastLocation(work, ids, happenedAt(work, details.at));
   await closeLegs(work, ids, { note: details.note, at: happenedAt(work, details.at) });
   await work.tx
     .update(consignments)

@@ -419,13 +419,28 @@ CREATE TABLE "rates" (
 );
 --> statement-breakpoint
 ALTER TABLE "rates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "towns_passed" (
+	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"city" text NOT NULL,
+	"state_code" text,
+	"by_hand" boolean NOT NULL,
+	CONSTRAINT "towns_passed_company_id_trip_id_at_pk" PRIMARY KEY("company_id","trip_id","at")
+);
+--> statement-breakpoint
+ALTER TABLE "towns_passed" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "trip_positions" (
 	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
 	"trip_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
 	"city" text,
-	"at" timestamp (3) with time zone NOT NULL,
+	"at" timestamp (3) with time zone,
+	"still_since" timestamp (3) with time zone,
+	"track" json,
+	"unloaded_at" timestamp (3) with time zone,
 	CONSTRAINT "trip_positions_company_id_trip_id_pk" PRIMARY KEY("company_id","trip_id")
 );
 --> statement-breakpoint
@@ -499,6 +514,7 @@ ALTER TABLE "adjustments" ADD CONSTRAINT "adjustment_consignment" FOREIGN KEY ("
 ALTER TABLE "payments" ADD CONSTRAINT "payment_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payment_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payment_consignment" FOREIGN KEY ("company_id","consignment_id") REFERENCES "public"."consignments"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "towns_passed" ADD CONSTRAINT "town_passed_trip" FOREIGN KEY ("company_id","trip_id") REFERENCES "public"."trips"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_positions" ADD CONSTRAINT "position_trip" FOREIGN KEY ("company_id","trip_id") REFERENCES "public"."trips"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_alerts" ADD CONSTRAINT "alert_trip" FOREIGN KEY ("company_id","trip_id") REFERENCES "public"."trips"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trip_driver" FOREIGN KEY ("company_id","driver_member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -517,6 +533,7 @@ CREATE INDEX "consignments_by_payer" ON "consignments" USING btree ("company_id"
 CREATE INDEX "consignments_by_trip" ON "consignments" USING btree ("company_id","trip_id") WHERE trip_id is not null;--> statement-breakpoint
 CREATE INDEX "consignments_by_invoice" ON "consignments" USING btree ("company_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
 CREATE INDEX "consignments_unbilled" ON "consignments" USING btree ("company_id","paying_party_id","ordinal") WHERE (not billed and flag is null and status in ('in_transit', 'delivered'));--> statement-breakpoint
+CREATE INDEX "consignments_aboard_by_date" ON "consignments" USING btree ("company_id","expected_date","trip_id") WHERE status in ('in_transit', 'arrived');--> statement-breakpoint
 CREATE INDEX "consignments_needing_trip" ON "consignments" USING btree ("company_id","ordinal") WHERE (trip_id is null and flag is null and status in ('booked', 'assigned', 'in_transit', 'arrived'));--> statement-breakpoint
 CREATE INDEX "consignments_by_eway_expiry" ON "consignments" USING btree ("eway_bill_expiry") WHERE eway_bill_expiry is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "branch_code" ON "branches" USING btree ("company_id","code");--> statement-breakpoint
@@ -581,6 +598,7 @@ CREATE POLICY "own_company" ON "partners" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_company" ON "adjustments" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "payments" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "rates" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "towns_passed" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "trip_positions" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "trip_alerts" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "trips" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint

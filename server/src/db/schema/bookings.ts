@@ -155,6 +155,9 @@ export const consignments = pgTable(
     index('consignments_unbilled')
       .on(table.companyId, table.payingPartyId, table.ordinal)
       .where(IS_UNBILLED),
+    index('consignments_aboard_by_date')
+      .on(table.companyId, table.expectedDate, table.tripId)
+      .where(sql`status in ('in_transit', 'arrived')`),
     index('consignments_needing_trip')
       .on(table.companyId, table.ordinal)
       .where(NEEDS_TRIP),

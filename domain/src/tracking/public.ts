@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { defineCall } from '../api/call';
+import { idField, textField } from '../api/fields';
+import { FLAGS, type Flag, STATUSES, type Status } from '../bookings/status';
+
+const shipmentSchema = z.object({
+  id: z.string(),
+  number: z.string(),
+  transporter: z.string(),
+  status: z.enum(STATUSES),
+  flag: z.enum(FLAGS).nullable(),
+  timeline: z.array(z.object({ status: z.enum(STATUSES), at: z.string() })),
+  lastCity: z.string().nullable(),
+  lastSeenAt: z.string().nullable(),
+});
+/** All that the public may know of a consignment. */
+export type Shipment = z.infer<typeof shipmentSchema>;
+
+const matchesSchema = z.object({
+  matches: z.array(z.object({ company: z.string(), name: z.string() })),
+});
+export type Matches = z.infer<typeof matchesSchema>;
+
+export const publicCalls = {
+  track: defineCall({
+    method: 'GET',
+    path: '/public/track/:number',
+    summary: 'Track a consignment by its number or its id, without signing in',
+    access: 'public',
+    params: z.object({ number: textField(100) }),
+    query: z.object({ company: idField().optional() }),
+    answer: z.union([shipmentSchema, matchesSchema]),
+  }),
+};
+
+const STATUS_NEWS: Record<Status, string> = {
+  booked: 'The transporter has the booking.',
+  assigned: 'A truck has been assigned to it.',
+  in_transit: 'It is on its way.',
+  handed_to_partner: 'A partner carrier is taking it on.',
+  arrived: 'It has reached its destination and awaits delivery.',
+  delivered: 'It has been handed to the receiver.',
+  cancelled: 'This booking was cancelled.',
+};
+
+const FLAG_NEWS: Record<Flag, string> = {
+  withdrawn: 'The goods were withdrawn. Ask the transporter for details.',
+  returned: 'The goods were returned. Ask the transporter for details.',
+};
+
+/** One sentence for someone who does not know the trade's words. */
+export function describeShipment({ status, flag }: Shipment): string {
+  return flag ? FLAG_NEWS[flag] : STATUS_NEWS[status];
+}
+
+/** Whether its place can still change, so that the age of that place matters. */
+export function isUnderWay({ status, flag }: Pick<Shipment, 'status' | 'flag'>): boolean {
+  return !flag && status !== 'delivered' && status !== 'cancelled';
+}
+
+const USUAL_STEPS: Status[] = [
+  'booked',
+  'assigned',
+  'in_transit',
+  'arrived',
+  'delivered',
+];
+
+export function stepsAhead(shipment: Shipment): Status[] {
+  if (!isUnderWay(shipment)) return [];
+  if (shipment.status === 'handed_to_partner') return ['delivered'];
+  return USUAL_STEPS.slice(USUAL_STEPS.indexOf(shipment.status) + 1);
+}
+
+export const NOT_FOUND_ADVICE =
+  'Check the number on your lorry receipt. It looks like PUN-26-000123.';
+export const NOT_SYNCED_ADVICE =
+  'If this label was just printed, its booking is still on its way to us. This page will update by itself.';

@@ -1,0 +1,89 @@
+import { groupBy } from '@lorrybook/domain/lists';
+import type { Progress } from '@lorrybook/domain/tracking/journey';
+import type { TripPosition } from '@lorrybook/domain/tracking/position';
+import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { isOneOf } from '../db/matching';
+import { consignments } from '../db/schema/bookings';
+import { branches } from '../db/schema/company';
+import { townsPassed } from '../db/schema/tracking';
+import { trips } from '../db/schema/trips';
+import type { Work } from '../db/work';
+import { IS_ABOARD } from './last-location';
+import { estimateProgress, type Place, pointOf, townOf } from './progress';
+import { readPositions } from './queries';
+
+export interface Outlook {
+  position: TripPosition | null;
+  progress: Progress | null;
+  destCities: string[];
+  expectedDate: string | null;
+}
+
+/** For a query that joins the origin branch. */
+export const ORIGIN_CITY = sql<string>`coalesce(${consignments.pickupCity}, ${branches.city})`;
+
+/** One row for each trip and route, however many parcels share it. */
+function readRoutes({ tx }: Work, tripIds: string[]) {
+  const route = {
+    tripId: consignments.tripId,
+    originCity: ORIGIN_CITY,
+    originState: consignments.pickupStateCode,
+    city: consignments.destCity,
+    stateCode: consignments.destStateCode,
+  };
+  return tx
+    .select({
+      ...route,
+      expectedDate: sql<string>`min(${consignments.expectedDate})::text`,
+    })
+    .from(consignments)
+    .innerJoin(branches, eq(branches.id, consignments.originBranchId))
+    .where(and(isOneOf(consignments.tripId, tripIds), IS_ABOARD))
+    .groupBy(...Object.values(route))
+    .orderBy(sql`min(${consignments.ordinal})`);
+}
+
+function readEnds({ tx }: Work, tripIds: string[]) {
+  const { city, stateCode, byHand, at, tripId } = townsPassed;
+  const end = (order: SQL): SQL<(Place & { byHand: boolean }) | null> =>
+    sql`(${tx
+      .select({
+        town: sql`json_build_object('city', ${city}, 'stateCode', ${stateCode}, 'byHand', ${byHand})`,
+      })
+      .from(townsPassed)
+      .where(eq(tripId, trips.id))
+      .orderBy(order)
+      .limit(1)})`;
+  return tx
+    .select({ id: trips.id, first: end(asc(at)), last: end(desc(at)) })
+    .from(trips)
+    .where(isOneOf(trips.id, tripIds));
+}
+
+/** Where each trip is and where its goods are going, in three queries for them all. */
+export async function readOutlooks(
+  work: Work,
+  tripIds: string[]
+): Promise<(tripId: string) => Outlook> {
+  const positions = groupBy(await readPositions(work, tripIds), ({ tripId }) => tripId);
+  const routesByTrip = groupBy(await readRoutes(work, tripIds), ({ tripId }) => tripId);
+  const ends = groupBy(await readEnds(work, tripIds), ({ id }) => id);
+  return (tripId) => {
+    const position = positions.get(tripId)?.[0] ?? null;
+    const routes = routesByTrip.get(tripId) ?? [];
+    const { first, last } = ends.get(tripId)?.[0] ?? {};
+    const booked = routes[0] && {
+      city: routes[0].originCity,
+      stateCode: routes[0].originState,
+    };
+    // Goods may have come by an earlier trip, so the first fix knows best where this one began.
+    const from =
+      townOf(first && !first.byHand ? first : booked) ?? townOf(first ?? undefined);
+    return {
+      position,
+      progress: estimateProgress(from, pointOf(position, last ?? undefined), routes),
+      destCities: [...new Set(routes.map(({ city }) => city))],
+      expectedDate: routes.map(({ expectedDate }) => expectedDate).sort()[0] ?? null,
+    };
+  };
+}

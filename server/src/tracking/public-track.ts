@@ -1,0 +1,94 @@
+import { found } from '@lorrybook/domain/api/problem';
+import { readLabel } from '@lorrybook/domain/bookings/tracking-link';
+import type { Matches, Shipment } from '@lorrybook/domain/tracking/public';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { consignments, statusEvents } from '../db/schema/bookings';
+import { companies } from '../db/schema/company';
+import { tripPositions } from '../db/schema/tracking';
+import { inCompany, type Work } from '../db/work';
+import type { Services } from '../services';
+import { FOLLOWS_TRIP, LAST_LOCATION } from './last-location';
+import { lookupLimiter } from './lookup-limit';
+
+const MAX_MATCHES = 200;
+
+interface Candidate {
+  id: string;
+  company: string;
+  name: string;
+}
+
+/** The one query here that looks across companies. */
+function candidates(
+  { database }: Services,
+  where: SQL | undefined
+): Promise<Candidate[]> {
+  return database.db
+    .select({ id: consignments.id, company: companies.id, name: companies.name })
+    .from(consignments)
+    .innerJoin(companies, eq(companies.id, consignments.companyId))
+    .where(where)
+    .orderBy(companies.name, companies.id)
+    .limit(MAX_MATCHES);
+}
+
+export async function companyOfConsignment(
+  services: Services,
+  id: string
+): Promise<string | undefined> {
+  return (await candidates(services, eq(consignments.id, id)))[0]?.company;
+}
+
+async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Shipment> {
+  const { number, status, flag } = consignments;
+  const { lastCity, lastSeenAt } = LAST_LOCATION;
+  const [row] = await tx
+    .select({ number, status, flag, lastCity, lastSeenAt })
+    .from(consignments)
+    .leftJoin(tripPositions, FOLLOWS_TRIP)
+    .where(eq(consignments.id, id));
+  const timeline = await tx
+    .select({ status: statusEvents.status, at: statusEvents.at })
+    .from(statusEvents)
+    .where(and(eq(statusEvents.consignmentId, id), eq(statusEvents.kind, 'move')))
+    .orderBy(statusEvents.ordinal);
+  return { id, transporter: name, ...found(row, 'Consignment'), timeline };
+}
+
+export interface Enquiry {
+  /** A consignment's number as it was typed, its id, or its tracking link. */
+  text: string;
+  company?: string | undefined;
+  address: string;
+}
+
+export type Tracker = (enquiry: Enquiry) => Promise<Shipment | Matches | undefined>;
+
+export function publicTracker(services: Services): Tracker {
+  const limited = lookupLimiter(services);
+
+  async function search({ text, company, address }: Enquiry): Promise<Candidate[]> {
+    const target = readLabel(text);
+    if (!target) return [];
+    // An id cannot be guessed, so a link is never limited.
+    if ('id' in target) return candidates(services, eq(consignments.id, target.id));
+    const where = and(
+      eq(consignments.number, target.number),
+      company === undefined ? undefined : eq(consignments.companyId, company)
+    );
+    return limited(address, `${target.number} ${company}`, () =>
+      candidates(services, where)
+    );
+  }
+
+  return async (enquiry) => {
+    const all = await search(enquiry);
+    const [only] = all;
+    if (!only) return undefined;
+    if (all.length > 1)
+      return { matches: all.map(({ company, name }) => ({ company, name })) };
+    return inCompany(services, { companyId: only.company, member: null }, (work) =>
+      readShipment(work, only)
+    );
+  };
+}
