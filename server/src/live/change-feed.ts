@@ -18,7 +18,8 @@ export type FeedEvent =
   | { kind: 'signOut'; sessionId: string };
 
 export interface FeedSubscriber {
-  onEvents(events: FeedEvent[]): void;
+  /** In order, so that nothing reaches a viewer after the event that ends their access. */
+  onEvent(event: FeedEvent): void;
   /** Events may have been missed. */
   onGap(): void;
 }
@@ -62,8 +63,9 @@ export async function openChangeFeed(
   await database.listen(CHANNEL, {
     onGap,
     onMessage(payload) {
-      const events: FeedEvent[] = JSON.parse(payload);
-      for (const subscriber of subscribers) subscriber.onEvents(events);
+      for (const event of JSON.parse(payload) as FeedEvent[]) {
+        for (const subscriber of subscribers) subscriber.onEvent(event);
+      }
     },
   });
 

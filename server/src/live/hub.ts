@@ -48,18 +48,15 @@ export class Hub {
     return this.signOuts.on(sessionId, listener);
   }
 
-  /** In order, so that nothing reaches a viewer after the event that ends their access. */
-  deliver(events: FeedEvent[]): void {
-    for (const event of events) {
-      if (event.kind === 'signOut') {
-        this.signOuts.emit(event.sessionId);
-      } else if (event.kind === 'position') {
-        this.positions.emit(event.companyId + event.position.tripId, event.position);
-      } else {
-        this.companies.emit(event.companyId, event.changes);
-        for (const { topic, id } of event.changes) {
-          if (topic === 'consignment') this.consignments.emit(event.companyId + id);
-        }
+  deliver(event: FeedEvent): void {
+    if (event.kind === 'signOut') {
+      this.signOuts.emit(event.sessionId);
+    } else if (event.kind === 'position') {
+      this.positions.emit(event.companyId + event.position.tripId, event.position);
+    } else {
+      this.companies.emit(event.companyId, event.changes);
+      for (const { topic, id } of event.changes) {
+        if (topic === 'consignment') this.consignments.emit(event.companyId + id);
       }
     }
   }

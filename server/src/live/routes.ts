@@ -64,7 +64,7 @@ export async function liveRoutes(router: Router): Promise<void> {
   const anonymous = new Map<string, Set<Connection>>();
 
   services.changes.subscribe({
-    onEvents: (events) => hub.deliver(events),
+    onEvent: (event) => hub.deliver(event),
     onGap() {
       for (const connection of connections) connection.end('catchUp');
     },

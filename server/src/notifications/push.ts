@@ -23,9 +23,12 @@ export function relayPushes(services: Services, sender: PushSender): void {
     if (push && push.devices.length > 0) await sender.send(push.message, push.devices);
   };
   services.changes.subscribe({
-    onChanges(companyId, changes) {
-      for (const { id } of changes.filter(({ topic }) => topic === 'notification')) {
-        relay(companyId, id).catch((error) =>
+    onEvent(event) {
+      if (event.kind !== 'changes') return;
+      for (const { id } of event.changes.filter(
+        ({ topic }) => topic === 'notification'
+      )) {
+        relay(event.companyId, id).catch((error) =>
           services.log.warn({ err: error }, 'A push was not sent')
         );
       }
