@@ -16,6 +16,7 @@ import {
   PagedList,
   Row,
   Screen,
+  Strong,
   toastDone,
   useAction,
 } from '@/components/kit';
@@ -88,9 +89,7 @@ function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNod
       <OfflineNote />
       <Row justifyContent="space-between" gap={12}>
         <Body color="$inkSoft">{countOf(consignmentIds.length, 'consignment')}</Body>
-        <Heading role={undefined}>
-          {preview ? formatRupees(preview.totalPaise) : '—'}
-        </Heading>
+        <Strong fontSize={18}>{preview ? formatRupees(preview.totalPaise) : '—'}</Strong>
       </Row>
       <Row gap={8} flexWrap="wrap">
         <Button
