@@ -1,0 +1,196 @@
+import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
+import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
+import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
+import type { Invoice, Payment } from '@lorrybook/domain/invoices/record';
+import { isInForce } from '@lorrybook/domain/invoices/status';
+import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
+import { DAY_MS } from '@lorrybook/domain/time';
+import { type Books, paymentBody } from './books';
+import type { ScratchServer } from './scratch-server';
+import { on } from './trips';
+
+/** One random step. `pick` and `other` choose among whatever there is when it is taken. */
+export interface Step {
+  pick: number;
+  other: number;
+  paise: number;
+}
+
+/** What a clerk with a notebook would know, apart from anything that the server says. */
+export interface History {
+  server: ScratchServer;
+  books: Books;
+  parties: Party[];
+  rateBasisPoints: number;
+  consignments: Map<string, { partyId: string; paise: number }>;
+  /** Those that stand. */
+  payments: Map<string, Pick<Payment, 'amountPaise' | 'tdsPaise'>>;
+  /** As listed after the last step. */
+  invoices: Invoice[];
+}
+
+const choose = <T>(items: readonly T[], pick: number): T =>
+  items[pick % items.length] as T;
+const NO_SUCH_ID = '00000000-0000-4000-8000-000000000000';
+const chooseId = (ids: Iterable<string>, pick: number): { id: string } => ({
+  id: choose([...ids], pick) ?? NO_SUCH_ID,
+});
+const withStatus = (
+  { invoices }: History,
+  wanted: (status: Invoice['status']) => boolean
+): string[] => invoices.flatMap(({ id, status }) => (wanted(status) ? id : []));
+const inForce = (history: History): string[] => withStatus(history, isInForce);
+const drafts = (history: History): string[] =>
+  withStatus(history, (status) => status === 'draft');
+
+/** Null where the step broke a rule, which random steps often do. Any other failure is a fault. */
+async function attempt<T>(request: Promise<Response>): Promise<T | null> {
+  const response = await request;
+  const text = await response.text();
+  if (response.ok) return JSON.parse(text || '{}');
+  if ([404, 409, 422].includes(response.status)) return null;
+  throw new Error(`${response.status} ${text}`);
+}
+
+async function noted(history: History, request: Promise<Response>): Promise<unknown> {
+  const answer = await attempt<Payment & { parts?: Payment[] }>(request);
+  for (const payment of answer ? (answer.parts ?? [answer]) : [])
+    history.payments.set(payment.id, payment);
+  return answer;
+}
+
+const money = ({ paise, other }: Step): ReturnType<typeof paymentBody> =>
+  paymentBody(paise, { tdsPaise: other % 2 ? Math.ceil(paise / 50) : 0 });
+
+export const ACTIONS = {
+  async deliver(history, { pick, other, paise }) {
+    const partyId = choose(history.parties, pick).id;
+    const pickupStateCode = choose(['27', '27', '30'], other);
+    const id = await history.books.deliver({
+      consignorId: partyId,
+      freightPaise: paise,
+      pickupStateCode,
+    });
+    return history.consignments.set(id, { partyId, paise });
+  },
+  async adjust({ books, consignments }, { pick, other, paise }) {
+    const goods = chooseId(consignments.keys(), pick);
+    const kind = other % 2 ? 'charge' : 'deduction';
+    const request = on(goods, {
+      kind,
+      head: 'freight',
+      amountPaise: paise,
+      reason: 'Reweighed',
+    });
+    const known =
+      (await attempt(books.admin.fetch(billingCalls.adjust, request))) &&
+      consignments.get(goods.id);
+    if (known) known.paise += kind === 'charge' ? paise : -paise;
+    return known;
+  },
+  invoice({ books, consignments, invoices }, { pick, other }) {
+    const billed = invoices.flatMap((each) =>
+      each.status === 'void' || (each.automatic && each.status === 'draft')
+        ? []
+        : each.consignmentIds
+    );
+    // Now and then it offers goods that are billed already.
+    const open = [...consignments].filter(
+      ([id]) => other % 7 === 0 || !billed.includes(id)
+    );
+    const partyId = choose(open, pick)?.[1].partyId ?? NO_SUCH_ID;
+    const ids = open.flatMap(([id, each]) => (each.partyId === partyId ? id : []));
+    const treatment = choose([null, null, null, 'reverse', 'exempt'] as const, other);
+    const body = books.invoiceBody(ids.length > 0 ? ids.slice(0, 3) : [NO_SUCH_ID], {
+      partyId,
+      treatment,
+      draft: other % 4 === 0,
+    });
+    return attempt(books.admin.fetch(invoiceCalls.create, { body }));
+  },
+  issue: (history, { pick }) =>
+    attempt(
+      history.books.admin.fetch(invoiceCalls.issue, {
+        params: chooseId(drafts(history), pick),
+        body: {},
+      })
+    ),
+  discard: (history, { pick }) =>
+    attempt(
+      history.books.admin.fetch(invoiceCalls.discard, {
+        params: chooseId(drafts(history), pick),
+      })
+    ),
+  billEveryone: ({ books }) =>
+    attempt(books.admin.fetch(billingCalls.billNext, { body: {} })),
+  pay: (history, step) =>
+    noted(
+      history,
+      history.books.admin.fetch(paymentCalls.record, {
+        params: chooseId(inForce(history), step.pick),
+        body: money(step),
+      })
+    ),
+  receive: (history, step) =>
+    noted(
+      history,
+      history.books.admin.fetch(paymentCalls.receive, {
+        params: chooseId(history.consignments.keys(), step.pick),
+        body: money(step),
+      })
+    ),
+  spread: (history, step) =>
+    noted(
+      history,
+      history.books.admin.fetch(paymentCalls.spread, {
+        params: choose(history.parties, step.pick),
+        body: money(step),
+      })
+    ),
+  async reverse({ books, payments }, { pick }) {
+    const params = chooseId(payments.keys(), pick);
+    const body = { reason: 'Bounced' };
+    return (
+      (await attempt(books.admin.fetch(paymentCalls.reverse, { params, body }))) &&
+      payments.delete(params.id)
+    );
+  },
+  credit: (history, { pick, paise }) =>
+    attempt(
+      history.books.admin.fetch(
+        invoiceCalls.credit,
+        on(chooseId(inForce(history), pick), {
+          subtotalPaise: Math.ceil(paise / 9),
+          reason: 'Shortage',
+        })
+      )
+    ),
+  void: (history, { pick }) =>
+    attempt(
+      history.books.admin.fetch(invoiceCalls.void, {
+        params: chooseId(inForce(history), pick),
+        body: { reason: 'Mistake' },
+      })
+    ),
+  async moveParty({ books, parties }, { pick, other }) {
+    const params = choose(parties, pick);
+    const body = { gstin: choose([null, '27PNEZ09009J1DM', '24ZZZFG8008HAZO'], other) };
+    return Object.assign(
+      params,
+      await books.admin.send(partyCalls.update, { params, body })
+    );
+  },
+  async configure(history, { pick, other }) {
+    history.rateBasisPoints = choose([500, 1800, 1200, 25, 2800, 0], pick);
+    const autoInvoice = choose(['off', 'draft', 'issue'] as const, other);
+    await history.books.configure({
+      taxRatePct: history.rateBasisPoints / 100,
+      autoInvoice,
+    });
+    return true;
+  },
+  async wait({ server }, { pick }) {
+    server.setClock(server.services.now().getTime() + (1 + (pick % 45)) * DAY_MS);
+    return true;
+  },
+} satisfies Record<string, (history: History, step: Step) => Promise<unknown>>;
