@@ -82,11 +82,10 @@ export const ACTIONS = {
       amountPaise: paise,
       reason: 'Reweighed',
     });
-    const known =
-      (await attempt(books.admin.fetch(billingCalls.adjust, request))) &&
-      consignments.get(goods.id);
-    if (known) known.paise += kind === 'charge' ? paise : -paise;
-    return known;
+    const answer = await attempt(books.admin.fetch(billingCalls.adjust, request));
+    const known = consignments.get(goods.id);
+    if (answer && known) known.paise += kind === 'charge' ? paise : -paise;
+    return answer;
   },
   invoice({ books, consignments, invoices }, { pick, other }) {
     const billed = invoices.flatMap((each) =>
