@@ -6,7 +6,8 @@ export interface PickedDocument {
   uri: string;
   size: number | undefined;
   mimeType: string | undefined;
-  bytes: () => Promise<Uint8Array>;
+  /** For `send`'s `files`. */
+  blob: Blob;
 }
 
 /** Null if the user picks nothing. */
@@ -16,7 +17,5 @@ export async function pickDocument(mimeTypes: string[]): Promise<PickedDocument 
   if (!picked) return null;
   const { name, uri, size, mimeType, file } = picked;
   // Only a browser gives `file`.
-  const bytes = async (): Promise<Uint8Array> =>
-    new Uint8Array(await (file ?? new File(uri)).arrayBuffer());
-  return { name, uri, size, mimeType, bytes };
+  return { name, uri, size, mimeType, blob: file ?? new File(uri) };
 }

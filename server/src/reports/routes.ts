@@ -1,3 +1,7 @@
+import { reportCalls } from '@lorrybook/domain/reports/calls';
 import type { Router } from '../http/router';
+import { readReport } from './report';
 
-export function reportRoutes(_router: Router): void {}
+export function reportRoutes(router: Router): void {
+  router.scoped(reportCalls.read, (work, { query }) => readReport(work, query));
+}

@@ -79,6 +79,9 @@ CREATE TABLE "consignments" (
 	"last_city" text,
 	"last_seen_at" timestamp (3) with time zone,
 	"delivered_at" timestamp (3) with time zone,
+	"booked_on" date GENERATED ALWAYS AS ((created_at at time zone interval '05:30')::date) STORED NOT NULL,
+	"delivered_on" date GENERATED ALWAYS AS ((delivered_at at time zone interval '05:30')::date) STORED,
+	"on_time" boolean GENERATED ALWAYS AS ((delivered_at at time zone interval '05:30')::date <= expected_date) STORED,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
@@ -205,6 +208,26 @@ CREATE TABLE "pods" (
 );
 --> statement-breakpoint
 ALTER TABLE "pods" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"entries" jsonb NOT NULL,
+	CONSTRAINT "import_batch" PRIMARY KEY("company_id","import_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "import_batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "imports" (
+	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"ready_count" integer DEFAULT 0 NOT NULL,
+	"done_count" integer DEFAULT 0 NOT NULL,
+	"added_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "imports_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "credit_notes" (
 	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -504,6 +527,7 @@ ALTER TABLE "members" ADD CONSTRAINT "member_branch" FOREIGN KEY ("company_id","
 ALTER TABLE "legs" ADD CONSTRAINT "leg_trip" FOREIGN KEY ("company_id","trip_id") REFERENCES "public"."trips"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "legs" ADD CONSTRAINT "leg_consignment" FOREIGN KEY ("company_id","consignment_id") REFERENCES "public"."consignments"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pods" ADD CONSTRAINT "pod_consignment" FOREIGN KEY ("company_id","consignment_id") REFERENCES "public"."consignments"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batch_import" FOREIGN KEY ("company_id","import_id") REFERENCES "public"."imports"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_note_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_snapshots" ADD CONSTRAINT "snapshot_invoice" FOREIGN KEY ("company_id","id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoice_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -534,6 +558,8 @@ CREATE INDEX "consignments_by_trip" ON "consignments" USING btree ("company_id",
 CREATE INDEX "consignments_by_invoice" ON "consignments" USING btree ("company_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
 CREATE INDEX "consignments_unbilled" ON "consignments" USING btree ("company_id","paying_party_id","ordinal") WHERE (not billed and flag is null and status in ('in_transit', 'delivered'));--> statement-breakpoint
 CREATE INDEX "consignments_aboard_by_date" ON "consignments" USING btree ("company_id","expected_date","trip_id") WHERE status in ('in_transit', 'arrived');--> statement-breakpoint
+CREATE INDEX "consignments_by_day" ON "consignments" USING btree ("company_id","booked_on","status","flag","origin_branch_id");--> statement-breakpoint
+CREATE INDEX "deliveries_by_day" ON "consignments" USING btree ("company_id","delivered_on","on_time","origin_branch_id") WHERE delivered_on is not null;--> statement-breakpoint
 CREATE INDEX "consignments_needing_trip" ON "consignments" USING btree ("company_id","ordinal") WHERE (trip_id is null and flag is null and status in ('booked', 'assigned', 'in_transit', 'arrived'));--> statement-breakpoint
 CREATE INDEX "consignments_by_eway_expiry" ON "consignments" USING btree ("eway_bill_expiry") WHERE eway_bill_expiry is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "branch_code" ON "branches" USING btree ("company_id","code");--> statement-breakpoint
@@ -585,6 +611,8 @@ CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "own_company" ON "members" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "legs" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "pods" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "import_batches" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "imports" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "credit_notes" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "document_series" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "invoice_snapshots" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint

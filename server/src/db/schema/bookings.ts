@@ -40,6 +40,8 @@ export const docketKeyOf = (docket: SQL): SQL => sql`upper(replace(${docket}, ' 
 
 export const IS_UNBILLED = sql`(not billed and flag is null and status in ('in_transit', 'delivered'))`;
 
+const indianDayOf = (at: SQL): SQL => sql`(${at} at time zone interval '05:30')::date`;
+
 export const consignments = pgTable(
   'consignments',
   {
@@ -101,6 +103,12 @@ export const consignments = pgTable(
     lastCity: text(),
     lastSeenAt: instant(),
     deliveredAt: instant(),
+    /** These three are stored so that a report reads an index alone. */
+    bookedOn: date().notNull().generatedAlwaysAs(indianDayOf(sql`created_at`)),
+    deliveredOn: date().generatedAlwaysAs(indianDayOf(sql`delivered_at`)),
+    onTime: boolean().generatedAlwaysAs(
+      sql`${indianDayOf(sql`delivered_at`)} <= expected_date`
+    ),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
@@ -158,6 +166,16 @@ export const consignments = pgTable(
     index('consignments_aboard_by_date')
       .on(table.companyId, table.expectedDate, table.tripId)
       .where(sql`status in ('in_transit', 'arrived')`),
+    index('consignments_by_day').on(
+      table.companyId,
+      table.bookedOn,
+      table.status,
+      table.flag,
+      table.originBranchId
+    ),
+    index('deliveries_by_day')
+      .on(table.companyId, table.deliveredOn, table.onTime, table.originBranchId)
+      .where(sql`delivered_on is not null`),
     index('consignments_needing_trip')
       .on(table.companyId, table.ordinal)
       .where(NEEDS_TRIP),

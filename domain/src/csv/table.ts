@@ -1,0 +1,198 @@
+import Papa from 'papaparse';
+import { invalidField, type Refusal } from '../api/problem';
+import { countOf } from '../words';
+import { CsvRow, type Placement, tidyCell } from './row';
+
+export interface ColumnRule {
+  heading: string;
+  /** Other headings that people give it, the likeliest first. */
+  also?: readonly string[];
+  required?: boolean;
+}
+export type ColumnRules<Key extends string> = Record<Key, ColumnRule>;
+
+export interface Table<Key extends string> {
+  rows: CsvRow<Key>[];
+  /** Each of the file's headings, and ours for it, or null if it is not read. */
+  columns: { heading: string; readAs: string | null }[];
+  /** The numbers of the rows that hold totals, which are left out. */
+  totalRows: number[];
+}
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const HEADER_WITHIN_ROWS = 30;
+const TOTAL_LABEL = /^(?:(?:grand|sub|page)[ -]?)?(?:totals?|sum)\W*$/i;
+const FIGURE = /^(?:₹|\?|rs\.?|inr|[\d\s,.()/-])+(?:kgs?|dr|cr)?$/i;
+// A unit that we assume anyway, or a hint at the date's form. Any other unit must not match.
+const HEADING_ASIDE =
+  /\b(?:in )?(?:rs|inr|rupees|kgs?|optional|required)\b|\bin ₹|\bdd\W?mm\W?y+\b/g;
+
+export function unreadableFile(message: string): Refusal {
+  return invalidField('file', message);
+}
+
+function headingKey(heading: string): string {
+  return heading
+    .toLowerCase()
+    .replaceAll('_', ' ')
+    .replace(HEADING_ASIDE, '')
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '')
+    .replace(/(?:number|num)$/, 'no');
+}
+
+/** No heading serves two columns: the earlier rule takes it. */
+function place<Key extends string>(
+  headings: readonly string[],
+  rules: ColumnRules<Key>
+): Map<Key, Placement> {
+  const free: (string | null)[] = headings.map((heading) => headingKey(heading) || null);
+  const placements = new Map<Key, Placement>();
+  for (const key of Object.keys(rules) as Key[]) {
+    const { heading, also = [] } = rules[key];
+    const index = [heading, ...also]
+      .map((name) => free.indexOf(headingKey(name)))
+      .find((found) => found >= 0);
+    if (index === undefined) continue;
+    placements.set(key, { index, heading: headings[index] ?? '' });
+    free[index] = null;
+  }
+  return placements;
+}
+
+interface Header<Key extends string> {
+  delimiter: string;
+  index: number;
+  headings: string[];
+  placements: Map<Key, Placement>;
+}
+
+/** The separator and the row that give the most known headings. A title may stand above. */
+function findHeader<Key extends string>(
+  text: string,
+  rules: ColumnRules<Key>
+): Header<Key> | undefined {
+  const candidates = SEPARATORS.flatMap((delimiter) =>
+    Papa.parse<string[]>(text, { delimiter, preview: HEADER_WITHIN_ROWS }).data.map(
+      (cells, index) => {
+        const headings = cells.map(tidyCell);
+        return { delimiter, index, headings, placements: place(headings, rules) };
+      }
+    )
+  );
+  return candidates.sort((one, other) => other.placements.size - one.placements.size)[0];
+}
+
+function checkHeader<Key extends string>(
+  header: Header<Key> | undefined,
+  rules: ColumnRules<Key>
+): asserts header {
+  const missing = (Object.keys(rules) as Key[])
+    .filter((key) => rules[key].required && !header?.placements.has(key))
+    .map((key) => `“${rules[key].heading}”`)
+    .join(', ');
+  if (!header?.placements.size) {
+    throw unreadableFile(`No row has the headings ${missing}. Start from the template.`);
+  }
+  const row = `Row ${header.index + 1}`;
+  if (missing) {
+    throw unreadableFile(
+      `${row} has no heading for ${missing}. Add the column, or rename it as in the template.`
+    );
+  }
+  const keys = header.headings.map(headingKey);
+  const read = new Set([...header.placements.values()].map(({ index }) => index));
+  for (const index of read) {
+    if (keys.some((key, other) => key === keys[index] && !read.has(other))) {
+      throw unreadableFile(
+        `${row} has “${header.headings[index]}” twice. Rename or remove one of the two.`
+      );
+    }
+  }
+}
+
+interface Line {
+  number: number;
+  cells: string[];
+}
+
+/** The rows under the header, without the empty ones and the header's repeats. */
+function readLines(text: string, header: Header<string>, maxRows: number): Line[] {
+  const placements = [...header.placements.values()];
+  const lines: Line[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    step({ data, errors }) {
+      number += 1;
+      if (errors.length > 0) {
+        throw unreadableFile(
+          `Row ${number} has a quote (") that is not closed at the end of its cell. Remove it, or save the file again from a spreadsheet.`
+        );
+      }
+      const cells = data.map(tidyCell);
+      const isData = placements.some(
+        ({ index, heading }) => cells[index] && cells[index] !== heading
+      );
+      if (isData && number > header.index + 1) lines.push({ number, cells });
+      // One more than the limit may be the totals.
+      if (lines.length > maxRows + 1) {
+        throw unreadableFile(
+          `A file can have at most ${countOf(maxRows, 'row')}. Split it.`
+        );
+      }
+    },
+  });
+  return lines;
+}
+
+function commonestLength(lines: readonly string[][]): number {
+  const counts = new Map<number, number>();
+  for (const { length } of lines) counts.set(length, (counts.get(length) ?? 0) + 1);
+  return [...counts].sort((one, other) => other[1] - one[1])[0]?.[0] ?? 0;
+}
+
+/** Figures with a "Total" beside them or, in the last row, with nothing else. */
+function isTotal(cells: readonly string[], isLast: boolean): boolean {
+  const words = cells.filter((cell) => cell && !FIGURE.test(cell));
+  return words.length > 0 ? words.every((word) => TOTAL_LABEL.test(word)) : isLast;
+}
+
+/** Reads a file as people save it. Throws a refusal where none of it can be trusted. */
+export function readTable<Key extends string>(
+  file: string,
+  rules: ColumnRules<Key>,
+  maxRows: number
+): Table<Key> {
+  const text = file.replace(/\r\n?/g, '\n');
+  const header = findHeader(text, rules);
+  checkHeader(header, rules);
+  const { headings, placements } = header;
+  const read = [...placements];
+  const lines = readLines(text, header, maxRows);
+  // Some programs end every row but the header with a separator.
+  const width = Math.max(
+    headings.length,
+    commonestLength(lines.map(({ cells }) => cells))
+  );
+  const table: Table<Key> = { rows: [], totalRows: [], columns: [] };
+  for (const line of lines) {
+    const { number, cells } = line;
+    if (isTotal(cells, line === lines.at(-1))) {
+      table.totalRows.push(number);
+      continue;
+    }
+    const row = new CsvRow(number, cells, placements);
+    if (cells.length > width || cells.slice(headings.length).some(Boolean)) {
+      row.refuse(
+        undefined,
+        `It has ${cells.length} cells for ${headings.length} headings. Put quotes around any value that holds the separator, like "1,500"`
+      );
+    }
+    table.rows.push(row);
+  }
+  table.columns = headings.flatMap((heading, index) => {
+    const [key] = read.find(([, placement]) => placement.index === index) ?? [];
+    return heading ? [{ heading, readAs: key ? rules[key].heading : null }] : [];
+  });
+  return table;
+}

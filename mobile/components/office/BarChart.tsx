@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, Pressable } from 'react-native';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { Caption, Column, Row, Strong, usePalette } from '@/components/kit';
+import type { Bar } from '@/features/office/report-bars';
+
+const HEIGHT = 140;
+const WIDEST_BAR = 36;
+
+interface BarChartProps {
+  /** What a screen reader says that the chart is. */
+  label: string;
+  bars: Bar[];
+  format: (value: number) => string;
+}
+
+/** Names its tallest bar until another is tapped. */
+export function BarChart({ label, bars, format }: BarChartProps): ReactNode {
+  const palette = usePalette();
+  const [width, setWidth] = useState(0);
+  const [tapped, setTapped] = useState<string>();
+  const most = Math.max(...bars.map(({ value }) => value));
+  const chosen = bars.find((bar) => bar.label === tapped);
+  const shown = chosen ?? bars.findLast(({ value }) => value === most);
+  const step = width / bars.length;
+  const barWidth = Math.min(step * 0.7, WIDEST_BAR);
+  const choose = ({ nativeEvent }: GestureResponderEvent): void =>
+    setTapped(bars[Math.floor(nativeEvent.locationX / step)]?.label);
+
+  return (
+    <Column gap={8}>
+      <Column aria-live="polite">
+        <Strong fontSize={20} lineHeight={28}>
+          {format(shown?.value ?? 0)}
+        </Strong>
+        <Caption>
+          {chosen?.label ??
+            (most > 0 ? `The highest, ${shown?.label}` : 'In this period')}
+        </Caption>
+      </Column>
+      <Pressable
+        role="img"
+        aria-label={label}
+        focusable={false}
+        onPressIn={choose}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{ height: HEIGHT }}
+      >
+        <Svg width="100%" height={HEIGHT} pointerEvents="none">
+          {[0.5, HEIGHT / 2, HEIGHT - 0.5].map((y) => (
+            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.line} />
+          ))}
+          {bars.map((bar, index) => {
+            if (bar.value <= 0) return null;
+            const height = Math.max(2, (bar.value / most) * HEIGHT);
+            return (
+              <Rect
+                key={bar.label}
+                x={index * step + (step - barWidth) / 2}
+                y={HEIGHT - height}
+                width={barWidth}
+                height={height}
+                rx={Math.min(3, barWidth / 2)}
+                fill={palette.marigold}
+                opacity={bar === shown ? 1 : 0.65}
+              />
+            );
+          })}
+        </Svg>
+      </Pressable>
+      <Row justifyContent={bars.length > 1 ? 'space-between' : 'center'}>
+        <Caption>{bars[0]?.label}</Caption>
+        {bars.length > 1 && <Caption>{bars.at(-1)?.label}</Caption>}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,73 @@
+import { formatRupees, groupDigits } from '@lorrybook/domain/money';
+import type { ImportPreview } from '@lorrybook/domain/transfer/calls';
+import type { ReactNode } from 'react';
+import { Banner, Group, type Summary, SummaryCards, ValueRow } from '@/components/kit';
+import { countOfKind } from '@/features/office/import-words';
+import { ImportFaults } from './ImportFaults';
+
+const rupees = (paise: number): string => formatRupees(paise, { short: true });
+const digits = (count: number): string => groupDigits(String(count));
+
+function summaries(preview: ImportPreview): Summary[] {
+  const { kind, readyCount, newPartyCount, faultyCount } = preview;
+  const addsParties = kind === 'bookings' && newPartyCount > 0;
+  return [
+    {
+      label: 'Ready to add',
+      value: digits(readyCount),
+      tone: readyCount > 0 ? 'good' : undefined,
+      detail: addsParties ? `And ${countOfKind('parties', newPartyCount)}` : undefined,
+    },
+    {
+      label: kind === 'parties' ? 'Their opening balances' : 'Their charges',
+      value: rupees(preview.totalPaise),
+    },
+    { label: 'Already here', value: digits(preview.knownCount) },
+    {
+      label: 'To fix',
+      value: digits(faultyCount),
+      tone: faultyCount > 0 ? 'fault' : undefined,
+    },
+  ];
+}
+
+/** How a file was understood, so that a misreading is seen before anything is added. */
+export function ImportReview({ preview }: { preview: ImportPreview }): ReactNode {
+  const { columns, sample, totalRows } = preview;
+  const unread = columns.filter(({ readAs }) => !readAs).map(({ heading }) => heading);
+  const renamed = columns.filter(
+    ({ heading, readAs }) => readAs && readAs.toLowerCase() !== heading.toLowerCase()
+  );
+  const totalsNote = `Left out as totals: row ${totalRows.slice(0, 10).join(', ')}${totalRows.length > 10 ? '…' : '.'}`;
+  return (
+    <>
+      <SummaryCards items={summaries(preview)} />
+      {unread.length > 0 && (
+        <Banner
+          title="Some columns are not imported"
+          message={`${unread.join(', ')}. To bring one in, give it the template's heading.`}
+        />
+      )}
+      <ImportFaults preview={preview} />
+      {sample.length > 0 && (
+        <Group title="First rows" note={totalRows.length > 0 ? totalsNote : undefined}>
+          {sample.map(({ row, title, detail, amountPaise }) => (
+            <ValueRow
+              key={row}
+              label={title}
+              detail={detail}
+              value={amountPaise ? rupees(amountPaise) : undefined}
+            />
+          ))}
+        </Group>
+      )}
+      {renamed.length > 0 && (
+        <Group title="Your headings are read as">
+          {renamed.map(({ heading, readAs }) => (
+            <ValueRow key={heading + readAs} label={heading} value={readAs ?? ''} />
+          ))}
+        </Group>
+      )}
+    </>
+  );
+}

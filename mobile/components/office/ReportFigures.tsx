@@ -1,0 +1,122 @@
+import {
+  FLAG_LABELS,
+  FLAGS,
+  STATUS_LABELS,
+  STATUSES,
+} from '@lorrybook/domain/bookings/status';
+import { formatRupees, groupDigits } from '@lorrybook/domain/money';
+import type { Report } from '@lorrybook/domain/reports/calls';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { STATUS_TONES } from '@/components/bookings/StatusBadge';
+import {
+  Body,
+  Card,
+  Column,
+  optionsOf,
+  ProgressBar,
+  Row,
+  Section,
+  Segmented,
+  Strong,
+  type Summary,
+  SummaryCards,
+} from '@/components/kit';
+import { barUnit, type Measure, reportBars } from '@/features/office/report-bars';
+import { BarChart } from './BarChart';
+
+const MEASURE_LABELS: Record<Measure, string> = {
+  bookingCount: 'Bookings',
+  invoicedPaise: 'Invoiced',
+  collectedPaise: 'Collected',
+};
+
+const rupees = (paise: number): string => formatRupees(paise, { short: true });
+const digits = (count: number): string => groupDigits(String(count));
+
+function summaries(report: Report): Summary[] {
+  const { onTimePct, onTimeCount, deliveryCount, creditedPaise, tdsPaise } = report;
+  return [
+    {
+      label: 'Bookings',
+      value: digits(report.bookingCount),
+      detail: `${digits(report.byStatus.cancelled)} cancelled`,
+    },
+    {
+      label: 'On time',
+      value: onTimePct === null ? '–' : `${onTimePct}%`,
+      detail: deliveryCount
+        ? `${digits(onTimeCount)} of ${countOf(deliveryCount, 'delivery', 'deliveries')}`
+        : 'No deliveries',
+    },
+    {
+      label: 'Invoiced',
+      value: rupees(report.invoicedPaise),
+      detail: creditedPaise ? `Before ${rupees(creditedPaise)} credited` : 'With GST',
+    },
+    {
+      label: 'Collected',
+      value: rupees(report.collectedPaise),
+      detail: tdsPaise ? `And ${rupees(tdsPaise)} in TDS` : 'Money received',
+      tone: report.collectedPaise > 0 ? 'good' : undefined,
+    },
+  ];
+}
+
+function StatusCounts({ report }: { report: Report }): ReactNode {
+  const counts = [
+    ...STATUSES.map((status) => ({
+      label: STATUS_LABELS[status],
+      count: report.byStatus[status],
+      tone: STATUS_TONES[status],
+    })),
+    ...FLAGS.map((flag) => ({
+      label: FLAG_LABELS[flag],
+      count: report.flagged[flag],
+      tone: 'fault' as const,
+    })),
+  ].filter(({ count }) => count > 0);
+  return (
+    <Section title="Bookings by status" note="Where the period's bookings stand today.">
+      <Card gap={14}>
+        {counts.map(({ label, count, tone }) => (
+          <Column key={label} gap={6}>
+            <Row justifyContent="space-between" gap={12}>
+              <Body>{label}</Body>
+              <Strong>{digits(count)}</Strong>
+            </Row>
+            <ProgressBar label={label} share={count / report.bookingCount} tone={tone} />
+          </Column>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function ReportFigures({ report }: { report: Report }): ReactNode {
+  const [measure, setMeasure] = useState<Measure>('bookingCount');
+  const unit = barUnit(report);
+  return (
+    <>
+      <SummaryCards items={summaries(report)} />
+      <Section title={`By ${unit}`}>
+        <Card gap={12}>
+          <Segmented
+            label="Chart"
+            options={optionsOf(MEASURE_LABELS)}
+            value={measure}
+            onChange={setMeasure}
+          />
+          <BarChart
+            label={`${MEASURE_LABELS[measure]} by ${unit}`}
+            bars={reportBars(report, measure)}
+            format={
+              measure === 'bookingCount' ? (count) => countOf(count, 'booking') : rupees
+            }
+          />
+        </Card>
+      </Section>
+      {report.bookingCount > 0 && <StatusCounts report={report} />}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
+import {
+  type ImportKind,
+  type ImportPreview,
+  type ImportProgress,
+  MAX_IMPORT_BYTES,
+  transferCalls,
+} from '@lorrybook/domain/transfer/calls';
+import { useEffect, useRef, useState } from 'react';
+import { send } from '@/api/client';
+import { describeError } from '@/api/errors';
+import { refreshEverything } from '@/api/refresh';
+import { pickDocument } from '@/platform/pick-document';
+
+// Phones and browsers disagree about what type a CSV file has.
+const CSV_TYPES = ['text/*', 'application/csv', 'application/vnd.ms-excel', '.csv'];
+
+export interface ImportState {
+  fileName?: string;
+  preview?: ImportPreview;
+  /** Set from the moment that the import starts. */
+  progress?: ImportProgress;
+  busy?: 'reading' | 'importing';
+  failure?: string;
+}
+
+export interface Importing extends ImportState {
+  chooseFile: () => Promise<void>;
+  /** Starts, or goes on from where it stopped. */
+  start: () => Promise<void>;
+  pause: () => void;
+}
+
+/** The server reads and holds the rows, so a large file costs the screen nothing. */
+export function useImport(kind: ImportKind): Importing {
+  const [state, setState] = useState<ImportState>({});
+  const update = (changes: ImportState): void =>
+    setState((last) => ({ ...last, ...changes }));
+  const wanted = useRef(false);
+  useEffect(
+    () => () => {
+      wanted.current = false;
+    },
+    []
+  );
+
+  async function chooseFile(): Promise<void> {
+    const file = await pickDocument(CSV_TYPES);
+    if (!file) return;
+    const fileName = file.name;
+    if ((file.size ?? 0) > MAX_IMPORT_BYTES) {
+      const megabytes = MAX_IMPORT_BYTES / 2 ** 20;
+      return setState({
+        fileName,
+        failure: `A file can be at most ${megabytes} MB. Split it.`,
+      });
+    }
+    setState({ fileName, busy: 'reading' });
+    try {
+      const files = { file: file.blob };
+      const preview = await send(transferCalls.preview, { query: { kind } }, { files });
+      setState({ fileName, preview });
+    } catch (error) {
+      setState({ fileName, failure: describeError(error) });
+    }
+  }
+
+  async function start(): Promise<void> {
+    if (!state.preview || wanted.current) return;
+    const { id, readyCount } = state.preview;
+    let progress = state.progress ?? { readyCount, doneCount: 0, addedCount: 0 };
+    wanted.current = true;
+    update({ progress, busy: 'importing', failure: undefined });
+    try {
+      while (wanted.current && progress.doneCount < readyCount) {
+        progress = await send(transferCalls.advance, { params: { id } });
+        update({ progress });
+      }
+    } catch (error) {
+      // After a refusal the preview is of no more use. Any other failure can be resumed.
+      const dropped = error instanceof Refusal && {
+        preview: undefined,
+        progress: undefined,
+      };
+      update({ failure: describeError(error), ...dropped });
+    }
+    wanted.current = false;
+    update({ busy: undefined });
+    void refreshEverything();
+  }
+
+  const pause = (): void => {
+    wanted.current = false;
+  };
+  return { ...state, chooseFile, start, pause };
+}

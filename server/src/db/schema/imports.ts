@@ -1,0 +1,41 @@
+import { integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { ImportEntry } from '../../transfer/importer';
+import {
+  belongsTo,
+  companyId,
+  companyKey,
+  companyPolicy,
+  companyRules,
+} from '../columns';
+
+/** The file that a member previewed last, and how far its import has come. */
+export const imports = pgTable(
+  'imports',
+  {
+    ...companyKey(),
+    memberId: uuid().notNull(),
+    readyCount: integer().notNull().default(0),
+    doneCount: integer().notNull().default(0),
+    addedCount: integer().notNull().default(0),
+  },
+  companyRules
+);
+
+/** Checked rows that wait to be added. A batch is deleted as it is added. */
+export const importBatches = pgTable(
+  'import_batches',
+  {
+    companyId: companyId(),
+    importId: uuid().notNull(),
+    position: integer().notNull(),
+    entries: jsonb().$type<ImportEntry[]>().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'import_batch',
+      columns: [table.companyId, table.importId, table.position],
+    }),
+    companyPolicy(),
+    belongsTo('import_batch_import', table, table.importId, imports).onDelete('cascade'),
+  ]
+);

@@ -1,0 +1,88 @@
+import { brokenRule, Refusal } from '@lorrybook/domain/api/problem';
+import type { ImportProgress } from '@lorrybook/domain/transfer/calls';
+import { and, eq, sql } from 'drizzle-orm';
+import { addBookings } from '../bookings/create';
+import { consignments } from '../db/schema/bookings';
+import { importBatches, imports } from '../db/schema/imports';
+import { parties } from '../db/schema/parties';
+import type { MemberWork } from '../db/work';
+import { setOpeningBalances } from '../invoices/opening';
+import { addParties } from '../parties/actions';
+import { type ImportEntry, storedIds } from './importer';
+import { storedOpenings } from './party-importer';
+
+/** Adds what is still missing, and gives the number of rows that added something. */
+async function addEntries(work: MemberWork, entries: ImportEntry[]): Promise<number> {
+  const allParties = entries.flatMap((entry) => entry.parties);
+  const allBookings = entries.flatMap(({ booking }) => booking ?? []);
+  const allOpenings = entries.flatMap(({ opening }) => opening ?? []);
+  const partyIds = await storedIds(
+    work,
+    parties,
+    allParties.map(({ id }) => id)
+  );
+  const bookingIds = await storedIds(
+    work,
+    consignments,
+    allBookings.map(({ id }) => id)
+  );
+  const opened = await storedOpenings(
+    work,
+    allOpenings.map(({ partyId }) => partyId)
+  );
+
+  const newParties = allParties.filter(({ id }) => !partyIds.has(id));
+  const bookings = allBookings.filter(({ id }) => !bookingIds.has(id));
+  const openings = allOpenings.filter(({ partyId }) => !opened.has(partyId));
+  if (newParties.length > 0) await addParties(work, newParties);
+  if (bookings.length > 0) await addBookings(work, bookings);
+  await setOpeningBalances(work, openings);
+
+  const added = new Set<unknown>([...newParties, ...bookings, ...openings]);
+  return entries.filter((entry) =>
+    [...entry.parties, entry.booking, entry.opening].some((part) => added.has(part))
+  ).length;
+}
+
+function outOfDate(cause: string): Refusal {
+  return brokenRule(
+    'import_out_of_date',
+    `${cause} Choose the file again to add the rest.`
+  );
+}
+
+/** Adds one batch. After a lost reply, the next call simply goes on from where that one ended. */
+export async function advanceImport(
+  work: MemberWork,
+  id: string
+): Promise<ImportProgress> {
+  const { tx } = work;
+  // Two admins may import the same file at once.
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtext(${`import ${work.companyId}`}))`
+  );
+  const [stored] = await tx.select().from(imports).where(eq(imports.id, id));
+  if (!stored)
+    throw new Refusal(404, 'not_found', 'This preview is gone. Choose the file again.');
+  const ofImport = eq(importBatches.importId, id);
+  const [batch] = await tx
+    .select()
+    .from(importBatches)
+    .where(ofImport)
+    .orderBy(importBatches.position)
+    .limit(1);
+  if (!batch) return stored;
+
+  const added = await addEntries(work, batch.entries).catch((error) => {
+    throw error instanceof Refusal ? outOfDate(error.message) : error;
+  });
+  const counts = {
+    doneCount: stored.doneCount + batch.entries.length,
+    addedCount: stored.addedCount + added,
+  };
+  await tx
+    .delete(importBatches)
+    .where(and(ofImport, eq(importBatches.position, batch.position)));
+  await tx.update(imports).set(counts).where(eq(imports.id, id));
+  return { ...stored, ...counts };
+}

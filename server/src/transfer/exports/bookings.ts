@@ -1,0 +1,157 @@
+import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
+import { formatEwayBill } from '@lorrybook/domain/bookings/eway-bill';
+import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
+import { FLAG_LABELS, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
+import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
+import type { Branch } from '@lorrybook/domain/company/branches';
+import type { CustomField } from '@lorrybook/domain/company/custom-fields';
+import type { CsvCell, CsvColumn } from '@lorrybook/domain/csv/write';
+import { groupBy } from '@lorrybook/domain/lists';
+import type { Party } from '@lorrybook/domain/parties/calls';
+import { indianDay } from '@lorrybook/domain/time';
+import { BOOKING_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/columns';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { isOneOf } from '../../db/matching';
+import { keyset } from '../../db/paging';
+import {
+  type ConsignmentRow,
+  consignments,
+  packageLines,
+} from '../../db/schema/bookings';
+import { branches } from '../../db/schema/company';
+import { invoices } from '../../db/schema/invoices';
+import { partners } from '../../db/schema/partners';
+import { trips } from '../../db/schema/trips';
+import type { Work } from '../../db/work';
+import { partiesById } from '../../parties/queries';
+import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
+
+type Role = 'consignor' | 'consignee' | 'payer';
+type Exported = ConsignmentRow &
+  Record<Role, Party | undefined> &
+  Record<'origin' | 'destination', Branch | undefined> &
+  Record<'invoiceNumber' | 'partnerName' | 'vehicleNo', string | null> & {
+    goods: string;
+  };
+
+async function readPage(work: Work, query: PageQuery): Promise<Page<Exported>> {
+  const { tx } = work;
+  const keys = keyset(query, { ordinal: consignments.ordinal }, 'asc');
+  const { items, nextCursor } = keys.page(
+    await tx
+      .select({
+        ...getTableColumns(consignments),
+        invoiceNumber: invoices.number,
+        partnerName: partners.name,
+        vehicleNo: trips.vehicleNo,
+      })
+      .from(consignments)
+      .leftJoin(invoices, eq(invoices.id, consignments.invoiceId))
+      .leftJoin(partners, eq(partners.id, consignments.partnerId))
+      .leftJoin(trips, eq(trips.id, consignments.tripId))
+      .where(keys.after)
+      .orderBy(...keys.order)
+      .limit(keys.limit)
+  );
+  const named = await partiesById(
+    work,
+    items.flatMap((each) => [each.consignorId, each.consigneeId, each.payingPartyId])
+  );
+  const branchById = new Map(
+    (await tx.select().from(branches)).map((each) => [each.id, each])
+  );
+  const lines = await tx
+    .select({ of: packageLines.consignmentId, description: packageLines.description })
+    .from(packageLines)
+    .where(
+      isOneOf(
+        packageLines.consignmentId,
+        items.map(({ id }) => id)
+      )
+    )
+    .orderBy(packageLines.position);
+  const linesOf = groupBy(lines, ({ of }) => of);
+  return {
+    nextCursor,
+    items: items.map((row) => {
+      const goods = new Set(linesOf.get(row.id)?.map(({ description }) => description));
+      return Object.assign(row, {
+        consignor: named.get(row.consignorId),
+        consignee: named.get(row.consigneeId),
+        payer: named.get(row.payerId ?? ''),
+        origin: branchById.get(row.originBranchId),
+        destination: branchById.get(row.destBranchId ?? ''),
+        goods: [...goods].filter(Boolean).join('; '),
+      });
+    }),
+  };
+}
+
+const partyColumns = (role: Role): CsvColumn<Exported>[] => [
+  [READ_AS[role].heading, (row) => row[role]?.name],
+  [READ_AS[`${role}Phone`].heading, (row) => row[role]?.phone],
+  [READ_AS[`${role}Gstin`].heading, (row) => row[role]?.gstin],
+];
+
+const COLUMNS: CsvColumn<Exported>[] = [
+  [READ_AS.formerNumber.heading, (row) => row.number],
+  ['Booked on', (row) => indianDay(row.createdAt)],
+  ['Status', ({ status, flag }) => (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status])],
+  [READ_AS.type.heading, (row) => TYPE_LABELS[row.type]],
+  [READ_AS.branch.heading, (row) => row.origin?.code],
+  ...(['consignor', 'consignee', 'payer'] as const).flatMap(partyColumns),
+  [READ_AS.pickupCity.heading, (row) => row.pickupCity ?? row.origin?.city],
+  stateColumn(READ_AS.pickupStateCode.heading, (row) => row.pickupStateCode),
+  [READ_AS.destCity.heading, (row) => row.destCity],
+  stateColumn(READ_AS.destStateCode.heading, (row) => row.destStateCode),
+  [READ_AS.destBranch.heading, (row) => row.destination?.code],
+  [READ_AS.pickupDate.heading, (row) => row.pickupDate],
+  [READ_AS.expectedDate.heading, (row) => row.expectedDate],
+  ['Delivered on', ({ deliveredAt }) => deliveredAt && indianDay(deliveredAt)],
+  [READ_AS.count.heading, (row) => row.packageCount || null],
+  [READ_AS.description.heading, (row) => row.goods],
+  [READ_AS.totalKg.heading, (row) => row.weightKg || null],
+  rupeesColumn(READ_AS.declaredValuePaise.heading, (row) => row.declaredValuePaise),
+  [READ_AS.vehicleType.heading, (row) => row.vehicleType],
+  [READ_AS.capacityT.heading, (row) => row.capacityT],
+  [READ_AS.freightTerms.heading, (row) => FREIGHT_TERMS_LABELS[row.freightTerms]],
+  rupeesColumn(
+    READ_AS.freightPaise.heading,
+    (row) => row.freightPaise + row.addedFreightPaise
+  ),
+  rupeesColumn(
+    READ_AS.loadingPaise.heading,
+    (row) => row.loadingPaise + row.addedLoadingPaise
+  ),
+  rupeesColumn(READ_AS.otherPaise.heading, (row) => row.otherPaise + row.addedOtherPaise),
+  // In groups, or a spreadsheet would round its twelve digits.
+  [READ_AS.ewayBillNo.heading, (row) => formatEwayBill(row.ewayBillNo ?? '')],
+  [READ_AS.ewayBillExpiry.heading, (row) => row.ewayBillExpiry],
+  ['Vehicle', (row) => row.vehicleNo],
+  ['Partner', (row) => row.partnerName],
+  ['Partner docket', (row) => row.partnerDocket],
+  ['Invoice', (row) => row.invoiceNumber],
+  [READ_AS.remark.heading, (row) => row.remark],
+];
+
+export function bookingSheet(fields: readonly CustomField[]): ExportSheet<Exported> {
+  const customValue = ({ custom }: Exported, key: string): CsvCell =>
+    Object.hasOwn(custom, key) ? custom[key] : null;
+  const removedValues = ({ custom }: Exported): string =>
+    Object.entries(custom)
+      .filter(
+        ([key, value]) => value !== null && !fields.some((field) => field.key === key)
+      )
+      .map(([key, value]) => `${key}: ${value}`)
+      .join('; ');
+  return {
+    readPage,
+    columns: [
+      ...COLUMNS,
+      ...fields.map(
+        ({ key, label }): CsvColumn<Exported> => [label, (row) => customValue(row, key)]
+      ),
+      ['Removed fields', removedValues],
+    ],
+  };
+}

@@ -1,0 +1,108 @@
+import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
+import { INVOICE_STATUS_LABELS, standing } from '@lorrybook/domain/invoices/status';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { groupBy, sumOf } from '@lorrybook/domain/lists';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { isOneOf } from '../../db/matching';
+import { keyset } from '../../db/paging';
+import { consignments } from '../../db/schema/bookings';
+import { creditNotes, type InvoiceRow, invoices } from '../../db/schema/invoices';
+import { parties } from '../../db/schema/parties';
+import { type PaymentRow, payments } from '../../db/schema/payments';
+import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
+
+type Credit = { number: string; totalPaise: number };
+
+/** Every invoice that has a number, void ones too. */
+export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
+  columns: [
+    ['Invoice', (row) => row.number],
+    ['Date', (row) => row.issuedAt],
+    ['Due date', (row) => row.dueAt],
+    ['Status', (row) => INVOICE_STATUS_LABELS[row.status]],
+    ['Party', (row) => row.partyName],
+    ['GSTIN', (row) => row.partyGstin],
+    stateColumn('Place of supply', (row) => row.placeOfSupply),
+    ['Tax treatment', (row) => TREATMENT_LABELS[row.treatment]],
+    ['Tax rate (%)', (row) => row.taxRatePct],
+    ['Consignments', (row) => row.consignmentIds.length],
+    rupeesColumn('Subtotal', (row) => row.subtotalPaise),
+    rupeesColumn('CGST', (row) => row.cgstPaise),
+    rupeesColumn('SGST/UTGST', (row) => row.sgstPaise),
+    rupeesColumn('IGST', (row) => row.igstPaise),
+    rupeesColumn('Round off', (row) => row.roundOffPaise),
+    rupeesColumn('Total', (row) => row.totalPaise),
+    ['Credit notes', ({ credits }) => credits.map(({ number }) => number).join('; ')],
+    rupeesColumn('Credited', ({ credits }) => sumOf(credits, (note) => note.totalPaise)),
+    rupeesColumn('Settled', (row) => row.paidPaise),
+    rupeesColumn('Balance', (row) => standing(row).balancePaise),
+    ['Void reason', (row) => row.voidReason],
+  ],
+  async readPage({ tx }, query) {
+    const keys = keyset(query, { ordinal: invoices.ordinal }, 'asc');
+    const { items, nextCursor } = keys.page(
+      await tx
+        .select()
+        .from(invoices)
+        .where(
+          and(keys.after, eq(invoices.kind, 'invoice'), ne(invoices.status, 'draft'))
+        )
+        .orderBy(...keys.order)
+        .limit(keys.limit)
+    );
+    const notes = await tx
+      .select()
+      .from(creditNotes)
+      .where(
+        isOneOf(
+          creditNotes.invoiceId,
+          items.map(({ id }) => id)
+        )
+      )
+      .orderBy(creditNotes.ordinal);
+    const notesOf = groupBy(notes, ({ invoiceId }) => invoiceId);
+    return {
+      items: items.map((row) => ({ ...row, credits: notesOf.get(row.id) ?? [] })),
+      nextCursor,
+    };
+  },
+};
+
+type NamedPayment = PaymentRow &
+  Record<'partyName' | 'invoiceNumber' | 'consignmentNumber', string | null>;
+
+/** All money received, with advances that have no invoice yet and payments since reversed. */
+export const PAYMENT_SHEET: ExportSheet<NamedPayment> = {
+  columns: [
+    ['Date', (row) => row.receivedOn],
+    ['Party', (row) => row.partyName],
+    ['Invoice', (row) => row.invoiceNumber ?? (row.invoiceId && 'Opening balance')],
+    ['LR number', (row) => row.consignmentNumber],
+    ['Method', (row) => METHOD_LABELS[row.method]],
+    ['Reference', (row) => row.reference],
+    rupeesColumn('Amount', (row) => row.amountPaise),
+    rupeesColumn('TDS', (row) => row.tdsPaise),
+    rupeesColumn('Collected', (row) => (row.reversedAt ? 0 : row.amountPaise)),
+    ['Recorded by', (row) => row.byName],
+    ['Reversed on', (row) => row.reversedOn],
+    ['Reversal reason', (row) => row.reversalReason],
+  ],
+  async readPage({ tx }, query) {
+    const keys = keyset(query, { ordinal: payments.ordinal }, 'asc');
+    const rows = await tx
+      .select({
+        ...getTableColumns(payments),
+        partyName: parties.name,
+        invoiceNumber: invoices.number,
+        consignmentNumber: consignments.number,
+      })
+      .from(payments)
+      .leftJoin(parties, eq(parties.id, payments.partyId))
+      .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
+      .leftJoin(consignments, eq(consignments.id, payments.consignmentId))
+      .where(keys.after)
+      .orderBy(...keys.order)
+      .limit(keys.limit);
+    return keys.page(rows);
+  },
+};
