@@ -208,7 +208,7 @@ test('an FTL booking takes a new party, a third-party payer and every rare field
   await button(page, /^More details/).click();
   await pick(page, 'Pickup city', 'Use “Chakan MIDC”', 'Chakan MIDC');
   await pick(page, 'Delivery branch', 'Nagpur Hub');
-  await pick(page, 'Third-party payer', 'Vidarbha');
+  await pick(page, 'Payer', 'Vidarbha');
   await page.getByLabel('Expected by').fill('2027-01-15');
   await field(page, 'Remark').fill('Call before unloading');
   await snap(page, 'form-more');

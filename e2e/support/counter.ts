@@ -45,3 +45,13 @@ export async function fillParcel(page: Page): Promise<void> {
 export function printed(page: Page): Locator {
   return page.frameLocator('iframe#paper').locator('body');
 }
+
+/** Presses a print button, and opens what it printed as a page of its own. */
+export async function openPrinted(page: Page, name: string): Promise<Page> {
+  await page.evaluate('document.getElementById("paper")?.remove()');
+  await button(page, name).click();
+  const markup = await page.locator('iframe#paper').getAttribute('srcdoc');
+  const sheet = await page.context().newPage();
+  await sheet.setContent(markup ?? '');
+  return sheet;
+}

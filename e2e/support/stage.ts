@@ -22,8 +22,11 @@ export interface Stage {
 }
 
 /** A real server and a real browser for one test file. An error in a page fails its test. */
-export async function openStage(): Promise<Stage> {
-  const [server, browser] = await Promise.all([testServer(), launchChromium()]);
+export async function openStage(chromiumArgs?: string[]): Promise<Stage> {
+  const [server, browser] = await Promise.all([
+    testServer(),
+    launchChromium(chromiumArgs),
+  ]);
   const pageErrors: string[] = [];
   afterEach(async ({ task }) => {
     const pages = browser.contexts().flatMap((context) => context.pages());

@@ -19,11 +19,8 @@ type BookingJob = Job<typeof bookingCalls.create, Display>;
 /** A booking in the outbox, in the shape of a stored one. Its number is empty. */
 export type QueuedBooking = ConsignmentDetail & { job: BookingJob };
 
-/** Books now, or queues the booking. Resolves to its number if the server gave one in time. */
-export async function submitBooking(
-  body: NewBooking,
-  named: Named
-): Promise<string | null> {
+/** Books now, or queues the booking. It waits for any party that is queued. */
+export async function submitBooking(body: NewBooking, named: Named): Promise<void> {
   const outcome = await submitJob({
     id: body.id,
     call: bookingCalls.create,
@@ -34,9 +31,8 @@ export async function submitBooking(
     fix: { screen: 'BookingForm', params: { queuedId: body.id } },
     display: { ...named, savedAt: serverNowIso() },
   });
-  if (!outcome.sent) return null;
-  primeCall(bookingCalls.read, { params: { id: body.id } }, outcome.answer);
-  return outcome.answer.number;
+  if (outcome.sent)
+    primeCall(bookingCalls.read, { params: { id: body.id } }, outcome.answer);
 }
 
 const NOT_YET = {

@@ -41,8 +41,7 @@ export function useBookingSave(
   const [conflict, setConflict] = useState<Conflict | null>(null);
 
   async function create(body: NewBooking): Promise<void> {
-    const number = await submitBooking(body, form.getValues('named'));
-    toastDone(number ? `Booked ${number}` : 'Saved on this device');
+    await submitBooking(body, form.getValues('named'));
     if (isQueued) nav.finish();
     else nav.replace('BookingDetail', { id: body.id });
   }

@@ -151,8 +151,8 @@ function RareFields({ form }: FormPart): ReactNode {
       <PartyField
         form={form}
         part="payer"
-        label="Third-party payer"
-        placeholder="None"
+        label="Payer"
+        placeholder="No third party"
         icon={Wallet}
       />
       <TextField

@@ -10,7 +10,7 @@ import { useLaneRates } from '@/features/bookings/useLaneRates';
 import { uniqueBy } from '@/lib/unique';
 import { thenGoTo } from './next-field';
 
-const MOST_SUGGESTED = 6;
+const MOST_SUGGESTED = 5;
 
 export function TruckFields({ form }: FormPart): ReactNode {
   const { control, setValue } = form;

@@ -1,6 +1,13 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { X } from '@icons/X';
-import { createContext, type ReactNode, useContext, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   Modal,
   Platform,
@@ -83,6 +90,13 @@ export function SheetFrame({
       withdrawRetryOffer();
     };
   }, []);
+
+  // The modal's own record of this is taken too late, once a field inside has the focus.
+  const [opener] = useState(() => (IN_BROWSER ? document.activeElement : null));
+  useEffect(
+    () => () => (opener as HTMLElement | null)?.focus({ preventScroll: true }),
+    [opener]
+  );
 
   const close = async (): Promise<void> => {
     if (!mayClose || (await mayClose())) onClose();
