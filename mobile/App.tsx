@@ -10,6 +10,7 @@ import { CrashBoundary } from '@/components/account/CrashBoundary';
 import { RetryToast } from '@/components/kit/RetryToast';
 import { ActionSheetHost } from '@/components/kit/sheet/action-sheet';
 import { ToastHost } from '@/components/kit/ToastHost';
+import { OwnTripsKeeper } from '@/components/trips/OwnTripsKeeper';
 import { Pushes } from '@/components/notifications/Pushes';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { LiveUpdates } from '@/components/tracking/LiveUpdates';
@@ -55,6 +56,7 @@ function Screens(): ReactNode {
       banner={me?.member && <SyncBanner />}
     >
       {me?.member && <LiveUpdates />}
+      {me?.member && <OwnTripsKeeper />}
       {me?.member && <Pushes channel={livePushChannel} />}
     </Navigator>
   );

@@ -94,6 +94,7 @@ export type FlagChange = z.output<typeof flagSchema>;
 export const tripQuery = searchQuery.extend({
   status: z.enum(TRIP_STATUSES).optional(),
   driverMemberId: idField().optional(),
+  hired: z.enum(['true', 'false']).optional(),
   /** Only planned and running trips. */
   open: z.enum(['true']).optional(),
   /** Only trips with an alert that nobody has marked as seen. */

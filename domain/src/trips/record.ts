@@ -102,6 +102,17 @@ export const tripDetailSchema = tripSchema.extend({
 });
 export type TripDetail = z.infer<typeof tripDetailSchema>;
 
+/** Sorts a trip's legs into the two lists of its record. */
+export function splitLegs(
+  legs: readonly Leg[]
+): Pick<TripDetail, 'consignments' | 'takenOff'> {
+  const stayed = ({ outcome }: Leg): boolean => outcome === null || outcome === 'delivered';
+  return {
+    consignments: legs.filter(stayed),
+    takenOff: legs.filter((leg) => !stayed(leg)),
+  };
+}
+
 export function isHired(trip: { hiredDriverName: string | null }): boolean {
   return trip.hiredDriverName !== null;
 }

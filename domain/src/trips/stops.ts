@@ -1,5 +1,7 @@
+import { nameKey } from '../bookings/route';
+import { groupBy } from '../lists';
 import { countOf } from '../words';
-import type { Leg, TripDetail } from './record';
+import type { Leg, Trip, TripDetail } from './record';
 
 interface Bound {
   destCity: string;
@@ -12,14 +14,11 @@ export interface Stop<T extends Bound = Leg> {
 
 /** The load by destination town, in the order in which each town first appears. */
 export function stopsOf<T extends Bound>(load: readonly T[]): Stop<T>[] {
-  const stops = new Map<string, Stop<T>>();
-  for (const each of load) {
-    const key = each.destCity.toLowerCase();
-    const stop = stops.get(key) ?? { city: each.destCity, consignments: [] };
-    stop.consignments.push(each);
-    stops.set(key, stop);
-  }
-  return [...stops.values()];
+  const byTown = groupBy(load, ({ destCity }) => nameKey(destCity));
+  return [...byTown.values()].map((consignments) => ({
+    city: consignments[0]?.destCity ?? '',
+    consignments,
+  }));
 }
 
 /** `Mumbai`, `Nashik, Mumbai`, or `Nashik, Mumbai and 2 more`. */
@@ -29,10 +28,21 @@ export function nameTowns(towns: readonly string[]): string {
 }
 
 /** `3 consignments to Nashik, Mumbai`. */
-export function describeLoad(load: readonly Bound[]): string {
+export function describeCargo(load: readonly Bound[]): string {
   if (load.length === 0) return 'Nothing is loaded';
   const towns = nameTowns(stopsOf(load).map(({ city }) => city));
   return `${countOf(load.length, 'consignment')} to ${towns}`;
+}
+
+/** `Pune → Nashik, Mumbai`, or `Within Pune`. */
+export function describeJourney({
+  originCity,
+  destCities,
+}: Pick<Trip, 'originCity' | 'destCities'>): string {
+  if (originCity === null) return 'Nothing loaded';
+  return destCities.every((city) => nameKey(city) === nameKey(originCity))
+    ? `Within ${originCity}`
+    : `${originCity} → ${nameTowns(destCities)}`;
 }
 
 export function stillAboard(trip: Pick<TripDetail, 'consignments'>): Leg[] {

@@ -1,4 +1,5 @@
 import { sumKg } from '../bookings/totals';
+import { sumOf } from '../lists';
 import type { Leg, Trip } from './record';
 import { stopsOf } from './stops';
 
@@ -18,7 +19,7 @@ type Counted = Pick<Leg, 'type' | 'originCity' | 'destCity' | 'weightKg' | 'outc
 };
 
 const total = (legs: readonly Counted[]): number =>
-  legs.reduce((sum, { count = 1 }) => sum + count, 0);
+  sumOf(legs, ({ count = 1 }) => count);
 
 export function summariseLegs(legs: readonly Counted[]): LoadSummary {
   const carried = legs.filter(({ outcome }) => outcome !== 'removed');

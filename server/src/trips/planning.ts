@@ -3,7 +3,7 @@ import { isStaff } from '@lorrybook/domain/company/roles';
 import type { Crew, Loading, NewTrip } from '@lorrybook/domain/trips/input';
 import { assertLoadFits } from '@lorrybook/domain/trips/load';
 import { isHired } from '@lorrybook/domain/trips/record';
-import { describeLoad } from '@lorrybook/domain/trips/stops';
+import { describeCargo } from '@lorrybook/domain/trips/stops';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import { readMember } from '../company/members';
 import { refuseBreach } from '../db/faults';
@@ -104,7 +104,7 @@ export async function planTrip(
     .values({ ...crew, status: 'planned', createdAt: work.now })
     .returning()) as [TripRow];
   const load = await loadTrip(work, trip, { consignmentIds, fromTripId });
-  await tellDriver(work, trip, `New trip on ${trip.vehicleNo}`, `${describeLoad(load)}.`);
+  await tellDriver(work, trip, `New trip on ${trip.vehicleNo}`, `${describeCargo(load)}.`);
 }
 
 export async function addToTrip(
@@ -116,7 +116,7 @@ export async function addToTrip(
   const added = await loadTrip(work, trip, loading);
   // At the dock, a push for each scanned label would only be noise.
   if (added.length === 0 || trip.status !== 'running') return;
-  await tellDriver(work, trip, `Added to ${trip.vehicleNo}`, `${describeLoad(added)}.`);
+  await tellDriver(work, trip, `Added to ${trip.vehicleNo}`, `${describeCargo(added)}.`);
 }
 
 export async function changeTrip(
@@ -139,7 +139,7 @@ export async function changeTrip(
   if (crew.capacityKg !== trip.capacityKg) assertLoadFits(load, crew.capacityKg);
   const saved = await saveTrip(work, trip, changes);
   for (const { id } of load) work.announce({ topic: 'consignment', id });
-  const body = `${describeLoad(load)}.`;
+  const body = `${describeCargo(load)}.`;
   if (saved.driverMemberId !== trip.driverMemberId) {
     await tellDriver(work, saved, `New trip on ${saved.vehicleNo}`, body);
   } else if (saved.vehicleNo !== trip.vehicleNo) {

@@ -4,13 +4,14 @@ import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { tidyPlate } from '@lorrybook/domain/india/plate';
 import type { TripQuery } from '@lorrybook/domain/trips/input';
-import type { Trip, TripDetail } from '@lorrybook/domain/trips/record';
+import { splitLegs, type Trip, type TripDetail } from '@lorrybook/domain/trips/record';
 import { summariseLegs } from '@lorrybook/domain/trips/summary';
 import {
   and,
   eq,
   getTableColumns,
   inArray,
+  isNotNull,
   isNull,
   or,
   type SQL,
@@ -76,6 +77,7 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
     staff ? undefined : eq(trips.driverMemberId, member.id),
     query.driverMemberId ? eq(trips.driverMemberId, query.driverMemberId) : undefined,
     query.status && eq(trips.status, query.status),
+    query.hired && (query.hired === 'true' ? isNotNull : isNull)(trips.hiredDriverName),
     query.open && inArray(trips.status, ['planned', 'running']),
     query.needsAttention && inArray(trips.id, alerted),
     query.q ? textMatches(work, query.q) : undefined
@@ -105,14 +107,12 @@ export async function tripAnswer(work: MemberWork, id: string): Promise<TripDeta
   const trip = found(row, 'Trip');
   const staff = isStaff(work.member.role);
   const all = isReplaced(work, trip) ? [] : await readLegs(work, id);
-  const isKept = ({ outcome }: (typeof all)[number]): boolean =>
-    outcome === null || outcome === 'delivered';
+  
   return {
     ...trip,
     ...summariseLegs(all),
     needsAttention: staff && trip.needsAttention,
-    consignments: all.filter(isKept),
-    takenOff: all.filter((leg) => !isKept(leg)),
+    ...splitLegs(all),
     alerts: staff
       ? await work.tx
           .select()

@@ -3,7 +3,7 @@ import { formatInstant } from '@lorrybook/domain/time';
 import type { LoadStep } from '@lorrybook/domain/trips/input';
 import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
 import { wasCalledOff } from '@lorrybook/domain/trips/record';
-import { describeLoad } from '@lorrybook/domain/trips/stops';
+import { describeCargo } from '@lorrybook/domain/trips/stops';
 import { and, eq } from 'drizzle-orm';
 import { happenedAt } from '../bookings/moves';
 import { isOneOf } from '../db/matching';
@@ -145,7 +145,7 @@ export async function startTrip(
   await notify(work, {
     event: 'trip_started',
     title: `${trip.vehicleNo} has left`,
-    body: `${describeLoad(load)}.`,
+    body: `${describeCargo(load)}.`,
     subject: 'trip',
     subjectId: id,
   });

@@ -1,0 +1,88 @@
+import { Camera } from '@icons/Camera';
+import { CameraOff } from '@icons/CameraOff';
+import { Flashlight } from '@icons/Flashlight';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { type ReactNode, useRef, useState } from 'react';
+import { Linking, Platform, useWindowDimensions } from 'react-native';
+import { Button, Column, EmptyState, Pill, Row, Sheet, useAction } from '@/components/kit';
+
+const ON_PHONE = Platform.OS !== 'web';
+
+interface CameraSheetProps {
+  /** The sheet closes once this resolves. */
+  onTaken: (uri: string) => Promise<void>;
+  onChooseFile: () => void;
+  onClose: () => void;
+}
+
+export function CameraSheet({ onTaken, onChooseFile, onClose }: CameraSheetProps): ReactNode {
+  const camera = useRef<CameraView>(null);
+  const [permission, ask] = useCameraPermissions({ request: true });
+  const [state, setState] = useState<'starting' | 'ready' | 'broken'>('starting');
+  const [torch, setTorch] = useState(false);
+  const { height } = useWindowDimensions();
+  const shutter = useAction(async () => {
+    const picture = await camera.current?.takePictureAsync({ quality: 0.8, imageType: 'jpg' });
+    if (!picture) return;
+    await onTaken(picture.uri);
+    onClose();
+  });
+
+  const refused = permission?.status === 'denied';
+  const allow = (): unknown => (ON_PHONE && !permission?.canAskAgain ? Linking.openSettings() : ask());
+  return (
+    <Sheet title="Photo" onClose={onClose}>
+      {refused || state === 'broken' ? (
+        <EmptyState
+          icon={CameraOff}
+          title={refused ? 'The camera is not allowed' : 'The camera did not start'}
+          message="You can also use a photo that is already on this device."
+          action={refused ? { label: 'Allow camera', onPress: allow } : undefined}
+        />
+      ) : (
+        <>
+          <Column height={height * 0.5} borderRadius="$block" overflow="hidden" backgroundColor="$card">
+            {permission?.granted && (
+              <CameraView
+                ref={camera}
+                style={{ flex: 1 }}
+                facing="back"
+                enableTorch={torch}
+                onCameraReady={() => setState('ready')}
+                onMountError={() => setState('broken')}
+              />
+            )}
+          </Column>
+          <Row gap={8}>
+            <Button
+              grow
+              size="large"
+              icon={Camera}
+              label="Capture"
+              disabled={state !== 'ready'}
+              busy={shutter.busy}
+              onPress={shutter.run}
+            />
+            {ON_PHONE && (
+              <Pill
+                icon={Flashlight}
+                label={torch ? 'Switch the torch off' : 'Switch the torch on'}
+                kind={torch ? 'primary' : 'secondary'}
+                onPress={() => setTorch(!torch)}
+              />
+            )}
+          </Row>
+        </>
+      )}
+      <Button
+        kind="plain"
+        size="small"
+        label="Choose a file"
+        onPress={() => {
+          onClose();
+          onChooseFile();
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { Handshake } from '@icons/Handshake';
+import { IdCard } from '@icons/IdCard';
+import { Phone } from '@icons/Phone';
+import { Truck } from '@icons/Truck';
+import { Weight } from '@icons/Weight';
+import type { Crew, crewFields } from '@lorrybook/domain/trips/input';
+import { type ReactNode, useState } from 'react';
+import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { useMe } from '@/api/session';
+import { Group, NumberField, PhoneField, SwitchRow, TextField } from '@/components/kit';
+import { DriverPicker, type Named } from './DriverPicker';
+
+interface CrewFieldsProps {
+  form: UseFormReturn<z.input<typeof crewFields>, unknown, Crew>;
+  /** Who drives it as the form opens. */
+  driver?: Named;
+  hasLeft?: boolean;
+  isFullLoad: boolean;
+}
+
+export function CrewFields({ form, hasLeft, isFullLoad, ...first }: CrewFieldsProps): ReactNode {
+  const { control } = form;
+  const { member } = useMe();
+  const [driver, setDriver] = useState(first.driver);
+  const { field, fieldState } = useController({ control, name: 'driverMemberId' });
+  const hired = typeof useWatch({ control, name: 'hiredDriverName' }) === 'string';
+
+  const choose = (chosen: Named | undefined): void => {
+    setDriver(chosen);
+    field.onChange(chosen?.id ?? '');
+  };
+  const setHired = (on: boolean): void => {
+    form.setValue('hiredDriverName', on ? '' : null, { shouldDirty: true });
+    form.setValue('hiredDriverPhone', null);
+    choose(on ? member : undefined);
+  };
+  return (
+    <Group>
+      <TextField
+        control={control}
+        name="vehicleNo"
+        label="Vehicle no."
+        icon={Truck}
+        placeholder="MH 12 AB 1234"
+        autoCapitalize="characters"
+        disabled={hasLeft}
+        hint={hasLeft ? 'To change vehicle, move the goods to another trip.' : undefined}
+      />
+      {!isFullLoad && (
+        <NumberField
+          control={control}
+          name="capacityKg"
+          label="Capacity"
+          icon={Weight}
+          unit="kg"
+          placeholder="Optional"
+        />
+      )}
+      <SwitchRow
+        icon={Handshake}
+        label="Hired truck"
+        detail="Its driver does not use the app"
+        value={hired}
+        onChange={setHired}
+      />
+      {hired && (
+        <TextField
+          control={control}
+          name="hiredDriverName"
+          label="Driver’s name"
+          icon={IdCard}
+          autoCapitalize="words"
+        />
+      )}
+      {hired && (
+        <PhoneField
+          control={control}
+          name="hiredDriverPhone"
+          label="Driver’s phone"
+          icon={Phone}
+          optional
+        />
+      )}
+      <DriverPicker
+        ref={field.ref}
+        label={hired ? 'Updated by' : 'Driver'}
+        staffOnly={hired}
+        value={driver}
+        onChange={choose}
+        error={fieldState.error?.message}
+      />
+    </Group>
+  );
+}

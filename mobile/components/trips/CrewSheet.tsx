@@ -1,0 +1,34 @@
+import { tripCalls } from '@lorrybook/domain/trips/calls';
+import { type Crew, crewFields } from '@lorrybook/domain/trips/input';
+import type { Trip } from '@lorrybook/domain/trips/record';
+import type { ReactNode } from 'react';
+import { write } from '@/api/queries';
+import { showTrip } from '@/api/trips';
+import { FormSheet, toastDone, useSchemaForm } from '@/components/kit';
+import { CrewFields } from './CrewFields';
+
+export function CrewSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactNode {
+  const { vehicleNo, driverMemberId, capacityKg, hiredDriverName, hiredDriverPhone } = trip;
+  const before: Crew = { vehicleNo, driverMemberId, capacityKg, hiredDriverName, hiredDriverPhone };
+  const form = useSchemaForm(crewFields, before);
+  async function save(crew: Crew): Promise<void> {
+    // Only what was changed here, so that another clerk's change is not undone.
+    const opened = form.formState.defaultValues as Crew;
+    const changed = Object.entries(crew).filter(
+      ([name, value]) => value !== opened[name as keyof Crew]
+    );
+    const body = Object.fromEntries(changed);
+    showTrip(await write(tripCalls.update, { params: { id: trip.id }, body }));
+    toastDone('Trip updated');
+  }
+  return (
+    <FormSheet title="Vehicle and driver" form={form} onSave={save} onClose={onClose}>
+      <CrewFields
+        form={form}
+        driver={{ id: driverMemberId, name: trip.driverName }}
+        hasLeft={trip.status === 'running'}
+        isFullLoad={trip.type === 'ftl'}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,111 @@
+import { Ellipsis } from '@icons/Ellipsis';
+import { Phone } from '@icons/Phone';
+import { formatRupees } from '@lorrybook/domain/money';
+import { formatInstant } from '@lorrybook/domain/time';
+import type { Leg } from '@lorrybook/domain/trips/record';
+import { countOf, formatKg } from '@lorrybook/domain/words';
+import type { ReactNode } from 'react';
+import { StatusBadge } from '@/components/bookings/StatusBadge';
+import { Badge, Button, Caption, Card, Column, Pill, Row, Strong } from '@/components/kit';
+import { useIsStaff } from '@/features/trips/useTrip';
+import { useNav } from '@/navigation/useNav';
+import { callPhone } from '@/platform/links';
+import { openMenu } from './menu';
+import type { OnTrip } from './TripSheets';
+
+function goodsLine({ packageCount, weightKg, goods, vehicleType }: Leg): string {
+  const size =
+    packageCount > 0 ? [countOf(packageCount, 'package'), formatKg(weightKg)] : [vehicleType];
+  return [...size, goods].filter(Boolean).join(' · ');
+}
+
+function Heading({ leg }: { leg: Leg }): ReactNode {
+  const { outcome } = leg;
+  return (
+    <Row justifyContent="space-between" gap={8}>
+      <Caption fontFamily="$bold">{leg.number}</Caption>
+      {outcome === 'unloaded' || outcome === 'removed' ? (
+        <Badge label={outcome === 'unloaded' ? 'Unloaded' : 'Not loaded'} />
+      ) : (
+        <StatusBadge booking={leg} />
+      )}
+    </Row>
+  );
+}
+
+function PastLeg({ leg }: { leg: Leg }): ReactNode {
+  const nav = useNav();
+  const openBooking = (): void => nav.go('BookingDetail', { id: leg.id });
+  return (
+    <Card gap={4} paddingVertical={12} onPress={useIsStaff() ? openBooking : undefined}>
+      <Heading leg={leg} />
+      <Strong numberOfLines={1}>{leg.consignee.name}</Strong>
+      {leg.leftAt && <Caption>{formatInstant(leg.leftAt)}</Caption>}
+      {leg.note ? (
+        <Caption color={leg.outcome === 'delivered' ? '$waiting' : '$inkSoft'}>{leg.note}</Caption>
+      ) : null}
+    </Card>
+  );
+}
+
+function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
+  const nav = useNav();
+  const staff = useIsStaff();
+  const { consignor, consignee, number } = leg;
+  const running = trip.status === 'running';
+  const canDeliver = running && leg.status !== 'assigned';
+  // Before the goods are picked up, it is the consignor whom a driver has to find.
+  const [near, far] = leg.status === 'assigned' ? [consignor, consignee] : [consignee, consignor];
+  const more = (): Promise<void> =>
+    openMenu(number, [
+      staff && { label: 'Open booking', run: () => nav.go('BookingDetail', { id: leg.id }) },
+      canDeliver && { label: 'Could not deliver', run: () => onOpen({ name: 'attempt', leg }) },
+      staff && { label: 'Move to another trip', run: () => onOpen({ name: 'move', leg }) },
+      (running || staff) && {
+        label: running ? 'Unload' : 'Hold off this trip',
+        run: () => onOpen({ name: 'takeOff', legs: [leg] }),
+      },
+      { label: `Call ${far.name}`, run: () => callPhone(far.phone) },
+    ]);
+  return (
+    <Card gap={4} paddingVertical={12}>
+      <Heading leg={leg} />
+      <Strong>{consignee.name}</Strong>
+      <Caption color="$ink">{[consignee.address, consignee.city].filter(Boolean).join(', ')}</Caption>
+      <Caption numberOfLines={2}>{goodsLine(leg)}</Caption>
+      <Caption numberOfLines={3}>
+        From {consignor.name}
+        {near === consignor && `, ${[consignor.address, leg.originCity].filter(Boolean).join(', ')}`}
+      </Caption>
+      {leg.remark ? <Caption>Note: {leg.remark}</Caption> : null}
+      {leg.collectPaise > 0 && (
+        <Strong color="$waiting">Collect {formatRupees(leg.collectPaise)}</Strong>
+      )}
+      {leg.note ? <Caption color="$fault">{leg.note}</Caption> : null}
+      <Row gap={8} paddingTop={6}>
+        <Pill
+          icon={Phone}
+          label={`Call ${near.name}`}
+          text={near === consignor ? 'Consignor' : 'Consignee'}
+          onPress={() => callPhone(near.phone)}
+        />
+        <Column flex={1}>
+          {canDeliver && (
+            <Button
+              kind="secondary"
+              size="small"
+              label="Deliver"
+              spokenLabel={`Deliver ${number}`}
+              onPress={() => nav.go('Deliver', { consignmentId: leg.id, tripId: trip.id })}
+            />
+          )}
+        </Column>
+        <Pill icon={Ellipsis} label={`More for ${number}`} onPress={more} />
+      </Row>
+    </Card>
+  );
+}
+
+export function LegCard(props: OnTrip & { leg: Leg }): ReactNode {
+  return props.leg.outcome ? <PastLeg leg={props.leg} /> : <LegAboard {...props} />;
+}

@@ -1,0 +1,118 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { PackageOpen } from '@icons/PackageOpen';
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { type Cargo, loadFault } from '@lorrybook/domain/trips/load';
+import { stopsOf } from '@lorrybook/domain/trips/stops';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePages } from '@/api/queries';
+import { BookingCard } from '@/components/bookings/BookingCard';
+import {
+  Banner,
+  Button,
+  Chip,
+  Column,
+  Divider,
+  EmptyState,
+  SearchBox,
+  Unavailable,
+  useAction,
+} from '@/components/kit';
+import { ListEnd } from '@/components/kit/list/paged-source';
+import { SheetFrame } from '@/components/kit/sheet/SheetFrame';
+import { useSearch } from '@/hooks/useSearch';
+import { MARGIN } from '@/theme/metrics';
+import { LoadMeter } from './LoadMeter';
+
+interface LoadSheetProps {
+  /** What the trip holds already. */
+  load: readonly (Cargo & { id: string })[];
+  capacityKg: number | null | undefined;
+  /** The sheet closes once this resolves. */
+  onAdd: (chosen: Consignment[]) => unknown;
+  onClose: () => void;
+}
+
+/** Ticks off goods that need a trip, and refuses what would break the trip's rules. */
+export function LoadSheet({ load, capacityKg, onAdd, onClose }: LoadSheetProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const search = useSearch();
+  const pages = usePages(
+    bookingCalls.list,
+    { query: { needsTrip: 'true', q: search.q, limit: 100 } },
+    { keepPrevious: true, saved: false }
+  );
+  const [chosen, setChosen] = useState<Consignment[]>([]);
+  const [refusal, setRefusal] = useState<string>();
+  const adding = useAction(async () => {
+    await onAdd(chosen);
+    onClose();
+  });
+
+  const waiting = pages.items.filter(({ id }) => !load.some((each) => each.id === id));
+  const isChosen = ({ id }: Consignment): boolean => chosen.some((each) => each.id === id);
+  const towns = stopsOf(waiting.filter((each) => each.type === 'parcel' && !isChosen(each)));
+  const choose = (next: Consignment[]): void => {
+    const fault = next.length > chosen.length && loadFault([...load, ...next], capacityKg);
+    setRefusal(fault ? fault.message : undefined);
+    if (!fault) setChosen(next);
+  };
+  const toggle = (booking: Consignment): void =>
+    choose(isChosen(booking) ? chosen.filter(({ id }) => id !== booking.id) : [...chosen, booking]);
+
+  return (
+    <SheetFrame tall title="Add consignments" onClose={onClose}>
+      <Column paddingHorizontal={MARGIN} paddingBottom={8}>
+        <SearchBox label="Number or party" value={search.text} onChange={search.setText} />
+      </Column>
+      <BottomSheetFlatList
+        data={waiting}
+        extraData={chosen}
+        keyExtractor={({ id }: Consignment) => id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap: 8, paddingHorizontal: MARGIN, paddingBottom: MARGIN }}
+        renderItem={({ item }: { item: Consignment }) => (
+          <BookingCard booking={item} checked={isChosen(item)} onPress={() => toggle(item)} />
+        )}
+        onEndReached={pages.loadMore}
+        ListHeaderComponent={
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 8 }}>
+            {towns.map(({ city, consignments }) => (
+              <Chip
+                key={city}
+                label={`+ ${consignments.length} to ${city}`}
+                onPress={() => choose([...chosen, ...consignments])}
+              />
+            ))}
+          </ScrollView>
+        }
+        ListFooterComponent={<ListEnd source={pages} />}
+        ListEmptyComponent={
+          pages.isPending || pages.error ? (
+            <Unavailable query={pages} />
+          ) : (
+            <EmptyState
+              icon={PackageOpen}
+              title={search.q ? 'No matches' : 'Nothing needs a trip'}
+              message="Bookings show here until they are on a trip or with a partner."
+            />
+          )
+        }
+      />
+      <Divider />
+      <Column gap={10} padding={MARGIN} paddingTop={12} paddingBottom={bottom + MARGIN}>
+        {refusal && <Banner tone="fault" title={refusal} />}
+        <LoadMeter load={[...load, ...chosen]} capacityKg={capacityKg} />
+        <Button
+          label={chosen.length > 0 ? `Add ${countOf(chosen.length, 'consignment')}` : 'Add'}
+          disabled={chosen.length === 0}
+          busy={adding.busy}
+          onPress={adding.run}
+        />
+      </Column>
+    </SheetFrame>
+  );
+}

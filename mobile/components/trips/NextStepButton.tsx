@@ -1,0 +1,37 @@
+import { Flag } from '@icons/Flag';
+import { MapPin } from '@icons/MapPin';
+import { PackageCheck } from '@icons/PackageCheck';
+import { Play } from '@icons/Play';
+import { type NextStep, stillAboard } from '@lorrybook/domain/trips/stops';
+import type { ReactNode } from 'react';
+import { Button, Caption, useAction } from '@/components/kit';
+import { useDriving } from '@/features/trips/useDriving';
+import { useNav } from '@/navigation/useNav';
+import type { OnTrip } from './TripSheets';
+import { STEP_LABELS, stepDetail } from './wording';
+
+const ICONS = { start: Play, arrive: MapPin, deliver: PackageCheck, end: Flag };
+
+export function NextStepButton({ trip, step, onOpen }: OnTrip & { step: NextStep }): ReactNode {
+  const nav = useNav();
+  const driving = useDriving(trip);
+  const { run, busy } = useAction(() => {
+    if (step.kind === 'start') return driving.start();
+    if (step.kind === 'arrive') return driving.arrive(step.stops);
+    if (step.kind === 'deliver') {
+      return nav.go('Deliver', { consignmentId: step.consignment.id, tripId: trip.id });
+    }
+    return stillAboard(trip).length > 0 ? onOpen({ name: 'endEarly' }) : driving.end();
+  });
+  const detail = stepDetail(step);
+  return (
+    <>
+      {detail && (
+        <Caption textAlign="center" numberOfLines={1}>
+          {detail}
+        </Caption>
+      )}
+      <Button size="large" icon={ICONS[step.kind]} label={STEP_LABELS[step.kind]} busy={busy} onPress={run} />
+    </>
+  );
+}

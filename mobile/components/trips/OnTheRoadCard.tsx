@@ -1,0 +1,62 @@
+import { ChevronRight } from '@icons/ChevronRight';
+import type { Trip } from '@lorrybook/domain/trips/record';
+import { describeJourney, nextStep } from '@lorrybook/domain/trips/stops';
+import type { ReactNode } from 'react';
+import { Body, Caption, Card, Column, ProgressBar, Row, Strong } from '@/components/kit';
+import { useTrip } from '@/features/trips/useTrip';
+import { useNav } from '@/navigation/useNav';
+import { TripBadge } from './TripBadge';
+import { loadLabel, progressLabel, STEP_LABELS, stepDetail } from './wording';
+
+/** The trip that the member is driving, or drives next, with what to do on it. */
+export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
+  const nav = useNav();
+  const { trip: detail } = useTrip(listed.id);
+  const trip = detail ?? listed;
+  const step = detail && nextStep(detail);
+  return (
+    <Card gap={12} padding={16} onPress={() => nav.go('TripDetail', { id: trip.id })}>
+      <Column gap={2}>
+        <Row justifyContent="space-between" gap={8}>
+          <Strong fontSize={24} lineHeight={32} numberOfLines={1}>
+            {trip.vehicleNo}
+          </Strong>
+          <TripBadge trip={trip} />
+        </Row>
+        <Body>{describeJourney(trip)}</Body>
+      </Column>
+      {trip.status === 'running' ? (
+        <Column gap={6}>
+          <ProgressBar
+            label="Delivered"
+            tone="good"
+            share={trip.deliveredCount / trip.consignmentCount}
+          />
+          <Caption>{progressLabel(trip)}</Caption>
+        </Column>
+      ) : (
+        <Caption>{loadLabel(trip)}</Caption>
+      )}
+      <Row
+        gap={8}
+        minHeight={64}
+        paddingHorizontal={16}
+        paddingVertical={8}
+        borderRadius="$block"
+        backgroundColor="$marigold"
+      >
+        <Column flex={1}>
+          <Strong color="$onMarigold" fontSize={19} lineHeight={26}>
+            Open trip
+          </Strong>
+          {step && (
+            <Caption color="$onMarigold" numberOfLines={1}>
+              {stepDetail(step) ?? `Next: ${STEP_LABELS[step.kind]}`}
+            </Caption>
+          )}
+        </Column>
+        <ChevronRight size={24} color="$onMarigold" />
+      </Row>
+    </Card>
+  );
+}

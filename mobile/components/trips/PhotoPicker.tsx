@@ -1,0 +1,61 @@
+import { Camera } from '@icons/Camera';
+import { FileImage } from '@icons/FileImage';
+import { invalidField } from '@lorrybook/domain/api/problem';
+import { Image } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import { Button, Column, Row, useAction } from '@/components/kit';
+import { shrinkPhoto } from '@/platform/photo';
+import { pickDocument } from '@/platform/pick-document';
+import { RADIUS } from '@/theme/metrics';
+import { CameraSheet } from './CameraSheet';
+
+interface PhotoPickerProps {
+  /** The URI of the photo, or '' while there is none. */
+  value: string;
+  onChange: (uri: string) => void;
+  /** A signed paper mostly reaches the office as a file. */
+  offersFile: boolean;
+}
+
+export function PhotoPicker({ value, onChange, offersFile }: PhotoPickerProps): ReactNode {
+  const [cameraOpen, setCameraOpen] = useState(false);
+  const file = useAction(async () => {
+    const picked = await pickDocument(['image/*']);
+    if (!picked) return;
+    const shrunk = await shrinkPhoto(picked.uri).catch(() => {
+      throw invalidField('photo', `${picked.name} is not a picture that can be read.`);
+    });
+    onChange(shrunk);
+  });
+  return (
+    <Row gap={8} alignItems="stretch">
+      {value ? (
+        <Image
+          source={value}
+          accessibilityLabel="The photo"
+          style={{ width: 144, minHeight: 108, borderRadius: RADIUS }}
+        />
+      ) : null}
+      <Column flex={1} gap={8} justifyContent="center">
+        <Button
+          kind="secondary"
+          size={value || offersFile ? 'regular' : 'large'}
+          icon={Camera}
+          label={value ? 'Retake' : 'Take photo'}
+          busy={file.busy && !offersFile}
+          onPress={() => setCameraOpen(true)}
+        />
+        {offersFile && (
+          <Button kind="secondary" icon={FileImage} label="Choose a file" busy={file.busy} onPress={file.run} />
+        )}
+      </Column>
+      {cameraOpen && (
+        <CameraSheet
+          onTaken={async (uri) => onChange(await shrinkPhoto(uri))}
+          onChooseFile={file.run}
+          onClose={() => setCameraOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,177 @@
+import { Banknote } from '@icons/Banknote';
+import { MessageSquare } from '@icons/MessageSquare';
+import { PackageCheck } from '@icons/PackageCheck';
+import { PackageMinus } from '@icons/PackageMinus';
+import { PackageX } from '@icons/PackageX';
+import { Phone } from '@icons/Phone';
+import { UserRound } from '@icons/UserRound';
+import { formatRupees } from '@lorrybook/domain/money';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { serverNow } from '@/api/clock';
+import { saveProof } from '@/api/trips';
+import {
+  Amount,
+  Button,
+  Caption,
+  Card,
+  Column,
+  Group,
+  NumberField,
+  PhoneField,
+  RupeesField,
+  Screen,
+  Section,
+  SegmentedField,
+  TextField,
+  toastDone,
+  useSchemaForm,
+  useSubmit,
+} from '@/components/kit';
+import { useTracking } from '@/features/sync/tracking';
+import {
+  emptyProof,
+  type Handover,
+  type Moment,
+  momentOf,
+  type Proof,
+  type ProofValues,
+  proofSchema,
+  proofUpload,
+} from '@/features/trips/proof-form';
+import { useLeaveGuard } from '@/navigation/useLeaveGuard';
+import { useNav } from '@/navigation/useNav';
+import { PhotoPicker } from './PhotoPicker';
+import { SignaturePad } from './SignaturePad';
+
+const EVIDENCE = [
+  { value: 'paper', label: 'Signed paper' },
+  { value: 'signature', label: 'Sign here' },
+];
+const PAYMENTS = [
+  { value: 'cash', label: 'Cash' },
+  { value: 'upi', label: 'UPI' },
+  { value: 'none', label: 'Not paid' },
+];
+
+interface CollectionProps {
+  control: Control<ProofValues, unknown, Proof>;
+  duePaise: number;
+}
+
+function Collection({ control, duePaise }: CollectionProps): ReactNode {
+  const payment = useWatch({ control, name: 'payment' });
+  const due = formatRupees(duePaise);
+  return (
+    <Column gap={8}>
+      <Card alignItems="center" gap={0}>
+        <Caption>To Pay: collect from the receiver</Caption>
+        <Amount color="$waiting" fontSize={due.length > 12 ? 28 : 40}>
+          {due}
+        </Amount>
+      </Card>
+      <SegmentedField control={control} name="payment" label="Paid by" options={PAYMENTS} />
+      {payment && payment !== 'none' && (
+        <Group>
+          <RupeesField control={control} name="collectedPaise" label="Collected" icon={Banknote} emptyAs={0} />
+        </Group>
+      )}
+    </Column>
+  );
+}
+
+export interface QueuedProof {
+  values: ProofValues;
+  moment: Moment;
+}
+
+interface ProofFormProps {
+  goods: Handover;
+  /** A refused proof that is being put right. It keeps its time and place. */
+  queued?: QueuedProof;
+}
+
+export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
+  // The form must not change under the receiver's finger when the trip is fetched again.
+  const [goods] = useState(opened.goods);
+  const nav = useNav();
+  const [id] = useState(uuid);
+  const [signing, setSigning] = useState(false);
+  const form = useSchemaForm(proofSchema(goods), queued?.values ?? emptyProof(goods));
+  const { control } = form;
+  const photo = useController({ control, name: 'photo' }).field;
+  const signature = useController({ control, name: 'signature' }).field;
+  const isPaper = useWatch({ control, name: 'evidence' }) === 'paper';
+  const { errors, isDirty } = form.formState;
+  useLeaveGuard(isDirty);
+
+  const { submit, busy } = useSubmit(form, async (proof) => {
+    const tracked = useTracking.getState().trip;
+    const fix = tracked?.tripId === goods.tripId ? tracked?.lastPing : undefined;
+    await saveProof(goods, ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix)));
+    toastDone(`Proof saved for ${goods.number}`);
+    nav.finish();
+  });
+  // These three have no row of their own, and may be scrolled out of sight.
+  const missing = [errors.payment, errors.photo, errors.signature].flatMap(
+    (error) => error?.message ?? []
+  );
+  const count = { control, whole: true, emptyAs: 0 };
+  return (
+    <Screen
+      title="Deliver"
+      subtitle={`${goods.number} · ${goods.consignee.name}`}
+      scrollEnabled={!signing}
+      footer={
+        <>
+          {missing.length > 0 && (
+            <Caption role="alert" color="$fault" textAlign="center">
+              {missing.join(' · ')}
+            </Caption>
+          )}
+          <Button size="large" icon={PackageCheck} label="Save delivery" busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      {goods.collectPaise > 0 && <Collection control={control} duePaise={goods.collectPaise} />}
+      <Group>
+        <TextField
+          control={control}
+          name="receiverName"
+          label="Received by"
+          icon={UserRound}
+          placeholder="Name"
+          autoCapitalize="words"
+        />
+        <PhoneField control={control} name="receiverPhone" label="Phone" icon={Phone} optional />
+      </Group>
+      {goods.takesPaper && (
+        <SegmentedField control={control} name="evidence" label="Proof" options={EVIDENCE} />
+      )}
+      <Section title={isPaper ? 'Photo of the signed paper' : 'Photo of the goods'}>
+        <PhotoPicker value={photo.value} onChange={photo.onChange} offersFile={isPaper} />
+      </Section>
+      {!isPaper && (
+        <SignaturePad value={signature.value} onChange={signature.onChange} onDrawing={setSigning} />
+      )}
+      <Group
+        title="Condition"
+        note={goods.packageCount > 0 ? `${countOf(goods.packageCount, 'package')} booked.` : undefined}
+      >
+        <NumberField {...count} name="shortCount" label="Packages short" icon={PackageMinus} />
+        <NumberField {...count} name="damagedCount" label="Packages damaged" icon={PackageX} />
+        <TextField
+          control={control}
+          name="remark"
+          label="Remark"
+          icon={MessageSquare}
+          placeholder="Optional"
+          stacked
+          multiline
+        />
+      </Group>
+    </Screen>
+  );
+}

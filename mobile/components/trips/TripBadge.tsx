@@ -1,0 +1,22 @@
+import {
+  TRIP_STATUS_LABELS,
+  type Trip,
+  type TripStatus,
+  wasCalledOff,
+} from '@lorrybook/domain/trips/record';
+import type { ReactNode } from 'react';
+import { Badge, type Tone } from '@/components/kit';
+
+const TONES: Record<TripStatus, Tone> = {
+  planned: 'waiting',
+  running: 'moving',
+  completed: 'good',
+};
+
+export function TripBadge({ trip }: { trip: Trip }): ReactNode {
+  return wasCalledOff(trip) ? (
+    <Badge label="Called off" />
+  ) : (
+    <Badge label={TRIP_STATUS_LABELS[trip.status]} tone={TONES[trip.status]} />
+  );
+}

@@ -1,0 +1,33 @@
+import { TriangleAlert } from '@icons/TriangleAlert';
+import type { Trip } from '@lorrybook/domain/trips/record';
+import { describeJourney } from '@lorrybook/domain/trips/stops';
+import type { ReactNode } from 'react';
+import { Badge, Caption, Card, Row, Strong } from '@/components/kit';
+import { useNav } from '@/navigation/useNav';
+import { TripBadge } from './TripBadge';
+import { driverLabel, loadLabel, progressLabel } from './wording';
+
+export function TripCard({ trip }: { trip: Trip }): ReactNode {
+  const nav = useNav();
+  return (
+    <Card gap={4} paddingVertical={12} onPress={() => nav.go('TripDetail', { id: trip.id })}>
+      <Row gap={6}>
+        <Caption flex={1} fontFamily="$bold" numberOfLines={1}>
+          {trip.vehicleNo}
+        </Caption>
+        {trip.needsAttention && <Badge label="Check" tone="fault" icon={TriangleAlert} />}
+        <TripBadge trip={trip} />
+      </Row>
+      <Strong numberOfLines={1}>{describeJourney(trip)}</Strong>
+      <Caption color="$ink" numberOfLines={1}>
+        {driverLabel(trip)}
+      </Caption>
+      {trip.consignmentCount > 0 && (
+        <Row justifyContent="space-between" gap={12}>
+          <Caption numberOfLines={1}>{loadLabel(trip)}</Caption>
+          {trip.startedAt && <Caption flexShrink={0}>{progressLabel(trip)}</Caption>}
+        </Row>
+      )}
+    </Card>
+  );
+}

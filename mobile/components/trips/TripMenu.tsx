@@ -1,0 +1,56 @@
+import { Ellipsis } from '@icons/Ellipsis';
+import { Printer } from '@icons/Printer';
+import { manifestPaper } from '@lorrybook/domain/documents/manifest';
+import { stillAboard, stopsOf } from '@lorrybook/domain/trips/stops';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import { Pill, useAction } from '@/components/kit';
+import { useIsStaff } from '@/features/trips/useTrip';
+import { printPaper, sharePaper } from '@/platform/print';
+import { openMenu } from './menu';
+import type { OnTrip } from './TripSheets';
+
+export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
+  const { company } = useMe();
+  const staff = useIsStaff();
+  const aboard = stillAboard(trip);
+  const onTheRoad = trip.status === 'running' && aboard.length > 0;
+  const print = useAction(() => printPaper(manifestPaper(company, trip)));
+
+  const unload = (): unknown => {
+    const everything = { label: 'Everything', run: () => onOpen({ name: 'takeOff', legs: aboard }) };
+    const towns = stopsOf(aboard).map(({ city, consignments }) => ({
+      label: `All for ${city}`,
+      run: () => onOpen({ name: 'takeOff', legs: consignments }),
+    }));
+    return towns.length > 1 ? openMenu('Unload', [everything, ...towns]) : everything.run();
+  };
+  const more = useAction(() =>
+    openMenu(trip.vehicleNo, [
+      staff &&
+        trip.status !== 'completed' && {
+          label: trip.status === 'planned' ? 'Change vehicle or driver' : 'Change driver',
+          run: () => onOpen({ name: 'crew' }),
+        },
+      { label: 'Share manifest', run: () => sharePaper(manifestPaper(company, trip)) },
+      onTheRoad && { label: 'Unload at a hub', run: unload },
+      onTheRoad && {
+        label: 'End with goods aboard',
+        danger: true,
+        run: () => onOpen({ name: 'endEarly' }),
+      },
+      staff &&
+        trip.status === 'planned' && {
+          label: 'Call off this trip',
+          danger: true,
+          run: () => onOpen({ name: 'callOff' }),
+        },
+    ])
+  );
+  return (
+    <>
+      <Pill icon={Printer} label="Print manifest" onPress={print.run} />
+      <Pill icon={Ellipsis} label="More for this trip" onPress={more.run} />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { PackagePlus } from '@icons/PackagePlus';
+import { Phone } from '@icons/Phone';
+import { ScanLine } from '@icons/ScanLine';
+import { formatPhone } from '@lorrybook/domain/india/phone';
+import { sumOf } from '@lorrybook/domain/lists';
+import { formatRupees } from '@lorrybook/domain/money';
+import { formatInstant } from '@lorrybook/domain/time';
+import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
+import { describeJourney } from '@lorrybook/domain/trips/stops';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import { Body, Button, Caption, Card, Column, Divider, Pill, Row, Strong } from '@/components/kit';
+import { LocationStatus } from '@/components/sync/LocationStatus';
+import { isDrivenBy, useIsStaff } from '@/features/trips/useTrip';
+import { useNav } from '@/navigation/useNav';
+import { callPhone } from '@/platform/links';
+import { LoadMeter } from './LoadMeter';
+import { TripBadge } from './TripBadge';
+import { TripNotices } from './TripNotices';
+import type { OnTrip } from './TripSheets';
+import { progressLabel } from './wording';
+
+function DriverRow({ trip }: { trip: Trip }): ReactNode {
+  const { name, phone } = driverOf(trip);
+  const role = isHired(trip) ? `Hired truck, updated by ${trip.driverName}` : 'Driver';
+  return (
+    <Row gap={8}>
+      <Column flex={1}>
+        <Body>{name}</Body>
+        <Caption>{phone ? `${formatPhone(phone)} · ${role}` : role}</Caption>
+      </Column>
+      {phone && <Pill icon={Phone} label={`Call ${name}`} onPress={() => callPhone(phone)} />}
+    </Row>
+  );
+}
+
+/** All that stands above a trip's stops. */
+export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
+  const nav = useNav();
+  const staff = useIsStaff();
+  const atTheWheel = isDrivenBy(trip, useMe().member.id);
+  const { startedAt, endedAt, endReason } = trip;
+  const isOpen = trip.status !== 'completed';
+  const collectPaise = sumOf(trip.consignments, (leg) => leg.collectPaise);
+  return (
+    <>
+      <TripNotices trip={trip} />
+      {atTheWheel && trip.status === 'running' && <LocationStatus tripId={trip.id} />}
+      <Card gap={10}>
+        <Column gap={2}>
+          <Row justifyContent="space-between" gap={8}>
+            <Strong fontSize={18} lineHeight={24}>
+              {describeJourney(trip)}
+            </Strong>
+            <TripBadge trip={trip} />
+          </Row>
+          {startedAt && (
+            <Caption>
+              Left {formatInstant(startedAt)} · {progressLabel(trip)}
+            </Caption>
+          )}
+          {endedAt && (
+            <Caption>
+              {startedAt ? 'Ended' : 'Called off'} {formatInstant(endedAt)}
+              {endReason && ` · ${endReason}`}
+            </Caption>
+          )}
+        </Column>
+        {isOpen && trip.consignments.some(({ outcome }) => !outcome) && (
+          <LoadMeter load={trip.consignments} capacityKg={trip.capacityKg} />
+        )}
+        {collectPaise > 0 && (
+          <Row justifyContent="space-between" gap={12}>
+            <Caption>Still to collect</Caption>
+            <Caption fontFamily="$bold" color="$waiting">
+              {formatRupees(collectPaise)}
+            </Caption>
+          </Row>
+        )}
+        {!atTheWheel && <Divider />}
+        {!atTheWheel && <DriverRow trip={trip} />}
+      </Card>
+      {staff && isOpen && (
+        <Row gap={8}>
+          <Button
+            grow
+            kind="secondary"
+            size="small"
+            icon={PackagePlus}
+            label="Add consignments"
+            onPress={() => onOpen({ name: 'load' })}
+          />
+          <Button
+            grow
+            kind="secondary"
+            size="small"
+            icon={ScanLine}
+            label="Scan"
+            onPress={() => nav.go('Scan', { tripId: trip.id })}
+          />
+        </Row>
+      )}
+    </>
+  );
+}

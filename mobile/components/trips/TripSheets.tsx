@@ -1,0 +1,55 @@
+import { tripCalls } from '@lorrybook/domain/trips/calls';
+import type { Leg, TripDetail } from '@lorrybook/domain/trips/record';
+import type { ReactNode } from 'react';
+import { write } from '@/api/queries';
+import { showTrip } from '@/api/trips';
+import { ChooseTripSheet } from './ChooseTripSheet';
+import { CrewSheet } from './CrewSheet';
+import { LoadSheet } from './LoadSheet';
+import { AttemptSheet, CallOffSheet, EndEarlySheet, TakeOffSheet } from './reason-sheets';
+
+export type TripSheet =
+  | { name: 'crew' | 'load' | 'endEarly' | 'callOff' }
+  | { name: 'attempt' | 'move'; leg: Leg }
+  | { name: 'takeOff'; legs: Leg[] };
+
+export interface OnTrip {
+  trip: TripDetail;
+  onOpen: (sheet: TripSheet) => void;
+}
+
+interface TripSheetsProps {
+  trip: TripDetail;
+  open: TripSheet;
+  onClose: () => void;
+}
+
+export function TripSheets({ open, ...sheet }: TripSheetsProps): ReactNode {
+  const { trip, onClose } = sheet;
+  switch (open.name) {
+    case 'crew':
+      return <CrewSheet {...sheet} />;
+    case 'endEarly':
+      return <EndEarlySheet {...sheet} />;
+    case 'callOff':
+      return <CallOffSheet {...sheet} />;
+    case 'attempt':
+      return <AttemptSheet {...sheet} leg={open.leg} />;
+    case 'takeOff':
+      return <TakeOffSheet {...sheet} legs={open.legs} />;
+    case 'move':
+      return <ChooseTripSheet consignment={open.leg} fromTripId={trip.id} onClose={onClose} />;
+    case 'load':
+      return (
+        <LoadSheet
+          load={trip.consignments}
+          capacityKg={trip.capacityKg}
+          onAdd={async (chosen) => {
+            const body = { consignmentIds: chosen.map(({ id }) => id) };
+            showTrip(await write(tripCalls.load, { params: { id: trip.id }, body }));
+          }}
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,118 @@
+import { FLAG_LABELS, type Flag } from '@lorrybook/domain/bookings/status';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
+import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
+import { stillAboard } from '@lorrybook/domain/trips/stops';
+import { countOf } from '@lorrybook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { write } from '@/api/queries';
+import { type Goods, saveAttempt, saveUnloading, showTrip, type TripName } from '@/api/trips';
+import { ReasonSheet } from '@/components/kit';
+import { useDriving } from '@/features/trips/useDriving';
+
+type Closing<Props> = Props & { onClose: () => void };
+
+export function AttemptSheet({ trip, leg, onClose }: Closing<{ trip: Trip; leg: Leg }>): ReactNode {
+  return (
+    <ReasonSheet
+      title="Could not deliver"
+      message={`${leg.number} stays aboard, and the office is told. You can try again later.`}
+      action="Save attempt"
+      suggestions={['Premises closed', 'Receiver not there', 'Refused', 'Could not pay', 'Address not found']}
+      onSave={(reason) => saveAttempt(trip, leg, reason)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function TakeOffSheet({
+  trip,
+  legs,
+  onClose,
+}: Closing<{ trip: TripName; legs: readonly Goods[] }>): ReactNode {
+  const goods = legs.length === 1 ? legs[0]?.number : countOf(legs.length, 'consignment');
+  const wording =
+    legs.every(({ status }) => status === 'assigned')
+      ? {
+          title: 'Hold off this trip',
+          action: 'Hold',
+          suggestions: ['No room', 'Goods not ready', 'Papers missing'],
+        }
+      : {
+          title: 'Unload',
+          action: 'Unload',
+          suggestions: ['Left at the hub', 'Left at the branch', 'Breakdown'],
+        };
+  return (
+    <ReasonSheet
+      {...wording}
+      message={`${goods} will come off ${trip.vehicleNo} and wait for another trip.`}
+      onSave={(reason) => saveUnloading(trip, legs, reason)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function EndEarlySheet({ trip, onClose }: Closing<{ trip: TripDetail }>): ReactNode {
+  const { end } = useDriving(trip);
+  const [count] = useState(stillAboard(trip).length);
+  return (
+    <ReasonSheet
+      danger
+      title="End with goods aboard"
+      message={`Not delivered: ${countOf(count, 'consignment')}. The office will have to find another trip.`}
+      action="End Trip"
+      suggestions={['Breakdown', 'Left at the branch', 'Could not be delivered']}
+      onSave={end}
+      onClose={onClose}
+    />
+  );
+}
+
+export function CallOffSheet({ trip, onClose }: Closing<{ trip: Trip }>): ReactNode {
+  const [id] = useState(uuid);
+  return (
+    <ReasonSheet
+      danger
+      title="Call off this trip"
+      message="Its consignments stay assigned and wait for another trip."
+      action="Call off"
+      suggestions={['Vehicle not available', 'Not enough load', 'Entered by mistake']}
+      onSave={async (reason) =>
+        showTrip(await write(tripCalls.callOff, { params: { id: trip.id }, body: { id, reason } }))
+      }
+      onClose={onClose}
+    />
+  );
+}
+
+const FLAG_REASONS: Record<Flag, string[]> = {
+  withdrawn: ['Consignor took the goods back', 'Order cancelled'],
+  returned: ['Consignee refused', 'Address not found'],
+};
+
+export function FlagSheet({
+  consignmentId,
+  flag,
+  onClose,
+}: Closing<{ consignmentId: string; flag: Flag | null }>): ReactNode {
+  const [id] = useState(uuid);
+  const wording = flag
+    ? {
+        title: `Mark as ${flag}`,
+        message: `It comes off its trip and the work lists, and tracking shows “${FLAG_LABELS[flag]}”.`,
+        action: `Mark as ${flag}`,
+        suggestions: FLAG_REASONS[flag],
+        danger: true,
+      }
+    : { title: 'Put back in service', action: 'Put back', suggestions: ['Marked by mistake'] };
+  return (
+    <ReasonSheet
+      {...wording}
+      onSave={(reason) =>
+        write(tripCalls.flag, { params: { id: consignmentId }, body: { id, flag, reason } })
+      }
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { brokenRule } from '@lorrybook/domain/api/problem';
+import type { TripDetail } from '@lorrybook/domain/trips/record';
+import type { Stop } from '@lorrybook/domain/trips/stops';
+import { countOf } from '@lorrybook/domain/words';
+import { useMe } from '@/api/session';
+import { saveArrival, saveEnd, saveStart } from '@/api/trips';
+import { chooseAction, confirm } from '@/components/kit';
+import { startTracking, stopTracking } from '@/features/sync/tracking';
+import { isDrivenBy, useOwnTrips } from './useTrip';
+
+export interface Driving {
+  start(): Promise<void>;
+  arrive(stops: Stop[]): Promise<void>;
+  /** With no reason it asks first, since nothing else stands between a slip and the end. */
+  end(reason?: string): Promise<void>;
+}
+
+export function useDriving(trip: TripDetail): Driving {
+  const atTheWheel = isDrivenBy(trip, useMe().member.id);
+  const running = useOwnTrips().find(({ status }) => status === 'running');
+  return {
+    async start() {
+      // The server checks this too, but offline its refusal would come a whole trip too late.
+      if (atTheWheel && running && running.id !== trip.id) {
+        throw brokenRule('driver_busy', `End your trip on ${running.vehicleNo} first.`);
+      }
+      await saveStart(trip);
+      if (atTheWheel) void startTracking(trip.id);
+    },
+    async arrive(stops) {
+      const choice = await chooseAction({
+        title: 'Arrived at',
+        actions: stops.map(({ city, consignments }) => ({
+          label: `${city} · ${countOf(consignments.length, 'consignment')}`,
+        })),
+        cancelLabel: 'Not yet',
+      });
+      const stop = stops[choice ?? -1];
+      if (stop) await saveArrival(trip, stop);
+    },
+    async end(reason) {
+      const question = {
+        title: `End the trip of ${trip.vehicleNo}?`,
+        message: 'Nothing is left aboard.',
+        action: 'End Trip',
+      };
+      if (!reason && !(await confirm(question))) return;
+      await saveEnd(trip, reason);
+      await stopTracking(trip.id);
+    },
+  };
+}
