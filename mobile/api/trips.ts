@@ -60,7 +60,9 @@ export function showTrip(trip: TripDetail): void {
 }
 
 export function saveStart(trip: TripDetail): Promise<void> {
-  return takeStep('start', trip, 'Start Trip', { consignmentIds: idsOf(stillAboard(trip)) });
+  return takeStep('start', trip, 'Start Trip', {
+    consignmentIds: idsOf(stillAboard(trip)),
+  });
 }
 
 export function saveArrival(trip: Trip, { city, consignments }: Stop): Promise<void> {
@@ -124,7 +126,8 @@ export async function downloadPod(pod: Pod, number: string): Promise<void> {
 export function useConsignments(ids: readonly string[]): UseQueryResult<Consignment[]> {
   return useQuery({
     queryKey: ['/trips/new', 'one', { query: { ids } }] satisfies CallKey,
-    queryFn: () => Promise.all(ids.map((id) => send(bookingCalls.read, { params: { id } }))),
+    queryFn: () =>
+      Promise.all(ids.map((id) => send(bookingCalls.read, { params: { id } }))),
     meta: { saved: false },
     gcTime: 0,
   });

@@ -7,7 +7,9 @@ export async function shrinkPhoto(uri: string): Promise<string> {
   const whole = await context.renderAsync();
   const { width, height } = whole;
   if (Math.max(width, height) > POD_PHOTO_SIDE) {
-    context.resize(width > height ? { width: POD_PHOTO_SIDE } : { height: POD_PHOTO_SIDE });
+    context.resize(
+      width > height ? { width: POD_PHOTO_SIDE } : { height: POD_PHOTO_SIDE }
+    );
   }
   const shrunk = await context.renderAsync();
   const saved = await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 });

@@ -65,8 +65,10 @@ export function manifestPaper(company: Company, trip: TripDetail): Paper {
 <th class="figure">Packages</th><th class="figure">Weight</th><th class="figure">To collect</th><th>Checked</th></tr></thead>
 <tbody>${stopsOf(load).map(stopRows)}
 <tr class="sum"><td colspan="4">Total · ${countOf(load.length, 'consignment')}</td>${figures(load)}<td></td></tr></tbody></table>
-<section class="panel">${['Loaded by', 'Driver’s signature', 'Received at destination'].map(
-      (role) => html`<div><h2 class="sign">${role}</h2></div>`
-    )}</section>`
+<section class="panel">${[
+      'Loaded by',
+      'Driver’s signature',
+      'Received at destination',
+    ].map((role) => html`<div><h2 class="sign">${role}</h2></div>`)}</section>`
   );
 }

@@ -106,7 +106,8 @@ export type TripDetail = z.infer<typeof tripDetailSchema>;
 export function splitLegs(
   legs: readonly Leg[]
 ): Pick<TripDetail, 'consignments' | 'takenOff'> {
-  const stayed = ({ outcome }: Leg): boolean => outcome === null || outcome === 'delivered';
+  const stayed = ({ outcome }: Leg): boolean =>
+    outcome === null || outcome === 'delivered';
   return {
     consignments: legs.filter(stayed),
     takenOff: legs.filter((leg) => !stayed(leg)),

@@ -18,8 +18,7 @@ type Counted = Pick<Leg, 'type' | 'originCity' | 'destCity' | 'weightKg' | 'outc
   count?: number;
 };
 
-const total = (legs: readonly Counted[]): number =>
-  sumOf(legs, ({ count = 1 }) => count);
+const total = (legs: readonly Counted[]): number => sumOf(legs, ({ count = 1 }) => count);
 
 export function summariseLegs(legs: readonly Counted[]): LoadSummary {
   const carried = legs.filter(({ outcome }) => outcome !== 'removed');

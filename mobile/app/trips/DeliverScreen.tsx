@@ -30,7 +30,11 @@ function FromTrip({ consignmentId, tripId }: Params & { tripId: string }): React
   }
   return (
     <Frame>
-      {trip ? <EmptyState icon={PackageSearch} title="Not on this trip" /> : <Unavailable query={query} />}
+      {trip ? (
+        <EmptyState icon={PackageSearch} title="Not on this trip" />
+      ) : (
+        <Unavailable query={query} />
+      )}
     </Frame>
   );
 }
@@ -41,7 +45,11 @@ function FromBooking({ consignmentId: id }: Params): ReactNode {
   const booking = query.data;
   const isToPay =
     booking?.freightTerms === 'to_pay' && payingPartyId(booking) === booking.consigneeId;
-  const dues = useCall(billingCalls.ofConsignment, { params: { id } }, { enabled: isToPay });
+  const dues = useCall(
+    billingCalls.ofConsignment,
+    { params: { id } },
+    { enabled: isToPay }
+  );
   if (!booking || (isToPay && !dues.data)) {
     return (
       <Frame>
@@ -58,7 +66,9 @@ function FromBooking({ consignmentId: id }: Params): ReactNode {
   return <ProofForm goods={goods} />;
 }
 
-async function reopen(jobId: string): Promise<{ goods: Handover; queued: QueuedProof } | null> {
+async function reopen(
+  jobId: string
+): Promise<{ goods: Handover; queued: QueuedProof } | null> {
   const job = unsentJobs().find(({ id }) => id === jobId);
   if (!job) return null;
   const [photo = '', signature = ''] = await Promise.all(
@@ -77,7 +87,11 @@ function FromQueue({ queuedId }: { queuedId: string }): ReactNode {
   if (proof) return <ProofForm {...proof} />;
   return (
     <Frame>
-      {proof === null ? <EmptyState icon={PackageSearch} title="This proof is no longer waiting" /> : <Loading />}
+      {proof === null ? (
+        <EmptyState icon={PackageSearch} title="This proof is no longer waiting" />
+      ) : (
+        <Loading />
+      )}
     </Frame>
   );
 }

@@ -34,9 +34,15 @@ import type { TripParams } from './routes';
 
 const TITLE = 'New Trip';
 
-function NewTripForm({ first, fromTripId }: { first: Consignment[]; fromTripId?: string }): ReactNode {
+function NewTripForm({
+  first,
+  fromTripId,
+}: {
+  first: Consignment[];
+  fromTripId?: string;
+}): ReactNode {
   const nav = useNav();
-  const [id] = useState(uuid);
+  const [id] = useState(() => uuid());
   const [load, setLoad] = useState(first);
   const [isLoadChanged, setLoadChanged] = useState(false);
   const [choosing, setChoosing] = useState(false);
@@ -84,7 +90,10 @@ function NewTripForm({ first, fromTripId }: { first: Consignment[]; fromTripId?:
       <SubmitContext value={submit}>
         <CrewFields form={form} isFullLoad={load[0]?.type === 'ftl'} />
       </SubmitContext>
-      <Group title="Load" note="One FTL consignment, or many parcels. Stops follow this order.">
+      <Group
+        title="Load"
+        note="One FTL consignment, or many parcels. Stops follow this order."
+      >
         {load.map((each) => (
           <ValueRow
             key={each.id}
@@ -100,7 +109,13 @@ function NewTripForm({ first, fromTripId }: { first: Consignment[]; fromTripId?:
             }
           />
         ))}
-        <LinkRow icon={Plus} label="Add consignments" tone="marigold" trailing={null} onPress={() => setChoosing(true)} />
+        <LinkRow
+          icon={Plus}
+          label="Add consignments"
+          tone="marigold"
+          trailing={null}
+          onPress={() => setChoosing(true)}
+        />
       </Group>
       {choosing && (
         <LoadSheet

@@ -71,7 +71,9 @@ export function TripDetailScreen({ id }: { id: string }): ReactNode {
         header={<TripOverview {...onTrip} />}
         empty={{ icon: PackageOpen, title: 'Nothing loaded' }}
       />
-      {sheet && <TripSheets trip={trip} open={sheet} onClose={() => setSheet(undefined)} />}
+      {sheet && (
+        <TripSheets trip={trip} open={sheet} onClose={() => setSheet(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -32,7 +32,11 @@ export function TripsScreen(): ReactNode {
     driverMemberId: filters.driver?.id,
     needsAttention: filters.needsAttention ? ('true' as const) : undefined,
   };
-  const pages = usePages(tripCalls.list, { query }, { keepPrevious: true, saved: !isNarrowed });
+  const pages = usePages(
+    tripCalls.list,
+    { query },
+    { keepPrevious: true, saved: !isNarrowed }
+  );
   const jobs = useJobs(pages.dataUpdatedAt);
 
   const open = useOwnTrips().filter(({ status }) => status !== 'completed');
@@ -52,15 +56,29 @@ export function TripsScreen(): ReactNode {
       actions={
         staff && (
           <>
-            <Pill icon={Radar} label="Board" text="Board" onPress={() => nav.go('Board')} />
-            <Pill icon={ListFilter} label="Filter" count={filterCount} onPress={() => setFiltering(true)} />
+            <Pill
+              icon={Radar}
+              label="Board"
+              text="Board"
+              onPress={() => nav.go('Board')}
+            />
+            <Pill
+              icon={ListFilter}
+              label="Filter"
+              count={filterCount}
+              onPress={() => setFiltering(true)}
+            />
             <Pill icon={Plus} kind="primary" label="New Trip" onPress={newTrip} />
           </>
         )
       }
       toolbar={
         staff && (
-          <SearchBox label="Vehicle, driver or consignment" value={search.text} onChange={search.setText} />
+          <SearchBox
+            label="Vehicle, driver or consignment"
+            value={search.text}
+            onChange={search.setText}
+          />
         )
       }
     >
@@ -68,7 +86,9 @@ export function TripsScreen(): ReactNode {
         source={{ ...pages, items: [...own, ...others] }}
         keyOf={({ id }) => id}
         headingOf={headingOf}
-        renderItem={(trip) => (trip === own[0] ? <OnTheRoadCard listed={trip} /> : <TripCard trip={trip} />)}
+        renderItem={(trip) =>
+          trip === own[0] ? <OnTheRoadCard listed={trip} /> : <TripCard trip={trip} />
+        }
         empty={{
           icon: Truck,
           title: 'No trips yet',
@@ -87,7 +107,11 @@ export function TripsScreen(): ReactNode {
         }
       />
       {filtering && (
-        <TripFilterSheet filters={filters} onChange={setFilters} onClose={() => setFiltering(false)} />
+        <TripFilterSheet
+          filters={filters}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
       )}
     </Screen>
   );

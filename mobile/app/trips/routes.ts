@@ -14,7 +14,12 @@ export type TripParams = {
 export const tripRoutes: Routes<TripParams> = {
   Trips: { screen: TripsScreen, path: 'trips', tab: 'Trips', access: 'member' },
   TripForm: { screen: NewTripScreen, path: 'trips/new', tab: 'Trips', access: 'staff' },
-  TripDetail: { screen: TripDetailScreen, path: 'trips/:id', tab: 'Trips', access: 'member' },
+  TripDetail: {
+    screen: TripDetailScreen,
+    path: 'trips/:id',
+    tab: 'Trips',
+    access: 'member',
+  },
   Deliver: {
     screen: DeliverScreen,
     path: 'deliver/:consignmentId',

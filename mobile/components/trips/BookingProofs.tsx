@@ -15,13 +15,22 @@ export function BookingProofs({ booking }: { booking: ConsignmentDetail }): Reac
   return (
     <Section
       title="Proof of delivery"
-      note={several ? 'It was recorded more than once. The first proof is the one that delivered it.' : undefined}
+      note={
+        several
+          ? 'It was recorded more than once. The first proof is the one that delivered it.'
+          : undefined
+      }
     >
       <Loaded query={query}>
         {({ items }) =>
           items.length > 0 ? (
             items.map((pod) => (
-              <PodCard key={pod.id} pod={pod} number={booking.number} fetchedAt={query.dataUpdatedAt} />
+              <PodCard
+                key={pod.id}
+                pod={pod}
+                number={booking.number}
+                fetchedAt={query.dataUpdatedAt}
+              />
             ))
           ) : (
             <Button

@@ -21,7 +21,11 @@ import { FlagSheet, TakeOffSheet } from './reason-sheets';
 type OpenSheet = 'trip' | 'takeOff' | { flag: Flag | null };
 
 /** Booking Detail's part for trips and delivery. It offers only what the status allows. */
-export function BookingTripActions({ booking }: { booking: ConsignmentDetail }): ReactNode {
+export function BookingTripActions({
+  booking,
+}: {
+  booking: ConsignmentDetail;
+}): ReactNode {
   const nav = useNav();
   const [open, setOpen] = useState<OpenSheet>();
   const onClose = (): void => setOpen(undefined);
@@ -33,31 +37,44 @@ export function BookingTripActions({ booking }: { booking: ConsignmentDetail }):
   const flags = canFlag(booking) && !queued;
 
   const assign = (): void =>
-    booking.type === 'ftl' ? nav.go('TripForm', { consignmentIds: [id] }) : setOpen('trip');
+    booking.type === 'ftl'
+      ? nav.go('TripForm', { consignmentIds: [id] })
+      : setOpen('trip');
   const chooseFlag = (): unknown =>
     flag
       ? setOpen({ flag: null })
       : openMenu(booking.number, [
-          { label: 'Withdrawn by the consignor', run: () => setOpen({ flag: 'withdrawn' }) },
+          {
+            label: 'Withdrawn by the consignor',
+            run: () => setOpen({ flag: 'withdrawn' }),
+          },
           { label: 'Returned undelivered', run: () => setOpen({ flag: 'returned' }) },
         ]);
   return (
     <>
-      {travels && !tripId && <Button icon={Truck} label="Assign to Trip" onPress={assign} />}
+      {travels && !tripId && (
+        <Button icon={Truck} label="Assign to Trip" onPress={assign} />
+      )}
       {delivers && (
         <Button
           kind={travels && !tripId ? 'secondary' : 'primary'}
           icon={PackageCheck}
           label="Deliver"
-          onPress={() => nav.go('Deliver', { consignmentId: id, ...(tripId && { tripId }) })}
+          onPress={() =>
+            nav.go('Deliver', { consignmentId: id, ...(tripId && { tripId }) })
+          }
         />
       )}
       {queued && (
         <Banner
           icon={CloudUpload}
           tone={queued.refusal ? 'fault' : 'inkSoft'}
-          title={queued.refusal ? 'The proof was not accepted' : 'Proof saved on this device'}
-          message={queued.refusal?.detail ?? 'It is being sent, or waits for a connection.'}
+          title={
+            queued.refusal ? 'The proof was not accepted' : 'Proof saved on this device'
+          }
+          message={
+            queued.refusal?.detail ?? 'It is being sent, or waits for a connection.'
+          }
           action={queued.refusal && { label: 'Review', onPress: () => nav.go('Sync') }}
         />
       )}
@@ -72,7 +89,11 @@ export function BookingTripActions({ booking }: { booking: ConsignmentDetail }):
             />
           )}
           {travels && tripId && (
-            <LinkRow icon={ArrowLeftRight} label="Move to another trip" onPress={() => setOpen('trip')} />
+            <LinkRow
+              icon={ArrowLeftRight}
+              label="Move to another trip"
+              onPress={() => setOpen('trip')}
+            />
           )}
           {travels && tripId && (
             <LinkRow
@@ -90,11 +111,19 @@ export function BookingTripActions({ booking }: { booking: ConsignmentDetail }):
           )}
         </Group>
       )}
-      {open === 'trip' && <ChooseTripSheet consignment={booking} fromTripId={tripId} onClose={onClose} />}
-      {open === 'takeOff' && tripId && (
-        <TakeOffSheet trip={{ id: tripId, vehicleNo: booking.vehicleNo ?? '' }} legs={[booking]} onClose={onClose} />
+      {open === 'trip' && (
+        <ChooseTripSheet consignment={booking} fromTripId={tripId} onClose={onClose} />
       )}
-      {typeof open === 'object' && <FlagSheet consignmentId={id} flag={open.flag} onClose={onClose} />}
+      {open === 'takeOff' && tripId && (
+        <TakeOffSheet
+          trip={{ id: tripId, vehicleNo: booking.vehicleNo ?? '' }}
+          legs={[booking]}
+          onClose={onClose}
+        />
+      )}
+      {typeof open === 'object' && (
+        <FlagSheet consignmentId={id} flag={open.flag} onClose={onClose} />
+      )}
     </>
   );
 }

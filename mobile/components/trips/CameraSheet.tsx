@@ -4,7 +4,15 @@ import { Flashlight } from '@icons/Flashlight';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { type ReactNode, useRef, useState } from 'react';
 import { Linking, Platform, useWindowDimensions } from 'react-native';
-import { Button, Column, EmptyState, Pill, Row, Sheet, useAction } from '@/components/kit';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Pill,
+  Row,
+  Sheet,
+  useAction,
+} from '@/components/kit';
 
 const ON_PHONE = Platform.OS !== 'web';
 
@@ -15,21 +23,29 @@ interface CameraSheetProps {
   onClose: () => void;
 }
 
-export function CameraSheet({ onTaken, onChooseFile, onClose }: CameraSheetProps): ReactNode {
+export function CameraSheet({
+  onTaken,
+  onChooseFile,
+  onClose,
+}: CameraSheetProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const [permission, ask] = useCameraPermissions({ request: true });
   const [state, setState] = useState<'starting' | 'ready' | 'broken'>('starting');
   const [torch, setTorch] = useState(false);
   const { height } = useWindowDimensions();
   const shutter = useAction(async () => {
-    const picture = await camera.current?.takePictureAsync({ quality: 0.8, imageType: 'jpg' });
+    const picture = await camera.current?.takePictureAsync({
+      quality: 0.8,
+      imageType: 'jpg',
+    });
     if (!picture) return;
     await onTaken(picture.uri);
     onClose();
   });
 
   const refused = permission?.status === 'denied';
-  const allow = (): unknown => (ON_PHONE && !permission?.canAskAgain ? Linking.openSettings() : ask());
+  const allow = (): unknown =>
+    ON_PHONE && !permission?.canAskAgain ? Linking.openSettings() : ask();
   return (
     <Sheet title="Photo" onClose={onClose}>
       {refused || state === 'broken' ? (
@@ -41,7 +57,12 @@ export function CameraSheet({ onTaken, onChooseFile, onClose }: CameraSheetProps
         />
       ) : (
         <>
-          <Column height={height * 0.5} borderRadius="$block" overflow="hidden" backgroundColor="$card">
+          <Column
+            height={height * 0.5}
+            borderRadius="$block"
+            overflow="hidden"
+            backgroundColor="$card"
+          >
             {permission?.granted && (
               <CameraView
                 ref={camera}

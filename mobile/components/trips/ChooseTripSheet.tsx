@@ -60,7 +60,10 @@ export function ChooseTripSheet({
           tone="marigold"
           onPress={() => {
             onClose();
-            nav.go('TripForm', { consignmentIds: [id], ...(fromTripId && { fromTripId }) });
+            nav.go('TripForm', {
+              consignmentIds: [id],
+              ...(fromTripId && { fromTripId }),
+            });
           }}
         />
       }

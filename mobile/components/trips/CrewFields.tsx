@@ -19,7 +19,12 @@ interface CrewFieldsProps {
   isFullLoad: boolean;
 }
 
-export function CrewFields({ form, hasLeft, isFullLoad, ...first }: CrewFieldsProps): ReactNode {
+export function CrewFields({
+  form,
+  hasLeft,
+  isFullLoad,
+  ...first
+}: CrewFieldsProps): ReactNode {
   const { control } = form;
   const { member } = useMe();
   const [driver, setDriver] = useState(first.driver);

@@ -7,9 +7,22 @@ import { showTrip } from '@/api/trips';
 import { FormSheet, toastDone, useSchemaForm } from '@/components/kit';
 import { CrewFields } from './CrewFields';
 
-export function CrewSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactNode {
-  const { vehicleNo, driverMemberId, capacityKg, hiredDriverName, hiredDriverPhone } = trip;
-  const before: Crew = { vehicleNo, driverMemberId, capacityKg, hiredDriverName, hiredDriverPhone };
+export function CrewSheet({
+  trip,
+  onClose,
+}: {
+  trip: Trip;
+  onClose: () => void;
+}): ReactNode {
+  const { vehicleNo, driverMemberId, capacityKg, hiredDriverName, hiredDriverPhone } =
+    trip;
+  const before: Crew = {
+    vehicleNo,
+    driverMemberId,
+    capacityKg,
+    hiredDriverName,
+    hiredDriverPhone,
+  };
   const form = useSchemaForm(crewFields, before);
   async function save(crew: Crew): Promise<void> {
     // Only what was changed here, so that another clerk's change is not undone.

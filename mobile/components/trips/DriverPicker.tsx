@@ -40,7 +40,11 @@ function DriverSheet({
       keyOf={({ id }) => id}
       describe={({ name, role, phone, userId }) => ({
         label: name,
-        detail: [ROLE_LABELS[role], phone && formatPhone(phone), !userId && 'Not signed in yet']
+        detail: [
+          ROLE_LABELS[role],
+          phone && formatPhone(phone),
+          !userId && 'Not signed in yet',
+        ]
           .filter(Boolean)
           .join(' · '),
       })}

@@ -6,7 +6,16 @@ import type { Leg } from '@lorrybook/domain/trips/record';
 import { countOf, formatKg } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { StatusBadge } from '@/components/bookings/StatusBadge';
-import { Badge, Button, Caption, Card, Column, Pill, Row, Strong } from '@/components/kit';
+import {
+  Badge,
+  Button,
+  Caption,
+  Card,
+  Column,
+  Pill,
+  Row,
+  Strong,
+} from '@/components/kit';
 import { useIsStaff } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 import { callPhone } from '@/platform/links';
@@ -15,7 +24,9 @@ import type { OnTrip } from './TripSheets';
 
 function goodsLine({ packageCount, weightKg, goods, vehicleType }: Leg): string {
   const size =
-    packageCount > 0 ? [countOf(packageCount, 'package'), formatKg(weightKg)] : [vehicleType];
+    packageCount > 0
+      ? [countOf(packageCount, 'package'), formatKg(weightKg)]
+      : [vehicleType];
   return [...size, goods].filter(Boolean).join(' · ');
 }
 
@@ -42,7 +53,9 @@ function PastLeg({ leg }: { leg: Leg }): ReactNode {
       <Strong numberOfLines={1}>{leg.consignee.name}</Strong>
       {leg.leftAt && <Caption>{formatInstant(leg.leftAt)}</Caption>}
       {leg.note ? (
-        <Caption color={leg.outcome === 'delivered' ? '$waiting' : '$inkSoft'}>{leg.note}</Caption>
+        <Caption color={leg.outcome === 'delivered' ? '$waiting' : '$inkSoft'}>
+          {leg.note}
+        </Caption>
       ) : null}
     </Card>
   );
@@ -55,12 +68,22 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
   const running = trip.status === 'running';
   const canDeliver = running && leg.status !== 'assigned';
   // Before the goods are picked up, it is the consignor whom a driver has to find.
-  const [near, far] = leg.status === 'assigned' ? [consignor, consignee] : [consignee, consignor];
+  const [near, far] =
+    leg.status === 'assigned' ? [consignor, consignee] : [consignee, consignor];
   const more = (): Promise<void> =>
     openMenu(number, [
-      staff && { label: 'Open booking', run: () => nav.go('BookingDetail', { id: leg.id }) },
-      canDeliver && { label: 'Could not deliver', run: () => onOpen({ name: 'attempt', leg }) },
-      staff && { label: 'Move to another trip', run: () => onOpen({ name: 'move', leg }) },
+      staff && {
+        label: 'Open booking',
+        run: () => nav.go('BookingDetail', { id: leg.id }),
+      },
+      canDeliver && {
+        label: 'Could not deliver',
+        run: () => onOpen({ name: 'attempt', leg }),
+      },
+      staff && {
+        label: 'Move to another trip',
+        run: () => onOpen({ name: 'move', leg }),
+      },
       (running || staff) && {
         label: running ? 'Unload' : 'Hold off this trip',
         run: () => onOpen({ name: 'takeOff', legs: [leg] }),
@@ -71,11 +94,14 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
     <Card gap={4} paddingVertical={12}>
       <Heading leg={leg} />
       <Strong>{consignee.name}</Strong>
-      <Caption color="$ink">{[consignee.address, consignee.city].filter(Boolean).join(', ')}</Caption>
+      <Caption color="$ink">
+        {[consignee.address, consignee.city].filter(Boolean).join(', ')}
+      </Caption>
       <Caption numberOfLines={2}>{goodsLine(leg)}</Caption>
       <Caption numberOfLines={3}>
         From {consignor.name}
-        {near === consignor && `, ${[consignor.address, leg.originCity].filter(Boolean).join(', ')}`}
+        {near === consignor &&
+          `, ${[consignor.address, leg.originCity].filter(Boolean).join(', ')}`}
       </Caption>
       {leg.remark ? <Caption>Note: {leg.remark}</Caption> : null}
       {leg.collectPaise > 0 && (
@@ -96,7 +122,9 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
               size="small"
               label="Deliver"
               spokenLabel={`Deliver ${number}`}
-              onPress={() => nav.go('Deliver', { consignmentId: leg.id, tripId: trip.id })}
+              onPress={() =>
+                nav.go('Deliver', { consignmentId: leg.id, tripId: trip.id })
+              }
             />
           )}
         </Column>

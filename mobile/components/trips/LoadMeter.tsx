@@ -24,7 +24,11 @@ export function LoadMeter({ load, capacityKg }: LoadMeterProps): ReactNode {
         </Caption>
       </Row>
       {limit !== undefined && (
-        <ProgressBar label="Load" share={weightKg / limit} tone={isOver ? 'fault' : 'marigold'} />
+        <ProgressBar
+          label="Load"
+          share={weightKg / limit}
+          tone={isOver ? 'fault' : 'marigold'}
+        />
       )}
     </Column>
   );

@@ -37,7 +37,12 @@ interface LoadSheetProps {
 }
 
 /** Ticks off goods that need a trip, and refuses what would break the trip's rules. */
-export function LoadSheet({ load, capacityKg, onAdd, onClose }: LoadSheetProps): ReactNode {
+export function LoadSheet({
+  load,
+  capacityKg,
+  onAdd,
+  onClose,
+}: LoadSheetProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const search = useSearch();
   const pages = usePages(
@@ -53,33 +58,57 @@ export function LoadSheet({ load, capacityKg, onAdd, onClose }: LoadSheetProps):
   });
 
   const waiting = pages.items.filter(({ id }) => !load.some((each) => each.id === id));
-  const isChosen = ({ id }: Consignment): boolean => chosen.some((each) => each.id === id);
-  const towns = stopsOf(waiting.filter((each) => each.type === 'parcel' && !isChosen(each)));
+  const isChosen = ({ id }: Consignment): boolean =>
+    chosen.some((each) => each.id === id);
+  const towns = stopsOf(
+    waiting.filter((each) => each.type === 'parcel' && !isChosen(each))
+  );
   const choose = (next: Consignment[]): void => {
-    const fault = next.length > chosen.length && loadFault([...load, ...next], capacityKg);
+    const fault =
+      next.length > chosen.length && loadFault([...load, ...next], capacityKg);
     setRefusal(fault ? fault.message : undefined);
     if (!fault) setChosen(next);
   };
   const toggle = (booking: Consignment): void =>
-    choose(isChosen(booking) ? chosen.filter(({ id }) => id !== booking.id) : [...chosen, booking]);
+    choose(
+      isChosen(booking)
+        ? chosen.filter(({ id }) => id !== booking.id)
+        : [...chosen, booking]
+    );
 
   return (
     <SheetFrame tall title="Add consignments" onClose={onClose}>
       <Column paddingHorizontal={MARGIN} paddingBottom={8}>
-        <SearchBox label="Number or party" value={search.text} onChange={search.setText} />
+        <SearchBox
+          label="Number or party"
+          value={search.text}
+          onChange={search.setText}
+        />
       </Column>
       <BottomSheetFlatList
         data={waiting}
         extraData={chosen}
         keyExtractor={({ id }: Consignment) => id}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 8, paddingHorizontal: MARGIN, paddingBottom: MARGIN }}
+        contentContainerStyle={{
+          gap: 8,
+          paddingHorizontal: MARGIN,
+          paddingBottom: MARGIN,
+        }}
         renderItem={({ item }: { item: Consignment }) => (
-          <BookingCard booking={item} checked={isChosen(item)} onPress={() => toggle(item)} />
+          <BookingCard
+            booking={item}
+            checked={isChosen(item)}
+            onPress={() => toggle(item)}
+          />
         )}
         onEndReached={pages.loadMore}
         ListHeaderComponent={
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 8 }}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={{ gap: 8 }}
+          >
             {towns.map(({ city, consignments }) => (
               <Chip
                 key={city}
@@ -107,7 +136,9 @@ export function LoadSheet({ load, capacityKg, onAdd, onClose }: LoadSheetProps):
         {refusal && <Banner tone="fault" title={refusal} />}
         <LoadMeter load={[...load, ...chosen]} capacityKg={capacityKg} />
         <Button
-          label={chosen.length > 0 ? `Add ${countOf(chosen.length, 'consignment')}` : 'Add'}
+          label={
+            chosen.length > 0 ? `Add ${countOf(chosen.length, 'consignment')}` : 'Add'
+          }
           disabled={chosen.length === 0}
           busy={adding.busy}
           onPress={adding.run}

@@ -12,7 +12,11 @@ import { STEP_LABELS, stepDetail } from './wording';
 
 const ICONS = { start: Play, arrive: MapPin, deliver: PackageCheck, end: Flag };
 
-export function NextStepButton({ trip, step, onOpen }: OnTrip & { step: NextStep }): ReactNode {
+export function NextStepButton({
+  trip,
+  step,
+  onOpen,
+}: OnTrip & { step: NextStep }): ReactNode {
   const nav = useNav();
   const driving = useDriving(trip);
   const { run, busy } = useAction(() => {
@@ -31,7 +35,13 @@ export function NextStepButton({ trip, step, onOpen }: OnTrip & { step: NextStep
           {detail}
         </Caption>
       )}
-      <Button size="large" icon={ICONS[step.kind]} label={STEP_LABELS[step.kind]} busy={busy} onPress={run} />
+      <Button
+        size="large"
+        icon={ICONS[step.kind]}
+        label={STEP_LABELS[step.kind]}
+        busy={busy}
+        onPress={run}
+      />
     </>
   );
 }

@@ -17,7 +17,11 @@ interface PhotoPickerProps {
   offersFile: boolean;
 }
 
-export function PhotoPicker({ value, onChange, offersFile }: PhotoPickerProps): ReactNode {
+export function PhotoPicker({
+  value,
+  onChange,
+  offersFile,
+}: PhotoPickerProps): ReactNode {
   const [cameraOpen, setCameraOpen] = useState(false);
   const file = useAction(async () => {
     const picked = await pickDocument(['image/*']);
@@ -46,7 +50,13 @@ export function PhotoPicker({ value, onChange, offersFile }: PhotoPickerProps): 
           onPress={() => setCameraOpen(true)}
         />
         {offersFile && (
-          <Button kind="secondary" icon={FileImage} label="Choose a file" busy={file.busy} onPress={file.run} />
+          <Button
+            kind="secondary"
+            icon={FileImage}
+            label="Choose a file"
+            busy={file.busy}
+            onPress={file.run}
+          />
         )}
       </Column>
       {cameraOpen && (

@@ -10,7 +10,16 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { API_URL } from '@/api/address';
 import { currentToken } from '@/api/client';
 import { downloadPod } from '@/api/trips';
-import { Button, Caption, Card, Column, Row, Strong, useAction, usePalette } from '@/components/kit';
+import {
+  Button,
+  Caption,
+  Card,
+  Column,
+  Row,
+  Strong,
+  useAction,
+  usePalette,
+} from '@/components/kit';
 
 interface PodPictureProps {
   id: string;
@@ -36,7 +45,12 @@ function PodPicture({ id, part, token }: PodPictureProps): ReactNode {
       contentFit={isPhoto ? 'cover' : 'contain'}
       // Nothing of one company's may stay on a shared phone after signing out.
       cachePolicy="memory"
-      style={{ flex: 1, height: 120, borderRadius: 10, backgroundColor: isPhoto ? raised : '#FFFFFF' }}
+      style={{
+        flex: 1,
+        height: 120,
+        borderRadius: 10,
+        backgroundColor: isPhoto ? raised : '#FFFFFF',
+      }}
     />
   );
 }
@@ -60,13 +74,18 @@ export function PodCard({ pod, number, fetchedAt }: PodCardProps): ReactNode {
       <Column gap={2}>
         <Strong>Received by {pod.receiverName}</Strong>
         <Caption>
-          {[formatInstant(pod.at), pod.city, pod.receiverPhone && formatPhone(pod.receiverPhone)]
+          {[
+            formatInstant(pod.at),
+            pod.city,
+            pod.receiverPhone && formatPhone(pod.receiverPhone),
+          ]
             .filter(Boolean)
             .join(' · ')}
         </Caption>
         <Caption>
           Recorded by {pod.byName}
-          {pod.collectedPaise > 0 && `, who collected ${formatRupees(pod.collectedPaise)}`}
+          {pod.collectedPaise > 0 &&
+            `, who collected ${formatRupees(pod.collectedPaise)}`}
         </Caption>
         {loss ? <Caption color="$waiting">{loss}</Caption> : null}
         {pod.remark ? <Caption color="$ink">{pod.remark}</Caption> : null}
@@ -75,7 +94,13 @@ export function PodCard({ pod, number, fetchedAt }: PodCardProps): ReactNode {
         <PodPicture id={pod.id} part="photo" token={token} />
         {pod.signaturePath && <PodPicture id={pod.id} part="signature" token={token} />}
       </Row>
-      <Button kind="secondary" icon={Download} label="Download POD" busy={download.busy} onPress={download.run} />
+      <Button
+        kind="secondary"
+        icon={Download}
+        label="Download POD"
+        busy={download.busy}
+        onPress={download.run}
+      />
     </Card>
   );
 }

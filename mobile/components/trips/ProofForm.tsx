@@ -72,10 +72,21 @@ function Collection({ control, duePaise }: CollectionProps): ReactNode {
           {due}
         </Amount>
       </Card>
-      <SegmentedField control={control} name="payment" label="Paid by" options={PAYMENTS} />
+      <SegmentedField
+        control={control}
+        name="payment"
+        label="Paid by"
+        options={PAYMENTS}
+      />
       {payment && payment !== 'none' && (
         <Group>
-          <RupeesField control={control} name="collectedPaise" label="Collected" icon={Banknote} emptyAs={0} />
+          <RupeesField
+            control={control}
+            name="collectedPaise"
+            label="Collected"
+            icon={Banknote}
+            emptyAs={0}
+          />
         </Group>
       )}
     </Column>
@@ -97,7 +108,7 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
   // The form must not change under the receiver's finger when the trip is fetched again.
   const [goods] = useState(opened.goods);
   const nav = useNav();
-  const [id] = useState(uuid);
+  const [id] = useState(() => uuid());
   const [signing, setSigning] = useState(false);
   const form = useSchemaForm(proofSchema(goods), queued?.values ?? emptyProof(goods));
   const { control } = form;
@@ -110,7 +121,10 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
   const { submit, busy } = useSubmit(form, async (proof) => {
     const tracked = useTracking.getState().trip;
     const fix = tracked?.tripId === goods.tripId ? tracked?.lastPing : undefined;
-    await saveProof(goods, ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix)));
+    await saveProof(
+      goods,
+      ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix))
+    );
     toastDone(`Proof saved for ${goods.number}`);
     nav.finish();
   });
@@ -118,7 +132,7 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
   const missing = [errors.payment, errors.photo, errors.signature].flatMap(
     (error) => error?.message ?? []
   );
-  const count = { control, whole: true, emptyAs: 0 };
+  const count = { control, whole: true, emptyAs: 0 } as const;
   return (
     <Screen
       title="Deliver"
@@ -131,11 +145,19 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
               {missing.join(' · ')}
             </Caption>
           )}
-          <Button size="large" icon={PackageCheck} label="Save delivery" busy={busy} onPress={submit} />
+          <Button
+            size="large"
+            icon={PackageCheck}
+            label="Save delivery"
+            busy={busy}
+            onPress={submit}
+          />
         </>
       }
     >
-      {goods.collectPaise > 0 && <Collection control={control} duePaise={goods.collectPaise} />}
+      {goods.collectPaise > 0 && (
+        <Collection control={control} duePaise={goods.collectPaise} />
+      )}
       <Group>
         <TextField
           control={control}
@@ -145,23 +167,52 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
           placeholder="Name"
           autoCapitalize="words"
         />
-        <PhoneField control={control} name="receiverPhone" label="Phone" icon={Phone} optional />
+        <PhoneField
+          control={control}
+          name="receiverPhone"
+          label="Phone"
+          icon={Phone}
+          optional
+        />
       </Group>
       {goods.takesPaper && (
-        <SegmentedField control={control} name="evidence" label="Proof" options={EVIDENCE} />
+        <SegmentedField
+          control={control}
+          name="evidence"
+          label="Proof"
+          options={EVIDENCE}
+        />
       )}
       <Section title={isPaper ? 'Photo of the signed paper' : 'Photo of the goods'}>
         <PhotoPicker value={photo.value} onChange={photo.onChange} offersFile={isPaper} />
       </Section>
       {!isPaper && (
-        <SignaturePad value={signature.value} onChange={signature.onChange} onDrawing={setSigning} />
+        <SignaturePad
+          value={signature.value}
+          onChange={signature.onChange}
+          onDrawing={setSigning}
+        />
       )}
       <Group
         title="Condition"
-        note={goods.packageCount > 0 ? `${countOf(goods.packageCount, 'package')} booked.` : undefined}
+        note={
+          goods.packageCount > 0
+            ? `${countOf(goods.packageCount, 'package')} booked.`
+            : undefined
+        }
       >
-        <NumberField {...count} name="shortCount" label="Packages short" icon={PackageMinus} />
-        <NumberField {...count} name="damagedCount" label="Packages damaged" icon={PackageX} />
+        <NumberField
+          {...count}
+          name="shortCount"
+          label="Packages short"
+          icon={PackageMinus}
+        />
+        <NumberField
+          {...count}
+          name="damagedCount"
+          label="Packages damaged"
+          icon={PackageX}
+        />
         <TextField
           control={control}
           name="remark"

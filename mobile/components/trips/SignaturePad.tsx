@@ -1,5 +1,12 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -21,7 +28,11 @@ interface SignaturePadProps {
   onDrawing: (drawing: boolean) => void;
 }
 
-export function SignaturePad({ value, onChange, onDrawing }: SignaturePadProps): ReactNode {
+export function SignaturePad({
+  value,
+  onChange,
+  onDrawing,
+}: SignaturePadProps): ReactNode {
   const svg = useRef<Svg>(null);
   const [width, setWidth] = useState(0);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
@@ -106,7 +117,12 @@ export function SignaturePad({ value, onChange, onDrawing }: SignaturePadProps):
 }
 
 const styles = StyleSheet.create({
-  pad: { height: HEIGHT, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: PAPER },
+  pad: {
+    height: HEIGHT,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: PAPER,
+  },
   guide: {
     position: 'absolute',
     left: 24,

@@ -10,7 +10,11 @@ import { driverLabel, loadLabel, progressLabel } from './wording';
 export function TripCard({ trip }: { trip: Trip }): ReactNode {
   const nav = useNav();
   return (
-    <Card gap={4} paddingVertical={12} onPress={() => nav.go('TripDetail', { id: trip.id })}>
+    <Card
+      gap={4}
+      paddingVertical={12}
+      onPress={() => nav.go('TripDetail', { id: trip.id })}
+    >
       <Row gap={6}>
         <Caption flex={1} fontFamily="$bold" numberOfLines={1}>
           {trip.vehicleNo}

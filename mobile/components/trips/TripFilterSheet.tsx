@@ -10,7 +10,10 @@ export interface TripFilters {
   needsAttention?: boolean;
 }
 
-const STATUS_OPTIONS = [{ value: undefined, label: 'All' }, ...optionsOf(TRIP_STATUS_LABELS)];
+const STATUS_OPTIONS = [
+  { value: undefined, label: 'All' },
+  ...optionsOf(TRIP_STATUS_LABELS),
+];
 
 interface TripFilterSheetProps {
   filters: TripFilters;

@@ -18,12 +18,17 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
   const print = useAction(() => printPaper(manifestPaper(company, trip)));
 
   const unload = (): unknown => {
-    const everything = { label: 'Everything', run: () => onOpen({ name: 'takeOff', legs: aboard }) };
+    const everything = {
+      label: 'Everything',
+      run: () => onOpen({ name: 'takeOff', legs: aboard }),
+    };
     const towns = stopsOf(aboard).map(({ city, consignments }) => ({
       label: `All for ${city}`,
       run: () => onOpen({ name: 'takeOff', legs: consignments }),
     }));
-    return towns.length > 1 ? openMenu('Unload', [everything, ...towns]) : everything.run();
+    return towns.length > 1
+      ? openMenu('Unload', [everything, ...towns])
+      : everything.run();
   };
   const more = useAction(() =>
     openMenu(trip.vehicleNo, [

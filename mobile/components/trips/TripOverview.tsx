@@ -9,7 +9,17 @@ import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
-import { Body, Button, Caption, Card, Column, Divider, Pill, Row, Strong } from '@/components/kit';
+import {
+  Body,
+  Button,
+  Caption,
+  Card,
+  Column,
+  Divider,
+  Pill,
+  Row,
+  Strong,
+} from '@/components/kit';
 import { LocationStatus } from '@/components/sync/LocationStatus';
 import { isDrivenBy, useIsStaff } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
@@ -29,7 +39,9 @@ function DriverRow({ trip }: { trip: Trip }): ReactNode {
         <Body>{name}</Body>
         <Caption>{phone ? `${formatPhone(phone)} · ${role}` : role}</Caption>
       </Column>
-      {phone && <Pill icon={Phone} label={`Call ${name}`} onPress={() => callPhone(phone)} />}
+      {phone && (
+        <Pill icon={Phone} label={`Call ${name}`} onPress={() => callPhone(phone)} />
+      )}
     </Row>
   );
 }

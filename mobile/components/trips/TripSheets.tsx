@@ -38,7 +38,9 @@ export function TripSheets({ open, ...sheet }: TripSheetsProps): ReactNode {
     case 'takeOff':
       return <TakeOffSheet {...sheet} legs={open.legs} />;
     case 'move':
-      return <ChooseTripSheet consignment={open.leg} fromTripId={trip.id} onClose={onClose} />;
+      return (
+        <ChooseTripSheet consignment={open.leg} fromTripId={trip.id} onClose={onClose} />
+      );
     case 'load':
       return (
         <LoadSheet

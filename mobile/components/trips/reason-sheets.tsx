@@ -6,19 +6,35 @@ import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { write } from '@/api/queries';
-import { type Goods, saveAttempt, saveUnloading, showTrip, type TripName } from '@/api/trips';
+import {
+  type Goods,
+  saveAttempt,
+  saveUnloading,
+  showTrip,
+  type TripName,
+} from '@/api/trips';
 import { ReasonSheet } from '@/components/kit';
 import { useDriving } from '@/features/trips/useDriving';
 
 type Closing<Props> = Props & { onClose: () => void };
 
-export function AttemptSheet({ trip, leg, onClose }: Closing<{ trip: Trip; leg: Leg }>): ReactNode {
+export function AttemptSheet({
+  trip,
+  leg,
+  onClose,
+}: Closing<{ trip: Trip; leg: Leg }>): ReactNode {
   return (
     <ReasonSheet
       title="Could not deliver"
       message={`${leg.number} stays aboard, and the office is told. You can try again later.`}
       action="Save attempt"
-      suggestions={['Premises closed', 'Receiver not there', 'Refused', 'Could not pay', 'Address not found']}
+      suggestions={[
+        'Premises closed',
+        'Receiver not there',
+        'Refused',
+        'Could not pay',
+        'Address not found',
+      ]}
       onSave={(reason) => saveAttempt(trip, leg, reason)}
       onClose={onClose}
     />
@@ -31,18 +47,17 @@ export function TakeOffSheet({
   onClose,
 }: Closing<{ trip: TripName; legs: readonly Goods[] }>): ReactNode {
   const goods = legs.length === 1 ? legs[0]?.number : countOf(legs.length, 'consignment');
-  const wording =
-    legs.every(({ status }) => status === 'assigned')
-      ? {
-          title: 'Hold off this trip',
-          action: 'Hold',
-          suggestions: ['No room', 'Goods not ready', 'Papers missing'],
-        }
-      : {
-          title: 'Unload',
-          action: 'Unload',
-          suggestions: ['Left at the hub', 'Left at the branch', 'Breakdown'],
-        };
+  const wording = legs.every(({ status }) => status === 'assigned')
+    ? {
+        title: 'Hold off this trip',
+        action: 'Hold',
+        suggestions: ['No room', 'Goods not ready', 'Papers missing'],
+      }
+    : {
+        title: 'Unload',
+        action: 'Unload',
+        suggestions: ['Left at the hub', 'Left at the branch', 'Breakdown'],
+      };
   return (
     <ReasonSheet
       {...wording}
@@ -53,7 +68,10 @@ export function TakeOffSheet({
   );
 }
 
-export function EndEarlySheet({ trip, onClose }: Closing<{ trip: TripDetail }>): ReactNode {
+export function EndEarlySheet({
+  trip,
+  onClose,
+}: Closing<{ trip: TripDetail }>): ReactNode {
   const { end } = useDriving(trip);
   const [count] = useState(stillAboard(trip).length);
   return (
@@ -70,7 +88,7 @@ export function EndEarlySheet({ trip, onClose }: Closing<{ trip: TripDetail }>):
 }
 
 export function CallOffSheet({ trip, onClose }: Closing<{ trip: Trip }>): ReactNode {
-  const [id] = useState(uuid);
+  const [id] = useState(() => uuid());
   return (
     <ReasonSheet
       danger
@@ -79,7 +97,12 @@ export function CallOffSheet({ trip, onClose }: Closing<{ trip: Trip }>): ReactN
       action="Call off"
       suggestions={['Vehicle not available', 'Not enough load', 'Entered by mistake']}
       onSave={async (reason) =>
-        showTrip(await write(tripCalls.callOff, { params: { id: trip.id }, body: { id, reason } }))
+        showTrip(
+          await write(tripCalls.callOff, {
+            params: { id: trip.id },
+            body: { id, reason },
+          })
+        )
       }
       onClose={onClose}
     />
@@ -96,7 +119,7 @@ export function FlagSheet({
   flag,
   onClose,
 }: Closing<{ consignmentId: string; flag: Flag | null }>): ReactNode {
-  const [id] = useState(uuid);
+  const [id] = useState(() => uuid());
   const wording = flag
     ? {
         title: `Mark as ${flag}`,
@@ -105,12 +128,19 @@ export function FlagSheet({
         suggestions: FLAG_REASONS[flag],
         danger: true,
       }
-    : { title: 'Put back in service', action: 'Put back', suggestions: ['Marked by mistake'] };
+    : {
+        title: 'Put back in service',
+        action: 'Put back',
+        suggestions: ['Marked by mistake'],
+      };
   return (
     <ReasonSheet
       {...wording}
       onSave={(reason) =>
-        write(tripCalls.flag, { params: { id: consignmentId }, body: { id, flag, reason } })
+        write(tripCalls.flag, {
+          params: { id: consignmentId },
+          body: { id, flag, reason },
+        })
       }
       onClose={onClose}
     />

@@ -8,7 +8,8 @@ export function driverLabel(trip: Trip): string {
 
 /** `3 consignments · 1,200 kg`. */
 export function loadLabel({ type, consignmentCount, weightKg }: Trip): string {
-  const load = type === 'ftl' ? 'Full truck load' : countOf(consignmentCount, 'consignment');
+  const load =
+    type === 'ftl' ? 'Full truck load' : countOf(consignmentCount, 'consignment');
   return weightKg > 0 ? `${load} · ${formatKg(weightKg)}` : load;
 }
 

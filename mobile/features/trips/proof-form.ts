@@ -26,14 +26,18 @@ const proofFields = podFields.omit({ collectedBy: true }).extend({
 export type ProofValues = z.input<typeof proofFields>;
 export type Proof = z.output<typeof proofFields>;
 
-export function proofSchema({ packageCount, collectPaise }: Handover): typeof proofFields {
+export function proofSchema({
+  packageCount,
+  collectPaise,
+}: Handover): typeof proofFields {
   return proofFields.superRefine((proof, context) => {
     const refuse = (path: keyof Proof, message: string): void =>
       context.addIssue({ code: 'custom', path: [path], message });
     if (proof.evidence === 'signature' && !proof.signature) {
       refuse('signature', 'Ask the receiver to sign');
     }
-    if (collectPaise > 0 && !proof.payment) refuse('payment', 'Say how the freight was paid');
+    if (collectPaise > 0 && !proof.payment)
+      refuse('payment', 'Say how the freight was paid');
     const tooMany = lossFault(proof, packageCount);
     if (tooMany) refuse('shortCount', tooMany);
   });

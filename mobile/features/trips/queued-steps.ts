@@ -1,6 +1,11 @@
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
-import { type Leg, splitLegs, type Trip, type TripDetail } from '@lorrybook/domain/trips/record';
+import {
+  type Leg,
+  splitLegs,
+  type Trip,
+  type TripDetail,
+} from '@lorrybook/domain/trips/record';
 import { summariseLegs } from '@lorrybook/domain/trips/summary';
 import { isJobOf, isStepOf, type StoredJob } from '@/outbox/job';
 import { parkedJobs } from '@/outbox/order';
@@ -26,8 +31,9 @@ export function stepsOf(
 ): StoredJob[] {
   return jobs.filter(
     (job) =>
-      [start, arrive, attempt, unload, end].some((call) => isStepOf(job, call, trip.id)) ||
-      trip.consignments.some(({ id }) => isProofFor(job, id))
+      [start, arrive, attempt, unload, end].some((call) =>
+        isStepOf(job, call, trip.id)
+      ) || trip.consignments.some(({ id }) => isProofFor(job, id))
   );
 }
 

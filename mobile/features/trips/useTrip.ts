@@ -16,7 +16,10 @@ export function useTrip(id: string): {
   const query = useCall(tripCalls.read, { params: { id } });
   const jobs = useJobs(query.dataUpdatedAt);
   const { data } = query;
-  return { query, trip: useMemo(() => data && withQueuedSteps(data, jobs), [data, jobs]) };
+  return {
+    query,
+    trip: useMemo(() => data && withQueuedSteps(data, jobs), [data, jobs]),
+  };
 }
 
 export function useIsStaff(): boolean {

@@ -104,7 +104,12 @@ export async function planTrip(
     .values({ ...crew, status: 'planned', createdAt: work.now })
     .returning()) as [TripRow];
   const load = await loadTrip(work, trip, { consignmentIds, fromTripId });
-  await tellDriver(work, trip, `New trip on ${trip.vehicleNo}`, `${describeCargo(load)}.`);
+  await tellDriver(
+    work,
+    trip,
+    `New trip on ${trip.vehicleNo}`,
+    `${describeCargo(load)}.`
+  );
 }
 
 export async function addToTrip(

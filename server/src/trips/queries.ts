@@ -107,7 +107,7 @@ export async function tripAnswer(work: MemberWork, id: string): Promise<TripDeta
   const trip = found(row, 'Trip');
   const staff = isStaff(work.member.role);
   const all = isReplaced(work, trip) ? [] : await readLegs(work, id);
-  
+
   return {
     ...trip,
     ...summariseLegs(all),

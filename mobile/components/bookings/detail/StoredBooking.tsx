@@ -12,6 +12,7 @@ import { useMe } from '@/api/session';
 import { BookingBilling } from '@/components/invoices/BookingBilling';
 import { Banner, Button, Pill, Screen, useAction } from '@/components/kit';
 import { BookingPartner } from '@/components/office/BookingPartner';
+import { BookingTripActions } from '@/components/trips/BookingTripActions';
 import { shareTracking } from '@/features/bookings/share-tracking';
 import { useNav } from '@/navigation/useNav';
 import { EwayBanner } from '../EwayBanner';
@@ -74,6 +75,7 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
         {status !== 'cancelled' && <LabelsButton booking={booking} />}
         <LorryReceiptButton booking={booking} />
       </LabelCard>
+      <BookingTripActions booking={booking} />
       <BookingPartner booking={booking} />
       <BookingParties booking={booking} />
       <Timeline events={booking.events} />
