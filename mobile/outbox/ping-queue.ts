@@ -1,11 +1,11 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { type PingReceipt, trackingCalls } from '@lorrybook/domain/tracking/calls';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { isStepOf, type StoredJob } from './job';
 import type { Task } from './lane';
 import { openPingStore, type PingStore } from './ping-store';
 import { keyPrefix, type Ports, readOne } from './ports';
 
-const START = { method: 'POST', path: '/trips/:id/start' } as const;
 /** A batch gets the time that it needs over 2G. */
 const BASE_TIMEOUT_MS = 20_000;
 const TIMEOUT_PER_PING_MS = 200;
@@ -29,7 +29,7 @@ export interface PingQueue extends Pick<PingStore, 'add' | 'discard' | 'reload'>
 }
 
 function isUnsentStart(job: StoredJob, tripId: string): boolean {
-  return job.state !== 'sent' && isStepOf(job, START, tripId);
+  return job.state !== 'sent' && isStepOf(job, tripCalls.start, tripId);
 }
 
 export async function openPingQueue(

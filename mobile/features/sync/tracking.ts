@@ -1,4 +1,5 @@
 import { type Fix, trueFixTime } from '@lorrybook/domain/tracking/ping-rule';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { clockOffset, serverNow } from '@/api/clock';
@@ -20,8 +21,6 @@ import { isWanted, type TrackedTrip, withPauseNoted } from './tracked-trip';
 
 /** The task ends before the next fix is due. An upload carries on without it. */
 const UPLOAD_WAIT_MS = 4_000;
-
-const END = { method: 'POST', path: '/trips/:id/end' } as const;
 
 export type TrackingMode =
   'starting' | 'on' | 'failed' | Exclude<LocationAccess, 'granted'>;
@@ -57,7 +56,7 @@ function isOver(
   { jobs, endedTrips, refusedPings }: OutboxState
 ): boolean {
   const endedHere = jobs.some(
-    (job) => job.state !== 'refused' && isStepOf(job, END, tripId)
+    (job) => job.state !== 'refused' && isStepOf(job, tripCalls.end, tripId)
   );
   return endedHere || endedTrips.includes(tripId) || tripId in refusedPings;
 }
