@@ -7,7 +7,7 @@ export interface JobDraft<C extends Call = Call, Display = unknown> {
   /** The write's own client id. Saving it again replaces the job, in its place in line. */
   id: string;
   call: C;
-  input: CallInput<C>;
+  input: Call extends C ? RequestParts : CallInput<C>;
   /** What the Sync screen calls it. */
   label: string;
   /** Jobs of one line are sent in the order of saving. A refused job holds nobody up. */
