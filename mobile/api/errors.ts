@@ -1,5 +1,3 @@
-import { Refusal } from '@lorrybook/domain/api/problem';
-
 const MESSAGES = {
   offline: 'This needs a connection',
   busy: 'The server is busy. Try again.',
@@ -14,11 +12,4 @@ export class Unreachable extends Error {
   ) {
     super(detail);
   }
-}
-
-/** A sentence about any failure, fit for a toast or an error state. */
-export function describeError(error: unknown): string {
-  return error instanceof Refusal || error instanceof Unreachable
-    ? error.message
-    : 'Something went wrong. Try again.';
 }

@@ -1,0 +1,145 @@
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { partyCalls } from '@lorrybook/domain/parties/calls';
+import type { Page } from 'playwright-core';
+import { beforeEach, expect, test } from 'vitest';
+import { Firm } from '../server/src/testing/firm';
+import {
+  button,
+  field,
+  fillParcel,
+  openNewBooking,
+  pick,
+  shown,
+} from './support/counter';
+import { coldStart, loseSignal, savedForOffline } from './support/offline';
+import { openStage, snap } from './support/stage';
+
+const stage = await openStage();
+let firm: Firm;
+beforeEach(async () => {
+  firm = await Firm.open(stage.server);
+});
+
+const PATIENTLY = { timeout: 30_000 };
+const packageCounts = async () =>
+  (await firm.admin.send(bookingCalls.list, { query: {} })).items
+    .map(({ packageCount }) => packageCount)
+    .reverse();
+
+async function openCounter(): Promise<Page> {
+  const page = await stage.signIn(firm.admin.email);
+  await savedForOffline(page, '/consignments', '/parties');
+  return page;
+}
+
+async function queueBooking(page: Page, packages: number, consignor?: string) {
+  await openNewBooking(page);
+  await fillParcel(page);
+  if (consignor) await pick(page, 'Consignor', consignor);
+  await field(page, 'Count').fill(String(packages));
+  await button(page, 'Save').click();
+  await page.getByRole('heading', { name: 'Pending number' }).waitFor();
+  await button(page, 'Back').click();
+}
+
+test('opened with no connection, the app shows its lists and a queued booking', async () => {
+  const { number } = await firm.book();
+  const first = await openCounter();
+  await loseSignal(first);
+  await queueBooking(first, 5);
+
+  const page = await coldStart(first);
+  await shown(page, '1 update waiting').waitFor();
+  await shown(page, number).waitFor();
+  await shown(page, 'Pending number').waitFor();
+  await snap(page, 'cold-start');
+  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await shown(page, 'Not saved on this device').waitFor();
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+
+  await page.context().setOffline(false);
+  await shown(page, /000002$/).waitFor();
+  await shown(page, 'Offline').waitFor({ state: 'hidden' });
+  expect(await packageCounts()).toEqual([3, 5]);
+});
+
+test("two tabs queue work offline, and both tabs' work arrives once, in order", async () => {
+  const one = await openCounter();
+  const two = await one.context().newPage();
+  await two.goto('/app/');
+  await button(two, 'New Booking').first().waitFor();
+  await loseSignal(two);
+  await queueBooking(one, 1);
+  await queueBooking(two, 2);
+  await queueBooking(one, 3);
+  await shown(two, '3 updates waiting').waitFor();
+
+  await one.context().setOffline(false);
+  for (const page of [one, two]) await shown(page, /000003$/).waitFor();
+  expect(await packageCounts()).toEqual([1, 2, 3]);
+});
+
+test('the Sync screen says why work was refused, and offers Fix, Retry and Discard', async () => {
+  const name = 'Shree Siddhivinayak Agro Industries and Cold Storage Private Limited';
+  const doomed = await firm.addParty({ name });
+  const page = await openCounter();
+  await loseSignal(page);
+  await queueBooking(page, 1, 'Shree');
+  await queueBooking(page, 2);
+  await button(page, 'View').click();
+  await shown(page, 'Waiting to send').waitFor();
+  await snap(page, 'sync-waiting');
+
+  await firm.admin.send(partyCalls.remove, { params: { id: doomed.id } });
+  await page.context().setOffline(false);
+  await shown(page, /Consignor not found/).waitFor();
+  await expect.poll(packageCounts, PATIENTLY).toEqual([2]);
+  await snap(page, 'sync-refused');
+
+  await button(page, /^Fix/).click();
+  expect(await field(page, 'Count').inputValue()).toBe('1');
+  await button(page, 'Back').click();
+  const retried = page.waitForResponse(
+    (response) => response.request().method() === 'POST'
+  );
+  await button(page, /^Retry/).click();
+  expect((await retried).ok()).toBe(false);
+  await button(page, 'Back').click();
+  await shown(page, '1 update refused').waitFor();
+  await snap(page, 'banner-refused');
+
+  await button(page, 'View').click();
+  await button(page, /^Discard/).click();
+  await snap(page, 'sync-discard');
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await shown(page, 'Everything is sent').waitFor();
+  await snap(page, 'sync-empty');
+  expect(await packageCounts()).toEqual([2]);
+});
+
+test('behind a Wi-Fi login page the app is offline, though the device says otherwise', async () => {
+  const page = await openCounter();
+  const isApi = ({ pathname }: URL) => !pathname.startsWith('/app/');
+  await page
+    .context()
+    .route(isApi, (route) => route.fulfill({ body: '<h1>Free Wi-Fi</h1>' }));
+  await queueBooking(page, 4);
+  await shown(page, 'Offline').waitFor();
+  expect(await packageCounts()).toEqual([]);
+
+  await page.context().unroute(isApi);
+  await shown(page, /000001$/).waitFor();
+});
+
+test('a device that says it is offline, but reaches the server, is online', async () => {
+  const first = await openCounter();
+  await first
+    .context()
+    .addInitScript("Object.defineProperty(navigator, 'onLine', { get: () => false })");
+  const page = await coldStart(first);
+  await openNewBooking(page);
+  await fillParcel(page);
+  await button(page, 'Save').click();
+  await page.getByRole('heading', { name: /000001$/ }).waitFor();
+  expect(await shown(page, 'Offline').count()).toBe(0);
+});
