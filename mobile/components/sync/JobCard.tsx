@@ -16,7 +16,8 @@ interface JobCardProps {
 function reasonOf({ job, heldBy }: JobCardProps): string | undefined {
   if (!job.refusal) return heldBy && `Waits for: ${heldBy.label}`;
   const { detail, errors = [] } = job.refusal;
-  return [...new Set([detail, ...errors.map(({ message }) => message)])].join('\n');
+  const messages = new Set(errors.map(({ message }) => message));
+  return [detail, ...[...messages].filter((text) => !detail.includes(text))].join('\n');
 }
 
 export function JobCard({ job, heldBy }: JobCardProps): ReactNode {

@@ -48,24 +48,25 @@ export function QueueCard(props: QueueCardProps): ReactNode {
   return (
     <Card>
       <Row gap={8} alignItems="flex-start">
-        <Column flex={1} gap={2}>
-          <Strong numberOfLines={3}>{title}</Strong>
-          <Caption>{detail}</Caption>
-        </Column>
+        <Strong flex={1}>{title}</Strong>
         <Badge {...BADGES[state]} />
       </Row>
       {reason ? (
         <Body color={state === 'refused' ? '$fault' : '$inkSoft'}>{reason}</Body>
       ) : null}
-      {state === 'refused' ? (
+      <Row gap={8}>
+        <Caption flex={1}>{detail}</Caption>
+        {state !== 'refused' && (
+          <Column marginVertical={-12} marginRight={-10}>
+            <Button {...button('Discard')} kind="plain" onPress={discard.run} />
+          </Column>
+        )}
+      </Row>
+      {state === 'refused' && (
         <Row gap={8} flexWrap="wrap" paddingTop={4}>
           {onFix && <Button {...button('Fix')} grow onPress={onFix} />}
           <Button {...button('Retry')} grow kind="secondary" onPress={retry.run} />
           <Button {...button('Discard')} grow kind="danger" onPress={discard.run} />
-        </Row>
-      ) : (
-        <Row justifyContent="flex-end" marginVertical={-8} marginRight={-8}>
-          <Button {...button('Discard')} kind="plain" onPress={discard.run} />
         </Row>
       )}
     </Card>
