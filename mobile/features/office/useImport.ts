@@ -8,8 +8,8 @@ import {
 } from '@lorrybook/domain/transfer/calls';
 import { useEffect, useRef, useState } from 'react';
 import { send } from '@/api/client';
-import { describeError } from '@/api/errors';
 import { refreshEverything } from '@/api/refresh';
+import { messageOf } from '@/lib/errors';
 import { pickDocument } from '@/platform/pick-document';
 
 // Phones and browsers disagree about what type a CSV file has.
@@ -61,7 +61,7 @@ export function useImport(kind: ImportKind): Importing {
       const preview = await send(transferCalls.preview, { query: { kind } }, { files });
       setState({ fileName, preview });
     } catch (error) {
-      setState({ fileName, failure: describeError(error) });
+      setState({ fileName, failure: messageOf(error) });
     }
   }
 
@@ -82,7 +82,7 @@ export function useImport(kind: ImportKind): Importing {
         preview: undefined,
         progress: undefined,
       };
-      update({ failure: describeError(error), ...dropped });
+      update({ failure: messageOf(error), ...dropped });
     }
     wanted.current = false;
     update({ busy: undefined });
