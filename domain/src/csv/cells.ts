@@ -10,7 +10,7 @@ function readRupees(text: string): number | null {
   const amount = text.replace(/^(-?)\?|\s*(?:₹|rs\.?|inr)$/i, '$1').replace('−', '-');
   if (/^(?:₹\s*)?-$/.test(amount.trim())) return 0;
   if (POINT_OR_GROUP.test(amount)) return null;
-  return parseRupees(amount.replace(/^(₹?\s*)\((.*)\)$/, '-$1$2'));
+  return parseRupees(amount.replace(/^(₹?\s*)\((.*)\)$|^(.*\d)-$/, '-$1$2$3'));
 }
 
 export const RUPEES: CellReader<number> = {
@@ -60,13 +60,16 @@ export const TONNES = quantity('Write tonnes, like 7.5', [
   [KG, 0.001],
 ]);
 
-/** A phone or an e-way bill number, which a spreadsheet takes for a quantity. */
+/** A phone or an e-way bill number, which a spreadsheet takes for a quantity. Of two, the first. */
 export const LONG_NUMBER: CellReader<string> = {
   read: (text) =>
-    /^\d(?:[.,]\d+)?e\+?\d+$/i.test(text)
-      ? null
-      : text.replace(/^(\d{10,})\.0+$/, '$1').replace(/(\d{10}) ?[/,;].*$/, '$1'),
-  advice: 'The spreadsheet has shortened this number. Format its column as text',
+    /\d/.test(text)
+      ? text
+          .replace(/(\d{10}|\d{5}[ -]\d{5}) ?[/,;].*$/, '$1')
+          .replaceAll(',', '')
+          .replace(/^(\d{10,})\.0+$/, '$1')
+      : null,
+  advice: 'Write it in digits',
 };
 
 const wordKey = (text: string): string =>

@@ -21,6 +21,8 @@ export interface Placement {
 }
 
 const NOTHING = /^(?:[-–—]+|n\.?\/?a\.?|nil|null|none)$/i;
+/** `9.88E+09` has lost digits for good. */
+const SHORTENED = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
 const SPREADSHEET_ERROR = /^(?:#(?:N\/A|[A-Z/0]+[!?])|#{3,})$/;
 
 export function describeFault({ column, value, message }: RowFault): string {
@@ -35,7 +37,7 @@ export function tidyCell(cell: string): string {
     .replace(/[\u200B\u200E\u200F\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^="(.*)"$|^'(?=[=+\-@\d])/, '$1')
+    .replace(/^=?"([^"]*)"$|^'(?=[=+\-@\d])/, '$1')
     .normalize();
 }
 
@@ -68,6 +70,12 @@ export class CsvRow<Key extends string> {
   /** Undefined for a cell that is empty, or at fault. */
   read<T>(key: Key, { read, advice }: CellReader<T>): T | undefined {
     const text = this.peek(key);
+    if (SHORTENED.test(text)) {
+      return this.refuse(
+        key,
+        'The spreadsheet has shortened this. Format its column as text'
+      );
+    }
     const value = text ? read(text) : undefined;
     if (value === null) this.refuse(key, advice);
     return value ?? undefined;

@@ -34,7 +34,7 @@ export function unreadableFile(message: string): Refusal {
 function headingKey(heading: string): string {
   return heading
     .toLowerCase()
-    .replaceAll('_', ' ')
+    .replace(/_|['’]s\b/g, ' ')
     .replace(HEADING_ASIDE, '')
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '')
     .replace(/(?:number|num)$/, 'no');
@@ -164,6 +164,7 @@ export function readTable<Key extends string>(
   maxRows: number
 ): Table<Key> {
   const text = file.replace(/\r\n?/g, '\n');
+  if (text.trim() === '') throw unreadableFile('The file is empty.');
   const header = findHeader(text, rules);
   checkHeader(header, rules);
   const { headings, placements } = header;

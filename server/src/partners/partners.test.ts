@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { partnerCalls, type SavedPartner } from '@lorrybook/domain/partners/calls';
 import { eq } from 'drizzle-orm';
@@ -8,6 +9,7 @@ import { partners } from '../db/schema/partners';
 import { Firm } from '../testing/firm';
 import { addPartner, bookWithPartner, sendPartnerEvent } from '../testing/partner';
 import { testServer } from '../testing/test-server';
+import { deliver } from '../testing/trips';
 
 const server = await testServer();
 const { db } = server.services.database;
@@ -92,6 +94,21 @@ test('deliveries sent at once make one delivered event', async () => {
   expect(answers.filter((answer) => answer === '200 delivered')).toHaveLength(1);
   const { events } = await read();
   expect(events.filter(({ status }) => status === 'delivered')).toHaveLength(1);
+});
+
+test('a delivery that races a manual POD makes one delivered event, and keeps the POD', async () => {
+  for (let round = 0; round < 6; round++) {
+    const docket = `RACE${round}`;
+    id = await bookWithPartner(firm, partner.id, docket);
+    const [pod] = await Promise.all([
+      deliver(firm.admin, { id }),
+      setTimeout(round * 4).then(() => send({ docket })),
+    ]);
+    expect(pod.consignmentId).toBe(id);
+    const { events } = await read();
+    const moves = events.filter(({ kind }) => kind === 'move');
+    expect(moves.filter(({ status }) => status === 'delivered')).toHaveLength(1);
+  }
 });
 
 test('an unknown docket is logged once, and applies if resent after a correction', async () => {

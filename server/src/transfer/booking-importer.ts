@@ -22,7 +22,7 @@ import {
   type StatedBooking,
 } from './booking-row';
 import { type Importer, importedId, type ReadyRow, storedIds } from './importer';
-import { PartyBook } from './party-book';
+import { PartyBook, partyKey } from './party-book';
 
 interface Draft {
   id: string;
@@ -103,7 +103,7 @@ export async function bookingImporter(
     // Names without phones, so that adding a phone column to fix some rows repeats no others.
     const names = (
       ['consignor', 'consignee', 'payer', 'branch', 'destBranch'] as const
-    ).map((column) => nameKey(row.peek(column)));
+    ).map((column) => partyKey(row.peek(column)));
     // Two identical rows are two bookings, so a row's id also counts its twins above it.
     const content = importedId(work, stated, names, row.faults.length);
     const times = (timesSeen.get(content) ?? 0) + 1;

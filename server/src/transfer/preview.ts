@@ -25,7 +25,9 @@ function textOf(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw unreadableFile('In your spreadsheet, choose Save As and then “CSV UTF-8”.');
+    throw unreadableFile(
+      'This is not a UTF-8 text file. In your spreadsheet, choose Save As and then “CSV UTF-8”.'
+    );
   }
 }
 

@@ -1,0 +1,20 @@
+import { readFile } from 'node:fs/promises';
+import type { Locator, Page } from 'playwright-core';
+
+/** Taps something that saves a file, and gives the file's text. */
+export async function downloadedText(trigger: Locator): Promise<string> {
+  const [download] = await Promise.all([
+    trigger.page().waitForEvent('download'),
+    trigger.click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}
+
+export async function chooseCsv(page: Page, text: string): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: /^Choose (a CSV|another) file$/ }).click(),
+  ]);
+  const buffer = Buffer.from(text);
+  await chooser.setFiles({ name: 'register.csv', mimeType: 'text/csv', buffer });
+}
