@@ -69,6 +69,9 @@ test('an invited driver gets two tabs, and can say that it is not their company'
   const email = newEmail();
   await invite(await Firm.open(server), email, 'driver');
   const page = await signIn(email);
+  await page.getByText('You have joined Sahyadri Roadlines').waitFor();
+  await snap(page, 'joined');
+  await button(page, "That's right").click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   expect(await tabNames(page)).toEqual(['Trips', 'Profile']);
   await page.getByText('Driver · Sahyadri Roadlines').waitFor();
@@ -148,4 +151,30 @@ test('the light theme outlives a reload, and signing out returns to Welcome', as
   await button(page, 'Send code').waitFor();
   await page.reload();
   await button(page, 'Send code').waitFor();
+});
+
+test('a form asks before Back, a tab or the browser loses what was typed, and reopens empty', async () => {
+  const { admin } = await Firm.open(server);
+  const page = await signIn(admin.email);
+  await button(page, 'New Booking').first().click();
+  const freight = field(page, 'Freight');
+  await freight.fill('4500');
+
+  for (const leave of [
+    () => button(page, 'Back').click(),
+    () => page.getByRole('tab', { name: 'Trips' }).click(),
+    () => page.evaluate(() => history.back()),
+  ]) {
+    await leave();
+    await button(page, 'Keep editing').click();
+    await page.waitForURL('**/app/bookings/new');
+    expect(await freight.inputValue()).toMatch(/4,?500/);
+  }
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, 'Discard').click();
+  await heading(page, 'More').waitFor();
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await button(page, 'New Booking').first().click();
+  expect(await freight.inputValue()).toBe('');
 });

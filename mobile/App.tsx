@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '@/api/DataProvider';
 import { useSession } from '@/api/session';
 import { CrashBoundary } from '@/components/account/CrashBoundary';
+import { JoinedNotice } from '@/components/account/JoinedNotice';
 import { RetryToast } from '@/components/kit/RetryToast';
 import { ActionSheetHost } from '@/components/kit/sheet/action-sheet';
 import { ToastHost } from '@/components/kit/ToastHost';
@@ -18,7 +19,7 @@ import { livePushChannel } from '@/features/notifications/live-channel';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { Navigator } from '@/navigation/Navigator';
 import { nameCrashReports } from '@/platform/crash-reports';
-import { FONT_FILES } from '@/theme/fonts';
+import { FONT_FILES } from '@/theme/font-files';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function App(): ReactNode {
@@ -53,7 +54,14 @@ function Screens(): ReactNode {
     <Navigator
       key={me?.member?.role ?? me?.user.id}
       me={me}
-      banner={me?.member && <SyncBanner />}
+      banner={
+        me?.member && (
+          <>
+            <JoinedNotice />
+            <SyncBanner />
+          </>
+        )
+      }
     >
       {me?.member && <LiveUpdates />}
       {me?.member && <OwnTripsKeeper />}

@@ -47,7 +47,7 @@ const config: ExpoConfig = {
   plugins: [
     ...(firebaseFiles ? FIREBASE_PLUGINS : []),
     'expo-font',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

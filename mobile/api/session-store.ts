@@ -9,6 +9,8 @@ export interface Session {
   me: Me | null;
   /** The server ended the last session, rather than the user. */
   expired: boolean;
+  /** This sign-in accepted an invite, and the member has not yet seen whose. */
+  justJoined?: boolean;
 }
 
 export const useSession = create<Session>(() => ({

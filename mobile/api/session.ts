@@ -70,11 +70,12 @@ export function startSignIn(email: string): Promise<CallAnswer<typeof authCalls.
 export async function verifyCode(typedEmail: string, code: string): Promise<Me> {
   const email = emailField.parse(typedEmail);
   if (acceptedCode !== `${email} ${code}`) {
-    const { token, refreshToken } = await send(authCalls.verify, {
+    const { token, refreshToken, joined } = await send(authCalls.verify, {
       body: { email, code },
     });
     await credentialStore.write({ email, token, refreshToken });
     acceptedCode = `${email} ${code}`;
+    useSession.setState({ justJoined: joined });
   }
   const me = (await exchangeAs(email, { call: meCalls.read, expects: 'json' })) as Me;
   acceptedCode = undefined;

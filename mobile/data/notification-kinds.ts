@@ -24,7 +24,7 @@ export const NOTIFICATION_KINDS: Record<NotificationEvent, NotificationKind> = {
   payment_received: { label: 'Payment received', icon: IndianRupee, tone: 'good' },
   needs_attention: {
     label: 'Needs attention',
-    detail: 'Such as work done offline that clashes with the office',
+    detail: 'Failed deliveries, lapsing e-way bills and clashes with offline work',
     icon: TriangleAlert,
     tone: 'waiting',
   },

@@ -54,7 +54,12 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
             <TabBar
               tabs={tabs}
               lit={rootOf(state.routeNames[state.index] ?? 'Trips')}
-              onOpen={(tab) => navigation.navigate(tab)}
+              onOpen={(tab) => {
+                // A list that is already showing hears this, and scrolls to its top.
+                const target = state.routes.find(({ name }) => name === tab)?.key;
+                navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+                navigation.navigate(tab);
+              }}
             />
           )
         }

@@ -8,6 +8,16 @@
     >
     <title>Lorrybook</title>
     <style>
+      @font-face {
+        font-family: Inter_500Medium;
+        font-display: swap;
+        src: url("/app/fonts/Inter_500Medium.woff2");
+      }
+      @font-face {
+        font-family: Inter_700Bold;
+        font-display: swap;
+        src: url("/app/fonts/Inter_700Bold.woff2");
+      }
       html,
       body,
       #root {

@@ -54,7 +54,11 @@ export const authCalls = {
     summary: 'Exchange a sign-in code for tokens',
     access: 'public',
     body: z.object({ email: emailField, code: signInCodeField }),
-    answer: tokensSchema.extend({ member: memberSchema.nullable() }),
+    answer: tokensSchema.extend({
+      member: memberSchema.nullable(),
+      /** This sign-in accepted the person's one invite. */
+      joined: z.boolean(),
+    }),
   }),
   refresh: defineCall({
     method: 'POST',

@@ -1,6 +1,6 @@
 import { meCalls } from '@lorrybook/domain/auth/calls';
 import { write } from '@/api/queries';
-import { signOut } from '@/api/session';
+import { signOut, useSession } from '@/api/session';
 import { confirm } from '@/components/kit';
 import { unsentJobs } from '@/outbox/jobs';
 
@@ -25,5 +25,7 @@ export async function askToLeave(companyName: string): Promise<void> {
     action: 'Leave company',
     danger: true,
   });
-  if (sure) await write(meCalls.leave, {});
+  if (!sure) return;
+  await write(meCalls.leave, {});
+  useSession.setState({ justJoined: false });
 }

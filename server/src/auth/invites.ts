@@ -32,11 +32,14 @@ export async function acceptInvite(
 }
 
 /** Someone with no company and a single invite joins it. With several, they choose. */
-export async function memberAtSignIn(db: Db, user: User): Promise<Member | null> {
+export async function memberAtSignIn(
+  db: Db,
+  user: User
+): Promise<{ member: Member | null; joined: boolean }> {
   const [member] = await db.select().from(members).where(eq(members.userId, user.id));
-  if (member) return member;
+  if (member) return { member, joined: false };
   const [invite, another] = await listInvites(db, user);
-  return invite && !another
-    ? ((await acceptInvite(db, user, invite.memberId)) ?? null)
-    : null;
+  const accepted =
+    invite && !another ? await acceptInvite(db, user, invite.memberId) : undefined;
+  return { member: accepted ?? null, joined: accepted !== undefined };
 }

@@ -28,10 +28,10 @@ export function authRoutes(router: Router): void {
   router.direct(authCalls.verify, async ({ body }) => {
     await redeemCode(services, body.email, body.code);
     const user = await findOrAddUser(db, body.email);
-    const member = await memberAtSignIn(db, user);
+    const { member, joined } = await memberAtSignIn(db, user);
     if (member)
       services.changes.publish(member.companyId, [{ topic: 'member', id: member.id }]);
-    return { ...(await openSession(services, user.id)), member };
+    return { ...(await openSession(services, user.id)), member, joined };
   });
   router.direct(authCalls.refresh, ({ body }) =>
     refreshSession(services, body.refreshToken)

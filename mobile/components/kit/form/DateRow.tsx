@@ -4,6 +4,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
+import { serverToday } from '@/api/clock';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { Button } from '../Button';
 import { Row } from '../layout';
@@ -42,7 +43,7 @@ export function DateRow({
   };
 
   const open = (): void => {
-    const start = value ?? indianDay(Date.now());
+    const start = value ?? serverToday();
     if (Platform.OS === 'ios') {
       setDraft(start);
       return;

@@ -45,6 +45,8 @@ function Form({ save }) {
   );
 }
 
+beforeEach(jest.clearAllMocks);
+
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const press = (name) =>

@@ -1,6 +1,8 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { createContext } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { Platform } from 'react-native';
+import { toastFailure } from '../toast';
 import { useAction } from '../useAction';
 
 /** Within it, Enter in a one-line field submits. */
@@ -22,6 +24,11 @@ export function showFieldErrors<Values extends FieldValues, Output>(
   return shown.length > 0;
 }
 
+/** A browser scrolls to the first error. A phone does so only for a typed field. */
+function pointAtErrors(): void {
+  if (Platform.OS !== 'web') toastFailure('Check the details marked in red');
+}
+
 /**
  * Checks the form, then saves. A refusal lands on its field, and any other failure in a
  * toast with Retry. Either way the form stays filled.
@@ -37,7 +44,7 @@ export function useSubmit<Values extends FieldValues, Output>(
       } catch (error) {
         if (!showFieldErrors(form, error)) throw error;
       }
-    })()
+    }, pointAtErrors)()
   );
   return { submit: () => run(), busy };
 }

@@ -1,7 +1,9 @@
 import { SearchX } from '@icons/SearchX';
-import { type Day, dayHeading, indianDay } from '@lorrybook/domain/time';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type Day, dayHeading } from '@lorrybook/domain/time';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import { serverToday } from '@/api/clock';
 import { BodyPaddingContext } from '../frame';
 import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, Unavailable } from '../states';
@@ -31,16 +33,15 @@ export function PagedList<T>({
   keyOf,
   renderItem,
   dayOf,
-  headingOf = dayOf && ((item) => dayHeading(dayOf(item), indianDay(Date.now()))),
+  headingOf = dayOf && ((item) => dayHeading(dayOf(item), serverToday())),
   header,
   empty,
   onClearFilters,
 }: PagedListProps<T>): ReactNode {
   const padding = useContext(BodyPaddingContext);
-  // Offline, a refetch waits for the connection, and the spinner must not wait with it.
-  const refreshControl = useRefreshControl(() =>
-    Promise.race([source.refetch(), new Promise((done) => setTimeout(done, 5000))])
-  );
+  const refreshControl = useRefreshControl(() => source.refetch());
+  const list = useRef<FlashListRef<T>>(null);
+  useScrollToTop(list);
 
   const headingAbove = (item: T, index: number): string | undefined => {
     const heading = headingOf?.(item);
@@ -52,6 +53,7 @@ export function PagedList<T>({
   const nothing = onClearFilters ? noMatches(onClearFilters) : empty;
   return (
     <FlashList
+      ref={list}
       data={source.items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
@@ -81,7 +83,7 @@ export function PagedList<T>({
       }
       ListFooterComponent={<ListEnd source={source} />}
       ListEmptyComponent={
-        source.isPending || source.error ? (
+        source.isPending || (source.error && !source.data) ? (
           <Unavailable query={source} />
         ) : (
           <EmptyState {...nothing} />

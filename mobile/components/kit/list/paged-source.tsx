@@ -6,6 +6,8 @@ import { Loading, type QueryStatus } from '../states';
 /** A list that arrives page by page. */
 export interface PagedSource<T> extends QueryStatus {
   items: readonly T[];
+  /** Set once there is an answer, even a saved and empty one. */
+  data?: unknown;
   isPending: boolean;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;

@@ -21,6 +21,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/appearance';
 import { MARGIN, SHEET_WIDTH } from '@/theme/metrics';
+import { SubmitContext } from '../form/useSubmit';
 import { FrameContext } from '../frame';
 import { Column, Row } from '../layout';
 import { Pill } from '../Pill';
@@ -145,7 +146,8 @@ export function SheetFrame({
                 ]}
                 onClose={() => mounted.current && onClose()}
               >
-                {children}
+                {/* Enter in a sheet must not submit the form behind it. */}
+                <SubmitContext value={undefined}>{children}</SubmitContext>
               </BottomSheet>
             </TitleContext>
           </Column>
