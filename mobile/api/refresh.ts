@@ -16,7 +16,7 @@ const SHOWN_IN: Record<ChangeTopic, string[]> = {
   branch: ['branches'],
   party: ['parties', 'consignments', 'invoices'],
   consignment: ['consignments', '*'],
-  trip: ['trips', 'consignments', 'board', 'tracking'],
+  trip: ['trips', 'consignments', 'board'],
   invoice: ['invoices', '*'],
   rate: ['rates'],
   partner: ['partners'],

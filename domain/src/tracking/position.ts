@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Consignment } from '../bookings/record';
 import { HOUR_MS, type Instant, MINUTE_MS } from '../time';
 import { countOf } from '../words';
 import type { Point } from './distance';
@@ -47,4 +48,29 @@ export function lastSeenLabel(at: Instant, now: number): string | null {
 
 export function formatPoint({ lat, lng }: Point): string {
   return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+}
+
+/** A fix at sea or abroad has no town. */
+export function placeName(city: string | null): string {
+  return city ?? 'Far from any town';
+}
+
+/** Whether a consignment is on a truck that has left, and so moves with it. */
+export function isAboard({
+  status,
+  tripId,
+}: Pick<Consignment, 'status' | 'tripId'>): boolean {
+  return tripId !== null && (status === 'in_transit' || status === 'arrived');
+}
+
+export function lastLocationOf({
+  lastLat: lat,
+  lastLng: lng,
+  lastCity: city,
+  lastSeenAt: at,
+}: Pick<
+  Consignment,
+  'lastLat' | 'lastLng' | 'lastCity' | 'lastSeenAt'
+>): LastLocation | null {
+  return at === null ? null : { lat, lng, city, at };
 }

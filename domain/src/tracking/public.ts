@@ -31,6 +31,21 @@ export const publicCalls = {
     query: z.object({ company: idField().optional() }),
     answer: z.union([shipmentSchema, matchesSchema]),
   }),
+  page: defineCall({
+    method: 'GET',
+    path: '/t/:number',
+    summary: 'The web page that a tracking link opens',
+    access: 'public',
+    params: z.object({ number: textField(100) }),
+    query: z.object({ company: idField().optional() }),
+  }),
+  searchPage: defineCall({
+    method: 'GET',
+    path: '/t',
+    summary: 'The web page on which to type a consignment number',
+    access: 'public',
+    query: z.object({ number: textField(200).optional(), company: idField().optional() }),
+  }),
 };
 
 const STATUS_NEWS: Record<Status, string> = {
@@ -76,3 +91,5 @@ export const NOT_FOUND_ADVICE =
   'Check the number on your lorry receipt. It looks like PUN-26-000123.';
 export const NOT_SYNCED_ADVICE =
   'If this label was just printed, its booking is still on its way to us. This page will update by itself.';
+export const WHICH_TRANSPORTER_ADVICE =
+  'More than one uses this number. The name is at the top of your lorry receipt.';

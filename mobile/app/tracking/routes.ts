@@ -1,5 +1,6 @@
-import { BlankScreen } from '@/navigation/BlankScreen';
 import type { Routes } from '@/navigation/route';
+import { BoardScreen } from './BoardScreen';
+import { PublicTrackScreen } from './PublicTrackScreen';
 
 export type TrackingParams = {
   PublicTrack: { number?: string } | undefined;
@@ -8,10 +9,10 @@ export type TrackingParams = {
 
 export const trackingRoutes: Routes<TrackingParams> = {
   PublicTrack: {
-    screen: BlankScreen,
+    screen: PublicTrackScreen,
     path: 'track/:number?',
     tab: 'More',
     access: 'public',
   },
-  Board: { screen: BlankScreen, path: 'board', tab: 'Trips', access: 'staff' },
+  Board: { screen: BoardScreen, path: 'board', tab: 'Trips', access: 'staff' },
 };

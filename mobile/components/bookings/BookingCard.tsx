@@ -6,9 +6,11 @@ import { describeRoute } from '@lorrybook/domain/bookings/route';
 import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { formatRupees } from '@lorrybook/domain/money';
+import { isAboard, lastLocationOf } from '@lorrybook/domain/tracking/position';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
 import { Caption, Card, Row, Strong } from '@/components/kit';
+import { LastSeenLine } from '@/components/tracking/LastSeenLine';
 import { StatusBadge } from './StatusBadge';
 
 interface BookingCardProps {
@@ -57,6 +59,9 @@ export function BookingCard({ booking, badge, ...card }: BookingCardProps): Reac
         </Caption>
         <Caption flexShrink={0}>{terms}</Caption>
       </Row>
+      {isAboard(booking) && (
+        <LastSeenLine tripId={booking.tripId} known={lastLocationOf(booking)} />
+      )}
       {reminder && (
         <Caption color={reminder.kind === 'lapsed' ? '$fault' : '$waiting'}>
           {reminder.title}

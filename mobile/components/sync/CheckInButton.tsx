@@ -8,8 +8,16 @@ import { CitySheet } from '@/components/bookings/CityPicker';
 import { Button, toastDone, useAction } from '@/components/kit';
 import { submitJob } from '@/outbox/jobs';
 
-/** Lets a driver with no tracking say which town the truck is at. */
-export function CheckInButton({ tripId }: { tripId: string }): ReactNode {
+interface CheckInButtonProps {
+  tripId: string;
+  label?: string;
+}
+
+/** Lets a driver with no tracking, or the office, say which town the truck is at. */
+export function CheckInButton({
+  tripId,
+  label = 'Post where you are',
+}: CheckInButtonProps): ReactNode {
   const [open, setOpen] = useState(false);
   const { run, busy } = useAction(async ({ name, stateCode }: Place) => {
     const id = uuid();
@@ -30,7 +38,7 @@ export function CheckInButton({ tripId }: { tripId: string }): ReactNode {
       <Button
         kind="secondary"
         icon={MapPin}
-        label="Post where you are"
+        label={label}
         busy={busy}
         onPress={() => setOpen(true)}
       />

@@ -16,22 +16,37 @@ a{color:var(--marigold)}
 .button{display:block;padding:14px;border-radius:14px;background:var(--marigold);color:var(--on-marigold);font-weight:700;text-align:center;text-decoration:none}
 .button:active{opacity:.8}`;
 
-/** A page for someone with no account and a slow phone. `style` is our own CSS. */
-export function publicPage(title: string, style: string, body: Html): string {
-  return html`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><style>${new Html(BASE_STYLE + style)}</style></head><body><main>${body}</main></body></html>`
+/** A page for someone with no account and a slow phone. `style` and `script` are our own. */
+export function publicPage(
+  title: string,
+  style: string,
+  body: Html,
+  script = ''
+): string {
+  const behaviour = script && html`<script>${new Html(script)}</script>`;
+  return html`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><style>${new Html(BASE_STYLE + style)}</style></head><body><main>${body}</main>${behaviour}</body></html>`
     .markup;
 }
 
-/** Sends a page that may use its own one style sheet, and can load or run nothing. */
+const hashOf = (source: string): string =>
+  `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+
+/** Sends a page that may use its own one style sheet and script, and can load nothing. */
 export function sendPublicPage(reply: FastifyReply, markup: string): FastifyReply {
   const [, style = ''] = /<style>(.*?)<\/style>/s.exec(markup) ?? [];
-  const hash = createHash('sha256').update(style).digest('base64');
+  const [, script] = /<script>(.*?)<\/script>/s.exec(markup) ?? [];
+  const policy = [
+    "default-src 'none'",
+    `style-src ${hashOf(style)}`,
+    ...(script
+      ? [`script-src ${hashOf(script)}`, "connect-src 'self'", "form-action 'self'"]
+      : ["form-action 'none'"]),
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ];
   return reply
     .type('text/html; charset=utf-8')
-    .header(
-      'content-security-policy',
-      `default-src 'none'; style-src 'sha256-${hash}'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`
-    )
+    .header('content-security-policy', policy.join('; '))
     .header('x-robots-tag', 'noindex')
     .send(markup);
 }

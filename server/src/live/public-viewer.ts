@@ -1,7 +1,7 @@
 import { inCompany } from '../db/work';
 import type { Services } from '../services';
 import { readFollowed } from '../tracking/last-location';
-import { companyOfConsignment } from '../tracking/public-track';
+import { companyOfConsignment } from '../tracking/public/lookup';
 import type { Connection } from './connection';
 import type { Hub, Stop } from './hub';
 

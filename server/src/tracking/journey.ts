@@ -1,5 +1,6 @@
 import { found } from '@lorrybook/domain/api/problem';
 import type { Journey } from '@lorrybook/domain/tracking/journey';
+import { lastLocationOf } from '@lorrybook/domain/tracking/position';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { consignments } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
@@ -76,14 +77,8 @@ export async function readConsignmentJourney(work: Work, id: string): Promise<Jo
     .orderBy(desc(townsPassed.at))
     .limit(MAX_TOWNS);
 
-  const {
-    lastLat: lat,
-    lastLng: lng,
-    lastCity: city,
-    lastSeenAt: at,
-    stillSince,
-  } = booking;
-  const location = at === null ? null : { lat, lng, city, at, stillSince };
+  const last = lastLocationOf(booking);
+  const location = last && { ...last, stillSince: booking.stillSince };
   const isMoving =
     ['in_transit', 'handed_to_partner'].includes(booking.status) && !booking.flag;
   const from = townOf(booking.origin) ?? townOf(towns.at(-1));

@@ -1,9 +1,7 @@
-import { found } from '@lorrybook/domain/api/problem';
 import type { Member } from '@lorrybook/domain/company/members';
 import { HOUR_MS } from '@lorrybook/domain/time';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { journeyCalls } from '@lorrybook/domain/tracking/journey';
-import { publicCalls } from '@lorrybook/domain/tracking/public';
 import { admit } from '../auth/access';
 import { asMember } from '../db/work';
 import { writeOnce } from '../db/write-once';
@@ -13,7 +11,7 @@ import { searchTowns } from '../towns/towns';
 import { countBoard, listBoard } from './board';
 import { checkIn, placeNamed } from './check-in';
 import { readConsignmentJourney, readTripJourney } from './journey';
-import { publicTracker } from './public-track';
+import { publicTrackRoutes } from './public/routes';
 import { listPings, readPositions } from './queries';
 import { pingReceiver } from './receive-pings';
 import { tendPings } from './retention';
@@ -21,7 +19,6 @@ import { tendPings } from './retention';
 export async function trackingRoutes(router: Router): Promise<void> {
   const { services } = router;
   const receivePings = pingReceiver(services);
-  const track = publicTracker(services);
 
   router.direct(trackingCalls.sendPings, ({ params, body }, { caller, request }) => {
     const readmit = async (): Promise<Member> =>
@@ -73,12 +70,7 @@ export async function trackingRoutes(router: Router): Promise<void> {
   router.scoped(journeyCalls.board, (work, { query }) => listBoard(work, query));
   router.scoped(journeyCalls.boardCounts, countBoard);
 
-  router.direct(publicCalls.track, async ({ params, query }, { request }) =>
-    found(
-      await track({ text: params.number, company: query.company, address: request.ip }),
-      'Consignment'
-    )
-  );
+  publicTrackRoutes(router);
 
   // Pings have somewhere to go even if this fails, so it must not keep the server from starting.
   await tendPings(services).catch((error) =>

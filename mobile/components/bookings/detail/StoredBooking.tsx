@@ -12,6 +12,7 @@ import { useMe } from '@/api/session';
 import { BookingBilling } from '@/components/invoices/BookingBilling';
 import { Banner, Button, Pill, Screen, useAction } from '@/components/kit';
 import { BookingPartner } from '@/components/office/BookingPartner';
+import { BookingTracking } from '@/components/tracking/BookingTracking';
 import { BookingTripActions } from '@/components/trips/BookingTripActions';
 import { shareTracking } from '@/features/bookings/share-tracking';
 import { useNav } from '@/navigation/useNav';
@@ -77,6 +78,7 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
       </LabelCard>
       <BookingTripActions booking={booking} />
       <BookingPartner booking={booking} />
+      <BookingTracking booking={booking} />
       <BookingParties booking={booking} />
       <Timeline events={booking.events} />
       <BookingGoods booking={booking} />

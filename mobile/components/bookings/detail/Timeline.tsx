@@ -11,16 +11,20 @@ const SOURCE_LABELS: Record<EventSource, string> = {
   partner: 'Partner',
 };
 
-function byline({ at, city, source, byName }: StatusEvent): string {
+/** The public is told only the status and the time. */
+type ShownEvent = Pick<StatusEvent, 'id' | 'kind' | 'status' | 'at'> &
+  Partial<StatusEvent>;
+
+function byline({ at, city, source, byName }: ShownEvent): string {
   const who =
     byName && source === 'driver'
       ? `${byName} (driver)`
-      : (byName ?? SOURCE_LABELS[source]);
+      : (byName ?? (source && SOURCE_LABELS[source]));
   return [formatInstant(at), city, who].filter(Boolean).join(' · ');
 }
 
 /** Newest first. A move has a filled dot in its status's colour, and a note a hollow one. */
-export function Timeline({ events }: { events: readonly StatusEvent[] }): ReactNode {
+export function Timeline({ events }: { events: readonly ShownEvent[] }): ReactNode {
   return (
     <Section title="Timeline">
       <Card role="list" aria-label="Timeline" gap={0}>

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@lorrybook/domain/time';
 import ipaddr from 'ipaddr.js';
-import { type Allowance, spendAllowance } from '../auth/allowances';
-import type { Services } from '../services';
+import { type Allowance, spendAllowance } from '../../auth/allowances';
+import type { Services } from '../../services';
 
 const message =
   'Too many different numbers were looked up from here. Use the tracking link, or try again later.';

@@ -1,0 +1,32 @@
+import { isStaff } from '@lorrybook/domain/company/roles';
+import { journeyCalls } from '@lorrybook/domain/tracking/journey';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/session';
+import { Section } from '@/components/kit';
+import { CheckInButton } from '@/components/sync/CheckInButton';
+import { useJourney } from '@/features/tracking/useJourney';
+import { JourneyCard } from './JourneyCard';
+
+interface TripTrackingProps {
+  tripId: string;
+  /** The viewer is at the wheel, and is told of their own tracking elsewhere on the screen. */
+  isDriving?: boolean;
+}
+
+export function TripTracking({ tripId, isDriving }: TripTrackingProps): ReactNode {
+  const { member } = useMe();
+  const journey = useJourney(journeyCalls.ofTrip, tripId);
+  const isRunning = Boolean(journey?.tripId);
+  const mayPost = isRunning && isStaff(member.role) && !isDriving;
+  if (!journey || !(journey.location || mayPost)) return null;
+  return (
+    <Section title="Last location">
+      <JourneyCard
+        journey={journey}
+        isUnderWay={isRunning}
+        waiting="Nothing has come from the truck. If you know where it is, post the town."
+      />
+      {mayPost && <CheckInButton tripId={tripId} label="Post where the truck is" />}
+    </Section>
+  );
+}
