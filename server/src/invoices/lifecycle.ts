@@ -1,15 +1,17 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { NewInvoice } from '@lorrybook/domain/invoices/calls';
 import { placeObstacle } from '@lorrybook/domain/invoices/eligibility';
+import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
 import { formatRupees } from '@lorrybook/domain/money';
 import { and, eq, isNull } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/moves';
 import { readCompany } from '../company/company';
 import type { ConsignmentRow } from '../db/schema/bookings';
-import { creditNotes, type InvoiceRow, invoices } from '../db/schema/invoices';
+import { type InvoiceRow, invoices } from '../db/schema/invoices';
 import { payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
 import { readParty } from '../parties/queries';
+import { readInvoice } from './detail';
 import { leavingAutomaticDrafts, saveDraft } from './drafts';
 import { issueDraft, issueNew } from './issue';
 import { freeConsignments, inBookingOrder, plannedColumns, planObstacle } from './plan';
@@ -80,25 +82,6 @@ export async function discardDraft(work: Work, id: string): Promise<void> {
   await work.tx.delete(invoices).where(eq(invoices.id, id));
 }
 
-async function assertNothingSettles(
-  { tx }: Work,
-  { id, number }: InvoiceRow
-): Promise<void> {
-  if ((await tx.$count(creditNotes, eq(creditNotes.invoiceId, id))) > 0) {
-    throw brokenRule(
-      'invoice_has_credit_notes',
-      `${number} has a credit note, so it cannot be voided. Credit the rest of it instead.`
-    );
-  }
-  const isDirect = and(isNull(payments.reversedAt), isNull(payments.consignmentId));
-  if ((await tx.$count(payments, and(eq(payments.invoiceId, id), isDirect))) > 0) {
-    throw brokenRule(
-      'invoice_has_payments',
-      `Reverse the payments on ${number} before you void it.`
-    );
-  }
-}
-
 /** Money taken on a consignment was never the invoice's alone, and waits for the next one. */
 export async function voidInvoice(
   work: MemberWork,
@@ -113,7 +96,8 @@ export async function voidInvoice(
       'A draft has no number to void. Discard it instead.'
     );
   }
-  await assertNothingSettles(work, invoice);
+  const obstacle = voidObstacle(await readInvoice(work, id));
+  if (obstacle) throw obstacle;
   await work.tx
     .update(payments)
     .set({ invoiceId: null })

@@ -25,14 +25,14 @@ const STYLE = `
 .copy{padding:12px;border-radius:10px;background:var(--raised);white-space:pre-line}
 .copy.centred{font-weight:600;-webkit-user-select:all;user-select:all}
 dl{display:grid;gap:8px;padding-top:12px;border-top:1px solid var(--line)}
-dl div{display:flex;justify-content:space-between;gap:16px}
-dd{flex:none;font-variant-numeric:tabular-nums}
-small{display:block}
+dl div{display:grid;grid-template-columns:1fr auto;column-gap:16px}
+dd{font-variant-numeric:tabular-nums}
+dd.soft{grid-column:1/-1}
 .total{font-weight:700}
 .quiet{background:var(--raised);color:var(--ink)}`;
 
-function row(label: string | Html, paise: number, kind = ''): Html {
-  return html`<div class="${kind}"><dt>${label}</dt><dd>${formatRupees(paise)}</dd></div>`;
+function row(label: string, paise: number, { kind = '', detail = '' } = {}): Html {
+  return html`<div class="${kind}"><dt>${label}</dt><dd>${formatRupees(paise)}</dd>${detail && html`<dd class="soft">${detail}</dd>`}</div>`;
 }
 
 function stateLine(invoice: InvoiceDetail, today: Day): Html {
@@ -42,10 +42,9 @@ function stateLine(invoice: InvoiceDetail, today: Day): Html {
     return html`<p class="state good">Nothing is due. Thank you.${credit}</p>`;
   }
   const late = daysOverdue(invoice, today);
-  const due = formatDay(dueAt ?? today);
   return late > 0
-    ? html`<p class="state fault">Overdue by ${countOf(late, 'day')}, since ${due}</p>`
-    : html`<p class="state waiting">Due by ${due}</p>`;
+    ? html`<p class="state fault">Overdue by ${countOf(late, 'day')}</p>`
+    : html`<p class="state waiting">Due by ${formatDay(dueAt ?? today)}</p>`;
 }
 
 /** Apps block a tapped link to a personal UPI id, so the QR and the id itself are here too. */
@@ -76,7 +75,7 @@ function settlementRows(invoice: InvoiceDetail): Html | false {
   ];
   return (
     invoice.paidPaise > 0 &&
-    html`<dl>${settled.map(([label, paise]) => paise > 0 && row(label, -paise))}${row('Balance', invoice.balancePaise, 'total')}</dl>`
+    html`<dl>${settled.map(([label, paise]) => paise > 0 && row(label, -paise))}${row('Balance', invoice.balancePaise, { kind: 'total' })}</dl>`
   );
 }
 
@@ -89,10 +88,7 @@ function invoiceCard(invoice: InvoiceDetail): Html {
 <dl>${lines
     .slice(0, LINES_SHOWN)
     .map(({ number, origin, destination, amountPaise }) =>
-      row(
-        html`${number}<small class="soft">${origin} to ${destination}</small>`,
-        amountPaise
-      )
+      row(number, amountPaise, { detail: `${origin} to ${destination}` })
     )}${
     rest.length > 0 &&
     row(
@@ -100,7 +96,7 @@ function invoiceCard(invoice: InvoiceDetail): Html {
       sumOf(rest, (line) => line.amountPaise)
     )
   }</dl>
-<dl>${row('Subtotal', invoice.subtotalPaise)}${taxRows(invoice, invoice).map(({ label, paise }) => row(label, paise))}${row('Total', invoice.totalPaise, 'total')}</dl>
+<dl>${row('Subtotal', invoice.subtotalPaise)}${taxRows(invoice, invoice).map(({ label, paise }) => row(label, paise))}${row('Total', invoice.totalPaise, { kind: 'total' })}</dl>
 ${invoice.treatment === 'reverse' && html`<p class="soft">GST is payable by you under reverse charge, and is not in this total.</p>`}
 ${settlementRows(invoice)}
 <a class="button quiet" href="${invoice.paymentLinkId}/invoice">View or print the invoice</a></section>`;
@@ -115,8 +111,8 @@ export function paymentPage({ invoice, company }: LinkedInvoice, today: Day): st
     `${invoice.number} from ${company.name}`,
     STYLE,
     html`<header><h1>${company.name}</h1><p class="soft">GSTIN ${invoice.supplier.gstin}</p></header>
-<section class="card"><div><p class="soft">${isDue ? 'To pay on' : 'Settled:'} ${invoice.number}</p>
-<p class="amount">${formatRupees(isDue ? invoice.balancePaise : invoice.totalPaise)}</p></div>${stateLine(invoice, today)}</section>
+<section class="card"><div><p class="soft">${isDue ? 'To pay on' : 'Invoice'} ${invoice.number}</p>
+<p class="amount">${isDue ? formatRupees(invoice.balancePaise) : 'Settled'}</p></div>${stateLine(invoice, today)}</section>
 ${isDue && waysToPay(invoice, company)}${invoiceCard(invoice)}
 <p class="soft centred">${isDue && `A payment shows here once ${company.name} has recorded it, so pay only once.`}${phone}</p>`
   );
