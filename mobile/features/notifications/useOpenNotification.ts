@@ -9,6 +9,7 @@ const SCREENS = {
   consignment: 'BookingDetail',
   trip: 'TripDetail',
   invoice: 'InvoiceDetail',
+  party: 'Party',
 } as const;
 
 /** Opens the record that a notification is about, and marks it as read. */

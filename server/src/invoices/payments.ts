@@ -105,8 +105,7 @@ export async function spreadPayment(
   const reached = open.slice(0, parts.length);
   const shares = new Map(parts.map((part) => [part.invoiceId, settledBy(part)]));
   await settle(work, reached, ({ id }) => shares.get(id) ?? 0);
-  const first = reached.find(({ kind }) => kind === 'invoice');
-  if (first) await tellOfPayment(work, payment, `from ${name}`, 'invoice', first.id);
+  await tellOfPayment(work, payment, `from ${name}`, 'party', partyId);
 }
 
 export async function readSpread({ tx }: Work, id: string): Promise<Spread> {
