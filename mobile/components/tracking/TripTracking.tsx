@@ -7,17 +7,11 @@ import { CheckInButton } from '@/components/sync/CheckInButton';
 import { useJourney } from '@/features/tracking/useJourney';
 import { JourneyCard } from './JourneyCard';
 
-interface TripTrackingProps {
-  tripId: string;
-  /** The viewer is at the wheel, and is told of their own tracking elsewhere on the screen. */
-  isDriving?: boolean;
-}
-
-export function TripTracking({ tripId, isDriving }: TripTrackingProps): ReactNode {
+export function TripTracking({ tripId }: { tripId: string }): ReactNode {
   const { member } = useMe();
   const journey = useJourney(journeyCalls.ofTrip, tripId);
   const isRunning = Boolean(journey?.tripId);
-  const mayPost = isRunning && isStaff(member.role) && !isDriving;
+  const mayPost = isRunning && isStaff(member.role);
   if (!journey || !(journey.location || mayPost)) return null;
   return (
     <Section title="Last location">

@@ -3,6 +3,7 @@ import type { Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { Badge, Caption, Card, Row, Strong } from '@/components/kit';
+import { LastSeenLine } from '@/components/tracking/LastSeenLine';
 import { useNav } from '@/navigation/useNav';
 import { TripBadge } from './TripBadge';
 import { driverLabel, loadLabel, progressLabel } from './wording';
@@ -32,6 +33,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactNode {
           {trip.startedAt && <Caption flexShrink={0}>{progressLabel(trip)}</Caption>}
         </Row>
       )}
+      {trip.status === 'running' && <LastSeenLine tripId={trip.id} />}
     </Card>
   );
 }

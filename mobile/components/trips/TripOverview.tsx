@@ -21,6 +21,7 @@ import {
   Strong,
 } from '@/components/kit';
 import { LocationStatus } from '@/components/sync/LocationStatus';
+import { TripTracking } from '@/components/tracking/TripTracking';
 import { isDrivenBy, useIsStaff } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 import { callPhone } from '@/platform/links';
@@ -92,6 +93,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         {!atTheWheel && <Divider />}
         {!atTheWheel && <DriverRow trip={trip} />}
       </Card>
+      {startedAt && !atTheWheel && <TripTracking tripId={trip.id} />}
       {staff && isOpen && (
         <Row gap={8}>
           <Button

@@ -4,6 +4,7 @@ import type { Tokens } from '@lorrybook/domain/auth/calls';
 import type { Member } from '@lorrybook/domain/company/members';
 import { DAY_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { batched } from '../db/batcher';
 import type { Db } from '../db/database';
 import { grants, users } from '../db/schema/auth';
 import { members } from '../db/schema/company';
@@ -102,21 +103,47 @@ export async function dropExpiredSessions(services: Services): Promise<void> {
     .where(lt(grants.issuedAt, ago(services, REFRESH_LIFE_MS)));
 }
 
-/** Read afresh on every call, so a sign-out or a deactivation takes effect at once. */
-export async function findCaller(
-  services: Services,
-  token: string
-): Promise<Caller | undefined> {
-  const [caller] = await services.database.db
-    .select({ user: users, sessionId: grants.sessionId, member: members })
+type CallerFinder = (tokenHash: string) => Promise<Caller | undefined>;
+
+/** Looks up the tokens of concurrent calls with one query. */
+function callerFinder(services: Services): CallerFinder {
+  const query = services.database.db
+    .select({
+      tokenHash: grants.tokenHash,
+      user: users,
+      sessionId: grants.sessionId,
+      member: members,
+    })
     .from(grants)
     .innerJoin(users, eq(users.id, grants.userId))
     .leftJoin(members, and(eq(members.userId, grants.userId), sql`${members.active}`))
     .where(
       and(
-        eq(grants.tokenHash, hashSecret(token)),
-        gt(grants.issuedAt, ago(services, TOKEN_LIFE_MS))
+        sql`${grants.tokenHash} = any(${sql.placeholder('hashes')}::text[])`,
+        gt(grants.issuedAt, sql.placeholder('since'))
       )
-    );
-  return caller;
+    )
+    // With no name, the SQL is built once here and still planned for the tables as they are.
+    .prepare('');
+  return batched({
+    lanes: 2,
+    capacity: 500,
+    async run(hashes: string[]) {
+      const rows = await query.execute({ hashes, since: ago(services, TOKEN_LIFE_MS) });
+      const callers = new Map(rows.map((row) => [row.tokenHash, row]));
+      return hashes.map((hash) => callers.get(hash));
+    },
+  });
+}
+
+const finders = new WeakMap<Services, CallerFinder>();
+
+/** Read afresh on every call, so a sign-out or a deactivation takes effect at once. */
+export function findCaller(
+  services: Services,
+  token: string
+): Promise<Caller | undefined> {
+  const find = finders.get(services) ?? callerFinder(services);
+  finders.set(services, find);
+  return find(hashSecret(token));
 }

@@ -155,7 +155,7 @@ test('the board puts the silent, the stopped and the late first, page after page
   await endTrip(fleet.admin, await run('ENDED', []), { reason: 'Breakdown' });
 
   const rows = [];
-  let cursor;
+  let cursor = null;
   do {
     const page = await fleet.admin.send(journeyCalls.board, {
       query: { limit: 2, cursor },
