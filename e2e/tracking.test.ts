@@ -200,7 +200,7 @@ test('the board puts trouble first, and staff post a town for a hired truck', as
   const order = async () =>
     (
       await cards.evaluateAll((all) =>
-        all.map((card) => [card.getBoundingClientRect().top, card.innerText])
+        all.map((card) => [card.getBoundingClientRect().top, card.textContent])
       )
     )
       .sort(([a], [b]) => a - b)
