@@ -9,8 +9,7 @@ export function takesPod(status: Status): boolean {
 
 const ROAD: readonly Status[] = ['assigned', 'in_transit', 'arrived', 'delivered'];
 
-/** The moves that take goods from where they stand to `to`, one allowed step at a time. */
-export function stepsTo(to: 'arrived' | 'delivered', from: Status): Status[] {
-  if (!ROAD.includes(from)) return [to];
-  return ROAD.slice(ROAD.indexOf(from) + 1, ROAD.indexOf(to) + 1);
+/** The moves that take goods from where they stand to delivered, one allowed step at a time. */
+export function stepsToDelivery(from: Status): Status[] {
+  return ROAD.includes(from) ? ROAD.slice(ROAD.indexOf(from) + 1) : ['delivered'];
 }

@@ -4,11 +4,17 @@ import { assertCanMove } from '@lorrybook/domain/bookings/status';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { Pod } from '@lorrybook/domain/pods/calls';
 import { describeLoss, lossFault } from '@lorrybook/domain/pods/condition';
-import { MAX_PODS, takesPod } from '@lorrybook/domain/pods/rules';
+import { MAX_PODS, stepsToDelivery, takesPod } from '@lorrybook/domain/pods/rules';
 import { formatInstant } from '@lorrybook/domain/time';
 import { isHired } from '@lorrybook/domain/trips/record';
 import { eq } from 'drizzle-orm';
-import { addEvents, lockConsignment } from '../bookings/moves';
+import {
+  addEvents,
+  type EventDetails,
+  happenedAt,
+  lockConsignment,
+  moveConsignments,
+} from '../bookings/moves';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
@@ -17,7 +23,8 @@ import { recordCollection } from '../invoices/collection';
 import { notify } from '../notifications/notify';
 import { handlingTrip, hasDriven, isReplaced } from '../trips/access';
 import { alertStaff } from '../trips/alerts';
-import { advance, assign, closeLegs } from '../trips/legs';
+import { assign, closeLegs } from '../trips/legs';
+import { assertOpen } from '../trips/loading';
 import type { PodUpload } from './upload';
 
 type Goods = Pick<
@@ -54,6 +61,10 @@ export async function checkDelivery(
 ): Promise<Standing> {
   const trip = await handlingTrip(work, goods.id);
   const overtaken = wasOvertaken(work, goods, trip);
+  // A driver who ended the trip themselves knew that the goods had left their hands.
+  const endedByThem = trip?.endedBy === work.member.id && trip.endedAt;
+  const isAfterEnd = endedByThem && happenedAt(work, upload.at) > endedByThem;
+  if (overtaken && isAfterEnd) assertOpen(trip);
   if (!overtaken && goods.flag) {
     throw brokenRule(
       'flagged',
@@ -108,6 +119,20 @@ async function takeBack(
     .where(eq(consignments.id, goods.id));
 }
 
+/** Writes each step that the goods have yet to take. Only the last has the note. */
+async function markDelivered(
+  work: MemberWork,
+  goods: ConsignmentRow,
+  { note, ...place }: EventDetails
+): Promise<void> {
+  let rows = [goods];
+  for (const status of stepsToDelivery(goods.status)) {
+    const where = status === 'in_transit' ? { at: place.at } : place;
+    const details = status === 'delivered' ? { ...where, note } : where;
+    rows = await moveConsignments(work, rows, status, details);
+  }
+}
+
 /** Saves a proof whose files are stored. It delivers the goods, unless someone got there first. */
 export async function deliver(
   work: MemberWork,
@@ -147,7 +172,7 @@ export async function deliver(
       );
     }
     await closeLegs(work, [goods.id], { at, note: loss, delivered: true });
-    await advance(work, goods, 'delivered', { at, city, lat, lng, note });
+    await markDelivered(work, goods, { at, city, lat, lng, note });
   }
   if (pod.collectedPaise > 0) {
     // Read again, since the delivery may have invoiced it.

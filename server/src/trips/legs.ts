@@ -1,9 +1,7 @@
 import { notFound } from '@lorrybook/domain/api/problem';
-import { stepsTo } from '@lorrybook/domain/pods/rules';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import {
   addEvents,
-  type EventDetails,
   happenedAt,
   lockConsignments,
   moveConsignments,
@@ -150,20 +148,4 @@ export async function board(
     .set({ loadedAt: at, updatedAt: work.now })
     .where(isOneOf(consignments.id, idsOf(underWay)));
   await addEvents(work, 'note', underWay, details);
-}
-
-/** Writes each step between the consignment's status and `to`. Only the last has the note. */
-export async function advance(
-  work: Work,
-  consignment: ConsignmentRow,
-  to: 'arrived' | 'delivered',
-  { note, ...place }: EventDetails
-): Promise<ConsignmentRow> {
-  let row = consignment;
-  for (const status of stepsTo(to, row.status)) {
-    const where = status === 'in_transit' ? { at: place.at } : place;
-    const details = status === to ? { ...where, note } : where;
-    [row = consignment] = await moveConsignments(work, [row], status, details);
-  }
-  return row;
 }
