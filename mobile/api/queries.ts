@@ -18,6 +18,7 @@ import { refreshEverything } from './refresh';
 import { refreshMe } from './session';
 
 const CHANGES_ME = /^\/(me|company|companies|members|branches)(\/|$)/;
+const UNSAVED_LIFE_MS = 60_000;
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -45,6 +46,7 @@ function queryOptionsOf({ keepPrevious, saved, ...options }: ReadOptions): objec
   return {
     ...options,
     meta: { saved },
+    ...(saved === false && { gcTime: UNSAVED_LIFE_MS }),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }

@@ -8,16 +8,24 @@ const GATHER_MS = 1_000;
 
 /**
  * For each topic, the first path segment of its own calls, then those of the other answers
- * that show its records. `*` is every answer.
+ * that show its records. Reports are costly, and are fetched only when they are opened.
  */
 const SHOWN_IN: Record<ChangeTopic, string[]> = {
-  company: ['company', '*'],
-  member: ['members', 'trips'],
+  company: ['company', 'invoices', 'unbilled'],
+  member: ['members', 'trips', 'board'],
   branch: ['branches'],
-  party: ['parties', 'consignments', 'invoices'],
-  consignment: ['consignments', '*'],
+  party: ['parties', 'consignments', 'invoices', 'unbilled', 'ageing'],
+  consignment: [
+    'consignments',
+    'trips',
+    'board',
+    'invoices',
+    'unbilled',
+    'parties',
+    'partners',
+  ],
   trip: ['trips', 'consignments', 'board'],
-  invoice: ['invoices', '*'],
+  invoice: ['invoices', 'consignments', 'unbilled', 'ageing', 'parties'],
   rate: ['rates'],
   partner: ['partners'],
   notification: ['notifications'],
@@ -26,12 +34,13 @@ const SHOWN_IN_ME: ChangeTopic[] = ['company', 'member', 'branch'];
 
 let gathered: Change[] = [];
 let refreshing = false;
+let quietTimer: ReturnType<typeof setTimeout> | undefined;
 
 function shows(query: Query, { topic, id }: Change): boolean {
   const [path, , { params }] = query.queryKey as CallKey;
   const root = path.split('/')[1] ?? '';
   const [own, ...others] = SHOWN_IN[topic];
-  if (root !== own) return others.includes('*') || others.includes(root);
+  if (root !== own) return others.includes(root);
   const shownId = (params as { id?: string } | undefined)?.id;
   return shownId === undefined || shownId === id;
 }
@@ -45,6 +54,16 @@ async function refresh(predicate?: (query: Query) => boolean): Promise<void> {
 /** After a write or a reconnection: what is on screen is fetched now, the rest when next shown. */
 export function refreshEverything(): Promise<void> {
   return refresh();
+}
+
+/**
+ * After a queued write. An answer already on its way would look newer than that write and
+ * lack it, so it is dropped now. The fetching waits until no more writes follow.
+ */
+export function refreshOnceQuiet(quietMs: number): void {
+  void queryClient.cancelQueries({ predicate: ({ state }) => state.data !== undefined });
+  clearTimeout(quietTimer);
+  quietTimer = setTimeout(refreshEverything, quietMs);
 }
 
 async function refreshGathered(): Promise<void> {

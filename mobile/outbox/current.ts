@@ -4,16 +4,17 @@ import { create } from 'zustand';
 import { exchangeAs } from '@/api/client';
 import { onReconnect } from '@/api/connection';
 import { Unreachable } from '@/api/errors';
-import { refreshEverything } from '@/api/refresh';
+import { refreshOnceQuiet } from '@/api/refresh';
 import { useSession } from '@/api/session';
 import { onOtherTabWrite, withTabLock } from '@/platform/other-tabs';
 import { queuedFiles } from '@/platform/queued-files';
+import { readyJobs } from './order';
 import { type Outbox, type OutboxState, openOutbox } from './outbox';
 import type { Clock } from './ports';
 
 const EMPTY: OutboxState = { jobs: [], pings: {}, refusedPings: {}, endedTrips: [] };
 /** A backlog is many jobs in a row, and the screens need refreshing only once they pause. */
-const REFRESH_DELAY_MS = 150;
+const BACKLOG_PAUSE_MS = 3_000;
 
 /** The signed-in member's outbox, for screens. */
 export const useOutbox = create<OutboxState>(() => EMPTY);
@@ -30,7 +31,6 @@ const deviceClock: Clock = {
 };
 
 let current: { memberId: string; opening: Promise<Outbox> } | undefined;
-let cancelRefresh: (() => void) | undefined;
 
 async function open(memberId: string, email: string): Promise<Outbox> {
   const show = (state: OutboxState): void => {
@@ -50,8 +50,8 @@ async function open(memberId: string, email: string): Promise<Outbox> {
       onChange: show,
       onVerdict: ({ id }, verdict) => {
         verdictListeners.get(id)?.(verdict);
-        cancelRefresh?.();
-        cancelRefresh = deviceClock.after(REFRESH_DELAY_MS, refreshEverything);
+        const moreFollow = readyJobs(useOutbox.getState().jobs).length > 0;
+        refreshOnceQuiet(moreFollow ? BACKLOG_PAUSE_MS : 0);
       },
     }
   );

@@ -87,6 +87,7 @@ export async function openPingQueue(
         .filter((id) => !refused.has(id) && !jobs.some((job) => isUnsentStart(job, id)))
         .map((id) => ({ key: id, run: () => uploadOrPark(id) })),
     retry: (tripId) => {
+      ended.delete(tripId);
       refused.delete(tripId);
       onChange();
     },

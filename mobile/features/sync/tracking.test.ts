@@ -256,6 +256,16 @@ test('stops in the background once the office has ended the trip', async () => {
   expect(mockPhone.updates).toBeUndefined();
 });
 
+test('a trip that was taken away and given back can be tracked again', async () => {
+  const app = await driving();
+  server.running = false;
+  await fixAfter(2 * MINUTE);
+  server.running = true;
+  await app.startTracking('t1');
+  await fixAfter(1000);
+  expect(secondsOfPings()).toEqual([0, 120, 121]);
+});
+
 test('stops at sign-out, and a last fix is recorded for nobody', async () => {
   const app = await driving();
   await app.signOut();

@@ -82,6 +82,8 @@ async function switchOn({ ask }: { ask: boolean }): Promise<void> {
 export async function startTracking(tripId: string): Promise<void> {
   useTracking.setState({ mode: 'starting' });
   try {
+    // The trip may have been taken from this driver, and given back.
+    (await currentOutbox()).retryPings(tripId);
     await updateTrip((trip) => (trip?.tripId === tripId ? trip : { tripId }));
     await switchOn({ ask: true });
   } catch {
