@@ -24,3 +24,10 @@ export function sendPings(
 ): Promise<PingReceipt> {
   return by.send(trackingCalls.sendPings, { params: { id }, body: { pings } });
 }
+
+export function partWay(from: Point, to: Point, share: number): Point {
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lng: from.lng + (to.lng - from.lng) * share,
+  };
+}
