@@ -1,0 +1,13 @@
+import { ACCOUNTS } from './accounts';
+import { BOOKINGS } from './bookings';
+import { MONEY } from './money';
+import type { Specimen } from './specimen';
+import { TRIPS } from './trips';
+
+/** One entry for each route. The access test fails for a route that has none. */
+export const SPECIMENS: Record<string, Specimen> = {
+  ...ACCOUNTS,
+  ...BOOKINGS,
+  ...TRIPS,
+  ...MONEY,
+};

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
+import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
+import { notificationCalls } from '@lorrybook/domain/notifications/calls';
+import { rateCalls } from '@lorrybook/domain/rates/calls';
+import { transferCalls } from '@lorrybook/domain/transfer/calls';
+import { Firm, type Person, type Site } from '../firm';
+import { addPartner, bookWithPartner } from '../partner';
+import { PUNE, pingAt, sendPings } from '../pings';
+import { deliver, on, planTrip, startTrip } from '../trips';
+
+export const PARTIES_CSV = 'Name,Phone,City\nSatara Seeds,9000055555,Satara\n';
+export const RATE = {
+  fromCity: 'Pune',
+  toCity: 'Mumbai',
+  basis: 'per_kg',
+  ratePaise: 600,
+} as const;
+
+type RecordName =
+  | 'company'
+  | 'branch'
+  | 'operator'
+  | 'driver'
+  | 'consignor'
+  | 'consignee'
+  | 'spareParty'
+  | 'rate'
+  | 'booked'
+  | 'assigned'
+  | 'aboard'
+  | 'delivered'
+  | 'billed'
+  | 'handedOver'
+  | 'plannedTrip'
+  | 'runningTrip'
+  | 'pod'
+  | 'invoice'
+  | 'unpaidInvoice'
+  | 'draft'
+  | 'payment'
+  | 'link'
+  | 'partner'
+  | 'import'
+  | 'notification';
+export type Ids = Record<RecordName, string>;
+
+/** A company with a record of every kind, in every state that some call needs. */
+export interface World {
+  admin: Person;
+  operator: Person;
+  /** Has the running trip. */
+  driver: Person;
+  /** Has the planned trip. */
+  nextDriver: Person;
+  partnerSecret: string;
+  ids: Ids;
+  firm: Firm;
+}
+
+export async function buildWorld(site: Site): Promise<World> {
+  const firm = await Firm.open(site);
+  const { admin } = firm;
+  const [operator, driver, nextDriver] = await Promise.all([
+    firm.hire('operator'),
+    firm.hire('driver'),
+    firm.hire('driver'),
+  ]);
+  const book = async (): Promise<{ id: string }> => ({ id: (await firm.book()).id });
+  const [booked, assigned, aboard, delivered, billed, unpaid, drafted] =
+    await Promise.all([book(), book(), book(), book(), book(), book(), book()]);
+  const plannedTrip = await planTrip(firm, [assigned], {
+    driverMemberId: nextDriver.member.id,
+  });
+  const runningTrip = await planTrip(firm, [aboard, delivered, billed, unpaid, drafted], {
+    driverMemberId: driver.member.id,
+  });
+  await startTrip(driver, runningTrip);
+  await sendPings(driver, runningTrip, pingAt(PUNE, Date.now()));
+  const pod = await deliver(driver, delivered);
+  const bill = ({ id }: { id: string }, draft = false): Promise<{ id: string }> =>
+    admin.send(invoiceCalls.create, {
+      body: { id: randomUUID(), partyId: firm.consignor.id, consignmentIds: [id], draft },
+    });
+  const invoice = await bill(billed);
+  const payment = await admin.send(
+    paymentCalls.record,
+    on(invoice, { amountPaise: 100, method: 'cash' })
+  );
+  const { url } = await admin.send(invoiceCalls.paymentLink, { params: invoice });
+  const partner = await addPartner(firm);
+  const file = new FormData();
+  file.append('file', new Blob([PARTIES_CSV]), 'parties.csv');
+  const preview = { query: { kind: 'parties' as const }, body: file };
+  const ids: Ids = {
+    company: firm.company.id,
+    branch: firm.branch.id,
+    operator: operator.member.id,
+    driver: driver.member.id,
+    consignor: firm.consignor.id,
+    consignee: firm.consignee.id,
+    spareParty: (await firm.addParty({ name: 'Spare Stores' })).id,
+    rate: (await admin.send(rateCalls.save, { params: { id: randomUUID() }, body: RATE }))
+      .id,
+    booked: booked.id,
+    assigned: assigned.id,
+    aboard: aboard.id,
+    delivered: delivered.id,
+    billed: billed.id,
+    handedOver: await bookWithPartner(firm, partner.id, 'D-1'),
+    plannedTrip: plannedTrip.id,
+    runningTrip: runningTrip.id,
+    pod: pod.id,
+    invoice: invoice.id,
+    unpaidInvoice: (await bill(unpaid)).id,
+    draft: (await bill(drafted, true)).id,
+    payment: payment.id,
+    link: url.replace(/.*\//, ''),
+    partner: partner.id,
+    import: (await admin.send(transferCalls.preview, preview)).id,
+    notification:
+      (await driver.send(notificationCalls.list, { query: {} })).items[0]?.id ?? '',
+  };
+  return {
+    admin,
+    operator,
+    driver,
+    nextDriver,
+    partnerSecret: partner.secret ?? '',
+    ids,
+    firm,
+  };
+}
