@@ -13,7 +13,25 @@ export const findSeaweed = (): string | undefined => findProgram(['weed']);
 export interface Seaweed {
   /** A value for `S3_URL`. */
   url: string;
+  start(): Promise<void>;
   stop(): Promise<void>;
+  remove(): Promise<void>;
+}
+
+async function loopbackFlags(s3Port: number): Promise<string[]> {
+  const flags = [
+    '-dir=.',
+    '-ip=127.0.0.1',
+    '-ip.bind=127.0.0.1',
+    '-master.telemetry=false',
+  ];
+  flags.push('-s3', '-s3.config=s3.json', `-s3.port=${s3Port}`, '-s3.port.iceberg=0');
+  flags.push('-master.volumeSizeLimitMB=64', '-volume.max=40');
+  for (const part of ['master', 'volume', 'filer', 's3']) {
+    if (part !== 's3') flags.push(`-${part}.port=${await freePort()}`);
+    flags.push(`-${part}.port.grpc=${await freePort()}`);
+  }
+  return flags;
 }
 
 /** A throwaway S3-compatible store on loopback, which checks signatures, with one bucket. */
@@ -25,46 +43,44 @@ export async function startSeaweed(): Promise<Seaweed> {
   ];
   writeFileSync(join(folder, 's3.json'), JSON.stringify({ identities }));
   const port = await freePort();
-  const flags = [
-    '-dir=.',
-    '-ip=127.0.0.1',
-    '-ip.bind=127.0.0.1',
-    '-s3',
-    '-s3.config=s3.json',
-  ];
-  flags.push(
-    `-s3.port=${port}`,
-    '-master.volumeSizeLimitMB=64',
-    '-volume.max=20',
-    '-master.telemetry=false'
-  );
-  flags.push('-s3.port.iceberg=0');
-  for (const part of ['master.port', 'volume.port', 'filer.port'])
-    flags.push(`-${part}=${await freePort()}`);
-  for (const part of ['master', 'volume', 'filer', 's3'])
-    flags.push(`-${part}.port.grpc=${await freePort()}`);
-  const weed = spawn(findSeaweed() ?? 'weed', ['server', ...flags], {
-    cwd: folder,
-    stdio: 'ignore',
-  });
-  const exited = once(weed, 'exit');
-  const stop = async (): Promise<void> => {
-    weed.kill('SIGKILL');
-    await exited;
-    rmSync(folder, { recursive: true, force: true });
-  };
+  const flags = await loopbackFlags(port);
   const client = new AwsClient({
     accessKeyId: 'tester',
     secretAccessKey: 'se/cret',
     service: 's3',
+    retries: 0,
   });
-  for (let tries = 0; tries < 240; tries++) {
-    const made = await client
-      .fetch(`http://127.0.0.1:${port}/pods`, { method: 'PUT' })
+  const put = (path: string, body?: string): Promise<Response | undefined> =>
+    client
+      .fetch(`http://127.0.0.1:${port}/${path}`, { method: 'PUT', body })
       .catch(() => undefined);
-    if (made?.ok) return { url: `http://tester:se%2Fcret@127.0.0.1:${port}/pods`, stop };
-    await sleep(500);
-  }
-  await stop();
-  throw new Error('SeaweedFS did not start');
+
+  const store: Seaweed = {
+    url: `http://tester:se%2Fcret@127.0.0.1:${port}/pods`,
+    async start() {
+      const weed = spawn(findSeaweed() ?? 'weed', ['server', ...flags], {
+        cwd: folder,
+        stdio: 'ignore',
+      });
+      const exited = once(weed, 'exit');
+      store.stop = async () => {
+        weed.kill('SIGKILL');
+        await exited;
+      };
+      for (let tries = 0; tries < 240; tries++) {
+        await put('pods');
+        if ((await put('pods/ready', 'ready'))?.ok) return;
+        await sleep(500);
+      }
+      await store.remove();
+      throw new Error('SeaweedFS did not start');
+    },
+    async stop() {},
+    async remove() {
+      await store.stop();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+  await store.start();
+  return store;
 }

@@ -1,0 +1,47 @@
+import { cpSync, mkdtempSync, rmSync, truncateSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { startServer } from '../server';
+import { readSettings } from '../settings';
+import { testDatabaseUrl, testServer } from '../testing/test-server';
+import { readEverything } from '../testing/walk/read-everything';
+import { buildWorld } from '../testing/walk/world';
+import { backUp } from './back-up';
+import { tableFile } from './manifest';
+import { restore } from './restore';
+
+const PUBLIC_URL = 'http://localhost:4000';
+const scratch = mkdtempSync(join(tmpdir(), 'lorrybook-'));
+afterAll(() => rmSync(scratch, { recursive: true }));
+const server = await testServer({ PUBLIC_URL });
+const world = await buildWorld(server);
+const expected = await readEverything(server.url, world);
+const backup = join(scratch, 'backup');
+await backUp(server.services.settings, backup);
+
+test('a backup never overwrites another, nor a restore a company', async () => {
+  await expect(backUp(server.services.settings, backup)).rejects.toThrow(/not empty/);
+  await expect(restore(server.services.settings, backup)).rejects.toThrow(
+    /already has data|another Lorrybook/
+  );
+});
+
+test('a damaged backup restores nothing, and a whole one gives the same answers and PDFs', async () => {
+  const DATABASE_URL = await testDatabaseUrl();
+  const settings = readSettings({
+    PORT: '0',
+    DATA_DIR: join(scratch, 'copy'),
+    DATABASE_URL,
+    PUBLIC_URL,
+  });
+  const damaged = join(scratch, 'damaged');
+  cpSync(backup, damaged, { recursive: true });
+  truncateSync(tableFile(damaged, 'payments'), 40);
+  await expect(restore(settings, damaged)).rejects.toThrow(/payments is damaged/);
+
+  await restore(settings, backup);
+  const copy = await startServer(settings);
+  const answers = await readEverything(copy.url, world).finally(copy.close);
+  expect(answers).toEqual(expected);
+});
