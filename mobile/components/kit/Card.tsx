@@ -1,5 +1,5 @@
 import { type GetProps, styled } from '@tamagui/core';
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
 import { RADIUS } from '@/theme/metrics';
 import { Column } from './layout';
@@ -13,6 +13,9 @@ const Surface = styled(Column, {
   padding: 14,
   gap: 8,
 });
+
+/** True for a card that is dragged aside. A browser counts the end of the drag as a click. */
+export const SwipedContext = createContext(false);
 
 type CardProps = Omit<GetProps<typeof Surface>, 'onPress' | 'onLongPress'> & {
   onPress?: () => unknown;
@@ -31,6 +34,7 @@ export function Card({
   ...surface
 }: CardProps): ReactNode {
   const [scale] = useState(() => new Animated.Value(1));
+  const swiped = useContext(SwipedContext);
   if (!onPress) return <Surface {...surface} />;
 
   const springTo = (toValue: number): void =>
@@ -45,7 +49,9 @@ export function Card({
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={checked}
-      {...(checked === undefined ? { onPress: () => onPress() } : pressOrSpace(onPress))}
+      {...(checked === undefined
+        ? { onPress: () => swiped || onPress() }
+        : pressOrSpace(onPress))}
       onLongPress={onLongPress}
       onPressIn={() => springTo(0.975)}
       onPressOut={() => springTo(1)}

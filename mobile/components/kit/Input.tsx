@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { FONTS } from '@/theme/fonts';
 import { TOUCH } from '@/theme/metrics';
@@ -9,6 +9,15 @@ export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 /** A bare text input in the app's type and colours. */
 export function Input({ style, ...props }: InputProps): ReactNode {
   const palette = usePalette();
+  // react-native-web selects after a timer, by when a quick typist's first digit is in.
+  const selectsAtOnce: InputProps | false = Platform.OS === 'web' &&
+    Boolean(props.selectTextOnFocus) && {
+      selectTextOnFocus: false,
+      onFocus: (event) => {
+        (event.target as unknown as HTMLInputElement).select();
+        props.onFocus?.(event);
+      },
+    };
   return (
     <TextInput
       autoCorrect={false}
@@ -16,6 +25,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
       selectionColor={palette.marigold}
       keyboardAppearance={useScheme()}
       {...props}
+      {...selectsAtOnce}
       style={[
         {
           minWidth: 0,

@@ -7,6 +7,7 @@ import { usePalette } from '@/theme/appearance';
 import { RADIUS } from '@/theme/metrics';
 import { type Tone, wash } from '@/theme/palette';
 import type { Action } from '../Banner';
+import { SwipedContext } from '../Card';
 import type { Icon } from '../icon';
 import { Row } from '../layout';
 import { Caption } from '../text';
@@ -29,7 +30,9 @@ export function SwipeActions({ id, actions, children }: SwipeActionsProps): Reac
   const row = useRef<SwipeableMethods>(null);
   const [openId, setOpenId] = useState<string | null>(null);
   useEffect(() => {
-    if (openId && openId !== id) row.current?.reset();
+    if (!openId || openId === id) return;
+    row.current?.reset();
+    setOpenId(null);
   }, [id, openId]);
   if (actions.length === 0) return children;
 
@@ -71,7 +74,7 @@ export function SwipeActions({ id, actions, children }: SwipeActionsProps): Reac
         </Row>
       )}
     >
-      {children}
+      <SwipedContext value={open}>{children}</SwipedContext>
     </Swipeable>
   );
 }
