@@ -1,0 +1,15 @@
+import { expect, test } from 'vitest';
+import { readLabel, trackingLink } from './tracking-link';
+
+const id = '0b0e4f1c-6a53-4c5e-9d0a-3f1f6f1f2a77';
+
+test.each([
+  [trackingLink('https://cargo.example', id), { id }],
+  // A USB scanner with Caps Lock on.
+  [`${trackingLink('https://cargo.example', id).toUpperCase()}\r`, { id }],
+  ['pun-26-123', { number: 'PUN-26-000123' }],
+  ['8901030865278', null],
+  [`https://cargo.example/pay/${id}`, null],
+])('%s', (text, target) => {
+  expect(readLabel(text)).toEqual(target);
+});
