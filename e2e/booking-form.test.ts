@@ -79,7 +79,6 @@ test('acceptance 3: a weight of 0 blocks Save, with the error on the weight fiel
 test('an empty form names all that is missing, and asks before typed text is lost', async () => {
   const page = await stage.signIn(firm.admin.email, {
     viewport: { width: 360, height: 640 },
-    colorScheme: 'light',
   });
   await openNewBooking(page);
   await button(page, 'Save').click();
@@ -164,7 +163,7 @@ test('a clerk at a desk books with the keyboard alone', async () => {
   }
   await tabTo(field(page, 'Count'));
   for (const text of ['2', '15', 'Pumps', '8000']) {
-    await keyboard.type(`${text}\n`, { delay: 20 });
+    await keyboard.type(`${text}\n`);
   }
   await snap(page, 'form-desk');
   await keyboard.type('750\n');
@@ -178,6 +177,35 @@ test('a clerk at a desk books with the keyboard alone', async () => {
     },
   ]);
   await snap(page, 'detail-desk');
+});
+
+test('package lines are added and removed, and outlast a look at FTL', async () => {
+  const page = await stage.signIn(firm.admin.email);
+  await openNewBooking(page);
+  const choose = (name) => page.getByRole('radio', { name }).click();
+  await choose('FTL');
+  await field(page, 'Capacity').fill('nine');
+  await choose('Parcel');
+  await fillParcel(page);
+  for (const [line, weight] of [
+    [2, '0.1'],
+    [3, '0.2'],
+  ]) {
+    await button(page, 'Add a line').click();
+    await field(page, `Weight of each, line ${line}`).fill(`${weight}`);
+  }
+  await expect.poll(() => totals(page)).toContain('5 packages · 30.3 kg');
+  await button(page, 'Remove line 2').click();
+  await choose('FTL');
+  await choose('Parcel');
+  await snap(page, 'form-lines');
+  expect(await save(page)).toMatchObject({
+    capacityT: null,
+    packages: [
+      { count: 3, weightKg: 10 },
+      { count: 1, weightKg: 0.2 },
+    ],
+  });
 });
 
 test('an FTL booking takes a new party, a third-party payer and every rare field', async () => {

@@ -90,7 +90,7 @@ test('an operator opens on their own branch, books from it, and can find any num
   await firm.book({ originBranchId: body.id });
   const page = await stage.signIn(
     (await firm.hire('operator', { branchId: body.id })).email,
-    { viewport: { width: 360, height: 640 }, colorScheme: 'light' }
+    { viewport: { width: 360, height: 640 } }
   );
   await expect.poll(() => listed(page)).toEqual(['NAG 1']);
   await snap(page, 'bookings-operator');
@@ -115,6 +115,7 @@ test('a swipe offers Book again', async () => {
   await page.mouse.move(40, y, { steps: 15 });
   await page.mouse.up();
   await snap(page, 'bookings-swipe');
+  await button(page, 'Share').waitFor();
   await button(page, 'Book again').click();
   expect(await field(page, 'Description').inputValue()).toBe('Cartons');
 });

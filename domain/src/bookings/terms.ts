@@ -19,3 +19,12 @@ export function payingPartyId(booking: Payers): string {
   if (booking.payerId) return booking.payerId;
   return booking.freightTerms === 'to_pay' ? booking.consigneeId : booking.consignorId;
 }
+
+/** Whether the driver collects from the consignee. An invoice to someone else ends that. */
+export function isPaidAtDoor(
+  booking: Payers,
+  invoice: { partyId: string } | null
+): boolean {
+  const owedBy = invoice?.partyId ?? payingPartyId(booking);
+  return booking.freightTerms === 'to_pay' && owedBy === booking.consigneeId;
+}

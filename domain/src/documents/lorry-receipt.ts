@@ -2,7 +2,7 @@ import { formatEwayBill } from '../bookings/eway-bill';
 import { describeLoad } from '../bookings/load';
 import type { ConsignmentDetail } from '../bookings/record';
 import { describePlace } from '../bookings/route';
-import { FREIGHT_TERMS_LABELS, payingPartyId } from '../bookings/terms';
+import { FREIGHT_TERMS_LABELS, isPaidAtDoor } from '../bookings/terms';
 import { chargesTotal } from '../bookings/totals';
 import { trackingLink } from '../bookings/tracking-link';
 import { shownCustomValues } from '../company/custom-values';
@@ -21,44 +21,35 @@ import { qrSvg } from './qr';
 const COPIES = ['Consignor', 'Consignee', 'Driver'] as const;
 type Copy = (typeof COPIES)[number];
 
-// An ordinary receipt takes half a sheet, and a long one grows.
+// The three copies of an ordinary receipt share one sheet. A longer one takes more.
 const STYLE = `
-body{font-size:8.5pt;line-height:1.3}
-.copy{break-inside:avoid;padding:3mm 0 4mm;border-bottom:.5pt dashed #000}
-.copy:last-child{border-bottom:0}
-.head{align-items:center;gap:8pt;margin-bottom:3pt}
+body{padding:0 1pt;font-size:8.5pt;line-height:1.25}
+.copy{break-inside:avoid;padding:2mm 0 3mm;border-bottom:.5pt dashed #000}
+.copy:first-child{padding-top:0}
+.copy:last-child{padding-bottom:0;border-bottom:0}
+.head{align-items:center;gap:8pt;margin-bottom:1pt}
 .firm{flex:1;min-width:0}
 h1{font-size:13pt}
 .title{text-align:right;white-space:nowrap}
 .number{font-size:15pt;font-weight:700}
-.code{flex:none;width:24mm}
+.code{flex:none;width:22mm}
 .cells{display:flex;flex-wrap:wrap;border:.5pt solid #000;border-width:.5pt 0 0 .5pt;break-inside:avoid}
 .cells+.cells{border-top:0}
-.cells>div{flex:1 1 0;min-width:25%;padding:3pt 5pt;border:.5pt solid #000;border-width:0 .5pt .5pt 0}
+.cells>div{flex:1 1 0;min-width:25%;padding:2pt 5pt;border:.5pt solid #000;border-width:0 .5pt .5pt 0}
 .caption,th{font-size:6.5pt}
 th{letter-spacing:.04em;text-transform:uppercase;color:#444}
-th,td{padding:2pt 5pt}
-.body{gap:6pt;align-items:flex-start;margin:6pt 0}
-.goods{flex:1}
-.money{width:62mm}
+th,td{padding:1.5pt 5pt}
+.body{gap:6pt;margin-top:4pt}
+.goods{flex:1;display:flex;flex-direction:column;gap:4pt}
+.money{align-self:flex-start;width:62mm}
 .total td{font-weight:700}
-.signs>div{height:14mm}
+.signs{margin-top:auto}
+.signs>div{height:11mm}
 .void{border:1.5pt solid #000;padding:1pt 6pt;font-size:13pt;font-weight:700}`;
-
-export type ReceiptMoney = Pick<
-  ConsignmentBilling,
-  | 'treatment'
-  | 'taxRatePct'
-  | 'subtotalPaise'
-  | 'taxPaise'
-  | 'totalPaise'
-  | 'receivedPaise'
-  | 'leftToCollectPaise'
->;
 
 interface Receipt {
   booking: ConsignmentDetail;
-  money: ReceiptMoney;
+  money: ConsignmentBilling;
   company: Company;
   publicUrl: string;
 }
@@ -143,9 +134,7 @@ function charges({ booking, money }: Receipt): Html {
 
 /** A driver sees no prices but what the consignee must pay at the door. */
 function collection({ booking, money }: Receipt): Html {
-  const isDue =
-    payingPartyId(booking) === booking.consigneeId && booking.freightTerms === 'to_pay';
-  return isDue && money.leftToCollectPaise > 0
+  return isPaidAtDoor(booking, money.invoice) && money.leftToCollectPaise > 0
     ? moneyRow('Collect on delivery', money.leftToCollectPaise, 'total')
     : html`<tr class="total"><td>Nothing to collect on delivery</td></tr>`;
 }
@@ -162,13 +151,16 @@ function copyOf(receipt: Receipt, copy: Copy): Html {
     <div class="cells">${partyCell('Consignor', booking.consignor)}${partyCell('Consignee', booking.consignee)}</div>
     ${facts(receipt)}
     <div class="spread body">
-      <div class="goods">${goods(booking)}${booking.remark && html`<p class="lines" style="margin-top:4pt"><b>Remark:</b> ${booking.remark}</p>`}</div>
+      <div class="goods">
+        ${goods(booking)}
+        ${booking.remark && html`<p class="lines"><b>Remark:</b> ${booking.remark}</p>`}
+        <div class="cells signs">
+          <div class="caption">Consignor’s signature</div>
+          <div class="caption">Receiver’s signature, date</div>
+          <div class="caption">For the transporter</div>
+        </div>
+      </div>
       <table class="money">${copy === 'Driver' ? collection(receipt) : charges(receipt)}</table>
-    </div>
-    <div class="cells signs">
-      <div class="caption">Consignor’s signature</div>
-      <div class="caption">Receiver’s signature and date</div>
-      <div class="caption">For the transporter</div>
     </div>
   </section>`;
 }

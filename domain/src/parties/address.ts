@@ -5,5 +5,5 @@ import type { Party } from './calls';
 export function addressOf({ address, city }: Pick<Party, 'address' | 'city'>): string {
   const withoutPin = nameKey(address).replace(/[\s,.-]*(\d{3} ?\d{3})?$/, '');
   if (withoutPin.endsWith(nameKey(city))) return address;
-  return address ? `${address}, ${city}` : city;
+  return address ? `${address.replace(/,$/, '')}, ${city}` : city;
 }

@@ -4,9 +4,7 @@ import { Plus } from '@icons/Plus';
 import { ScanLine } from '@icons/ScanLine';
 import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
 import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
-import { type ReactNode, useEffect, useState } from 'react';
-import { keepRegulars } from '@/api/parties';
-import { keepRatesFrom } from '@/api/rates';
+import { type ReactNode, useState } from 'react';
 import { useMe } from '@/api/session';
 import {
   BookingFilterSheet,
@@ -15,6 +13,7 @@ import {
 } from '@/components/bookings/BookingFilterSheet';
 import { BookingList } from '@/components/bookings/BookingList';
 import { Column, Pill, Row, Screen, SearchBox } from '@/components/kit';
+import { useReadyForOffline } from '@/features/bookings/useReadyForOffline';
 import { useSearch } from '@/hooks/useSearch';
 import { useNav } from '@/navigation/useNav';
 
@@ -29,10 +28,7 @@ export function BookingsScreen(): ReactNode {
   );
   const [filters, setFilters] = useState(usual);
   const [filtering, setFiltering] = useState(false);
-  useEffect(() => {
-    void keepRegulars(ownBranch.id);
-    void keepRatesFrom(ownBranch.city);
-  }, [ownBranch.id, ownBranch.city]);
+  useReadyForOffline();
 
   const { type, status, branch } = filters;
   const inForce = [

@@ -26,7 +26,7 @@ export function ScanScreen({ tripId }: { tripId?: string }): ReactNode {
   async function take(text: string): Promise<void> {
     setOutcome(null);
     try {
-      if (!tripId) return nav.go('BookingDetail', { id: await bookingIdFor(text) });
+      if (!tripId) return nav.replace('BookingDetail', { id: await bookingIdFor(text) });
       const { booking, wasAboard } = await loadOntoTrip(tripId, text);
       if (!wasAboard)
         setAdded((before) => uniqueBy([booking, ...before], ({ id }) => id));

@@ -48,7 +48,7 @@ export async function saveRate(work: Work, id: string, terms: RateTerms): Promis
   };
   const taken = invalidField(
     'toCity',
-    `This lane already has a rate for ${vehicleType ?? 'parcels'}. Change that one`
+    `This lane already has a rate for ${vehicleType ?? 'parcels'}`
   );
   await work.tx
     .insert(rates)

@@ -6,7 +6,7 @@ import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { shownCustomValues } from '@lorrybook/domain/company/custom-values';
 import { formatPhone } from '@lorrybook/domain/india/phone';
-import { formatRupees } from '@lorrybook/domain/money';
+import { formatRupees, groupDigits } from '@lorrybook/domain/money';
 import { addressOf } from '@lorrybook/domain/parties/address';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { formatDay } from '@lorrybook/domain/time';
@@ -83,7 +83,7 @@ export function BookingGoods({ booking }: FactsProps): ReactNode {
         <ValueRow
           key={line.id}
           label={line.description || 'Packages'}
-          detail={`${line.count} × ${formatKg(line.weightKg)}${worth(line.declaredValuePaise)}`}
+          detail={`${groupDigits(String(line.count))} × ${formatKg(line.weightKg)}${worth(line.declaredValuePaise)}`}
           value={formatKg(line.count * line.weightKg)}
         />
       ))}

@@ -23,13 +23,16 @@ function outlook({ status, flag, deliveredAt, expectedDate }: ConsignmentDetail)
 /** The booking at a glance, beside the same code that its labels carry. */
 export function LabelCard({ booking, badge, children }: LabelCardProps): ReactNode {
   const { publicUrl } = useMe();
+  const route = describeRoute(booking);
+  // Thiruvananthapuram has to fit beside the code without breaking.
+  const hasLongWord = /\S{14}/.test(route);
   return (
     <Card gap={14}>
       <Row gap={12} alignItems="flex-start">
         <Column flex={1} gap={4}>
           <Row paddingBottom={4}>{badge}</Row>
-          <Strong fontSize={20} lineHeight={26}>
-            {describeRoute(booking)}
+          <Strong fontSize={hasLongWord ? 16 : 20} lineHeight={hasLongWord ? 22 : 26}>
+            {route}
           </Strong>
           <Body color="$inkSoft" fontSize={14} lineHeight={20}>
             {describeLoad(booking)}
@@ -47,7 +50,7 @@ export function LabelCard({ booking, badge, children }: LabelCardProps): ReactNo
           <QRCode value={trackingLink(publicUrl, booking.id)} size={96} />
         </Column>
       </Row>
-      <Row gap={8} flexWrap="wrap">
+      <Row gap={8} alignItems="stretch">
         {children}
       </Row>
     </Card>

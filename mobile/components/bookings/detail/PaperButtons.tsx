@@ -14,12 +14,11 @@ import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
+import { send } from '@/api/client';
 import { isOnline } from '@/api/connection';
-import { Unreachable } from '@/api/errors';
 import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
 import {
-  Button,
   chooseAction,
   FormSheet,
   Group,
@@ -28,6 +27,7 @@ import {
   useSchemaForm,
 } from '@/components/kit';
 import { printPaper, sharePaper } from '@/platform/print';
+import { Shortcut } from './Shortcut';
 
 interface PaperProps {
   booking: ConsignmentDetail;
@@ -54,10 +54,7 @@ export function LabelsButton({ booking }: PaperProps): ReactNode {
   );
   return (
     <>
-      <Button
-        grow
-        kind="secondary"
-        size="small"
+      <Shortcut
         icon={Tags}
         label={count === 1 ? 'Label' : 'Labels'}
         busy={busy}
@@ -113,22 +110,13 @@ function LabelRangeSheet({
 
 export function LorryReceiptButton({ booking }: PaperProps): ReactNode {
   const { company, publicUrl } = useMe();
-  const billing = useCall(billingCalls.ofConsignment, { params: { id: booking.id } });
+  const input = { params: { id: booking.id } };
+  const saved = useCall(billingCalls.ofConsignment, input).data;
   const { run, busy } = useAction(async () => {
     // Paper outlives the screen, so it gets the newest balance that can be had.
-    const { data: money, error } = isOnline() ? await billing.refetch() : billing;
-    if (!money) throw error ?? new Unreachable('offline');
+    const money =
+      saved && !isOnline() ? saved : await send(billingCalls.ofConsignment, input);
     await printOrShare(lorryReceiptPaper({ booking, money, company, publicUrl }));
   });
-  return (
-    <Button
-      grow
-      kind="secondary"
-      size="small"
-      icon={FileText}
-      label="Lorry receipt"
-      busy={busy}
-      onPress={run}
-    />
-  );
+  return <Shortcut icon={FileText} label="Lorry receipt" busy={busy} onPress={run} />;
 }

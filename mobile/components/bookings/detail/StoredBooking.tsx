@@ -28,6 +28,7 @@ import { CancelSheet } from './CancelSheet';
 import { EwayBillSheet } from './EwayBillSheet';
 import { LabelCard } from './LabelCard';
 import { LabelsButton, LorryReceiptButton } from './PaperButtons';
+import { Shortcut } from './Shortcut';
 import { Timeline } from './Timeline';
 
 interface StoredBookingProps {
@@ -43,22 +44,26 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
   const share = useAction(() => shareTracking(me, booking));
   const editBill = (): void => setSheet('ewayBill');
   const close = (): void => setSheet(null);
+  const billingIsNext = status === 'delivered';
+  const money = (
+    <>
+      <BookingCharges booking={booking} />
+      <BookingBilling booking={booking} />
+    </>
+  );
   return (
     <Screen
       title={booking.number}
       subtitle={`${TYPE_LABELS[booking.type]} · ${FREIGHT_TERMS_LABELS[booking.freightTerms]}`}
       onRefresh={onRefresh}
       actions={
-        <>
-          {canEdit(status) && (
-            <Pill
-              icon={Pencil}
-              label="Edit"
-              onPress={() => nav.go('BookingForm', { editId: id })}
-            />
-          )}
-          <Pill icon={Share2} label="Share tracking link" onPress={share.run} />
-        </>
+        canEdit(status) && (
+          <Pill
+            icon={Pencil}
+            label="Edit"
+            onPress={() => nav.go('BookingForm', { editId: id })}
+          />
+        )
       }
     >
       {flag && (
@@ -75,15 +80,21 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
       <LabelCard booking={booking} badge={<StatusBadge booking={booking} />}>
         {status !== 'cancelled' && <LabelsButton booking={booking} />}
         <LorryReceiptButton booking={booking} />
+        <Shortcut
+          icon={Share2}
+          label="Share"
+          spokenLabel="Share tracking link"
+          onPress={share.run}
+        />
       </LabelCard>
       <BookingTripActions booking={booking} />
       <BookingPartner booking={booking} />
       <BookingTracking booking={booking} />
+      {billingIsNext && money}
       <BookingParties booking={booking} />
       <Timeline events={booking.events} />
       <BookingGoods booking={booking} />
-      <BookingCharges booking={booking} />
-      <BookingBilling booking={booking} />
+      {!billingIsNext && money}
       <BookingDetails
         booking={booking}
         onEwayBill={EWAY_DONE_STATUSES.includes(status) ? undefined : editBill}
