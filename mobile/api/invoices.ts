@@ -5,12 +5,20 @@ import {
   type PartyAgeing,
   type Statement,
 } from '@lorrybook/domain/invoices/account-calls';
-import { invoiceCalls, type NewInvoice } from '@lorrybook/domain/invoices/calls';
+import {
+  type InvoiceQuery,
+  invoiceCalls,
+  type NewInvoice,
+} from '@lorrybook/domain/invoices/calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import { isInForce } from '@lorrybook/domain/invoices/status';
+import { chunksOf } from '@lorrybook/domain/lists';
 import { send } from './client';
 import { primeCall, write } from './queries';
 
 const FULL_PAGE = 1000;
+const MOST_PRINTED_INVOICES = 500;
+const READS_AT_ONCE = 6;
 
 /** Shows the invoice that a write returned, without waiting to read it again. */
 async function shown(writing: Promise<InvoiceDetail>): Promise<InvoiceDetail> {
@@ -61,4 +69,25 @@ export function readWholeStatement({
 
 export async function readWholeAgeing(): Promise<PartyAgeing[]> {
   return (await everyPage((query) => send(accountCalls.ageing, { query }))).items;
+}
+
+/** The invoices in force that a list shows, oldest first, with all that they print. */
+export async function readInvoicesToPrint(
+  filter: Omit<InvoiceQuery, 'cursor' | 'limit'>
+): Promise<InvoiceDetail[]> {
+  const query = { ...filter, limit: FULL_PAGE };
+  const { items, nextCursor } = await send(invoiceCalls.list, { query });
+  const wanted = items.filter(({ status }) => isInForce(status)).reverse();
+  if (wanted.length === 0) throw new Error('There is no issued invoice here to print.');
+  if (nextCursor || wanted.length > MOST_PRINTED_INVOICES) {
+    throw new Error(
+      `One PDF holds ${MOST_PRINTED_INVOICES} invoices. Narrow the list first.`
+    );
+  }
+  const invoices: InvoiceDetail[] = [];
+  for (const some of chunksOf(wanted, READS_AT_ONCE)) {
+    const reads = some.map(({ id }) => send(invoiceCalls.read, { params: { id } }));
+    invoices.push(...(await Promise.all(reads)));
+  }
+  return invoices.filter(({ status }) => isInForce(status));
 }

@@ -6,9 +6,11 @@ import { formatRupees } from '../money';
 import { amountInWords } from './amount-in-words';
 import { type Html, html } from './html';
 
+export const PAGE_NUMBERS = `
+@page{margin-bottom:14mm;@bottom-right{content:"Page " counter(page) " of " counter(pages);font:7.5pt "Noto Sans",Roboto,sans-serif}}`;
+
 /** The look that the invoice, the credit note and the statement share. */
 export const ACCOUNT_STYLE = `
-@page{margin-bottom:14mm;@bottom-right{content:"Page " counter(page) " of " counter(pages);font:7.5pt "Noto Sans",Roboto,sans-serif}}
 body{font-size:9pt;padding:0 1pt}
 header{padding-bottom:9pt}
 header .name{font-size:15pt;font-weight:700;line-height:1.25;margin-bottom:2pt}
@@ -21,11 +23,10 @@ h2{margin-bottom:2pt}
 .panel>.narrow{flex:0 0 44%}
 .panel .name{font-size:10.5pt;font-weight:700}
 .stack>*+*{margin-top:6pt}
-.pairs th,.pairs td{border:0;padding:1pt 0;font-size:9pt}
-.pairs th{font-weight:400;padding-right:8pt;white-space:nowrap}
-.pairs td{text-align:right;font-weight:600}
-.pairs .figure{font-weight:400}
-.pairs .total>*{border-top:.5pt solid #000;padding:3pt 0;font-size:11pt;font-weight:700}
+.pair{display:flex;justify-content:space-between;gap:8pt;padding:1pt 0}
+.pair>:first-child{flex:none}
+.pair b{text-align:right}
+.pair.total{border-top:.5pt solid #000;margin-top:2pt;padding:3pt 0 2pt;font-size:11pt;font-weight:700}
 .ruled{font-size:8pt;margin-bottom:8pt}
 .ruled th,.ruled td{padding:3pt 4pt}
 .ruled thead th{vertical-align:bottom;overflow-wrap:normal}
@@ -67,9 +68,7 @@ export function addressPanel(
 <div><h2>${heading}</h2><p class="name">${name}</p><p class="lines">${address}</p>
 <p>${city}${stateCode && `, ${stateWithCode(stateCode)}`}</p>
 <p>${gstin ? html`GSTIN <b>${gstin}</b>` : 'Not registered under GST'}</p></div>
-<div class="narrow"><table class="pairs">${facts.map(
-    ([label, value]) => html`<tr><th>${label}</th><td>${value}</td></tr>`
-  )}</table></div>
+<div class="narrow">${facts.map(([label, value]) => html`<p class="pair"><span>${label}</span><b>${value}</b></p>`)}</div>
 </section>`;
 }
 
@@ -89,7 +88,7 @@ export function supplyFacts(invoice: InvoiceDetail): Fact[] {
 }
 
 export function moneyRow(label: string, paise: number, kind = ''): Html {
-  return html`<tr class="${kind}"><th>${label}</th><td class="figure">${formatRupees(paise)}</td></tr>`;
+  return html`<p class="pair ${kind}"><span>${label}</span><span class="figure">${formatRupees(paise)}</span></p>`;
 }
 
 /** The total in words and in figures. `after` holds any rows that follow the total. */
@@ -105,11 +104,11 @@ export function totalsPanel(
   return html`<section class="panel">
 <div class="stack"><div><h2>${totalLabel} in words</h2><p><b>${amountInWords(amounts.totalPaise)}</b></p></div>
 ${recipientTax && html`<div><h2>Recipient’s tax under reverse charge</h2><p>${recipientTax}. It is shown for information, and is not part of the total.</p></div>`}</div>
-<div class="narrow"><table class="pairs">
+<div class="narrow">
 ${moneyRow(invoice.treatment === 'exempt' ? 'Value of supply' : 'Taxable value', amounts.subtotalPaise)}
 ${taxRows(invoice, amounts).map(({ label, paise }) => moneyRow(label, paise))}
 ${moneyRow(totalLabel, amounts.totalPaise, 'total')}${after}
-</table></div>
+</div>
 </section>`;
 }
 

@@ -6,6 +6,7 @@ import {
   ACCOUNT_STYLE,
   addressPanel,
   letterhead,
+  PAGE_NUMBERS,
   signaturePanel,
   supplyFacts,
   totalsPanel,
@@ -31,5 +32,5 @@ ${totalsPanel(invoice, note, 'Total credit')}
 ${signaturePanel(invoice.supplier.name, [
   html`<p class="small">This note reduces what is payable on ${invoice.number} by ${formatRupees(note.totalPaise)}.</p>`,
 ])}`;
-  return paper(`Credit Note ${note.number}`, ACCOUNT_STYLE, body);
+  return paper(`Credit Note ${note.number}`, PAGE_NUMBERS + ACCOUNT_STYLE, body);
 }

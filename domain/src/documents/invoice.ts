@@ -10,6 +10,7 @@ import {
   letterhead,
   moneyRow,
   noteBlock,
+  PAGE_NUMBERS,
   signaturePanel,
   stamp,
   supplyFacts,
@@ -20,7 +21,8 @@ import { LINES_STYLE, linesTable } from './invoice-lines';
 import { type Paper, paper } from './paper';
 import { qrSvg } from './qr';
 
-const STYLE = `
+const STYLE = `${ACCOUNT_STYLE}${LINES_STYLE}
+article+article{break-before:page}
 .upi{display:flex;align-items:center;gap:6pt}
 .upi .code{flex:none;width:30mm;margin:-3pt 0 -3pt -5pt}`;
 
@@ -70,13 +72,23 @@ function howToPay({ supplier, balancePaise, number }: InvoiceDetail): Html | fal
   return ways.some(Boolean) && html`<section class="panel">${ways}</section>`;
 }
 
-/** A tax invoice under Rules 46 and 54(3) of the CGST Rules, or a Bill of Supply. */
-export function invoicePaper(invoice: InvoiceDetail): Paper {
+function nameOf({ treatment, number }: InvoiceDetail): string {
+  const title = invoiceTitle(treatment);
+  return number ? `${title} ${number}` : `Draft ${title}`;
+}
+
+function invoiceBody(invoice: InvoiceDetail): Html {
   const { supplier, recipient, number, forwardChargeSince } = invoice;
   const title = invoiceTitle(invoice.treatment);
-  const name = number ? `${title} ${number}` : `Draft ${title}`;
   const dayOf = (day: Day | null): string => (day ? formatDay(day) : 'Set at issue');
-  const body = html`${letterhead(supplier, title, number ? 'Original for recipient' : 'Draft')}
+  const closing = html`${totalsPanel(invoice, invoice, 'Total', settlementRows(invoice))}
+${invoice.status !== 'void' && howToPay(invoice)}
+${signaturePanel(supplier.name, [
+  forwardChargeSince !== null &&
+    noteBlock('Declaration', forwardChargeDeclaration(forwardChargeSince)),
+  noteBlock('Terms', invoice.terms),
+])}`;
+  return html`<article>${letterhead(supplier, title, number ? 'Original for recipient' : 'Draft')}
 ${notInForce(invoice)}
 ${addressPanel('Billed to', recipient, [
   ['Number', number ?? 'Set at issue'],
@@ -84,13 +96,19 @@ ${addressPanel('Billed to', recipient, [
   ['Due date', dayOf(invoice.dueAt)],
   ...supplyFacts(invoice),
 ])}
-${linesTable(invoice, name)}
-${totalsPanel(invoice, invoice, 'Total', settlementRows(invoice))}
-${invoice.status !== 'void' && howToPay(invoice)}
-${signaturePanel(supplier.name, [
-  forwardChargeSince !== null &&
-    noteBlock('Declaration', forwardChargeDeclaration(forwardChargeSince)),
-  noteBlock('Terms', invoice.terms),
-])}`;
-  return paper(name, ACCOUNT_STYLE + LINES_STYLE + STYLE, body);
+${linesTable(invoice, nameOf(invoice), closing)}</article>`;
+}
+
+/** A tax invoice under Rules 46 and 54(3) of the CGST Rules, or a Bill of Supply. */
+export function invoicePaper(invoice: InvoiceDetail): Paper {
+  return paper(nameOf(invoice), PAGE_NUMBERS + STYLE, invoiceBody(invoice));
+}
+
+/**
+ * Invoices that are in force, each from a new page. The pages have no numbers, which would
+ * run through the whole stack.
+ */
+export function invoiceStackPaper(invoices: readonly InvoiceDetail[]): Paper {
+  const title = `Invoices ${invoices[0]?.number} to ${invoices.at(-1)?.number}`;
+  return paper(title, STYLE, html`${invoices.map(invoiceBody)}`);
 }

@@ -14,6 +14,7 @@ import {
   addressPanel,
   letterhead,
   noteBlock,
+  PAGE_NUMBERS,
   signaturePanel,
 } from './account-parts';
 import { type Html, html } from './html';
@@ -73,7 +74,7 @@ ${addressPanel('Account of', party, [
 ])}
 <table class="ruled"><thead>
 <tr class="running"><th colspan="6"><div class="spread"><span>${party.name}</span><span class="whole">${period}</span></div></th></tr>
-<tr><th>Date</th><th style="width:40%">Particulars</th><th>Number</th><th class="figure">Debit</th><th class="figure">Credit</th><th class="figure">Balance</th></tr></thead>
+<tr><th class="whole">Date</th><th>Particulars</th><th>Number</th><th class="figure">Debit</th><th class="figure">Credit</th><th class="figure">Balance</th></tr></thead>
 <tbody>${from && html`<tr><td class="whole">${formatDay(from)}</td><td colspan="4">Brought forward</td>${figure(formatBalance(broughtForwardPaise))}</tr>`}
 ${items.map(entryRow)}
 <tr class="sum"><td colspan="3">Closing balance</td>${figure(sideTotal(1))}${figure(sideTotal(-1))}${figure(formatBalance(closingPaise))}</tr></tbody></table>
@@ -82,5 +83,5 @@ ${signaturePanel(company.name, [
   noteBlock('UPI', company.upiId),
   html`<p class="small">Dr is owed to us, and Cr is in your favour. Please tell us if your books differ.</p>`,
 ])}`;
-  return paper(`Statement ${party.name} ${to}`, ACCOUNT_STYLE, body);
+  return paper(`Statement ${party.name} ${to}`, PAGE_NUMBERS + ACCOUNT_STYLE, body);
 }

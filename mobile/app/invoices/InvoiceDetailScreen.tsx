@@ -1,5 +1,7 @@
 import { Building2 } from '@icons/Building2';
+import { FileX } from '@icons/FileX';
 import { IndianRupee } from '@icons/IndianRupee';
+import { Refusal } from '@lorrybook/domain/api/problem';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
@@ -16,7 +18,15 @@ import { UnissuedTotals } from '@/components/invoices/InvoiceReview';
 import { InvoiceSending } from '@/components/invoices/InvoiceSending';
 import { PaymentSheet } from '@/components/invoices/PaymentSheet';
 import { MoneyLine, Totals } from '@/components/invoices/Totals';
-import { Button, Group, LinkRow, Screen, toastDone, Unavailable } from '@/components/kit';
+import {
+  Button,
+  EmptyState,
+  Group,
+  LinkRow,
+  Screen,
+  toastDone,
+  Unavailable,
+} from '@/components/kit';
 import { creditedSubtotal, settlements } from '@/features/invoices/standing';
 import { useNav } from '@/navigation/useNav';
 
@@ -35,6 +45,18 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
   const query = useCall(invoiceCalls.read, { params: { id } });
   const [paying, setPaying] = useState(false);
   const invoice = query.data;
+  if (query.error instanceof Refusal && query.error.status === 404) {
+    return (
+      <Screen title="Invoice">
+        <EmptyState
+          icon={FileX}
+          title="Not found"
+          message="A draft disappears once it is discarded, or its consignments are invoiced elsewhere."
+          action={{ label: 'See invoices', onPress: () => nav.go('Invoices') }}
+        />
+      </Screen>
+    );
+  }
   if (!invoice) {
     return (
       <Screen title="Invoice">
@@ -43,8 +65,29 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
     );
   }
 
-  const { recipient, issuedAt, partyId } = invoice;
+  const { recipient, issuedAt, partyId, consignmentIds } = invoice;
   const isDraft = invoice.status === 'draft';
+  const nextStep = (): ReactNode => {
+    if (isDraft) return <DraftActions invoice={invoice} />;
+    if (invoice.status === 'void') {
+      return (
+        <Button
+          kind="secondary"
+          label="Invoice these again"
+          onPress={() => nav.go('InvoiceForm', { consignmentIds })}
+        />
+      );
+    }
+    return (
+      invoice.balancePaise > 0 && (
+        <Button
+          icon={IndianRupee}
+          label="Record Payment"
+          onPress={() => setPaying(true)}
+        />
+      )
+    );
+  };
   return (
     <Screen
       title={invoice.number ?? 'Draft invoice'}
@@ -52,19 +95,7 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
         .filter(Boolean)
         .join(' · ')}
       onRefresh={query.refetch}
-      footer={
-        isDraft ? (
-          <DraftActions invoice={invoice} />
-        ) : (
-          invoice.balancePaise > 0 && (
-            <Button
-              icon={IndianRupee}
-              label="Record Payment"
-              onPress={() => setPaying(true)}
-            />
-          )
-        )
-      }
+      footer={nextStep()}
     >
       <InvoiceHeadline invoice={invoice} />
       <InvoiceSending invoice={invoice} />

@@ -2,6 +2,7 @@ import { ListFilter } from '@icons/ListFilter';
 import { Plus } from '@icons/Plus';
 import { ReceiptIndianRupee } from '@icons/ReceiptIndianRupee';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
+import { isInForce } from '@lorrybook/domain/invoices/status';
 import { indianDay } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
@@ -22,7 +23,9 @@ import {
   Screen,
   SearchBox,
   Strong,
+  useAction,
 } from '@/components/kit';
+import { printInvoices } from '@/features/invoices/exports';
 import { periodLabel } from '@/features/invoices/periods';
 import { useSearch } from '@/hooks/useSearch';
 import { useNav } from '@/navigation/useNav';
@@ -46,8 +49,10 @@ export function InvoicesScreen(): ReactNode {
     { keepPrevious: true }
   );
 
-  const inForce = filterLabels(filters);
-  const isNarrowed = inForce.length > 0 || search.q !== undefined;
+  const print = useAction(() => printInvoices({ ...filters, q: search.q }));
+
+  const narrowedBy = filterLabels(filters);
+  const isNarrowed = narrowedBy.length > 0 || search.q !== undefined;
   const clear = (): void => {
     setFilters({});
     search.setText('');
@@ -61,7 +66,7 @@ export function InvoicesScreen(): ReactNode {
           <Pill
             icon={ListFilter}
             label="Filter"
-            count={inForce.length}
+            count={narrowedBy.length}
             onPress={() => setFiltering(true)}
           />
           <Pill
@@ -91,10 +96,19 @@ export function InvoicesScreen(): ReactNode {
           />
         )}
         header={
-          inForce.length > 0 ? (
-            <Row justifyContent="space-between" marginBottom={-12}>
-              <Strong>{inForce.join(' · ')}</Strong>
-              <Button kind="plain" size="small" label="Show all" onPress={clear} />
+          narrowedBy.length > 0 ? (
+            <Row marginBottom={-12} marginRight={-12}>
+              <Strong flex={1}>{narrowedBy.join(' · ')}</Strong>
+              {invoices.items.some(({ status }) => isInForce(status)) && (
+                <Button
+                  kind="plain"
+                  size="small"
+                  label="Print all"
+                  busy={print.busy}
+                  onPress={print.run}
+                />
+              )}
+              <Button kind="plain" size="small" label="Clear" onPress={clear} />
             </Row>
           ) : (
             !isNarrowed && <InvoicesOverview onFilter={setFilters} />

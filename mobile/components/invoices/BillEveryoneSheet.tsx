@@ -1,4 +1,4 @@
-import { CircleCheck } from '@icons/CircleCheck';
+import { Printer } from '@icons/Printer';
 import type {
   UnbilledFilter,
   UnbilledTotal,
@@ -14,9 +14,12 @@ import {
   Button,
   Caption,
   Card,
+  Column,
   ProgressBar,
   Sheet,
+  useAction,
 } from '@/components/kit';
+import { printInvoices } from '@/features/invoices/exports';
 import { useBillingRun } from '@/features/invoices/useBillingRun';
 import { messageOf } from '@/lib/errors';
 import { BigAmount } from './InvoiceHeadline';
@@ -38,6 +41,9 @@ export function BillEveryoneSheet({
   // The live total shrinks as the run goes on, and progress needs the one that it began with.
   const [atStart] = useState(total);
   const { billed, state, error, start, stop } = useBillingRun(filter);
+  const print = useAction(() =>
+    printInvoices({ from: serverToday(), to: serverToday() })
+  );
   const all = countOf(atStart.consignmentCount, 'consignment');
   const invoices = countOf(billed.invoiceCount, 'invoice');
   const isBusy = state === 'running' || state === 'stopping';
@@ -56,7 +62,7 @@ export function BillEveryoneSheet({
           <Body color="$inkSoft">
             Each payer gets an invoice dated {formatDay(serverToday())}, or one for each
             place of supply. An issued invoice cannot be changed, so add any detention or
-            deductions first.
+            deductions first. Drafts that you saved are left alone.
           </Body>
           <Button label="Issue invoices" onPress={start} />
         </>
@@ -93,7 +99,16 @@ export function BillEveryoneSheet({
           )}
           {state === 'stopped' && <Button label="Go on" onPress={start} />}
           {state === 'done' && (
-            <Button icon={CircleCheck} label="See invoices" onPress={onDone} />
+            <Column gap={8}>
+              <Button
+                kind="secondary"
+                icon={Printer}
+                label="Print today’s invoices"
+                busy={print.busy}
+                onPress={print.run}
+              />
+              <Button label="See invoices" onPress={onDone} />
+            </Column>
           )}
         </>
       )}

@@ -11,6 +11,7 @@ import { useMe } from '@/api/session';
 import {
   Banner,
   Body,
+  Button,
   Card,
   ChoiceField,
   FormSheet,
@@ -19,6 +20,7 @@ import {
   toastDone,
   useSchemaForm,
 } from '@/components/kit';
+import { useNav } from '@/navigation/useNav';
 
 const GST_BEGAN = 2017;
 const confirmationSchema = companySettingsSchema.pick({ forwardChargeSince: true });
@@ -33,6 +35,7 @@ export function financialYearOptions(): Option<number>[] {
 }
 
 function ConfirmationSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const nav = useNav();
   const thisYear = financialYear(serverToday());
   const form = useSchemaForm(confirmationSchema, { forwardChargeSince: thisYear });
   return (
@@ -41,14 +44,23 @@ function ConfirmationSheet({ onClose }: { onClose: () => void }): ReactNode {
       action="Confirm"
       form={form}
       onClose={onClose}
+      footer={
+        <Button
+          kind="plain"
+          label="My customers pay the GST"
+          onPress={() => {
+            onClose();
+            nav.go('TaxSettings');
+          }}
+        />
+      }
       onSave={async (body) => {
         await write(companyCalls.update, { body });
         toastDone('New invoices will carry the declaration');
       }}
     >
       <Body color="$inkSoft">
-        A transporter who charges GST has to declare this on each invoice. If your
-        customers pay the tax themselves, choose reverse charge in the tax settings.
+        A transporter who charges GST has to declare this on each invoice.
       </Body>
       <Card>
         <Body>

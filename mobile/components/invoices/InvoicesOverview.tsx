@@ -1,8 +1,10 @@
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { formatRupees } from '@lorrybook/domain/money';
+import { formatDay } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
+import { serverToday } from '@/api/clock';
 import { useCall } from '@/api/queries';
 import { PartySheet } from '@/components/bookings/PartyPicker';
 import { Button, Row, SummaryCards } from '@/components/kit';
@@ -42,15 +44,15 @@ export function InvoicesOverview({
             onPress: () => onFilter({ status: 'overdue' }),
           },
           {
-            label: 'Unbilled',
+            label: unbilled?.consignmentCount
+              ? `Unbilled · ${countOf(unbilled.consignmentCount, 'LR')}`
+              : 'Unbilled',
             value: figure(unbilled?.subtotalPaise),
-            detail: countOf(unbilled?.consignmentCount ?? 0, 'consignment'),
             onPress: () => nav.go('Unbilled'),
           },
           {
-            label: 'Collected',
+            label: `Collected in ${formatDay(serverToday(), 'MMM')}`,
             value: figure(summary?.collectedThisMonthPaise),
-            detail: 'this month',
             tone: summary?.collectedThisMonthPaise ? 'good' : undefined,
             onPress: () => nav.go('Reports'),
           },

@@ -26,7 +26,7 @@ export function StatementEntryCard({
       </Row>
       <Row justifyContent="space-between" alignItems="flex-start" gap={12}>
         <Caption>{[entry.number, entryDetail(entry)].filter(Boolean).join('\n')}</Caption>
-        <Caption flexShrink={0}>{formatBalance(entry.balancePaise)}</Caption>
+        <Caption flexShrink={0}>Bal. {formatBalance(entry.balancePaise)}</Caption>
       </Row>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { CalendarDays } from '@icons/CalendarDays';
+import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import type { UnbilledFilter } from '@lorrybook/domain/invoices/billing-calls';
 import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
@@ -21,10 +22,10 @@ const STATUS_OPTIONS: Option<UnbilledFilter['status']>[] = [
 ];
 
 export function describeUnbilled({ status, upTo }: UnbilledFilter): string {
-  const which = status
-    ? STATUS_OPTIONS.find(({ value }) => value === status)?.label
-    : 'Delivered or in transit';
-  return [which, upTo && `up to ${formatDay(upTo)}`].filter(Boolean).join(', ');
+  if (!status && !upTo) return 'Delivered or in transit';
+  return [status && STATUS_LABELS[status], upTo && `Up to ${formatDay(upTo)}`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 interface UnbilledFilterSheetProps {

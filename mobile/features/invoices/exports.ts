@@ -1,5 +1,6 @@
 import type { Company } from '@lorrybook/domain/company/settings';
 import { CSV_MIME_TYPE, type CsvColumn, csvFile } from '@lorrybook/domain/csv/write';
+import { invoiceStackPaper } from '@lorrybook/domain/documents/invoice';
 import type { Paper } from '@lorrybook/domain/documents/paper';
 import { entryDetail, statementPaper } from '@lorrybook/domain/documents/statement';
 import {
@@ -12,7 +13,8 @@ import { plainRupees } from '@lorrybook/domain/money';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { countOf } from '@lorrybook/domain/words';
 import { serverToday } from '@/api/clock';
-import { readWholeAgeing, readWholeStatement } from '@/api/invoices';
+import { readInvoicesToPrint, readWholeAgeing, readWholeStatement } from '@/api/invoices';
+import { printPaper } from '@/platform/print';
 import { shareFile } from '@/platform/share-file';
 import type { Period } from './periods';
 
@@ -92,4 +94,10 @@ export async function shareAgeingCsv(): Promise<void> {
     mimeType: CSV_MIME_TYPE,
     content: csvFile(AGEING_COLUMNS, await readWholeAgeing()),
   });
+}
+
+export async function printInvoices(
+  filter: Parameters<typeof readInvoicesToPrint>[0]
+): Promise<void> {
+  await printPaper(invoiceStackPaper(await readInvoicesToPrint(filter)));
 }

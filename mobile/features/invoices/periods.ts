@@ -31,6 +31,7 @@ export function usualPeriods(today: Day): (Period & { label: string })[] {
   const year = financialYear(today);
   return [
     { label: 'All time' },
+    { label: 'Today', from: today, to: today },
     { label: 'This month', ...monthPeriod(monthOf(today)) },
     { label: 'Last month', ...monthPeriod(addMonths(monthOf(today), -1)) },
     ...[year, year - 1].map((start) => ({

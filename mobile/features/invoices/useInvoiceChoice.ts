@@ -36,7 +36,8 @@ export interface InvoiceChoice {
 }
 
 export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
-  const { consignmentIds: openedIds = [], upTo, status } = start;
+  const { upTo, status } = start;
+  const [openedIds, setOpenedIds] = useState(start.consignmentIds ?? []);
   const [pickedPartyId, setPartyId] = useState(start.partyId);
   const [pickedIds, choose] = useState<string[] | null>(null);
   const [treatment, chooseTreatment] = useState<TaxTreatment>();
@@ -79,6 +80,8 @@ export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
       chosenIds.length > 0 && preview.data !== undefined && !preview.isPlaceholderData,
     choose,
     chooseParty: (id) => {
+      // The chosen consignments go along to the other party.
+      if (chosenIds.length > 0) setOpenedIds(chosenIds);
       setPartyId(id);
       choose(null);
     },

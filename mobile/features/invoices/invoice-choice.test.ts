@@ -1,0 +1,25 @@
+import { type Candidate, mostForOneInvoice } from './invoice-choice';
+
+const candidates = Array.from(
+  { length: 700 },
+  (_, index) =>
+    ({ id: String(index), placeOfSupply: index % 100 === 1 ? '24' : '27' }) as Candidate
+);
+
+test('an invoice takes the oldest 500 with the first one’s place of supply', () => {
+  const ids = mostForOneInvoice(candidates);
+  expect(ids).toHaveLength(500);
+  expect(ids.slice(0, 3)).toEqual(['0', '2', '3']);
+});
+
+test('or those with the place that is already chosen', () => {
+  expect(mostForOneInvoice(candidates, '24')).toEqual([
+    '1',
+    '101',
+    '201',
+    '301',
+    '401',
+    '501',
+    '601',
+  ]);
+});
