@@ -1,8 +1,13 @@
 import { groupDigits } from './money';
 
+/** `1,20,000`. */
+export function formatCount(count: number): string {
+  return groupDigits(String(count));
+}
+
 /** `1 package`, `1,200 packages`. */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${groupDigits(String(count))} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 /** `1,250.5 kg`. */

@@ -5,6 +5,7 @@ import { afterAll, afterEach, expect } from 'vitest';
 import type { ScratchServer } from '../../server/src/testing/scratch-server';
 import { testServer } from '../../server/src/testing/test-server';
 import { launchChromium } from './chromium';
+import { passWelcome } from './welcome';
 
 const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
@@ -57,12 +58,7 @@ export async function openStage(chromiumArgs?: string[]): Promise<Stage> {
     visit,
     async signIn(email, options) {
       const page = await visit('/app/', options);
-      await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-      await page.getByRole('button', { name: 'Send code' }).click();
-      const code = page.getByRole('textbox', { name: 'Code', exact: true });
-      await code.waitFor();
-      await code.fill(await server.codeFor(email));
-      await code.waitFor({ state: 'hidden' });
+      await passWelcome(page, server, email);
       return page;
     },
   };

@@ -1,8 +1,7 @@
 import { CircleCheck } from '@icons/CircleCheck';
 import { FileUp } from '@icons/FileUp';
-import { groupDigits } from '@lorrybook/domain/money';
 import type { ImportKind, ImportProgress } from '@lorrybook/domain/transfer/calls';
-import { countOf } from '@lorrybook/domain/words';
+import { countOf, formatCount } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import {
   Banner,
@@ -44,7 +43,7 @@ function Progress({
   }
   return (
     <Card gap={12}>
-      <Strong>{`${groupDigits(String(doneCount))} of ${countOfKind(kind, readyCount)}`}</Strong>
+      <Strong>{`${formatCount(doneCount)} of ${countOfKind(kind, readyCount)}`}</Strong>
       <ProgressBar label="Imported" share={doneCount / readyCount} />
       <Caption>
         Leaving this screen stops the import. Choosing the same file again adds the rest.

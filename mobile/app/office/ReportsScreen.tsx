@@ -21,13 +21,11 @@ import {
   type ReportFilter,
   ReportFilterSheet,
 } from '@/components/office/ReportFilterSheet';
-import { usualPeriods } from '@/features/office/report-periods';
+import { last30Days } from '@/features/office/report-periods';
 import { shareCsv } from '@/features/office/share-csv';
 
 export function ReportsScreen(): ReactNode {
-  const [filter, setFilter] = useState<ReportFilter>(
-    () => usualPeriods(serverToday())['30 days']
-  );
+  const [filter, setFilter] = useState<ReportFilter>(() => last30Days(serverToday()));
   const [filtering, setFiltering] = useState(false);
   const { from, to, branch } = filter;
   const report = useCall(reportCalls.read, { query: { from, to, branchId: branch?.id } });

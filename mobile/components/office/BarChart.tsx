@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, Pressable } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Caption, Column, Row, Strong, usePalette } from '@/components/kit';
 import type { Bar } from '@/features/office/report-bars';
@@ -24,8 +24,6 @@ export function BarChart({ label, bars, format }: BarChartProps): ReactNode {
   const shown = chosen ?? bars.findLast(({ value }) => value === most);
   const step = width / bars.length;
   const barWidth = Math.min(step * 0.7, WIDEST_BAR);
-  const choose = ({ nativeEvent }: GestureResponderEvent): void =>
-    setTapped(bars[Math.floor(nativeEvent.locationX / step)]?.label);
 
   return (
     <Column gap={8}>
@@ -38,15 +36,13 @@ export function BarChart({ label, bars, format }: BarChartProps): ReactNode {
             (most > 0 ? `The highest, ${shown?.label}` : 'In this period')}
         </Caption>
       </Column>
-      <Pressable
-        role="img"
+      <Column
+        role="group"
         aria-label={label}
-        focusable={false}
-        onPressIn={choose}
+        position="relative"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={{ height: HEIGHT }}
       >
-        <Svg width="100%" height={HEIGHT} pointerEvents="none">
+        <Svg width="100%" height={HEIGHT} aria-hidden>
           {[0.5, HEIGHT / 2, HEIGHT - 0.5].map((y) => (
             <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.line} />
           ))}
@@ -67,7 +63,20 @@ export function BarChart({ label, bars, format }: BarChartProps): ReactNode {
             );
           })}
         </Svg>
-      </Pressable>
+        <View style={[StyleSheet.absoluteFill, { flexDirection: 'row' }]}>
+          {bars.map((bar) => (
+            <Pressable
+              key={bar.label}
+              role="button"
+              aria-label={`${bar.label}: ${format(bar.value)}`}
+              tabIndex={bar.value > 0 ? 0 : -1}
+              onPress={() => setTapped(bar.label)}
+              onHoverIn={() => setTapped(bar.label)}
+              style={{ flex: 1 }}
+            />
+          ))}
+        </View>
+      </Column>
       <Row justifyContent={bars.length > 1 ? 'space-between' : 'center'}>
         <Caption>{bars[0]?.label}</Caption>
         {bars.length > 1 && <Caption>{bars.at(-1)?.label}</Caption>}

@@ -1,12 +1,12 @@
-import { formatRupees, groupDigits } from '@lorrybook/domain/money';
+import { formatRupees } from '@lorrybook/domain/money';
 import type { ImportPreview } from '@lorrybook/domain/transfer/calls';
+import { formatCount } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { Banner, Group, type Summary, SummaryCards, ValueRow } from '@/components/kit';
 import { countOfKind } from '@/features/office/import-words';
 import { ImportFaults } from './ImportFaults';
 
 const rupees = (paise: number): string => formatRupees(paise, { short: true });
-const digits = (count: number): string => groupDigits(String(count));
 
 function summaries(preview: ImportPreview): Summary[] {
   const { kind, readyCount, newPartyCount, faultyCount } = preview;
@@ -14,20 +14,20 @@ function summaries(preview: ImportPreview): Summary[] {
   return [
     {
       label: 'Ready to add',
-      value: digits(readyCount),
+      value: formatCount(readyCount),
       tone: readyCount > 0 ? 'good' : undefined,
       detail: addsParties ? `And ${countOfKind('parties', newPartyCount)}` : undefined,
     },
     {
-      label: kind === 'parties' ? 'Their opening balances' : 'Their charges',
-      value: rupees(preview.totalPaise),
-    },
-    { label: 'Already here', value: digits(preview.knownCount) },
-    {
       label: 'To fix',
-      value: digits(faultyCount),
+      value: formatCount(faultyCount),
       tone: faultyCount > 0 ? 'fault' : undefined,
     },
+    {
+      label: kind === 'parties' ? 'Balances to add' : 'Charges to add',
+      value: rupees(preview.totalPaise),
+    },
+    { label: 'Already here', value: formatCount(preview.knownCount) },
   ];
 }
 

@@ -4,9 +4,9 @@ import {
   STATUS_LABELS,
   STATUSES,
 } from '@lorrybook/domain/bookings/status';
-import { formatRupees, groupDigits } from '@lorrybook/domain/money';
+import { formatRupees } from '@lorrybook/domain/money';
 import type { Report } from '@lorrybook/domain/reports/calls';
-import { countOf } from '@lorrybook/domain/words';
+import { countOf, formatCount } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { STATUS_TONES } from '@/components/bookings/StatusBadge';
 import {
@@ -32,21 +32,20 @@ const MEASURE_LABELS: Record<Measure, string> = {
 };
 
 const rupees = (paise: number): string => formatRupees(paise, { short: true });
-const digits = (count: number): string => groupDigits(String(count));
 
 function summaries(report: Report): Summary[] {
   const { onTimePct, onTimeCount, deliveryCount, creditedPaise, tdsPaise } = report;
   return [
     {
       label: 'Bookings',
-      value: digits(report.bookingCount),
-      detail: `${digits(report.byStatus.cancelled)} cancelled`,
+      value: formatCount(report.bookingCount),
+      detail: `${formatCount(report.byStatus.cancelled)} cancelled`,
     },
     {
       label: 'On time',
       value: onTimePct === null ? '–' : `${onTimePct}%`,
       detail: deliveryCount
-        ? `${digits(onTimeCount)} of ${countOf(deliveryCount, 'delivery', 'deliveries')}`
+        ? `${formatCount(onTimeCount)} of ${countOf(deliveryCount, 'delivery', 'deliveries')}`
         : 'No deliveries',
     },
     {
@@ -83,7 +82,7 @@ function StatusCounts({ report }: { report: Report }): ReactNode {
           <Column key={label} gap={6}>
             <Row justifyContent="space-between" gap={12}>
               <Body>{label}</Body>
-              <Strong>{digits(count)}</Strong>
+              <Strong>{formatCount(count)}</Strong>
             </Row>
             <ProgressBar label={label} share={count / report.bookingCount} tone={tone} />
           </Column>

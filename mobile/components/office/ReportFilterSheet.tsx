@@ -13,7 +13,7 @@ import {
   useSchemaForm,
   useSubmit,
 } from '@/components/kit';
-import { type Period, usualPeriods } from '@/features/office/report-periods';
+import { type Period, reportPeriods } from '@/features/office/report-periods';
 
 export interface ReportFilter extends Period {
   branch?: BranchName;
@@ -38,10 +38,7 @@ export function ReportFilterSheet({
     onClose();
   });
   const { from, to } = form.watch();
-  const options = Object.entries(usualPeriods(serverToday())).map(([label, value]) => ({
-    label,
-    value,
-  }));
+  const options = reportPeriods(serverToday());
   return (
     <Sheet title="Dates and branch" onClose={onClose}>
       <Chips

@@ -1,6 +1,7 @@
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import type { Report } from '@lorrybook/domain/reports/calls';
 import { addDays, type Day, daysBetween, formatDay } from '@lorrybook/domain/time';
+import { monthOf } from '@/features/invoices/periods';
 
 export type Measure = 'bookingCount' | 'invoicedPaise' | 'collectedPaise';
 
@@ -19,7 +20,7 @@ export function barUnit({ from, to }: Pick<Report, 'from' | 'to'>): 'day' | 'mon
 /** One bar for every day or month of the report, empty ones too. */
 export function reportBars(report: Report, measure: Measure): Bar[] {
   const byDay = barUnit(report) === 'day';
-  const startOf = (day: Day): Day => (byDay ? day : `${day.slice(0, 7)}-01`);
+  const startOf = (day: Day): Day => (byDay ? day : `${monthOf(day)}-01`);
   const daysOf = groupBy(report.days, ({ day }) => startOf(day));
   const bars: Bar[] = [];
   let start = startOf(report.from);

@@ -1,18 +1,19 @@
-import { addDays, type Day, financialYear } from '@lorrybook/domain/time';
+import { addDays, type Day } from '@lorrybook/domain/time';
+import { usualPeriods } from '@/features/invoices/periods';
 
 export interface Period {
   from: Day;
   to: Day;
 }
 
-const startOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
+export function last30Days(today: Day): Period {
+  return { from: addDays(today, -29), to: today };
+}
 
-export function usualPeriods(today: Day): Record<string, Period> & { '30 days': Period } {
-  const lastMonthEnd = addDays(startOfMonth(today), -1);
-  return {
-    '30 days': { from: addDays(today, -29), to: today },
-    'This month': { from: startOfMonth(today), to: today },
-    'Last month': { from: startOfMonth(lastMonthEnd), to: lastMonthEnd },
-    'Financial year': { from: `${financialYear(today)}-04-01`, to: today },
-  };
+/** None runs past today, so that a chart has no empty future. */
+export function reportPeriods(today: Day): { label: string; value: Period }[] {
+  const bounded = usualPeriods(today).flatMap(({ label, from, to }) =>
+    from && to ? { label, value: { from, to: to < today ? to : today } } : []
+  );
+  return [{ label: '30 days', value: last30Days(today) }, ...bounded];
 }

@@ -7,13 +7,15 @@ export interface Deliveries {
   parties: number;
   /** Decides the amounts. */
   seed?: number;
+  /** Spreads the bookings evenly over this many days, up to today. */
+  days?: number;
 }
 
 /** Writes delivered, unbilled parcels straight to the tables, shared evenly among new parties. */
 export async function seedDeliveries(
   db: Db,
   { company, branch, consignee, admin }: Firm,
-  { consignments, parties, seed = 1 }: Deliveries
+  { consignments, parties, seed = 1, days = 0 }: Deliveries
 ): Promise<void> {
   const partyId = sql`md5(${company.id}::text || n % ${parties}::int)::uuid`;
   // A third are registered in the company's state, a third in another, and a third nowhere.
@@ -36,10 +38,11 @@ export async function seedDeliveries(
         created_at, updated_at)
       select ${company.id}, gen_random_uuid(), ${branch.code}::text || '-26-' || to_char(n, 'FM9000000'),
         n, 'parcel', 'delivered', ${partyId}, ${consignee.id}, ${partyId}, 'to_be_billed',
-        ${branch.id}, ${branch.stateCode}, 'Mumbai', current_date, current_date, 3, 30, 0,
-        10000 + abs(hashint4(n + ${seed}::int) % 2000000), 5000, 0, '', '{}', now(),
-        ${admin.member.id}, now(), now()
-      from series, generate_series(last_sequence - ${consignments}::int + 1, last_sequence) as n
+        ${branch.id}, ${branch.stateCode}, 'Mumbai', booked::date, booked::date, 3, 30, 0,
+        10000 + abs(hashint4(n + ${seed}::int) % 2000000), 5000, 0, '', '{}', booked,
+        ${admin.member.id}, booked, booked
+      from series, generate_series(last_sequence - ${consignments}::int + 1, last_sequence) as n,
+        lateral (select now() - (last_sequence - n) * ${days / consignments}::float * interval '1 day' as booked) as spread
       returning id
     )
     insert into package_lines (company_id, id, consignment_id, position, count, description,

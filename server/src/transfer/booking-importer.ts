@@ -81,7 +81,7 @@ function makeReady(
     {
       row: row.number,
       title: `${named.consignor.name} → ${named.consignee.name}`,
-      detail: `${formatDay(booking.pickupDate)} · ${from} to ${booking.destCity} · ${load}`,
+      detail: `${formatDay(booking.pickupDate)} · ${from} to ${booking.destCity}\n${load}`,
       amountPaise: chargesTotal(booking),
       entry: { booking, parties: added },
     },
