@@ -31,7 +31,7 @@ export function BoardCard({ trip, onPress }: BoardCardProps): ReactNode {
     ? lastSeenLabel(position.at, now)
     : trip.concern === 'silent' &&
       `No word in ${formatSpan(now - Date.parse(trip.startedAt))}`;
-  const stop = position && stopLabel(position);
+  const stop = position && !silence && stopLabel(position);
   const daysLate = expectedDate ? daysBetween(expectedDate, indianDay(now)) : 0;
   const bound = destCities.length > 0 ? `To ${nameTowns(destCities)}` : 'Nothing aboard';
   return (

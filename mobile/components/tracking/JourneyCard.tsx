@@ -43,7 +43,7 @@ export function JourneyCard({
   }
   const { lat, lng, city, at } = location;
   const silence = isUnderWay && lastSeenLabel(at, now);
-  const stop = isUnderWay && stopLabel(location);
+  const warning = silence || (isUnderWay && stopLabel(location));
   const source = lat === null || lng === null ? 'No GPS' : formatPoint({ lat, lng });
   return (
     <Card gap={12}>
@@ -56,10 +56,9 @@ export function JourneyCard({
           <Caption userSelect="text">{`${formatRecent(at, now)} · ${source}`}</Caption>
         </Column>
       </Row>
-      {silence || stop ? (
-        <Row gap={8} flexWrap="wrap">
-          {silence ? <Badge tone="waiting" label={silence} /> : null}
-          {stop ? <Badge tone="waiting" label={stop} /> : null}
+      {warning ? (
+        <Row>
+          <Badge tone="waiting" label={warning} />
         </Row>
       ) : null}
       {progress && <ProgressLine progress={progress} />}

@@ -132,6 +132,7 @@ export const OTHER_NAMES: Record<string, string[]> = {
   Kolkata: ['Calcutta'],
   Kollam: ['Quilon'],
   Kozhikode: ['Calicut'],
+  Lonavla: ['Lonavala'],
   Mangaluru: ['Mangalore'],
   Mumbai: ['Bombay'],
   Mysuru: ['Mysore'],
