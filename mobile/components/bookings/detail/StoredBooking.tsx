@@ -87,9 +87,9 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
           onPress={share.run}
         />
       </LabelCard>
+      <BookingTracking booking={booking} />
       <BookingTripActions booking={booking} />
       <BookingPartner booking={booking} />
-      <BookingTracking booking={booking} />
       {billingIsNext && money}
       <BookingParties booking={booking} />
       <Timeline events={booking.events} />
