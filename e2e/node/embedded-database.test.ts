@@ -1,11 +1,11 @@
 import fs from 'node:fs';
-import { syncBuiltinESMExports } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test, vi } from 'vitest';
 import { selectRows } from '../../server/src/db/database';
 import { openEmbedded } from '../../server/src/db/embedded';
+import { databaseRefusal } from '../../server/src/db/faults';
 import { currentFormat } from '../../server/src/db/migrate';
 import { tidyEmbedded } from '../../server/src/db/tidy';
 
@@ -19,12 +19,27 @@ afterAll(async () => {
 
 test('a commit reaches the disk before it returns, and a read does not wait for it', async () => {
   const fsync = vi.spyOn(fs, 'fsyncSync');
-  syncBuiltinESMExports();
   await db.execute(sql`select 1`);
   expect(fsync).not.toHaveBeenCalled();
   await db.execute(sql`insert into users (email) values ('a@example.com')`);
   expect(fsync).toHaveBeenCalled();
   fsync.mockRestore();
+});
+
+test('after a disk fault the database starts again, with all that it had committed', async () => {
+  await db.execute(sql`insert into users (email) values ('kept@example.com')`);
+  const fsync = vi.spyOn(fs, 'fsyncSync').mockImplementationOnce(() => {
+    throw Object.assign(new Error('I/O error'), { code: 'EIO' });
+  });
+  const fault = await db
+    .execute(sql`insert into users (email) values ('b@example.com')`)
+    .catch(databaseRefusal);
+  fsync.mockRestore();
+  expect(fault).toMatchObject({ status: 503, code: 'database_unavailable' });
+  await db.execute(sql`insert into users (email) values ('c@example.com')`);
+  expect(await selectRows(db, sql`select email from users`)).toContainEqual({
+    email: 'kept@example.com',
+  });
 });
 
 test('a folder that is in use cannot be opened again', async () => {

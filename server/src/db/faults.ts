@@ -4,6 +4,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 interface DriverError extends Error {
   code?: string;
   constraint?: string;
+  severity?: string;
 }
 
 /** The driver's own error. Drizzle's wrapper around it quotes the query's values. */
