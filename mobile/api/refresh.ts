@@ -34,6 +34,7 @@ const SHOWN_IN_ME: ChangeTopic[] = ['company', 'member', 'branch'];
 
 let gathered: Change[] = [];
 let refreshing = false;
+let holds = 0;
 let quietTimer: ReturnType<typeof setTimeout> | undefined;
 
 function shows(query: Query, { topic, id }: Change): boolean {
@@ -68,7 +69,7 @@ export function refreshOnceQuiet(quietMs: number): void {
 
 async function refreshGathered(): Promise<void> {
   refreshing = true;
-  while (gathered.length > 0) {
+  while (gathered.length > 0 && holds === 0) {
     const changes = gathered;
     gathered = [];
     await Promise.allSettled([
@@ -84,4 +85,15 @@ async function refreshGathered(): Promise<void> {
 export function applyChanges(changes: Change[]): void {
   gathered.push(...changes);
   if (!refreshing) void refreshGathered();
+}
+
+/** For bulk work of our own, whose echo would redraw the lists behind this screen every second. */
+export async function holdingChanges(work: () => Promise<void>): Promise<void> {
+  holds += 1;
+  try {
+    await work();
+  } finally {
+    holds -= 1;
+    applyChanges([]);
+  }
 }

@@ -8,7 +8,7 @@ import {
 } from '@lorrybook/domain/transfer/calls';
 import { useEffect, useRef, useState } from 'react';
 import { send } from '@/api/client';
-import { refreshEverything } from '@/api/refresh';
+import { holdingChanges, refreshEverything } from '@/api/refresh';
 import { messageOf } from '@/lib/errors';
 import { pickDocument } from '@/platform/pick-document';
 
@@ -72,10 +72,12 @@ export function useImport(kind: ImportKind): Importing {
     wanted.current = true;
     update({ progress, busy: 'importing', failure: undefined });
     try {
-      while (wanted.current && progress.doneCount < readyCount) {
-        progress = await send(transferCalls.advance, { params: { id } });
-        update({ progress });
-      }
+      await holdingChanges(async () => {
+        while (wanted.current && progress.doneCount < readyCount) {
+          progress = await send(transferCalls.advance, { params: { id } });
+          update({ progress });
+        }
+      });
     } catch (error) {
       // After a refusal the preview is of no more use. Any other failure can be resumed.
       const dropped = error instanceof Refusal && {

@@ -1,3 +1,5 @@
+import type { Flag, Status } from '@lorrybook/domain/bookings/status';
+import type { Member } from '@lorrybook/domain/company/members';
 import type { Figures, Report, ReportQuery } from '@lorrybook/domain/reports/calls';
 import { addFigures, onTimePct } from '@lorrybook/domain/reports/figures';
 import type { Day } from '@lorrybook/domain/time';
@@ -5,15 +7,50 @@ import { and, between, count, eq, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { readBranch } from '../company/branches';
 import { consignments } from '../db/schema/bookings';
-import type { Work } from '../db/work';
+import { asMember, type Work } from '../db/work';
 import { moneyByDay } from '../invoices/revenue';
+import type { Services } from '../services';
 
-export async function readReport(work: Work, query: ReportQuery): Promise<Report> {
-  const { from, to, branchId } = query;
-  if (branchId) await readBranch(work, branchId);
-  const { bookedOn, deliveredOn, onTime, status, flag, originBranchId } = consignments;
-  const within = (day: PgColumn): SQL | undefined =>
-    and(between(day, from, to), branchId ? eq(originBranchId, branchId) : undefined);
+const { bookedOn, deliveredOn, onTime, status, flag, originBranchId } = consignments;
+
+function within(day: PgColumn, { from, to, branchId }: ReportQuery): SQL | undefined {
+  return and(between(day, from, to), branchId ? eq(originBranchId, branchId) : undefined);
+}
+
+async function countBookings(
+  work: Work,
+  query: ReportQuery
+): Promise<{ day: Day; status: Status; flag: Flag | null; count: number }[]> {
+  if (query.branchId) await readBranch(work, query.branchId);
+  return work.tx
+    .select({ day: bookedOn, status, flag, count: count() })
+    .from(consignments)
+    .where(within(bookedOn, query))
+    .groupBy(bookedOn, status, flag);
+}
+
+function countDeliveries(
+  { tx }: Work,
+  query: ReportQuery
+): Promise<{ day: Day | null; onTime: boolean | null; count: number }[]> {
+  return tx
+    .select({ day: deliveredOn, onTime, count: count() })
+    .from(consignments)
+    .where(within(deliveredOn, query))
+    .groupBy(deliveredOn, onTime);
+}
+
+export async function readReport(
+  services: Services,
+  member: Member,
+  query: ReportQuery
+): Promise<Report> {
+  // No figure depends on another, so each has a connection of its own.
+  const [bookings, deliveries, money] = await Promise.all([
+    asMember(services, member, (work) => countBookings(work, query)),
+    asMember(services, member, (work) => countDeliveries(work, query)),
+    asMember(services, member, (work) => moneyByDay(work, query)),
+  ]);
 
   const byDay = new Map<Day, Figures>();
   const figuresOf = (day: Day): Figures => {
@@ -21,35 +58,26 @@ export async function readReport(work: Work, query: ReportQuery): Promise<Report
     byDay.set(day, figures);
     return figures;
   };
-
-  const bookings = await work.tx
-    .select({ day: bookedOn, status, flag, count: count() })
-    .from(consignments)
-    .where(within(bookedOn))
-    .groupBy(bookedOn, status, flag);
   for (const group of bookings) {
     const figures = figuresOf(group.day);
     figures.bookingCount += group.count;
     if (group.flag) figures.flagged[group.flag] += group.count;
     else figures.byStatus[group.status] += group.count;
   }
-
-  const deliveries = await work.tx
-    .select({ day: deliveredOn, onTime, count: count() })
-    .from(consignments)
-    .where(within(deliveredOn))
-    .groupBy(deliveredOn, onTime);
   for (const group of deliveries) {
     const figures = figuresOf(group.day as Day);
     figures.deliveryCount += group.count;
     if (group.onTime) figures.onTimeCount += group.count;
   }
-
-  for (const { day, ...money } of await moneyByDay(work, query)) {
-    Object.assign(figuresOf(day), money);
-  }
+  for (const { day, ...amounts } of money) Object.assign(figuresOf(day), amounts);
 
   const days = [...byDay.keys()].sort().map((day) => ({ day, ...figuresOf(day) }));
   const totals = addFigures(days);
-  return { from, to, ...totals, onTimePct: onTimePct(totals), days };
+  return {
+    from: query.from,
+    to: query.to,
+    ...totals,
+    onTimePct: onTimePct(totals),
+    days,
+  };
 }

@@ -3,5 +3,7 @@ import type { Router } from '../http/router';
 import { readReport } from './report';
 
 export function reportRoutes(router: Router): void {
-  router.scoped(reportCalls.read, (work, { query }) => readReport(work, query));
+  router.direct(reportCalls.read, ({ query }, { caller }) =>
+    readReport(router.services, caller.member, query)
+  );
 }
