@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { amountsShape } from './record';
 
 export const MONTH_FILES = [
   'b2b',
@@ -43,13 +44,7 @@ const monthSummarySchema = z.object({
   voidCount: z.int(),
   creditNoteCount: z.int(),
   /** These are net of credit notes, and leave out void invoices. */
-  subtotalPaise: z.int(),
-  cgstPaise: z.int(),
-  sgstPaise: z.int(),
-  igstPaise: z.int(),
-  roundOffPaise: z.int(),
-  taxPaise: z.int(),
-  totalPaise: z.int(),
+  ...amountsShape,
   files: z.array(z.object({ file: z.enum(MONTH_FILES), rowCount: z.int() })),
   /** What the accountant should look at before filing. */
   warnings: z.array(z.string()),

@@ -22,7 +22,7 @@ const basisShape = {
   taxKind: z.enum(TAX_KINDS),
 };
 
-const amountsShape = {
+export const amountsShape = {
   subtotalPaise: z.int(),
   cgstPaise: z.int(),
   sgstPaise: z.int(),

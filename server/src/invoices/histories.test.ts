@@ -24,6 +24,7 @@ const step = fc.record({
     'deliver',
     'invoice',
     'invoice',
+    'adjust',
     'pay',
     'wait'
   ),
@@ -202,8 +203,14 @@ test(
           server.setClock('2027-02-20T06:00:00Z');
           const books = await Books.open(server);
           const gstins = [null, '27PNEZ09009J1DM', '29ZZZCK3003C1ZE'];
+          // Billing goes in the order of these ids, so a seed repeats only if they do.
           const parties = await Promise.all(
-            gstins.map((gstin) => books.firm.addParty({ gstin }))
+            gstins.map((gstin, index) =>
+              books.firm.addParty({
+                id: `00000000-0000-4000-8000-00000000000${index + 1}`,
+                gstin,
+              })
+            )
           );
           const history: History = {
             server,

@@ -73,8 +73,14 @@ export const ACTIONS = {
     });
     return history.consignments.set(id, { partyId, paise });
   },
-  async adjust({ books, consignments }, { pick, other, paise }) {
-    const goods = chooseId(consignments.keys(), pick);
+  async adjust({ books, consignments, invoices }, { pick, other, paise }) {
+    const issued = invoices.flatMap((each) =>
+      isInForce(each.status) ? each.consignmentIds : []
+    );
+    const open = [...consignments.keys()].filter(
+      (id) => other % 7 === 0 || !issued.includes(id)
+    );
+    const goods = chooseId(open, pick);
     const kind = other % 2 ? 'charge' : 'deduction';
     const request = on(goods, {
       kind,
