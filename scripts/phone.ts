@@ -21,7 +21,7 @@ const settings = await explainingFaults(() => ({
   ...readSettings({ PORT: process.env.PORT, DATA_DIR: join(ROOT, '.data-trial') }),
   HOST: localAddress(),
 }));
-await buildWebApp();
+buildWebApp();
 const { url } = await serveUntilStopped(settings);
 console.log(`
 This is a trial, with its own data in .data-trial. Sign-in codes appear here.

@@ -3,5 +3,5 @@ import { readSettings } from '../server/src/settings';
 import { buildWebApp } from './web-app';
 
 const settings = await explainingFaults(() => readSettings(process.env));
-await buildWebApp();
+buildWebApp();
 await serveUntilStopped(settings);

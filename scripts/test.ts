@@ -25,7 +25,7 @@ const projects = [
   'embedded',
   ...optional.filter(({ found }) => found).map(({ project }) => project),
 ];
-if (projects.includes('browser')) await buildWebApp();
+if (projects.includes('browser')) buildWebApp();
 run('npm test --workspace mobile');
 run(`npx vitest run ${projects.map((project) => `--project ${project}`).join(' ')}`);
 for (const line of missing) console.log(line);

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { ROOT, run } from './run';
 
@@ -42,6 +43,19 @@ function buildServiceWorker(): void {
   });
 }
 
+/** Compresses once here, so that the server only has to pick the file that a browser accepts. */
+function compressFiles(): void {
+  const params = {
+    [constants.BROTLI_PARAM_QUALITY]: 9,
+    [constants.BROTLI_PARAM_LGWIN]: 24,
+  };
+  for (const file of filesIn(WEB_APP, /^\.|\.(png|woff2)$/)) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+  }
+}
+
 /** Exports the app for the web, unless the last export came from the same sources. */
 export function buildWebApp(): void {
   const sources = sourcesHash();
@@ -53,5 +67,6 @@ export function buildWebApp(): void {
     NODE_ENV: 'production',
   });
   buildServiceWorker();
+  compressFiles();
   writeFileSync(STAMP, sources);
 }

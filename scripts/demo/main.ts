@@ -19,7 +19,7 @@ const settings = await explainingFaults(() => {
   return readSettings({ PORT: process.env.PORT ?? '4001', DATA_DIR });
 });
 rmSync(DATA_DIR, { recursive: true });
-await buildWebApp();
+buildWebApp();
 
 const mailbox = new Mailbox();
 let isFilled = false;

@@ -20,3 +20,9 @@ export function isAddressList(list: string): boolean {
     .split(/\s*,\s*/)
     .every((each) => ipaddr.isValid(each) || ipaddr.isValidCIDR(each));
 }
+
+/** Whom a rate limit counts an address against. One IPv6 subscriber holds a whole /64. */
+export function subscriberOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
+}

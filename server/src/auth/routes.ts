@@ -4,6 +4,7 @@ import { HOUR_MS } from '@lorrybook/domain/time';
 import { updateMember } from '../company/members';
 import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
+import { subscriberOf } from '../network';
 import { forgetDevice } from '../notifications/devices';
 import { dropLapsedAllowances } from './allowances';
 import { dropExpiredCodes, redeemCode, sendCode } from './codes';
@@ -22,7 +23,7 @@ export function authRoutes(router: Router): void {
   const { db } = services.database;
 
   router.direct(authCalls.start, async ({ body }, { request }) => {
-    await sendCode(services, body.email, request.ip);
+    await sendCode(services, body.email, subscriberOf(request.ip));
     return { sentTo: services.mailer.destination };
   });
   router.direct(authCalls.verify, async ({ body }) => {

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@lorrybook/domain/time';
-import ipaddr from 'ipaddr.js';
 import { type Allowance, spendAllowance } from '../../auth/allowances';
+import { subscriberOf } from '../../network';
 import type { Services } from '../../services';
 
 const message =
@@ -12,12 +12,6 @@ const ALLOWANCES: Allowance[] = [
 /** People mostly type numbers that exist. Someone who is guessing mostly does not. */
 const EXTRA_FOR_A_MISS = 5;
 const REMEMBERED = 20_000;
-
-/** One IPv6 subscriber holds a whole /64. */
-function subscriberOf(address: string): string {
-  if (!ipaddr.isValid(address)) return address;
-  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
-}
 
 type Limited = <T>(
   address: string,
