@@ -13,8 +13,10 @@ import { type Html, html } from './html';
 import { type Paper, paper } from './paper';
 
 const STYLE = `${ACCOUNT_STYLE}
-.stop{break-after:avoid}
-.stop th{font-size:9.5pt;padding-top:5pt}
+.stop{break-after:avoid;font-weight:700}
+.stop>*{vertical-align:baseline}
+.stop th{font-size:9.5pt}
+.words{min-width:64pt}
 .tick{width:42pt}
 .sign{padding-top:40pt}`;
 
@@ -61,7 +63,7 @@ export function manifestPaper(company: Company, trip: TripDetail): Paper {
 <div><h2>Route</h2><p class="name">${describeJourney(trip)}</p>
 <p>${trip.startedAt && `Left ${formatInstant(trip.startedAt)}`}</p></div>
 </section>
-<table class="ruled"><thead><tr><th>LR No.</th><th>Consignor</th><th>Consignee</th><th>Goods</th>
+<table class="ruled"><thead><tr><th>LR No.</th><th class="words">Consignor</th><th class="words">Consignee</th><th class="words">Goods</th>
 <th class="figure">Packages</th><th class="figure">Weight</th><th class="figure">To collect</th><th>Checked</th></tr></thead>
 <tbody>${stopsOf(load).map(stopRows)}
 <tr class="sum"><td colspan="4">Total · ${countOf(load.length, 'consignment')}</td>${figures(load)}<td></td></tr></tbody></table>

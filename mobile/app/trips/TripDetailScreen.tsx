@@ -17,8 +17,8 @@ import { useJobs } from '@/outbox/jobs';
 
 /** Stop by stop, with those that are done moved below, and then what came off undelivered. */
 function rowsOf(trip: TripDetail): { heading: string; leg: Leg }[] {
-  const stops = stopsOf(trip.consignments).map(({ city, consignments }, index) => ({
-    heading: `Stop ${index + 1} · ${city} · ${countOf(consignments.length, 'consignment')}`,
+  const stops = stopsOf(trip.consignments).map(({ city, consignments }) => ({
+    heading: `${city} · ${countOf(consignments.length, 'consignment')}`,
     legs: consignments,
     isDone: consignments.every(({ outcome }) => outcome !== null),
   }));

@@ -13,6 +13,7 @@ import {
   Sheet,
   useAction,
 } from '@/components/kit';
+import { useLasting } from '@/features/sync/useLasting';
 
 const ON_PHONE = Platform.OS !== 'web';
 
@@ -30,7 +31,10 @@ export function CameraSheet({
 }: CameraSheetProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const [permission, ask] = useCameraPermissions({ request: true });
-  const [state, setState] = useState<'starting' | 'ready' | 'broken'>('starting');
+  const [started, setStarted] = useState(false);
+  const [broken, setBroken] = useState(false);
+  // A browser reports the camera as ready before it has a picture, and the first frames are black.
+  const isReady = useLasting(started, ON_PHONE ? 0 : 1_000);
   const [torch, setTorch] = useState(false);
   const { height } = useWindowDimensions();
   const shutter = useAction(async () => {
@@ -48,7 +52,7 @@ export function CameraSheet({
     ON_PHONE && !permission?.canAskAgain ? Linking.openSettings() : ask();
   return (
     <Sheet title="Photo" onClose={onClose}>
-      {refused || state === 'broken' ? (
+      {refused || broken ? (
         <EmptyState
           icon={CameraOff}
           title={refused ? 'The camera is not allowed' : 'The camera did not start'}
@@ -69,8 +73,8 @@ export function CameraSheet({
                 style={{ flex: 1 }}
                 facing="back"
                 enableTorch={torch}
-                onCameraReady={() => setState('ready')}
-                onMountError={() => setState('broken')}
+                onCameraReady={() => setStarted(true)}
+                onMountError={() => setBroken(true)}
               />
             )}
           </Column>
@@ -80,7 +84,7 @@ export function CameraSheet({
               size="large"
               icon={Camera}
               label="Capture"
-              disabled={state !== 'ready'}
+              disabled={!isReady}
               busy={shutter.busy}
               onPress={shutter.run}
             />

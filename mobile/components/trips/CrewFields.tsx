@@ -30,6 +30,7 @@ export function CrewFields({
   const [driver, setDriver] = useState(first.driver);
   const { field, fieldState } = useController({ control, name: 'driverMemberId' });
   const hired = typeof useWatch({ control, name: 'hiredDriverName' }) === 'string';
+  const hasCapacity = useWatch({ control, name: 'capacityKg' }) !== null;
 
   const choose = (chosen: Named | undefined): void => {
     setDriver(chosen);
@@ -52,7 +53,7 @@ export function CrewFields({
         disabled={hasLeft}
         hint={hasLeft ? 'To change vehicle, move the goods to another trip.' : undefined}
       />
-      {!isFullLoad && (
+      {(!isFullLoad || hasCapacity) && (
         <NumberField
           control={control}
           name="capacityKg"

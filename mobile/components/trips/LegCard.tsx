@@ -16,8 +16,10 @@ import {
   Row,
   Strong,
 } from '@/components/kit';
+import { isProofFor } from '@/features/trips/queued-steps';
 import { useIsStaff } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
+import { useJobs } from '@/outbox/jobs';
 import { callPhone } from '@/platform/links';
 import { openMenu } from './menu';
 import type { OnTrip } from './TripSheets';
@@ -46,12 +48,16 @@ function Heading({ leg }: { leg: Leg }): ReactNode {
 
 function PastLeg({ leg }: { leg: Leg }): ReactNode {
   const nav = useNav();
+  const isUnsent = useJobs().some((job) => isProofFor(job, leg.id));
   const openBooking = (): void => nav.go('BookingDetail', { id: leg.id });
   return (
     <Card gap={4} paddingVertical={12} onPress={useIsStaff() ? openBooking : undefined}>
       <Heading leg={leg} />
       <Strong numberOfLines={1}>{leg.consignee.name}</Strong>
       {leg.leftAt && <Caption>{formatInstant(leg.leftAt)}</Caption>}
+      {isUnsent && (
+        <Caption color="$waiting">Proof saved on this device, yet to be sent</Caption>
+      )}
       {leg.note ? (
         <Caption color={leg.outcome === 'delivered' ? '$waiting' : '$inkSoft'}>
           {leg.note}

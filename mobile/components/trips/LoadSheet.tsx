@@ -1,4 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { Check } from '@icons/Check';
 import { PackageOpen } from '@icons/PackageOpen';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePages } from '@/api/queries';
 import { BookingCard } from '@/components/bookings/BookingCard';
 import {
+  Badge,
   Banner,
   Button,
   Chip,
@@ -99,6 +101,11 @@ export function LoadSheet({
           <BookingCard
             booking={item}
             checked={isChosen(item)}
+            badge={
+              isChosen(item) ? (
+                <Badge label="Chosen" tone="marigold" icon={Check} />
+              ) : undefined
+            }
             onPress={() => toggle(item)}
           />
         )}

@@ -3,7 +3,7 @@ import { FileImage } from '@icons/FileImage';
 import { invalidField } from '@lorrybook/domain/api/problem';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { Button, Column, Row, useAction } from '@/components/kit';
+import { Button, Column, Row, useAction, usePalette } from '@/components/kit';
 import { shrinkPhoto } from '@/platform/photo';
 import { pickDocument } from '@/platform/pick-document';
 import { RADIUS } from '@/theme/metrics';
@@ -22,6 +22,7 @@ export function PhotoPicker({
   onChange,
   offersFile,
 }: PhotoPickerProps): ReactNode {
+  const { card } = usePalette();
   const [cameraOpen, setCameraOpen] = useState(false);
   const file = useAction(async () => {
     const picked = await pickDocument(['image/*']);
@@ -37,7 +38,13 @@ export function PhotoPicker({
         <Image
           source={value}
           accessibilityLabel="The photo"
-          style={{ width: 144, minHeight: 108, borderRadius: RADIUS }}
+          contentFit="contain"
+          style={{
+            width: 144,
+            minHeight: 108,
+            borderRadius: RADIUS,
+            backgroundColor: card,
+          }}
         />
       ) : null}
       <Column flex={1} gap={8} justifyContent="center">

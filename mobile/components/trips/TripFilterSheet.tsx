@@ -1,7 +1,15 @@
 import { TriangleAlert } from '@icons/TriangleAlert';
 import { TRIP_STATUS_LABELS, type TripStatus } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
-import { Button, Chips, Group, optionsOf, Row, Sheet, SwitchRow } from '@/components/kit';
+import {
+  Button,
+  Group,
+  optionsOf,
+  Row,
+  Segmented,
+  Sheet,
+  SwitchRow,
+} from '@/components/kit';
 import { DriverPicker, type Named } from './DriverPicker';
 
 export interface TripFilters {
@@ -29,7 +37,7 @@ export function TripFilterSheet({
   const set = (change: TripFilters): void => onChange({ ...filters, ...change });
   return (
     <Sheet title="Filter trips" onClose={onClose}>
-      <Chips
+      <Segmented
         label="Status"
         options={STATUS_OPTIONS}
         value={filters.status}

@@ -6,7 +6,7 @@ import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
 import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
-import { describeJourney } from '@lorrybook/domain/trips/stops';
+import { describeJourney, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import {
@@ -54,6 +54,8 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
   const atTheWheel = isDrivenBy(trip, useMe().member.id);
   const { startedAt, endedAt, endReason } = trip;
   const isOpen = trip.status !== 'completed';
+  // On the road a driver needs the room for the next stop.
+  const showsMeter = staff || trip.status === 'planned';
   const collectPaise = sumOf(trip.consignments, (leg) => leg.collectPaise);
   return (
     <>
@@ -79,7 +81,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
             </Caption>
           )}
         </Column>
-        {isOpen && trip.consignments.some(({ outcome }) => !outcome) && (
+        {showsMeter && stillAboard(trip).length > 0 && (
           <LoadMeter load={trip.consignments} capacityKg={trip.capacityKg} />
         )}
         {collectPaise > 0 && (

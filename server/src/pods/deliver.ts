@@ -175,8 +175,7 @@ export async function deliver(
     await markDelivered(work, goods, { at, city, lat, lng, note });
   }
   if (pod.collectedPaise > 0) {
-    // Read again, since the delivery may have invoiced it.
-    await recordCollection(work, await lockConsignment(work, goods.id), {
+    await recordCollection(work, goods, {
       id: pod.id,
       amountPaise: pod.collectedPaise,
       method: upload.collectedBy,

@@ -8,13 +8,19 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuff
 // No upload is read twice.
 sharp.cache(false);
 
+export interface Picture {
+  bytes: Buffer;
+  /** Width over height. */
+  aspect: number;
+}
+
 /** Decodes off the event loop, sets the picture upright on white, and drops its metadata. */
 async function redraw(
   field: 'photo' | 'signature',
   bytes: Buffer,
   side: number,
   encode: (image: Sharp) => Sharp
-): Promise<Buffer> {
+): Promise<Picture> {
   const unreadable = (): never => {
     throw invalidField(field, `The ${field} is not a whole JPEG or PNG picture`);
   };
@@ -27,14 +33,17 @@ async function redraw(
     .autoOrient()
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#fff' });
-  return encode(image).toBuffer().catch(unreadable);
+  const { data, info } = await encode(image)
+    .toBuffer({ resolveWithObject: true })
+    .catch(unreadable);
+  return { bytes: data, aspect: info.width / info.height };
 }
 
-export function preparePhoto(bytes: Buffer): Promise<Buffer> {
+export function preparePhoto(bytes: Buffer): Promise<Picture> {
   return redraw('photo', bytes, POD_PHOTO_SIDE, (image) => image.jpeg({ quality: 80 }));
 }
 
 /** With no transparency left, the PDF takes this PNG as it is, without decoding it. */
-export function prepareSignature(bytes: Buffer): Promise<Buffer> {
+export function prepareSignature(bytes: Buffer): Promise<Picture> {
   return redraw('signature', bytes, 800, (image) => image.toColourspace('b-w').png());
 }

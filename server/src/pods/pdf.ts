@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { formatEwayBill } from '@lorrybook/domain/bookings/eway-bill';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import type { Company } from '@lorrybook/domain/company/settings';
 import { formatPhone } from '@lorrybook/domain/india/phone';
@@ -10,6 +11,7 @@ import { formatDay, formatInstant } from '@lorrybook/domain/time';
 import { countOf, formatKg } from '@lorrybook/domain/words';
 import PDFDocument from 'pdfkit';
 import { fontFor } from './fonts';
+import type { Picture } from './images';
 import { type Style, typeset } from './typeset';
 
 export interface PodSheet {
@@ -17,15 +19,18 @@ export interface PodSheet {
   consignment: ConsignmentDetail;
   vehicleNo: string | null;
   pod: Omit<Pod, 'photoPath' | 'signaturePath' | 'pdfPath'>;
-  photo: Buffer;
-  signature: Buffer | undefined;
+  photo: Picture;
+  signature: Picture | undefined;
 }
 
 const PAGE = { width: 595.28, height: 841.89 };
 const MARGIN = 36;
 const WIDTH = PAGE.width - 2 * MARGIN;
 const PAD = 7;
-const SMALLEST_PICTURES = 220;
+const FOOT = PAGE.height - MARGIN - 24;
+/** Enough for the pictures, or for any row after the first at its longest. */
+const ROOM = 220;
+const SIGNATURE_HEIGHT = 130;
 const LONGEST_GOODS = 200;
 
 const CAPTION: Style = { size: 7, bold: true, colour: '#555' };
@@ -104,7 +109,7 @@ function rowsOf({ consignment, vehicleNo, pod }: PodSheet): Cell[][] {
         goods.length > LONGEST_GOODS
           ? `${[...goods].slice(0, LONGEST_GOODS).join('')}…`
           : goods || consignment.vehicleType,
-        consignment.ewayBillNo && `E-way bill ${consignment.ewayBillNo}`,
+        consignment.ewayBillNo && `E-way bill ${formatEwayBill(consignment.ewayBillNo)}`,
       ],
     ],
     [
@@ -132,36 +137,39 @@ function rowsOf({ consignment, vehicleNo, pod }: PodSheet): Cell[][] {
   ];
 }
 
+/** Gives the y below them. */
 function drawPictures(
   document: PDFKit.PDFDocument,
   top: number,
-  bottom: number,
   { photo, signature, pod }: PodSheet
-): void {
-  const frame = (caption: string, x: number, width: number): number => {
-    document.rect(x, top, width, bottom - top).stroke();
-    return typeset(document, caption, { x: x + PAD, y: top + PAD, width }, CAPTION) + 4;
-  };
-  const photoWidth = signature ? WIDTH * 0.62 : WIDTH;
-  const y = frame(signature ? 'PHOTO AT DELIVERY' : 'SIGNED PAPER', MARGIN, photoWidth);
-  document.image(photo, MARGIN + PAD, y, {
-    fit: [photoWidth - 2 * PAD, bottom - y - PAD],
-    align: 'center',
-  });
-  if (!signature) return;
-  frame('RECEIVER’S SIGNATURE', MARGIN + photoWidth, WIDTH - photoWidth);
-  const box = { x: MARGIN + photoWidth + PAD, width: WIDTH - photoWidth - 2 * PAD };
-  const line = y + 110;
-  document.image(signature, box.x, y, {
-    fit: [box.width, line - y - 4],
-    align: 'center',
-    valign: 'bottom',
-  });
-  document
-    .moveTo(box.x, line)
-    .lineTo(box.x + box.width, line)
-    .stroke();
-  typeset(document, pod.receiverName, { ...box, y: line + 4 }, PLAIN);
+): number {
+  const caption = (text: string, x: number): number =>
+    typeset(document, text, { x: x + PAD, y: top + PAD, width: WIDTH }, CAPTION) + 4;
+  const split = signature ? WIDTH / 2 : WIDTH;
+  const y = caption(signature ? 'PHOTO AT DELIVERY' : 'SIGNED PAPER', MARGIN);
+  const width = split - 2 * PAD;
+  const height = Math.min(width / photo.aspect, FOOT - y - PAD);
+  document.image(photo.bytes, MARGIN + PAD, y, { fit: [width, height], align: 'center' });
+  let bottom = y + height + PAD;
+  if (signature) {
+    caption('RECEIVER’S SIGNATURE', MARGIN + split);
+    const x = MARGIN + split + PAD;
+    const line = y + SIGNATURE_HEIGHT;
+    document.image(signature.bytes, x, y, {
+      fit: [width, SIGNATURE_HEIGHT - 4],
+      align: 'center',
+      valign: 'bottom',
+    });
+    document
+      .moveTo(x, line)
+      .lineTo(x + width, line)
+      .stroke();
+    const below = typeset(document, pod.receiverName, { x, y: line + 4, width }, PLAIN);
+    bottom = Math.max(bottom, below + PAD);
+    document.rect(MARGIN + split, top, split, bottom - top).stroke();
+  }
+  document.rect(MARGIN, top, split, bottom - top).stroke();
+  return bottom;
 }
 
 export function drawPod(sheet: PodSheet): Promise<Buffer> {
@@ -174,17 +182,15 @@ export function drawPod(sheet: PodSheet): Promise<Buffer> {
   });
   document.lineWidth(0.5);
   let y = drawHeading(document, sheet);
-  for (const cells of rowsOf(sheet)) y = drawCells(document, y, cells);
-  const foot = PAGE.height - MARGIN - 24;
-  if (foot - y < SMALLEST_PICTURES) {
-    document.addPage().lineWidth(0.5);
-    y = drawHeading(document, sheet);
+  for (const cells of rowsOf(sheet)) {
+    y = drawCells(document, y, cells);
+    if (FOOT - y < ROOM) y = drawHeading(document.addPage().lineWidth(0.5), sheet);
   }
-  drawPictures(document, y, foot, sheet);
+  y = drawPictures(document, y, sheet);
   typeset(
     document,
     `Recorded by ${pod.byName}. Reference ${pod.id}`,
-    { x: MARGIN, y: foot + 6, width: WIDTH },
+    { x: MARGIN, y: y + 6, width: WIDTH },
     { size: 7.5, colour: '#555' }
   );
   document.end();

@@ -60,8 +60,8 @@ async function storeFiles(
     return stem + extension;
   };
   const [photoPath, signaturePath, pdfPath] = await Promise.all([
-    put('.jpg', photo),
-    signature ? put('.png', signature) : null,
+    put('.jpg', photo.bytes),
+    signature ? put('.png', signature.bytes) : null,
     put('.pdf', pdf),
   ]);
   return { ...facts.pod, photoPath, signaturePath, pdfPath };

@@ -42,8 +42,13 @@ test.each(Object.entries(NAMES))(
 );
 
 test('Urdu words run from the right, between words that do not', () => {
-  const pieces = draw('To محمد عمران خان at Pune', 500).map(({ piece }) => piece);
-  expect(pieces).toEqual(['To', 'خان', 'عمران', 'محمد', 'at', 'Pune']);
+  const pieces = draw('To محمد 12 خان at Pune', 500).map(({ piece }) => piece);
+  expect(pieces).toEqual(['To', 'خان', '12', 'محمد', 'at', 'Pune']);
+});
+
+test('a number in Urdu digits reads from the left', () => {
+  const { glyphs } = fontFor('Arabic', false).layout(draw('۱۲۳', 500)[0]?.piece ?? '');
+  expect(glyphs.flatMap(({ codePoints }) => codePoints)).toEqual([0x6f1, 0x6f2, 0x6f3]);
 });
 
 test('a word wider than its box is wrapped, and none of it is lost', () => {

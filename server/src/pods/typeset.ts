@@ -32,7 +32,8 @@ function select(document: PDFKit.PDFDocument, { script }: Run, style: Style): vo
 function measure(document: PDFKit.PDFDocument, text: string, style: Style): Word {
   const runs = scriptRuns(text).map((run) => {
     select(document, run, style);
-    return { ...run, width: document.widthOfString(run.text) };
+    const drawn = isUrdu(run) ? keepNumbers(run.text) : run.text;
+    return { ...run, text: drawn, width: document.widthOfString(drawn) };
   });
   return { runs, width: runs.reduce((sum, run) => sum + run.width, 0) };
 }
@@ -54,15 +55,20 @@ function fit(
   );
 }
 
-const isRightToLeft = ({ runs }: Word): boolean =>
-  runs.some(({ script }) => script === 'Arabic');
+const isUrdu = ({ script }: Run): boolean => script === 'Arabic';
+const hasLetters = ({ text }: Run): boolean => /\p{L}/u.test(text);
 
-/** Urdu words read from the right. The font turns the letters within each one. */
+/** The font turns a whole run around, but a number reads from the left in Urdu too. */
+const keepNumbers = (text: string): string =>
+  text.replace(/\p{Nd}+/gu, (digits) => [...digits].reverse().join(''));
+
+/** Urdu words read from the right, and so do the numbers that stand among them. */
 function inDrawingOrder(line: Word[]): Word[] {
   const ordered: Word[] = [];
   let stretchStart = 0;
   for (const word of line) {
-    if (isRightToLeft(word)) {
+    const followsUrdu = stretchStart < ordered.length;
+    if (word.runs.some(isUrdu) || (followsUrdu && !word.runs.some(hasLetters))) {
       ordered.splice(stretchStart, 0, { ...word, runs: [...word.runs].reverse() });
     } else {
       stretchStart = ordered.push(word);
