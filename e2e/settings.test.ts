@@ -200,5 +200,7 @@ test('a notification is switched off for the company, by keyboard', async () => 
   await page.getByRole('switch', { name: 'New booking' }).press('Space');
   await page.getByRole('switch', { name: 'New booking', checked: false }).waitFor();
   await snap(page, 'settings-notifications');
-  expect((await companyOf(firm)).mutedNotifications).toEqual(['booking_created']);
+  await expect
+    .poll(() => companyOf(firm), { timeout: 30_000 })
+    .toMatchObject({ mutedNotifications: ['booking_created'] });
 });

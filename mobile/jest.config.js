@@ -25,6 +25,8 @@ module.exports = {
   ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // Metro bundles its source. Its CommonJS build breaks the worklets in it.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^@icons/(.*)$':
       '<rootDir>/../node_modules/@tamagui/lucide-icons/dist/cjs/icons/$1.native.js',
   },

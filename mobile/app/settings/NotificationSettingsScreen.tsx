@@ -2,7 +2,7 @@ import {
   NOTIFICATION_EVENTS,
   type NotificationEvent,
 } from '@lorrybook/domain/notifications/events';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useMe } from '@/api/session';
 import { saveSettings } from '@/api/settings';
 import { Group, Screen, SwitchRow, useAction } from '@/components/kit';
@@ -11,10 +11,14 @@ import { NOTIFICATION_KINDS } from '@/data/notification-kinds';
 const FOR_STAFF = NOTIFICATION_EVENTS.filter((event) => event !== 'trip_assigned');
 
 export function NotificationSettingsScreen(): ReactNode {
-  const muted = useMe().company.mutedNotifications;
-  const change = useAction((event: NotificationEvent, on: boolean) => {
-    const others = muted.filter((other) => other !== event);
-    return saveSettings({ mutedNotifications: on ? others : [...others, event] });
+  const saved = useMe().company.mutedNotifications;
+  const [saving, setSaving] = useState<NotificationEvent[] | null>(null);
+  const muted = saving ?? saved;
+  const change = useAction(async (event: NotificationEvent, on: boolean) => {
+    const others = saved.filter((other) => other !== event);
+    const mutedNotifications = on ? others : [...others, event];
+    setSaving(mutedNotifications);
+    await saveSettings({ mutedNotifications }).finally(() => setSaving(null));
   });
   const toggle = (event: NotificationEvent): ReactNode => {
     const { label, detail, icon } = NOTIFICATION_KINDS[event];
@@ -25,7 +29,6 @@ export function NotificationSettingsScreen(): ReactNode {
         detail={detail}
         icon={icon}
         value={!muted.includes(event)}
-        disabled={change.busy}
         onChange={(on) => change.run(event, on)}
       />
     );

@@ -6,7 +6,7 @@ export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Chip, Chips, type Option, optionsOf, Segmented } from './choices';
 export { ProgressBar, type Summary, SummaryCards } from './figures';
-export { ChoiceRow, ChoiceSheet } from './form/ChoiceRow';
+export { ChoiceRow } from './form/ChoiceRow';
 export {
   ChoiceField,
   DateField,
@@ -40,7 +40,6 @@ export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { chooseAction, confirm } from './sheet/action-sheet';
 export { FormSheet } from './sheet/FormSheet';
-export { OptionRow } from './sheet/OptionRow';
 export { PickerSheet } from './sheet/PickerSheet';
 export { ReasonSheet } from './sheet/ReasonSheet';
 export { Sheet } from './sheet/Sheet';

@@ -2,7 +2,7 @@ import { ChevronRight } from '@icons/ChevronRight';
 import type { ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 import { usePalette } from '@/theme/appearance';
-import { MARGIN, ROW_HEIGHT } from '@/theme/metrics';
+import { MARGIN, RADIUS, ROW_HEIGHT } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import type { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -67,6 +67,7 @@ export function PressableRow(props: PressableProps & { ref?: Ref<View> }): React
       {...props}
       style={({ pressed }) => ({
         backgroundColor: pressed ? raised : 'transparent',
+        borderRadius: RADIUS,
         opacity: props.disabled ? 0.5 : 1,
       })}
     />

@@ -1,4 +1,5 @@
 import { toast } from 'burnt';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { isWorthRetrying, messageOf } from '@/lib/errors';
 
@@ -21,6 +22,8 @@ export function toastFailure(error: unknown, retry?: () => unknown): void {
   if (retry && isWorthRetrying(error)) {
     useRetryOffer.setState({ offer: { message, retry } });
   } else {
-    toast({ title: message, preset: 'error', duration: 6, haptic: 'error' });
+    // In a browser the error preset's cross looks like a button that closes the toast.
+    const preset = Platform.OS === 'web' ? 'none' : 'error';
+    toast({ title: message, preset, duration: 6, haptic: 'error' });
   }
 }

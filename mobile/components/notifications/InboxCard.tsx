@@ -1,7 +1,16 @@
 import type { InboxItem } from '@lorrybook/domain/notifications/calls';
 import { formatTime } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
-import { Badge, Body, Caption, Card, Column, Strong, usePalette } from '@/components/kit';
+import {
+  Badge,
+  Body,
+  Caption,
+  Card,
+  Column,
+  Row,
+  Strong,
+  usePalette,
+} from '@/components/kit';
 import { NOTIFICATION_KINDS } from '@/data/notification-kinds';
 import { wash } from '@/theme/palette';
 
@@ -21,11 +30,15 @@ export function InboxCard({ item, onPress }: InboxCardProps): ReactNode {
       </Column>
       <Column flex={1} gap={2}>
         <Headline numberOfLines={2}>{item.title}</Headline>
-        <Caption numberOfLines={4}>{item.body}</Caption>
-      </Column>
-      <Column alignItems="flex-end" gap={4} paddingTop={2}>
-        <Caption>{formatTime(item.at)}</Caption>
-        {!item.read && <Badge tone="marigold" label="New" />}
+        <Row gap={8} alignItems="flex-start">
+          <Caption flex={1} numberOfLines={4}>
+            {item.body}
+          </Caption>
+          <Column alignItems="flex-end" gap={4}>
+            <Caption>{formatTime(item.at)}</Caption>
+            {!item.read && <Badge tone="marigold" label="New" />}
+          </Column>
+        </Row>
       </Column>
     </Card>
   );

@@ -19,7 +19,7 @@ interface Choice<T> {
 type ChoiceSheetProps<T> = Choice<T> & { title: string; onClose: () => void };
 
 /** A fixed list of options in a sheet. A long one gets a search box. */
-export function ChoiceSheet<T>({
+function ChoiceSheet<T>({
   title,
   options,
   value,
