@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { resolve } from 'node:path';
 import { countOf } from '@lorrybook/domain/words';
 import { backUp } from './backup/back-up';
@@ -6,13 +7,17 @@ import { restore } from './backup/restore';
 import { explainingFaults, serveUntilStopped } from './main';
 import { readSettings, SetupError } from './settings';
 
+const USAGE = `lorrybook                  Serve the API and the web app
+lorrybook backup FOLDER    Save the database and files in a new folder
+lorrybook restore FOLDER   Fill an empty installation from a backup`;
+
 function contents({ rows, files }: Manifest): string {
   const records = Object.values(rows).reduce((sum, count) => sum + count, 0);
   return `${countOf(records, 'record')} and ${countOf(files, 'file')}`;
 }
 
 await explainingFaults(async () => {
-  const [command, folder] = process.argv.slice(2);
+  const [command = 'serve', folder] = process.argv.slice(2);
   const settings = readSettings(process.env);
   if (command === 'serve') {
     await serveUntilStopped(settings);
@@ -24,8 +29,6 @@ await explainingFaults(async () => {
     const manifest = await restore(settings, resolve(folder));
     console.log(`Restored ${contents(manifest)}, as they were at ${manifest.takenAt}.`);
   } else {
-    throw new SetupError(
-      'Name a folder: npm run backup FOLDER, or npm run restore FOLDER.'
-    );
+    throw new SetupError(USAGE);
   }
 });

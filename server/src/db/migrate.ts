@@ -1,16 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { DB_FOLDER } from '../folders';
 import { SetupError } from '../settings';
 import { type Db, selectRows } from './database';
 
-const HERE = fileURLToPath(new URL('.', import.meta.url));
-const MIGRATIONS = { migrationsFolder: join(HERE, 'migrations') };
+const MIGRATIONS = { migrationsFolder: join(DB_FOLDER, 'migrations') };
 
 const readScript = (...path: string[]): string =>
-  readFileSync(join(HERE, 'sql', ...path), 'utf8');
+  readFileSync(join(DB_FOLDER, 'sql', ...path), 'utf8');
 
 export interface Migrator {
   db: Db;
@@ -52,7 +51,7 @@ export async function migrate({
   await refuseNewerSchema(db);
   await runScript(readScript('prepare.sql'));
   await applyMigrations(MIGRATIONS);
-  for (const name of readdirSync(join(HERE, 'sql/routines')).sort()) {
+  for (const name of readdirSync(join(DB_FOLDER, 'sql/routines')).sort()) {
     await runScript(readScript('routines', name));
   }
   await runScript(readScript('grants.sql'));

@@ -1,16 +1,15 @@
 import { extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { notFound } from '@lorrybook/domain/api/problem';
 import type { FastifyInstance } from 'fastify';
+import { WEB_APP_FOLDER } from '../folders';
 
-const BUILD = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
 const HAS_CONTENT_HASH = /[.-][\da-f]{32}[.@]/;
 
 /** Serves the app's web build. Its own routes, like `/app/bookings/…`, all open the one page. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, {
-    root: BUILD,
+    root: WEB_APP_FOLDER,
     preCompressed: true,
     dotfiles: 'ignore',
     cacheControl: false,

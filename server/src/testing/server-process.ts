@@ -5,23 +5,34 @@ import type { Site } from './firm';
 import { freePort } from './free-port';
 import { Mailbox } from './mailbox';
 
-const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+/** What Node is given to run the `lorrybook` command, and where. */
+export interface Program {
+  cwd: string;
+  args: string[];
+}
 
-function spawnCommand(args: string[], environment: NodeJS.ProcessEnv): ChildProcess {
+const FROM_SOURCE: Program = {
+  cwd: fileURLToPath(new URL('../../..', import.meta.url)),
+  args: ['--import', 'tsx', 'server/src/cli.ts'],
+};
+
+function spawnCommand(
+  { cwd, args }: Program,
+  command: string[],
+  environment: NodeJS.ProcessEnv
+): ChildProcess {
   // Only the settings given here apply, so a drill can never reach a real database.
   const env = { PATH: process.env.PATH, TZ: 'UTC', ...environment };
-  return spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', ...args], {
-    cwd: ROOT,
-    env,
-  });
+  return spawn(process.execPath, [...args, ...command], { cwd, env });
 }
 
 /** Runs `backup` or `restore` as an operator would. */
 export async function runCommand(
   args: string[],
-  environment: NodeJS.ProcessEnv
+  environment: NodeJS.ProcessEnv,
+  program = FROM_SOURCE
 ): Promise<{ status: number; output: string }> {
-  const child = spawnCommand(args, environment);
+  const child = spawnCommand(program, args, environment);
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream?.on('data', (text) => {
@@ -41,15 +52,23 @@ export class ServerProcess implements Site {
 
   private constructor(
     readonly url: string,
-    readonly environment: NodeJS.ProcessEnv
+    readonly environment: NodeJS.ProcessEnv,
+    private readonly program: Program
   ) {}
 
-  static async start(environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
+  static async start(
+    environment: NodeJS.ProcessEnv,
+    program = FROM_SOURCE
+  ): Promise<ServerProcess> {
     const PORT = String(await freePort());
-    const server = new ServerProcess(`http://127.0.0.1:${PORT}`, {
-      ...environment,
-      PORT,
-    });
+    const server = new ServerProcess(
+      `http://127.0.0.1:${PORT}`,
+      {
+        ...environment,
+        PORT,
+      },
+      program
+    );
     await server.start();
     return server;
   }
@@ -65,7 +84,7 @@ export class ServerProcess implements Site {
   readonly codeFor = (email: string): Promise<string> => this.mailbox.codeFor(email);
 
   start(): Promise<void> {
-    const child = spawnCommand(['serve'], this.environment);
+    const child = spawnCommand(this.program, ['serve'], this.environment);
     this.child = child;
     this.exited = once(child, 'exit');
     return new Promise((ready, failed) => {
