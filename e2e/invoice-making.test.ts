@@ -2,6 +2,7 @@ import { meCalls } from '@lorrybook/domain/auth/calls';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { beforeEach, expect, test } from 'vitest';
 import { Books } from '../server/src/testing/books';
+import { seedDeliveries } from '../server/src/testing/seed-deliveries';
 import { bookDelivered } from '../server/src/testing/trips';
 import { finish, group, openAt, reads, sheet } from './support/accounts';
 import { button, field, pick, printed, shown } from './support/counter';
@@ -101,7 +102,7 @@ test('a payer’s consignments from another state wait for an invoice of their o
   await books.deliver();
   await books.deliver({ pickupCity: 'Surat', pickupStateCode: '24' });
   await books.deliver();
-  const page = await open('unbilled');
+  const page = await open('invoices/new');
   await button(page, /^Deccan Auto Parts/).click();
   await reads(group(page, 'Totals'), 'Total ₹2,100.00');
   await shown(page, 'Needs its own invoice: its place of supply is Gujarat').waitFor();
@@ -183,6 +184,49 @@ test('bill everyone goes on after a failure, within its filter, and bills nothin
   await shown(page, 'INV/26-27/00002').waitFor();
   expect(await books.admin.send(billingCalls.total, { query: {} })).toMatchObject({
     consignmentCount: 1,
+  });
+});
+
+test('a long billing run shows its progress, and can be stopped part way', async () => {
+  await seedDeliveries(stage.server.services.database.db, books.firm, {
+    consignments: 1500,
+    parties: 30,
+  });
+  const page = await open('unbilled');
+  await button(page, 'Bill everyone').click();
+  const run = sheet(page, 'Bill everyone');
+  await page.route(
+    '**/unbilled/bill',
+    async (route) => {
+      await button(run, 'Stop').click();
+      await route.continue();
+    },
+    { times: 1 }
+  );
+  await button(run, 'Issue invoices').click();
+  await reads(run, '1,000 of 1,500 consignments billed Stopped');
+  await snap(page, 'bill-everyone-stopped');
+  await button(run, 'Go on').click();
+  await reads(run, '1,500 of 1,500 consignments billed');
+  expect(await books.list()).toHaveLength(30);
+});
+
+test('a payer with more than an invoice holds keeps the rest for the next', async () => {
+  await seedDeliveries(stage.server.services.database.db, books.firm, {
+    consignments: 520,
+    parties: 1,
+  });
+  const page = await open('unbilled');
+  await button(page, /^Trader 1/).click();
+  await shown(page, 'An invoice holds 500 consignments').waitFor();
+  await snap(page, 'invoice-form-full');
+  await button(page, 'Create Invoice').click();
+  await button(page, 'Show all 500').click();
+  await sheet(page, '500 consignments').getByRole('searchbox').fill('000444');
+  await button(page, /^PUN-26-000444/).click();
+  await heading(page, 'PUN-26-000444');
+  expect(await books.admin.send(billingCalls.total, { query: {} })).toMatchObject({
+    consignmentCount: 20,
   });
 });
 

@@ -60,7 +60,7 @@ test('TDS at one tap still settles the invoice, on the day that the money came',
   });
 });
 
-test('nothing is refused, and too much is shown as credit', async () => {
+test('an amount of 0 is refused, and too much is shown as credit', async () => {
   const page = await open();
   const payment = await startPayment(page, '0');
   await button(payment, 'Save payment').click();

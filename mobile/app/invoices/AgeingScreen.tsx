@@ -1,24 +1,20 @@
 import { CircleCheck } from '@icons/CircleCheck';
 import { Download } from '@icons/Download';
 import { accountCalls, type PartyAgeing } from '@lorrybook/domain/invoices/account-calls';
-import { formatRupees } from '@lorrybook/domain/money';
 import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
 import { useCall, usePages } from '@/api/queries';
 import { refreshEverything } from '@/api/refresh';
 import { AgeingBands } from '@/components/invoices/AgeingBands';
-import { BigAmount } from '@/components/invoices/InvoiceHeadline';
-import { MoneyLine } from '@/components/invoices/Totals';
+import { BigAmount, MoneyLine, NamedAmount } from '@/components/invoices/amounts';
 import {
   Caption,
   Card,
   PagedList,
   Pill,
-  Row,
   Screen,
   SearchBox,
-  Strong,
   useAction,
 } from '@/components/kit';
 import { shareAgeingCsv } from '@/features/invoices/exports';
@@ -34,10 +30,7 @@ function DebtorCard({
 }): ReactNode {
   return (
     <Card onPress={onPress}>
-      <Row justifyContent="space-between" gap={12}>
-        <Strong numberOfLines={1}>{party.partyName}</Strong>
-        <Strong flexShrink={0}>{formatRupees(party.outstandingPaise)}</Strong>
-      </Row>
+      <NamedAmount name={party.partyName} paise={party.outstandingPaise} />
       <AgeingBands brief ageing={party} />
       {party.excessPaise > 0 && (
         <MoneyLine minor label="Paid in excess" paise={-party.excessPaise} />

@@ -9,6 +9,7 @@ import { invoiceTitle } from '@lorrybook/domain/invoices/tax';
 import { formatDay } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
 import { useCall, write } from '@/api/queries';
+import { MoneyLine } from '@/components/invoices/amounts';
 import { DraftActions } from '@/components/invoices/DraftActions';
 import { InvoiceCorrections } from '@/components/invoices/InvoiceCorrections';
 import { InvoiceHeadline } from '@/components/invoices/InvoiceHeadline';
@@ -17,7 +18,7 @@ import { InvoiceLines } from '@/components/invoices/InvoiceLines';
 import { UnissuedTotals } from '@/components/invoices/InvoiceReview';
 import { InvoiceSending } from '@/components/invoices/InvoiceSending';
 import { PaymentSheet } from '@/components/invoices/PaymentSheet';
-import { MoneyLine, Totals } from '@/components/invoices/Totals';
+import { Totals } from '@/components/invoices/Totals';
 import {
   Button,
   EmptyState,

@@ -28,6 +28,7 @@ import {
 } from '@/features/invoices/useInvoiceChoice';
 import { messageOf } from '@/lib/errors';
 import { useNav } from '@/navigation/useNav';
+import { UnbilledScreen } from './UnbilledScreen';
 
 function Opening({ choice }: { choice: InvoiceChoice }): ReactNode {
   const { preview, candidates, chosenIds } = choice;
@@ -112,7 +113,7 @@ function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNod
   );
 }
 
-export function InvoiceFormScreen(start: InvoiceStart): ReactNode {
+function InvoiceForm(start: InvoiceStart): ReactNode {
   const nav = useNav();
   const [id] = useState(() => v4());
   const choice = useInvoiceChoice(start);
@@ -138,5 +139,14 @@ export function InvoiceFormScreen(start: InvoiceStart): ReactNode {
         }}
       />
     </Screen>
+  );
+}
+
+export function InvoiceFormScreen(start: InvoiceStart): ReactNode {
+  // An address with nothing to start from leads to the choice of a payer.
+  return start.partyId || start.consignmentIds?.length ? (
+    <InvoiceForm {...start} />
+  ) : (
+    <UnbilledScreen />
   );
 }

@@ -15,7 +15,7 @@ import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useCall } from '@/api/queries';
-import { MoneyLine } from '@/components/invoices/Totals';
+import { MoneyLine } from '@/components/invoices/amounts';
 import {
   Banner,
   Button,

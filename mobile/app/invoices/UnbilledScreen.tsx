@@ -11,6 +11,7 @@ import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useCall, usePages } from '@/api/queries';
 import { refreshEverything } from '@/api/refresh';
+import { NamedAmount } from '@/components/invoices/amounts';
 import { BillEveryoneSheet } from '@/components/invoices/BillEveryoneSheet';
 import {
   describeUnbilled,
@@ -22,10 +23,8 @@ import {
   Card,
   PagedList,
   Pill,
-  Row,
   Screen,
   SearchBox,
-  Strong,
   SummaryCards,
 } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
@@ -40,10 +39,7 @@ function PayerCard({
 }): ReactNode {
   return (
     <Card gap={2} onPress={onPress}>
-      <Row justifyContent="space-between" gap={12}>
-        <Strong numberOfLines={1}>{payer.partyName}</Strong>
-        <Strong flexShrink={0}>{formatRupees(payer.subtotalPaise)}</Strong>
-      </Row>
+      <NamedAmount name={payer.partyName} paise={payer.subtotalPaise} />
       <Caption>
         {countOf(payer.consignmentCount, 'consignment')} since{' '}
         {formatDay(payer.oldestPickupDate)}

@@ -2,8 +2,7 @@ import type { PartyAccount } from '@lorrybook/domain/invoices/account-calls';
 import type { ReactNode } from 'react';
 import { Caption, Card } from '@/components/kit';
 import { AgeingBands } from './AgeingBands';
-import { BigAmount } from './InvoiceHeadline';
-import { MoneyLine } from './Totals';
+import { BigAmount, MoneyLine } from './amounts';
 
 /** Where a party stands today. */
 export function AccountSummary({ account }: { account: PartyAccount }): ReactNode {

@@ -22,7 +22,7 @@ import {
 import { printInvoices } from '@/features/invoices/exports';
 import { useBillingRun } from '@/features/invoices/useBillingRun';
 import { messageOf } from '@/lib/errors';
-import { BigAmount } from './InvoiceHeadline';
+import { BigAmount } from './amounts';
 import { OfflineNote } from './OfflineNote';
 
 interface BillEveryoneSheetProps {

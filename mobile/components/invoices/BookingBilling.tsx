@@ -28,10 +28,10 @@ import { statusBadge } from '@/features/invoices/standing';
 import { useNav } from '@/navigation/useNav';
 import { MARGIN } from '@/theme/metrics';
 import { AdjustmentSheet } from './AdjustmentSheet';
+import { MoneyLine } from './amounts';
 import { EntryRow } from './EntryRow';
 import { PaymentRow, whenAndWho } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
-import { MoneyLine } from './Totals';
 
 function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
   const { treatment, leftToCollectPaise } = billing;

@@ -2,6 +2,7 @@ import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { Body, Caption, Column, type Icon, Row, type Tone } from '@/components/kit';
 import { MARGIN } from '@/theme/metrics';
+import { STRUCK } from './amounts';
 
 interface EntryRowProps {
   icon: Icon;
@@ -25,7 +26,6 @@ export function EntryRow({
   lines,
   action,
 }: EntryRowProps): ReactNode {
-  const color = `$${struck ? 'inkSoft' : (tone ?? 'ink')}` as const;
   return (
     <Row alignItems="flex-start" gap={12} paddingHorizontal={MARGIN} paddingVertical={12}>
       <Glyph size={20} color="$inkSoft" />
@@ -33,11 +33,7 @@ export function EntryRow({
         <Row justifyContent="space-between" alignItems="flex-start" gap={12}>
           <Body>{title}</Body>
           {paise !== undefined && (
-            <Body
-              flexShrink={0}
-              color={color}
-              textDecorationLine={struck ? 'line-through' : 'none'}
-            >
+            <Body flexShrink={0} color={`$${tone ?? 'ink'}`} {...(struck && STRUCK)}>
               {formatRupees(paise)}
             </Body>
           )}

@@ -2,28 +2,9 @@ import type { Invoice } from '@lorrybook/domain/invoices/record';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
-import { Amount, Badge, Caption, Card, ProgressBar, Row } from '@/components/kit';
+import { Badge, Caption, Card, ProgressBar, Row } from '@/components/kit';
 import { balanceNote, dueLine, statusBadge } from '@/features/invoices/standing';
-
-/** The big figure, which steps down in size rather than wrap in crores. */
-export function BigAmount({
-  paise,
-  struck,
-}: {
-  paise: number;
-  struck?: boolean;
-}): ReactNode {
-  const text = formatRupees(paise);
-  return (
-    <Amount
-      maxFontSizeMultiplier={1.2}
-      {...(text.length > 12 && { fontSize: 28, lineHeight: 36 })}
-      {...(struck && { color: '$inkSoft', textDecorationLine: 'line-through' })}
-    >
-      {text}
-    </Amount>
-  );
-}
+import { BigAmount } from './amounts';
 
 export function InvoiceHeadline({ invoice }: { invoice: Invoice }): ReactNode {
   const { status, balancePaise, totalPaise } = invoice;

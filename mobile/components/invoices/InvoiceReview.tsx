@@ -14,7 +14,8 @@ import {
   ValueRow,
 } from '@/components/kit';
 import type { InvoiceChoice } from '@/features/invoices/useInvoiceChoice';
-import { MoneyLine, Totals } from './Totals';
+import { MoneyLine } from './amounts';
+import { Totals } from './Totals';
 
 const TREATMENT_DETAILS: Record<TaxTreatment, string> = {
   forward: 'You charge GST and pay it to the government',

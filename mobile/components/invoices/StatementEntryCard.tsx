@@ -3,9 +3,9 @@ import {
   ENTRY_KIND_LABELS,
   type StatementEntry,
 } from '@lorrybook/domain/invoices/account-calls';
-import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
-import { Caption, Card, Row, Strong } from '@/components/kit';
+import { Caption, Card, Row } from '@/components/kit';
+import { NamedAmount } from './amounts';
 
 interface StatementEntryCardProps {
   entry: StatementEntry;
@@ -18,12 +18,11 @@ export function StatementEntryCard({
 }: StatementEntryCardProps): ReactNode {
   return (
     <Card gap={2} paddingVertical={10} onPress={onPress}>
-      <Row justifyContent="space-between" gap={12}>
-        <Strong>{ENTRY_KIND_LABELS[entry.kind]}</Strong>
-        <Strong flexShrink={0} color={entry.amountPaise < 0 ? '$good' : '$ink'}>
-          {formatRupees(entry.amountPaise)}
-        </Strong>
-      </Row>
+      <NamedAmount
+        name={ENTRY_KIND_LABELS[entry.kind]}
+        paise={entry.amountPaise}
+        tone={entry.amountPaise < 0 ? 'good' : undefined}
+      />
       <Row justifyContent="space-between" alignItems="flex-start" gap={12}>
         <Caption>{[entry.number, entryDetail(entry)].filter(Boolean).join('\n')}</Caption>
         <Caption flexShrink={0}>Bal. {formatBalance(entry.balancePaise)}</Caption>

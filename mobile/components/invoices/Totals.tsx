@@ -6,37 +6,8 @@ import {
 } from '@lorrybook/domain/invoices/tax';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
-import { Body, Caption, Card, Divider, Row, Strong, type Tone } from '@/components/kit';
-
-interface MoneyLineProps {
-  label: string;
-  paise: number;
-  strong?: boolean;
-  /** Part of the line above. */
-  minor?: boolean;
-  tone?: Tone;
-}
-
-/** One line of a sum, set close to its neighbours. */
-export function MoneyLine({
-  label,
-  paise,
-  strong,
-  minor,
-  tone,
-}: MoneyLineProps): ReactNode {
-  const Words = strong ? Strong : minor ? Caption : Body;
-  return (
-    <Row justifyContent="space-between" gap={12}>
-      <Words color={strong ? '$ink' : '$inkSoft'} paddingLeft={minor ? 12 : 0}>
-        {label}
-      </Words>
-      <Words flexShrink={0} color={`$${tone ?? (minor ? 'inkSoft' : 'ink')}`}>
-        {formatRupees(paise)}
-      </Words>
-    </Row>
-  );
-}
+import { Caption, Card, Divider } from '@/components/kit';
+import { MoneyLine } from './amounts';
 
 interface TotalsProps {
   basis: TaxBasis;

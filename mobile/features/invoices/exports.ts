@@ -1,5 +1,5 @@
 import type { Company } from '@lorrybook/domain/company/settings';
-import { CSV_MIME_TYPE, type CsvColumn, csvFile } from '@lorrybook/domain/csv/write';
+import { type CsvColumn, csvFile } from '@lorrybook/domain/csv/write';
 import { invoiceStackPaper } from '@lorrybook/domain/documents/invoice';
 import type { Paper } from '@lorrybook/domain/documents/paper';
 import { entryDetail, statementPaper } from '@lorrybook/domain/documents/statement';
@@ -14,8 +14,8 @@ import type { Party } from '@lorrybook/domain/parties/calls';
 import { countOf } from '@lorrybook/domain/words';
 import { serverToday } from '@/api/clock';
 import { readInvoicesToPrint, readWholeAgeing, readWholeStatement } from '@/api/invoices';
+import { shareCsv } from '@/features/office/share-csv';
 import { printPaper } from '@/platform/print';
-import { shareFile } from '@/platform/share-file';
 import type { Period } from './periods';
 
 /** About 100 pages, which is as much as a phone lays out in good time. */
@@ -81,19 +81,17 @@ export async function shareStatementCsv(party: Party, period: Period): Promise<v
       detail: entryDetail(entry),
     })),
   ];
-  await shareFile({
-    name: `Statement ${party.name} ${lastDay(period)}.csv`,
-    mimeType: CSV_MIME_TYPE,
-    content: csvFile(STATEMENT_COLUMNS, rows),
-  });
+  await shareCsv(
+    `Statement ${party.name} ${lastDay(period)}`,
+    csvFile(STATEMENT_COLUMNS, rows)
+  );
 }
 
 export async function shareAgeingCsv(): Promise<void> {
-  await shareFile({
-    name: `ageing-${serverToday()}.csv`,
-    mimeType: CSV_MIME_TYPE,
-    content: csvFile(AGEING_COLUMNS, await readWholeAgeing()),
-  });
+  await shareCsv(
+    `ageing-${serverToday()}`,
+    csvFile(AGEING_COLUMNS, await readWholeAgeing())
+  );
 }
 
 export async function printInvoices(

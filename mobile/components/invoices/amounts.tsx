@@ -1,0 +1,75 @@
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { Amount, Body, Caption, Row, Strong, type Tone } from '@/components/kit';
+
+export const STRUCK = { color: '$inkSoft', textDecorationLine: 'line-through' } as const;
+
+/** The big figure, which steps down in size rather than wrap in crores. */
+export function BigAmount({
+  paise,
+  struck,
+}: {
+  paise: number;
+  struck?: boolean;
+}): ReactNode {
+  const text = formatRupees(paise);
+  return (
+    <Amount
+      maxFontSizeMultiplier={1.2}
+      {...(text.length > 12 && { fontSize: 28, lineHeight: 36 })}
+      {...(struck && STRUCK)}
+    >
+      {text}
+    </Amount>
+  );
+}
+
+interface NamedAmountProps {
+  name: string;
+  paise: number;
+  tone?: Tone;
+  /** It no longer counts. */
+  struck?: boolean;
+}
+
+/** The first line of a card in a list. A long name gives way to the amount. */
+export function NamedAmount({ name, paise, tone, struck }: NamedAmountProps): ReactNode {
+  return (
+    <Row justifyContent="space-between" gap={12}>
+      <Strong numberOfLines={1}>{name}</Strong>
+      <Strong flexShrink={0} color={`$${tone ?? 'ink'}`} {...(struck && STRUCK)}>
+        {formatRupees(paise)}
+      </Strong>
+    </Row>
+  );
+}
+
+interface MoneyLineProps {
+  label: string;
+  paise: number;
+  strong?: boolean;
+  /** Part of the line above. */
+  minor?: boolean;
+  tone?: Tone;
+}
+
+/** One line of a sum, set close to its neighbours. */
+export function MoneyLine({
+  label,
+  paise,
+  strong,
+  minor,
+  tone,
+}: MoneyLineProps): ReactNode {
+  const Words = strong ? Strong : minor ? Caption : Body;
+  return (
+    <Row justifyContent="space-between" gap={12}>
+      <Words color={strong ? '$ink' : '$inkSoft'} paddingLeft={minor ? 12 : 0}>
+        {label}
+      </Words>
+      <Words flexShrink={0} color={`$${tone ?? (minor ? 'inkSoft' : 'ink')}`}>
+        {formatRupees(paise)}
+      </Words>
+    </Row>
+  );
+}
