@@ -145,6 +145,30 @@ test('bad input is refused on its field, and delivers nothing', async () => {
   expect((await read(far)).status).toBe('in_transit');
 });
 
+test('a malformed form is refused, and the server goes on', async () => {
+  const { driver, far } = await onTheRoad();
+  const whole = new Request(server.url, { method: 'POST', body: podInput(far).body });
+  const type = whole.headers.get('content-type') ?? '';
+  const bytes = await whole.arrayBuffer();
+  const broken = [
+    [type, bytes.slice(0, 60)],
+    [type, bytes.slice(0, bytes.byteLength / 2)],
+    ['multipart/form-data', bytes],
+  ] as const;
+  for (const [contentType, body] of broken) {
+    const response = await fetch(`${server.url}/consignments/${far.id}/pod`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${driver.tokens?.token}`,
+        'content-type': contentType,
+      },
+      body,
+    });
+    expect([400, 422]).toContain(response.status);
+  }
+  await deliver(driver, far);
+});
+
 test('a large sideways photo is kept upright, small and without its metadata', async () => {
   const { driver, far } = await onTheRoad();
   const sideways = await blank(4000, 3000)

@@ -39,8 +39,7 @@ export async function readForm(request: FastifyRequest): Promise<void> {
       throw new Refusal(413, 'too_large', `A picture can be at most ${megabytes} MB.`);
     }
     if (statusCode) throw error;
-    // A phone sends a 408 again, where it would take a 400 for a refusal of the proof.
-    throw new Refusal(408, 'upload_broken', 'The upload broke off. Send it again.');
+    throw invalidField('photo', 'The multipart form is cut short or malformed');
   }
   request.body = Object.fromEntries(parts);
 }
