@@ -14,6 +14,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     dotfiles: 'ignore',
     cacheControl: false,
     setHeaders(response, path) {
+      response.setHeader('vary', 'accept-encoding');
       const lasting = HAS_CONTENT_HASH.test(path);
       response.setHeader(
         'cache-control',
