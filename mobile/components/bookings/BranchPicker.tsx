@@ -1,9 +1,9 @@
 import { type Branch, branchCalls } from '@lorrybook/domain/company/branches';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '@/api/queries';
-import { PickerSheet, PickRow } from '@/components/kit';
+import { PickerSheet } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
-import { ClearRow, type PickerRowProps } from './picker-row';
+import { PickerRow, type PickerRowProps } from './picker-row';
 
 export type BranchName = Pick<Branch, 'id' | 'name'>;
 
@@ -38,27 +38,15 @@ export function BranchSheet({ selectedId, ...sheet }: BranchSheetProps): ReactNo
 export function BranchPicker({
   value,
   onChange,
-  onClear,
   ...row
 }: PickerRowProps<Branch, BranchName>): ReactNode {
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      <PickRow {...row} value={value?.name} onPress={() => setOpen(true)} />
-      {open && (
-        <BranchSheet
-          title={row.label}
-          selectedId={value?.id}
-          onPick={onChange}
-          onClose={close}
-          header={
-            value && (
-              <ClearRow label={row.placeholder} onClear={onClear} onClose={close} />
-            )
-          }
-        />
+    <PickerRow
+      {...row}
+      value={value?.name}
+      sheet={(frame) => (
+        <BranchSheet {...frame} selectedId={value?.id} onPick={onChange} />
       )}
-    </>
+    />
   );
 }

@@ -1,11 +1,11 @@
 import type { Place } from '@lorrybook/domain/bookings/route';
 import { stateName } from '@lorrybook/domain/india/states';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { placeKey, usePlaceSearch } from '@/api/places';
 import { useMe } from '@/api/session';
-import { PickerSheet, PickRow } from '@/components/kit';
+import { PickerSheet } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
-import { ClearRow, type PickerRowProps } from './picker-row';
+import { PickerRow, type PickerRowProps } from './picker-row';
 
 interface CitySheetProps {
   title: string;
@@ -46,32 +46,14 @@ export function CitySheet({ selected, onPick, ...sheet }: CitySheetProps): React
 export function CityPicker({
   value,
   onChange,
-  onClear,
   ...row
 }: PickerRowProps<Place>): ReactNode {
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      <PickRow
-        {...row}
-        value={value?.name}
-        detail={stateOf(value)}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <CitySheet
-          title={row.label}
-          selected={value}
-          onPick={onChange}
-          onClose={close}
-          header={
-            value && (
-              <ClearRow label={row.placeholder} onClear={onClear} onClose={close} />
-            )
-          }
-        />
-      )}
-    </>
+    <PickerRow
+      {...row}
+      value={value?.name}
+      detail={stateOf(value)}
+      sheet={(frame) => <CitySheet {...frame} selected={value} onPick={onChange} />}
+    />
   );
 }

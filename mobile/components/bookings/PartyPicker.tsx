@@ -3,10 +3,10 @@ import { formatPhone } from '@lorrybook/domain/india/phone';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { type ReactNode, useState } from 'react';
 import { type RecentParties, usePartySearch } from '@/api/parties';
-import { Divider, LinkRow, PickerSheet, PickRow } from '@/components/kit';
+import { Divider, LinkRow, PickerSheet } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
 import { PartyFormSheet } from './PartyFormSheet';
-import { ClearRow, type PickerRowProps } from './picker-row';
+import { PickerRow, type PickerRowProps } from './picker-row';
 
 export function partyLine({ city, phone }: Party): string {
   return `${city} · ${formatPhone(phone)}`;
@@ -83,36 +83,24 @@ type PartyPickerProps = PickerRowProps<Party, Party | Pick<Party, 'id' | 'name'>
 export function PartyPicker({
   value,
   onChange,
-  onClear,
   recent,
   canAdd,
   ...row
 }: PartyPickerProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      <PickRow
-        {...row}
-        value={value?.name}
-        detail={value && 'phone' in value ? partyLine(value) : undefined}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
+    <PickerRow
+      {...row}
+      value={value?.name}
+      detail={value && 'phone' in value ? partyLine(value) : undefined}
+      sheet={(frame) => (
         <PartySheet
-          title={row.label}
+          {...frame}
           selectedId={value?.id}
           recent={recent}
           canAdd={canAdd}
           onPick={onChange}
-          onClose={close}
-          header={
-            value && (
-              <ClearRow label={row.placeholder} onClear={onClear} onClose={close} />
-            )
-          }
         />
       )}
-    </>
+    />
   );
 }

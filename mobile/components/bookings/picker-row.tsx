@@ -1,16 +1,40 @@
 import { CircleOff } from '@icons/CircleOff';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import type { View } from 'react-native';
-import { type FieldLook, LinkRow } from '@/components/kit';
+import { type FieldLook, LinkRow, PickRow } from '@/components/kit';
 
-/** What the party, city and branch rows share. */
-export interface PickerRowProps<Picked, Shown = Picked> extends FieldLook {
-  value: Shown | null | undefined;
-  onChange: (picked: Picked) => void;
+interface RowLook extends FieldLook {
   /** Given where the value is optional. The sheet then offers the placeholder as a choice. */
   onClear?: () => void;
   error?: string;
   ref?: Ref<View>;
+}
+
+/** What the party, city and branch pickers share. */
+export interface PickerRowProps<Picked, Shown = Picked> extends RowLook {
+  value: Shown | null | undefined;
+  onChange: (picked: Picked) => void;
+}
+
+interface OpeningRowProps extends RowLook {
+  value: string | undefined;
+  detail?: string;
+  sheet: (frame: { title: string; header: ReactNode; onClose: () => void }) => ReactNode;
+}
+
+/** A row that opens a sheet to pick its value from. */
+export function PickerRow({ sheet, onClear, ...row }: OpeningRowProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  const onClose = (): void => setOpen(false);
+  const header = row.value !== undefined && (
+    <ClearRow label={row.placeholder} onClear={onClear} onClose={onClose} />
+  );
+  return (
+    <>
+      <PickRow {...row} onPress={() => setOpen(true)} />
+      {open && sheet({ title: row.label, header, onClose })}
+    </>
+  );
 }
 
 interface ClearRowProps {
