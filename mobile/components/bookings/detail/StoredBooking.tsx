@@ -44,6 +44,9 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
   const share = useAction(() => shareTracking(me, booking));
   const editBill = (): void => setSheet('ewayBill');
   const close = (): void => setSheet(null);
+  // A new booking leads with its next step, and a moving one with whose goods it holds.
+  const awaitsTruck = status === 'booked';
+  const parties = <BookingParties booking={booking} />;
   const billingIsNext = status === 'delivered';
   const money = (
     <>
@@ -88,10 +91,11 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
         />
       </LabelCard>
       <BookingTracking booking={booking} />
+      {!awaitsTruck && parties}
       <BookingTripActions booking={booking} />
       <BookingPartner booking={booking} />
       {billingIsNext && money}
-      <BookingParties booking={booking} />
+      {awaitsTruck && parties}
       <Timeline events={booking.events} />
       <BookingGoods booking={booking} />
       {!billingIsNext && money}

@@ -1,4 +1,4 @@
-import type { FieldPath } from 'react-hook-form';
+import { type FieldPath, get } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import type { BookingFormState, BookingValues } from '@/features/bookings/form-values';
 
@@ -10,6 +10,7 @@ export function thenGoTo(
   return {
     enterKeyHint: 'next',
     submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(name),
+    // `setFocus` waits for a timer, and on a busy device the next keys would come first.
+    onSubmitEditing: () => get(form.control._fields, name)?._f.ref.focus?.(),
   };
 }
