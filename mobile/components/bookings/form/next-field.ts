@@ -1,4 +1,4 @@
-import { type FieldPath, get } from 'react-hook-form';
+import { type Field, type FieldPath, get } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import type { BookingFormState, BookingValues } from '@/features/bookings/form-values';
 
@@ -11,6 +11,7 @@ export function thenGoTo(
     enterKeyHint: 'next',
     submitBehavior: 'submit',
     // `setFocus` waits for a timer, and on a busy device the next keys would come first.
-    onSubmitEditing: () => get(form.control._fields, name)?._f.ref.focus?.(),
+    onSubmitEditing: () =>
+      (get(form.control._fields, name) as Field | undefined)?._f.ref.focus?.(),
   };
 }
