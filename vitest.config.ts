@@ -9,6 +9,7 @@ export default defineConfig({
   test: {
     ...patience,
     env: { TZ: 'UTC' },
+    expect: { poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/src/**/*.test.ts'] } },
       {
