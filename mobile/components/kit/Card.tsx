@@ -37,6 +37,7 @@ export function Card({
   const swiped = useContext(SwipedContext);
   if (!onPress) return <Surface {...surface} />;
 
+  const flexGrow = surface.flexGrow as number | undefined;
   const springTo = (toValue: number): void =>
     Animated.spring(scale, {
       toValue,
@@ -55,10 +56,10 @@ export function Card({
       onLongPress={onLongPress}
       onPressIn={() => springTo(0.975)}
       onPressOut={() => springTo(1)}
-      style={{ borderRadius: RADIUS, outlineOffset: 0 }}
+      style={{ flexGrow, borderRadius: RADIUS, outlineOffset: 0 }}
     >
       {({ pressed }) => (
-        <Animated.View style={{ transform: [{ scale }] }}>
+        <Animated.View style={{ flexGrow, transform: [{ scale }] }}>
           <Surface
             backgroundColor={pressed ? '$raised' : '$card'}
             borderColor={checked ? '$marigold' : 'transparent'}

@@ -1,4 +1,7 @@
+import { chunksOf } from '@lorrybook/domain/lists';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { COLUMN_WIDTH, MARGIN } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import { Card } from './Card';
 import { Column, Row } from './layout';
@@ -12,26 +15,39 @@ export interface Summary {
   onPress?: () => unknown;
 }
 
-/** Headline figures, two to a line on a phone. One in crores takes a line of its own. */
+const GAP = 8;
+const CARD_PADDING = 32;
+/** The width of a figure's character, as a share of its font size. */
+const CHARACTER = 0.6;
+
+/** Headline figures in equal columns. Crores are set smaller, and then one to a line. */
 export function SummaryCards({ items }: { items: readonly Summary[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width - 2 * MARGIN, COLUMN_WIDTH);
+  const longest = Math.max(...items.map(({ value }) => value.length));
+  const sizeIn = (columns: number): number =>
+    ((room + GAP) / columns - GAP - CARD_PADDING) / (longest * CHARACTER * fontScale);
+  const most = room === COLUMN_WIDTH ? Math.min(items.length, 4) : 2;
+  const columns = [most, 2].find((count) => sizeIn(count) >= 15) ?? 1;
+  const fontSize = Math.min(20, Math.floor(sizeIn(columns)));
   return (
-    <Row flexWrap="wrap" alignItems="stretch" gap={8}>
-      {items.map(({ label, value, detail, tone, onPress }) => (
-        <Column
-          key={label}
-          flexGrow={1}
-          flexBasis={Math.max(140, value.length * 12 + 32)}
-        >
-          <Card gap={2} onPress={onPress} flexGrow={1}>
-            <Caption>{label}</Caption>
-            <Strong fontSize={20} lineHeight={28} color={`$${tone ?? 'ink'}`}>
-              {value}
-            </Strong>
-            {detail ? <Caption>{detail}</Caption> : null}
-          </Card>
-        </Column>
+    <Column gap={GAP}>
+      {chunksOf(items, columns).map((line) => (
+        <Row key={line[0]?.label} alignItems="stretch" gap={GAP}>
+          {line.map(({ label, value, detail, tone, onPress }) => (
+            <Column key={label} flexGrow={1} flexBasis={0} minWidth={0}>
+              <Card gap={2} onPress={onPress} flexGrow={1}>
+                <Caption>{label}</Caption>
+                <Strong fontSize={fontSize} lineHeight={28} color={`$${tone ?? 'ink'}`}>
+                  {value}
+                </Strong>
+                {detail ? <Caption>{detail}</Caption> : null}
+              </Card>
+            </Column>
+          ))}
+        </Row>
       ))}
-    </Row>
+    </Column>
   );
 }
 
