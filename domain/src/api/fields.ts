@@ -38,11 +38,15 @@ export const dayField = z.iso
   .date('Enter a date')
   .refine(inThisCentury, 'Enter a year from 2000 to 2099');
 
-/** Any ISO 8601 time with a zone, read as UTC so that two of them compare as text. */
-export const instantField = z.iso
+/** Any ISO 8601 time with a zone, as it was written. */
+export const zonedTimeField = z.iso
   .datetime({ offset: true, abort: true, error: 'Enter an ISO 8601 time with its zone' })
-  .refine(inThisCentury, 'Enter a year from 2000 to 2099')
-  .overwrite((text) => new Date(text).toJSON() ?? text);
+  .refine(inThisCentury, 'Enter a year from 2000 to 2099');
+
+/** The same, read as UTC so that two of them compare as text. */
+export const instantField = zonedTimeField.overwrite(
+  (text) => new Date(text).toJSON() ?? text
+);
 
 export const emailField = z
   .string()

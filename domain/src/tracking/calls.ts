@@ -7,6 +7,7 @@ import {
   requiredText,
   stateCodeField,
   textField,
+  zonedTimeField,
 } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 
@@ -22,9 +23,9 @@ export const pingSchema = z.object({
   lat: within('Latitude', -90, 90),
   lng: within('Longitude', -180, 180),
   accuracyM: within('Accuracy', 0, 1_000_000),
-  at: instantField,
+  at: zonedTimeField.transform(Date.parse),
 });
-export type Ping = z.output<typeof pingSchema>;
+export type Ping = z.input<typeof pingSchema>;
 
 const pingReceiptSchema = z.object({
   accepted: z.int(),

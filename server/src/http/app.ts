@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { notFound } from '@lorrybook/domain/api/problem';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -7,6 +6,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { CAPABILITIES } from './capabilities';
@@ -55,10 +55,14 @@ export async function mountRoutes(
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done();
   });
-  await app.register(helmet, {
+  // Built once: Fastify's own plugin builds it again for every request.
+  const secure = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: services.settings.PUBLIC_URL?.startsWith('https:') ?? false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, () => done())
+  );
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

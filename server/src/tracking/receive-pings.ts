@@ -1,11 +1,12 @@
-import { Refusal } from '@lorrybook/domain/api/problem';
+import { notFound, Refusal } from '@lorrybook/domain/api/problem';
 import type { Member } from '@lorrybook/domain/company/members';
 import { type PingReceipt, pingSchema } from '@lorrybook/domain/tracking/calls';
 import { batched } from '../db/batcher';
 import { asMember } from '../db/work';
 import type { Services } from '../services';
 import { correctDeliveredPlaces } from './last-location';
-import { commitUploads, type Saved, type Upload } from './ping-batch';
+import { commitUploads, type Saved } from './ping-batch';
+import type { Upload } from './ping-store';
 
 const MAX_ATTEMPTS = 10;
 
@@ -23,7 +24,7 @@ function sortOut(
   for (const sent of pings) {
     const { data, error } = pingSchema.safeParse(sent);
     if (data) {
-      fixes.push({ ...data, at: Date.parse(data.at) });
+      fixes.push(data);
     } else {
       const id = (sent as { id?: unknown } | null)?.id;
       rejected.push({
@@ -50,10 +51,10 @@ export function pingReceiver(
 
   async function commitAfresh(sender: Sender, upload: Upload): Promise<Saved> {
     for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-      const member = attempt === 0 ? sender.member : await sender.readmit();
-      const outcome = await commit({ ...upload, member });
-      if (outcome instanceof Refusal) throw outcome;
+      const outcome = await commit(upload);
+      if (outcome === 'notFound') throw notFound('Trip');
       if (outcome !== 'stale') return outcome;
+      upload.member = await sender.readmit();
     }
     throw new Refusal(503, 'trip_busy', 'This trip is being updated. Try again.');
   }

@@ -96,7 +96,8 @@ function walk(track: Track | null, fixes: Fix[], known: Known, late: Fix[]): Jud
     passes: [],
     withdrawnAt: null,
   };
-  const circumstances: Circumstances = { ...known, last: track?.last };
+  const { now, endedAt, seenAt, isSuperseded } = known;
+  const circumstances = { now, endedAt, seenAt, isSuperseded, last: track?.last };
   for (const fix of fixes) {
     const fault = faultOf(fix, circumstances);
     if (fault === 'late') late.push(fix);

@@ -462,7 +462,7 @@ CREATE TABLE "trip_positions" (
 	"city" text,
 	"at" timestamp (3) with time zone,
 	"still_since" timestamp (3) with time zone,
-	"track" json,
+	"track" text,
 	"unloaded_at" timestamp (3) with time zone,
 	CONSTRAINT "trip_positions_company_id_trip_id_pk" PRIMARY KEY("company_id","trip_id")
 );

@@ -2,13 +2,11 @@ import {
   boolean,
   doublePrecision,
   integer,
-  json,
   pgTable,
   primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Track } from '../../tracking/track';
 import { belongsTo, companyId, companyPolicy, instant } from '../columns';
 import { trips } from './trips';
 
@@ -28,8 +26,8 @@ export const tripPositions = pgTable(
     /** Null until a fix has passed the checks, or someone has named a town. */
     at: instant(),
     stillSince: instant(),
-    /** What the checks remember from one upload to the next. */
-    track: json().$type<Track>(),
+    /** What the checks remember from one upload to the next: a `Track`, as JSON. */
+    track: text(),
     /** When goods last left the trip. Pings from before then may correct their last place. */
     unloadedAt: instant(),
   },
