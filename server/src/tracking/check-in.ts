@@ -26,9 +26,8 @@ export async function checkIn(
   const trip = await lockTrip(work, tripId);
   const at = happenedAt(work, input.at);
   const isAfterEnd = trip.endedAt !== null && at > trip.endedAt;
-  if (trip.status === 'planned' || isAfterEnd) {
-    // A driver's phone may be handing this in after the office has moved on.
-    if (input.at && hasDriven(work, trip)) return;
+  // Its driver may have set off with a Start that has not arrived.
+  if (isAfterEnd || (trip.status === 'planned' && !hasDriven(work, trip))) {
     throw brokenRule('trip_not_running', 'This trip is not running.');
   }
   const place = placeNamed(input);

@@ -5,8 +5,6 @@ import { type Db, selectRows } from '../db/database';
 import { packDegrees } from './ping-table';
 import type { Judgement, Track } from './track';
 
-// The two statements of db/sql/routines/upload-pings.sql.
-
 export interface Upload {
   member: Member;
   tripId: string;
@@ -49,6 +47,7 @@ function arraysOf<Row>(rows: Row[], ...columns: Column<Row>[]): SQL {
   return sql.join(arrays, sql`, `);
 }
 
+/** This and `savePings` call the routines in db/sql/routines/upload-pings.sql. */
 export function readTracks(db: Db, uploads: Upload[]): Promise<TripState[]> {
   const keys = arraysOf(
     uploads,
