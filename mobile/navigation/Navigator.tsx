@@ -7,12 +7,14 @@ import {
 } from '@react-navigation/native';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { usePalette } from '@/theme/appearance';
-import { TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { useIsDesk } from '@/theme/desk';
+import { RAIL_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { linking, takeOpeningLink } from './linking';
 import type { ScreenName } from './params';
 import { mayReach, rootFor, rootsOf, tabsOf } from './reach';
 import { ROUTES } from './routes';
 import { Scene } from './Scene';
+import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 import { trailRouter } from './trail-router';
 
@@ -31,6 +33,8 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
   const { ground } = usePalette();
   const [initialState] = useState(() => (me?.member ? takeOpeningLink() : undefined));
   const tabs = tabsOf(me);
+  const hasRail = useIsDesk() && tabs.length > 0;
+  const Bar = hasRail ? SideRail : TabBar;
   const roots = rootsOf(me);
   const details = (Object.keys(ROUTES) as ScreenName[]).filter(
     (name) => !roots.includes(name) && mayReach(me, ROUTES[name].access)
@@ -48,10 +52,13 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
       <Tabs.Navigator
         backBehavior="fullHistory"
         UNSTABLE_router={(router) => trailRouter(router, rootOf)}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: hasRail ? 'left' : 'bottom',
+        }}
         tabBar={({ state, navigation }) =>
           tabs.length > 0 && (
-            <TabBar
+            <Bar
               tabs={tabs}
               lit={rootOf(state.routeNames[state.index] ?? 'Trips')}
               onOpen={(tab) => {
@@ -71,7 +78,8 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
                 screen={ROUTES[name].screen as ComponentType<object>}
                 params={route.params}
                 onBack={roots.includes(name) ? undefined : () => navigation.goBack()}
-                tabBarHeight={tabs.length > 0 ? TAB_BAR_HEIGHT : 0}
+                tabBarHeight={tabs.length > 0 && !hasRail ? TAB_BAR_HEIGHT : 0}
+                railWidth={hasRail ? RAIL_WIDTH : 0}
                 banner={banner}
               />
             )}

@@ -1,36 +1,17 @@
-import { CircleUser } from '@icons/CircleUser';
-import { LayoutGrid } from '@icons/LayoutGrid';
-import { Package } from '@icons/Package';
-import { ReceiptIndianRupee } from '@icons/ReceiptIndianRupee';
-import { Truck } from '@icons/Truck';
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Divider, type Icon, Row, Strong } from '@/components/kit';
+import { Column, Divider, Row, Strong } from '@/components/kit';
 import { pressOrSpace } from '@/components/kit/press';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { RADIUS, SHEET_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics';
-import type { TabName } from './route';
-
-const ICONS: Record<TabName, Icon> = {
-  Bookings: Package,
-  Trips: Truck,
-  Invoices: ReceiptIndianRupee,
-  More: LayoutGrid,
-  Profile: CircleUser,
-};
+import { TAB_ICONS, type TabsProps } from './tabs';
 
 // Android blurs only at a cost that a cheap phone cannot pay, so its bar is nearly solid.
 const VEIL_OPACITY = Platform.OS === 'android' ? 'F5' : 'B3';
 
-interface TabBarProps {
-  tabs: readonly TabName[];
-  lit: string;
-  onOpen: (tab: TabName) => void;
-}
-
-export function TabBar({ tabs, lit, onOpen }: TabBarProps): ReactNode {
+export function TabBar({ tabs, lit, onOpen }: TabsProps): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -43,7 +24,7 @@ export function TabBar({ tabs, lit, onOpen }: TabBarProps): ReactNode {
         <Divider />
         <Row role="tablist" alignSelf="center" width="100%" maxWidth={SHEET_WIDTH}>
           {tabs.map((tab) => {
-            const Glyph = ICONS[tab];
+            const Glyph = TAB_ICONS[tab];
             const ink = tab === lit ? palette.marigold : palette.inkSoft;
             return (
               <Pressable

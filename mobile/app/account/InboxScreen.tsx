@@ -25,6 +25,7 @@ export function InboxScreen(): ReactNode {
   const anyUnread = newest && inbox.items.some(({ read }) => !read);
   return (
     <Screen
+      narrow
       title="Inbox"
       body="list"
       actions={
@@ -39,6 +40,7 @@ export function InboxScreen(): ReactNode {
       }
     >
       <PagedList
+        deskColumns={1}
         source={inbox}
         keyOf={({ id }) => id}
         dayOf={({ at }) => indianDay(at)}

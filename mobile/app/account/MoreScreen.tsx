@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { DeviceLinks } from '@/components/account/DeviceLinks';
 import { MemberCard } from '@/components/account/MemberCard';
-import { Group, LinkRow, Screen } from '@/components/kit';
+import { Columns, Group, LinkRow, Pane, Screen } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
 
 export function MoreScreen(): ReactNode {
@@ -16,28 +16,46 @@ export function MoreScreen(): ReactNode {
   const { member } = useMe();
   return (
     <Screen title="More">
-      <MemberCard onPress={() => nav.go('Profile')} />
-      <DeviceLinks />
-      <Group>
-        <LinkRow icon={Contact} label="Parties" onPress={() => nav.go('Parties')} />
-        <LinkRow icon={Handshake} label="Partners" onPress={() => nav.go('Partners')} />
-        <LinkRow icon={ChartColumn} label="Reports" onPress={() => nav.go('Reports')} />
-        <LinkRow
-          icon={PackageSearch}
-          label="Track a shipment"
-          onPress={() => nav.go('PublicTrack')}
-        />
-      </Group>
-      {member.role === 'admin' && (
-        <Group>
-          <LinkRow icon={Settings} label="Settings" onPress={() => nav.go('Settings')} />
-          <LinkRow
-            icon={ArrowDownUp}
-            label="Import and export"
-            onPress={() => nav.go('Transfer')}
-          />
-        </Group>
-      )}
+      <Columns>
+        <Pane>
+          <MemberCard onPress={() => nav.go('Profile')} />
+          <DeviceLinks />
+        </Pane>
+        <Pane>
+          <Group>
+            <LinkRow icon={Contact} label="Parties" onPress={() => nav.go('Parties')} />
+            <LinkRow
+              icon={Handshake}
+              label="Partners"
+              onPress={() => nav.go('Partners')}
+            />
+            <LinkRow
+              icon={ChartColumn}
+              label="Reports"
+              onPress={() => nav.go('Reports')}
+            />
+            <LinkRow
+              icon={PackageSearch}
+              label="Track a shipment"
+              onPress={() => nav.go('PublicTrack')}
+            />
+          </Group>
+          {member.role === 'admin' && (
+            <Group>
+              <LinkRow
+                icon={Settings}
+                label="Settings"
+                onPress={() => nav.go('Settings')}
+              />
+              <LinkRow
+                icon={ArrowDownUp}
+                label="Import and export"
+                onPress={() => nav.go('Transfer')}
+              />
+            </Group>
+          )}
+        </Pane>
+      </Columns>
     </Screen>
   );
 }

@@ -37,6 +37,7 @@ export function ProfileScreen(): ReactNode {
   const leave = useAction(() => askToLeave(company.name));
   return (
     <Screen
+      narrow
       title="Profile"
       actions={
         <Pill icon={Pencil} label="Edit your details" onPress={() => setEditing(true)} />

@@ -68,7 +68,7 @@ export function PartyScreen({ id }: { id: string }): ReactNode {
     >
       <BookingList
         filter={{ partyId: id }}
-        header={<PartyFacts party={party} />}
+        aside={<PartyFacts party={party} />}
         empty={{ icon: Package, title: 'No bookings with this party' }}
       />
       {editing && <PartyFormSheet party={party} onClose={() => setEditing(false)} />}

@@ -44,6 +44,7 @@ export function ScanScreen({ tripId }: { tripId?: string }): ReactNode {
   };
   return (
     <Screen
+      narrow
       title={tripId ? 'Scan to load' : 'Scan a label'}
       footer={tripId && <Button label="Done" onPress={nav.back} />}
     >

@@ -79,7 +79,7 @@ export function AgeingScreen(): ReactNode {
             onPress={() => nav.go('Statement', { partyId: party.partyId })}
           />
         )}
-        header={
+        aside={
           isOwed &&
           !search.q && (
             <Card role="group" aria-label="All parties" gap={4} padding={16}>

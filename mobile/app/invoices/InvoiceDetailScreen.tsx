@@ -21,9 +21,11 @@ import { PaymentSheet } from '@/components/invoices/PaymentSheet';
 import { Totals } from '@/components/invoices/Totals';
 import {
   Button,
+  Columns,
   EmptyState,
   Group,
   LinkRow,
+  Pane,
   Screen,
   toastDone,
   Unavailable,
@@ -98,24 +100,30 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
       onRefresh={query.refetch}
       footer={nextStep()}
     >
-      <InvoiceHeadline invoice={invoice} />
-      <InvoiceSending invoice={invoice} />
-      <Group>
-        <LinkRow
-          icon={Building2}
-          label={recipient.name}
-          detail={`${recipient.gstin ?? 'No GSTIN'} · See statement`}
-          onPress={() => nav.go('Statement', { partyId })}
-        />
-      </Group>
-      {isDraft ? (
-        <UnissuedTotals invoice={invoice} />
-      ) : (
-        <IssuedTotals invoice={invoice} />
-      )}
-      <InvoiceLines lines={invoice.lines} />
-      <InvoiceHistory invoice={invoice} />
-      <InvoiceCorrections invoice={invoice} />
+      <Columns>
+        <Pane>
+          <InvoiceHeadline invoice={invoice} />
+          <InvoiceSending invoice={invoice} />
+          <Group>
+            <LinkRow
+              icon={Building2}
+              label={recipient.name}
+              detail={`${recipient.gstin ?? 'No GSTIN'} · See statement`}
+              onPress={() => nav.go('Statement', { partyId })}
+            />
+          </Group>
+          {isDraft ? (
+            <UnissuedTotals invoice={invoice} />
+          ) : (
+            <IssuedTotals invoice={invoice} />
+          )}
+        </Pane>
+        <Pane>
+          <InvoiceLines lines={invoice.lines} />
+          <InvoiceHistory invoice={invoice} />
+          <InvoiceCorrections invoice={invoice} />
+        </Pane>
+      </Columns>
       {paying && (
         <PaymentSheet
           title="Record Payment"

@@ -30,10 +30,8 @@ import { messageOf } from '@/lib/errors';
 import { useNav } from '@/navigation/useNav';
 import { UnbilledScreen } from './UnbilledScreen';
 
-function Opening({ choice }: { choice: InvoiceChoice }): ReactNode {
-  const { preview, candidates, chosenIds } = choice;
-  const most = mostForOneInvoice(candidates.items, choice.placeOfSupply);
-  const hasAll = chosenIds.length >= most.length;
+function Review({ choice }: { choice: InvoiceChoice }): ReactNode {
+  const { preview, chosenIds } = choice;
   return (
     <>
       {preview.error && (
@@ -51,18 +49,26 @@ function Opening({ choice }: { choice: InvoiceChoice }): ReactNode {
           message="Any others stay unbilled, ready for the next one."
         />
       )}
-      <Row justifyContent="space-between" minHeight={44} marginBottom={-8}>
-        <Heading aria-level={2}>Consignments</Heading>
-        {candidates.items.length > 1 && (
-          <Button
-            kind="plain"
-            size="small"
-            label={hasAll ? 'Clear' : `Select all ${most.length}`}
-            onPress={() => choice.choose(hasAll ? [] : most)}
-          />
-        )}
-      </Row>
     </>
+  );
+}
+
+function ChoiceHeading({ choice }: { choice: InvoiceChoice }): ReactNode {
+  const { candidates, chosenIds } = choice;
+  const most = mostForOneInvoice(candidates.items, choice.placeOfSupply);
+  const hasAll = chosenIds.length >= most.length;
+  return (
+    <Row justifyContent="space-between" minHeight={44} marginBottom={-8}>
+      <Heading aria-level={2}>Consignments</Heading>
+      {candidates.items.length > 1 && (
+        <Button
+          kind="plain"
+          size="small"
+          label={hasAll ? 'Clear' : `Select all ${most.length}`}
+          onPress={() => choice.choose(hasAll ? [] : most)}
+        />
+      )}
+    </Row>
   );
 }
 
@@ -130,7 +136,8 @@ function InvoiceForm(start: InvoiceStart): ReactNode {
         renderItem={(candidate) => (
           <CandidateCard candidate={candidate} choice={choice} />
         )}
-        header={hasAny && <Opening choice={choice} />}
+        aside={hasAny && <Review choice={choice} />}
+        header={hasAny && <ChoiceHeading choice={choice} />}
         empty={{
           icon: PackageCheck,
           title: 'Nothing to invoice',

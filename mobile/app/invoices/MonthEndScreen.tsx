@@ -21,12 +21,14 @@ import {
   Button,
   Caption,
   Card,
+  Columns,
   Divider,
   EmptyState,
   Group,
   Heading,
   LinkRow,
   Loaded,
+  Pane,
   Pill,
   Row,
   Screen,
@@ -174,8 +176,14 @@ export function MonthEndScreen(): ReactNode {
                   message={warning}
                 />
               ))}
-              <MonthTotals summary={summary} />
-              <MonthFiles month={month} files={files} />
+              <Columns>
+                <Pane>
+                  <MonthTotals summary={summary} />
+                </Pane>
+                <Pane>
+                  <MonthFiles month={month} files={files} />
+                </Pane>
+              </Columns>
             </>
           )
         }

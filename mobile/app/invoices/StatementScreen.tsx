@@ -90,7 +90,7 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
         renderItem={(entry) => (
           <StatementEntryCard entry={entry} onPress={opener(entry)} />
         )}
-        header={
+        aside={
           account && (
             <>
               <AccountSummary account={account} />

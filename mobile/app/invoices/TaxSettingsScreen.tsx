@@ -21,9 +21,11 @@ import { NextNumberRow } from '@/components/invoices/NextNumberRow';
 import {
   Button,
   ChoiceField,
+  Columns,
   Group,
   NumberField,
   type Option,
+  Pane,
   Screen,
   SubmitContext,
   TextField,
@@ -79,95 +81,104 @@ export function TaxSettingsScreen(): ReactNode {
       footer={<Button label="Save" busy={busy} onPress={submit} />}
     >
       <SubmitContext value={submit}>
-        <Group
-          title="GST"
-          note="A party, or a single invoice, can have another treatment. Issued invoices never change."
-        >
-          <ChoiceField
-            control={control}
-            name="taxTreatment"
-            label="Treatment"
-            icon={Scale}
-            options={TREATMENT_OPTIONS}
-          />
-          <NumberField
-            control={control}
-            name="taxRatePct"
-            label="Tax rate"
-            icon={Percent}
-            unit="%"
-            hint="Under forward charge: usually 5, or 18 with input credit."
-          />
-          <ChoiceField
-            control={control}
-            name="forwardChargeSince"
-            label="Opted from"
-            icon={FileCheck}
-            options={[{ value: null, label: 'Not confirmed' }, ...financialYearOptions()]}
-            hint={
-              since === null
-                ? 'The year from which you opted for forward charge. Invoices print the declaration once it is set.'
-                : `Invoices declare: “${forwardChargeDeclaration(since)}”`
-            }
-          />
-          <TextField
-            control={control}
-            name="sac"
-            label="SAC"
-            icon={Tag}
-            inputMode="numeric"
-          />
-        </Group>
-        <Group title="Invoices">
-          <TextField
-            control={control}
-            name="invoicePrefix"
-            label="Invoice prefix"
-            icon={Hash}
-            autoCapitalize="characters"
-          />
-          <NextNumberRow />
-          <NumberField
-            whole
-            control={control}
-            name="dueDays"
-            label="Due after"
-            icon={CalendarClock}
-            unit="days"
-          />
-          <ChoiceField
-            control={control}
-            name="autoInvoice"
-            label="On delivery"
-            icon={Zap}
-            options={ON_DELIVERY_OPTIONS}
-          />
-        </Group>
-        <Group title="Getting paid" note="These are printed on each new invoice.">
-          <TextField
-            control={control}
-            name="upiId"
-            label="UPI id"
-            icon={AtSign}
-            inputMode="email"
-            autoCapitalize="none"
-            placeholder="name@bank"
-          />
-          <TextField
-            multiline
-            control={control}
-            name="bankDetails"
-            label="Bank details"
-            placeholder="Bank and branch, account number, IFSC"
-          />
-          <TextField
-            multiline
-            control={control}
-            name="invoiceTerms"
-            label="Terms"
-            placeholder="Interest on late payment, jurisdiction…"
-          />
-        </Group>
+        <Columns>
+          <Pane>
+            <Group
+              title="GST"
+              note="A party, or a single invoice, can have another treatment. Issued invoices never change."
+            >
+              <ChoiceField
+                control={control}
+                name="taxTreatment"
+                label="Treatment"
+                icon={Scale}
+                options={TREATMENT_OPTIONS}
+              />
+              <NumberField
+                control={control}
+                name="taxRatePct"
+                label="Tax rate"
+                icon={Percent}
+                unit="%"
+                hint="Under forward charge: usually 5, or 18 with input credit."
+              />
+              <ChoiceField
+                control={control}
+                name="forwardChargeSince"
+                label="Opted from"
+                icon={FileCheck}
+                options={[
+                  { value: null, label: 'Not confirmed' },
+                  ...financialYearOptions(),
+                ]}
+                hint={
+                  since === null
+                    ? 'The year from which you opted for forward charge. Invoices print the declaration once it is set.'
+                    : `Invoices declare: “${forwardChargeDeclaration(since)}”`
+                }
+              />
+              <TextField
+                control={control}
+                name="sac"
+                label="SAC"
+                icon={Tag}
+                inputMode="numeric"
+              />
+            </Group>
+            <Group title="Invoices">
+              <TextField
+                control={control}
+                name="invoicePrefix"
+                label="Invoice prefix"
+                icon={Hash}
+                autoCapitalize="characters"
+              />
+              <NextNumberRow />
+              <NumberField
+                whole
+                control={control}
+                name="dueDays"
+                label="Due after"
+                icon={CalendarClock}
+                unit="days"
+              />
+              <ChoiceField
+                control={control}
+                name="autoInvoice"
+                label="On delivery"
+                icon={Zap}
+                options={ON_DELIVERY_OPTIONS}
+              />
+            </Group>
+          </Pane>
+          <Pane>
+            <Group title="Getting paid" note="These are printed on each new invoice.">
+              <TextField
+                control={control}
+                name="upiId"
+                label="UPI id"
+                icon={AtSign}
+                inputMode="email"
+                autoCapitalize="none"
+                placeholder="name@bank"
+              />
+              <TextField
+                multiline
+                control={control}
+                name="bankDetails"
+                label="Bank details"
+                placeholder="Bank and branch, account number, IFSC"
+              />
+              <TextField
+                multiline
+                control={control}
+                name="invoiceTerms"
+                label="Terms"
+                placeholder="Interest on late payment, jurisdiction…"
+              />
+            </Group>
+          </Pane>
+        </Columns>
       </SubmitContext>
     </Screen>
   );

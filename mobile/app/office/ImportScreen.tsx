@@ -100,6 +100,7 @@ function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
   const { fileName, preview, progress, failure } = importing;
   return (
     <Screen
+      narrow
       title={`Import ${kind}`}
       subtitle={fileName}
       footer={<NextStep kind={kind} importing={importing} />}

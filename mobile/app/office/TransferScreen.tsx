@@ -12,9 +12,11 @@ import { fetchFile } from '@/api/client';
 import { serverToday } from '@/api/clock';
 import { BranchSheet } from '@/components/bookings/BranchPicker';
 import {
+  Columns,
   Group,
   type Icon,
   LinkRow,
+  Pane,
   Screen,
   useAction,
   usePalette,
@@ -52,41 +54,47 @@ export function TransferScreen(): ReactNode {
   const [branch, setBranch] = useState<Branch>();
   return (
     <Screen title="Import and export">
-      <Group title="Moving in">
-        <LinkRow
-          icon={Hash}
-          label="Next consignment number"
-          detail="Go on from each branch's paper book"
-          onPress={() => setChoosing(true)}
-        />
-        <LinkRow
-          icon={ReceiptText}
-          label="Next invoice number"
-          detail="In the tax and invoice settings"
-          onPress={() => nav.go('TaxSettings')}
-        />
-        <LinkRow
-          icon={Contact}
-          label="Import parties"
-          detail="With their opening balances"
-          onPress={() => nav.go('ImportParties')}
-        />
-        <LinkRow
-          icon={Package}
-          label="Import bookings"
-          detail="Goods that are still to be sent"
-          onPress={() => nav.go('ImportBookings')}
-        />
-      </Group>
-      <Group
-        title="Your records"
-        note="Each is one CSV file that opens in any spreadsheet."
-      >
-        <ExportRow kind="parties" icon={Contact} />
-        <ExportRow kind="bookings" icon={Package} />
-        <ExportRow kind="invoices" icon={ReceiptText} />
-        <ExportRow kind="payments" icon={IndianRupee} />
-      </Group>
+      <Columns>
+        <Pane>
+          <Group title="Moving in">
+            <LinkRow
+              icon={Hash}
+              label="Next consignment number"
+              detail="Go on from each branch's paper book"
+              onPress={() => setChoosing(true)}
+            />
+            <LinkRow
+              icon={ReceiptText}
+              label="Next invoice number"
+              detail="In the tax and invoice settings"
+              onPress={() => nav.go('TaxSettings')}
+            />
+            <LinkRow
+              icon={Contact}
+              label="Import parties"
+              detail="With their opening balances"
+              onPress={() => nav.go('ImportParties')}
+            />
+            <LinkRow
+              icon={Package}
+              label="Import bookings"
+              detail="Goods that are still to be sent"
+              onPress={() => nav.go('ImportBookings')}
+            />
+          </Group>
+        </Pane>
+        <Pane>
+          <Group
+            title="Your records"
+            note="Each is one CSV file that opens in any spreadsheet."
+          >
+            <ExportRow kind="parties" icon={Contact} />
+            <ExportRow kind="bookings" icon={Package} />
+            <ExportRow kind="invoices" icon={ReceiptText} />
+            <ExportRow kind="payments" icon={IndianRupee} />
+          </Group>
+        </Pane>
+      </Columns>
       {choosing && (
         <BranchSheet
           title="Which branch?"

@@ -16,6 +16,7 @@ export function CustomFieldsScreen(): ReactNode {
   const any = customFields.length > 0;
   return (
     <Screen
+      narrow
       title="Custom fields"
       actions={any && <Pill kind="primary" icon={Plus} text="Add" {...add} />}
     >

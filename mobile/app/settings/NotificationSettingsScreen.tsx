@@ -34,7 +34,7 @@ export function NotificationSettingsScreen(): ReactNode {
     );
   };
   return (
-    <Screen title="Notifications" subtitle="For everyone in the company">
+    <Screen narrow title="Notifications" subtitle="For everyone in the company">
       <Group
         title="Admins and operators"
         note="Nobody is alerted to what they did themselves."

@@ -10,7 +10,7 @@ import { Warehouse } from '@icons/Warehouse';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useMe } from '@/api/session';
-import { Group, LinkRow, Screen } from '@/components/kit';
+import { Columns, Group, LinkRow, Pane, Screen } from '@/components/kit';
 import { CompanySheet } from '@/components/settings/CompanySheet';
 import { TransitSheet } from '@/components/settings/TransitSheet';
 import { useNav } from '@/navigation/useNav';
@@ -23,55 +23,69 @@ export function SettingsScreen(): ReactNode {
   const muted = company.mutedNotifications.length;
   return (
     <Screen title="Settings">
-      <Group title="Company">
-        <LinkRow
-          icon={Building2}
-          label="Company details"
-          detail={`${company.name} · ${company.gstin}`}
-          onPress={() => setSheet('company')}
-        />
-        <LinkRow icon={Warehouse} label="Branches" onPress={() => nav.go('Branches')} />
-        <LinkRow icon={Users} label="Staff and drivers" onPress={() => nav.go('Staff')} />
-        <LinkRow
-          icon={Bell}
-          label="Notifications"
-          value={muted > 0 ? `${muted} off` : 'All on'}
-          onPress={() => nav.go('NotificationSettings')}
-        />
-      </Group>
-      <Group title="Bookings">
-        <LinkRow
-          icon={IndianRupee}
-          label="Rate card"
-          onPress={() => nav.go('RateCard')}
-        />
-        <LinkRow
-          icon={CalendarClock}
-          label="Transit time"
-          value={countOf(company.transitDays, 'day')}
-          onPress={() => setSheet('transit')}
-        />
-        <LinkRow
-          icon={ListPlus}
-          label="Custom fields"
-          value={String(company.customFields.length || 'None')}
-          onPress={() => nav.go('CustomFields')}
-        />
-      </Group>
-      <Group title="Accounts">
-        <LinkRow
-          icon={Percent}
-          label="Tax and invoices"
-          detail={`GST ${company.taxRatePct}% · ${company.invoicePrefix} · due in ${countOf(company.dueDays, 'day')}`}
-          onPress={() => nav.go('TaxSettings')}
-        />
-        <LinkRow
-          icon={ArrowDownUp}
-          label="Import and export"
-          detail="CSV files and opening numbers"
-          onPress={() => nav.go('Transfer')}
-        />
-      </Group>
+      <Columns>
+        <Pane>
+          <Group title="Company">
+            <LinkRow
+              icon={Building2}
+              label="Company details"
+              detail={`${company.name} · ${company.gstin}`}
+              onPress={() => setSheet('company')}
+            />
+            <LinkRow
+              icon={Warehouse}
+              label="Branches"
+              onPress={() => nav.go('Branches')}
+            />
+            <LinkRow
+              icon={Users}
+              label="Staff and drivers"
+              onPress={() => nav.go('Staff')}
+            />
+            <LinkRow
+              icon={Bell}
+              label="Notifications"
+              value={muted > 0 ? `${muted} off` : 'All on'}
+              onPress={() => nav.go('NotificationSettings')}
+            />
+          </Group>
+        </Pane>
+        <Pane>
+          <Group title="Bookings">
+            <LinkRow
+              icon={IndianRupee}
+              label="Rate card"
+              onPress={() => nav.go('RateCard')}
+            />
+            <LinkRow
+              icon={CalendarClock}
+              label="Transit time"
+              value={countOf(company.transitDays, 'day')}
+              onPress={() => setSheet('transit')}
+            />
+            <LinkRow
+              icon={ListPlus}
+              label="Custom fields"
+              value={String(company.customFields.length || 'None')}
+              onPress={() => nav.go('CustomFields')}
+            />
+          </Group>
+          <Group title="Accounts">
+            <LinkRow
+              icon={Percent}
+              label="Tax and invoices"
+              detail={`GST ${company.taxRatePct}% · ${company.invoicePrefix} · due in ${countOf(company.dueDays, 'day')}`}
+              onPress={() => nav.go('TaxSettings')}
+            />
+            <LinkRow
+              icon={ArrowDownUp}
+              label="Import and export"
+              detail="CSV files and opening numbers"
+              onPress={() => nav.go('Transfer')}
+            />
+          </Group>
+        </Pane>
+      </Columns>
       {sheet === 'company' && <CompanySheet onClose={close} />}
       {sheet === 'transit' && <TransitSheet onClose={close} />}
     </Screen>

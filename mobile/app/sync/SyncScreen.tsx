@@ -81,6 +81,7 @@ export function SyncScreen(): ReactNode {
   );
   return (
     <Screen
+      narrow
       title="Sync"
       body="list"
       subtitle={waiting || undefined}
@@ -89,6 +90,7 @@ export function SyncScreen(): ReactNode {
       }
     >
       <PagedList
+        deskColumns={1}
         source={{ ...wholeList(entriesOf(outbox)), refetch: sendNow }}
         keyOf={({ id }) => id}
         headingOf={({ needsYou }) =>

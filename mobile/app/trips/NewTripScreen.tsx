@@ -14,8 +14,10 @@ import { showTrip, useConsignments } from '@/api/trips';
 import {
   Banner,
   Button,
+  Columns,
   Group,
   LinkRow,
+  Pane,
   Pill,
   Screen,
   SubmitContext,
@@ -87,36 +89,42 @@ function NewTripForm({
         </>
       }
     >
-      <SubmitContext value={submit}>
-        <CrewFields form={form} isFullLoad={load[0]?.type === 'ftl'} />
-      </SubmitContext>
-      <Group
-        title="Load"
-        note="One FTL consignment, or many parcels. Stops follow this order."
-      >
-        {load.map((each) => (
-          <ValueRow
-            key={each.id}
-            label={`${each.number} · ${each.destCity}`}
-            detail={`${each.consigneeName} · ${describeLoad(each)}`}
-            trailing={
-              <Pill
-                kind="plain"
-                icon={X}
-                label={`Remove ${each.number}`}
-                onPress={() => changeLoad(load.filter((other) => other !== each))}
+      <Columns>
+        <Pane>
+          <SubmitContext value={submit}>
+            <CrewFields form={form} isFullLoad={load[0]?.type === 'ftl'} />
+          </SubmitContext>
+        </Pane>
+        <Pane>
+          <Group
+            title="Load"
+            note="One FTL consignment, or many parcels. Stops follow this order."
+          >
+            {load.map((each) => (
+              <ValueRow
+                key={each.id}
+                label={`${each.number} · ${each.destCity}`}
+                detail={`${each.consigneeName} · ${describeLoad(each)}`}
+                trailing={
+                  <Pill
+                    kind="plain"
+                    icon={X}
+                    label={`Remove ${each.number}`}
+                    onPress={() => changeLoad(load.filter((other) => other !== each))}
+                  />
+                }
               />
-            }
-          />
-        ))}
-        <LinkRow
-          icon={Plus}
-          label="Add consignments"
-          tone="marigold"
-          trailing={null}
-          onPress={() => setChoosing(true)}
-        />
-      </Group>
+            ))}
+            <LinkRow
+              icon={Plus}
+              label="Add consignments"
+              tone="marigold"
+              trailing={null}
+              onPress={() => setChoosing(true)}
+            />
+          </Group>
+        </Pane>
+      </Columns>
       {choosing && (
         <LoadSheet
           load={load}

@@ -68,7 +68,7 @@ export function TripDetailScreen({ id }: { id: string }): ReactNode {
         keyOf={({ leg }) => leg.id}
         headingOf={({ heading }) => heading}
         renderItem={({ leg }) => <LegCard {...onTrip} leg={leg} />}
-        header={<TripOverview {...onTrip} />}
+        aside={<TripOverview {...onTrip} />}
         empty={{ icon: PackageOpen, title: 'Nothing loaded' }}
       />
       {sheet && (

@@ -19,21 +19,25 @@ import type { QueuedBooking } from '@/features/bookings/queued-bookings';
 import { shareTracking } from '@/features/bookings/share-tracking';
 import { type ListedBooking, useBookingList } from '@/features/bookings/useBookingList';
 import { useNav } from '@/navigation/useNav';
+import { useIsDesk } from '@/theme/desk';
 import { BookingCard } from './BookingCard';
+import { BookingLine } from './BookingLine';
 
 type BookingListProps = { filter: Partial<BookingQuery> } & Pick<
   ComponentProps<typeof PagedList>,
-  'header' | 'empty' | 'onClearFilters'
+  'aside' | 'empty' | 'onClearFilters'
 >;
 
 export function BookingList({ filter, ...list }: BookingListProps): ReactNode {
+  const wide = useIsDesk() && !list.aside;
   return (
     <PagedList
+      deskColumns={1}
       {...list}
       source={useBookingList(filter)}
       keyOf={({ id }) => id}
       dayOf={({ createdAt }) => indianDay(createdAt)}
-      renderItem={(booking) => <BookingRow booking={booking} />}
+      renderItem={(booking) => <BookingRow booking={booking} wide={wide} />}
     />
   );
 }
@@ -46,7 +50,14 @@ export function QueuedBadge({ booking }: { booking: QueuedBooking }): ReactNode 
   );
 }
 
-function BookingRow({ booking }: { booking: ListedBooking }): ReactNode {
+function BookingRow({
+  booking,
+  wide,
+}: {
+  booking: ListedBooking;
+  wide: boolean;
+}): ReactNode {
+  const Shown = wide ? BookingLine : BookingCard;
   const me = useMe();
   const nav = useNav();
   const { id } = booking;
@@ -81,7 +92,7 @@ function BookingRow({ booking }: { booking: ListedBooking }): ReactNode {
   }
   return (
     <SwipeActions id={id} actions={actions}>
-      <BookingCard
+      <Shown
         booking={booking}
         badge={queued && <QueuedBadge booking={queued} />}
         onPress={() => nav.go('BookingDetail', { id })}

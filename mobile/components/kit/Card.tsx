@@ -17,6 +17,9 @@ const Surface = styled(Column, {
 /** True for a card that is dragged aside. A browser counts the end of the drag as a click. */
 export const SwipedContext = createContext(false);
 
+/** True where cards stand side by side, and each grows as tall as the tallest. */
+export const LevelContext = createContext(false);
+
 type CardProps = Omit<GetProps<typeof Surface>, 'onPress' | 'onLongPress'> & {
   onPress?: () => unknown;
   onLongPress?: () => unknown;
@@ -35,9 +38,9 @@ export function Card({
 }: CardProps): ReactNode {
   const [scale] = useState(() => new Animated.Value(1));
   const swiped = useContext(SwipedContext);
-  if (!onPress) return <Surface {...surface} />;
+  const flexGrow = useContext(LevelContext) ? 1 : 0;
+  if (!onPress) return <Surface flexGrow={flexGrow} {...surface} />;
 
-  const flexGrow = surface.flexGrow as number | undefined;
   const springTo = (toValue: number): void =>
     Animated.spring(scale, {
       toValue,
@@ -61,6 +64,7 @@ export function Card({
       {({ pressed }) => (
         <Animated.View style={{ flexGrow, transform: [{ scale }] }}>
           <Surface
+            flexGrow={flexGrow}
             backgroundColor={pressed ? '$raised' : '$card'}
             borderColor={checked ? '$marigold' : 'transparent'}
             {...surface}

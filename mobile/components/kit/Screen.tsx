@@ -5,7 +5,13 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, MARGIN } from '@/theme/metrics';
+import {
+  COLUMN_GAP,
+  COLUMN_WIDTH,
+  DESK_MARGIN,
+  DESK_WIDTH,
+  MARGIN,
+} from '@/theme/metrics';
 import { BodyPaddingContext, FrameContext } from './frame';
 import { Column, Divider } from './layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -22,6 +28,8 @@ interface ScreenProps extends ScreenHeaderProps {
   onRefresh?: () => unknown;
   /** Off while a finger draws, as on the signature pad. */
   scrollEnabled?: boolean;
+  /** Keeps a screen that has only one column from spreading across a desk. */
+  narrow?: boolean;
   maxWidth?: number;
   children: ReactNode;
 }
@@ -32,17 +40,24 @@ export function Screen({
   footer,
   onRefresh,
   scrollEnabled,
-  maxWidth = COLUMN_WIDTH,
+  narrow = false,
+  maxWidth = narrow ? COLUMN_WIDTH : undefined,
   children,
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { tabBarHeight } = useContext(FrameContext);
+  const { tabBarHeight, railWidth } = useContext(FrameContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
 
-  const gutter = Math.max(MARGIN + insets.left, (width - maxWidth) / 2);
+  const room = width - railWidth;
+  const [margin, widest] = railWidth
+    ? [DESK_MARGIN, DESK_WIDTH]
+    : [MARGIN + insets.left, COLUMN_WIDTH];
+  const gutter = Math.max(margin, (room - (maxWidth ?? widest)) / 2);
+  // Across two columns, the toolbar keeps to the first and the footer to the second.
+  const otherColumn = railWidth && !maxWidth ? (room + COLUMN_GAP) / 2 - gutter : 0;
   const barHeight = tabBarHeight + insets.bottom;
   const paddingBottom = footer ? MARGIN : barHeight + MARGIN;
   const padding = useMemo(
@@ -51,10 +66,18 @@ export function Screen({
   );
 
   return (
-    <Column flex={1} backgroundColor="$ground" paddingTop={insets.top + 8}>
+    <Column
+      flex={1}
+      backgroundColor="$ground"
+      paddingTop={insets.top + (railWidth ? MARGIN : 8)}
+    >
       <Column gap={8} paddingHorizontal={gutter} paddingBottom={8}>
         <ScreenHeader {...header} />
-        {toolbar}
+        {toolbar ? (
+          <Column gap={8} paddingRight={otherColumn}>
+            {toolbar}
+          </Column>
+        ) : null}
       </Column>
       {body === 'scroll' ? (
         <KeyboardAwareScrollView
@@ -78,7 +101,8 @@ export function Screen({
             <Divider />
             <Column
               gap={8}
-              paddingHorizontal={gutter}
+              paddingLeft={gutter + otherColumn}
+              paddingRight={gutter}
               paddingVertical={12}
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             >

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH, MARGIN } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
-import { Card } from './Card';
+import { Card, LevelContext } from './Card';
 import { Column, Row } from './layout';
 import { Caption, Strong } from './text';
 
@@ -18,7 +18,7 @@ export interface Summary {
 const GAP = 8;
 const CARD_PADDING = 32;
 /** The width of a figure's character, as a share of its font size. */
-const CHARACTER = 0.6;
+const CHARACTER = 0.56;
 
 /** Headline figures in equal columns. Crores are set smaller, and then one to a line. */
 export function SummaryCards({ items }: { items: readonly Summary[] }): ReactNode {
@@ -34,17 +34,19 @@ export function SummaryCards({ items }: { items: readonly Summary[] }): ReactNod
     <Column gap={GAP}>
       {chunksOf(items, columns).map((line) => (
         <Row key={line[0]?.label} alignItems="stretch" gap={GAP}>
-          {line.map(({ label, value, detail, tone, onPress }) => (
-            <Column key={label} flexGrow={1} flexBasis={0} minWidth={0}>
-              <Card gap={2} onPress={onPress} flexGrow={1}>
-                <Caption>{label}</Caption>
-                <Strong fontSize={fontSize} lineHeight={28} color={`$${tone ?? 'ink'}`}>
-                  {value}
-                </Strong>
-                {detail ? <Caption>{detail}</Caption> : null}
-              </Card>
-            </Column>
-          ))}
+          <LevelContext value>
+            {line.map(({ label, value, detail, tone, onPress }) => (
+              <Column key={label} flexGrow={1} flexBasis={0} minWidth={0}>
+                <Card gap={2} onPress={onPress}>
+                  <Caption>{label}</Caption>
+                  <Strong fontSize={fontSize} lineHeight={28} color={`$${tone ?? 'ink'}`}>
+                    {value}
+                  </Strong>
+                  {detail ? <Caption>{detail}</Caption> : null}
+                </Card>
+              </Column>
+            ))}
+          </LevelContext>
         </Row>
       ))}
     </Column>

@@ -7,13 +7,15 @@ export interface Frame {
   onBack?: () => void;
   /** Zero where there is no tab bar. */
   tabBarHeight: number;
+  /** What the side rail takes of a wide window. Zero where there is none. */
+  railWidth: number;
   /** False while another screen is over it. */
   focused?: boolean;
   /** Shown under every screen's title. */
   banner?: ReactNode;
 }
 
-export const FrameContext = createContext<Frame>({ tabBarHeight: 0 });
+export const FrameContext = createContext<Frame>({ tabBarHeight: 0, railWidth: 0 });
 
 /** The padding that keeps scrolling content in its column and clear of the bars. */
 export const BodyPaddingContext = createContext({

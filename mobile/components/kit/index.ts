@@ -4,6 +4,7 @@ export { Badge } from './Badge';
 export { type Action, Banner } from './Banner';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
+export { Columns, Pane } from './Columns';
 export { Chip, Chips, type Option, optionsOf, Segmented } from './choices';
 export { ProgressBar, type Summary, SummaryCards } from './figures';
 export { ChoiceRow } from './form/ChoiceRow';

@@ -13,7 +13,9 @@ import {
   Body,
   Card,
   Column,
+  Columns,
   optionsOf,
+  Pane,
   ProgressBar,
   Row,
   Section,
@@ -98,24 +100,30 @@ export function ReportFigures({ report }: { report: Report }): ReactNode {
   return (
     <>
       <SummaryCards items={summaries(report)} />
-      <Section title={`By ${unit}`}>
-        <Card gap={12}>
-          <Segmented
-            label="Chart"
-            options={optionsOf(MEASURE_LABELS)}
-            value={measure}
-            onChange={setMeasure}
-          />
-          <BarChart
-            label={`${MEASURE_LABELS[measure]} by ${unit}`}
-            bars={reportBars(report, measure)}
-            format={
-              measure === 'bookingCount' ? (count) => countOf(count, 'booking') : rupees
-            }
-          />
-        </Card>
-      </Section>
-      {report.bookingCount > 0 && <StatusCounts report={report} />}
+      <Columns>
+        <Pane>
+          <Section title={`By ${unit}`}>
+            <Card gap={12}>
+              <Segmented
+                label="Chart"
+                options={optionsOf(MEASURE_LABELS)}
+                value={measure}
+                onChange={setMeasure}
+              />
+              <BarChart
+                label={`${MEASURE_LABELS[measure]} by ${unit}`}
+                bars={reportBars(report, measure)}
+                format={
+                  measure === 'bookingCount'
+                    ? (count) => countOf(count, 'booking')
+                    : rupees
+                }
+              />
+            </Card>
+          </Section>
+        </Pane>
+        <Pane>{report.bookingCount > 0 && <StatusCounts report={report} />}</Pane>
+      </Columns>
     </>
   );
 }

@@ -18,8 +18,10 @@ import {
   Caption,
   Card,
   Column,
+  Columns,
   Group,
   NumberField,
+  Pane,
   PhoneField,
   RupeesField,
   Screen,
@@ -155,74 +157,84 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
         </>
       }
     >
-      {goods.collectPaise > 0 && (
-        <Collection control={control} duePaise={goods.collectPaise} />
-      )}
-      <Group>
-        <TextField
-          control={control}
-          name="receiverName"
-          label="Received by"
-          icon={UserRound}
-          placeholder="Name"
-          autoCapitalize="words"
-        />
-        <PhoneField
-          control={control}
-          name="receiverPhone"
-          label="Phone"
-          icon={Phone}
-          optional
-        />
-      </Group>
-      {goods.takesPaper && (
-        <SegmentedField
-          control={control}
-          name="evidence"
-          label="Proof"
-          options={EVIDENCE}
-        />
-      )}
-      <Section title={isPaper ? 'Photo of the signed paper' : 'Photo of the goods'}>
-        <PhotoPicker value={photo.value} onChange={photo.onChange} offersFile={isPaper} />
-      </Section>
-      {!isPaper && (
-        <SignaturePad
-          value={signature.value}
-          onChange={signature.onChange}
-          onDrawing={setSigning}
-        />
-      )}
-      <Group
-        title="Condition"
-        note={
-          goods.packageCount > 0
-            ? `${countOf(goods.packageCount, 'package')} booked.`
-            : undefined
-        }
-      >
-        <NumberField
-          {...count}
-          name="shortCount"
-          label="Packages short"
-          icon={PackageMinus}
-        />
-        <NumberField
-          {...count}
-          name="damagedCount"
-          label="Packages damaged"
-          icon={PackageX}
-        />
-        <TextField
-          control={control}
-          name="remark"
-          label="Remark"
-          icon={MessageSquare}
-          placeholder="Optional"
-          stacked
-          multiline
-        />
-      </Group>
+      <Columns>
+        <Pane>
+          {goods.collectPaise > 0 && (
+            <Collection control={control} duePaise={goods.collectPaise} />
+          )}
+          <Group>
+            <TextField
+              control={control}
+              name="receiverName"
+              label="Received by"
+              icon={UserRound}
+              placeholder="Name"
+              autoCapitalize="words"
+            />
+            <PhoneField
+              control={control}
+              name="receiverPhone"
+              label="Phone"
+              icon={Phone}
+              optional
+            />
+          </Group>
+          {goods.takesPaper && (
+            <SegmentedField
+              control={control}
+              name="evidence"
+              label="Proof"
+              options={EVIDENCE}
+            />
+          )}
+          <Section title={isPaper ? 'Photo of the signed paper' : 'Photo of the goods'}>
+            <PhotoPicker
+              value={photo.value}
+              onChange={photo.onChange}
+              offersFile={isPaper}
+            />
+          </Section>
+        </Pane>
+        <Pane>
+          {!isPaper && (
+            <SignaturePad
+              value={signature.value}
+              onChange={signature.onChange}
+              onDrawing={setSigning}
+            />
+          )}
+          <Group
+            title="Condition"
+            note={
+              goods.packageCount > 0
+                ? `${countOf(goods.packageCount, 'package')} booked.`
+                : undefined
+            }
+          >
+            <NumberField
+              {...count}
+              name="shortCount"
+              label="Packages short"
+              icon={PackageMinus}
+            />
+            <NumberField
+              {...count}
+              name="damagedCount"
+              label="Packages damaged"
+              icon={PackageX}
+            />
+            <TextField
+              control={control}
+              name="remark"
+              label="Remark"
+              icon={MessageSquare}
+              placeholder="Optional"
+              stacked
+              multiline
+            />
+          </Group>
+        </Pane>
+      </Columns>
     </Screen>
   );
 }

@@ -49,6 +49,7 @@ export function PendingBooking({ booking }: { booking: QueuedBooking }): ReactNo
   });
   return (
     <Screen
+      narrow
       title={PENDING_NUMBER}
       subtitle={TYPE_LABELS[booking.type]}
       actions={<Pill icon={Pencil} label="Edit" onPress={edit} />}

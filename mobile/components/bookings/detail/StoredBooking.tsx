@@ -10,7 +10,7 @@ import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
 import { BookingBilling } from '@/components/invoices/BookingBilling';
-import { Banner, Button, Pill, Screen, useAction } from '@/components/kit';
+import { Banner, Button, Columns, Pane, Pill, Screen, useAction } from '@/components/kit';
 import { BookingPartner } from '@/components/office/BookingPartner';
 import { BookingTracking } from '@/components/tracking/BookingTracking';
 import { BookingTripActions } from '@/components/trips/BookingTripActions';
@@ -80,38 +80,48 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
         reminder={ewayReminder(booking, serverToday())}
         action={{ label: booking.ewayBillNo ? 'Update' : 'Add', onPress: editBill }}
       />
-      <LabelCard booking={booking} badge={<StatusBadge booking={booking} />}>
-        {status !== 'cancelled' && <LabelsButton booking={booking} />}
-        <LorryReceiptButton booking={booking} />
-        <Shortcut
-          icon={Share2}
-          label="Share"
-          spokenLabel="Share tracking link"
-          onPress={share.run}
-        />
-      </LabelCard>
-      <BookingTracking booking={booking} />
-      {!awaitsTruck && parties}
-      <BookingTripActions booking={booking} />
-      <BookingPartner booking={booking} />
-      {billingIsNext && money}
-      {awaitsTruck && parties}
-      <Timeline events={booking.events} />
-      <BookingGoods booking={booking} />
-      {!billingIsNext && money}
-      <BookingDetails
-        booking={booking}
-        onEwayBill={EWAY_DONE_STATUSES.includes(status) ? undefined : editBill}
-      />
-      <Button
-        kind="secondary"
-        icon={Copy}
-        label="Book again"
-        onPress={() => nav.go('BookingForm', { copyId: id })}
-      />
-      {canMove(status, 'cancelled') && (
-        <Button kind="danger" label="Cancel booking" onPress={() => setSheet('cancel')} />
-      )}
+      <Columns>
+        <Pane>
+          <LabelCard booking={booking} badge={<StatusBadge booking={booking} />}>
+            {status !== 'cancelled' && <LabelsButton booking={booking} />}
+            <LorryReceiptButton booking={booking} />
+            <Shortcut
+              icon={Share2}
+              label="Share"
+              spokenLabel="Share tracking link"
+              onPress={share.run}
+            />
+          </LabelCard>
+          <BookingTracking booking={booking} />
+          {!awaitsTruck && parties}
+          <BookingTripActions booking={booking} />
+          <BookingPartner booking={booking} />
+          {billingIsNext && money}
+          {awaitsTruck && parties}
+        </Pane>
+        <Pane>
+          <Timeline events={booking.events} />
+          <BookingGoods booking={booking} />
+          {!billingIsNext && money}
+          <BookingDetails
+            booking={booking}
+            onEwayBill={EWAY_DONE_STATUSES.includes(status) ? undefined : editBill}
+          />
+          <Button
+            kind="secondary"
+            icon={Copy}
+            label="Book again"
+            onPress={() => nav.go('BookingForm', { copyId: id })}
+          />
+          {canMove(status, 'cancelled') && (
+            <Button
+              kind="danger"
+              label="Cancel booking"
+              onPress={() => setSheet('cancel')}
+            />
+          )}
+        </Pane>
+      </Columns>
       {sheet === 'cancel' && <CancelSheet booking={booking} onClose={close} />}
       {sheet === 'ewayBill' && <EwayBillSheet booking={booking} onClose={close} />}
     </Screen>

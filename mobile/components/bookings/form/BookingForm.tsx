@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 import { useMe } from '@/api/session';
 import {
   Banner,
+  Columns,
+  Pane,
   Screen,
   SubmitContext,
   showFieldErrors,
@@ -70,13 +72,19 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
     >
       {/* On a phone the keypad's Done key only puts the keypad away. */}
       <SubmitContext value={Platform.OS === 'web' ? submit : undefined}>
-        <TypeChoice form={form} />
-        <RouteFields form={form} numbered={edited !== undefined} />
-        <LoadFields form={form} />
-        <ChargeFields form={form} isNew={isNew} />
-        <PaymentFields form={form} isNew={isNew} takesMoney={!edited} />
-        <CustomFields form={form} />
-        <MoreFields form={form} />
+        <Columns>
+          <Pane>
+            <TypeChoice form={form} />
+            <RouteFields form={form} numbered={edited !== undefined} />
+            <LoadFields form={form} />
+          </Pane>
+          <Pane>
+            <ChargeFields form={form} isNew={isNew} />
+            <PaymentFields form={form} isNew={isNew} takesMoney={!edited} />
+            <CustomFields form={form} />
+            <MoreFields form={form} />
+          </Pane>
+        </Columns>
       </SubmitContext>
     </Screen>
   );

@@ -3,12 +3,17 @@ import { type Day, dayHeading } from '@lorrybook/domain/time';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { serverToday } from '@/api/clock';
+import { useIsDesk } from '@/theme/desk';
+import { COLUMN_GAP } from '@/theme/metrics';
+import { LevelContext } from '../Card';
 import { BodyPaddingContext } from '../frame';
 import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, Unavailable } from '../states';
 import { Caption } from '../text';
 import { useRefreshControl } from '../useRefreshControl';
+import { linesOf } from './lines';
 import { ListEnd, loadMore, type PagedSource } from './paged-source';
 
 interface PagedListProps<T> {
@@ -22,6 +27,10 @@ interface PagedListProps<T> {
   headingOf?: (item: T) => string;
   /** Scrolls with the list, such as summary cards. */
   header?: ReactNode;
+  /** What the list belongs to: beside it at a desk, and above its header on a phone. */
+  aside?: ReactNode;
+  /** Cards to a line at a desk. One suits cards that use the width themselves. */
+  deskColumns?: 1 | 2;
   empty: EmptyStateProps;
   /** Given while a search or filter is in force. An empty list then says "No matches". */
   onClearFilters?: () => void;
@@ -35,63 +44,108 @@ export function PagedList<T>({
   dayOf,
   headingOf = dayOf && ((item) => dayHeading(dayOf(item), serverToday())),
   header,
+  aside,
+  deskColumns = 2,
   empty,
   onClearFilters,
 }: PagedListProps<T>): ReactNode {
-  const padding = useContext(BodyPaddingContext);
+  const { paddingHorizontal: gutter, paddingBottom } = useContext(BodyPaddingContext);
   const refreshControl = useRefreshControl(() => source.refetch());
   const list = useRef<FlashListRef<T>>(null);
   useScrollToTop(list);
 
-  const headingAbove = (item: T, index: number): string | undefined => {
-    const heading = headingOf?.(item);
-    const previous = source.items[index - 1];
-    return previous !== undefined && headingOf?.(previous) === heading
-      ? undefined
-      : heading;
-  };
+  const desk = useIsDesk();
+  const beside = desk && Boolean(aside);
+  const across = desk && !beside ? deskColumns : 1;
   const nothing = onClearFilters ? noMatches(onClearFilters) : empty;
   return (
-    <FlashList
-      ref={list}
-      data={source.items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => {
-        const heading = headingAbove(item, index);
-        return (
+    <View style={styles.panes}>
+      {beside && (
+        <ScrollView
+          style={styles.pane}
+          contentContainerStyle={{
+            gap: 12,
+            paddingTop: 4,
+            paddingBottom,
+            paddingLeft: gutter,
+            paddingRight: COLUMN_GAP / 2,
+          }}
+        >
+          {aside}
+        </ScrollView>
+      )}
+      <FlashList
+        style={styles.pane}
+        ref={list}
+        data={linesOf(source.items, across, headingOf)}
+        keyExtractor={({ items }) => keyOf(items[0])}
+        renderItem={({ item: { heading, items } }) => (
           <Column gap={8} paddingBottom={8}>
             {heading ? (
               <Caption role="heading" aria-level={2} fontFamily="$bold" paddingTop={8}>
                 {heading}
               </Caption>
             ) : null}
-            {renderItem(item)}
+            {across === 1 ? (
+              renderItem(items[0])
+            ) : (
+              <Pair
+                left={renderItem(items[0])}
+                right={items[1] && renderItem(items[1])}
+              />
+            )}
           </Column>
-        );
-      }}
-      contentContainerStyle={padding}
-      keyboardShouldPersistTaps="handled"
-      // A new first item, such as the booking just saved, has to come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      onEndReached={() => loadMore(source)}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={
-        <Column gap={12} paddingTop={4} paddingBottom={header ? 8 : 0}>
-          {header}
-        </Column>
-      }
-      ListFooterComponent={<ListEnd source={source} />}
-      ListEmptyComponent={
-        source.isPending || (source.error && !source.data) ? (
-          <Unavailable query={source} />
-        ) : (
-          <EmptyState {...nothing} />
-        )
-      }
-    />
+        )}
+        contentContainerStyle={{
+          paddingBottom,
+          paddingRight: gutter,
+          paddingLeft: beside ? COLUMN_GAP / 2 : gutter,
+        }}
+        keyboardShouldPersistTaps="handled"
+        // A new first item, such as the booking just saved, has to come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        onEndReached={() => loadMore(source)}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <Column
+            gap={12}
+            paddingTop={4}
+            paddingBottom={header || (aside && !beside) ? 8 : 0}
+          >
+            {!beside && aside}
+            {header}
+          </Column>
+        }
+        ListFooterComponent={<ListEnd source={source} />}
+        ListEmptyComponent={
+          source.isPending || (source.error && !source.data) ? (
+            <Unavailable query={source} />
+          ) : (
+            <EmptyState {...nothing} />
+          )
+        }
+      />
+    </View>
   );
 }
+
+function Pair({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode {
+  return (
+    <LevelContext value>
+      <View style={styles.pair}>
+        <View style={styles.pane}>{left}</View>
+        <View style={styles.pane}>{right}</View>
+      </View>
+    </LevelContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pair: { flexDirection: 'row', gap: 8 },
+  pane: { flex: 1 },
+});
 
 function noMatches(onClear: () => void): EmptyStateProps {
   return {
