@@ -13,7 +13,7 @@ import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, Unavailable } from '../states';
 import { Caption } from '../text';
 import { useRefreshControl } from '../useRefreshControl';
-import { linesOf } from './lines';
+import { type Line, linesOf } from './lines';
 import { ListEnd, loadMore, type PagedSource } from './paged-source';
 
 interface PagedListProps<T> {
@@ -51,7 +51,7 @@ export function PagedList<T>({
 }: PagedListProps<T>): ReactNode {
   const { paddingHorizontal: gutter, paddingBottom } = useContext(BodyPaddingContext);
   const refreshControl = useRefreshControl(() => source.refetch());
-  const list = useRef<FlashListRef<T>>(null);
+  const list = useRef<FlashListRef<Line<T>>>(null);
   useScrollToTop(list);
 
   const desk = useIsDesk();
