@@ -1,12 +1,12 @@
-import multipart from '@fastify/multipart';
 import { found } from '@lorrybook/domain/api/problem';
-import { type PodPart, podCalls } from '@lorrybook/domain/pods/calls';
+import { MAX_POD_FILE_BYTES, type PodPart, podCalls } from '@lorrybook/domain/pods/calls';
 import type { FastifyReply } from 'fastify';
 import { asMember } from '../db/work';
+import { acceptUploads } from '../http/multipart';
 import type { Router } from '../http/router';
 import { listPods, type NumberedPod, readPod } from './queries';
 import { savePod } from './save';
-import { podUploadSchema, readForm, UPLOAD_LIMITS } from './upload';
+import { podUploadSchema } from './upload';
 
 const FILES = {
   pdf: { path: 'pdfPath', type: 'application/pdf', ending: '.pdf' },
@@ -16,7 +16,10 @@ const FILES = {
 
 export async function podRoutes(router: Router): Promise<void> {
   const { services } = router;
-  await router.app.register(multipart, { limits: UPLOAD_LIMITS });
+  const withPictures = await acceptUploads(router, {
+    files: ['photo', 'signature'],
+    maxBytes: MAX_POD_FILE_BYTES,
+  });
 
   async function download(
     reply: FastifyReply,
@@ -34,7 +37,7 @@ export async function podRoutes(router: Router): Promise<void> {
   router.direct(
     { ...podCalls.create, body: podUploadSchema },
     ({ params, body }, { caller }) => savePod(services, caller.member, params.id, body),
-    { preValidation: readForm, schema: { consumes: ['multipart/form-data'] } }
+    withPictures
   );
   router.scoped(podCalls.list, async (work, { params }) => ({
     items: await listPods(work, params.id),

@@ -1,15 +1,14 @@
-import multipart from '@fastify/multipart';
-import { unreadableFile } from '@lorrybook/domain/csv/table';
 import { indianDay } from '@lorrybook/domain/time';
 import {
   type ExportKind,
   MAX_IMPORT_BYTES,
   transferCalls,
 } from '@lorrybook/domain/transfer/calls';
-import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { readCompany } from '../company/company';
 import { asMember, type Work } from '../db/work';
 import { sendCsv } from '../http/csv';
+import { acceptUploads, fileField } from '../http/multipart';
 import type { Router } from '../http/router';
 import { advanceImport } from './advance';
 import { bookingSheet } from './exports/bookings';
@@ -18,12 +17,6 @@ import { PARTY_SHEET } from './exports/parties';
 import type { ExportSheet } from './exports/sheet';
 import { raiseNextNumber, readNextNumber } from './numbering';
 import { previewImport } from './preview';
-
-async function uploadedFile(request: FastifyRequest): Promise<Uint8Array> {
-  const file = request.isMultipart() ? await request.file() : undefined;
-  if (!file) throw unreadableFile('Send the file as the multipart field `file`.');
-  return file.toBuffer();
-}
 
 async function sheetOf(work: Work, kind: ExportKind): Promise<ExportSheet<unknown>> {
   const sheets = {
@@ -35,13 +28,16 @@ async function sheetOf(work: Work, kind: ExportKind): Promise<ExportSheet<unknow
   return sheets[kind] as ExportSheet<unknown>;
 }
 
-export function transferRoutes(router: Router): void {
+export async function transferRoutes(router: Router): Promise<void> {
   const { services } = router;
-  router.app.register(multipart, {
-    limits: { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 0 },
-  });
-  router.direct(transferCalls.preview, async ({ query }, { caller, request }) =>
-    previewImport(services, caller.member, query.kind, await uploadedFile(request))
+  router.direct(
+    {
+      ...transferCalls.preview,
+      body: z.object({ file: fileField('a CSV that is not empty') }),
+    },
+    ({ query, body }, { caller }) =>
+      previewImport(services, caller.member, query.kind, body.file),
+    await acceptUploads(router, { files: ['file'], maxBytes: MAX_IMPORT_BYTES })
   );
   router.scoped(transferCalls.advance, (work, { params }) =>
     advanceImport(work, params.id)

@@ -95,4 +95,6 @@ export const TRIPS: Record<string, Specimen> = {
   'GET /board': ['staff'],
   'GET /board/counts': ['staff'],
   'GET /public/track/{number}': ['public', (ids) => ({ at: [ids.aboard] })],
+  'GET /t': ['public', () => ({ query: { number: 'PUN-26-1' } })],
+  'GET /t/{number}': ['public', (ids) => ({ at: [ids.aboard] })],
 };

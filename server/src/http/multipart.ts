@@ -1,0 +1,64 @@
+import multipart from '@fastify/multipart';
+import { invalidField, Refusal } from '@lorrybook/domain/api/problem';
+import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { z } from 'zod';
+import type { Router } from './router';
+
+export const fileField = (what: string): z.ZodType<Buffer> =>
+  z
+    .custom<Buffer>(Buffer.isBuffer, `Add ${what}, as a file`)
+    .meta({ type: 'string', format: 'binary' });
+
+interface Uploads {
+  /** The names of the file fields. A fault in the form as a whole is put on the first. */
+  files: [string, ...string[]];
+  maxBytes: number;
+}
+
+/** An empty part is no part. */
+async function readParts(
+  request: FastifyRequest,
+  { files: [first], maxBytes }: Uploads
+): Promise<object> {
+  if (!request.isMultipart())
+    throw invalidField(first, 'Send this as multipart/form-data, with its files');
+  const parts: [string, unknown][] = [];
+  try {
+    for await (const part of request.parts()) {
+      const value = part.type === 'file' ? await part.toBuffer() : String(part.value);
+      if (value.length > 0) parts.push([part.fieldname, value]);
+    }
+  } catch (error) {
+    const { code, statusCode } = error as { code?: string; statusCode?: number };
+    if (code === 'FST_REQ_FILE_TOO_LARGE') {
+      throw new Refusal(
+        413,
+        'too_large',
+        `A file can be at most ${maxBytes / 1024 / 1024} MB.`
+      );
+    }
+    if (statusCode) throw error;
+    throw invalidField(first, 'The multipart form is cut short or malformed');
+  }
+  return Object.fromEntries(parts);
+}
+
+/** Gives the options of a route whose body is a form with files, for its schema to check. */
+export async function acceptUploads(
+  { app }: Router,
+  uploads: Uploads
+): Promise<RouteShorthandOptions> {
+  const limits = {
+    fileSize: uploads.maxBytes,
+    files: uploads.files.length,
+    fields: 20,
+    fieldSize: 4096,
+  };
+  await app.register(multipart, { limits });
+  return {
+    schema: { consumes: ['multipart/form-data'] },
+    async preValidation(request) {
+      request.body = await readParts(request, uploads);
+    },
+  };
+}
