@@ -15,14 +15,14 @@ import {
 } from './session';
 
 function refreshSession(): void {
-  refreshMe().catch(() => {});
+  restoreSession()
+    .then(refreshMe, () => useSession.setState({ status: 'signedOut' }))
+    .catch(() => {});
 }
 
 function useServerLink(): void {
   useEffect(() => {
-    restoreSession().then(refreshSession, () =>
-      useSession.setState({ status: 'signedOut' })
-    );
+    refreshSession();
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') refreshSession();

@@ -1,3 +1,4 @@
+import { notFound } from '@lorrybook/domain/api/problem';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { eraseSavedCache, openSavedCache } from './saved-cache';
@@ -30,6 +31,17 @@ test("a driver's open trip outlasts any age and any amount of other data", async
   expect(next.getQueryData(bookingKey(39))).toBeDefined();
   const stored = await AsyncStorage.multiGet([...(await AsyncStorage.getAllKeys())]);
   expect(stored.flat().join('').length).toBeLessThan(1_010_000);
+});
+
+test('an answer outlasts a lost connection, but not a refusal', async () => {
+  const queryKey = bookingKey(1);
+  const failWith = async (error: Error) =>
+    (await launch()).prefetchQuery({ queryKey, queryFn: () => Promise.reject(error) });
+  (await launch()).setQueryData(queryKey, 'booking');
+  await failWith(new Error('No signal'));
+  expect((await launch()).getQueryData(queryKey)).toBe('booking');
+  await failWith(notFound('Booking'));
+  expect((await launch()).getQueryData(queryKey)).toBeUndefined();
 });
 
 test('a list keeps its first page only', async () => {

@@ -1,3 +1,4 @@
+import { Refusal } from '@lorrybook/domain/api/problem';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { CallKey } from './query-client';
@@ -56,14 +57,18 @@ export async function openSavedCache(
   /** By query hash, oldest first. */
   const entries = new Map<string, { size: number; kept: boolean }>();
 
+  function forget(hash: string): void {
+    entries.delete(hash);
+    AsyncStorage.removeItem(prefix + hash).catch(console.warn);
+  }
+
   function makeRoom(): void {
     let total = [...entries.values()].reduce((sum, { size }) => sum + size, 0);
     for (const [hash, { size, kept }] of entries) {
       if (total <= BUDGET) return;
       if (kept) continue;
       total -= size;
-      entries.delete(hash);
-      AsyncStorage.removeItem(prefix + hash).catch(console.warn);
+      forget(hash);
       const query = cache.get(hash);
       if (query?.getObserversCount() === 0) cache.remove(query);
     }
@@ -103,7 +108,11 @@ export async function openSavedCache(
   void client.invalidateQueries();
 
   return cache.subscribe((event) => {
-    const isAnswer = event.type === 'updated' && event.action.type === 'success';
-    if (isAnswer && event.query.meta?.saved !== false) save(event.query);
+    if (event.type !== 'updated') return;
+    const { action, query } = event;
+    if (action.type === 'success' && query.meta?.saved !== false) save(query);
+    // It was deleted, or is no longer this member's to see.
+    if (action.type === 'error' && action.error instanceof Refusal)
+      forget(query.queryHash);
   });
 }

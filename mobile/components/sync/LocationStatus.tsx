@@ -13,7 +13,6 @@ import {
   useTracking,
 } from '@/features/sync/tracking';
 import { useLasting } from '@/features/sync/useLasting';
-import { useOutbox } from '@/outbox/current';
 import { CheckInButton } from './CheckInButton';
 
 const ON_PHONE = Platform.OS !== 'web';
@@ -45,7 +44,6 @@ export function LocationStatus({ tripId }: { tripId: string }): ReactNode {
   const tracking = useTracking();
   const trip = tracking.trip?.tripId === tripId ? tracking.trip : undefined;
   const mode = trip || tracking.mode === 'starting' ? tracking.mode : 'refused';
-  const waiting = useOutbox(({ pings }) => pings[tripId] ?? 0);
   // Switching on takes a moment, and an unanswered permission question takes for ever.
   const isUnanswered = useLasting(mode === 'starting', 1_000);
 
@@ -78,8 +76,7 @@ export function LocationStatus({ tripId }: { tripId: string }): ReactNode {
         tone="good"
         icon={Navigation}
         title="Tracking is on"
-        message={
-          waiting > 0 ? `${lastFix} · ${countOf(waiting, 'location')} waiting` : lastFix
+        message={lastFix} · ${countOf(waiting, 'location')} waiting` : lastFix
         }
       />
       {trip?.pausedMs ? (

@@ -3,14 +3,17 @@ import {
   Badge,
   Body,
   Button,
+  type ButtonProps,
   Caption,
   Card,
   Column,
   confirm,
+  PressableRow,
   Row,
   Strong,
   useAction,
 } from '@/components/kit';
+import { TOUCH } from '@/theme/metrics';
 
 const BADGES = {
   waiting: { label: 'Waiting', tone: 'waiting' },
@@ -42,8 +45,11 @@ export function QueueCard(props: QueueCardProps): ReactNode {
     });
     if (sure) await props.onDiscard();
   });
-  const button = (label: string) =>
-    ({ label, spokenLabel: `${label} ${title}`, size: 'small' }) as const;
+  const button = (label: string): Omit<ButtonProps, 'onPress'> => ({
+    label,
+    spokenLabel: `${label} ${title}`,
+    size: 'small',
+  });
 
   return (
     <Card>
@@ -57,8 +63,12 @@ export function QueueCard(props: QueueCardProps): ReactNode {
       <Row gap={8}>
         <Caption flex={1}>{detail}</Caption>
         {state !== 'refused' && (
-          <Column marginVertical={-12} marginRight={-10}>
-            <Button {...button('Discard')} kind="plain" onPress={discard.run} />
+          <Column margin={-12}>
+            <PressableRow aria-label={`Discard ${title}`} onPress={() => discard.run()}>
+              <Row minHeight={TOUCH} paddingHorizontal={12}>
+                <Caption fontFamily="$bold">Discard</Caption>
+              </Row>
+            </PressableRow>
           </Column>
         )}
       </Row>

@@ -30,7 +30,15 @@ export function SyncBanner(): ReactNode {
   if (hasRefused) {
     const refused = `${countOf(summary.refused, 'update')} refused`;
     const title = online ? refused : `Offline · ${refused}`;
-    return <Banner tone="fault" icon={CircleAlert} title={title} action={action} />;
+    return (
+      <Banner
+        tone="fault"
+        icon={CircleAlert}
+        title={title}
+        message={waiting}
+        action={action}
+      />
+    );
   }
   if (!online) {
     return (
