@@ -8,8 +8,9 @@ import { storedPings } from '../bench/simulation/drafts';
 import { Firm } from '../server/src/testing/firm';
 import { LONAVLA, MUMBAI, PUNE } from '../server/src/testing/pings';
 import { endTrip, planTrip } from '../server/src/testing/trips';
-import { button, field, shown } from './support/counter';
+import { button, shown } from './support/counter';
 import { coldStart, loseSignal, savedForOffline } from './support/offline';
+import { answer, DRIVERS_PHONE, fillProof, saveProof } from './support/road';
 import { openStage, snap } from './support/stage';
 
 const stage = await openStage();
@@ -20,7 +21,6 @@ const position = ({ lat, lng }: Point) => ({
   longitude: lng,
   accuracy: 10,
 });
-const ALLOWED = { permissions: ['geolocation', 'camera'], geolocation: position(PUNE) };
 
 async function serverTime() {
   return Number((await fetch(`${stage.server.url}/health`)).headers.get('X-Server-Time'));
@@ -55,22 +55,8 @@ async function startTrip(phone: Page) {
   await button(phone, 'Start Trip').click();
 }
 
-async function deliver(phone: Page) {
-  await button(phone, 'Deliver').last().click();
-  await field(phone, 'Received by').fill('Sunil Naik');
-  await button(phone, 'Take photo').click();
-  await button(phone, 'Capture').click();
-  await button(phone, 'Retake').waitFor();
-  const pad = phone.getByRole('img', { name: 'Signature pad' });
-  await pad.hover({ position: { x: 40, y: 60 } });
-  await phone.mouse.down();
-  for (const x of [90, 140, 190]) await pad.hover({ position: { x, y: 40 + (x % 100) } });
-  await phone.mouse.up();
-  await button(phone, 'Save delivery').click();
-}
-
 test('acceptance 6: pings taken in ten minutes offline upload in order, and the office sees the last', async () => {
-  const { office, phone, pings } = await setOut(ALLOWED);
+  const { office, phone, pings } = await setOut(DRIVERS_PHONE);
   await startTrip(phone);
   await shown(phone, 'Tracking is on').waitFor();
   await shown(office, /18\.520.*73\.85/).waitFor();
@@ -122,7 +108,7 @@ test('acceptance 7: with location refused the trip runs, and a banner says track
 });
 
 test('a whole trip is driven offline from cold starts, on a clock three hours slow', async () => {
-  const { firm, parcel, trip, office, phone: first, pings } = await setOut(ALLOWED);
+  const { firm, parcel, trip, office, phone: first, pings } = await setOut(DRIVERS_PHONE);
   await moveClock(first, -3 * HOUR_MS);
   await first.reload();
   await first.waitForFunction("localStorage.getItem('clock-offset') > 10_000_000");
@@ -142,15 +128,17 @@ test('a whole trip is driven offline from cold starts, on a clock three hours sl
   await shown(phone, 'Tracking paused for 2 hours').waitFor();
   await snap(phone, 'tracking-paused');
   await button(phone, 'Mark Arrived').click();
-  await button(phone.getByRole('dialog'), /^Mumbai/).click();
+  await answer(phone, 'Arrived at', /^Mumbai/);
   const signedAt = await serverTime();
-  await deliver(phone);
+  await button(phone, 'Deliver').last().click();
+  await fillProof(phone);
+  await saveProof(phone);
   await button(phone, 'End Trip').waitFor();
 
   phone = await coldStart(phone);
   await shown(phone, 'Open trip').click();
   await button(phone, 'End Trip').click();
-  await button(phone.getByRole('dialog'), 'End Trip').click();
+  await answer(phone, /^End the trip/, 'End Trip');
   await shown(phone, 'Completed').waitFor();
   await button(phone, 'View').click();
   await shown(phone, '4 updates and 3 locations waiting').waitFor();
@@ -201,7 +189,7 @@ test('a whole trip is driven offline from cold starts, on a clock three hours sl
 });
 
 test('the phone stops reporting once the office has ended its trip', async () => {
-  const { firm, trip, phone, pings } = await setOut(ALLOWED);
+  const { firm, trip, phone, pings } = await setOut(DRIVERS_PHONE);
   await startTrip(phone);
   await expect.poll(pings, PATIENTLY).toHaveLength(1);
   await endTrip(firm.admin, trip, { reason: 'Breakdown' });

@@ -13,6 +13,7 @@ import {
 } from './support/counter';
 import { coldStart, loseSignal, savedForOffline } from './support/offline';
 import { openStage, snap } from './support/stage';
+import { passWelcome } from './support/welcome';
 
 const stage = await openStage();
 let firm: Firm;
@@ -115,6 +116,31 @@ test('the Sync screen says why work was refused, and offers Fix, Retry and Disca
   await shown(page, 'Everything is sent').waitFor();
   await snap(page, 'sync-empty');
   expect(await packageCounts()).toEqual([2]);
+});
+
+test("the next person to sign in neither sees nor sends one's work, and it is sent on return", async () => {
+  const colleague = await firm.hire('operator');
+  const page = await openCounter();
+  const signOut = async ({ warned }: { warned: boolean }) => {
+    await page.goto('/app/profile');
+    await button(page, 'Sign out').click();
+    if (warned) await button(page.getByRole('dialog'), 'Sign out').click();
+    await field(page, 'E-mail').waitFor();
+  };
+  await loseSignal(page);
+  await queueBooking(page, 7);
+  await signOut({ warned: true });
+
+  await page.context().setOffline(false);
+  await passWelcome(page, stage.server, colleague.email);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, /^Sync/).click();
+  await shown(page, 'Everything is sent').waitFor();
+  await signOut({ warned: false });
+  expect(await packageCounts()).toEqual([]);
+
+  await passWelcome(page, stage.server, firm.admin.email);
+  await expect.poll(packageCounts, PATIENTLY).toEqual([7]);
 });
 
 test('behind a Wi-Fi login page the app is offline, though the device says otherwise', async () => {

@@ -72,13 +72,7 @@ export function LocationStatus({ tripId }: { tripId: string }): ReactNode {
     : 'Finding the truck’s position';
   return (
     <Column gap={8}>
-      <Banner
-        tone="good"
-        icon={Navigation}
-        title="Tracking is on"
-        message={lastFix} · ${countOf(waiting, 'location')} waiting` : lastFix
-        }
-      />
+      <Banner tone="good" icon={Navigation} title="Tracking is on" message={lastFix} />
       {trip?.pausedMs ? (
         <Banner
           icon={BatteryWarning}
