@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { storedPings } from '../bench/simulation/drafts';
 import { Firm } from '../server/src/testing/firm';
 import { LONAVLA, MUMBAI, PUNE } from '../server/src/testing/pings';
-import { endTrip, planTrip } from '../server/src/testing/trips';
+import { endTrip, planTrip, startTrip } from '../server/src/testing/trips';
 import { button, shown } from './support/counter';
 import { coldStart, loseSignal, savedForOffline } from './support/offline';
 import { answer, DRIVERS_PHONE, fillProof, saveProof } from './support/road';
@@ -50,14 +50,14 @@ async function setOut(options: BrowserContextOptions) {
   return { firm, parcel, trip, office, phone, pings };
 }
 
-async function startTrip(phone: Page) {
+async function openAndStart(phone: Page) {
   await shown(phone, 'Open trip').click();
   await button(phone, 'Start Trip').click();
 }
 
 test('acceptance 6: pings taken in ten minutes offline upload in order, and the office sees the last', async () => {
   const { office, phone, pings } = await setOut(DRIVERS_PHONE);
-  await startTrip(phone);
+  await openAndStart(phone);
   await shown(phone, 'Tracking is on').waitFor();
   await shown(office, /18\.520.*73\.85/).waitFor();
   await snap(phone, 'tracking-on');
@@ -85,7 +85,7 @@ test('acceptance 6: pings taken in ten minutes offline upload in order, and the 
 
 test('acceptance 7: with location refused the trip runs, and a banner says tracking is manual', async () => {
   const { firm, trip, office, phone, pings } = await setOut({ permissions: [] });
-  await startTrip(phone);
+  await openAndStart(phone);
   await shown(phone, 'Tracking is manual').waitFor();
   await button(phone, 'Mark Arrived').waitFor();
   await snap(phone, 'tracking-manual');
@@ -116,7 +116,7 @@ test('a whole trip is driven offline from cold starts, on a clock three hours sl
   await drive(first, 72 * HOUR_MS, PUNE);
 
   let phone = await coldStart(first);
-  await startTrip(phone);
+  await openAndStart(phone);
   await shown(phone, /1 location waiting/).waitFor();
   await drive(phone, HOUR_MS, LONAVLA);
   await shown(phone, /2 locations waiting/).waitFor();
@@ -188,9 +188,10 @@ test('a whole trip is driven offline from cold starts, on a clock three hours sl
   });
 });
 
-test('the phone stops reporting once the office has ended its trip', async () => {
+test('a phone reports for a trip that the office starts, until the office ends it', async () => {
   const { firm, trip, phone, pings } = await setOut(DRIVERS_PHONE);
-  await startTrip(phone);
+  await shown(phone, 'Open trip').click();
+  await startTrip(firm.admin, trip);
   await expect.poll(pings, PATIENTLY).toHaveLength(1);
   await endTrip(firm.admin, trip, { reason: 'Breakdown' });
   await shown(phone, 'Completed').waitFor();

@@ -34,6 +34,7 @@ async function openCounter(): Promise<Page> {
 }
 
 async function queueBooking(page: Page, packages: number, consignor?: string) {
+  await page.bringToFront();
   await openNewBooking(page);
   await fillParcel(page);
   if (consignor) await pick(page, 'Consignor', consignor);

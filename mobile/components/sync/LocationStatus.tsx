@@ -3,10 +3,12 @@ import { MapPinOff } from '@icons/MapPinOff';
 import { Navigation } from '@icons/Navigation';
 import { formatTime, HOUR_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
+import { useMe } from '@/api/session';
 import { Banner, Column } from '@/components/kit';
 import {
+  adoptTrip,
   dismissPause,
   startTracking,
   type TrackingMode,
@@ -43,11 +45,17 @@ function spanOf(ms: number): string {
 export function LocationStatus({ tripId }: { tripId: string }): ReactNode {
   const tracking = useTracking();
   const trip = tracking.trip?.tripId === tripId ? tracking.trip : undefined;
-  const mode = trip || tracking.mode === 'starting' ? tracking.mode : 'refused';
+  const mode = trip ? tracking.mode : 'refused';
   // Switching on takes a moment, and an unanswered permission question takes for ever.
-  const isUnanswered = useLasting(mode === 'starting', 1_000);
+  const isUndecided = !trip || mode === 'starting';
+  const hasWaited = useLasting(isUndecided, 1_000);
+  // Staff who drive may be looking from a desk, so only a driver's device does this unasked.
+  const isDriver = useMe().member.role === 'driver';
+  useEffect(() => {
+    if (isDriver) adoptTrip(tripId).catch(console.warn);
+  }, [isDriver, tripId]);
 
-  if (mode === 'starting' && !isUnanswered) return null;
+  if (isUndecided && !hasWaited) return null;
   if (mode !== 'on') {
     const needsSettings = ON_PHONE && mode === 'blocked';
     return (

@@ -91,6 +91,15 @@ export async function startTracking(tripId: string): Promise<void> {
   }
 }
 
+/** Takes up a trip that was started elsewhere, as far as it can without asking anything. */
+export async function adoptTrip(tripId: string): Promise<void> {
+  if (useTracking.getState().trip?.tripId === tripId) return;
+  if (isOver(tripId, (await currentOutbox()).state())) return;
+  useTracking.setState({ mode: 'starting' });
+  await updateTrip((trip) => (trip?.tripId === tripId ? trip : { tripId }));
+  await switchOn({ ask: false });
+}
+
 export async function stopTracking(tripId: string): Promise<void> {
   await updateTrip((trip) => (trip?.tripId === tripId ? undefined : trip));
 }
