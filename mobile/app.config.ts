@@ -40,6 +40,12 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GROUND },
     // expo-task-manager schedules jobs that outlive a restart.
     permissions: ['RECEIVE_BOOT_COMPLETED'],
+    // Expo's template and expo-file-system ask for these. The app keeps to its own folders.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   // The server holds its API at the root, and the web build here.
@@ -69,6 +75,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_USE,
         locationAlwaysAndWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: false,
+        // expo-location holds motion code, for which the App Store wants a purpose, used or not.
+        motionUsagePermission: 'Lorrybook does not read your motion activity.',
         isIosBackgroundLocationEnabled: true,
         // A foreground service, with its notification, needs no all-the-time permission.
         isAndroidForegroundServiceEnabled: true,
