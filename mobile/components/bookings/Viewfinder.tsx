@@ -46,7 +46,7 @@ export function Viewfinder({ onCode }: { onCode: (text: string) => void }): Reac
       alignItems="center"
       justifyContent="center"
       overflow="hidden"
-      borderRadius="$card"
+      borderRadius="$block"
       backgroundColor="$card"
     >
       {focused && <QrCamera onCode={see} onFault={setFault} />}

@@ -11,8 +11,8 @@ import { Body } from './text';
 import { useRetryOffer, withdrawRetryOffer } from './toast';
 
 /**
- * The system's toasts hold no button, so this one is ours. The app and each open sheet
- * mount one, and only the topmost shows.
+ * The system's toasts hold no button and no long sentence, so this one is ours. The app and
+ * each open sheet mount one, and only the topmost shows.
  */
 export function RetryToast(): ReactNode {
   const { offer } = useRetryOffer();
@@ -22,7 +22,7 @@ export function RetryToast(): ReactNode {
 
   const retry = (): void => {
     withdrawRetryOffer();
-    offer.retry();
+    offer.retry?.();
   };
   return (
     <Column
@@ -53,7 +53,9 @@ export function RetryToast(): ReactNode {
         >
           {offer.message}
         </Body>
-        <Button kind="plain" size="small" label="Retry" onPress={retry} />
+        {offer.retry && (
+          <Button kind="plain" size="small" label="Retry" onPress={retry} />
+        )}
         <Pill kind="plain" icon={X} label="Dismiss" onPress={withdrawRetryOffer} />
       </Row>
     </Column>

@@ -3,8 +3,11 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { isWorthRetrying, messageOf } from '@/lib/errors';
 
+/** A phone's own toast is a line or two that soon goes, so it would cut a refusal short. */
+const TOAST_ROOM = Platform.OS === 'web' ? Number.POSITIVE_INFINITY : 32;
+
 export const useRetryOffer = create<{
-  offer: { message: string; retry: () => unknown } | null;
+  offer: { message: string; retry?: () => unknown } | null;
 }>(() => ({ offer: null }));
 
 export function withdrawRetryOffer(): void {
@@ -21,6 +24,8 @@ export function toastFailure(error: unknown, retry?: () => unknown): void {
   const message = messageOf(error);
   if (retry && isWorthRetrying(error)) {
     useRetryOffer.setState({ offer: { message, retry } });
+  } else if (message.length > TOAST_ROOM) {
+    useRetryOffer.setState({ offer: { message } });
   } else {
     // In a browser the error preset's cross looks like a button that closes the toast.
     const preset = Platform.OS === 'web' ? 'none' : 'error';

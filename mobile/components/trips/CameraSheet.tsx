@@ -99,15 +99,7 @@ export function CameraSheet({
           </Row>
         </>
       )}
-      <Button
-        kind="plain"
-        size="small"
-        label="Choose a file"
-        onPress={() => {
-          onClose();
-          onChooseFile();
-        }}
-      />
+      <Button kind="plain" size="small" label="Choose a file" onPress={onChooseFile} />
     </Sheet>
   );
 }

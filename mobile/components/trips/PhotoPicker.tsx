@@ -27,6 +27,8 @@ export function PhotoPicker({
   const file = useAction(async () => {
     const picked = await pickDocument(['image/*']);
     if (!picked) return;
+    // Not sooner: iOS shows the picker on top of the sheet, and would close the two together.
+    setCameraOpen(false);
     const shrunk = await shrinkPhoto(picked.uri).catch(() => {
       throw invalidField('photo', `${picked.name} is not a picture that can be read.`);
     });

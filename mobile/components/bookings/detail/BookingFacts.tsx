@@ -76,7 +76,7 @@ export function BookingGoods({ booking }: FactsProps): ReactNode {
       {booking.vehicleType && (
         <ValueRow label="Vehicle type" value={booking.vehicleType} />
       )}
-      {booking.capacityT && (
+      {booking.capacityT !== null && (
         <ValueRow label="Capacity" value={`${booking.capacityT} t`} />
       )}
       {packages.map((line) => (

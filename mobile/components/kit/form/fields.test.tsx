@@ -1,5 +1,5 @@
 import { paiseField, phoneField } from '@lorrybook/domain/api/fields';
-import { invalidField } from '@lorrybook/domain/api/problem';
+import { brokenRule, invalidField } from '@lorrybook/domain/api/problem';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { toast } from 'burnt';
 import { z } from 'zod';
@@ -101,6 +101,17 @@ test('a refusal lands on its field, or in a toast if that field is not on screen
   expect(toast).toHaveBeenCalledWith(
     expect.objectContaining({ title: 'Not a valid id' })
   );
+});
+
+test('a refusal too long for a phone’s toast stays on screen until it is dismissed', async () => {
+  const reason = 'PUN-26-000001 is in transit, so it can no longer be edited.';
+  render(<Form save={jest.fn().mockRejectedValue(brokenRule('not_editable', reason))} />);
+  await press('Save');
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(toast).not.toHaveBeenCalled();
+  await press('Dismiss');
+  expect(screen.queryByText(reason)).toBeNull();
 });
 
 test('Retry saves the form as it is by then, and a double tap saves once', async () => {
