@@ -1,5 +1,5 @@
-import { ilike, or, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { ilike, or, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 /** A LIKE pattern in which the user's `%`, `_` and `\` stay text. */
 export function containing(text: string): string {
@@ -16,6 +16,16 @@ export function anyContains(
 }
 
 /** Sends the ids as one parameter, however many they are. */
-export function isOneOf(column: PgColumn, ids: readonly string[]): SQL {
+export function isOneOf(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${`{${ids.join(',')}}`}::uuid[])`;
+}
+
+/** For a subquery with few rows. It runs first, so that they are then reached by index. */
+export function isAmong(column: PgColumn, few: SQLWrapper): SQL {
+  return sql`${column} = any(array${few})`;
+}
+
+/** A value of the record that `id` names. Unlike a join, it gives the planner nothing to weigh. */
+export function lookUp<T>(value: PgColumn | SQL, table: PgTable, id: PgColumn): SQL<T> {
+  return sql`(select ${value} from ${table} where ${table}.id = ${id})`;
 }

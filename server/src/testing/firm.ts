@@ -55,7 +55,7 @@ export function partyBody(details: Partial<NewParty> = {}): NewParty {
 
 /** A made-up company in Pune with an admin, a branch and two parties, set up through the API. */
 export class Firm {
-  private constructor(
+  constructor(
     readonly site: Site,
     readonly admin: Person,
     readonly company: Company,

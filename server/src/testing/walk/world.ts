@@ -59,7 +59,10 @@ export interface World {
 }
 
 export async function buildWorld(site: Site): Promise<World> {
-  const firm = await Firm.open(site);
+  return stockWorld(await Firm.open(site));
+}
+
+export async function stockWorld(firm: Firm): Promise<World> {
   const { admin } = firm;
   const [operator, driver, nextDriver] = await Promise.all([
     firm.hire('operator'),
