@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
 
 /** The scripts of India's 22 scheduled languages, as Unicode and Noto both name them. */
 const SCRIPTS = [
@@ -45,6 +45,23 @@ export function scriptRuns(text: string): Run[] {
   return runs;
 }
 
+const WORDS_KEPT = 2_000;
+
+/** Shaping is half of a PDF's time, and most of a proof's words were on the one before. */
+function rememberingWords(font: Font): Font {
+  const shape = font.layout.bind(font);
+  const shaped = new Map<string, GlyphRun>();
+  font.layout = (word) => {
+    const run = shaped.get(word) ?? shape(word);
+    if (shaped.size >= WORDS_KEPT) shaped.clear();
+    shaped.set(word, run);
+    // pdfkit scales the positions in place, so it gets a copy.
+    const positions = run.positions.map((position) => ({ ...position }));
+    return Object.assign(Object.create(run), { positions });
+  };
+  return font;
+}
+
 const { resolve } = createRequire(import.meta.url);
 const parsed = new Map<string, Font>();
 
@@ -53,7 +70,8 @@ export function fontFor(script: Script, bold: boolean): Font {
   const words = ['Noto', 'Sans', ...(script === 'Latin' ? [] : script.split('_'))];
   const weight = bold ? '700Bold' : '400Regular';
   const file = `@expo-google-fonts/${words.join('-').toLowerCase()}/${weight}/${words.join('')}_${weight}.ttf`;
-  const font = parsed.get(file) ?? (create(readFileSync(resolve(file))) as Font);
+  const font =
+    parsed.get(file) ?? rememberingWords(create(readFileSync(resolve(file))) as Font);
   parsed.set(file, font);
   return font;
 }

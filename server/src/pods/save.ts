@@ -16,7 +16,8 @@ import { placeOf } from './place';
 import { readPod } from './queries';
 import type { PodUpload } from './upload';
 
-type Facts = Omit<PodSheet, 'photo' | 'signature'>;
+type Pictures = Pick<PodSheet, 'photo' | 'signature'>;
+type Facts = Omit<PodSheet, keyof Pictures>;
 
 /** What the PDF will say, or nothing if this proof is stored already. */
 async function gatherFacts(
@@ -43,15 +44,19 @@ async function gatherFacts(
   };
 }
 
-async function storeFiles(
-  { files }: Services,
-  facts: Facts,
-  upload: PodUpload
-): Promise<Pod> {
+async function preparePictures(upload: PodUpload): Promise<Pictures> {
   const [photo, signature] = await Promise.all([
     preparePhoto(upload.photo),
     upload.signature && prepareSignature(upload.signature),
   ]);
+  return { photo, signature };
+}
+
+async function storeFiles(
+  { files }: Services,
+  facts: Facts,
+  { photo, signature }: Pictures
+): Promise<Pod> {
   const pdf = await drawPod({ ...facts, photo, signature });
   // Not named by the proof's id, or a clashing upload could overwrite a saved proof's files.
   const stem = `${facts.company.id}/pods/${facts.pod.at.slice(0, 10)}/${randomUUID()}`;
@@ -80,10 +85,13 @@ export async function savePod(
   consignmentId: string,
   upload: PodUpload
 ): Promise<Pod> {
+  // They are decoded while the facts are read. A fault in them is told after any other.
+  const pictures = preparePictures(upload);
+  pictures.catch(() => {});
   const facts = await asMember(services, member, (work) =>
     gatherFacts(work, consignmentId, upload)
   );
-  const pod = facts && (await storeFiles(services, facts, upload));
+  const pod = facts && (await storeFiles(services, facts, await pictures));
   const { photo, signature, ...fields } = upload;
   const content = [consignmentId, fields, digestOf(photo), digestOf(signature)];
   return asMember(services, member, (work) =>
