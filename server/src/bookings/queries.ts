@@ -2,8 +2,8 @@ import type { Page } from '@lorrybook/domain/api/paging';
 import { found } from '@lorrybook/domain/api/problem';
 import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
 import type { Consignment, ConsignmentDetail } from '@lorrybook/domain/bookings/record';
-import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { isAmong, lookUp } from '../db/matching';
 import { keyset } from '../db/paging';
 import { consignments, packageLines, statusEvents } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
@@ -16,10 +16,6 @@ import { partiesById } from '../parties/queries';
 import { FOLLOWS_TRIP, LAST_LOCATION } from '../tracking/last-location';
 import { bookingFilter } from './search';
 
-const consignor = alias(parties, 'consignor');
-const consignee = alias(parties, 'consignee');
-const destBranch = alias(branches, 'dest_branch');
-
 export type ListedConsignment = Consignment &
   Pick<ConsignmentDetail, 'destBranchName' | 'partnerName'> & { ordinal: number };
 
@@ -29,25 +25,24 @@ export function selectConsignments(
   where: SQL | undefined,
   order: SQL[] = [sql`${consignments.ordinal}`]
 ): Promise<ListedConsignment[]> {
+  const { originBranchId } = consignments;
   return tx
     .select({
       ...getTableColumns(consignments),
       ...LAST_LOCATION,
-      consignorName: consignor.name,
-      consigneeName: consignee.name,
-      originBranchName: branches.name,
-      originCity: sql<string>`coalesce(${consignments.pickupCity}, ${branches.city})`,
-      destBranchName: destBranch.name,
-      partnerName: partners.name,
-      vehicleNo: trips.vehicleNo,
+      consignorName: lookUp<string>(parties.name, parties, consignments.consignorId),
+      consigneeName: lookUp<string>(parties.name, parties, consignments.consigneeId),
+      originBranchName: lookUp<string>(branches.name, branches, originBranchId),
+      originCity: sql<string>`coalesce(${consignments.pickupCity}, ${lookUp(branches.city, branches, originBranchId)})`,
+      destBranchName: lookUp<string | null>(
+        branches.name,
+        branches,
+        consignments.destBranchId
+      ),
+      partnerName: lookUp<string | null>(partners.name, partners, consignments.partnerId),
+      vehicleNo: lookUp<string | null>(trips.vehicleNo, trips, consignments.tripId),
     })
     .from(consignments)
-    .innerJoin(consignor, eq(consignor.id, consignments.consignorId))
-    .innerJoin(consignee, eq(consignee.id, consignments.consigneeId))
-    .innerJoin(branches, eq(branches.id, consignments.originBranchId))
-    .leftJoin(destBranch, eq(destBranch.id, consignments.destBranchId))
-    .leftJoin(partners, eq(partners.id, consignments.partnerId))
-    .leftJoin(trips, eq(trips.id, consignments.tripId))
     .leftJoin(tripPositions, FOLLOWS_TRIP)
     .where(where)
     .orderBy(...order);
@@ -66,7 +61,7 @@ export async function listConsignments(
     .orderBy(...keys.order)
     .limit(keys.limit);
   return keys.page(
-    await selectConsignments(work, inArray(consignments.id, page), keys.order)
+    await selectConsignments(work, isAmong(consignments.id, page), keys.order)
   );
 }
 

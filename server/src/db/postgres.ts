@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@lorrybook/domain/time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -73,7 +74,8 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
     connectionTimeoutMillis: 15_000,
   };
   await migrateUnderLock(config);
-  const pool = new pg.Pool({ ...config, max: 16 });
+  // A new connection's first calls are slow, since it has yet to read the catalog.
+  const pool = new pg.Pool({ ...config, max: 16, idleTimeoutMillis: HOUR_MS });
   pool.on('error', (error) =>
     log.warn({ err: error }, 'An idle database connection dropped')
   );

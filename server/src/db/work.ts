@@ -30,9 +30,13 @@ export async function inCompany<T, M extends Member | null>(
 ): Promise<T> {
   const changes: Change[] = [];
   const result = await services.database.transaction(async (tx) => {
+    // The planner's defaults suit spinning disks, little memory and very long queries.
     await tx.execute(
       sql`select set_config('role', 'lorrybook_company', true),
-                 set_config('app.company_id', ${companyId}, true)`
+                 set_config('app.company_id', ${companyId}, true),
+                 set_config('random_page_cost', '1.1', true),
+                 set_config('work_mem', '16MB', true),
+                 set_config('jit', 'off', true)`
     );
     const now = services.now().toISOString();
     return run({

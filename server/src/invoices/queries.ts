@@ -70,7 +70,12 @@ export async function listInvoices(
   query: InvoiceQuery
 ): Promise<Page<Invoice>> {
   const { q, status, partyId, from, to } = query;
-  const keys = keyset(query, { ordinal: invoices.ordinal }, 'desc');
+  const { ordinal, issuedAt } = invoices;
+  // Both give one order, but with the day an old period is found without passing the newer ones.
+  const keys =
+    from || to
+      ? keyset(query, { issuedAt, ordinal }, 'desc')
+      : keyset(query, { ordinal }, 'desc');
   const rows = await work.tx
     .select()
     .from(invoices)

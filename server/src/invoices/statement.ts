@@ -73,10 +73,11 @@ export async function readStatement(
       from page e
       left join lateral (select * from credit_notes where id = e.id and e.rank = 2 limit 1) n on true
       left join lateral (select * from payments where id = e.id and e.rank = 3 limit 1) p on true
-      left join lateral (
-        select * from invoices
-        where id = case when e.rank < 2 then e.id else coalesce(n.invoice_id, p.invoice_id) end limit 1
-      ) i on true
+      cross join lateral (
+        -- Worked out apart: under row-level security, a CASE in a condition cannot use an index.
+        select case when e.rank < 2 then e.id else coalesce(n.invoice_id, p.invoice_id) end as id offset 0
+      ) concerned
+      left join lateral (select * from invoices where id = concerned.id limit 1) i on true
       left join lateral (select number from consignments where id = p.consignment_id limit 1) c on true
       order by ${order}`
   );

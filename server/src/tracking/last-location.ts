@@ -1,3 +1,4 @@
+import { DAY_MS } from '@lorrybook/domain/time';
 import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import { type LastLocation, newerOf } from '@lorrybook/domain/tracking/position';
 import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
@@ -59,17 +60,27 @@ export async function readFollowed(
   return row?.tripId ? { tripId: row.tripId, since: row.since } : undefined;
 }
 
+/** An older fix says nothing of a place, and each week searched is a partition to plan for. */
+const FIX_HOLDS_MS = 30 * DAY_MS;
+
 /** Where each consignment's trip was at a moment, which need not be where it is now. */
 async function placesAt(
   { tx }: Work,
   goods: SQL | undefined,
-  moment: SQL
+  moment: SQL,
+  earliestMoment: string
 ): Promise<(LastLocation & { id: string })[]> {
+  const stale = new Date(Date.parse(earliestMoment) - FIX_HOLDS_MS).toISOString();
   const fix = tx
     .select({ lat: pings.lat, lng: pings.lng, at: pings.at })
     .from(pings)
     .where(
-      and(eq(pings.tripOrdinal, trips.ordinal), lte(pings.at, moment), pings.trusted)
+      and(
+        eq(pings.tripOrdinal, trips.ordinal),
+        gte(pings.at, stale),
+        lte(pings.at, moment),
+        pings.trusted
+      )
     )
     .orderBy(desc(pings.at))
     .limit(1)
@@ -101,8 +112,13 @@ async function placesAt(
   });
 }
 
-async function pinDown(work: Work, goods: SQL | undefined, moment: SQL): Promise<void> {
-  const places = await placesAt(work, goods, moment);
+async function pinDown(
+  work: Work,
+  goods: SQL | undefined,
+  moment: SQL,
+  earliestMoment: string
+): Promise<void> {
+  const places = await placesAt(work, goods, moment, earliestMoment);
   if (places.length === 0) return;
   const pinned = await work.tx
     .update(consignments)
@@ -138,7 +154,7 @@ export async function keepLastLocation(
     on conflict (company_id, trip_id) do update set
       version = trip_positions.version + 1,
       unloaded_at = greatest(trip_positions.unloaded_at, excluded.unloaded_at)`);
-  await pinDown(work, goods, sql`${at}::timestamptz`);
+  await pinDown(work, goods, sql`${at}::timestamptz`, at);
 }
 
 /** A POD can reach the server before the pings that led up to it. */
@@ -152,5 +168,5 @@ export function correctDeliveredPlaces(
     eq(consignments.tripId, tripId),
     gte(consignments.deliveredAt, oldest)
   );
-  return pinDown(work, goods, sql`${consignments.deliveredAt}`);
+  return pinDown(work, goods, sql`${consignments.deliveredAt}`, oldest);
 }

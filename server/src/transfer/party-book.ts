@@ -4,7 +4,8 @@ import type { CsvRow } from '@lorrybook/domain/csv/row';
 import { tidyGstin } from '@lorrybook/domain/india/gstin';
 import { tidyPhone } from '@lorrybook/domain/india/phone';
 import type { NewParty } from '@lorrybook/domain/parties/calls';
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { isAmong } from '../db/matching';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { importedId } from './importer';
@@ -45,7 +46,7 @@ export class PartyBook {
     const stored = await tx
       .select({ id, name, phone, gstin })
       .from(parties)
-      .where(inArray(sortName, lowered));
+      .where(isAmong(sortName, lowered));
     for (const each of unseen) this.byName.set(partyKey(each), []);
     for (const party of stored) this.add(party);
   }

@@ -17,12 +17,13 @@ import {
   type SQL,
   sql,
 } from 'drizzle-orm';
-import { anyContains } from '../db/matching';
+import { isAmong } from '../db/matching';
 import { keyset } from '../db/paging';
 import { consignments } from '../db/schema/bookings';
 import { members } from '../db/schema/company';
 import { legs } from '../db/schema/deliveries';
 import { tripAlerts, trips } from '../db/schema/trips';
+import { searchRecords } from '../db/search';
 import type { MemberWork, Work } from '../db/work';
 import { isReplaced, withinReach } from './access';
 import { readLegs, summariseTrips } from './leg-queries';
@@ -47,21 +48,23 @@ export async function describeTrip(work: Work, id: string): Promise<string> {
   return `${vehicleNo} with ${hiredDriverName ?? driverName}`;
 }
 
-function textMatches({ tx }: Work, text: string): SQL | undefined {
+async function textMatches(work: Work, text: string): Promise<SQL | undefined> {
   const number = readConsignmentNumber(text);
   if (!number) {
-    return or(
-      anyContains(tidyPlate(text), trips.vehicleNo),
-      anyContains(text, members.name, trips.hiredDriverName)
-    );
+    const isTrip = await searchRecords(work, trips.id, [
+      [trips.vehicleNo, tidyPlate(text)],
+      [trips.hiredDriverName, text],
+    ]);
+    const isDriver = await searchRecords(work, members.id, [[members.name, text]]);
+    return or(isTrip(trips.id), isDriver(trips.driverMemberId));
   }
-  const carriers = tx
+  const carriers = work.tx
     .select({ id: legs.tripId })
     .from(legs)
     .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
     .where(eq(consignments.number, number));
   // `MH 12 3456`, an old plate, reads as a consignment number too.
-  return or(inArray(trips.id, carriers), eq(trips.vehicleNo, tidyPlate(text)));
+  return or(isAmong(trips.id, carriers), eq(trips.vehicleNo, tidyPlate(text)));
 }
 
 export async function listTrips(work: MemberWork, query: TripQuery): Promise<Page<Trip>> {
@@ -80,7 +83,7 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
     query.hired && (query.hired === 'true' ? isNotNull : isNull)(trips.hiredDriverName),
     query.open && inArray(trips.status, ['planned', 'running']),
     query.needsAttention && inArray(trips.id, alerted),
-    query.q ? textMatches(work, query.q) : undefined
+    query.q ? await textMatches(work, query.q) : undefined
   );
   const { items, nextCursor } = keys.page(
     await selectTrips(work, filter)

@@ -549,6 +549,7 @@ CREATE UNIQUE INDEX "consignment_docket" ON "consignments" USING btree ("company
 CREATE INDEX "consignments_newest" ON "consignments" USING btree ("company_id","ordinal");--> statement-breakpoint
 CREATE INDEX "consignments_by_sequence" ON "consignments" USING btree ("company_id","sequence");--> statement-breakpoint
 CREATE INDEX "consignments_by_status" ON "consignments" USING btree ("company_id","status","ordinal");--> statement-breakpoint
+CREATE INDEX "full_loads" ON "consignments" USING btree ("company_id","ordinal","status","origin_branch_id","dest_branch_id") WHERE type = 'ftl';--> statement-breakpoint
 CREATE INDEX "consignments_by_origin" ON "consignments" USING btree ("company_id","origin_branch_id","ordinal");--> statement-breakpoint
 CREATE INDEX "consignments_by_destination" ON "consignments" USING btree ("company_id","dest_branch_id","ordinal") WHERE dest_branch_id is not null;--> statement-breakpoint
 CREATE INDEX "consignments_by_consignor" ON "consignments" USING btree ("company_id","consignor_id","ordinal");--> statement-breakpoint
@@ -579,7 +580,7 @@ CREATE INDEX "invoices_newest" ON "invoices" USING btree ("company_id","ordinal"
 CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("company_id","status","ordinal");--> statement-breakpoint
 CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_id","ordinal");--> statement-breakpoint
 CREATE INDEX "invoices_by_sequence" ON "invoices" USING btree ("company_id","sequence");--> statement-breakpoint
-CREATE INDEX "invoices_by_day" ON "invoices" USING btree ("company_id","issued_at");--> statement-breakpoint
+CREATE INDEX "invoices_by_day" ON "invoices" USING btree ("company_id","issued_at","ordinal");--> statement-breakpoint
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("company_id","ordinal") WHERE (status in ('issued', 'part_paid'));--> statement-breakpoint
 CREATE INDEX "invoices_unsettled" ON "invoices" USING btree ("company_id","party_id") WHERE (status in ('issued', 'part_paid') or paid_paise > total_paise);--> statement-breakpoint
 CREATE INDEX "automatic_drafts" ON "invoices" USING btree ("company_id","party_id") WHERE (status = 'draft' and automatic);--> statement-breakpoint
@@ -602,6 +603,9 @@ CREATE INDEX "alerts_open" ON "trip_alerts" USING btree ("company_id","trip_id")
 CREATE INDEX "trips_newest" ON "trips" USING btree ("company_id","ordinal");--> statement-breakpoint
 CREATE INDEX "trips_by_status" ON "trips" USING btree ("company_id","status","ordinal");--> statement-breakpoint
 CREATE INDEX "trips_by_driver" ON "trips" USING btree ("company_id","driver_member_id","ordinal");--> statement-breakpoint
+CREATE INDEX "trips_by_vehicle" ON "trips" USING btree ("company_id","vehicle_no");--> statement-breakpoint
+CREATE INDEX "trips_hired" ON "trips" USING btree ("company_id","ordinal") WHERE hired_driver_name is not null;--> statement-breakpoint
+CREATE INDEX "trips_search" ON "trips" USING gin ("vehicle_no" gin_trgm_ops,"hired_driver_name" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "one_running_trip" ON "trips" USING btree ("company_id","driver_member_id") WHERE status = 'running' and hired_driver_name is null;--> statement-breakpoint
 CREATE POLICY "own_company" ON "consignments" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "package_lines" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);--> statement-breakpoint

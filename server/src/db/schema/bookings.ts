@@ -133,6 +133,15 @@ export const consignments = pgTable(
     index('consignments_newest').on(table.companyId, table.ordinal),
     index('consignments_by_sequence').on(table.companyId, table.sequence),
     index('consignments_by_status').on(table.companyId, table.status, table.ordinal),
+    index('full_loads')
+      .on(
+        table.companyId,
+        table.ordinal,
+        table.status,
+        table.originBranchId,
+        table.destBranchId
+      )
+      .where(sql`type = 'ftl'`),
     index('consignments_by_origin').on(
       table.companyId,
       table.originBranchId,

@@ -103,7 +103,7 @@ export const invoices = pgTable(
     index('invoices_by_status').on(table.companyId, table.status, table.ordinal),
     index('invoices_by_party').on(table.companyId, table.partyId, table.ordinal),
     index('invoices_by_sequence').on(table.companyId, table.sequence),
-    index('invoices_by_day').on(table.companyId, table.issuedAt),
+    index('invoices_by_day').on(table.companyId, table.issuedAt, table.ordinal),
     index('invoices_unpaid').on(table.companyId, table.ordinal).where(IS_UNPAID),
     index('invoices_unsettled').on(table.companyId, table.partyId).where(IS_UNSETTLED),
     index('automatic_drafts')

@@ -37,6 +37,15 @@ export const trips = pgTable(
     index('trips_newest').on(table.companyId, table.ordinal),
     index('trips_by_status').on(table.companyId, table.status, table.ordinal),
     index('trips_by_driver').on(table.companyId, table.driverMemberId, table.ordinal),
+    index('trips_by_vehicle').on(table.companyId, table.vehicleNo),
+    index('trips_hired')
+      .on(table.companyId, table.ordinal)
+      .where(sql`hired_driver_name is not null`),
+    index('trips_search').using(
+      'gin',
+      table.vehicleNo.op('gin_trgm_ops'),
+      table.hiredDriverName.op('gin_trgm_ops')
+    ),
     uniqueIndex('one_running_trip')
       .on(table.companyId, table.driverMemberId)
       .where(sql`status = 'running' and hired_driver_name is null`),
