@@ -15,12 +15,12 @@ import { countOf } from '@lorrybook/domain/words';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { happenedAt, lockConsignment } from '../bookings/moves';
 import { isOneOf } from '../db/matching';
-import { type InvoiceRow, IS_UNPAID, invoices } from '../db/schema/invoices';
+import { IS_UNPAID, invoices } from '../db/schema/invoices';
 import { type PaymentRow, payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { readParty } from '../parties/queries';
-import { assertInForce, lockInvoice, lockInvoices, settle } from './rows';
+import { assertInForce, type Balance, lockBalances, lockInvoice, settle } from './rows';
 
 const MAX_SPREAD_PARTS = 1000;
 
@@ -70,7 +70,7 @@ export async function recordPayment(
   await tellOfPayment(work, payment, what, 'invoice', invoiceId);
 }
 
-const oldestFirst = (a: InvoiceRow, b: InvoiceRow): number =>
+const oldestFirst = (a: Balance, b: Balance): number =>
   Number(b.kind === 'opening') - Number(a.kind === 'opening') || a.ordinal - b.ordinal;
 
 export async function spreadPayment(
@@ -79,7 +79,7 @@ export async function spreadPayment(
   payment: NewPayment
 ): Promise<void> {
   const { name } = await readParty(work, partyId);
-  const open = await lockInvoices(work, and(eq(invoices.partyId, partyId), IS_UNPAID));
+  const open = await lockBalances(work, and(eq(invoices.partyId, partyId), IS_UNPAID));
   if (open.length === 0) {
     throw brokenRule(
       'nothing_due',
@@ -135,7 +135,7 @@ export async function reversePayment(
     isNull(payments.reversedAt)
   );
   const chosen = await work.tx.select().from(payments).where(isChosen);
-  const settled = await lockInvoices(
+  const settled = await lockBalances(
     work,
     isOneOf(
       invoices.id,

@@ -56,6 +56,22 @@ export function lockInvoices(
     .for('no key update');
 }
 
+export type Balance = Pick<
+  InvoiceRow,
+  'id' | 'kind' | 'ordinal' | 'totalPaise' | 'paidPaise'
+>;
+
+/** Reads only what settling needs, since a large party has a thousand invoices open. */
+export function lockBalances({ tx }: Work, where: SQL | undefined): Promise<Balance[]> {
+  const { id, kind, ordinal, totalPaise, paidPaise } = invoices;
+  return tx
+    .select({ id, kind, ordinal, totalPaise, paidPaise })
+    .from(invoices)
+    .where(where)
+    .orderBy(id)
+    .for('no key update');
+}
+
 export async function lockInvoice(work: Work, id: string): Promise<InvoiceRow> {
   return found((await lockInvoices(work, isInvoice(id)))[0], 'Invoice');
 }
@@ -71,12 +87,12 @@ export function assertInForce({ status, number }: InvoiceRow, action: string): v
 /** The only way that an issued invoice's `paidPaise` and status change. The rows must be locked. */
 export async function settle(
   work: Work,
-  rows: readonly InvoiceRow[],
-  changeFor: (row: InvoiceRow) => number
+  rows: readonly Balance[],
+  changeFor: (row: Balance) => number
 ): Promise<void> {
   if (rows.length === 0) return;
-  const paid = (row: InvoiceRow): number => row.paidPaise + changeFor(row);
-  const each = (value: (row: InvoiceRow) => string | number): SQL =>
+  const paid = (row: Balance): number => row.paidPaise + changeFor(row);
+  const each = (value: (row: Balance) => string | number): SQL =>
     valueFor(
       invoices.id,
       rows.map((row) => [row.id, value(row)])
