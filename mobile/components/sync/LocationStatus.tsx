@@ -22,7 +22,7 @@ const ON_PHONE = Platform.OS !== 'web';
 const WHY_MANUAL: Record<Exclude<TrackingMode, 'on'>, string> = {
   starting: 'Allow location, and the office sees the truck by itself.',
   refused: 'The office sees only the updates that you post.',
-  blocked: `Location is refused for Lorrybook. Allow it in the ${ON_PHONE ? 'phone' : 'browser'}’s settings, or post where you are.`,
+  blocked: `Allow location for Lorrybook in the ${ON_PHONE ? 'phone' : 'browser'}’s settings.`,
   switchedOff: 'Location is switched off on this phone.',
   failed: 'Location could not be started on this device.',
 };
