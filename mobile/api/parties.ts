@@ -1,11 +1,11 @@
 import type { CallInput } from '@lorrybook/domain/api/call';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
+import { uniqueBy } from '@lorrybook/domain/lists';
 import { type NewParty, type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { partyMatches } from '@lorrybook/domain/parties/matching';
 import { useMemo } from 'react';
 import type { PagedSource } from '@/components/kit';
 import type { Searching } from '@/hooks/useSearch';
-import { uniqueBy } from '@/lib/unique';
 import { submitJob, useJobsOf } from '@/outbox/jobs';
 import { prefetch, useCall, usePages } from './queries';
 import { savedItems } from './saved-items';

@@ -1,12 +1,12 @@
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
 import { nameKey, type Place } from '@lorrybook/domain/bookings/route';
+import { uniqueBy } from '@lorrybook/domain/lists';
 import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { useState } from 'react';
 import { type PagedSource, wholeList } from '@/components/kit';
 import type { Searching } from '@/hooks/useSearch';
-import { uniqueBy } from '@/lib/unique';
 import { useCall } from './queries';
 import { savedItems } from './saved-items';
 

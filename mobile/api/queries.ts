@@ -4,10 +4,8 @@ import {
   type InfiniteData,
   keepPreviousData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
   useInfiniteQuery,
-  useMutation,
   useQuery,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -115,10 +113,4 @@ export async function write<C extends Call>(
   if (CHANGES_ME.test(call.path)) await refreshMe().catch(() => {});
   void refreshEverything();
   return answer;
-}
-
-export function useWrite<C extends Call>(
-  call: C
-): UseMutationResult<CallAnswer<C>, Error, CallInput<C>> {
-  return useMutation({ mutationFn: (input) => write(call, input) });
 }

@@ -3,7 +3,6 @@ import { emailField } from '@lorrybook/domain/api/fields';
 import { authCalls, type Me, meCalls } from '@lorrybook/domain/auth/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
-import { within } from '@/lib/within';
 import { onOtherTabWrite } from '@/platform/other-tabs';
 import { exchangeAs, send } from './client';
 import { restoreClock } from './clock';
@@ -18,7 +17,6 @@ export type Membership = Me & {
 };
 
 const SIGN_OUT_PATIENCE_MS = 3_000;
-const signOutWork = new Set<() => unknown>();
 let restoring: Promise<void> | undefined;
 /** A code works once, so a retry after it was accepted must not spend it again. */
 let acceptedCode: string | undefined;
@@ -89,18 +87,8 @@ export async function refreshMe(): Promise<Me> {
   return me;
 }
 
-/** Registers work that needs the session for the last time. It is given three seconds. */
-export function onSignOut(work: () => unknown): () => void {
-  signOutWork.add(work);
-  return () => signOutWork.delete(work);
-}
-
 /** Works offline too. What waits in the outbox stays there for this member's next sign-in. */
 export async function signOut(): Promise<void> {
-  await within(
-    SIGN_OUT_PATIENCE_MS,
-    Promise.allSettled([...signOutWork].map(async (work) => work()))
-  );
   await send(authCalls.signOut, {}, { timeoutMs: SIGN_OUT_PATIENCE_MS }).catch(() => {});
   await credentialStore.write(null);
   await forgetMe({ expired: false });

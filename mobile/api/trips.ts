@@ -1,6 +1,7 @@
 import type { CallInput } from '@lorrybook/domain/api/call';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { idsOf } from '@lorrybook/domain/lists';
 import { type Pod, podCalls } from '@lorrybook/domain/pods/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
@@ -22,8 +23,6 @@ type StepCall = (typeof tripCalls)[StepName];
 
 export type TripName = Pick<Trip, 'id' | 'vehicleNo'>;
 export type Goods = Pick<Leg, 'id' | 'number' | 'status' | 'destCity'>;
-
-const idsOf = (legs: readonly Goods[]): string[] => legs.map(({ id }) => id);
 
 /** Every later step needs the trip's Start, while that is still in the queue. */
 function queuedStart(tripId: string | undefined): string[] {

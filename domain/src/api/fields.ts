@@ -21,6 +21,8 @@ export function requiredText(what: string, max: number): z.ZodString {
   return textField(max).min(1, `Enter ${what}`);
 }
 
+export const reasonField = requiredText('a reason', 400);
+
 export function idField(message = 'Not a valid id'): z.ZodGUID {
   return z.guid(message).toLowerCase();
 }

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
-import { dayField, idField, idParams, paiseField } from '../api/fields';
+import { dayField, idField, idParams, paiseField, reasonField } from '../api/fields';
 import { pageOf, pageQuery, searchQuery } from '../api/paging';
 import { STATUSES } from '../bookings/status';
 import { TAX_TREATMENTS } from '../company/settings';
-import { reasonField } from './calls';
 import { invoiceSchema, paymentSchema } from './record';
 
 export const CHARGE_HEADS = ['freight', 'loading', 'other'] as const;

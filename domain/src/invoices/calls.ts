@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
-import { dayField, idField, idParams, paiseField, requiredText } from '../api/fields';
+import { dayField, idField, idParams, paiseField, reasonField } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
 import { TAX_TREATMENTS } from '../company/settings';
 import { MAX_SEQUENCE } from './number';
 import { invoiceDetailSchema, invoicePreviewSchema, invoiceSchema } from './record';
 import { INVOICE_STATUSES, MAX_INVOICE_LINES } from './status';
-
-export const reasonField = requiredText('a reason', 400);
 
 export const newInvoiceSchema = z.object({
   id: idField(),

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
-import { idField, idParams, instantField, paiseField, textField } from '../api/fields';
-import { reasonField } from './calls';
+import {
+  idField,
+  idParams,
+  instantField,
+  paiseField,
+  reasonField,
+  textField,
+} from '../api/fields';
 import { PAYMENT_METHODS, paymentSchema } from './record';
 
 export const newPaymentSchema = z

@@ -3,6 +3,7 @@ import {
   idField,
   instantField,
   phoneField,
+  reasonField,
   requiredText,
   textField,
 } from '../api/fields';
@@ -17,8 +18,6 @@ const consignmentIdsField = z
   .min(1, 'Choose a consignment')
   .max(MAX_TRIP_CONSIGNMENTS, `Choose at most ${MAX_TRIP_CONSIGNMENTS} consignments`)
   .overwrite((ids) => [...new Set(ids)]);
-
-const reasonField = requiredText('a reason', 400);
 
 export const crewFields = z.object({
   vehicleNo: textField(40)

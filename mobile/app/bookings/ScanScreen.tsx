@@ -3,6 +3,7 @@ import { CircleCheck } from '@icons/CircleCheck';
 import { Hash } from '@icons/Hash';
 import { describeLoad } from '@lorrybook/domain/bookings/load';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { uniqueBy } from '@lorrybook/domain/lists';
 import { countOf } from '@lorrybook/domain/words';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
@@ -10,7 +11,6 @@ import { Viewfinder } from '@/components/bookings/Viewfinder';
 import { Banner, Button, Group, InputRow, Screen, ValueRow } from '@/components/kit';
 import { bookingIdFor, loadOntoTrip } from '@/features/bookings/scanning';
 import { messageOf } from '@/lib/errors';
-import { uniqueBy } from '@/lib/unique';
 import { useNav } from '@/navigation/useNav';
 
 // A USB scanner types into the focused field. On a touch screen that would raise the keyboard.

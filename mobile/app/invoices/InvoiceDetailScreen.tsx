@@ -5,6 +5,7 @@ import { Refusal } from '@lorrybook/domain/api/problem';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import { settlements, uncreditedSubtotal } from '@lorrybook/domain/invoices/settlements';
 import { invoiceTitle } from '@lorrybook/domain/invoices/tax';
 import { formatDay } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
@@ -30,7 +31,6 @@ import {
   toastDone,
   Unavailable,
 } from '@/components/kit';
-import { creditedSubtotal, settlements } from '@/features/invoices/standing';
 import { useNav } from '@/navigation/useNav';
 
 function IssuedTotals({ invoice }: { invoice: InvoiceDetail }): ReactNode {
@@ -128,7 +128,7 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
         <PaymentSheet
           title="Record Payment"
           duePaise={invoice.balancePaise}
-          taxablePaise={invoice.subtotalPaise - creditedSubtotal(invoice)}
+          taxablePaise={uncreditedSubtotal(invoice)}
           onClose={() => setPaying(false)}
           onSave={async (body) => {
             await write(paymentCalls.record, { params: { id }, body });

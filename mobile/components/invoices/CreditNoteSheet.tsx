@@ -1,5 +1,9 @@
 import { newCreditNoteSchema } from '@lorrybook/domain/invoices/calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import {
+  creditedSubtotal,
+  uncreditedSubtotal,
+} from '@lorrybook/domain/invoices/settlements';
 import { creditAmounts } from '@lorrybook/domain/invoices/tax';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
@@ -13,7 +17,6 @@ import {
   toastDone,
   useSchemaForm,
 } from '@/components/kit';
-import { creditedSubtotal } from '@/features/invoices/standing';
 import { OfflineNote } from './OfflineNote';
 import { Totals } from './Totals';
 
@@ -48,7 +51,7 @@ export function CreditNoteSheet({ invoice, onClose }: CreditNoteSheetProps): Rea
         name="subtotalPaise"
         label="Amount before GST"
         emptyAs={0}
-        hint={`Up to ${formatRupees(invoice.subtotalPaise - earlierPaise)}`}
+        hint={`Up to ${formatRupees(uncreditedSubtotal(invoice))}`}
       />
       <Group note="The reason is printed. A credit note cannot be changed once issued.">
         <TextField

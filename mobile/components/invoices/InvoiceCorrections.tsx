@@ -1,13 +1,13 @@
 import { Ban } from '@icons/Ban';
 import { FileMinus } from '@icons/FileMinus';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import { uncreditedSubtotal } from '@lorrybook/domain/invoices/settlements';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
 import { type ReactNode, useState } from 'react';
 import { voidInvoice } from '@/api/invoices';
 import { useMe } from '@/api/session';
 import { Group, LinkRow, ReasonSheet, toastDone } from '@/components/kit';
-import { creditedSubtotal } from '@/features/invoices/standing';
 import { CreditNoteSheet } from './CreditNoteSheet';
 
 /** An admin's two ways to put an issued invoice right. */
@@ -21,7 +21,7 @@ export function InvoiceCorrections({ invoice }: { invoice: InvoiceDetail }): Rea
   return (
     <>
       <Group title="Correct it">
-        {creditedSubtotal(invoice) < invoice.subtotalPaise && (
+        {uncreditedSubtotal(invoice) > 0 && (
           <LinkRow
             icon={FileMinus}
             label="Credit note"

@@ -1,10 +1,9 @@
-import type { Invoice, InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import type { Invoice } from '@lorrybook/domain/invoices/record';
 import {
   daysOverdue,
   INVOICE_STATUS_LABELS,
   type InvoiceStatus,
 } from '@lorrybook/domain/invoices/status';
-import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type Day, formatDay } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
@@ -45,22 +44,4 @@ export function balanceNote(invoice: Invoice): string | null {
   return invoice.status === 'part_paid'
     ? `${formatRupees(invoice.balancePaise)} left`
     : null;
-}
-
-/** The taxable value that its credit notes have taken off. */
-export function creditedSubtotal({ creditNotes }: InvoiceDetail): number {
-  return sumOf(creditNotes, (note) => note.subtotalPaise);
-}
-
-/** What has settled it, kind by kind, leaving out the kinds that it has none of. */
-export function settlements(invoice: InvoiceDetail): { label: string; paise: number }[] {
-  const standing = invoice.payments.filter(({ reversedAt }) => reversedAt === null);
-  return [
-    { label: 'Received', paise: sumOf(standing, (each) => each.amountPaise) },
-    { label: 'TDS', paise: sumOf(standing, (each) => each.tdsPaise) },
-    {
-      label: 'Credit notes',
-      paise: sumOf(invoice.creditNotes, (each) => each.totalPaise),
-    },
-  ].filter(({ paise }) => paise > 0);
 }

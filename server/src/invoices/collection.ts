@@ -1,10 +1,11 @@
 import { found } from '@lorrybook/domain/api/problem';
+import { isPaidAtDoor } from '@lorrybook/domain/bookings/terms';
 import type { ConsignmentBilling } from '@lorrybook/domain/invoices/billing-calls';
 import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { taxAmounts, taxBasis } from '@lorrybook/domain/invoices/tax';
-import { groupBy, sumOf } from '@lorrybook/domain/lists';
+import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
 import type { ConsignmentRow } from '../db/schema/bookings';
@@ -13,7 +14,7 @@ import type { MemberWork, Work } from '../db/work';
 import { partiesById } from '../parties/queries';
 import { asInvoices } from './queries';
 import { receiveOnConsignment, standingReceipts } from './receipts';
-import { idsOf, subtotalOf } from './rows';
+import { subtotalOf } from './rows';
 
 export type Dues = Omit<
   ConsignmentBilling,
@@ -83,8 +84,7 @@ export async function amountsToCollect(
   const duesOf = await duesReader(work, toPay);
   for (const row of toPay) {
     const { invoice, leftToCollectPaise } = duesOf(row);
-    const owedBy = invoice?.partyId ?? row.payingPartyId;
-    if (owedBy === row.consigneeId) amounts.set(row.id, leftToCollectPaise);
+    if (isPaidAtDoor(row, invoice)) amounts.set(row.id, leftToCollectPaise);
   }
   return amounts;
 }

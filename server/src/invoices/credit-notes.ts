@@ -1,8 +1,11 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { NewCreditNote } from '@lorrybook/domain/invoices/calls';
 import type { CreditNote } from '@lorrybook/domain/invoices/record';
+import {
+  creditedSubtotal,
+  uncreditedSubtotal,
+} from '@lorrybook/domain/invoices/settlements';
 import { creditAmounts } from '@lorrybook/domain/invoices/tax';
-import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { indianDay } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
@@ -26,18 +29,15 @@ export async function issueCreditNote(
 ): Promise<void> {
   const invoice = await lockInvoice(work, invoiceId);
   assertInForce(invoice, 'take a credit note');
-  const credited = sumOf(
-    await creditNotesOf(work, invoiceId),
-    (note) => note.subtotalPaise
-  );
-  const left = invoice.subtotalPaise - credited;
+  const earlier = { ...invoice, creditNotes: await creditNotesOf(work, invoiceId) };
+  const left = uncreditedSubtotal(earlier);
   if (subtotalPaise > left) {
     const message = `Only ${formatRupees(left)} of ${invoice.number} is left to credit, before tax.`;
     throw new Refusal(409, 'credit_too_large', message, {
       errors: [{ path: 'subtotalPaise', message }],
     });
   }
-  const amounts = creditAmounts(subtotalPaise, credited, invoice);
+  const amounts = creditAmounts(subtotalPaise, creditedSubtotal(earlier), invoice);
   await settle(work, [invoice], () => amounts.totalPaise);
   const numberAt = await takeNumbers(work, 'credit_note', 1);
   await work.tx.insert(creditNotes).values({

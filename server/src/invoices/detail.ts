@@ -5,7 +5,7 @@ import type { InvoiceDetail, InvoicePreview } from '@lorrybook/domain/invoices/r
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { standing } from '@lorrybook/domain/invoices/status';
 import { taxReason } from '@lorrybook/domain/invoices/tax';
-import { sumOf } from '@lorrybook/domain/lists';
+import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { addDays, indianDay } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
 import { readCompany } from '../company/company';
@@ -18,7 +18,7 @@ import { partiesById, readParty } from '../parties/queries';
 import { creditNotesOf } from './credit-notes';
 import { type Plan, plannedColumns, planObstacle } from './plan';
 import { standingReceipts } from './receipts';
-import { idsOf, readInvoiceRow } from './rows';
+import { readInvoiceRow } from './rows';
 import { snapshotWriter } from './snapshot';
 
 function readConsignments(

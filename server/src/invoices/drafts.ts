@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { found } from '@lorrybook/domain/api/problem';
 import { MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
 import { placeOfSupply } from '@lorrybook/domain/invoices/tax';
-import { groupBy } from '@lorrybook/domain/lists';
+import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { and, eq, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
@@ -11,7 +11,7 @@ import { IS_AUTOMATIC_DRAFT, invoices } from '../db/schema/invoices';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { attachConsignments, type Plan, plannedColumns } from './plan';
-import { idsOf, lockInvoices, subtotalOf, valueFor } from './rows';
+import { lockInvoices, subtotalOf, valueFor } from './rows';
 
 export async function saveDraft(work: Work, plan: Plan): Promise<void> {
   const columns = plannedColumns(await readCompany(work), plan);

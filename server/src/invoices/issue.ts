@@ -1,6 +1,6 @@
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { settledStatus } from '@lorrybook/domain/invoices/status';
-import { groupBy, sumOf } from '@lorrybook/domain/lists';
+import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { addDays, indianDay } from '@lorrybook/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
@@ -17,7 +17,7 @@ import {
   plannedColumns,
 } from './plan';
 import { standingReceipts } from './receipts';
-import { idsOf, subtotalOf, valueFor } from './rows';
+import { subtotalOf, valueFor } from './rows';
 import { takeNumbers } from './series';
 import { snapshotWriter } from './snapshot';
 

@@ -2,6 +2,7 @@ import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { NewInvoice } from '@lorrybook/domain/invoices/calls';
 import { placeObstacle } from '@lorrybook/domain/invoices/eligibility';
 import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
+import { idsOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { and, eq, isNull } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/moves';
@@ -16,7 +17,7 @@ import { leavingAutomaticDrafts, saveDraft } from './drafts';
 import { issueDraft, issueNew } from './issue';
 import { freeConsignments, inBookingOrder, plannedColumns, planObstacle } from './plan';
 import { passReceiptsToPayer } from './receipts';
-import { assertInForce, idsOf, lockInvoice, readInvoiceRow } from './rows';
+import { assertInForce, lockInvoice, readInvoiceRow } from './rows';
 
 export async function createInvoice(work: Work, request: NewInvoice): Promise<void> {
   const rows = inBookingOrder(await lockConsignments(work, request.consignmentIds));

@@ -3,6 +3,7 @@ import { found, invalidField } from '@lorrybook/domain/api/problem';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
 import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
 import { taxAmounts, taxBasis } from '@lorrybook/domain/invoices/tax';
+import { idsOf } from '@lorrybook/domain/lists';
 import { indianDay } from '@lorrybook/domain/time';
 import { and, eq, notExists, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
@@ -11,7 +12,7 @@ import { IS_OPENING, invoices } from '../db/schema/invoices';
 import { payments } from '../db/schema/payments';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-import { idsOf, settle } from './rows';
+import { settle } from './rows';
 
 /** Sets or replaces up to 1,000 parties' opening balances. What was paid against one still counts. */
 export async function setOpeningBalances(

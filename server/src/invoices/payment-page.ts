@@ -2,6 +2,7 @@ import type { Company } from '@lorrybook/domain/company/settings';
 import { type Html, html } from '@lorrybook/domain/documents/html';
 import { qrSvg } from '@lorrybook/domain/documents/qr';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import { settlements } from '@lorrybook/domain/invoices/settlements';
 import { daysOverdue } from '@lorrybook/domain/invoices/status';
 import { invoiceTitle, taxRows } from '@lorrybook/domain/invoices/tax';
 import { upiLink } from '@lorrybook/domain/invoices/upi';
@@ -67,15 +68,9 @@ function waysToPay({ number, balancePaise }: InvoiceDetail, company: Company): H
 }
 
 function settlementRows(invoice: InvoiceDetail): Html | false {
-  const standing = invoice.payments.filter(({ reversedAt }) => !reversedAt);
-  const settled: [string, number][] = [
-    ['Received', sumOf(standing, (payment) => payment.amountPaise)],
-    ['TDS deducted', sumOf(standing, (payment) => payment.tdsPaise)],
-    ['Credit notes', sumOf(invoice.creditNotes, (note) => note.totalPaise)],
-  ];
   return (
     invoice.paidPaise > 0 &&
-    html`<dl>${settled.map(([label, paise]) => paise > 0 && row(label, -paise))}${row('Balance', invoice.balancePaise, { kind: 'total' })}</dl>`
+    html`<dl>${settlements(invoice).map(({ label, paise }) => row(label, -paise))}${row('Balance', invoice.balancePaise, { kind: 'total' })}</dl>`
   );
 }
 

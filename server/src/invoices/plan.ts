@@ -11,13 +11,14 @@ import {
   taxAmounts,
   taxBasis,
 } from '@lorrybook/domain/invoices/tax';
+import { idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { sql } from 'drizzle-orm';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { InvoiceRow } from '../db/schema/invoices';
 import type { Work } from '../db/work';
-import { idsOf, readInvoiceRow, subtotalOf, valueFor } from './rows';
+import { readInvoiceRow, subtotalOf, valueFor } from './rows';
 
 /** An invoice that is about to be saved. */
 export interface Plan {

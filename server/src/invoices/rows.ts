@@ -1,7 +1,7 @@
 import { brokenRule, found } from '@lorrybook/domain/api/problem';
 import { type Charges, chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { isInForce, settledStatus } from '@lorrybook/domain/invoices/status';
-import { sumOf } from '@lorrybook/domain/lists';
+import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../db/matching';
@@ -11,9 +11,6 @@ import type { Work } from '../db/work';
 
 // Every write here takes its locks in one order, so that two of them queue and never deadlock:
 // consignments by id, then the party, then invoices by id, then the number series.
-
-export const idsOf = (rows: readonly { id: string }[]): string[] =>
-  rows.map(({ id }) => id);
 
 /** A value for each row, picked by a column's id, so that one statement updates them all. */
 export function valueFor(

@@ -2,7 +2,7 @@ import { found } from '@lorrybook/domain/api/problem';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import type { TaxTreatment } from '@lorrybook/domain/company/settings';
 import type { InvoiceLine, Snapshot } from '@lorrybook/domain/invoices/record';
-import { groupBy } from '@lorrybook/domain/lists';
+import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { financialYear, indianDay } from '@lorrybook/domain/time';
 import { readCompany } from '../company/company';
@@ -13,7 +13,7 @@ import { adjustments } from '../db/schema/payments';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-import { billedCharges, idsOf } from './rows';
+import { billedCharges } from './rows';
 
 const distinct = (values: (string | null)[]): string[] => [
   ...new Set(values.filter((value): value is string => Boolean(value))),

@@ -11,7 +11,7 @@ import type {
 } from '@lorrybook/domain/invoices/billing-calls';
 import { canBeInvoiced, MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
 import { placeOfSupply } from '@lorrybook/domain/invoices/tax';
-import { chunksOf, groupBy, sumOf } from '@lorrybook/domain/lists';
+import { chunksOf, groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, count, eq, exists, lte, type SQL, sql } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/moves';
 import { isOneOf } from '../db/matching';
@@ -23,7 +23,6 @@ import type { Work } from '../db/work';
 import { partiesById, partyMatcher, readParty } from '../parties/queries';
 import { issueNew } from './issue';
 import { inBookingOrder, type Plan } from './plan';
-import { idsOf } from './rows';
 
 const STEP_SIZE = 2 * MAX_INVOICE_LINES;
 

@@ -1,4 +1,5 @@
 import { notFound } from '@lorrybook/domain/api/problem';
+import { idsOf } from '@lorrybook/domain/lists';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import {
   addEvents,
@@ -15,9 +16,6 @@ import { keepLastLocation } from '../tracking/last-location';
 import { announceTrip } from './alerts';
 
 // Every function here that takes consignment rows needs them locked.
-
-export const idsOf = (rows: readonly { id: string }[]): string[] =>
-  rows.map(({ id }) => id);
 
 export function isAboard(row: ConsignmentRow, trip: TripRow): boolean {
   return row.tripId === trip.id && row.status !== 'delivered';

@@ -1,4 +1,5 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
+import { idsOf } from '@lorrybook/domain/lists';
 import { formatInstant } from '@lorrybook/domain/time';
 import type { LoadStep } from '@lorrybook/domain/trips/input';
 import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
@@ -14,7 +15,7 @@ import type { MemberWork } from '../db/work';
 import { notify } from '../notifications/notify';
 import { hasDriven, isReplaced, lockTrip } from './access';
 import { alertStaff, numbersOf } from './alerts';
-import { assign, board, idsOf, lockLoad, takeOff } from './legs';
+import { assign, board, lockLoad, takeOff } from './legs';
 import { assertOpen } from './loading';
 import { busyElsewhere, saveTrip } from './planning';
 

@@ -1,13 +1,13 @@
 import { Truck } from '@icons/Truck';
 import { Weight } from '@icons/Weight';
 import { nameKey } from '@lorrybook/domain/bookings/route';
+import { uniqueBy } from '@lorrybook/domain/lists';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip, Column, Group, NumberField, Row, TextField } from '@/components/kit';
 import { COMMON_TRUCKS, type TruckKind } from '@/data/trucks';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useLaneRates } from '@/features/bookings/useLaneRates';
-import { uniqueBy } from '@/lib/unique';
 import { thenGoTo } from './next-field';
 
 const MOST_SUGGESTED = 5;

@@ -1,4 +1,4 @@
-import { requiredText } from '@lorrybook/domain/api/fields';
+import { reasonField } from '@lorrybook/domain/api/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Chip } from '../choices';
@@ -9,7 +9,7 @@ import { Row } from '../layout';
 import { Body } from '../text';
 import { FormSheet } from './FormSheet';
 
-const reasonSchema = z.object({ reason: requiredText('a reason', 200) });
+const reasonSchema = z.object({ reason: reasonField });
 
 interface ReasonSheetProps {
   title: string;

@@ -1,0 +1,29 @@
+import { sumOf } from '../lists';
+import type { InvoiceDetail } from './record';
+
+/** The taxable value that its credit notes have taken off. */
+export function creditedSubtotal({
+  creditNotes,
+}: Pick<InvoiceDetail, 'creditNotes'>): number {
+  return sumOf(creditNotes, (note) => note.subtotalPaise);
+}
+
+/** The taxable value that still stands, which is the most that a credit note can take. */
+export function uncreditedSubtotal(
+  invoice: Pick<InvoiceDetail, 'subtotalPaise' | 'creditNotes'>
+): number {
+  return invoice.subtotalPaise - creditedSubtotal(invoice);
+}
+
+/** What has settled it, kind by kind, leaving out the kinds that it has none of. */
+export function settlements(invoice: InvoiceDetail): { label: string; paise: number }[] {
+  const standing = invoice.payments.filter(({ reversedAt }) => reversedAt === null);
+  return [
+    { label: 'Received', paise: sumOf(standing, (each) => each.amountPaise) },
+    { label: 'TDS', paise: sumOf(standing, (each) => each.tdsPaise) },
+    {
+      label: 'Credit notes',
+      paise: sumOf(invoice.creditNotes, (each) => each.totalPaise),
+    },
+  ].filter(({ paise }) => paise > 0);
+}
