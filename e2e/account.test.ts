@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { memberCalls } from '@lorrybook/domain/company/members';
 import { expect, test } from 'vitest';
 import { Firm, newEmail } from '../server/src/testing/firm';
+import { buttonWith, field } from './support/counter';
 import { openStage, snap } from './support/stage';
 
 const { server, visit, signIn } = await openStage();
 
-const button = (page, name) => page.getByRole('button', { name });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const tabNames = (page) => page.getByRole('tab').allInnerTexts();
 const litTab = (page) => page.getByRole('tab', { selected: true }).innerText();
@@ -23,7 +22,7 @@ test('acceptance 1: a new company opens on an empty Bookings list', async () => 
   await snap(page, 'setup');
 
   await field(page, 'GSTIN').fill('27ZZZCR1001');
-  await button(page, 'Create company').click();
+  await buttonWith(page, 'Create company').click();
   await page.getByText('Enter the company name').waitFor();
   await page.getByText('A GSTIN has 15 characters; this has 11').waitFor();
   await snap(page, 'setup-errors');
@@ -35,7 +34,7 @@ test('acceptance 1: a new company opens on an empty Bookings list', async () => 
   await field(page, 'Address').fill('21 Transport Nagar, Pune');
   await field(page, 'Branch name').fill('Pune');
   await field(page, 'Branch code').fill('PUN');
-  await button(page, 'Create company').click();
+  await buttonWith(page, 'Create company').click();
 
   await heading(page, 'Bookings').waitFor();
   await page.getByText('No bookings yet').waitFor();
@@ -48,13 +47,13 @@ test('a failed send keeps the address and offers Retry, and a wrong code says so
   await field(page, 'E-mail').fill(email);
   await snap(page, 'welcome');
   await page.context().setOffline(true);
-  await button(page, 'Send code').click();
-  await button(page, 'Retry').waitFor();
+  await buttonWith(page, 'Send code').click();
+  await buttonWith(page, 'Retry').waitFor();
   await snap(page, 'welcome-retry');
   expect(await field(page, 'E-mail').inputValue()).toBe(email);
 
   await page.context().setOffline(false);
-  await button(page, 'Retry').click();
+  await buttonWith(page, 'Retry').click();
   await page.getByText("Your code is in the server's terminal").waitFor();
   const code = await server.codeFor(email);
   await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
@@ -71,7 +70,7 @@ test('an invited driver gets two tabs, and can say that it is not their company'
   const page = await signIn(email);
   await page.getByText('You have joined Sahyadri Roadlines').waitFor();
   await snap(page, 'joined');
-  await button(page, "That's right").click();
+  await buttonWith(page, "That's right").click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   expect(await tabNames(page)).toEqual(['Trips', 'Profile']);
   await page.getByText('Driver · Sahyadri Roadlines').waitFor();
@@ -81,9 +80,9 @@ test('an invited driver gets two tabs, and can say that it is not their company'
   await heading(page, 'Trips').waitFor();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await button(page, 'Not my company').click();
+  await buttonWith(page, 'Not my company').click();
   await snap(page, 'leave');
-  await button(page, 'Leave company').click();
+  await buttonWith(page, 'Leave company').click();
   await heading(page, 'Your company').waitFor();
 });
 
@@ -98,29 +97,29 @@ test('someone with two invites chooses', async () => {
   const page = await signIn(email);
   await heading(page, 'Your invites').waitFor();
   await snap(page, 'invites');
-  await button(page, 'Malabar Cargo Movers').click();
+  await buttonWith(page, 'Malabar Cargo Movers').click();
 
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByText('Operator · Malabar Cargo Movers').waitFor();
-  expect(await button(page, 'Settings').count()).toBe(0);
+  expect(await buttonWith(page, 'Settings').count()).toBe(0);
 });
 
 test('a link survives signing in, keeps its tab lit, and has somewhere to go Back to', async () => {
   const { admin } = await Firm.open(server);
   const page = await visit('/app/settings/branches');
   await field(page, 'E-mail').fill(admin.email);
-  await button(page, 'Send code').click();
+  await buttonWith(page, 'Send code').click();
   await field(page, 'Code').waitFor();
   await field(page, 'Code').fill(await server.codeFor(admin.email));
 
   await heading(page, 'Branches').waitFor();
   expect(await litTab(page)).toBe('More');
-  await button(page, 'Back').click();
+  await buttonWith(page, 'Back').click();
   await heading(page, 'More').waitFor();
   await snap(page, 'more');
 
-  await button(page, 'Settings').click();
-  await button(page, 'Staff and drivers').click();
+  await buttonWith(page, 'Settings').click();
+  await buttonWith(page, 'Staff and drivers').click();
   await page.waitForURL('**/app/settings/staff');
   await page.goBack();
   await heading(page, 'Settings').waitFor();
@@ -133,7 +132,7 @@ test('the light theme outlives a reload, and signing out returns to Welcome', as
   const { admin } = await Firm.open(server);
   const page = await signIn(admin.email);
   await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, 'Profile of Meera Joshi').click();
+  await buttonWith(page, 'Profile of Meera Joshi').click();
   await page.getByRole('radio', { name: 'Light' }).click();
   await snap(page, 'profile-light');
   await page.reload();
@@ -142,39 +141,39 @@ test('the light theme outlives a reload, and signing out returns to Welcome', as
     await heading(page, 'Profile').evaluate((title) => getComputedStyle(title).color)
   ).toBe('rgb(25, 23, 21)');
 
-  await button(page, 'Edit your details').click();
+  await buttonWith(page, 'Edit your details').click();
   await field(page, 'Phone').fill('+91 98765-43210');
   await field(page, 'Phone').press('Enter');
   await page.getByText('98765 43210').waitFor();
 
-  await button(page, 'Sign out').click();
-  await button(page, 'Send code').waitFor();
+  await buttonWith(page, 'Sign out').click();
+  await buttonWith(page, 'Send code').waitFor();
   await page.reload();
-  await button(page, 'Send code').waitFor();
+  await buttonWith(page, 'Send code').waitFor();
 });
 
 test('a form asks before Back, a tab or the browser loses what was typed, and reopens empty', async () => {
   const { admin } = await Firm.open(server);
   const page = await signIn(admin.email);
-  await button(page, 'New Booking').first().click();
+  await buttonWith(page, 'New Booking').first().click();
   const freight = field(page, 'Freight');
   await freight.fill('4500');
 
   for (const leave of [
-    () => button(page, 'Back').click(),
+    () => buttonWith(page, 'Back').click(),
     () => page.getByRole('tab', { name: 'Trips' }).click(),
     () => page.evaluate(() => history.back()),
   ]) {
     await leave();
-    await button(page, 'Keep editing').click();
+    await buttonWith(page, 'Keep editing').click();
     await page.waitForURL('**/app/bookings/new');
     expect(await freight.inputValue()).toMatch(/4,?500/);
   }
 
   await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, 'Discard').click();
+  await buttonWith(page, 'Discard').click();
   await heading(page, 'More').waitFor();
   await page.getByRole('tab', { name: 'Bookings' }).click();
-  await button(page, 'New Booking').first().click();
+  await buttonWith(page, 'New Booking').first().click();
   expect(await freight.inputValue()).toBe('');
 });

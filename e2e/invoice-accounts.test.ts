@@ -3,16 +3,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import { beforeEach, expect, test } from 'vitest';
 import { Books } from '../server/src/testing/books';
 import { signIn } from '../server/src/testing/firm';
-import {
-  downloadFrom,
-  finish,
-  group,
-  openAt,
-  PAYABLE,
-  reads,
-  sheet,
-} from './support/accounts';
+import { finish, group, openAt, PAYABLE, reads, sheet } from './support/accounts';
 import { button, field, printed, shown } from './support/counter';
+import { downloadFrom } from './support/files';
 import { openStage, snap } from './support/stage';
 
 const LONG_NAME = 'Kaveri Heavy Engineering and Castings Private Limited';

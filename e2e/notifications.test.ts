@@ -4,11 +4,11 @@ import { expect, test } from 'vitest';
 import { deviceTokens } from '../server/src/db/schema/notifications';
 import { Firm } from '../server/src/testing/firm';
 import { bookDelivered, planTrip } from '../server/src/testing/trips';
+import { buttonWith } from './support/counter';
 import { openStage, snap } from './support/stage';
 
 const { server, signIn } = await openStage();
 
-const button = (page, name) => page.getByRole('button', { name });
 const tokensOf = ({ member }) =>
   server.services.database.db
     .select()
@@ -53,12 +53,12 @@ test('acceptance 4: the driver receives a push, and a tap opens the trip', async
 
   await page.evaluate(() => window.raised[0].dispatchEvent(new Event('click')));
   await page.waitForURL(`**/app/trips/${trip.id}`);
-  await button(page, 'Start Trip').waitFor();
+  await buttonWith(page, 'Start Trip').waitFor();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Inbox', exact: true }).waitFor();
-  await button(page, 'Sign out').click();
-  await button(page, 'Send code').waitFor();
+  await buttonWith(page, 'Sign out').click();
+  await buttonWith(page, 'Send code').waitFor();
   expect(await tokensOf(driver)).toEqual([]);
 });
 
@@ -67,24 +67,24 @@ test('with alerts refused, news still reaches the inbox live, and opens its reco
   const operator = await firm.hire('operator');
   const page = await signIn(operator.email);
   await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, 'Inbox').click();
+  await buttonWith(page, 'Inbox').click();
   await page.getByText('Nothing yet').waitFor();
   await page.getByText('Alerts are off on this device').waitFor();
   await snap(page, 'inbox-empty');
   expect(await tokensOf(operator)).toEqual([]);
 
   const booking = await bookDelivered(firm);
-  await button(page, `${booking.number} delivered`).click();
+  await buttonWith(page, `${booking.number} delivered`).click();
   await page.waitForURL(`**/app/bookings/${booking.id}`);
-  await button(page, 'Back').click();
+  await buttonWith(page, 'Back').click();
   await snap(page, 'inbox');
-  await button(page, 'Back').click();
-  await button(page, 'Inbox 2 new').click();
+  await buttonWith(page, 'Back').click();
+  await buttonWith(page, 'Inbox 2 new').click();
 
-  await button(page, 'Mark all read').click();
-  await button(page, 'Mark all read').waitFor({ state: 'hidden' });
+  await buttonWith(page, 'Mark all read').click();
+  await buttonWith(page, 'Mark all read').waitFor({ state: 'hidden' });
   await page.context().grantPermissions(['notifications']);
-  await button(page, 'Turn on').click();
+  await buttonWith(page, 'Turn on').click();
   await page.getByText('Alerts are off on this device').waitFor({ state: 'hidden' });
   await expect.poll(() => tokensOf(operator), patiently).toHaveLength(1);
 });

@@ -6,12 +6,11 @@ import {
   bookWithPartner,
   sendPartnerEvent,
 } from '../server/src/testing/partner';
+import { sheet } from './support/accounts';
 import { button, field, pick, shown } from './support/counter';
 import { openStage, snap } from './support/stage';
 
 const { server, signIn } = await openStage();
-
-const sheet = (page, name) => page.getByRole('dialog', { name, exact: true });
 
 async function readConnection(page) {
   const details = sheet(page, 'Connection details');

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { CompanySettings } from '@lorrybook/domain/company/settings';
 import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
@@ -45,17 +44,4 @@ export function reads(part: Locator, text: string): Promise<void> {
 export async function finish(open: Locator, action: string): Promise<void> {
   await button(open, action).click();
   await open.waitFor({ state: 'hidden' });
-}
-
-export async function downloadFrom(
-  trigger: Locator
-): Promise<{ name: string; bytes: Buffer }> {
-  const [download] = await Promise.all([
-    trigger.page().waitForEvent('download'),
-    trigger.click(),
-  ]);
-  return {
-    name: download.suggestedFilename(),
-    bytes: await readFile(await download.path()),
-  };
 }

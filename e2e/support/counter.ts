@@ -6,6 +6,10 @@ export const field = (page: Page, name: string): Locator =>
 export const button = (page: Page | Locator, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true });
 
+/** A button whose name holds this text, such as a row that also speaks its value. */
+export const buttonWith = (page: Page | Locator, name: string | RegExp): Locator =>
+  page.getByRole('button', { name });
+
 /** Text on the screen in front. Screens behind it stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp): Locator =>
   page.getByText(text).filter({ visible: true }).first();

@@ -1,13 +1,22 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from 'playwright-core';
 
-/** Taps something that saves a file, and gives the file's text. */
-export async function downloadedText(trigger: Locator): Promise<string> {
+/** Taps something that saves a file, and gives the file. */
+export async function downloadFrom(
+  trigger: Locator
+): Promise<{ name: string; bytes: Buffer }> {
   const [download] = await Promise.all([
     trigger.page().waitForEvent('download'),
     trigger.click(),
   ]);
-  return readFile(await download.path(), 'utf8');
+  return {
+    name: download.suggestedFilename(),
+    bytes: await readFile(await download.path()),
+  };
+}
+
+export async function downloadedText(trigger: Locator): Promise<string> {
+  return (await downloadFrom(trigger)).bytes.toString();
 }
 
 export async function chooseCsv(page: Page, text: string): Promise<void> {

@@ -18,7 +18,7 @@ export async function answer(
   await sheet.waitFor({ state: 'hidden' });
 }
 
-export async function takePhoto(page: Page): Promise<void> {
+async function takePhoto(page: Page): Promise<void> {
   await button(page, 'Take photo').click();
   await answer(page, 'Photo', 'Capture');
 }
