@@ -2,6 +2,13 @@ const AMOUNT = /^(-?)(?:₹|rs\.?|inr)?(-?)([\d,]*)(?:\.(\d{0,2})0*)?(?:\/-)?$/i
 // A comma groups digits. In `12,50` it may mean paise, so that is not an amount.
 const GROUPED = /^(?:\d*|\d{1,3}(?:,\d{2,3})*,\d{3})$/;
 
+/** Reads `1,250.5`, or `1,250.` while it is being typed; null if it is no number. */
+export function parseDecimal(typed: string): number | null {
+  const [, whole] = /^-?([\d,]*)(?:\.\d*)?$/.exec(typed) ?? [];
+  if (whole === undefined || !GROUPED.test(whole) || !/\d/.test(typed)) return null;
+  return Number(typed.replaceAll(',', ''));
+}
+
 /** Reads `1,25,000.50`, `₹500` or `Rs. 500/-` as whole paise; null if it is no amount. */
 export function parseRupees(typed: string): number | null {
   const match = AMOUNT.exec(typed.replace(/\s/g, '').replace('−', '-'));

@@ -1,5 +1,5 @@
 import { STATES } from '../india/states';
-import { parseRupees } from '../money';
+import { parseDecimal, parseRupees } from '../money';
 import type { CellReader } from './row';
 
 // `1.500` is one and a half rupees here, and fifteen hundred where a point groups digits.
@@ -30,8 +30,6 @@ export const BALANCE: CellReader<number> = {
   advice: `${RUPEES.advice}, with Cr or a minus sign for a credit`,
 };
 
-const DECIMAL = /^-?(?:\d*|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.\d+)?$/;
-
 /** A number, perhaps followed by one of the units, each with what it multiplies by. */
 function quantity(advice: string, units: [RegExp, number][] = []): CellReader<number> {
   return {
@@ -39,9 +37,10 @@ function quantity(advice: string, units: [RegExp, number][] = []): CellReader<nu
     read(text) {
       const [, digits = '', unit = ''] = /^(.*?\d) ?([a-z]*)\.?$/i.exec(text) ?? [];
       const factor = unit ? units.find(([names]) => names.test(unit))?.[1] : 1;
-      if (!digits || !DECIMAL.test(digits) || !factor) return null;
+      const amount = parseDecimal(digits);
+      if (amount === null || !factor) return null;
       // Drops the binary dust that a spreadsheet's sums and our own multiplying leave.
-      return Number((Number(digits.replaceAll(',', '')) * factor).toPrecision(15));
+      return Number((amount * factor).toPrecision(15));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { formatRupees, parseRupees } from '@lorrybook/domain/money';
+import { formatRupees, parseDecimal, parseRupees } from '@lorrybook/domain/money';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { Bound } from './FieldRow';
@@ -10,11 +10,8 @@ export interface Notation {
   write: (value: number) => string;
 }
 
-const DECIMAL_TEXT = /^-?(?:\d*|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.\d*)?$/;
-
 export const DECIMAL: Notation = {
-  read: (typed) =>
-    DECIMAL_TEXT.test(typed) ? Number(typed.replaceAll(',', '')) : Number.NaN,
+  read: (typed) => parseDecimal(typed) ?? Number.NaN,
   write: String,
 };
 
