@@ -4,7 +4,7 @@ import type { Consignment } from './record';
 import type { Status } from './status';
 
 /** Goods worth more than this need an e-way bill. */
-export const EWAY_THRESHOLD_PAISE = 5_000_000;
+const EWAY_THRESHOLD_PAISE = 5_000_000;
 
 /** Once the goods are delivered or the booking is cancelled, the bill no longer matters. */
 export const EWAY_DONE_STATUSES: Status[] = ['delivered', 'cancelled'];

@@ -30,7 +30,7 @@ export interface Journey {
   destStateCode: string | null;
 }
 
-export function isLocal(journey: Journey): boolean {
+function isLocal(journey: Journey): boolean {
   return isSamePlace(
     { name: journey.originCity, stateCode: journey.pickupStateCode },
     { name: journey.destCity, stateCode: journey.destStateCode }

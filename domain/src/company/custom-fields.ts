@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dayField, requiredText, textField } from '../api/fields';
 import type { FieldError } from '../api/problem';
 
-export const CUSTOM_FIELD_TYPES = ['text', 'number', 'date'] as const;
+const CUSTOM_FIELD_TYPES = ['text', 'number', 'date'] as const;
 const keyField = z.string().regex(/^[A-Za-z0-9][\w-]{0,39}$/, 'Use letters and digits');
 
 export const customFieldSchema = z.object({

@@ -29,7 +29,7 @@ export interface PageSize {
   marginMm: number;
 }
 
-export const A4: PageSize = { widthMm: 210, heightMm: 297, marginMm: 10 };
+const A4: PageSize = { widthMm: 210, heightMm: 297, marginMm: 10 };
 
 /** A printable document. `style` is our own CSS, never a user's text. */
 export function paper(title: string, style: string, body: Html, page = A4): Paper {

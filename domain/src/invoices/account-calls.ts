@@ -5,7 +5,7 @@ import { pageOf, pageQuery, searchQuery } from '../api/paging';
 import { partySchema } from '../parties/calls';
 import { PAYMENT_METHODS } from './record';
 
-export const ENTRY_KINDS = [
+const ENTRY_KINDS = [
   'opening',
   'invoice',
   'payment',

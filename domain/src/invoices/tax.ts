@@ -12,7 +12,7 @@ export const TREATMENT_LABELS: Record<TaxTreatment, string> = {
 export const TAX_KINDS = ['cgst_sgst', 'cgst_utgst', 'igst'] as const;
 export type TaxKind = (typeof TAX_KINDS)[number];
 
-export const TAX_KIND_LABELS: Record<TaxKind, string> = {
+const TAX_KIND_LABELS: Record<TaxKind, string> = {
   cgst_sgst: 'CGST + SGST',
   cgst_utgst: 'CGST + UTGST',
   igst: 'IGST',

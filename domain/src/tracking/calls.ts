@@ -11,7 +11,7 @@ import {
 } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 
-export const MAX_PINGS_PER_CALL = 1000;
+const MAX_PINGS_PER_CALL = 1000;
 
 const within = (what: string, min: number, max: number): z.ZodNumber => {
   const message = `${what} must be a number from ${min} to ${max}`;

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../time';
 import { metresBetween } from './distance';
 
-export const PING_EVERY_MS = 2 * MINUTE_MS;
-export const PING_EVERY_M = 200;
+const PING_EVERY_MS = 2 * MINUTE_MS;
+const PING_EVERY_M = 200;
 
 /** A position from the device. `at` is in epoch milliseconds. */
 export interface Fix {

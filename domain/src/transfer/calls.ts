@@ -41,13 +41,13 @@ const importPreviewSchema = z.object({
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
-const importProgressSchema = z.object({
+const importTallySchema = z.object({
   readyCount: z.int(),
   doneCount: z.int(),
   /** Fewer than are done, if someone else imported the same rows meanwhile. */
   addedCount: z.int(),
 });
-export type ImportProgress = z.infer<typeof importProgressSchema>;
+export type ImportTally = z.infer<typeof importTallySchema>;
 
 export const nextNumberSchema = z.object({
   sequence: z
@@ -74,7 +74,7 @@ export const transferCalls = {
     summary: "Add a previewed file's next rows. Repeat until `doneCount` is `readyCount`",
     access: 'admin',
     params: idParams,
-    answer: importProgressSchema,
+    answer: importTallySchema,
   }),
   export: defineCall({
     method: 'GET',

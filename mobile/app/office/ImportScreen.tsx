@@ -1,6 +1,6 @@
 import { CircleCheck } from '@icons/CircleCheck';
 import { FileUp } from '@icons/FileUp';
-import type { ImportKind, ImportProgress } from '@lorrybook/domain/transfer/calls';
+import type { ImportKind, ImportTally } from '@lorrybook/domain/transfer/calls';
 import { countOf, formatCount } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import {
@@ -25,7 +25,7 @@ function Progress({
   progress,
 }: {
   kind: ImportKind;
-  progress: ImportProgress;
+  progress: ImportTally;
 }): ReactNode {
   const { readyCount, doneCount, addedCount } = progress;
   if (doneCount === readyCount) {

@@ -19,17 +19,15 @@ export { DateRow } from './form/DateRow';
 export {
   type Bound,
   type FieldLook,
-  FieldNote,
-  FieldRow,
   PickRow,
 } from './form/FieldRow';
 export { InputRow } from './form/InputRow';
+export { focusFieldNow } from './form/mounted-fields';
 export { AmountField, NumberField, RupeesField } from './form/number-fields';
 export { EmailField, GstinField, PhoneField, TextField } from './form/text-fields';
 export { useSchemaForm } from './form/useSchemaForm';
 export { SubmitContext, showFieldErrors, useSubmit } from './form/useSubmit';
 export { Group, Section } from './Group';
-export { Input } from './Input';
 export type { Icon } from './icon';
 export { Column, Divider, Row } from './layout';
 export { PagedList } from './list/PagedList';

@@ -7,7 +7,7 @@ import type { Bar } from '@/features/office/report-bars';
 const HEIGHT = 140;
 const WIDEST_BAR = 36;
 
-interface BarChartProps {
+interface ReportBarsProps {
   /** What a screen reader says that the chart is. */
   label: string;
   bars: Bar[];
@@ -15,7 +15,7 @@ interface BarChartProps {
 }
 
 /** Names its tallest bar until another is tapped. */
-export function BarChart({ label, bars, format }: BarChartProps): ReactNode {
+export function ReportBars({ label, bars, format }: ReportBarsProps): ReactNode {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState<string>();

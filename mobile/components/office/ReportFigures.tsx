@@ -25,7 +25,7 @@ import {
   SummaryCards,
 } from '@/components/kit';
 import { barUnit, type Measure, reportBars } from '@/features/office/report-bars';
-import { BarChart } from './BarChart';
+import { ReportBars } from './ReportBars';
 
 const MEASURE_LABELS: Record<Measure, string> = {
   bookingCount: 'Bookings',
@@ -110,7 +110,7 @@ export function ReportFigures({ report }: { report: Report }): ReactNode {
                 value={measure}
                 onChange={setMeasure}
               />
-              <BarChart
+              <ReportBars
                 label={`${MEASURE_LABELS[measure]} by ${unit}`}
                 bars={reportBars(report, measure)}
                 format={

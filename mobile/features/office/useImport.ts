@@ -2,7 +2,7 @@ import { Refusal } from '@lorrybook/domain/api/problem';
 import {
   type ImportKind,
   type ImportPreview,
-  type ImportProgress,
+  type ImportTally,
   MAX_IMPORT_BYTES,
   transferCalls,
 } from '@lorrybook/domain/transfer/calls';
@@ -19,7 +19,7 @@ export interface ImportState {
   fileName?: string;
   preview?: ImportPreview;
   /** Set from the moment that the import starts. */
-  progress?: ImportProgress;
+  progress?: ImportTally;
   busy?: 'reading' | 'importing';
   failure?: string;
 }

@@ -32,7 +32,7 @@ export const useTracking = create<{ trip?: TrackedTrip; mode: TrackingMode }>(()
 const inTurn = createTurns(withTabLock, 'tracked-trip');
 
 /** Changes the member's tracked trip. With none left, location updates stop. */
-function updateTrip(
+function changeTracked(
   change: (
     trip?: TrackedTrip
   ) => TrackedTrip | undefined | Promise<TrackedTrip | undefined>
@@ -63,7 +63,7 @@ function isOver(
 
 async function switchOn({ ask }: { ask: boolean }): Promise<void> {
   const access = await locationAccess({ ask }).catch(() => 'failed' as const);
-  await updateTrip(async (trip) => {
+  await changeTracked(async (trip) => {
     if (!trip) return undefined;
     const mode =
       access === 'granted'
@@ -84,7 +84,7 @@ export async function startTracking(tripId: string): Promise<void> {
   try {
     // The trip may have been taken from this driver, and given back.
     (await currentOutbox()).retryPings(tripId);
-    await updateTrip((trip) => (trip?.tripId === tripId ? trip : { tripId }));
+    await changeTracked((trip) => (trip?.tripId === tripId ? trip : { tripId }));
     await switchOn({ ask: true });
   } catch {
     useTracking.setState({ mode: 'failed' });
@@ -96,12 +96,12 @@ export async function adoptTrip(tripId: string): Promise<void> {
   if (useTracking.getState().trip?.tripId === tripId) return;
   if (isOver(tripId, (await currentOutbox()).state())) return;
   useTracking.setState({ mode: 'starting' });
-  await updateTrip((trip) => (trip?.tripId === tripId ? trip : { tripId }));
+  await changeTracked((trip) => (trip?.tripId === tripId ? trip : { tripId }));
   await switchOn({ ask: false });
 }
 
 export async function stopTracking(tripId: string): Promise<void> {
-  await updateTrip((trip) => (trip?.tripId === tripId ? undefined : trip));
+  await changeTracked((trip) => (trip?.tripId === tripId ? undefined : trip));
 }
 
 /**
@@ -109,7 +109,7 @@ export async function stopTracking(tripId: string): Promise<void> {
  * stands. It runs whenever the app comes to the front, and never asks anything.
  */
 export async function resumeTracking(): Promise<void> {
-  const trip = await updateTrip(async (trip) =>
+  const trip = await changeTracked(async (trip) =>
     trip && isOver(trip.tripId, (await currentOutbox()).state()) ? undefined : trip
   );
   if (trip) await switchOn({ ask: false });
@@ -117,12 +117,12 @@ export async function resumeTracking(): Promise<void> {
 }
 
 export async function dismissPause(): Promise<void> {
-  await updateTrip((trip) => trip && { ...trip, pausedMs: undefined });
+  await changeTracked((trip) => trip && { ...trip, pausedMs: undefined });
 }
 
 async function recordFixes(fixes: Fix[]): Promise<void> {
   await restoreSession();
-  const tracked = await updateTrip(async (before) => {
+  const tracked = await changeTracked(async (before) => {
     if (!before) return undefined;
     const outbox = await currentOutbox();
     if (isOver(before.tripId, outbox.state())) return undefined;
@@ -142,7 +142,8 @@ async function recordFixes(fixes: Fix[]): Promise<void> {
 receiveFixes(recordFixes);
 
 useSession.subscribe(({ me }, before) => {
-  if (before.me?.member && !me?.member) updateTrip(() => undefined).catch(console.warn);
+  if (before.me?.member && !me?.member)
+    changeTracked(() => undefined).catch(console.warn);
 });
 useOutbox.subscribe((state) => {
   const tripId = useTracking.getState().trip?.tripId;

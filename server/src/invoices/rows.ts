@@ -33,7 +33,7 @@ export function subtotalOf(rows: readonly ConsignmentRow[]): number {
   return sumOf(rows, (row) => chargesTotal(billedCharges(row)));
 }
 
-export const isInvoice = (id: string): SQL | undefined =>
+const isInvoice = (id: string): SQL | undefined =>
   and(eq(invoices.id, id), eq(invoices.kind, 'invoice'));
 
 export async function readInvoiceRow({ tx }: Work, id: string): Promise<InvoiceRow> {

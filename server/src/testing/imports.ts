@@ -3,7 +3,7 @@ import {
   type ExportKind,
   type ImportKind,
   type ImportPreview,
-  type ImportProgress,
+  type ImportTally,
   transferCalls,
 } from '@lorrybook/domain/transfer/calls';
 import Papa from 'papaparse';
@@ -21,7 +21,7 @@ export function fileInput(
 export async function finishImport(
   admin: Client,
   { id }: ImportPreview
-): Promise<ImportProgress> {
+): Promise<ImportTally> {
   for (;;) {
     const progress = await admin.send(transferCalls.advance, { params: { id } });
     if (progress.doneCount === progress.readyCount) return progress;
@@ -32,7 +32,7 @@ export async function importFile(
   admin: Client,
   kind: ImportKind,
   content: string
-): Promise<ImportPreview & ImportProgress> {
+): Promise<ImportPreview & ImportTally> {
   const preview = await admin.send(transferCalls.preview, fileInput(kind, content));
   return { ...preview, ...(await finishImport(admin, preview)) };
 }

@@ -1,5 +1,5 @@
 import { brokenRule, Refusal } from '@lorrybook/domain/api/problem';
-import type { ImportProgress } from '@lorrybook/domain/transfer/calls';
+import type { ImportTally } from '@lorrybook/domain/transfer/calls';
 import { and, eq, sql } from 'drizzle-orm';
 import { addBookings } from '../bookings/create';
 import { consignments } from '../db/schema/bookings';
@@ -52,10 +52,7 @@ function outOfDate(cause: string): Refusal {
 }
 
 /** Adds one batch. After a lost reply, the next call simply goes on from where that one ended. */
-export async function advanceImport(
-  work: MemberWork,
-  id: string
-): Promise<ImportProgress> {
+export async function advanceImport(work: MemberWork, id: string): Promise<ImportTally> {
   const { tx } = work;
   // Two admins may import the same file at once.
   await tx.execute(

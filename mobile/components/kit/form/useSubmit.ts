@@ -4,6 +4,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { toastFailure } from '../toast';
 import { useAction } from '../useAction';
+import { isFieldMounted } from './mounted-fields';
 
 /** Within it, Enter in a one-line field submits. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
@@ -16,7 +17,7 @@ export function showFieldErrors<Values extends FieldValues, Output>(
   if (!(error instanceof Refusal)) return false;
   // An error on a value that has no field, such as an id, would be seen by nobody.
   const shown = (error.extras.errors ?? []).filter(({ path }) =>
-    form.control._names.mount.has(path)
+    isFieldMounted(form.control, path)
   );
   shown.forEach(({ path, message }, index) => {
     form.setError(path as Path<Values>, { message }, { shouldFocus: index === 0 });
