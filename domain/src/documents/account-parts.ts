@@ -1,7 +1,8 @@
 import { gstinStateCode } from '../india/gstin';
 import { stateName } from '../india/states';
 import type { InvoiceDetail, Snapshot } from '../invoices/record';
-import { type Amounts, recipientTaxRows, taxRows } from '../invoices/tax';
+import type { Amounts } from '../invoices/tax';
+import { recipientTaxRows, taxRows } from '../invoices/tax-wording';
 import { formatRupees } from '../money';
 import { amountInWords } from './amount-in-words';
 import { type Html, html } from './html';

@@ -1,5 +1,5 @@
 import type { CreditNote, InvoiceDetail } from '../invoices/record';
-import { invoiceTitle } from '../invoices/tax';
+import { invoiceTitle } from '../invoices/tax-wording';
 import { formatRupees } from '../money';
 import { formatDay } from '../time';
 import {

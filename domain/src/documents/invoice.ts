@@ -1,6 +1,6 @@
 import { financialYearLabel } from '../invoices/number';
 import type { InvoiceDetail } from '../invoices/record';
-import { invoiceTitle } from '../invoices/tax';
+import { invoiceTitle } from '../invoices/tax-wording';
 import { upiLink } from '../invoices/upi';
 import { formatRupees } from '../money';
 import { type Day, formatDay, indianDay } from '../time';

@@ -12,7 +12,8 @@ import {
   signed,
 } from './month-book';
 import { MONTH_FILES, type MonthFile, type MonthSummary } from './month-end-calls';
-import { type Amounts, invoiceTitle, TREATMENT_LABELS } from './tax';
+import type { Amounts } from './tax';
+import { invoiceTitle, TREATMENT_LABELS } from './tax-wording';
 
 const NAMED_IN_A_WARNING = 5;
 

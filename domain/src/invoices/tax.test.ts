@@ -2,16 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { STATES } from '../india/states';
 import { sumOf } from '../lists';
-import {
-  creditAmounts,
-  invoiceTitle,
-  recipientTaxRows,
-  type Supply,
-  taxAmounts,
-  taxBasis,
-  taxReason,
-  taxRows,
-} from './tax';
+import { creditAmounts, type Supply, taxAmounts, taxBasis } from './tax';
+import { invoiceTitle, recipientTaxRows, taxReason, taxRows } from './tax-wording';
 
 const company = {
   gstin: '27ZZZCR1001A1ZL',

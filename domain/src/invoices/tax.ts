@@ -1,22 +1,9 @@
 import type { Company, TaxTreatment } from '../company/settings';
 import { gstinStateCode } from '../india/gstin';
-import { stateName } from '../india/states';
 import type { Party } from '../parties/calls';
-
-export const TREATMENT_LABELS: Record<TaxTreatment, string> = {
-  forward: 'Forward charge',
-  reverse: 'Reverse charge',
-  exempt: 'Exempt',
-};
 
 export const TAX_KINDS = ['cgst_sgst', 'cgst_utgst', 'igst'] as const;
 export type TaxKind = (typeof TAX_KINDS)[number];
-
-const TAX_KIND_LABELS: Record<TaxKind, string> = {
-  cgst_sgst: 'CGST + SGST',
-  cgst_utgst: 'CGST + UTGST',
-  igst: 'IGST',
-};
 
 const REVERSE_CHARGE_RATE_PCT = 5;
 const TERRITORIES_WITH_UTGST = new Set(['04', '26', '31', '35', '38', '97']);
@@ -90,7 +77,7 @@ export function fractionOf(
   return Number((2n * BigInt(paise) * BigInt(numerator) + divisor) / (2n * divisor));
 }
 
-type Rated = Omit<TaxBasis, 'placeOfSupply'>;
+export type Rated = Omit<TaxBasis, 'placeOfSupply'>;
 
 /** Tax is rounded once, on the whole. CGST must equal SGST, so a paisa may be left over. */
 export function taxAmounts(subtotalPaise: number, basis: Rated): Amounts {
@@ -136,53 +123,4 @@ export function creditAmounts(
     taxPaise: step('taxPaise'),
     totalPaise: step('totalPaise'),
   };
-}
-
-export interface TaxRow {
-  /** `CGST 2.5%`, `IGST 5%` or `Round off`. */
-  label: string;
-  paise: number;
-}
-
-function namedTaxes({ taxKind: kind, taxRatePct }: Rated, amounts: Amounts): TaxRow[] {
-  if (kind === 'igst')
-    return [{ label: `IGST ${taxRatePct}%`, paise: amounts.igstPaise }];
-  const stateTax = kind === 'cgst_utgst' ? 'UTGST' : 'SGST';
-  return [
-    { label: `CGST ${taxRatePct / 2}%`, paise: amounts.cgstPaise },
-    { label: `${stateTax} ${taxRatePct / 2}%`, paise: amounts.sgstPaise },
-  ];
-}
-
-/** The rows between the subtotal and the total. */
-export function taxRows(basis: Rated, amounts: Amounts): TaxRow[] {
-  if (basis.treatment !== 'forward') return [];
-  const roundOff = { label: 'Round off', paise: amounts.roundOffPaise };
-  return [...namedTaxes(basis, amounts), ...(roundOff.paise === 0 ? [] : [roundOff])];
-}
-
-/** What the recipient owes the government under reverse charge. It is no part of the total. */
-export function recipientTaxRows(basis: Rated, subtotalPaise: number): TaxRow[] {
-  if (basis.treatment !== 'reverse') return [];
-  return namedTaxes(basis, taxAmounts(subtotalPaise, { ...basis, treatment: 'forward' }));
-}
-
-/** Why this tax applies, for the person who is about to issue it. */
-export function taxReason(basis: TaxBasis, payer: Pick<Party, 'name' | 'gstin'>): string {
-  if (basis.treatment === 'exempt') {
-    return 'This freight is exempt, so it goes on a Bill of Supply with no GST.';
-  }
-  const state = stateName(basis.placeOfSupply);
-  const fact = payer.gstin
-    ? `${payer.name} is registered in ${state}`
-    : `${payer.name} has no GSTIN and the goods were handed over in ${state}`;
-  const where = basis.taxKind === 'igst' ? 'outside your state' : 'your own state';
-  const reason = `${fact}, ${where}, so the tax is ${TAX_KIND_LABELS[basis.taxKind]}.`;
-  return basis.treatment === 'reverse'
-    ? `${reason} Under reverse charge they pay it to the government themselves.`
-    : reason;
-}
-
-export function invoiceTitle(treatment: TaxTreatment): string {
-  return treatment === 'exempt' ? 'Bill of Supply' : 'Tax Invoice';
 }

@@ -8,7 +8,7 @@ import { ScrollText } from '@icons/ScrollText';
 import { Trash2 } from '@icons/Trash2';
 import { formatPhone } from '@lorrybook/domain/india/phone';
 import { stateName } from '@lorrybook/domain/india/states';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { addressOf } from '@lorrybook/domain/parties/address';
 import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { type ReactNode, useState } from 'react';

@@ -6,7 +6,7 @@ import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import { settlements, uncreditedSubtotal } from '@lorrybook/domain/invoices/settlements';
-import { invoiceTitle } from '@lorrybook/domain/invoices/tax';
+import { invoiceTitle } from '@lorrybook/domain/invoices/tax-wording';
 import { formatDay } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
 import { useCall, write } from '@/api/queries';

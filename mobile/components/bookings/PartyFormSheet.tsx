@@ -4,7 +4,7 @@ import { MapPinHouse } from '@icons/MapPinHouse';
 import { Percent } from '@icons/Percent';
 import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import {
   type NewParty,
   newPartySchema,

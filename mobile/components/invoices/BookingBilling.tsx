@@ -8,7 +8,7 @@ import {
   type ConsignmentBilling,
 } from '@lorrybook/domain/invoices/billing-calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
 import { useCall, write } from '@/api/queries';

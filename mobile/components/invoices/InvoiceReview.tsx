@@ -2,7 +2,7 @@ import { Building2 } from '@icons/Building2';
 import { Percent } from '@icons/Percent';
 import type { TaxTreatment } from '@lorrybook/domain/company/settings';
 import type { InvoicePreview } from '@lorrybook/domain/invoices/record';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
 import {

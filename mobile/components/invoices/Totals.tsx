@@ -1,9 +1,5 @@
-import {
-  type Amounts,
-  recipientTaxRows,
-  type TaxBasis,
-  taxRows,
-} from '@lorrybook/domain/invoices/tax';
+import type { Amounts, TaxBasis } from '@lorrybook/domain/invoices/tax';
+import { recipientTaxRows, taxRows } from '@lorrybook/domain/invoices/tax-wording';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { Caption, Card, Divider } from '@/components/kit';

@@ -1,29 +1,23 @@
-import { Banknote } from '@icons/Banknote';
 import { MessageSquare } from '@icons/MessageSquare';
 import { PackageCheck } from '@icons/PackageCheck';
 import { PackageMinus } from '@icons/PackageMinus';
 import { PackageX } from '@icons/PackageX';
 import { Phone } from '@icons/Phone';
 import { UserRound } from '@icons/UserRound';
-import { formatRupees } from '@lorrybook/domain/money';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { serverNow } from '@/api/clock';
 import { saveProof } from '@/api/trips';
 import {
-  Amount,
   Button,
   Caption,
-  Card,
-  Column,
   Columns,
   Group,
   NumberField,
   Pane,
   PhoneField,
-  RupeesField,
   Screen,
   Section,
   SegmentedField,
@@ -38,13 +32,13 @@ import {
   type Handover,
   type Moment,
   momentOf,
-  type Proof,
   type ProofValues,
   proofSchema,
   proofUpload,
 } from '@/features/trips/proof-form';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useNav } from '@/navigation/useNav';
+import { CollectionFields } from './CollectionFields';
 import { PhotoPicker } from './PhotoPicker';
 import { SignaturePad } from './SignaturePad';
 
@@ -52,48 +46,6 @@ const EVIDENCE = [
   { value: 'paper', label: 'Signed paper' },
   { value: 'signature', label: 'Sign here' },
 ];
-const PAYMENTS = [
-  { value: 'cash', label: 'Cash' },
-  { value: 'upi', label: 'UPI' },
-  { value: 'none', label: 'Not paid' },
-];
-
-interface CollectionProps {
-  control: Control<ProofValues, unknown, Proof>;
-  duePaise: number;
-}
-
-function Collection({ control, duePaise }: CollectionProps): ReactNode {
-  const payment = useWatch({ control, name: 'payment' });
-  const due = formatRupees(duePaise);
-  return (
-    <Column gap={8}>
-      <Card alignItems="center" gap={0}>
-        <Caption>To Pay: collect from the receiver</Caption>
-        <Amount color="$waiting" fontSize={due.length > 12 ? 28 : 40}>
-          {due}
-        </Amount>
-      </Card>
-      <SegmentedField
-        control={control}
-        name="payment"
-        label="Paid by"
-        options={PAYMENTS}
-      />
-      {payment && payment !== 'none' && (
-        <Group>
-          <RupeesField
-            control={control}
-            name="collectedPaise"
-            label="Collected"
-            icon={Banknote}
-            emptyAs={0}
-          />
-        </Group>
-      )}
-    </Column>
-  );
-}
 
 export interface QueuedProof {
   values: ProofValues;
@@ -160,7 +112,7 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
       <Columns>
         <Pane>
           {goods.collectPaise > 0 && (
-            <Collection control={control} duePaise={goods.collectPaise} />
+            <CollectionFields control={control} duePaise={goods.collectPaise} />
           )}
           <Group>
             <TextField

@@ -4,7 +4,7 @@ import { placeObstacle, possiblePayerIds } from '@lorrybook/domain/invoices/elig
 import type { InvoiceDetail, InvoicePreview } from '@lorrybook/domain/invoices/record';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { standing } from '@lorrybook/domain/invoices/status';
-import { taxReason } from '@lorrybook/domain/invoices/tax';
+import { taxReason } from '@lorrybook/domain/invoices/tax-wording';
 import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { addDays, indianDay } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';

@@ -4,7 +4,7 @@ import { qrSvg } from '@lorrybook/domain/documents/qr';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import { settlements } from '@lorrybook/domain/invoices/settlements';
 import { daysOverdue } from '@lorrybook/domain/invoices/status';
-import { invoiceTitle, taxRows } from '@lorrybook/domain/invoices/tax';
+import { invoiceTitle, taxRows } from '@lorrybook/domain/invoices/tax-wording';
 import { upiLink } from '@lorrybook/domain/invoices/upi';
 import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';

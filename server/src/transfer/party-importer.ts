@@ -6,7 +6,7 @@ import {
   type OpeningBalance,
   openingBalanceSchema,
 } from '@lorrybook/domain/invoices/account-calls';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type NewParty, newPartySchema } from '@lorrybook/domain/parties/calls';
 import { indianDay } from '@lorrybook/domain/time';

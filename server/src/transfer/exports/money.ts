@@ -1,6 +1,6 @@
 import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
 import { INVOICE_STATUS_LABELS, standing } from '@lorrybook/domain/invoices/status';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';

@@ -1,5 +1,5 @@
 import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { plainRupees } from '@lorrybook/domain/money';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { PARTY_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/columns';

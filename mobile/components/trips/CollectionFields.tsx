@@ -1,0 +1,61 @@
+import { Banknote } from '@icons/Banknote';
+import { formatRupees } from '@lorrybook/domain/money';
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import {
+  Amount,
+  Caption,
+  Card,
+  Column,
+  Group,
+  RupeesField,
+  SegmentedField,
+} from '@/components/kit';
+import type { Proof, ProofValues } from '@/features/trips/proof-form';
+
+const PAYMENTS = [
+  { value: 'cash', label: 'Cash' },
+  { value: 'upi', label: 'UPI' },
+  { value: 'none', label: 'Not paid' },
+];
+
+interface CollectionFieldsProps {
+  control: Control<ProofValues, unknown, Proof>;
+  duePaise: number;
+}
+
+/** The To Pay freight that is taken at the door. */
+export function CollectionFields({
+  control,
+  duePaise,
+}: CollectionFieldsProps): ReactNode {
+  const payment = useWatch({ control, name: 'payment' });
+  const due = formatRupees(duePaise);
+  return (
+    <Column gap={8}>
+      <Card alignItems="center" gap={0}>
+        <Caption>To Pay: collect from the receiver</Caption>
+        <Amount color="$waiting" fontSize={due.length > 12 ? 28 : 40}>
+          {due}
+        </Amount>
+      </Card>
+      <SegmentedField
+        control={control}
+        name="payment"
+        label="Paid by"
+        options={PAYMENTS}
+      />
+      {payment && payment !== 'none' && (
+        <Group>
+          <RupeesField
+            control={control}
+            name="collectedPaise"
+            label="Collected"
+            icon={Banknote}
+            emptyAs={0}
+          />
+        </Group>
+      )}
+    </Column>
+  );
+}
