@@ -30,6 +30,23 @@ test('a viewer who answers heartbeats stays, and one who falls silent is dropped
   viewer.terminate();
 });
 
+test('changes that follow one closely come together, and before the connection ends', async () => {
+  const { viewer, connection } = await connect();
+  const heard = [];
+  viewer.on('message', (data) =>
+    heard.push(JSON.parse(data).changes.map(({ id }) => id))
+  );
+  const tell = (...ids) => {
+    for (const id of ids) connection.sendChanges([{ topic: 'trip', id }]);
+  };
+  tell('a', 'b', 'c');
+  await expect.poll(() => heard, { timeout: 30_000 }).toEqual([['a'], ['b', 'c']]);
+  tell('d');
+  connection.end('catchUp');
+  await once(viewer, 'close');
+  expect(heard).toEqual([['a'], ['b', 'c'], ['d']]);
+});
+
 test('a viewer who stops reading is dropped before messages pile up', async () => {
   const { viewer, socket, connection } = await connect();
   let stopped = false;

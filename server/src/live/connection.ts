@@ -1,3 +1,4 @@
+import type { Change } from '@lorrybook/domain/api/changes';
 import { CLOSE_CODES, type LiveMessage } from '@lorrybook/domain/tracking/live';
 import type { FastifyBaseLogger } from 'fastify';
 import type { WebSocket } from 'ws';
@@ -5,12 +6,16 @@ import type { Stop } from './hub';
 
 /** A reader this far behind is dropped. It catches up by fetching when it is back. */
 export const MAX_UNSENT_BYTES = 256 * 1024;
+/** Every clerk hears of every booking, so a busy office is told of them in bunches. */
+const CHANGES_EVERY_MS = 400;
 
 /** One viewer's socket, and all that must stop when it ends. */
 export class Connection {
   private readonly stops: Stop[] = [];
   private answered = true;
   private ended = false;
+  private unsent: Change[] = [];
+  private pause: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly socket: WebSocket,
@@ -37,6 +42,12 @@ export class Connection {
     else this.socket.send(JSON.stringify(message));
   }
 
+  /** At once after a quiet spell, and otherwise with the next bunch. */
+  sendChanges(changes: Change[]): void {
+    this.unsent.push(...changes);
+    if (!this.pause) this.sendUnsent();
+  }
+
   /** Browsers answer a ping frame but hide it from the page, so they get a message too. */
   beat(): void {
     if (!this.answered) {
@@ -49,6 +60,7 @@ export class Connection {
   }
 
   end(reason: keyof typeof CLOSE_CODES): void {
+    this.sendUnsent();
     this.stopAll();
     this.socket.close(CLOSE_CODES[reason], reason);
   }
@@ -75,6 +87,14 @@ export class Connection {
       wanted = true;
       if (!running) void run();
     };
+  }
+
+  private sendUnsent(): void {
+    const changes = this.unsent.splice(0);
+    this.pause = undefined;
+    if (changes.length === 0) return;
+    this.send({ type: 'changes', changes });
+    this.pause = setTimeout(() => this.sendUnsent(), CHANGES_EVERY_MS).unref();
   }
 
   private drop(): void {

@@ -57,8 +57,7 @@ export function serveMember(
   });
 
   function hear(member: Member, all: Change[]): void {
-    const changes = all.filter((change) => mayHear(member, change));
-    if (changes.length > 0) connection.send({ type: 'changes', changes });
+    connection.sendChanges(all.filter((change) => mayHear(member, change)));
     for (const { topic, id } of all) {
       if (topic === 'member' && id === member.id) connection.end('signInAgain');
       if (topic === 'trip' && !isStaff(member.role) && wanted.includes(id)) {
