@@ -1,3 +1,5 @@
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import swagger from '@fastify/swagger';
 import { notFound } from '@lorrybook/domain/api/problem';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -27,6 +29,16 @@ const CONTENT_POLICY = {
   'frame-ancestors': ["'none'"],
 };
 
+/** Helmet sets the same headers on every answer, so it is run once and not for each ping. */
+function securityHeaders({ PUBLIC_URL }: Settings): OutgoingHttpHeaders {
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    strictTransportSecurity: PUBLIC_URL?.startsWith('https:') ?? false,
+  })(response.req, response, () => {});
+  return { ...response.getHeaders() };
+}
+
 export function createApp(settings: Settings): FastifyInstance {
   return Fastify({
     logger: loggerOptions(settings),
@@ -55,14 +67,11 @@ export async function mountRoutes(
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done();
   });
-  // Built once: Fastify's own plugin builds it again for every request.
-  const secure = helmet({
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    strictTransportSecurity: services.settings.PUBLIC_URL?.startsWith('https:') ?? false,
+  const headers = securityHeaders(services.settings);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    secure(request.raw, reply.raw, () => done())
-  );
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
