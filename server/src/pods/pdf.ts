@@ -19,6 +19,9 @@ export interface PodSheet {
   consignment: ConsignmentDetail;
   vehicleNo: string | null;
   pod: Omit<Pod, 'photoPath' | 'signaturePath' | 'pdfPath'>;
+}
+
+export interface Pictures {
   photo: Picture;
   signature: Picture | undefined;
 }
@@ -141,7 +144,8 @@ function rowsOf({ consignment, vehicleNo, pod }: PodSheet): Cell[][] {
 function drawPictures(
   document: PDFKit.PDFDocument,
   top: number,
-  { photo, signature, pod }: PodSheet
+  { pod }: PodSheet,
+  { photo, signature }: Pictures
 ): number {
   const caption = (text: string, x: number): number =>
     typeset(document, text, { x: x + PAD, y: top + PAD, width: WIDTH }, CAPTION) + 4;
@@ -172,7 +176,11 @@ function drawPictures(
   return bottom;
 }
 
-export function drawPod(sheet: PodSheet): Promise<Buffer> {
+/** The text is set while the pictures are still being decoded. */
+export async function drawPod(
+  sheet: PodSheet,
+  pictures: Promise<Pictures>
+): Promise<Buffer> {
   const { company, consignment, pod } = sheet;
   const document = new PDFDocument({
     size: [PAGE.width, PAGE.height],
@@ -186,7 +194,7 @@ export function drawPod(sheet: PodSheet): Promise<Buffer> {
     y = drawCells(document, y, cells);
     if (FOOT - y < ROOM) y = drawHeading(document.addPage().lineWidth(0.5), sheet);
   }
-  y = drawPictures(document, y, sheet);
+  y = drawPictures(document, y, sheet, await pictures);
   typeset(
     document,
     `Recorded by ${pod.byName}. Reference ${pod.id}`,

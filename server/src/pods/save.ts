@@ -11,20 +11,17 @@ import { writeOnce } from '../db/write-once';
 import type { Services } from '../services';
 import { checkDelivery, deliver } from './deliver';
 import { preparePhoto, prepareSignature } from './images';
-import { drawPod, type PodSheet } from './pdf';
+import { drawPod, type Pictures, type PodSheet } from './pdf';
 import { placeOf } from './place';
 import { readPod } from './queries';
 import type { PodUpload } from './upload';
-
-type Pictures = Pick<PodSheet, 'photo' | 'signature'>;
-type Facts = Omit<PodSheet, keyof Pictures>;
 
 /** What the PDF will say, or nothing if this proof is stored already. */
 async function gatherFacts(
   work: MemberWork,
   consignmentId: string,
   upload: PodUpload
-): Promise<Facts | undefined> {
+): Promise<PodSheet | undefined> {
   if (await work.tx.$count(pods, eq(pods.id, upload.id))) return undefined;
   const consignment = await readConsignment(work, consignmentId);
   const { trip } = await checkDelivery(work, consignment, upload);
@@ -54,10 +51,11 @@ async function preparePictures(upload: PodUpload): Promise<Pictures> {
 
 async function storeFiles(
   { files }: Services,
-  facts: Facts,
-  { photo, signature }: Pictures
+  facts: PodSheet,
+  pictures: Promise<Pictures>
 ): Promise<Pod> {
-  const pdf = await drawPod({ ...facts, photo, signature });
+  const pdf = await drawPod(facts, pictures);
+  const { photo, signature } = await pictures;
   // Not named by the proof's id, or a clashing upload could overwrite a saved proof's files.
   const stem = `${facts.company.id}/pods/${facts.pod.at.slice(0, 10)}/${randomUUID()}`;
   const put = async (extension: string, bytes: Buffer): Promise<string> => {
@@ -91,7 +89,7 @@ export async function savePod(
   const facts = await asMember(services, member, (work) =>
     gatherFacts(work, consignmentId, upload)
   );
-  const pod = facts && (await storeFiles(services, facts, await pictures));
+  const pod = facts && (await storeFiles(services, facts, pictures));
   const { photo, signature, ...fields } = upload;
   const content = [consignmentId, fields, digestOf(photo), digestOf(signature)];
   return asMember(services, member, (work) =>
