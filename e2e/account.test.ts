@@ -132,7 +132,7 @@ test('the light theme outlives a reload, and signing out returns to Welcome', as
   const { admin } = await Firm.open(server);
   const page = await signIn(admin.email);
   await page.getByRole('tab', { name: 'More' }).click();
-  await buttonWith(page, 'Profile of Meera Joshi').click();
+  await buttonWith(page, /Meera Joshi Admin/).click();
   await page.getByRole('radio', { name: 'Light' }).click();
   await snap(page, 'profile-light');
   await page.reload();

@@ -69,7 +69,7 @@ export function PartnersScreen(): ReactNode {
     <Screen
       title="Partners"
       body="list"
-      actions={isAdmin && <Pill icon={Plus} kind="primary" text="New" {...add} />}
+      actions={isAdmin && <Pill icon={Plus} kind="primary" text="Add" {...add} />}
       toolbar={
         <SearchBox
           label="Search partners"

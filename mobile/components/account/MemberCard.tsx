@@ -9,13 +9,7 @@ import { Avatar } from './Avatar';
 export function MemberCard({ onPress }: { onPress?: () => void }): ReactNode {
   const { member, company } = useMe();
   return (
-    <Card
-      flexDirection="row"
-      alignItems="center"
-      gap={12}
-      label={`Profile of ${member.name}`}
-      onPress={onPress}
-    >
+    <Card flexDirection="row" alignItems="center" gap={12} onPress={onPress}>
       <Avatar name={member.name} size={52} />
       <Column flex={1}>
         <Strong fontSize={18} lineHeight={24} numberOfLines={2}>

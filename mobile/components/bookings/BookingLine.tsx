@@ -1,5 +1,4 @@
 import { ewayReminder } from '@lorrybook/domain/bookings/eway-bill';
-import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
 import { describeLoad } from '@lorrybook/domain/bookings/load';
 import { PENDING_NUMBER } from '@lorrybook/domain/bookings/number';
 import { describeRoute } from '@lorrybook/domain/bookings/route';
@@ -26,7 +25,7 @@ export function BookingLine({
       <Column flex={3} flexBasis={0} minWidth={140}>
         <Strong>{booking.number || PENDING_NUMBER}</Strong>
         <Caption numberOfLines={1}>
-          {TYPE_LABELS[booking.type]} · {describeLoad(booking)}
+          {describeLoad(booking)}
         </Caption>
       </Column>
       <Column flex={4} flexBasis={0}>
@@ -44,7 +43,7 @@ export function BookingLine({
         <Body numberOfLines={1}>{booking.consignorName}</Body>
         <Caption numberOfLines={1}>to {booking.consigneeName}</Caption>
       </Column>
-      <Column minWidth={124} alignItems="flex-end">
+      <Column minWidth={144} alignItems="flex-end">
         <Strong>{formatRupees(chargesTotal(booking), { short: true })}</Strong>
         <Caption>{FREIGHT_TERMS_LABELS[booking.freightTerms]}</Caption>
       </Column>

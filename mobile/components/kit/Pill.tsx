@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { usePalette } from '@/theme/appearance';
+import { useIsDesk } from '@/theme/desk';
 import { PILL, TOUCH } from '@/theme/metrics';
 import type { Icon } from './icon';
 import { Strong } from './text';
 
 interface PillProps {
   icon: Icon;
-  /** Its spoken name. It is drawn only as `text`, if that is given. */
+  /** Its spoken name. It is drawn as `text`, if given, and in full on a desk's main action. */
   label: string;
   onPress: () => unknown;
   text?: string;
@@ -34,7 +35,8 @@ export function Pill({
     secondary: [palette.raised, count > 0 ? palette.marigold : palette.ink],
     plain: ['transparent', palette.inkSoft],
   }[kind];
-  const caption = count > 0 ? String(count) : text;
+  const spelledOut = useIsDesk() && kind === 'primary';
+  const caption = count > 0 ? String(count) : spelledOut ? label : text;
   return (
     <Pressable
       role="button"

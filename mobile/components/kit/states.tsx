@@ -69,6 +69,7 @@ export function Unavailable({ query }: { query: QueryStatus }): ReactNode {
         icon={CloudOff}
         title="Not saved on this device"
         message="It will load as soon as you have a connection."
+        action={{ label: 'Try again', kind: 'secondary', onPress: () => query.refetch() }}
       />
     );
   }

@@ -98,6 +98,7 @@ export function PartnerSheet({
         <TextField
           control={control}
           name="name"
+          placeholder="The carrier or network"
           icon={Handshake}
           label="Name"
           autoCapitalize="words"

@@ -96,6 +96,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
       },
       { label: `Call ${far.name}`, run: () => callPhone(far.phone) },
     ]);
+  const nearRole = near === consignor ? 'Consignor' : 'Consignee';
   return (
     <Card gap={4} paddingVertical={12}>
       <Heading leg={leg} />
@@ -117,8 +118,8 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
       <Row gap={8} paddingTop={6}>
         <Pill
           icon={Phone}
-          label={`Call ${near.name}`}
-          text={near === consignor ? 'Consignor' : 'Consignee'}
+          label={`Call ${nearRole}, ${near.name}`}
+          text={nearRole}
           onPress={() => callPhone(near.phone)}
         />
         <Column flex={1}>

@@ -18,6 +18,7 @@ const LINES_SHOWN = 5;
 const STYLE = `
 .card{display:grid;grid-template-columns:minmax(0,1fr);gap:12px}
 .amount{font-size:clamp(26px,9.5vw,40px);font-weight:700;line-height:1.15;letter-spacing:-.02em}
+.phone{display:inline-block;padding:13px 0;margin:-13px 0}
 .state{font-weight:600}
 .good{color:var(--good)}.waiting{color:var(--waiting)}.fault{color:var(--fault)}
 .code{width:216px;margin:auto;border-radius:14px;overflow:hidden}
@@ -101,7 +102,7 @@ export function paymentPage({ invoice, company }: LinkedInvoice, today: Day): st
   const isDue = invoice.balancePaise > 0;
   const phone =
     company.phone &&
-    html` Questions? Call <a href="tel:+91${company.phone}">${company.phone}</a>.`;
+    html` Questions? Call <a class="phone" href="tel:+91${company.phone}">${company.phone}</a>.`;
   return publicPage(
     `${invoice.number} from ${company.name}`,
     STYLE,

@@ -2,6 +2,7 @@ import { ChevronRight } from '@icons/ChevronRight';
 import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import type { View } from 'react-native';
+import { useIsDesk } from '@/theme/desk';
 import { MARGIN, ROW_HEIGHT } from '@/theme/metrics';
 import type { Icon } from '../icon';
 import { Column, Row } from '../layout';
@@ -47,6 +48,7 @@ interface FieldRowProps extends FieldLook, FieldNoteProps {
   focused?: boolean;
   /** The label above the value, which leaves a long value the whole width. */
   stacked?: boolean;
+  trailing?: ReactNode;
   children: ReactNode;
 }
 
@@ -59,6 +61,7 @@ export function FieldRow({
   error,
   warning,
   hint,
+  trailing,
   children,
 }: FieldRowProps): ReactNode {
   const accent = error ? '$fault' : focused ? '$marigold' : undefined;
@@ -86,6 +89,7 @@ export function FieldRow({
             {children}
           </>
         )}
+        {trailing}
       </Row>
       <FieldNote error={error} warning={warning} hint={hint} />
     </Column>
@@ -102,7 +106,7 @@ export interface PickRowProps extends FieldLook {
   ref?: Ref<View>;
 }
 
-/** A row that shows a chosen value, and opens whatever chooses it. */
+/** A row that shows a chosen value, and opens whatever chooses it. A long one goes under its label. */
 export function PickRow({
   value,
   detail,
@@ -111,22 +115,30 @@ export function PickRow({
   ref,
   ...row
 }: PickRowProps): ReactNode {
+  const desk = useIsDesk();
+  const stacked = (value?.length ?? 0) > (desk ? 36 : 17);
+  const textAlign = stacked ? 'left' : 'right';
+  const chosen = (
+    <Column flex={stacked ? undefined : 1} paddingVertical={8}>
+      <Body textAlign={textAlign} numberOfLines={2} color={value ? '$ink' : '$inkSoft'}>
+        {value || placeholder}
+      </Body>
+      {detail ? (
+        <Caption textAlign={textAlign} numberOfLines={1}>
+          {detail}
+        </Caption>
+      ) : null}
+    </Column>
+  );
+  const chevron = (
+    <Column marginLeft={-6} marginRight={-4}>
+      <ChevronRight size={18} color="$inkSoft" />
+    </Column>
+  );
   return (
     <PressableRow ref={ref} disabled={row.disabled} onPress={onPress}>
-      <FieldRow {...row}>
-        <Column flex={1} paddingVertical={8}>
-          <Body textAlign="right" numberOfLines={2} color={value ? '$ink' : '$inkSoft'}>
-            {value || placeholder}
-          </Body>
-          {detail ? (
-            <Caption textAlign="right" numberOfLines={1}>
-              {detail}
-            </Caption>
-          ) : null}
-        </Column>
-        <Column marginLeft={-6} marginRight={-4}>
-          <ChevronRight size={18} color="$inkSoft" />
-        </Column>
+      <FieldRow {...row} stacked={stacked} trailing={chevron}>
+        {chosen}
       </FieldRow>
     </PressableRow>
   );
