@@ -53,7 +53,8 @@ test('the report shows the period’s figures and chart, narrows, and exports', 
   expect(await chart.locator('rect').count()).toBe(2);
   await shown(page, 'The highest, 4 Jan 2027').waitFor();
   await snap(page, 'report');
-  await button(chart, '30 Dec 2026: 2 bookings').click();
+  await button(chart, '29 Dec 2026: 0 bookings').click();
+  await button(page, 'Later bar').click();
   await shown(page, /^30 Dec 2026$/).waitFor();
   await shown(page, /^2 bookings$/).waitFor();
   await share.scrollIntoViewIfNeeded();

@@ -96,7 +96,9 @@ function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNod
       <OfflineNote />
       <Row justifyContent="space-between" gap={12}>
         <Body color="$inkSoft">{countOf(consignmentIds.length, 'consignment')}</Body>
-        <Strong fontSize={18} flexShrink={0}>{preview ? formatRupees(preview.totalPaise) : '—'}</Strong>
+        <Strong fontSize={18} flexShrink={0}>
+          {preview ? formatRupees(preview.totalPaise) : '—'}
+        </Strong>
       </Row>
       <Row gap={8} flexWrap="wrap">
         <Button

@@ -24,9 +24,7 @@ export function BookingLine({
     <Card flexDirection="row" alignItems="center" gap={16} paddingVertical={10} {...card}>
       <Column flex={3} flexBasis={0} minWidth={140}>
         <Strong>{booking.number || PENDING_NUMBER}</Strong>
-        <Caption numberOfLines={1}>
-          {describeLoad(booking)}
-        </Caption>
+        <Caption numberOfLines={1}>{describeLoad(booking)}</Caption>
       </Column>
       <Column flex={4} flexBasis={0}>
         <Strong numberOfLines={1}>{describeRoute(booking)}</Strong>

@@ -27,7 +27,7 @@ export function SummaryCards({ items }: { items: readonly Summary[] }): ReactNod
   const longest = Math.max(...items.map(({ value }) => value.length));
   const sizeIn = (columns: number): number =>
     ((room + GAP) / columns - GAP - CARD_PADDING) / (longest * CHARACTER * fontScale);
-  const most = room === COLUMN_WIDTH ? Math.min(items.length, 4) : 2;
+  const most = Math.min(items.length, room === COLUMN_WIDTH ? 4 : 2);
   const columns = [most, 2].find((count) => sizeIn(count) >= 15) ?? 1;
   const fontSize = Math.min(20, Math.floor(sizeIn(columns)));
   return (

@@ -1,7 +1,9 @@
+import { ChevronLeft } from '@icons/ChevronLeft';
+import { ChevronRight } from '@icons/ChevronRight';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { Caption, Column, Row, Strong, usePalette } from '@/components/kit';
+import { Caption, Column, Pill, Row, Strong, usePalette } from '@/components/kit';
 import type { Bar } from '@/features/office/report-bars';
 
 const HEIGHT = 140;
@@ -22,20 +24,40 @@ export function ReportBars({ label, bars, format }: ReportBarsProps): ReactNode 
   const most = Math.max(...bars.map(({ value }) => value));
   const chosen = bars.find((bar) => bar.label === tapped);
   const shown = chosen ?? bars.findLast(({ value }) => value === most);
+  const place = shown ? bars.indexOf(shown) : 0;
+  const stepTo = (bar?: Bar): { disabled: boolean; onPress: () => void } => ({
+    disabled: !bar,
+    onPress: () => setTapped(bar?.label),
+  });
   const step = width / bars.length;
   const barWidth = Math.min(step * 0.7, WIDEST_BAR);
 
   return (
     <Column gap={8}>
-      <Column aria-live="polite">
-        <Strong fontSize={20} lineHeight={28}>
-          {format(shown?.value ?? 0)}
-        </Strong>
-        <Caption>
-          {chosen?.label ??
-            (most > 0 ? `The highest, ${shown?.label}` : 'In this period')}
-        </Caption>
-      </Column>
+      <Row>
+        <Column flex={1} aria-live="polite">
+          <Strong fontSize={20} lineHeight={28}>
+            {format(shown?.value ?? 0)}
+          </Strong>
+          <Caption>
+            {chosen?.label ??
+              (most > 0 ? `The highest, ${shown?.label}` : 'In this period')}
+          </Caption>
+        </Column>
+        {/* A month's bars are too thin for a thumb, so these step through them. */}
+        <Pill
+          kind="plain"
+          icon={ChevronLeft}
+          label="Earlier bar"
+          {...stepTo(bars[place - 1])}
+        />
+        <Pill
+          kind="plain"
+          icon={ChevronRight}
+          label="Later bar"
+          {...stepTo(bars[place + 1])}
+        />
+      </Row>
       <Column
         role="group"
         aria-label={label}
