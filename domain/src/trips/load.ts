@@ -1,5 +1,6 @@
 import { brokenRule, type Refusal } from '../api/problem';
 import type { Consignment } from '../bookings/record';
+import { FLAG_LABELS, STATUS_LABELS } from '../bookings/status';
 import { sumKg } from '../bookings/totals';
 import { formatKg } from '../words';
 
@@ -59,6 +60,19 @@ type Standing = Pick<Consignment, 'status' | 'flag'>;
 /** Undelivered goods that are in the company's own hands. */
 export function canTravel({ status, flag }: Standing): boolean {
   return !flag && ['booked', 'assigned', 'in_transit', 'arrived'].includes(status);
+}
+
+/** `in transit`, or the flag if there is one: `withdrawn`. */
+export function standingOf({ flag, status }: Standing): string {
+  return (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status]).toLowerCase();
+}
+
+export function assertCanTravel(goods: Standing & Pick<Consignment, 'number'>): void {
+  if (canTravel(goods)) return;
+  throw brokenRule(
+    'invalid_transition',
+    `${goods.number} is ${standingOf(goods)}, so it cannot go on a trip.`
+  );
 }
 
 /** A booking is cancelled up to its assignment. From then to delivery it can be flagged. */

@@ -33,6 +33,7 @@ export const legSchema = consignmentSchema
     flag: true,
     originCity: true,
     destCity: true,
+    destStateCode: true,
     packageCount: true,
     weightKg: true,
     vehicleType: true,

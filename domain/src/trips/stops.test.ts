@@ -22,6 +22,18 @@ test('two spellings of a town are one stop, in the order of loading', () => {
   ]);
 });
 
+test('towns of one name are told apart by their states, and only then', () => {
+  const stops = (...states: (string | null)[]) =>
+    stopsOf(
+      states.map((destStateCode) => ({ destCity: 'Aurangabad', destStateCode }))
+    ).map(({ city, consignments }) => [city, consignments.length]);
+  expect(stops('27', '10', '27')).toEqual([
+    ['Aurangabad (Maharashtra)', 2],
+    ['Aurangabad (Bihar)', 1],
+  ]);
+  expect(stops('27', null)).toEqual([['Aurangabad', 2]]);
+});
+
 test('what has arrived is delivered before the truck moves on', () => {
   const here = leg({ status: 'arrived', destCity: 'Lonavla' });
   expect(stepOn(leg({}), here)).toEqual({ kind: 'deliver', consignment: here });

@@ -1,10 +1,12 @@
 import { nameKey } from '../bookings/route';
+import { stateName } from '../india/states';
 import { groupBy } from '../lists';
 import { countOf } from '../words';
 import type { Leg, Trip, TripDetail } from './record';
 
 interface Bound {
   destCity: string;
+  destStateCode?: string | null;
 }
 
 export interface Stop<T extends Bound = Leg> {
@@ -12,11 +14,24 @@ export interface Stop<T extends Bound = Leg> {
   consignments: T[];
 }
 
-/** The load by destination town, in the order in which each town first appears. */
+/**
+ * The load by destination town, in the order in which each town first appears. Towns of one
+ * name in different states are separate stops, and only those are named with their state.
+ */
 export function stopsOf<T extends Bound>(load: readonly T[]): Stop<T>[] {
-  const byTown = groupBy(load, ({ destCity }) => nameKey(destCity));
+  const stated = load.filter(({ destStateCode }) => destStateCode);
+  const shared = new Set(
+    [...groupBy(stated, ({ destCity }) => nameKey(destCity))]
+      .filter(([, goods]) => new Set(goods.map((each) => each.destStateCode)).size > 1)
+      .map(([name]) => name)
+  );
+  const townOf = ({ destCity, destStateCode }: Bound): string =>
+    shared.has(nameKey(destCity)) && destStateCode
+      ? `${destCity} (${stateName(destStateCode)})`
+      : destCity;
+  const byTown = groupBy(load, (goods) => nameKey(townOf(goods)));
   return [...byTown.values()].map((consignments) => ({
-    city: consignments[0]?.destCity ?? '',
+    city: consignments[0] ? townOf(consignments[0]) : '',
     consignments,
   }));
 }

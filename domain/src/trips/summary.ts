@@ -14,7 +14,10 @@ export type LoadSummary = Pick<
 >;
 
 /** Legs that share a destination and an outcome may come as one row, with their `count`. */
-type Counted = Pick<Leg, 'type' | 'originCity' | 'destCity' | 'weightKg' | 'outcome'> & {
+type Counted = Pick<
+  Leg,
+  'type' | 'originCity' | 'destCity' | 'destStateCode' | 'weightKg' | 'outcome'
+> & {
   count?: number;
 };
 

@@ -1,4 +1,5 @@
 import { Plus } from '@icons/Plus';
+import { ScanLine } from '@icons/ScanLine';
 import { X } from '@icons/X';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { describeLoad } from '@lorrybook/domain/bookings/load';
@@ -30,6 +31,7 @@ import {
 import { CrewFields } from '@/components/trips/CrewFields';
 import { LoadMeter } from '@/components/trips/LoadMeter';
 import { LoadSheet } from '@/components/trips/LoadSheet';
+import { ScanLoadSheet } from '@/components/trips/ScanLoadSheet';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useNav } from '@/navigation/useNav';
 import type { TripParams } from './routes';
@@ -47,7 +49,7 @@ function NewTripForm({
   const [id] = useState(() => uuid());
   const [load, setLoad] = useState(first);
   const [isLoadChanged, setLoadChanged] = useState(false);
-  const [choosing, setChoosing] = useState(false);
+  const [sheet, setSheet] = useState<'list' | 'scan'>();
   const form = useSchemaForm(crewFields, {
     vehicleNo: '',
     driverMemberId: '',
@@ -120,17 +122,32 @@ function NewTripForm({
               label="Add consignments"
               tone="marigold"
               trailing={null}
-              onPress={() => setChoosing(true)}
+              onPress={() => setSheet('list')}
+            />
+            <LinkRow
+              icon={ScanLine}
+              label="Scan labels"
+              tone="marigold"
+              trailing={null}
+              onPress={() => setSheet('scan')}
             />
           </Group>
         </Pane>
       </Columns>
-      {choosing && (
+      {sheet === 'scan' && (
+        <ScanLoadSheet
+          load={load}
+          capacityKg={capacityKg}
+          onChange={changeLoad}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      {sheet === 'list' && (
         <LoadSheet
           load={load}
           capacityKg={capacityKg}
           onAdd={(chosen) => changeLoad([...load, ...chosen])}
-          onClose={() => setChoosing(false)}
+          onClose={() => setSheet(undefined)}
         />
       )}
     </Screen>

@@ -43,6 +43,10 @@ async function fetchBooking(target: LabelTarget): Promise<Consignment> {
   return booking;
 }
 
+export function bookingFor(text: string): Promise<Consignment> {
+  return fetchBooking(targetOf(text));
+}
+
 /** The id of the booking to open. Offline, it is looked for among what the device has saved. */
 export async function bookingIdFor(text: string): Promise<string> {
   const target = targetOf(text);
@@ -62,7 +66,7 @@ export interface Loaded {
 }
 
 export async function loadOntoTrip(tripId: string, text: string): Promise<Loaded> {
-  const booking = await fetchBooking(targetOf(text));
+  const booking = await bookingFor(text);
   const wasAboard = booking.tripId === tripId;
   if (!wasAboard) {
     await write(tripCalls.load, {

@@ -2,6 +2,7 @@ import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
 import { formatInstant } from '@lorrybook/domain/time';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
+import { standingOf } from '@lorrybook/domain/trips/load';
 import { and, eq } from 'drizzle-orm';
 import {
   addEvents,
@@ -18,7 +19,7 @@ import { notify } from '../notifications/notify';
 import { handlingTrip, hasDriven, isReplaced, lockTrip } from './access';
 import { alertStaff, announceTrip, numbersOf } from './alerts';
 import { lockLoad } from './legs';
-import { assertOpen, standingOf } from './loading';
+import { assertOpen } from './loading';
 
 /** A step on the road needs a running trip, unless the office changed it behind its driver. */
 export function assertOnRoad(work: MemberWork, trip: TripRow): void {

@@ -56,6 +56,7 @@ export async function summariseTrips(
     outcome: legs.outcome,
     type: consignments.type,
     destCity: consignments.destCity,
+    destStateCode: consignments.destStateCode,
     originCity,
   };
   const groups = await tx

@@ -1,8 +1,13 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
-import { FLAG_LABELS, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
+import { FLAG_LABELS } from '@lorrybook/domain/bookings/status';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { FlagChange, Loading, Unloading } from '@lorrybook/domain/trips/input';
-import { assertLoadFits, canFlag, canTravel } from '@lorrybook/domain/trips/load';
+import {
+  assertCanTravel,
+  assertLoadFits,
+  canFlag,
+  standingOf,
+} from '@lorrybook/domain/trips/load';
 import { eq } from 'drizzle-orm';
 import { forbidden } from '../auth/access';
 import {
@@ -19,10 +24,6 @@ import { alertStaff, numbersOf } from './alerts';
 import { assign, board, isAboard, lockLoad, takeOff } from './legs';
 import { describeTrip } from './queries';
 
-export function standingOf({ flag, status }: ConsignmentRow): string {
-  return (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status]).toLowerCase();
-}
-
 export function assertOpen(trip: TripRow): void {
   if (trip.status !== 'completed') return;
   throw brokenRule('trip_ended', `The trip of ${trip.vehicleNo} has ended.`);
@@ -37,12 +38,7 @@ async function assertFree(
   row: ConsignmentRow,
   fromTripId: Loading['fromTripId']
 ): Promise<void> {
-  if (!canTravel(row)) {
-    throw brokenRule(
-      'invalid_transition',
-      `${row.number} is ${standingOf(row)}, so it cannot go on a trip.`
-    );
-  }
+  assertCanTravel(row);
   if (row.tripId === null || row.tripId === fromTripId) return;
   throw brokenRule(
     'on_another_trip',
