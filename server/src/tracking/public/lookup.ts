@@ -1,5 +1,6 @@
 import { found } from '@lorrybook/domain/api/problem';
 import { readLabel } from '@lorrybook/domain/bookings/tracking-link';
+import { FRESH_FOR_MS } from '@lorrybook/domain/tracking/position';
 import type { Matches, Shipment } from '@lorrybook/domain/tracking/public';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { consignments, statusEvents } from '../../db/schema/bookings';
@@ -47,12 +48,23 @@ async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Ship
     .from(consignments)
     .leftJoin(tripPositions, FOLLOWS_TRIP)
     .where(eq(consignments.id, id));
-  const timeline = await tx
-    .select({ status: statusEvents.status, at: statusEvents.at })
+  const moves = await tx
+    .select({ status: statusEvents.status, at: statusEvents.at, city: statusEvents.city })
     .from(statusEvents)
     .where(and(eq(statusEvents.consignmentId, id), eq(statusEvents.kind, 'move')))
     .orderBy(statusEvents.ordinal);
-  return { id, transporter: name, ...found(row, 'Consignment'), timeline };
+  const shipment = found(row, 'Consignment');
+  // With no position from near the time of its arrival, the arrival is the better news.
+  const arrival = moves.find((move) => move.status === 'arrived' && move.city);
+  const seenAt = shipment.lastSeenAt ? Date.parse(shipment.lastSeenAt) : 0;
+  const isOutdated = arrival && Date.parse(arrival.at) - seenAt > FRESH_FOR_MS;
+  return {
+    id,
+    transporter: name,
+    ...shipment,
+    ...(isOutdated && { lastCity: arrival.city, lastSeenAt: arrival.at }),
+    timeline: moves.map(({ status, at }) => ({ status, at })),
+  };
 }
 
 export interface Enquiry {

@@ -7,7 +7,7 @@ import { Client } from '../../testing/client';
 import { Firm } from '../../testing/firm';
 import { LONAVLA, pingAt, sendPings } from '../../testing/pings';
 import { testServer } from '../../testing/test-server';
-import { bookInTransit, on } from '../../testing/trips';
+import { arriveTrip, bookInTransit, on } from '../../testing/trips';
 
 const server = await testServer();
 const visitor = new Client(server.url);
@@ -34,6 +34,17 @@ describe('the call', () => {
       lastCity: 'Lonavla',
       lastSeenAt: seenAt,
     });
+  });
+
+  test.each([
+    [42, 'Mumbai'],
+    [5, 'Lonavla'],
+  ])('last seen %i minutes before it arrived, it is at %s', async (minutes, town) => {
+    const { id, tripId } = await bookInTransit(firm);
+    const at = new Date(Date.now() - minutes * MINUTE_MS).toISOString();
+    await sendPings(firm.admin, { id: tripId }, pingAt(LONAVLA, at));
+    await arriveTrip(firm.admin, { id: tripId });
+    expect(await track(id)).toMatchObject({ status: 'arrived', lastCity: town });
   });
 
   test('reads a number as people type it, or an id', async () => {
