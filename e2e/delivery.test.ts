@@ -115,8 +115,7 @@ test('a whole trip is driven with no signal from a cold start, though the office
   await openOwnTrip(phone);
   await button(phone, 'Start Trip').click();
   await arriveAt(phone, 'Lonavla');
-  await button(phone, `More for ${near.number}`).click();
-  await answer(phone, near.number, 'Could not deliver');
+  await button(phone, 'Could not deliver').click();
   await button(phone, 'Premises closed').click();
   await snap(phone, 'drive-attempt');
   await answer(phone, 'Could not deliver', 'Save attempt');
@@ -130,8 +129,11 @@ test('a whole trip is driven with no signal from a cold start, though the office
   await snap(phone, 'deliver-to-pay');
   await saveProof(phone);
 
+  // The address follows the screen a moment later.
+  await phone.waitForURL((url) => url.pathname.endsWith(`/trips/${trip.id}`));
   await phone.reload();
   await shown(phone, '1 of 2 delivered').waitFor();
+  await shown(phone, 'Collected ₹1,050.00').waitFor();
   await snap(phone, 'drive-offline');
   await button(phone, 'End Trip').click();
   await button(phone, 'Could not be delivered').click();

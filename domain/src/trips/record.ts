@@ -47,6 +47,8 @@ export const legSchema = consignmentSchema
     goods: z.string(),
     /** What the receiver still has to pay at the door, with GST. */
     collectPaise: z.int(),
+    /** What was taken at the door on this trip, by its proof of delivery. */
+    collectedPaise: z.int(),
     loadedAt: optionalText,
     leftAt: optionalText,
     /** Null while the goods are on this trip. */

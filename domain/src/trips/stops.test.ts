@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { Leg } from './record';
-import { describeJourney, nextStep, stopsOf } from './stops';
+import { describeJourney, nextStep, stopsByUrgency, stopsOf } from './stops';
 
 const leg = (details: Partial<Leg>) =>
   ({
@@ -46,6 +46,23 @@ test('a failed attempt holds up neither the next stop nor the end', () => {
     stops: [{ city: 'Mumbai' }],
   });
   expect(stepOn(failed)).toEqual({ kind: 'end' });
+});
+
+test('a stop with a failed attempt makes way for those still to be made', () => {
+  const stops = stopsByUrgency([
+    leg({ destCity: 'Done', status: 'delivered', outcome: 'delivered' }),
+    leg({ destCity: 'Failed', status: 'arrived', note: 'Refused' }),
+    leg({ destCity: 'Next' }),
+    leg({ destCity: 'Here', status: 'arrived' }),
+    leg({ destCity: 'Last' }),
+  ]);
+  expect(stops.map(({ city }) => city)).toEqual([
+    'Here',
+    'Next',
+    'Last',
+    'Failed',
+    'Done',
+  ]);
 });
 
 test('an empty trip cannot start, and an ended one has no step', () => {

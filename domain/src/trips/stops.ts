@@ -64,6 +64,20 @@ export function stillAboard(trip: Pick<TripDetail, 'consignments'>): Leg[] {
   return trip.consignments.filter(({ outcome }) => outcome === null);
 }
 
+const URGENCY: ((leg: Leg) => boolean)[] = [
+  ({ status, outcome, note }) => !outcome && status === 'arrived' && !note,
+  ({ status, outcome }) => !outcome && status !== 'arrived',
+  ({ outcome }) => !outcome,
+  () => true,
+];
+
+/** The stop that the truck is at, those ahead, those with a failed attempt, and those done. */
+export function stopsByUrgency(load: readonly Leg[]): Stop[] {
+  const rank = ({ consignments }: Stop): number =>
+    URGENCY.findIndex((holds) => consignments.some(holds));
+  return stopsOf(load).sort((one, other) => rank(one) - rank(other));
+}
+
 export type NextStep =
   | { kind: 'start' }
   | { kind: 'arrive'; stops: Stop[] }

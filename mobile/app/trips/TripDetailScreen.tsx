@@ -2,7 +2,7 @@ import { PackageOpen } from '@icons/PackageOpen';
 import { Truck } from '@icons/Truck';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { Leg, TripDetail } from '@lorrybook/domain/trips/record';
-import { nextStep, stopsOf } from '@lorrybook/domain/trips/stops';
+import { nextStep, stopsByUrgency } from '@lorrybook/domain/trips/stops';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { EmptyState, PagedList, Screen, Unavailable, wholeList } from '@/components/kit';
@@ -15,18 +15,15 @@ import { stepsOf } from '@/features/trips/queued-steps';
 import { useTrip } from '@/features/trips/useTrip';
 import { useJobs } from '@/outbox/jobs';
 
-/** Stop by stop, with those that are done moved below, and then what came off undelivered. */
+/** Stop by stop, and then what came off undelivered. */
 function rowsOf(trip: TripDetail): { heading: string; leg: Leg }[] {
-  const stops = stopsOf(trip.consignments).map(({ city, consignments }) => ({
+  const stops = stopsByUrgency(trip.consignments).map(({ city, consignments }) => ({
     heading: `${city} · ${countOf(consignments.length, 'consignment')}`,
     legs: consignments,
-    isDone: consignments.every(({ outcome }) => outcome !== null),
   }));
-  return [
-    ...stops.filter(({ isDone }) => !isDone),
-    ...stops.filter(({ isDone }) => isDone),
-    { heading: 'Taken off', legs: trip.takenOff },
-  ].flatMap(({ heading, legs }) => legs.map((leg) => ({ heading, leg })));
+  return [...stops, { heading: 'Taken off', legs: trip.takenOff }].flatMap(
+    ({ heading, legs }) => legs.map((leg) => ({ heading, leg }))
+  );
 }
 
 export function TripDetailScreen({ id }: { id: string }): ReactNode {

@@ -4,12 +4,21 @@ import { Phone } from '@icons/Phone';
 import { Truck } from '@icons/Truck';
 import { Weight } from '@icons/Weight';
 import type { Crew, crewFields } from '@lorrybook/domain/trips/input';
+import type { Trip } from '@lorrybook/domain/trips/record';
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useMe } from '@/api/session';
-import { Group, NumberField, PhoneField, SwitchRow, TextField } from '@/components/kit';
+import {
+  Column,
+  Group,
+  NumberField,
+  PhoneField,
+  SwitchRow,
+  TextField,
+} from '@/components/kit';
 import { DriverPicker, type Named } from './DriverPicker';
+import { RecentTrucks } from './RecentTrucks';
 
 interface CrewFieldsProps {
   form: UseFormReturn<z.input<typeof crewFields>, unknown, Crew>;
@@ -30,11 +39,18 @@ export function CrewFields({
   const [driver, setDriver] = useState(first.driver);
   const { field, fieldState } = useController({ control, name: 'driverMemberId' });
   const hired = typeof useWatch({ control, name: 'hiredDriverName' }) === 'string';
+  const vehicleNo = useWatch({ control, name: 'vehicleNo' });
   const hasCapacity = useWatch({ control, name: 'capacityKg' }) !== null;
 
   const choose = (chosen: Named | undefined): void => {
     setDriver(chosen);
     field.onChange(chosen?.id ?? '');
+  };
+  const repeat = (last: Trip): void => {
+    const byHand = { shouldDirty: true, shouldValidate: true };
+    form.setValue('vehicleNo', last.vehicleNo, byHand);
+    form.setValue('capacityKg', last.capacityKg, byHand);
+    if (!driver) choose({ id: last.driverMemberId, name: last.driverName });
   };
   const setHired = (on: boolean): void => {
     form.setValue('hiredDriverName', on ? '' : null, { shouldDirty: true });
@@ -43,16 +59,21 @@ export function CrewFields({
   };
   return (
     <Group>
-      <TextField
-        control={control}
-        name="vehicleNo"
-        label="Vehicle no."
-        icon={Truck}
-        placeholder="MH 12 AB 1234"
-        autoCapitalize="characters"
-        disabled={hasLeft}
-        hint={hasLeft ? 'To change vehicle, move the goods to another trip.' : undefined}
-      />
+      <Column>
+        <TextField
+          control={control}
+          name="vehicleNo"
+          label="Vehicle no."
+          icon={Truck}
+          placeholder="MH 12 AB 1234"
+          autoCapitalize="characters"
+          disabled={hasLeft}
+          hint={
+            hasLeft ? 'To change vehicle, move the goods to another trip.' : undefined
+          }
+        />
+        {!first.driver && !hired && <RecentTrucks typed={vehicleNo} onPick={repeat} />}
+      </Column>
       {(!isFullLoad || hasCapacity) && (
         <NumberField
           control={control}

@@ -55,6 +55,9 @@ function PastLeg({ leg }: { leg: Leg }): ReactNode {
       <Heading leg={leg} />
       <Strong numberOfLines={1}>{leg.consignee.name}</Strong>
       {leg.leftAt && <Caption>{formatInstant(leg.leftAt)}</Caption>}
+      {leg.collectedPaise > 0 && (
+        <Caption>Collected {formatRupees(leg.collectedPaise)}</Caption>
+      )}
       {isUnsent && (
         <Caption color="$waiting">Proof saved on this device, yet to be sent</Caption>
       )}

@@ -62,9 +62,8 @@ export function LoadSheet({
   const waiting = pages.items.filter(({ id }) => !load.some((each) => each.id === id));
   const isChosen = ({ id }: Consignment): boolean =>
     chosen.some((each) => each.id === id);
-  const towns = stopsOf(
-    waiting.filter((each) => each.type === 'parcel' && !isChosen(each))
-  );
+  const parcels = waiting.filter((each) => each.type === 'parcel' && !isChosen(each));
+  const towns = stopsOf(parcels);
   const choose = (next: Consignment[]): void => {
     const fault =
       next.length > chosen.length && loadFault([...load, ...next], capacityKg);
@@ -116,6 +115,12 @@ export function LoadSheet({
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={{ gap: 8 }}
           >
+            {towns.length > 1 && (
+              <Chip
+                label={`+ All ${parcels.length}`}
+                onPress={() => choose([...chosen, ...parcels])}
+              />
+            )}
             {towns.map(({ city, consignments }) => (
               <Chip
                 key={city}

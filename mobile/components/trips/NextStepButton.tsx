@@ -42,6 +42,14 @@ export function NextStepButton({
         busy={busy}
         onPress={run}
       />
+      {step.kind === 'deliver' && (
+        <Button
+          kind="plain"
+          size="small"
+          label="Could not deliver"
+          onPress={() => onOpen({ name: 'attempt', leg: step.consignment })}
+        />
+      )}
     </>
   );
 }

@@ -19,6 +19,7 @@ import {
   Pill,
   Row,
   Strong,
+  type Tone,
 } from '@/components/kit';
 import { LocationStatus } from '@/components/sync/LocationStatus';
 import { TripTracking } from '@/components/tracking/TripTracking';
@@ -47,6 +48,26 @@ function DriverRow({ trip }: { trip: Trip }): ReactNode {
   );
 }
 
+function MoneyRow({
+  label,
+  paise,
+  tone,
+}: {
+  label: string;
+  paise: number;
+  tone: Tone;
+}): ReactNode {
+  if (!paise) return null;
+  return (
+    <Row justifyContent="space-between" gap={12}>
+      <Caption>{label}</Caption>
+      <Caption fontFamily="$bold" color={`$${tone}`}>
+        {formatRupees(paise)}
+      </Caption>
+    </Row>
+  );
+}
+
 /** All that stands above a trip's stops. */
 export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
   const nav = useNav();
@@ -57,6 +78,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
   // On the road a driver needs the room for the next stop.
   const showsMeter = staff || trip.status === 'planned';
   const collectPaise = sumOf(trip.consignments, (leg) => leg.collectPaise);
+  const collectedPaise = sumOf(trip.consignments, (leg) => leg.collectedPaise);
   return (
     <>
       <TripNotices trip={trip} />
@@ -84,14 +106,8 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         {showsMeter && stillAboard(trip).length > 0 && (
           <LoadMeter load={trip.consignments} capacityKg={trip.capacityKg} />
         )}
-        {collectPaise > 0 && (
-          <Row justifyContent="space-between" gap={12}>
-            <Caption>Still to collect</Caption>
-            <Caption fontFamily="$bold" color="$waiting">
-              {formatRupees(collectPaise)}
-            </Caption>
-          </Row>
-        )}
+        <MoneyRow label="Still to collect" paise={collectPaise} tone="waiting" />
+        <MoneyRow label="Collected on delivery" paise={collectedPaise} tone="good" />
         {!atTheWheel && <Divider />}
         {!atTheWheel && <DriverRow trip={trip} />}
       </Card>

@@ -7,6 +7,7 @@ import {
   type TripDetail,
 } from '@lorrybook/domain/trips/record';
 import { summariseLegs } from '@lorrybook/domain/trips/summary';
+import type { ProofBody } from '@/api/trips';
 import { isJobOf, isStepOf, type StoredJob } from '@/outbox/job';
 import { parkedJobs } from '@/outbox/order';
 
@@ -63,7 +64,15 @@ function legAfter(leg: Leg, job: StoredJob): Leg {
   const named = consignmentId === leg.id || consignmentIds?.includes(leg.id);
   if (isProofFor(job, leg.id)) {
     const delivered = { status: 'delivered', outcome: 'delivered' } as const;
-    return { ...leg, ...delivered, leftAt: at, note: '', collectPaise: 0 };
+    const { collectedPaise = 0 } = job.input.body as ProofBody;
+    return {
+      ...leg,
+      ...delivered,
+      leftAt: at,
+      note: '',
+      collectPaise: 0,
+      collectedPaise,
+    };
   }
   if (isJobOf(job, end) || (isJobOf(job, unload) && named)) {
     const outcome = leg.loadedAt ? 'unloaded' : 'removed';

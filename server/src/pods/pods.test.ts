@@ -216,7 +216,7 @@ test('the place is the phone’s, or else the truck’s at that time', async () 
 });
 
 test('To Pay freight taken at the door becomes one receipt', async () => {
-  const { admin, driver, far } = await onTheRoad({ freightTerms: 'to_pay' });
+  const { admin, driver, far, readTrip } = await onTheRoad({ freightTerms: 'to_pay' });
   const proof = {
     id: randomUUID(),
     collectedPaise: 100_000,
@@ -228,6 +228,8 @@ test('To Pay freight taken at the door becomes one receipt', async () => {
     receipts: [{ amountPaise: 100_000, method: 'upi' }],
     leftToCollectPaise: 5_000,
   });
+  const { consignments } = await readTrip();
+  expect(consignments.map((leg) => leg.collectedPaise)).toEqual([0, 100_000]);
 });
 
 test('a photo of the signed paper is enough for a hired truck or a partner, and only then', async () => {

@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../db/matching';
 import { consignments, packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
-import { legs } from '../db/schema/deliveries';
+import { legs, pods } from '../db/schema/deliveries';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { amountsToCollect } from '../invoices/collection';
@@ -19,6 +19,10 @@ const goods = sql<string>`(
   from ${packageLines}
   where ${packageLines.consignmentId} = ${consignments.id} and ${packageLines.description} <> ''
 )`;
+const collectedPaise = sql`(
+  select coalesce(sum(${pods.collectedPaise}), 0) from ${pods}
+  where ${pods.consignmentId} = ${consignments.id} and ${legs.outcome} = 'delivered'
+)`.mapWith(Number);
 
 export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
   const rows = await work.tx
@@ -26,6 +30,7 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
       ...getTableColumns(consignments),
       originCity,
       goods,
+      collectedPaise,
       consignor,
       consignee,
       loadedAt: legs.loadedAt,

@@ -189,7 +189,7 @@ test('a driver sees what to collect, and no other price', async () => {
     { collectPaise: 85_000 },
   ]);
   expect(new Set(JSON.stringify(seen).match(/\w+Paise|gstin/g))).toEqual(
-    new Set(['collectPaise'])
+    new Set(['collectPaise', 'collectedPaise'])
   );
 });
 
