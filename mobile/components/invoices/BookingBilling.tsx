@@ -33,6 +33,11 @@ import { EntryRow } from './EntryRow';
 import { PaymentRow, whenAndWho } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
 
+/** As when a mistyped freight is put right after its receipt was made out. */
+function excessOf({ receivedPaise, totalPaise }: ConsignmentBilling): number {
+  return receivedPaise - totalPaise;
+}
+
 function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
   const { treatment, leftToCollectPaise } = billing;
   return (
@@ -49,12 +54,21 @@ function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
       {billing.receivedPaise > 0 && (
         <MoneyLine label="Received" paise={-billing.receivedPaise} />
       )}
-      <MoneyLine
-        strong
-        label="Left to collect"
-        paise={leftToCollectPaise}
-        tone={leftToCollectPaise > 0 ? undefined : 'good'}
-      />
+      {excessOf(billing) > 0 ? (
+        <MoneyLine
+          strong
+          label="Received in excess"
+          paise={excessOf(billing)}
+          tone="waiting"
+        />
+      ) : (
+        <MoneyLine
+          strong
+          label="Left to collect"
+          paise={leftToCollectPaise}
+          tone={leftToCollectPaise > 0 ? undefined : 'good'}
+        />
+      )}
     </Column>
   );
 }
@@ -77,6 +91,12 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
         <Banner
           title={`${formatRupees(refundDuePaise)} to refund`}
           message="Once it is paid back, an admin reverses the receipt."
+        />
+      )}
+      {isLive && excessOf(billing) > 0 && (
+        <Banner
+          title="More was received than is due"
+          message="If a receipt is wrong, an admin reverses it. Otherwise the rest stays in the payer’s credit."
         />
       )}
       <Group>

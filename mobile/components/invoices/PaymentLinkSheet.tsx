@@ -2,6 +2,7 @@ import { Copy } from '@icons/Copy';
 import { ExternalLink } from '@icons/ExternalLink';
 import { MessageCircle } from '@icons/MessageCircle';
 import { Share2 } from '@icons/Share2';
+import { formatPhone } from '@lorrybook/domain/india/phone';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ import {
   Sheet,
   useAction,
 } from '@/components/kit';
+import { useNav } from '@/navigation/useNav';
 import { openLink } from '@/platform/links';
 import { copyText, shareText } from '@/platform/share-text';
 
@@ -26,7 +28,9 @@ interface PaymentLinkSheetProps {
 }
 
 export function PaymentLinkSheet({ invoice, onClose }: PaymentLinkSheetProps): ReactNode {
-  const { company } = useMe();
+  const { company, member } = useMe();
+  const nav = useNav();
+  const isAdmin = member.role === 'admin';
   const link = useCall(
     invoiceCalls.paymentLink,
     { params: { id: invoice.id } },
@@ -39,7 +43,14 @@ export function PaymentLinkSheet({ invoice, onClose }: PaymentLinkSheetProps): R
       {!company.upiId && !company.bankDetails && (
         <Banner
           title="The page has no way to pay yet"
-          message="An admin can add a UPI id or bank details under Tax and invoices in Settings."
+          message={
+            isAdmin
+              ? 'Add your UPI id or bank details.'
+              : 'An admin can add a UPI id or bank details under Tax and invoices in Settings.'
+          }
+          action={
+            isAdmin ? { label: 'Add', onPress: () => nav.go('TaxSettings') } : undefined
+          }
         />
       )}
       <Loaded query={link}>
@@ -54,7 +65,7 @@ export function PaymentLinkSheet({ invoice, onClose }: PaymentLinkSheetProps): R
               <LinkRow
                 icon={MessageCircle}
                 label="WhatsApp"
-                value={phone}
+                value={formatPhone(phone)}
                 onPress={() =>
                   run(() =>
                     openLink(

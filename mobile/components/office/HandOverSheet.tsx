@@ -1,4 +1,5 @@
 import { Handshake } from '@icons/Handshake';
+import { Plus } from '@icons/Plus';
 import { StickyNote } from '@icons/StickyNote';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import {
@@ -11,9 +12,11 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
 import { usePages, write } from '@/api/queries';
+import { useMe } from '@/api/session';
 import {
   FormSheet,
   Group,
+  LinkRow,
   PickerSheet,
   PickRow,
   TextField,
@@ -21,6 +24,7 @@ import {
   useSchemaForm,
 } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
+import { useNav } from '@/navigation/useNav';
 import { type BookingSheetProps, DOCKET_LOOK } from './partner-update-sheets';
 
 interface PartnerChoiceProps {
@@ -30,6 +34,8 @@ interface PartnerChoiceProps {
 }
 
 function PartnerChoice(props: PartnerChoiceProps): ReactNode {
+  const nav = useNav();
+  const isAdmin = useMe().member.role === 'admin';
   const search = useSearch();
   const query = { q: search.q };
   return (
@@ -40,7 +46,22 @@ function PartnerChoice(props: PartnerChoiceProps): ReactNode {
       source={usePages(partnerCalls.list, { query }, { keepPrevious: true })}
       keyOf={({ id }) => id}
       describe={({ name, type }) => ({ label: name, detail: PARTNER_TYPE_LABELS[type] })}
-      emptyMessage="An admin adds partners in More, under Partners."
+      header={
+        isAdmin && (
+          <LinkRow
+            icon={Plus}
+            label="Add a partner"
+            tone="marigold"
+            onPress={() => {
+              props.onClose();
+              nav.go('Partners');
+            }}
+          />
+        )
+      }
+      emptyMessage={
+        isAdmin ? undefined : 'An admin adds partners in More, under Partners.'
+      }
     />
   );
 }

@@ -27,6 +27,7 @@ import {
   BookingParties,
 } from './BookingFacts';
 import { LabelCard } from './LabelCard';
+import { NextBookingButton } from './NextBookingButton';
 import { LabelsButton } from './PaperButtons';
 
 /** A booking that is still in the outbox. Its labels already work, since they hold its id. */
@@ -73,6 +74,7 @@ export function PendingBooking({ booking }: { booking: QueuedBooking }): ReactNo
       <LabelCard booking={booking} badge={<QueuedBadge booking={booking} />}>
         <LabelsButton booking={booking} />
       </LabelCard>
+      <NextBookingButton />
       <BookingParties booking={booking} />
       <BookingGoods booking={booking} />
       <BookingCharges booking={booking} />

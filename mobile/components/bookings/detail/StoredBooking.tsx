@@ -27,6 +27,7 @@ import {
 import { CancelSheet } from './CancelSheet';
 import { EwayBillSheet } from './EwayBillSheet';
 import { LabelCard } from './LabelCard';
+import { NextBookingButton } from './NextBookingButton';
 import { LabelsButton, LorryReceiptButton } from './PaperButtons';
 import { Shortcut } from './Shortcut';
 import { Timeline } from './Timeline';
@@ -92,6 +93,7 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
               onPress={share.run}
             />
           </LabelCard>
+          {awaitsTruck && <NextBookingButton />}
           <BookingTracking booking={booking} />
           {!awaitsTruck && parties}
           <BookingTripActions booking={booking} />
