@@ -1,9 +1,9 @@
+import { uniqueBy } from '@lorrybook/domain/lists';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Trip } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
 import { useCall } from '@/api/queries';
 import { Chip, Row } from '@/components/kit';
-import { uniqueBy } from '@/lib/unique';
 
 const MOST_SUGGESTED = 3;
 
