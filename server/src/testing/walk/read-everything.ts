@@ -1,18 +1,19 @@
 import { createHash } from 'node:crypto';
 import { requestFor } from './specimen';
 import { SPECIMENS } from './specimens';
-import type { World } from './world';
+import type { Ids, World } from './world';
 
-/** What each of a company's GET routes answers. A file is given as its hash. */
-export async function readEverything(
+/** What each route answers to its sample request. A file is given as its hash. */
+export async function readRoutes(
   url: string,
-  { admin, ids }: World
+  routes: string[],
+  token: string | undefined,
+  ids: Ids
 ): Promise<Record<string, string>> {
   const answers: Record<string, string> = {};
-  for (const [route, [, sample]] of Object.entries(SPECIMENS)) {
-    if (!route.startsWith('GET')) continue;
+  for (const route of routes) {
     const response = await fetch(
-      requestFor(url, route, sample?.(ids) ?? {}, admin.tokens?.token)
+      requestFor(url, route, SPECIMENS[route]?.[1]?.(ids) ?? {}, token)
     );
     if (!response.ok) throw new Error(`${route}: ${await response.text()}`);
     const bytes = Buffer.from(await response.arrayBuffer());
@@ -22,4 +23,13 @@ export async function readEverything(
       : createHash('sha256').update(bytes).digest('hex');
   }
   return answers;
+}
+
+/** Every GET route but the tracking pages, which say how long ago things were. */
+export function readEverything(
+  url: string,
+  { admin, ids }: World
+): Promise<Record<string, string>> {
+  const routes = Object.keys(SPECIMENS).filter((route) => /^GET (?!\/t\b)/.test(route));
+  return readRoutes(url, routes, admin.tokens?.token, ids);
 }
