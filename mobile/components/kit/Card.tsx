@@ -46,6 +46,7 @@ export function Card({
       toValue,
       speed: 40,
       bounciness: 6,
+      isInteraction: false,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   return (

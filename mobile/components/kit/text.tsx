@@ -1,5 +1,4 @@
 import { styled, Text } from '@tamagui/core';
-import { Platform } from 'react-native';
 
 export const Body = styled(Text, {
   fontFamily: '$body',
@@ -8,7 +7,6 @@ export const Body = styled(Text, {
   color: '$ink',
   flexShrink: 1,
   minWidth: 0,
-  ...(Platform.OS === 'web' ? {} : { fontVariant: ['tabular-nums'] }),
 });
 
 export const Strong = styled(Body, { fontFamily: '$bold' });

@@ -72,6 +72,8 @@ export function PickerSheet<T>({
       <BottomSheetFlatList
         data={source.items}
         keyExtractor={keyOf}
+        // More than a screenful: on a busy browser, later rows may come only with a scroll.
+        initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
         renderItem={({ item }: { item: T }) => (
