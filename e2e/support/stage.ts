@@ -65,11 +65,11 @@ export async function openStage(chromiumArgs?: string[]): Promise<Stage> {
 }
 
 /** Saves a picture of the page in the folder named by `SCREENSHOTS`, if that is set. */
-export async function snap(page: Page, name: string): Promise<void> {
+export async function snap(page: Page, name: string, restMs = 500): Promise<void> {
   const folder = process.env.SCREENSHOTS;
   if (!folder) return;
   mkdirSync(folder, { recursive: true });
   // Lets sheets and toasts come to rest.
-  await page.waitForTimeout(500);
+  await page.waitForTimeout(restMs);
   await page.screenshot({ path: join(folder, `${name}.png`) });
 }
