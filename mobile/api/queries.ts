@@ -8,12 +8,13 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { send } from './client';
 import type { RequestParts, SendOptions } from './exchange';
 import { type CallKey, queryClient } from './query-client';
 import { refreshEverything } from './refresh';
 import { refreshMe } from './session';
+import { WatchingContext } from './watching';
 
 const CHANGES_ME = /^\/(me|company|companies|members|branches)(\/|$)/;
 const UNSAVED_LIFE_MS = 60_000;
@@ -58,6 +59,7 @@ export function useCall<C extends Call>(
   return useQuery({
     queryKey: keyOf(call, 'one', input),
     queryFn: ({ signal }) => send(call, input, { signal }),
+    subscribed: useContext(WatchingContext),
     ...queryOptionsOf(options),
   });
 }
@@ -76,6 +78,9 @@ export function usePages<C extends Call>(
     },
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
+    subscribed: useContext(WatchingContext),
+    // Every loaded page would be fetched again, which age alone does not justify.
+    refetchOnMount: ({ state }) => state.isInvalidated || state.data?.pages.length === 1,
     ...queryOptionsOf(options),
   });
   const { data, hasNextPage, isFetching, fetchNextPage } = result;

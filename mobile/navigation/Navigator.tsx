@@ -73,11 +73,11 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
       >
         {[...roots, ...details].map((name) => (
           <Tabs.Screen key={name} name={name}>
-            {({ route, navigation }) => (
+            {({ route }) => (
               <Scene
                 screen={ROUTES[name].screen as ComponentType<object>}
                 params={route.params}
-                onBack={roots.includes(name) ? undefined : () => navigation.goBack()}
+                isRoot={roots.includes(name)}
                 tabBarHeight={tabs.length > 0 && !hasRail ? TAB_BAR_HEIGHT : 0}
                 railWidth={hasRail ? RAIL_WIDTH : 0}
                 banner={banner}

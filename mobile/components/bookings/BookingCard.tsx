@@ -6,6 +6,7 @@ import { describeRoute } from '@lorrybook/domain/bookings/route';
 import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { formatRupees } from '@lorrybook/domain/money';
+import type { Day } from '@lorrybook/domain/time';
 import { isAboard, lastLocationOf } from '@lorrybook/domain/tracking/position';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
@@ -15,6 +16,7 @@ import { StatusBadge } from './StatusBadge';
 
 interface BookingCardProps {
   booking: Consignment;
+  today?: Day;
   onPress?: () => unknown;
   /** Makes the card a checkbox. */
   checked?: boolean;
@@ -22,8 +24,13 @@ interface BookingCardProps {
   badge?: ReactNode;
 }
 
-export function BookingCard({ booking, badge, ...card }: BookingCardProps): ReactNode {
-  const reminder = ewayReminder(booking, serverToday());
+export function BookingCard({
+  booking,
+  badge,
+  today = serverToday(),
+  ...card
+}: BookingCardProps): ReactNode {
+  const reminder = ewayReminder(booking, today);
   const terms =
     booking.freightTerms === 'to_be_billed'
       ? ''

@@ -17,9 +17,10 @@ import { StatusBadge } from './StatusBadge';
 export function BookingLine({
   booking,
   badge,
+  today = serverToday(),
   ...card
 }: ComponentProps<typeof BookingCard>): ReactNode {
-  const reminder = ewayReminder(booking, serverToday());
+  const reminder = ewayReminder(booking, today);
   return (
     <Card flexDirection="row" alignItems="center" gap={16} paddingVertical={10} {...card}>
       <Column flex={3} flexBasis={0} minWidth={140}>

@@ -5,8 +5,9 @@ import { Share2 } from '@icons/Share2';
 import { Wrench } from '@icons/Wrench';
 import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
 import { canEdit } from '@lorrybook/domain/bookings/status';
-import { indianDay } from '@lorrybook/domain/time';
-import type { ComponentProps, ReactNode } from 'react';
+import { type Day, indianDay } from '@lorrybook/domain/time';
+import { type ComponentProps, memo, type ReactNode } from 'react';
+import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
 import {
   Badge,
@@ -37,7 +38,9 @@ export function BookingList({ filter, ...list }: BookingListProps): ReactNode {
       source={useBookingList(filter)}
       keyOf={({ id }) => id}
       dayOf={({ createdAt }) => indianDay(createdAt)}
-      renderItem={(booking) => <BookingRow booking={booking} wide={wide} />}
+      renderItem={(booking) => (
+        <BookingRow booking={booking} wide={wide} today={serverToday()} />
+      )}
     />
   );
 }
@@ -50,13 +53,18 @@ export function QueuedBadge({ booking }: { booking: QueuedBooking }): ReactNode 
   );
 }
 
-function BookingRow({
-  booking,
-  wide,
-}: {
+interface BookingRowProps {
   booking: ListedBooking;
   wide: boolean;
-}): ReactNode {
+  today: Day;
+}
+
+/** A refreshed list keeps the records that did not change, and their rows are not redrawn. */
+const BookingRow = memo(function BookingRow({
+  booking,
+  wide,
+  today,
+}: BookingRowProps): ReactNode {
   const Shown = wide ? BookingLine : BookingCard;
   const me = useMe();
   const nav = useNav();
@@ -94,9 +102,10 @@ function BookingRow({
     <SwipeActions id={id} actions={actions}>
       <Shown
         booking={booking}
+        today={today}
         badge={queued && <QueuedBadge booking={queued} />}
         onPress={() => nav.go('BookingDetail', { id })}
       />
     </SwipeActions>
   );
-}
+});

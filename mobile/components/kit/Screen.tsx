@@ -47,7 +47,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { tabBarHeight, railWidth } = useContext(FrameContext);
+  const { tabBarHeight, railWidth, opening } = useContext(FrameContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
 
@@ -73,13 +73,13 @@ export function Screen({
     >
       <Column gap={8} paddingHorizontal={gutter} paddingBottom={8}>
         <ScreenHeader {...header} />
-        {toolbar ? (
+        {toolbar && !opening ? (
           <Column gap={8} paddingRight={otherColumn}>
             {toolbar}
           </Column>
         ) : null}
       </Column>
-      {body === 'scroll' ? (
+      {opening ? null : body === 'scroll' ? (
         <KeyboardAwareScrollView
           style={{ flex: 1 }}
           contentContainerStyle={{ ...padding, flexGrow: 1, paddingTop: 4, gap: MARGIN }}
@@ -95,7 +95,7 @@ export function Screen({
           <BodyPaddingContext value={padding}>{children}</BodyPaddingContext>
         </Column>
       )}
-      {footer ? (
+      {footer && !opening ? (
         <KeyboardStickyView offset={{ opened: barHeight }}>
           <Column backgroundColor="$ground" paddingBottom={barHeight}>
             <Divider />

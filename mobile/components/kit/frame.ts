@@ -11,6 +11,8 @@ export interface Frame {
   railWidth: number;
   /** False while another screen is over it. */
   focused?: boolean;
+  /** True for a screen's first frame, which answers the tap with the title alone. */
+  opening?: boolean;
   /** Shown under every screen's title. */
   banner?: ReactNode;
 }

@@ -2,6 +2,7 @@ import { TriangleAlert } from '@icons/TriangleAlert';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useMe } from '@/api/session';
 import {
@@ -13,7 +14,11 @@ import {
   showFieldErrors,
   useSchemaForm,
 } from '@/components/kit';
-import { type BookingValues, bookingFormSchema } from '@/features/bookings/form-values';
+import {
+  type BookingValues,
+  bookingFormSchema,
+  type FormPart,
+} from '@/features/bookings/form-values';
 import { useBookingSave } from '@/features/bookings/useBookingSave';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import type { StoredJob } from '@/outbox/job';
@@ -33,6 +38,11 @@ interface BookingFormProps {
   job?: StoredJob;
 }
 
+function LeaveGuard({ form }: FormPart): null {
+  useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  return null;
+}
+
 /** Each part watches only its own fields, so a keystroke never redraws the whole form. */
 export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode {
   const { company } = useMe();
@@ -47,7 +57,6 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
     stored,
     job !== undefined
   );
-  useLeaveGuard(form.formState.isDirty);
 
   const refusal = job?.refusal;
   useEffect(() => {
@@ -70,6 +79,7 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
         </>
       }
     >
+      <LeaveGuard form={form} />
       {/* On a phone the keypad's Done key only puts the keypad away. */}
       <SubmitContext value={Platform.OS === 'web' ? submit : undefined}>
         <Columns>

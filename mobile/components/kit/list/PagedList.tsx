@@ -13,7 +13,7 @@ import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, Unavailable } from '../states';
 import { Caption } from '../text';
 import { useRefreshControl } from '../useRefreshControl';
-import { type Line, linesOf } from './lines';
+import { headingAbove, type Line, linesOf } from './lines';
 import { ListEnd, loadMore, type PagedSource } from './paged-source';
 
 interface PagedListProps<T> {
@@ -79,23 +79,27 @@ export function PagedList<T>({
         ref={list}
         data={linesOf(source.items, across, headingOf)}
         keyExtractor={({ items }) => keyOf(items[0])}
-        renderItem={({ item: { heading, items } }) => (
-          <Column gap={8} paddingBottom={8}>
-            {heading ? (
-              <Caption role="heading" aria-level={2} fontFamily="$bold" paddingTop={8}>
-                {heading}
-              </Caption>
-            ) : null}
-            {across === 1 ? (
-              renderItem(items[0])
-            ) : (
-              <Pair
-                left={renderItem(items[0])}
-                right={items[1] && renderItem(items[1])}
-              />
-            )}
-          </Column>
-        )}
+        renderItem={({ item: line }) => {
+          const { items } = line;
+          const heading = headingAbove(line, headingOf);
+          return (
+            <Column gap={8} paddingBottom={8}>
+              {heading ? (
+                <Caption role="heading" aria-level={2} fontFamily="$bold" paddingTop={8}>
+                  {heading}
+                </Caption>
+              ) : null}
+              {across === 1 ? (
+                renderItem(items[0])
+              ) : (
+                <Pair
+                  left={renderItem(items[0])}
+                  right={items[1] && renderItem(items[1])}
+                />
+              )}
+            </Column>
+          );
+        }}
         contentContainerStyle={{
           paddingBottom,
           paddingRight: gutter,

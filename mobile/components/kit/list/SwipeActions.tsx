@@ -1,4 +1,13 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -24,19 +33,50 @@ interface SwipeActionsProps {
   children: ReactNode;
 }
 
+const PartsContext = createContext<Record<'front' | 'behind', ReactNode>>({
+  front: null,
+  behind: null,
+});
+
+function Part({ name }: { name: 'front' | 'behind' }): ReactNode {
+  return useContext(PartsContext)[name];
+}
+
+interface SliderProps {
+  ref: RefObject<SwipeableMethods | null>;
+  onOpen: (open: boolean) => void;
+}
+
+/** `Swipeable` rebuilds its gestures on every render, so a reused row's parts go round it. */
+const Slider = memo(function Slider({ ref, onOpen }: SliderProps): ReactNode {
+  return (
+    <Swipeable
+      ref={ref}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => onOpen(true)}
+      onSwipeableClose={() => onOpen(false)}
+      renderRightActions={() => <Part name="behind" />}
+    >
+      <Part name="front" />
+    </Swipeable>
+  );
+});
+
 /** Shortcuts behind a card. Each must also be on the record's own screen. */
 export function SwipeActions({ id, actions, children }: SwipeActionsProps): ReactNode {
   const palette = usePalette();
   const row = useRef<SwipeableMethods>(null);
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [open, setOpen] = useState(false);
+  const shownId = useRef(id);
   useEffect(() => {
-    if (!openId || openId === id) return;
+    if (shownId.current === id) return;
+    shownId.current = id;
+    if (!open) return;
     row.current?.reset();
-    setOpenId(null);
-  }, [id, openId]);
+    setOpen(false);
+  }, [id, open]);
   if (actions.length === 0) return children;
 
-  const open = openId === id;
   const buttons = actions.map(({ label, icon: Glyph, tone = 'marigold', onPress }) => (
     <Pressable
       key={label}
@@ -62,19 +102,16 @@ export function SwipeActions({ id, actions, children }: SwipeActionsProps): Reac
       </Caption>
     </Pressable>
   ));
+  const behind = (
+    <Row alignItems="stretch" width={actions.length * 88}>
+      {open && buttons}
+    </Row>
+  );
   return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpenId(id)}
-      onSwipeableClose={() => setOpenId(null)}
-      renderRightActions={() => (
-        <Row alignItems="stretch" width={actions.length * 88}>
-          {open && buttons}
-        </Row>
-      )}
-    >
-      <SwipedContext value={open}>{children}</SwipedContext>
-    </Swipeable>
+    <PartsContext value={{ front: children, behind }}>
+      <SwipedContext value={open}>
+        <Slider ref={row} onOpen={setOpen} />
+      </SwipedContext>
+    </PartsContext>
   );
 }

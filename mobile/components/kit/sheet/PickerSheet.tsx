@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { SearchX } from '@icons/SearchX';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Searching } from '@/hooks/useSearch';
 import { MARGIN } from '@/theme/metrics';
@@ -57,6 +57,8 @@ export function PickerSheet<T>({
     const [first] = source.items;
     if (first !== undefined && enteredOn === search.text) pick(first);
   });
+  // The search box takes keys at once, and the options follow it.
+  const opening = useDeferredValue(false, true);
   return (
     <SheetFrame tall title={title} onClose={onClose}>
       <Column paddingHorizontal={MARGIN} paddingBottom={8}>
@@ -69,35 +71,37 @@ export function PickerSheet<T>({
         />
       </Column>
       {header}
-      <BottomSheetFlatList
-        data={source.items}
-        keyExtractor={keyOf}
-        // More than a screenful: on a busy browser, later rows may come only with a scroll.
-        initialNumToRender={20}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
-        renderItem={({ item }: { item: T }) => (
-          <OptionRow
-            {...describe(item)}
-            selected={keyOf(item) === selectedKey}
-            onPress={() => pick(item)}
-          />
-        )}
-        ItemSeparatorComponent={Rule}
-        onEndReached={() => loadMore(source)}
-        ListFooterComponent={<ListEnd source={source} />}
-        ListEmptyComponent={
-          source.isPending || source.error ? (
-            <Unavailable query={source} />
-          ) : (
-            <EmptyState
-              icon={SearchX}
-              title={search.q ? 'No matches' : 'Nothing to choose yet'}
-              message={emptyMessage}
+      {!opening && (
+        <BottomSheetFlatList
+          data={source.items}
+          keyExtractor={keyOf}
+          // More than a screenful: on a busy browser, later rows may come only with a scroll.
+          initialNumToRender={20}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
+          renderItem={({ item }: { item: T }) => (
+            <OptionRow
+              {...describe(item)}
+              selected={keyOf(item) === selectedKey}
+              onPress={() => pick(item)}
             />
-          )
-        }
-      />
+          )}
+          ItemSeparatorComponent={Rule}
+          onEndReached={() => loadMore(source)}
+          ListFooterComponent={<ListEnd source={source} />}
+          ListEmptyComponent={
+            source.isPending || source.error ? (
+              <Unavailable query={source} />
+            ) : (
+              <EmptyState
+                icon={SearchX}
+                title={search.q ? 'No matches' : 'Nothing to choose yet'}
+                message={emptyMessage}
+              />
+            )
+          }
+        />
+      )}
     </SheetFrame>
   );
 }
