@@ -21,6 +21,9 @@ type ItemOf<C extends Call> = CallAnswer<C> extends Page<infer Item> ? Item : ne
 
 /** Calls a running server over HTTP, as an outside program would. */
 export class Client {
+  /** Calls that meet a 401 together share one refresh, as in the app. */
+  private refreshing: Promise<void> | undefined;
+
   constructor(
     readonly url: string,
     public tokens?: Tokens
@@ -40,15 +43,24 @@ export class Client {
     });
   }
 
+  private async refresh(body: Tokens): Promise<void> {
+    const response = await this.fetch(authCalls.refresh, { body });
+    if (response.ok) this.tokens = (await response.json()) as Tokens;
+  }
+
   private async fetchSignedIn<C extends Call>(
     call: C,
     input: Input<C>
   ): Promise<Response> {
+    const { tokens } = this;
     const response = await this.fetch(call, input);
-    if (response.status !== 401 || !this.tokens) return response;
-    const refreshed = await this.fetch(authCalls.refresh, { body: this.tokens });
-    if (!refreshed.ok) return response;
-    this.tokens = (await refreshed.json()) as Tokens;
+    if (response.status !== 401 || !tokens) return response;
+    if (this.tokens === tokens) {
+      this.refreshing ??= this.refresh(tokens).finally(() => {
+        this.refreshing = undefined;
+      });
+      await this.refreshing;
+    }
     return this.fetch(call, input);
   }
 
