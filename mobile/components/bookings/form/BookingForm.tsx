@@ -43,6 +43,15 @@ function LeaveGuard({ form }: FormPart): null {
   return null;
 }
 
+/** Goes after the fields, since an error can be put only on a field that is drawn. */
+function RefusedFields({ form, refusal }: FormPart & Pick<StoredJob, 'refusal'>): null {
+  useEffect(() => {
+    if (refusal)
+      showFieldErrors(form, new Refusal(422, refusal.code, refusal.detail, refusal));
+  }, [form, refusal]);
+  return null;
+}
+
 /** Each part watches only its own fields, so a keystroke never redraws the whole form. */
 export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode {
   const { company } = useMe();
@@ -59,11 +68,6 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
   );
 
   const refusal = job?.refusal;
-  useEffect(() => {
-    if (refusal)
-      showFieldErrors(form, new Refusal(422, refusal.code, refusal.detail, refusal));
-  }, [form, refusal]);
-
   const isNew = !edited && !job;
   const held =
     conflict ??
@@ -96,6 +100,7 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
           </Pane>
         </Columns>
       </SubmitContext>
+      <RefusedFields form={form} refusal={refusal} />
     </Screen>
   );
 }
