@@ -1,6 +1,6 @@
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { strFromU8, unzipSync } from 'fflate';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { Books } from '../server/src/testing/books';
 import { signIn } from '../server/src/testing/firm';
 import { finish, group, openAt, PAYABLE, reads, sheet } from './support/accounts';
@@ -158,7 +158,9 @@ test.each([
     'ageing',
   ]) {
     await page.goto(`/app/${path}`);
-    const box = await shown(page, /₹\d+,\d\d,\d\d,\d{3}/).boundingBox();
+    // The saved answer is redrawn when the fresh one comes, and a replaced node has no box.
+    const amount = shown(page, /₹\d+,\d\d,\d\d,\d{3}/);
+    const box = await vi.waitUntil(() => amount.boundingBox(), { timeout: 30_000 });
     expect(box && box.x + box.width).toBeLessThan(options.viewport.width);
     expect(box?.height).toBeLessThan(50);
     await snap(page, `${size}-${path.replace(/[\da-f-]{36}|\W/g, '_')}`);
