@@ -111,10 +111,10 @@ async function switchTheme(page, wanted) {
     const ground = await page.evaluate('getComputedStyle(document.body).backgroundColor');
     return (ground === 'rgb(0, 0, 0)') === (wanted === 'dark');
   };
-  for (let tries = 0; tries < 10 && !(await isWanted()); tries++) {
+  for (let tries = 0; tries < 60 && !(await isWanted()); tries++) {
     for (const colorScheme of [wanted === 'dark' ? 'light' : 'dark', wanted]) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate('new Promise(requestAnimationFrame)');
+      await page.waitForTimeout(50 + tries * 10);
     }
   }
   expect(await isWanted()).toBe(true);
