@@ -1,3 +1,5 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -69,4 +71,29 @@ test('a folder from a newer version is refused, untouched', async () => {
   await expect(openEmbedded(newer, console)).rejects.toThrow(/newer Lorrybook/);
   expect(fs.readdirSync(newer)).toEqual(['format']);
   fs.rmSync(newer, { recursive: true });
+});
+
+/** Dies at the worst moment: the folder looks like a database, and is not one yet. */
+const DIE_WHILE_SETTING_UP = `
+  import fs from 'node:fs';
+  import { openEmbedded } from './server/src/db/embedded';
+  const { openSync } = fs;
+  fs.openSync = (path, ...rest) => {
+    const file = openSync(path, ...rest);
+    if (/database[^/]*.PG_VERSION$/.test(path)) process.kill(process.pid, 'SIGKILL');
+    return file;
+  };
+  await openEmbedded(process.argv[1], console);`;
+
+test('a folder whose first set-up was killed is set up again', async () => {
+  const half = newFolder();
+  const node = ['--import', 'tsx', '--input-type', 'module', '--eval'];
+  const child = spawn(process.execPath, [...node, DIE_WHILE_SETTING_UP, half]);
+  expect(await once(child, 'exit')).toEqual([null, 'SIGKILL']);
+
+  const again = await openEmbedded(half, console);
+  expect(await selectRows(again.db, sql`select email from users`)).toEqual([]);
+  await again.close();
+  expect(fs.readdirSync(half).sort()).toEqual(['database', 'database.lock', 'format']);
+  fs.rmSync(half, { recursive: true });
 });
