@@ -170,3 +170,37 @@ test('a device that says it is offline, but reaches the server, is online', asyn
   await page.getByRole('heading', { name: /000001$/ }).waitFor();
   expect(await shown(page, 'Offline').count()).toBe(0);
 });
+
+test('a booking that the server keeps failing on is reported, and can be set aside', async () => {
+  const page = await openCounter();
+  await page.route('**/consignments', (route) =>
+    route.request().postDataJSON()?.packages[0].count === 1
+      ? route.fulfill({
+          status: 500,
+          headers: { 'X-Server-Time': String(Date.now()) },
+          json: {
+            title: '',
+            status: 500,
+            code: 'server_error',
+            detail: 'Something went wrong on the server. Try again.',
+          },
+        })
+      : route.continue()
+  );
+  await queueBooking(page, 1);
+  await queueBooking(page, 2);
+  await shown(page, 'The server keeps failing on 1 update').waitFor();
+  await snap(page, 'stuck-banner');
+  await button(page, 'View').click();
+  await shown(page, 'Stuck').waitFor();
+  await snap(page, 'sync-stuck');
+  expect(await packageCounts()).toEqual([]);
+
+  await button(page, /^Set aside/).click();
+  await expect.poll(packageCounts, PATIENTLY).toEqual([2]);
+  await snap(page, 'sync-aside');
+  await page.unrouteAll();
+  await button(page, /^Retry/).click();
+  await shown(page, 'Everything is sent').waitFor();
+  expect(await packageCounts()).toEqual([2, 1]);
+});

@@ -52,6 +52,7 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   plugins: [
     ...(firebaseFiles ? FIREBASE_PLUGINS : []),
+    'expo-background-task',
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',

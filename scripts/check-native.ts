@@ -34,7 +34,7 @@ const IOS_PURPOSES = {
   Motion: /does not/,
 };
 // expo-task-manager adds `fetch` by itself.
-const IOS_BACKGROUND_MODES = ['fetch', 'location'];
+const IOS_BACKGROUND_MODES = ['fetch', 'location', 'processing'];
 
 const FIREBASE_FILES = {
   'google-services.json': '{}',
@@ -65,6 +65,7 @@ function checkIos(plist: string): void {
     captures(entry('UIBackgroundModes'), /<string>(\w+)</g),
     IOS_BACKGROUND_MODES
   );
+  assert.match(entry('BGTaskSchedulerPermittedIdentifiers'), /backgroundtask/);
   assert.match(entry('NSAllowsArbitraryLoads'), /<false\/>/);
 }
 

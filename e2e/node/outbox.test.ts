@@ -13,6 +13,7 @@ import {
   stepJob,
   storedPings,
 } from '../../bench/simulation/drafts';
+import { isStuck } from '../../mobile/outbox/job';
 import type { Outbox } from '../../mobile/outbox/outbox';
 import { Firm, partyBody } from '../../server/src/testing/firm';
 import { testServer } from '../../server/src/testing/test-server';
@@ -135,6 +136,53 @@ describe('writes', () => {
       await eventually(() => expect(states(outbox)).toEqual(['sent']));
     }
   );
+
+  test('after a 429 it stays away for as long as the server asked', async () => {
+    const { firm, device, outbox } = await clerk(async () => {
+      const answer = ours(429)();
+      answer.headers.set('Retry-After', '40');
+      return answer;
+    });
+    await outbox.saveJob(bookingJob(firm.bookingBody()));
+    await outbox.flush();
+    device.link = goodLink;
+    device.clock.advance(39_000);
+    await outbox.flush();
+    expect(states(outbox)).toEqual(['waiting']);
+    device.clock.advance(1000);
+    await eventually(() => expect(states(outbox)).toEqual(['sent']));
+  });
+
+  async function stuckOnFirstOfTwo() {
+    const { firm, device, outbox } = await clerk(noSignal);
+    const [cursed, next] = [firm.bookingBody(), firm.bookingBody()];
+    for (const body of [cursed, next]) await outbox.saveJob(bookingJob(body));
+    for (let tries = 0; tries < 9; tries++) await outbox.flushNow();
+    expect(outbox.state().jobs.map(isStuck)).toEqual([false, false]);
+    device.link = async ({ init, deliver }) =>
+      String(init.body).includes(cursed.id) ? ours(500)() : deliver();
+    for (let tries = 0; tries < 5; tries++) await outbox.flushNow();
+    return { firm, device, cursed, next, outbox: await device.launch() };
+  }
+
+  test('a write that always gets a 5xx is marked stuck, and keeps its place', async () => {
+    const { firm, device, cursed, next, outbox } = await stuckOnFirstOfTwo();
+    await outbox.flushNow();
+    expect(outbox.state().jobs.map(isStuck)).toEqual([true, false]);
+    expect(await bookingIds(firm)).toEqual([]);
+    await reconnect(device, outbox);
+    expect(await bookingIds(firm)).toEqual([next.id, cursed.id]);
+  });
+
+  test('set aside, a stuck write lets the rest go, and is still there to retry', async () => {
+    const { firm, device, cursed, next, outbox } = await stuckOnFirstOfTwo();
+    await outbox.setJobAside(cursed.id);
+    await reconnect(device, outbox);
+    expect(await bookingIds(firm)).toEqual([next.id]);
+    await outbox.retryJob(cursed.id);
+    await outbox.flush();
+    expect(await bookingIds(firm)).toEqual([cursed.id, next.id]);
+  });
 
   test('a full disk fails the save, and spoils nothing that was saved before', async () => {
     const { firm, device } = await clerk(noSignal);

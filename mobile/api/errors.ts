@@ -13,3 +13,20 @@ export class Unreachable extends Error {
     super(detail);
   }
 }
+
+/** Our own server answered with a 5xx. */
+export class ServerFault extends Unreachable {
+  constructor(detail?: string) {
+    super('busy', detail);
+  }
+}
+
+/** Our own server answered with a 429, and perhaps said how long to stay away. */
+export class TooManyCalls extends Unreachable {
+  constructor(
+    detail: string | undefined,
+    readonly retryAfterMs: number
+  ) {
+    super('busy', detail);
+  }
+}

@@ -12,6 +12,8 @@ export interface JobStore {
   save: (draft: JobDraft) => Promise<StoredJob>;
   /** Ignored if the job was replaced or discarded since it was read. */
   judge: (job: StoredJob, verdict: Verdict) => Promise<void>;
+  /** Counts a 5xx against the job, and leaves its state alone. */
+  noteFault: (job: StoredJob, detail: string) => Promise<void>;
   remove: (id: string) => Promise<void>;
   /** Reads a job again, in case another tab changed it. */
   reload: (id: string) => Promise<StoredJob | undefined>;
@@ -93,6 +95,13 @@ export async function openJobStore(
     for (const old of sent.slice(0, -SENT_JOBS_KEPT)) await replace(old);
   }
 
+  async function noteFault({ id, revision }: StoredJob, detail: string): Promise<void> {
+    const job = await read(id);
+    if (job?.revision !== revision) return;
+    const count = (job.faults?.count ?? 0) + 1;
+    await replace(job, { ...job, faults: { count, detail } });
+  }
+
   await inTurn(async () => {
     jobs = (await readAll<StoredJob>(storage, prefix))
       .map(([, job]) => job)
@@ -108,6 +117,7 @@ export async function openJobStore(
     all: () => jobs,
     save: (draft) => inTurn(() => save(draft)),
     judge: (job, verdict) => inTurn(() => judge(job, verdict)),
+    noteFault: (job, detail) => inTurn(() => noteFault(job, detail)),
     remove: (id) => inTurn(async () => replace(await read(id))),
     reload: (id) =>
       inTurn(async () => {

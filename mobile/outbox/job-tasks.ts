@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { ServerFault } from '../api/errors';
 import type { StoredJob } from './job';
 import type { JobStore } from './job-store';
 import type { Task } from './lane';
@@ -30,6 +31,7 @@ async function deliver(job: StoredJob, ports: Ports, store: JobStore): Promise<u
     await store.judge(job, { state: 'sent', sentAt: ports.clock.now() });
     return answer;
   } catch (error) {
+    if (error instanceof ServerFault) await store.noteFault(job, error.message);
     if (!(error instanceof Refusal)) throw error;
     const refusal = {
       code: error.code,

@@ -47,6 +47,8 @@ export interface StoredJob
   revision: string;
   state: 'waiting' | 'refused' | 'sent';
   refusal?: JobRefusal;
+  /** How often the server has failed on it with a 5xx, and what it said last. */
+  faults?: { count: number; detail: string };
   /** By the device's clock. */
   sentAt?: number;
 }
@@ -55,6 +57,17 @@ export type Job<C extends Call, Display = unknown> = Omit<
   StoredJob,
   'input' | 'display'
 > & { input: CallInput<C>; display: Display };
+
+/** Fewer faults than this are a restart or a hiccup, which nobody needs to hear of. */
+const FAULTS_WHEN_STUCK = 5;
+
+/** It is still tried, in its place, and holds up its line until the user sets it aside. */
+export function isStuck({ state, faults }: StoredJob): boolean {
+  return state === 'waiting' && (faults?.count ?? 0) >= FAULTS_WHEN_STUCK;
+}
+
+/** The code of the refusal that parks a stuck job at the user's wish. */
+export const SET_ASIDE = 'set_aside';
 
 export function isJobOf<C extends Call>(
   job: StoredJob,

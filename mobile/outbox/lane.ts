@@ -1,3 +1,4 @@
+import { TooManyCalls } from '../api/errors';
 import type { Clock } from './ports';
 
 const FIRST_WAIT_MS = 1_000;
@@ -31,11 +32,14 @@ export function createLane(clock: Clock, readyTasks: () => Task[]): Lane {
     return left <= 0 || left > rest.waitMs;
   }
 
-  function restAfterFailure(key: string): void {
+  function restAfterFailure(key: string, error: unknown): void {
     const before = rests.get(key);
     before?.cancel();
     if (closed) return;
-    const waitMs = before ? Math.min(before.waitMs * 2, LONGEST_WAIT_MS) : FIRST_WAIT_MS;
+    const waitMs = Math.max(
+      before ? Math.min(before.waitMs * 2, LONGEST_WAIT_MS) : FIRST_WAIT_MS,
+      error instanceof TooManyCalls ? error.retryAfterMs : 0
+    );
     const rest = {
       waitMs,
       until: clock.now() + waitMs,
@@ -56,8 +60,8 @@ export function createLane(clock: Clock, readyTasks: () => Task[]): Lane {
         await task.run();
         rests.get(task.key)?.cancel();
         rests.delete(task.key);
-      } catch {
-        restAfterFailure(task.key);
+      } catch (error) {
+        restAfterFailure(task.key, error);
       }
     }
     draining = undefined;

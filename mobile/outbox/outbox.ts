@@ -1,5 +1,5 @@
 import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
-import type { JobDraft, StoredJob } from './job';
+import { isStuck, type JobDraft, SET_ASIDE, type StoredJob } from './job';
 import { openJobStore } from './job-store';
 import { jobTasks } from './job-tasks';
 import { createLane } from './lane';
@@ -24,6 +24,8 @@ export interface Outbox {
   /** Resolves once the job and its files are on the device's storage. */
   saveJob: (draft: JobDraft) => Promise<StoredJob>;
   retryJob: (id: string) => Promise<void>;
+  /** Parks a stuck job as if refused, so that whatever does not need it goes on. */
+  setJobAside: (id: string) => Promise<void>;
   discardJob: (id: string) => Promise<void>;
   addPing: (tripId: string, fix: Fix) => Promise<void>;
   retryPings: (tripId: string) => void;
@@ -86,6 +88,13 @@ export async function openOutbox(
     if (job?.state === 'refused') await jobs.judge(job, { state: 'waiting' });
   }
 
+  async function setJobAside(id: string): Promise<void> {
+    const job = await jobs.reload(id);
+    if (!job?.faults || !isStuck(job)) return;
+    const refusal = { code: SET_ASIDE, detail: job.faults.detail };
+    await jobs.judge(job, { state: 'refused', refusal });
+  }
+
   async function noticeOtherTab(key: string): Promise<void> {
     const jobPrefix = keyPrefix(memberId, 'jobs');
     if (key.startsWith(jobPrefix)) await jobs.reload(key.slice(jobPrefix.length));
@@ -98,6 +107,7 @@ export async function openOutbox(
     state,
     saveJob: (draft) => thenFlush(jobs.save(draft)),
     retryJob: (id) => thenFlush(retryJob(id)),
+    setJobAside: (id) => thenFlush(setJobAside(id)),
     discardJob: (id) => thenFlush(jobs.remove(id)),
     addPing: (tripId, fix) => thenFlush(pings.add(tripId, fix), flush),
     retryPings: (tripId) => {

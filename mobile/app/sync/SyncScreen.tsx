@@ -10,6 +10,7 @@ import { JobCard } from '@/components/sync/JobCard';
 import { QueueCard } from '@/components/sync/QueueCard';
 import { summarize, waitingText } from '@/features/sync/summary';
 import { currentOutbox, flushOutbox, useOutbox } from '@/outbox/current';
+import { isStuck } from '@/outbox/job';
 import { parkedJobs } from '@/outbox/order';
 import type { OutboxState } from '@/outbox/outbox';
 
@@ -25,7 +26,7 @@ function entriesOf({ jobs, pings, refusedPings }: OutboxState): Entry[] {
     .filter(({ state }) => state !== 'sent')
     .map((job) => ({
       id: job.id,
-      needsYou: parked.has(job.id),
+      needsYou: parked.has(job.id) || isStuck(job),
       card: <JobCard job={job} heldBy={parked.get(job.id)} />,
     }));
   const pingEntries = Object.entries(pings).map(([tripId, count]) => ({

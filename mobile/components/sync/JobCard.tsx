@@ -4,8 +4,8 @@ import { clockOffset } from '@/api/clock';
 import type { ScreenName } from '@/navigation/params';
 import { useNav } from '@/navigation/useNav';
 import { currentOutbox } from '@/outbox/current';
-import type { StoredJob } from '@/outbox/job';
-import { QueueCard } from './QueueCard';
+import { isStuck, SET_ASIDE, type StoredJob } from '@/outbox/job';
+import { QueueCard, type QueueState } from './QueueCard';
 
 interface JobCardProps {
   job: StoredJob;
@@ -13,7 +13,18 @@ interface JobCardProps {
   heldBy?: StoredJob;
 }
 
+function stateOf({ job, heldBy }: JobCardProps): QueueState {
+  if (job.refusal) return job.refusal.code === SET_ASIDE ? 'aside' : 'refused';
+  if (heldBy) return 'held';
+  return isStuck(job) ? 'stuck' : 'waiting';
+}
+
 function reasonOf({ job, heldBy }: JobCardProps): string | undefined {
+  const state = stateOf({ job, heldBy });
+  if (state === 'stuck') {
+    return `${job.faults?.detail}\nIt is safe here and is tried every minute. Later work waits for it, unless you set it aside.`;
+  }
+  if (state === 'aside') return 'Kept on this device, and not sent until you tap Retry.';
   if (!job.refusal) return heldBy && `Waits for: ${heldBy.label}`;
   const { detail, errors = [] } = job.refusal;
   const messages = new Set(errors.map(({ message }) => message));
@@ -27,10 +38,11 @@ export function JobCard({ job, heldBy }: JobCardProps): ReactNode {
     <QueueCard
       title={job.label}
       detail={`Saved ${formatInstant(job.position + clockOffset())}`}
-      state={job.state === 'refused' ? 'refused' : heldBy ? 'held' : 'waiting'}
+      state={stateOf({ job, heldBy })}
       reason={reasonOf({ job, heldBy })}
       onFix={fix && (() => nav.go(fix.screen as ScreenName, fix.params as never))}
       onRetry={async () => (await currentOutbox()).retryJob(id)}
+      onSetAside={async () => (await currentOutbox()).setJobAside(id)}
       onDiscard={async () => (await currentOutbox()).discardJob(id)}
     />
   );

@@ -18,16 +18,20 @@ import { TOUCH } from '@/theme/metrics';
 const BADGES = {
   waiting: { label: 'Waiting', tone: 'waiting' },
   held: { label: 'On hold', tone: 'inkSoft' },
+  stuck: { label: 'Stuck', tone: 'fault' },
+  aside: { label: 'Set aside', tone: 'fault' },
   refused: { label: 'Refused', tone: 'fault' },
 } as const;
+export type QueueState = keyof typeof BADGES;
 
 interface QueueCardProps {
   title: string;
   detail: string;
-  state: keyof typeof BADGES;
+  state: QueueState;
   reason?: string;
   onFix?: () => void;
   onRetry: () => Promise<void>;
+  onSetAside?: () => Promise<void>;
   onDiscard: () => Promise<void>;
 }
 
@@ -35,6 +39,8 @@ interface QueueCardProps {
 export function QueueCard(props: QueueCardProps): ReactNode {
   const { title, detail, state, reason, onFix } = props;
   const retry = useAction(props.onRetry);
+  const setAside = useAction(async () => props.onSetAside?.());
+  const isParked = state === 'refused' || state === 'aside';
   const discard = useAction(async () => {
     const sure = await confirm({
       title: 'Discard this for good?',
@@ -62,7 +68,7 @@ export function QueueCard(props: QueueCardProps): ReactNode {
       ) : null}
       <Row gap={8}>
         <Caption flex={1}>{detail}</Caption>
-        {state !== 'refused' && (
+        {!isParked && (
           <Column margin={-12}>
             <PressableRow aria-label={`Discard ${title}`} onPress={() => discard.run()}>
               <Row minHeight={TOUCH} paddingHorizontal={12}>
@@ -72,7 +78,10 @@ export function QueueCard(props: QueueCardProps): ReactNode {
           </Column>
         )}
       </Row>
-      {state === 'refused' && (
+      {state === 'stuck' && (
+        <Button {...button('Set aside')} kind="secondary" onPress={setAside.run} />
+      )}
+      {isParked && (
         <Row gap={8} flexWrap="wrap" paddingTop={4}>
           {onFix && <Button {...button('Fix')} grow onPress={onFix} />}
           <Button {...button('Retry')} grow kind="secondary" onPress={retry.run} />

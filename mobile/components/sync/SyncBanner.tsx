@@ -27,9 +27,11 @@ export function SyncBanner(): ReactNode {
   const action = { label: 'View', onPress: () => nav.go('Sync') };
 
   if (onSyncScreen) return null;
-  if (hasRefused) {
-    const refused = `${countOf(summary.refused, 'update')} refused`;
-    const title = online ? refused : `Offline · ${refused}`;
+  if (hasRefused || summary.stuck > 0) {
+    const trouble = hasRefused
+      ? `${countOf(summary.refused, 'update')} ${summary.aside > 0 ? 'not sent' : 'refused'}`
+      : `The server keeps failing on ${countOf(summary.stuck, 'update')}`;
+    const title = online ? trouble : `Offline · ${trouble}`;
     return (
       <Banner
         tone="fault"

@@ -1,3 +1,4 @@
+import type { Call } from '@lorrybook/domain/api/call';
 import type { LocationObject } from 'expo-location';
 
 const MINUTE = 60_000;
@@ -12,6 +13,8 @@ const mockPhone = {
   switchedOn: true,
   updates: undefined as object | undefined,
   task: async (_event: object) => {},
+  wakeUp: async (_event?: object) => {},
+  wakesApp: false,
 };
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
@@ -39,8 +42,17 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-task-manager', () => ({
-  defineTask: (_name: string, task: typeof mockPhone.task) => {
-    mockPhone.task = task;
+  defineTask: (name: string, task: typeof mockPhone.wakeUp) => {
+    mockPhone[name.endsWith('location') ? 'task' : 'wakeUp'] = task;
+  },
+}));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => {
+    mockPhone.wakesApp = true;
+  },
+  unregisterTaskAsync: async () => {
+    mockPhone.wakesApp = false;
   },
 }));
 jest.mock('expo-location', () => ({
@@ -63,6 +75,7 @@ const server = {
   token: 'first',
   aheadMs: 0,
   pings: [] as { trip: string; at: string }[],
+  writes: [] as string[],
 };
 
 async function answer(url: string, { headers, body }: RequestInit) {
@@ -85,7 +98,7 @@ async function answer(url: string, { headers, body }: RequestInit) {
   if (trip) {
     for (const { at } of JSON.parse(body as string).pings)
       server.pings.push({ trip, at });
-  }
+  } else if (body) server.writes.push(url);
   return reply(200, { rejected: [], running: server.running });
 }
 
@@ -98,6 +111,7 @@ function launch() {
   // Expo installs its own fetch as it loads.
   require('expo');
   globalThis.fetch = answer as never;
+  require('./send-when-closed');
   return {
     ...(require('./tracking') as typeof import('./tracking')),
     ...(require('@/api/session') as typeof import('@/api/session')),
@@ -141,11 +155,13 @@ beforeEach(() => {
     token: 'first',
     aheadMs: 0,
     pings: [],
+    writes: [],
   });
   Object.assign(mockPhone, {
     permission: { granted: true, canAskAgain: true },
     switchedOn: true,
     updates: undefined,
+    wakesApp: false,
   });
   mockPhone.stored.clear();
   mockPhone.stored.set('me', JSON.stringify(ME));
@@ -280,4 +296,38 @@ test('an error from the system is no fix', async () => {
   await driving();
   await mockPhone.task({ data: null, error: { message: 'kCLErrorDomain 0' } });
   expect(secondsOfPings()).toEqual([0]);
+});
+
+describe('with the trip ended and the app closed', () => {
+  async function endOffline() {
+    const app = await driving();
+    server.reachable = false;
+    for (const path of ['/consignments/c1/pod', '/trips/:id/end']) {
+      const call = { method: 'POST', path } as Call;
+      const input = { params: { id: 't1' }, body: {} };
+      await app.queueJob({ id: path, call, input, label: path, line: 'trips' });
+    }
+    await jest.advanceTimersByTimeAsync(0);
+    launch();
+  }
+
+  test('the system is asked to wake the app, until what waits has been sent', async () => {
+    await endOffline();
+    expect(mockPhone).toMatchObject({ updates: undefined, wakesApp: true });
+    await mockPhone.wakeUp();
+    expect([server.writes, mockPhone.wakesApp]).toEqual([[], true]);
+
+    Object.assign(server, { reachable: true, token: 'renewed' });
+    await mockPhone.wakeUp();
+    expect(server.writes).toEqual(['/consignments/c1/pod', '/trips/t1/end']);
+    expect(mockPhone.wakesApp).toBe(false);
+  });
+
+  test('with nobody signed in, nothing is sent and the wake-ups stop', async () => {
+    await endOffline();
+    server.reachable = true;
+    mockPhone.keychain.clear();
+    await mockPhone.wakeUp();
+    expect([server.writes, mockPhone.wakesApp]).toEqual([[], false]);
+  });
 });
