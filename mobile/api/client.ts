@@ -29,14 +29,13 @@ export function send<C extends Call>(
   return answer as Promise<CallAnswer<C>>;
 }
 
-/** Makes a call whose answer is a file, such as a PDF or a CSV. */
-export function fetchFile<C extends Call>(
+/** Makes a call whose answer is a file, and hands that to `take` as it begins to arrive. */
+export function fetchFile<C extends Call, T>(
   call: C,
   input: CallInput<C>,
-  options?: SendOptions
-): Promise<Uint8Array<ArrayBuffer>> {
-  const answer = dispatch({ ...input, ...options, call, expects: 'bytes' });
-  return answer as Promise<Uint8Array<ArrayBuffer>>;
+  take: (response: Response) => Promise<T>
+): Promise<T> {
+  return dispatch({ ...input, call, expects: take }) as Promise<T>;
 }
 
 /** The session token as it stands, for the live connection. Any call renews an expired one. */

@@ -1,7 +1,7 @@
 import type { Call } from '@lorrybook/domain/api/call';
 import { problemSchema, Refusal } from '@lorrybook/domain/api/problem';
 import { callUrl } from '@lorrybook/domain/api/url';
-import { Unreachable } from './errors';
+import { ServerFault, TooManyCalls, Unreachable } from './errors';
 
 const CALL_TIMEOUT_MS = 20_000;
 /** Long enough for a 3 MB photo over 2G. */
@@ -29,7 +29,8 @@ export interface SendOptions {
 
 export interface Exchange extends RequestParts, SendOptions {
   call: Pick<Call, 'method' | 'path'>;
-  expects: 'json' | 'bytes';
+  /** JSON, or a file that this function takes from the answer. */
+  expects: 'json' | ((response: Response) => Promise<unknown>);
   token?: string;
 }
 
@@ -61,25 +62,29 @@ function requestOf({ call, body, files, token }: Exchange): RequestInit {
 }
 
 async function contentOf(response: Response, { expects }: Exchange): Promise<unknown> {
-  if (response.ok && expects === 'bytes') {
-    return new Uint8Array(await response.arrayBuffer());
-  }
+  if (response.ok && expects !== 'json') return expects(response);
   const text = await response.text();
   return response.headers.get('Content-Type')?.includes('json') ? JSON.parse(text) : null;
 }
 
-function failureOf(status: number, content: unknown): Refusal | Unreachable {
+function failureOf(
+  { status, headers }: Response,
+  content: unknown
+): Refusal | Unreachable {
   const problem = problemSchema.safeParse(content).data;
-  if (!problem || status >= 500 || status === 408 || status === 429) {
-    return new Unreachable('busy', problem?.detail);
+  if (status >= 500) return new ServerFault(problem?.detail);
+  if (status === 429) {
+    const seconds = Number(headers.get('Retry-After')) || 0;
+    return new TooManyCalls(problem?.detail, seconds * 1000);
   }
+  if (!problem || status === 408) return new Unreachable('busy', problem?.detail);
   const { code, detail, errors, stored } = problem;
   return new Refusal(status, code, detail, { errors, stored });
 }
 
 /** One request and its answer. Throws a `Refusal` or an `Unreachable`. */
 export async function exchange(network: Network, request: Exchange): Promise<unknown> {
-  const carriesFile = request.files || request.expects === 'bytes';
+  const carriesFile = request.files || request.expects !== 'json';
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   const timer = setTimeout(
@@ -109,6 +114,6 @@ export async function exchange(network: Network, request: Exchange): Promise<unk
     clearTimeout(timer);
     request.signal?.removeEventListener('abort', abort);
   }
-  if (!response.ok) throw failureOf(response.status, content);
+  if (!response.ok) throw failureOf(response, content);
   return content;
 }

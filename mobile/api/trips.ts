@@ -10,9 +10,9 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { v4 as uuid } from 'uuid';
 import { isStepOf } from '@/outbox/job';
 import { queueJob, submitJob, unsentJobs } from '@/outbox/jobs';
-import { shareFile } from '@/platform/share-file';
-import { fetchFile, send } from './client';
+import { send } from './client';
 import { serverNowIso } from './clock';
+import { download } from './download';
 import { primeCall } from './queries';
 import type { CallKey } from './query-client';
 
@@ -117,9 +117,12 @@ export function saveProof(
   });
 }
 
-export async function downloadPod(pod: Pod, number: string): Promise<void> {
-  const content = await fetchFile(podCalls.file, { params: { id: pod.id, part: 'pdf' } });
-  await shareFile({ name: `POD-${number}.pdf`, mimeType: 'application/pdf', content });
+export function downloadPod(pod: Pod, number: string): Promise<void> {
+  return download(
+    podCalls.file,
+    { params: { id: pod.id, part: 'pdf' } },
+    { name: `POD-${number}.pdf`, mimeType: 'application/pdf' }
+  );
 }
 
 export function useConsignments(ids: readonly string[]): UseQueryResult<Consignment[]> {

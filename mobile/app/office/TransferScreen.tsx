@@ -8,8 +8,8 @@ import type { Branch } from '@lorrybook/domain/company/branches';
 import { type ExportKind, transferCalls } from '@lorrybook/domain/transfer/calls';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { fetchFile } from '@/api/client';
 import { serverToday } from '@/api/clock';
+import { download } from '@/api/download';
 import { BranchSheet } from '@/components/bookings/BranchPicker';
 import {
   Columns,
@@ -22,15 +22,18 @@ import {
   usePalette,
 } from '@/components/kit';
 import { NextNumberSheet } from '@/components/office/NextNumberSheet';
-import { shareCsv } from '@/features/office/share-csv';
+import { csvLabel } from '@/features/office/share-csv';
 import { useNav } from '@/navigation/useNav';
 
 function ExportRow({ kind, icon }: { kind: ExportKind; icon: Icon }): ReactNode {
   const { inkSoft } = usePalette();
-  const { run, busy } = useAction(async () => {
-    const content = await fetchFile(transferCalls.export, { params: { kind } });
-    await shareCsv(`${kind} ${serverToday()}`, content);
-  });
+  const { run, busy } = useAction(() =>
+    download(
+      transferCalls.export,
+      { params: { kind } },
+      csvLabel(`${kind} ${serverToday()}`)
+    )
+  );
   return (
     <LinkRow
       icon={icon}

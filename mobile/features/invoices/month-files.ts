@@ -6,19 +6,24 @@ import {
 } from '@lorrybook/domain/invoices/month-end-calls';
 import { zipSync } from 'fflate';
 import { fetchFile } from '@/api/client';
+import { download } from '@/api/download';
 import { shareFile } from '@/platform/share-file';
 import type { Month } from './periods';
 
 function readMonthFile(month: Month, file: MonthFile): Promise<Uint8Array> {
-  return fetchFile(monthEndCalls.file, { params: { month, file } });
+  return fetchFile(
+    monthEndCalls.file,
+    { params: { month, file } },
+    async (response) => new Uint8Array(await response.arrayBuffer())
+  );
 }
 
-export async function shareMonthFile(month: Month, file: MonthFile): Promise<void> {
-  await shareFile({
-    name: monthFileName(month, file),
-    mimeType: CSV_MIME_TYPE,
-    content: await readMonthFile(month, file),
-  });
+export function shareMonthFile(month: Month, file: MonthFile): Promise<void> {
+  return download(
+    monthEndCalls.file,
+    { params: { month, file } },
+    { name: monthFileName(month, file), mimeType: CSV_MIME_TYPE }
+  );
 }
 
 export async function shareMonthZip(

@@ -1,6 +1,10 @@
 import { CSV_MIME_TYPE } from '@lorrybook/domain/csv/write';
-import { shareFile } from '@/platform/share-file';
+import { type FileLabel, shareFile } from '@/platform/share-file';
 
-export function shareCsv(name: string, content: string | Uint8Array): Promise<void> {
-  return shareFile({ name: `${name}.csv`, mimeType: CSV_MIME_TYPE, content });
+export function csvLabel(name: string): FileLabel {
+  return { name: `${name}.csv`, mimeType: CSV_MIME_TYPE };
+}
+
+export function shareCsv(name: string, content: string): Promise<void> {
+  return shareFile({ ...csvLabel(name), content });
 }
