@@ -2,7 +2,7 @@ import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { Firm } from '../server/src/testing/firm';
-import { planTrip, startTrip } from '../server/src/testing/trips';
+import { endTrip, planTrip, startTrip } from '../server/src/testing/trips';
 import { numbersNeedingTrip, openYard } from '../server/src/testing/yard';
 import { button, field, openPrinted, pick, shown } from './support/counter';
 import { answer } from './support/road';
@@ -200,4 +200,26 @@ test('staff find the trip that needs attention, and mark it as seen', async () =
   await snap(page, 'trip-alert');
   await button(page, 'Seen').click();
   await expect.poll(async () => (await readTrip()).needsAttention).toBe(false);
+});
+
+test('planning for a truck that is still out is allowed, with a warning until it is back', async () => {
+  const { firm, driver, trip } = await openYard(server);
+  await startTrip(driver, trip);
+  const page = await openAt(firm.admin.email, `bookings/${(await firm.book()).id}`);
+  await button(page, 'Assign to Trip').click();
+  await button(page, /^New trip/i)
+    .or(field(page, 'Vehicle no.'))
+    .first()
+    .click();
+  await field(page, 'Vehicle no.').fill('mh 12-ab 1234');
+  await pick(page, 'Driver', 'Ravi Pawar');
+  const warning = shown(page, 'MH12AB1234 is still on the road');
+  await warning.waitFor();
+  await snap(page, 'trip-form-vehicle-out');
+  await button(page, 'Create Trip').click();
+  await page.getByRole('heading', { name: 'MH12AB1234' }).waitFor();
+  await warning.waitFor();
+  await snap(page, 'trip-vehicle-out');
+  await endTrip(driver, trip, { reason: 'Breakdown' });
+  await warning.waitFor({ state: 'hidden' });
 });

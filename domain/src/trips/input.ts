@@ -93,6 +93,7 @@ export type FlagChange = z.output<typeof flagSchema>;
 export const tripQuery = searchQuery.extend({
   status: z.enum(TRIP_STATUSES).optional(),
   driverMemberId: idField().optional(),
+  vehicleNo: crewFields.shape.vehicleNo.optional(),
   hired: z.enum(['true', 'false']).optional(),
   /** Only planned and running trips. */
   open: z.enum(['true']).optional(),

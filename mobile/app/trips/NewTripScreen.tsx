@@ -32,6 +32,7 @@ import { CrewFields } from '@/components/trips/CrewFields';
 import { LoadMeter } from '@/components/trips/LoadMeter';
 import { LoadSheet } from '@/components/trips/LoadSheet';
 import { ScanLoadSheet } from '@/components/trips/ScanLoadSheet';
+import { TypedVehicleOnRoad } from '@/components/trips/VehicleOnRoad';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useNav } from '@/navigation/useNav';
 import type { TripParams } from './routes';
@@ -96,6 +97,7 @@ function NewTripForm({
           <SubmitContext value={submit}>
             <CrewFields form={form} isFullLoad={load[0]?.type === 'ftl'} />
           </SubmitContext>
+          <TypedVehicleOnRoad control={form.control} />
         </Pane>
         <Pane>
           <Group

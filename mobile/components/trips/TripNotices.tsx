@@ -1,17 +1,21 @@
 import { TriangleAlert } from '@icons/TriangleAlert';
+import { isStaff } from '@lorrybook/domain/company/roles';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
 import { write } from '@/api/queries';
+import { useMe } from '@/api/session';
 import { showTrip } from '@/api/trips';
 import { Banner, useAction } from '@/components/kit';
 import { stepsOf } from '@/features/trips/queued-steps';
 import { useNav } from '@/navigation/useNav';
 import { useJobs } from '@/outbox/jobs';
+import { VehicleOnRoad } from './VehicleOnRoad';
 
 /** What the road did that the office should know, and any step of this device’s that was refused. */
 export function TripNotices({ trip }: { trip: TripDetail }): ReactNode {
   const nav = useNav();
+  const { member } = useMe();
   const refused = stepsOf(trip, useJobs()).find(({ refusal }) => refusal);
   const alerts = trip.alerts.filter(({ clearedBy }) => clearedBy === null);
   const { run: markSeen } = useAction(async () =>
@@ -27,6 +31,9 @@ export function TripNotices({ trip }: { trip: TripDetail }): ReactNode {
           message={alerts.map(({ message }) => message).join('\n\n')}
           action={{ label: 'Seen', onPress: markSeen }}
         />
+      )}
+      {trip.status === 'planned' && isStaff(member.role) && (
+        <VehicleOnRoad typed={trip.vehicleNo} />
       )}
       {refused && (
         <Banner

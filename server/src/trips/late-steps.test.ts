@@ -164,3 +164,19 @@ test('when the office marked the start too, the driver’s earlier time stands',
     alerts: [],
   });
 });
+
+test('a start on a vehicle that is still on the road is accepted, and staff are told', async () => {
+  const { firm, admin, driver, trip, readTrip } = await openYard(server);
+  await startTrip(driver, trip);
+  const relief = await firm.hire('driver', { name: 'Suresh More' });
+  const next = await planTrip(firm, [await firm.book()], {
+    vehicleNo: 'mh 12-ab 1234',
+    driverMemberId: relief.member.id,
+  });
+  expect((await startTrip(relief, next)).status).toBe('running');
+  expect((await readTrip()).alerts).toEqual([]);
+  expect((await readTrip(next)).alerts).toMatchObject([
+    { message: expect.stringContaining('MH12AB1234 with Ravi Pawar') },
+  ]);
+  expect(await inboxTitles(admin)).toContain('MH12AB1234 needs attention');
+});

@@ -79,6 +79,7 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
     keys.after,
     staff ? undefined : eq(trips.driverMemberId, member.id),
     query.driverMemberId ? eq(trips.driverMemberId, query.driverMemberId) : undefined,
+    query.vehicleNo ? eq(trips.vehicleNo, query.vehicleNo) : undefined,
     query.status && eq(trips.status, query.status),
     query.hired && (query.hired === 'true' ? isNotNull : isNull)(trips.hiredDriverName),
     query.open && inArray(trips.status, ['planned', 'running']),

@@ -5,12 +5,12 @@ import type { LoadStep } from '@lorrybook/domain/trips/input';
 import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
 import { wasCalledOff } from '@lorrybook/domain/trips/record';
 import { describeCargo } from '@lorrybook/domain/trips/stops';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { happenedAt } from '../bookings/moves';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
-import type { TripRow } from '../db/schema/trips';
+import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { notify } from '../notifications/notify';
 import { hasDriven, isReplaced, lockTrip } from './access';
@@ -18,6 +18,7 @@ import { alertStaff, numbersOf } from './alerts';
 import { assign, board, lockLoad, takeOff } from './legs';
 import { assertOpen } from './loading';
 import { busyElsewhere, saveTrip } from './planning';
+import { describeTrip } from './queries';
 
 /**
  * Makes the trip's load what left the yard, which is what the driver saw. Whatever the office
@@ -91,6 +92,27 @@ async function compareLateStart(
   );
 }
 
+/** Never a refusal: the truck has left, and the other trip's End may only be waiting for signal. */
+async function reportSharedVehicle(work: MemberWork, trip: TripRow): Promise<void> {
+  const [other] = await work.tx
+    .select({ id: trips.id })
+    .from(trips)
+    .where(
+      and(
+        eq(trips.vehicleNo, trip.vehicleNo),
+        eq(trips.status, 'running'),
+        ne(trips.id, trip.id)
+      )
+    )
+    .limit(1);
+  if (!other) return;
+  await alertStaff(
+    work,
+    trip,
+    `The same vehicle is on another running trip: ${await describeTrip(work, other.id)}. End that one if it is over.`
+  );
+}
+
 export async function startTrip(
   work: MemberWork,
   id: string,
@@ -143,6 +165,7 @@ export async function startTrip(
     const unaware = `${started} without having seen the office’s changes.`;
     await alertStaff(work, running, [unaware, ...differences].join(' '));
   }
+  await reportSharedVehicle(work, running);
   await notify(work, {
     event: 'trip_started',
     title: `${trip.vehicleNo} has left`,
