@@ -71,6 +71,33 @@ test('an amount of 0 is refused, and too much is shown as credit', async () => {
   await reads(group(page, 'Standing'), '₹25.00 in credit');
 });
 
+test('what was overpaid on one invoice is used on the next, and can be put back', async () => {
+  const earlier = await books.bill(1_000_00);
+  await books.pay(earlier.id, 1_550_00);
+  const page = await open();
+  await shown(page, 'They have ₹500.00 in credit').waitFor();
+  await snap(page, 'credit-offered');
+  await button(page, /^Use$/).click();
+  const using = sheet(page, 'Use credit');
+  await field(page, 'Credit to use').fill('501');
+  await button(using, 'Use credit').click();
+  await reads(using, 'Only ₹500.00 of their credit can be used');
+  await snap(page, 'credit-sheet');
+  await field(page, 'Credit to use').fill('500');
+  await finish(using, 'Use credit');
+  await reads(group(page, 'Totals'), 'Total ₹1,575.00 Credit used −₹500.00');
+
+  await page.goto(`/app/invoices/${earlier.id}`);
+  await shown(page, new RegExp(`On ${invoice.number}`)).scrollIntoViewIfNeeded();
+  await snap(page, 'credit-given');
+  await button(page, 'Reverse the credit of ₹500.00').click();
+  await field(page, 'Reason').fill('They want it refunded');
+  await snap(page, 'credit-reversal');
+  await finish(sheet(page, 'Reverse credit'), 'Reverse credit');
+  await reads(group(page, 'Standing'), '₹500.00 in credit');
+  expect((await stored()).status).toBe('issued');
+});
+
 test('a payment whose answer is lost is counted once when it is sent again', async () => {
   const page = await open();
   await page.route(

@@ -15,3 +15,11 @@ export function formatKg(kg: number): string {
   const [whole = '', fraction] = String(Number(kg.toFixed(3))).split('.');
   return `${groupDigits(whole)}${fraction ? `.${fraction}` : ''} kg`;
 }
+
+const MOST_NAMED = 5;
+
+/** `a, b, c, d, e and 3 more`. */
+export function someOf(names: readonly string[]): string {
+  const rest = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}

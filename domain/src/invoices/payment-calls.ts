@@ -28,6 +28,12 @@ export const newPaymentSchema = z
   });
 export type NewPayment = z.output<typeof newPaymentSchema>;
 
+export const creditUseSchema = z.object({
+  id: idField(),
+  amountPaise: paiseField.refine((paise) => paise > 0, 'Enter an amount above 0'),
+});
+export type CreditUse = z.output<typeof creditUseSchema>;
+
 const reversalSchema = z.object({
   reason: reasonField,
   /** Also reverses the other parts of a receipt that was spread over invoices. */
@@ -73,10 +79,20 @@ export const paymentCalls = {
     answer: spreadSchema,
     status: 201,
   }),
+  useCredit: defineCall({
+    method: 'POST',
+    path: '/invoices/:id/credit-uses',
+    summary: 'Settle an invoice from what its party overpaid on others, oldest first',
+    access: 'staff',
+    params: idParams,
+    body: creditUseSchema,
+    answer: paymentSchema,
+    status: 201,
+  }),
   reverse: defineCall({
     method: 'POST',
     path: '/payments/:id/reverse',
-    summary: 'Reverse a payment or a receipt',
+    summary: 'Reverse a payment, a receipt or a use of credit',
     access: 'admin',
     params: idParams,
     body: reversalSchema,

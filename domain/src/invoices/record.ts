@@ -8,6 +8,9 @@ const optionalText = z.string().nullable();
 export const PAYMENT_METHODS = ['cash', 'bank', 'upi', 'link'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+/** `credit` is no money: it moves what was overpaid on one invoice to another, in parts that add up to 0. */
+export const SETTLING_METHODS = [...PAYMENT_METHODS, 'credit'] as const;
+
 export const METHOD_LABELS: Record<PaymentMethod, string> = {
   cash: 'Cash',
   bank: 'Bank',
@@ -37,11 +40,12 @@ export const paymentSchema = z.object({
   id: z.string(),
   invoiceId: optionalText,
   consignmentId: optionalText,
-  /** Shared by the parts of one receipt that was spread over invoices. */
+  /** Shared by the parts of one receipt that was spread over invoices, or of one use of credit. */
   spreadId: optionalText,
+  /** Below 0 only where credit left this invoice for another. */
   amountPaise: z.int(),
   tdsPaise: z.int(),
-  method: z.enum(PAYMENT_METHODS),
+  method: z.enum(SETTLING_METHODS),
   reference: z.string(),
   at: z.string(),
   byName: z.string(),
@@ -126,7 +130,7 @@ export const invoiceSchema = z.object({
   consignmentIds: z.array(z.string()),
   ...basisShape,
   ...amountsShape,
-  /** All that settles it: payments, TDS and credit notes. */
+  /** All that settles it: payments, TDS, credit notes and credit from other invoices. */
   paidPaise: z.int(),
   balancePaise: z.int(),
   /** Paid beyond the total, and so the party's credit. */

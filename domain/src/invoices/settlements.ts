@@ -18,12 +18,17 @@ export function uncreditedSubtotal(
 /** What has settled it, kind by kind, leaving out the kinds that it has none of. */
 export function settlements(invoice: InvoiceDetail): { label: string; paise: number }[] {
   const standing = invoice.payments.filter(({ reversedAt }) => reversedAt === null);
+  const money = standing.filter(({ method }) => method !== 'credit');
+  const moved = standing.filter(({ method }) => method === 'credit');
+  const amounts = moved.map(({ amountPaise }) => amountPaise);
   return [
-    { label: 'Received', paise: sumOf(standing, (each) => each.amountPaise) },
+    { label: 'Received', paise: sumOf(money, (each) => each.amountPaise) },
     { label: 'TDS', paise: sumOf(standing, (each) => each.tdsPaise) },
     {
       label: 'Credit notes',
       paise: sumOf(invoice.creditNotes, (each) => each.totalPaise),
     },
-  ].filter(({ paise }) => paise > 0);
+    { label: 'Credit used', paise: sumOf(amounts, (paise) => Math.max(paise, 0)) },
+    { label: 'Used elsewhere', paise: sumOf(amounts, (paise) => Math.min(paise, 0)) },
+  ].filter(({ paise }) => paise !== 0);
 }

@@ -20,6 +20,7 @@ import { UnissuedTotals } from '@/components/invoices/InvoiceReview';
 import { InvoiceSending } from '@/components/invoices/InvoiceSending';
 import { PaymentSheet } from '@/components/invoices/PaymentSheet';
 import { Totals } from '@/components/invoices/Totals';
+import { UsableCredit } from '@/components/invoices/UsableCredit';
 import {
   Button,
   Columns,
@@ -37,7 +38,12 @@ function IssuedTotals({ invoice }: { invoice: InvoiceDetail }): ReactNode {
   return (
     <Totals basis={invoice} amounts={invoice} reason={invoice.taxReason}>
       {settlements(invoice).map(({ label, paise }) => (
-        <MoneyLine key={label} label={label} paise={-paise} tone="good" />
+        <MoneyLine
+          key={label}
+          label={label}
+          paise={-paise}
+          tone={paise > 0 ? 'good' : undefined}
+        />
       ))}
     </Totals>
   );
@@ -103,6 +109,7 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
       <Columns>
         <Pane>
           <InvoiceHeadline invoice={invoice} />
+          <UsableCredit invoice={invoice} />
           <InvoiceSending invoice={invoice} />
           <Group>
             <LinkRow

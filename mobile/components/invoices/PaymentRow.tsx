@@ -1,4 +1,5 @@
 import { IndianRupee } from '@icons/IndianRupee';
+import { PiggyBank } from '@icons/PiggyBank';
 import { Undo2 } from '@icons/Undo2';
 import { METHOD_LABELS, type Payment } from '@lorrybook/domain/invoices/record';
 import { formatRupees } from '@lorrybook/domain/money';
@@ -14,23 +15,39 @@ export function whenAndWho(at: string, name: string | null): string {
   return [formatDay(indianDay(at)), name].filter(Boolean).join(' · ');
 }
 
+function wordsFor({
+  method,
+  amountPaise,
+  consignmentId,
+  reference,
+}: Payment): Record<'kind' | 'title' | 'detail', string> {
+  if (method === 'credit') {
+    return amountPaise > 0
+      ? { kind: 'credit', title: 'Credit used', detail: `From ${reference}` }
+      : { kind: 'credit', title: 'Used elsewhere', detail: `On ${reference}` };
+  }
+  const kind = consignmentId ? 'receipt' : 'payment';
+  return { kind, title: `${METHOD_LABELS[method]} ${kind}`, detail: reference };
+}
+
 export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const { member } = useMe();
   const [reversing, setReversing] = useState(false);
   const { amountPaise, tdsPaise, reversedAt } = payment;
-  const kind = payment.consignmentId ? 'receipt' : 'payment';
+  const { kind, title, detail } = wordsFor(payment);
+  const isCredit = payment.method === 'credit';
   return (
     <>
       <EntryRow
-        icon={reversedAt ? Undo2 : IndianRupee}
-        title={`${METHOD_LABELS[payment.method]} ${kind}`}
+        icon={reversedAt ? Undo2 : isCredit ? PiggyBank : IndianRupee}
+        title={title}
         paise={amountPaise}
-        tone="good"
+        tone={amountPaise < 0 ? undefined : 'good'}
         struck={reversedAt !== null}
         lines={[
           whenAndWho(payment.at, payment.byName),
           tdsPaise > 0 && `With TDS of ${formatRupees(tdsPaise)}`,
-          payment.reference,
+          detail,
           reversedAt &&
             `Reversed ${whenAndWho(reversedAt, payment.reversedByName)}: ${payment.reversalReason}`,
         ]}
@@ -41,7 +58,7 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
               kind="plain"
               size="small"
               label="Reverse"
-              spokenLabel={`Reverse the ${kind} of ${formatRupees(amountPaise)}`}
+              spokenLabel={`Reverse the ${kind} of ${formatRupees(Math.abs(amountPaise))}`}
               onPress={() => setReversing(true)}
             />
           )
@@ -49,7 +66,11 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
       />
       {reversing && (
         <ReversalSheet
-          payment={{ ...payment, isPart: payment.spreadId !== null }}
+          payment={{
+            ...payment,
+            isCredit,
+            isPart: !isCredit && payment.spreadId !== null,
+          }}
           onClose={() => setReversing(false)}
         />
       )}

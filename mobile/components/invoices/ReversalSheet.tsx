@@ -18,6 +18,8 @@ export interface Reversible {
   amountPaise: number;
   /** It is one part of a receipt that was spread over invoices. */
   isPart: boolean;
+  /** It is a use of credit, and no money. */
+  isCredit?: boolean;
 }
 
 interface ReversalSheetProps {
@@ -30,22 +32,25 @@ export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNo
     reason: '',
     wholeReceipt: payment.isPart,
   });
+  const thing = payment.isCredit ? 'Credit' : 'Payment';
+  const effect = payment.isCredit
+    ? 'The credit goes back to where it came from, and the invoice that used it is owed again.'
+    : `${formatRupees(payment.amountPaise)} and any TDS with it will no longer count as paid.`;
   return (
     <FormSheet
       danger
-      title="Reverse payment"
-      action="Reverse payment"
+      title={`Reverse ${thing.toLowerCase()}`}
+      action={`Reverse ${thing.toLowerCase()}`}
       form={form}
       onClose={onClose}
       onSave={async (body) => {
         await write(paymentCalls.reverse, { params: { id: payment.id }, body });
-        toastDone('Payment reversed');
+        toastDone(`${thing} reversed`);
       }}
     >
       <OfflineNote />
       <Body color="$inkSoft">
-        {formatRupees(payment.amountPaise)} and any TDS with it will no longer count as
-        paid. The payment stays on record, with your name and reason.
+        {effect} It stays on record, with your name and reason.
       </Body>
       <Group>
         <TextField
@@ -54,7 +59,11 @@ export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNo
           control={form.control}
           name="reason"
           label="Reason"
-          placeholder="Cheque bounced, wrong invoice, refunded…"
+          placeholder={
+            payment.isCredit
+              ? 'Wrong invoice…'
+              : 'Cheque bounced, wrong invoice, refunded…'
+          }
         />
         {payment.isPart && (
           <SwitchField

@@ -26,6 +26,9 @@ const step = fc.record({
     'invoice',
     'adjust',
     'pay',
+    'pay',
+    'useCredit',
+    'useCredit',
     'wait'
   ),
   pick: fc.nat(999),
@@ -93,11 +96,16 @@ function checkNumbers(documents: { number: string | null; issuedAt: string | nul
   }
 }
 
-function checkSettlement({ payments }: History, invoice: InvoiceDetail) {
-  const standing = invoice.payments.filter(({ id }) => payments.has(id));
+function checkSettlement({ payments, creditUses }: History, invoice: InvoiceDetail) {
+  const standing = invoice.payments.filter(
+    ({ id, spreadId }) => payments.has(id) || creditUses.has(spreadId ?? '')
+  );
   const paid =
     sumOf(standing, settles) + sumOf(invoice.creditNotes, (note) => note.totalPaise);
   expect(invoice.paidPaise).toBe(paid);
+  // Only an excess is ever given away.
+  if (standing.some(({ amountPaise }) => amountPaise < 0))
+    expect(invoice.status).toBe('paid');
   const unpaid = paid > 0 ? 'part_paid' : 'issued';
   if (invoice.status === 'void') expect(paid).toBe(0);
   else expect(invoice.status).toBe(paid >= invoice.totalPaise ? 'paid' : unpaid);
@@ -193,12 +201,12 @@ async function checkMonths({ books }: History, issued: InvoiceDetail[]) {
 }
 
 test(
-  'the books add up after any history of issue, pay, TDS, reverse, credit and void',
+  'the books add up after any history of issue, pay, TDS, reverse, credit, use of credit and void',
   async () => {
     const taken = new Set<Action>();
     await fc.assert(
       fc.asyncProperty(
-        fc.noBias(fc.array(step, { minLength: 60, maxLength: 80 })),
+        fc.noBias(fc.array(step, { minLength: 80, maxLength: 100 })),
         async (steps) => {
           server.setClock('2027-02-20T06:00:00Z');
           const books = await Books.open(server);
@@ -219,6 +227,7 @@ test(
             rateBasisPoints: 500,
             consignments: new Map(),
             payments: new Map(),
+            creditUses: new Set(),
             invoices: [],
           };
           for (const { action, ...choices } of steps) {

@@ -20,7 +20,15 @@ import { type PaymentRow, payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { readParty } from '../parties/queries';
-import { assertInForce, type Balance, lockBalances, lockInvoice, settle } from './rows';
+import { assertCreditStands } from './party-credit';
+import {
+  assertInForce,
+  type Balance,
+  lockBalances,
+  lockInvoice,
+  oldestFirst,
+  settle,
+} from './rows';
 
 const MAX_SPREAD_PARTS = 1000;
 
@@ -69,9 +77,6 @@ export async function recordPayment(
   const what = `from ${invoice.partyName} on ${invoice.number}`;
   await tellOfPayment(work, payment, what, 'invoice', invoiceId);
 }
-
-const oldestFirst = (a: Balance, b: Balance): number =>
-  Number(b.kind === 'opening') - Number(a.kind === 'opening') || a.ordinal - b.ordinal;
 
 export async function spreadPayment(
   work: MemberWork,
@@ -124,14 +129,15 @@ export async function reversePayment(
   id: string,
   { reason, wholeReceipt }: Reversal
 ): Promise<void> {
-  const { consignmentId, spreadId } = await readPayment(work, id);
+  const { consignmentId, spreadId, method } = await readPayment(work, id);
   // While its consignment is locked, a receipt can neither join an invoice nor leave one.
   if (consignmentId) {
     await lockConsignment(work, consignmentId);
     work.announce({ topic: 'consignment', id: consignmentId });
   }
+  const isWhole = wholeReceipt || method === 'credit';
   const isChosen = and(
-    wholeReceipt && spreadId ? eq(payments.spreadId, spreadId) : eq(payments.id, id),
+    isWhole && spreadId ? eq(payments.spreadId, spreadId) : eq(payments.id, id),
     isNull(payments.reversedAt)
   );
   const chosen = await work.tx.select().from(payments).where(isChosen);
@@ -153,9 +159,9 @@ export async function reversePayment(
     .where(isChosen)
     .returning();
   const reversedOn = groupBy(reversed, ({ invoiceId }) => invoiceId);
-  await settle(
-    work,
-    settled.filter((invoice) => reversedOn.has(invoice.id)),
-    (invoice) => -sumOf(reversedOn.get(invoice.id) ?? [], settledBy)
-  );
+  const changed = settled.filter((invoice) => reversedOn.has(invoice.id));
+  const changeFor = ({ id }: Balance): number =>
+    -sumOf(reversedOn.get(id) ?? [], settledBy);
+  await assertCreditStands(work, changed, changeFor);
+  await settle(work, changed, changeFor);
 }

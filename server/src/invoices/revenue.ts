@@ -1,6 +1,7 @@
 import type { Day } from '@lorrybook/domain/time';
 import { type SQL, sql } from 'drizzle-orm';
 import { selectRows } from '../db/database';
+import { IS_MONEY } from '../db/schema/payments';
 import type { Work } from '../db/work';
 
 export interface DayOfMoney {
@@ -55,7 +56,7 @@ export function moneyByDay(
         union all
         select p.received_on, 0, 0, sum(${received(sql`p.amount_paise`)}), sum(${received(sql`p.tds_paise`)})
         from payments p ${forBranch(sql`left join invoices i on i.id = p.invoice_id and ${isShared}`)}
-        where p.received_on between ${from} and ${to} and p.reversed_at is null
+        where p.received_on between ${from} and ${to} and p.reversed_at is null and ${IS_MONEY}
           ${forBranch(sql`and coalesce(p.branch_id = ${branchId}::uuid, i.id is not null)`)}
         group by 1
       ) as amounts

@@ -10,6 +10,7 @@ import { previewInvoice, readInvoice } from './detail';
 import { serveMonthEnd, servePaymentPage } from './document-routes';
 import { createInvoice, discardDraft, issueInvoice, voidInvoice } from './lifecycle';
 import { setOpeningBalances } from './opening';
+import { applyCredit } from './party-credit';
 import { paymentLink } from './payment-link';
 import {
   readPayment,
@@ -69,6 +70,10 @@ function servePayments(router: Router): void {
   router.once(paymentCalls.spread, {
     write: (work, { params, body }) => spreadPayment(work, params.id, body),
     read: (work, { body }) => readSpread(work, body.id),
+  });
+  router.once(paymentCalls.useCredit, {
+    write: (work, { params, body }) => applyCredit(work, params.id, body),
+    read: (work, { body }) => readPayment(work, body.id),
   });
   router.scoped(paymentCalls.reverse, async (work, { params, body }) => {
     await reversePayment(work, params.id, body);

@@ -55,14 +55,17 @@ export function lockInvoices(
 
 export type Balance = Pick<
   InvoiceRow,
-  'id' | 'kind' | 'ordinal' | 'totalPaise' | 'paidPaise'
+  'id' | 'kind' | 'number' | 'ordinal' | 'totalPaise' | 'paidPaise'
 >;
+
+export const oldestFirst = (a: Balance, b: Balance): number =>
+  Number(b.kind === 'opening') - Number(a.kind === 'opening') || a.ordinal - b.ordinal;
 
 /** Reads only what settling needs, since a large party has a thousand invoices open. */
 export function lockBalances({ tx }: Work, where: SQL | undefined): Promise<Balance[]> {
-  const { id, kind, ordinal, totalPaise, paidPaise } = invoices;
+  const { id, kind, number, ordinal, totalPaise, paidPaise } = invoices;
   return tx
-    .select({ id, kind, ordinal, totalPaise, paidPaise })
+    .select({ id, kind, number, ordinal, totalPaise, paidPaise })
     .from(invoices)
     .where(where)
     .orderBy(id)

@@ -7,6 +7,7 @@ import type {
 import { type SQL, sql } from 'drizzle-orm';
 import { selectRows } from '../db/database';
 import { keyset } from '../db/paging';
+import { IS_MONEY } from '../db/schema/payments';
 import type { Work } from '../db/work';
 import { readParty } from '../parties/queries';
 
@@ -27,7 +28,7 @@ function entriesOf(partyId: string, to: string): SQL {
         ('tds', received_on, 1, -tds_paise),
         ('reversal', reversed_on, 2, amount_paise + tds_paise)
       ) as entry (kind, day, part, amount)
-      where party_id = ${partyId} and entry.amount <> 0
+      where party_id = ${partyId} and ${IS_MONEY} and entry.amount <> 0
     ) as all_entries
     where day <= ${to}::text::date
   ) as entries`;

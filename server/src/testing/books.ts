@@ -121,6 +121,11 @@ export class Books {
     return this.admin.send(paymentCalls.record, { params: { id }, body });
   }
 
+  useCredit(id: string, amountPaise: number): Promise<Payment> {
+    const body = { id: randomUUID(), amountPaise };
+    return this.admin.send(paymentCalls.useCredit, { params: { id }, body });
+  }
+
   reverse(id: string, wholeReceipt = false): Promise<Payment> {
     const body = { reason: 'Cheque bounced', wholeReceipt };
     return this.admin.send(paymentCalls.reverse, { params: { id }, body });

@@ -3,6 +3,7 @@ import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import type { Invoice, Payment } from '@lorrybook/domain/invoices/record';
 import { isInForce } from '@lorrybook/domain/invoices/status';
+import { sumOf } from '@lorrybook/domain/lists';
 import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { DAY_MS } from '@lorrybook/domain/time';
 import { type Books, paymentBody } from './books';
@@ -25,6 +26,8 @@ export interface History {
   consignments: Map<string, { partyId: string; paise: number }>;
   /** Those that stand. */
   payments: Map<string, Pick<Payment, 'amountPaise' | 'tdsPaise'>>;
+  /** The uses of credit that stand. */
+  creditUses: Set<string>;
   /** As listed after the last step. */
   invoices: Invoice[];
 }
@@ -158,6 +161,26 @@ export const ACTIONS = {
     return (
       (await attempt(books.admin.fetch(paymentCalls.reverse, { params, body }))) &&
       payments.delete(params.id)
+    );
+  },
+  async useCredit({ books, invoices, creditUses }, { pick, other, paise }) {
+    const creditOf = ({ partyId }: Invoice): number =>
+      sumOf(invoices, (each) => (each.partyId === partyId ? each.excessPaise : 0));
+    const open = invoices.filter((each) => each.balancePaise > 0 && creditOf(each) > 0);
+    const invoice = choose(open, pick);
+    if (!invoice) return null;
+    const most = Math.min(invoice.balancePaise, creditOf(invoice));
+    const request = on(invoice, {
+      amountPaise: other % 3 ? most : Math.min(paise, most),
+    });
+    return creditUses.add((await books.admin.send(paymentCalls.useCredit, request)).id);
+  },
+  async reverseCreditUse({ books, creditUses }, { pick }) {
+    const params = chooseId(creditUses, pick);
+    const body = { reason: 'Wrong invoice' };
+    return (
+      (await attempt(books.admin.fetch(paymentCalls.reverse, { params, body }))) &&
+      creditUses.delete(params.id)
     );
   },
   credit: (history, { pick, paise }) =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { someOf } from '@lorrybook/domain/words';
 import { and, eq, isNull } from 'drizzle-orm';
 import { type TripRow, tripAlerts } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
@@ -39,11 +40,7 @@ export async function clearAlerts(work: MemberWork, tripId: string): Promise<voi
     .where(and(eq(tripAlerts.tripId, tripId), isNull(tripAlerts.clearedBy)));
 }
 
-const NAMED = 5;
-
 /** `PUN-26-000001, PUN-26-000002 and 3 more`. */
 export function numbersOf(rows: readonly { number: string }[]): string {
-  const numbers = rows.map(({ number }) => number).sort();
-  const rest = numbers.length - NAMED;
-  return numbers.slice(0, NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+  return someOf(rows.map(({ number }) => number).sort());
 }

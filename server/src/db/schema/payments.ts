@@ -1,5 +1,5 @@
 import { CHARGE_HEADS } from '@lorrybook/domain/invoices/billing-calls';
-import { PAYMENT_METHODS } from '@lorrybook/domain/invoices/record';
+import { SETTLING_METHODS } from '@lorrybook/domain/invoices/record';
 import { sql } from 'drizzle-orm';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, companyKey, companyRules, instant, ordinal, paise } from '../columns';
@@ -7,7 +7,12 @@ import { consignments } from './bookings';
 import { invoices } from './invoices';
 import { parties } from './parties';
 
-/** All money received. With no invoice yet, a row is a receipt on its consignment. */
+export const IS_MONEY = sql`(method <> 'credit')`;
+
+/**
+ * All money received, and credit moved between a party's invoices, which nets to 0.
+ * With no invoice yet, a row is a receipt on its consignment.
+ */
 export const payments = pgTable(
   'payments',
   {
@@ -22,7 +27,7 @@ export const payments = pgTable(
     spreadId: uuid(),
     amountPaise: paise().notNull(),
     tdsPaise: paise().notNull(),
-    method: text({ enum: PAYMENT_METHODS }).notNull(),
+    method: text({ enum: SETTLING_METHODS }).notNull(),
     reference: text().notNull(),
     at: instant().notNull(),
     /** The Indian day of `at`. */

@@ -49,6 +49,10 @@ export const MONEY: Record<string, Specimen> = {
     'staff',
     (ids) => ({ at: [ids.consignor], body: payment() }),
   ],
+  'POST /invoices/{id}/credit-uses': [
+    'staff',
+    (ids) => ({ at: [ids.invoice], body: { id: id(), amountPaise: 100 } }),
+  ],
   'POST /payments/{id}/reverse': [
     'admin',
     (ids) => ({ at: [ids.payment], body: { reason: 'Bounced' } }),

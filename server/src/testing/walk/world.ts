@@ -70,14 +70,18 @@ export async function stockWorld(firm: Firm): Promise<World> {
     firm.hire('driver'),
   ]);
   const book = async (): Promise<{ id: string }> => ({ id: (await firm.book()).id });
-  const [booked, assigned, aboard, delivered, billed, unpaid, drafted] =
-    await Promise.all([book(), book(), book(), book(), book(), book(), book()]);
+  const [booked, assigned, aboard, delivered, billed, unpaid, overpaid, drafted] =
+    await Promise.all([book(), book(), book(), book(), book(), book(), book(), book()]);
   const plannedTrip = await planTrip(firm, [assigned], {
     driverMemberId: nextDriver.member.id,
   });
-  const runningTrip = await planTrip(firm, [aboard, delivered, billed, unpaid, drafted], {
-    driverMemberId: driver.member.id,
-  });
+  const runningTrip = await planTrip(
+    firm,
+    [aboard, delivered, billed, unpaid, overpaid, drafted],
+    {
+      driverMemberId: driver.member.id,
+    }
+  );
   await startTrip(driver, runningTrip);
   await sendPings(driver, runningTrip, pingAt(PUNE, Date.now()));
   const pod = await deliver(driver, delivered);
@@ -89,6 +93,10 @@ export async function stockWorld(firm: Firm): Promise<World> {
   const payment = await admin.send(
     paymentCalls.record,
     on(invoice, { amountPaise: 100, method: 'cash' })
+  );
+  await admin.send(
+    paymentCalls.record,
+    on(await bill(overpaid), { amountPaise: 1_00_000_00, method: 'bank' })
   );
   const { url } = await admin.send(invoiceCalls.paymentLink, { params: invoice });
   const partner = await addPartner(firm);

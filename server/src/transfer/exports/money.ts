@@ -1,4 +1,4 @@
-import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
+import { METHOD_LABELS, type PaymentMethod } from '@lorrybook/domain/invoices/record';
 import { INVOICE_STATUS_LABELS, standing } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
@@ -8,7 +8,7 @@ import { keyset } from '../../db/paging';
 import { consignments } from '../../db/schema/bookings';
 import { creditNotes, type InvoiceRow, invoices } from '../../db/schema/invoices';
 import { parties } from '../../db/schema/parties';
-import { type PaymentRow, payments } from '../../db/schema/payments';
+import { IS_MONEY, type PaymentRow, payments } from '../../db/schema/payments';
 import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
 
 type Credit = { number: string; totalPaise: number };
@@ -78,7 +78,7 @@ export const PAYMENT_SHEET: ExportSheet<NamedPayment> = {
     ['Party', (row) => row.partyName],
     ['Invoice', (row) => row.invoiceNumber ?? (row.invoiceId && 'Opening balance')],
     ['LR number', (row) => row.consignmentNumber],
-    ['Method', (row) => METHOD_LABELS[row.method]],
+    ['Method', (row) => METHOD_LABELS[row.method as PaymentMethod]],
     ['Reference', (row) => row.reference],
     rupeesColumn('Amount', (row) => row.amountPaise),
     rupeesColumn('TDS', (row) => row.tdsPaise),
@@ -100,7 +100,7 @@ export const PAYMENT_SHEET: ExportSheet<NamedPayment> = {
       .leftJoin(parties, eq(parties.id, payments.partyId))
       .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
       .leftJoin(consignments, eq(consignments.id, payments.consignmentId))
-      .where(keys.after)
+      .where(and(keys.after, IS_MONEY))
       .orderBy(...keys.order)
       .limit(keys.limit);
     return keys.page(rows);

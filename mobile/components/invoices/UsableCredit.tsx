@@ -1,0 +1,84 @@
+import { PiggyBank } from '@icons/PiggyBank';
+import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
+import { creditUseSchema, paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
+import type { Invoice } from '@lorrybook/domain/invoices/record';
+import { formatRupees } from '@lorrybook/domain/money';
+import { type ReactNode, useState } from 'react';
+import { v4 } from 'uuid';
+import { useCall, write } from '@/api/queries';
+import {
+  AmountField,
+  Banner,
+  Body,
+  FormSheet,
+  toastDone,
+  useSchemaForm,
+} from '@/components/kit';
+import { OfflineNote } from './OfflineNote';
+
+interface CreditSheetProps {
+  invoice: Invoice;
+  mostPaise: number;
+  onClose: () => void;
+}
+
+function CreditSheet({ invoice, mostPaise, onClose }: CreditSheetProps): ReactNode {
+  const form = useSchemaForm(creditUseSchema, { id: v4(), amountPaise: mostPaise });
+  return (
+    <FormSheet
+      title="Use credit"
+      action="Use credit"
+      form={form}
+      onClose={onClose}
+      onSave={async (body) => {
+        await write(paymentCalls.useCredit, { params: { id: invoice.id }, body });
+        toastDone('Credit used');
+      }}
+    >
+      <OfflineNote />
+      <AmountField
+        control={form.control}
+        name="amountPaise"
+        label="Credit to use"
+        emptyAs={0}
+        hint={`Up to ${formatRupees(mostPaise)}`}
+      />
+      <Body color="$inkSoft">
+        It comes from what they overpaid, oldest first. Their statement stays as it is,
+        since no money moves.
+      </Body>
+    </FormSheet>
+  );
+}
+
+/** Offers a party's credit against an invoice that it still owes on. */
+export function UsableCredit({ invoice }: { invoice: Invoice }): ReactNode {
+  const { balancePaise, partyId } = invoice;
+  const [using, setUsing] = useState(false);
+  const { data } = useCall(
+    accountCalls.read,
+    { params: { id: partyId } },
+    { enabled: balancePaise > 0 }
+  );
+  const creditPaise = data?.excessPaise ?? 0;
+  const mostPaise = Math.min(creditPaise, balancePaise);
+  return (
+    <>
+      {mostPaise > 0 && (
+        <Banner
+          tone="good"
+          icon={PiggyBank}
+          title={`They have ${formatRupees(creditPaise)} in credit`}
+          action={{ label: 'Use', onPress: () => setUsing(true) }}
+        />
+      )}
+      {using && (
+        <CreditSheet
+          invoice={invoice}
+          mostPaise={mostPaise}
+          onClose={() => setUsing(false)}
+        />
+      )}
+    </>
+  );
+}
