@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { memberCalls } from '@lorrybook/domain/company/members';
 import { expect, test } from 'vitest';
 import { Firm, newEmail } from '../server/src/testing/firm';
-import { buttonWith, field } from './support/counter';
+import { buttonWith, field, heading } from './support/counter';
 import { openStage, snap } from './support/stage';
 
 const { server, visit, signIn } = await openStage();
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const tabNames = (page) => page.getByRole('tab').allInnerTexts();
 const litTab = (page) => page.getByRole('tab', { selected: true }).innerText();
 

@@ -9,6 +9,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { Firm } from '../server/src/testing/firm';
 import { planTrip } from '../server/src/testing/trips';
+import { openAt } from './support/accounts';
 import { button, field, openPrinted, shown } from './support/counter';
 import { openStage, snap } from './support/stage';
 
@@ -31,11 +32,8 @@ const line = (count, weightKg, description, declaredValuePaise = 0) => ({
   declaredValuePaise,
 });
 
-async function openBooking({ id }, options = {}) {
-  const page = await stage.signIn(firm.admin.email, options);
-  await page.goto(`/app/bookings/${id}`);
-  return page;
-}
+const openBooking = ({ id }, options = {}) =>
+  openAt(stage, firm.admin.email, `bookings/${id}`, options);
 
 async function pageCount(sheet: Page, name: string) {
   const path = process.env.SCREENSHOTS && join(process.env.SCREENSHOTS, `${name}.pdf`);

@@ -5,7 +5,7 @@ import { Books } from '../server/src/testing/books';
 import { seedDeliveries } from '../server/src/testing/seed-deliveries';
 import { bookDelivered } from '../server/src/testing/trips';
 import { finish, group, openAt, reads, sheet } from './support/accounts';
-import { button, field, pick, printed, shown } from './support/counter';
+import { button, field, heading, pick, printed, shown } from './support/counter';
 import { openStage, snap } from './support/stage';
 
 const stage = await openStage();
@@ -15,8 +15,6 @@ beforeEach(async () => {
   books = await Books.open(stage.server);
 });
 const open = (path: string) => openAt(stage, books.admin.email, path);
-const heading = (page, name) =>
-  page.getByRole('heading', { name, exact: true }).waitFor();
 
 test('acceptance 9: ₹1,000 and ₹500 at 5% read subtotal ₹1,500, tax ₹75, total ₹1,575', async () => {
   const first = await bookDelivered(books.firm, { freightPaise: 1_000_00 });
@@ -33,7 +31,7 @@ test('acceptance 9: ₹1,000 and ₹500 at 5% read subtotal ₹1,500, tax ₹75,
   await reads(group(page, 'Totals'), 'your own state, so the tax is CGST + SGST');
   await snap(page, 'invoice-form');
   await button(page, 'Create Invoice').click();
-  await heading(page, 'INV/26-27/00001');
+  await heading(page, 'INV/26-27/00001').waitFor();
   await reads(group(page, 'Totals'), totals);
   await snap(page, 'invoice-issued');
   expect(await books.list()).toMatchObject([
@@ -57,12 +55,12 @@ test('an invoice can go to the consignee under reverse charge, by way of a draft
   await pick(page, 'GST', 'Reverse charge');
   await reads(group(page, 'Totals'), 'Subtotal ₹1,000.00 Total ₹1,000.00');
   await button(page, 'Save as draft').click();
-  await heading(page, 'Draft invoice');
+  await heading(page, 'Draft invoice').waitFor();
   await snap(page, 'invoice-draft');
   expect(await button(page, 'Record Payment').count()).toBe(0);
 
   await button(page, 'Issue invoice').click();
-  await heading(page, 'INV/26-27/00001');
+  await heading(page, 'INV/26-27/00001').waitFor();
   expect(await books.list()).toMatchObject([
     { partyId: buyer.id, treatment: 'reverse', totalPaise: 1_000_00 },
   ]);
@@ -82,7 +80,7 @@ test('an automatic draft that is emptied while it is open says where it went', a
   const id = await books.deliver();
   const page = await open('invoices');
   await button(page, /added on delivery/).click();
-  await heading(page, 'Draft invoice');
+  await heading(page, 'Draft invoice').waitFor();
   await books.invoice([id]);
   await shown(page, 'its consignments are invoiced elsewhere').waitFor();
 });
@@ -224,7 +222,7 @@ test('a payer with more than an invoice holds keeps the rest for the next', asyn
   await button(page, 'Show all 500').click();
   await sheet(page, '500 consignments').getByRole('searchbox').fill('000444');
   await button(page, /^PUN-26-000444/).click();
-  await heading(page, 'PUN-26-000444');
+  await heading(page, 'PUN-26-000444').waitFor();
   expect(await books.admin.send(billingCalls.total, { query: {} })).toMatchObject({
     consignmentCount: 20,
   });

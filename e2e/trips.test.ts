@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { Firm } from '../server/src/testing/firm';
 import { endTrip, planTrip, startTrip } from '../server/src/testing/trips';
 import { numbersNeedingTrip, openYard } from '../server/src/testing/yard';
+import { openAt } from './support/accounts';
 import { button, field, openPrinted, pick, shown } from './support/counter';
 import { answer } from './support/road';
 import { openStage, snap } from './support/stage';
@@ -15,12 +16,6 @@ const alert = (page: Page, text: string) =>
   page.getByRole('alert').filter({ hasText: text }).waitFor();
 const tick = (page: Page, number: string) =>
   page.getByRole('checkbox', { name: number }).click();
-
-async function openAt(email: string, path: string): Promise<Page> {
-  const page = await stage.signIn(email);
-  await page.goto(`/app/${path}`);
-  return page;
-}
 
 test('acceptance 4: an FTL booking goes on a trip, and its driver gets a push', async () => {
   const firm = await Firm.open(server);
@@ -36,7 +31,7 @@ test('acceptance 4: an FTL booking goes on a trip, and its driver gets a push', 
   await shown(phone, 'No trips yet').waitFor();
   await snap(phone, 'trips-driver-empty');
 
-  const office = await openAt(firm.admin.email, `bookings/${load.id}`);
+  const office = await openAt(stage, firm.admin.email, `bookings/${load.id}`);
   await button(office, 'Assign to Trip').click();
   await button(office, 'Create Trip').click();
   await alert(office, 'Enter the vehicle number');
@@ -66,7 +61,7 @@ test('acceptance 5: a second FTL consignment is refused with a message', async (
     await firm.book({ type: 'ftl' }),
   ];
   const trip = await planTrip(firm, [first]);
-  const page = await openAt(firm.admin.email, `trips/${trip.id}`);
+  const page = await openAt(stage, firm.admin.email, `trips/${trip.id}`);
   await button(page, 'Add consignments').click();
   await tick(page, second.number);
   await alert(page, 'An FTL trip holds one consignment');
@@ -91,7 +86,7 @@ test('parcels are loaded on a hired truck up to its capacity, and its manifest p
     await firm.book({ destCity: 'Lonavla' }),
     await firm.book({ destCity: 'Thane' }),
   ];
-  const page = await openAt(firm.admin.email, 'trips');
+  const page = await openAt(stage, firm.admin.email, 'trips');
   await shown(page, 'No trips yet').waitFor();
   await snap(page, 'trips-empty');
   await button(page, 'New Trip').first().click();
@@ -134,7 +129,7 @@ test('before departure the office changes the driver, moves one parcel and holds
   const { firm, trip, near, far, read, readTrip } = await openYard(server);
   await firm.hire('driver', { name: 'Suresh More' });
   const other = await planTrip(firm, [await firm.book()], { vehicleNo: 'MH14CD5678' });
-  const page = await openAt(firm.admin.email, `trips/${trip.id}`);
+  const page = await openAt(stage, firm.admin.email, `trips/${trip.id}`);
   await button(page, 'More for this trip').click();
   await answer(page, 'MH12AB1234', 'Change vehicle or driver');
   await pick(page, 'Driver', 'Suresh More');
@@ -161,7 +156,7 @@ test('before departure the office changes the driver, moves one parcel and holds
 test('goods are marked as returned from their booking, and put back', async () => {
   const { firm, driver, trip, far, read } = await openYard(server);
   await startTrip(driver, trip);
-  const page = await openAt(firm.admin.email, `bookings/${far.id}`);
+  const page = await openAt(stage, firm.admin.email, `bookings/${far.id}`);
   await button(page, /^Withdraw or return/).waitFor();
   await snap(page, 'booking-in-transit');
   await button(page, /^Withdraw or return/).click();
@@ -187,7 +182,7 @@ test('staff find the trip that needs attention, and mark it as seen', async () =
   const late = await firm.book();
   await admin.send(tripCalls.load, { params: trip, body: { consignmentIds: [late.id] } });
   await startTrip(driver, trip, { consignmentIds: [near.id, far.id] });
-  const page = await openAt(admin.email, 'trips');
+  const page = await openAt(stage, admin.email, 'trips');
   await button(page, /^MH14CD5678/).waitFor();
   await snap(page, 'trips-list');
   await button(page, 'Filter').click();
@@ -205,7 +200,11 @@ test('staff find the trip that needs attention, and mark it as seen', async () =
 test('planning for a truck that is still out is allowed, with a warning until it is back', async () => {
   const { firm, driver, trip } = await openYard(server);
   await startTrip(driver, trip);
-  const page = await openAt(firm.admin.email, `bookings/${(await firm.book()).id}`);
+  const page = await openAt(
+    stage,
+    firm.admin.email,
+    `bookings/${(await firm.book()).id}`
+  );
   await button(page, 'Assign to Trip').click();
   await button(page, /^New trip/i)
     .or(field(page, 'Vehicle no.'))

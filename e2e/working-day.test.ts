@@ -9,6 +9,7 @@ import {
   button,
   field,
   fillParcel,
+  heading,
   openNewBooking,
   pick,
   shown,
@@ -22,9 +23,6 @@ beforeEach(async () => {
   stage.server.setClock('2027-01-06T06:00:00Z');
   firm = await Firm.open(stage.server);
 });
-
-const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true }).waitFor();
 
 async function startNewTrip(): Promise<Page> {
   const page = await openAt(stage, firm.admin.email, 'trips');
@@ -57,7 +55,7 @@ test('a new trip is loaded by scanner, and so is the trip once it is saved', asy
   await snap(page, 'trip-form-scan');
   await answer(page, 'Scan to load', 'Done');
   await button(page, 'Create Trip').click();
-  await heading(page, 'MH14XY9');
+  await heading(page, 'MH14XY9').waitFor();
 
   await button(page, 'Scan').click();
   await scan('pun-26-2', 'PUN-26-000002 added');
@@ -104,7 +102,7 @@ test('a mistyped freight that was paid shows as an excess, and the next booking 
   await page.getByRole('radio', { name: 'Paid' }).click();
   await shown(page, 'The full amount').waitFor();
   await button(page, 'Save').click();
-  await heading(page, 'PUN-26-000001');
+  await heading(page, 'PUN-26-000001').waitFor();
   await button(page, 'Edit').click();
   await field(page, 'Freight').fill('450');
   await button(page, 'Save').click();
@@ -112,10 +110,10 @@ test('a mistyped freight that was paid shows as an excess, and the next booking 
   await shown(page, 'charges changed from ₹4,500.00 to ₹450.00').waitFor();
 
   await button(page, 'Next booking').click();
-  await heading(page, 'New Booking');
+  await heading(page, 'New Booking').waitFor();
   expect(await field(page, 'Freight').inputValue()).toBe('');
   await button(page, 'Back').click();
-  await heading(page, 'Bookings');
+  await heading(page, 'Bookings').waitFor();
 });
 
 test('an admin with no partner yet adds one on the way to handing over', async () => {
@@ -124,7 +122,7 @@ test('an admin with no partner yet adds one on the way to handing over', async (
   await button(page, 'Hand to Partner').click();
   await button(page, /^Partner/).click();
   await button(page, 'Add a partner').click();
-  await heading(page, 'Partners');
+  await heading(page, 'Partners').waitFor();
   await button(page, /^(Add|New)/)
     .first()
     .click();
@@ -143,5 +141,5 @@ test('a payment link with no way to pay leads an admin to the setting', async ()
   const page = await openAt(stage, books.admin.email, `invoices/${id}`);
   await button(page, 'Send payment link').click();
   await answer(page, 'Send payment link', 'Add');
-  await heading(page, 'Tax and invoices');
+  await heading(page, 'Tax and invoices').waitFor();
 });

@@ -22,7 +22,7 @@ export async function openAt(
   options?: BrowserContextOptions
 ): Promise<Page> {
   const page = await stage.signIn(email, options);
-  await page.getByRole('tab', { name: 'Invoices' }).waitFor();
+  await page.getByRole('tab', { name: 'Trips' }).waitFor();
   await page.goto(`/app/${path}`);
   return page;
 }

@@ -6,6 +6,9 @@ export const field = (page: Page, name: string): Locator =>
 export const button = (page: Page | Locator, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true });
 
+export const heading = (page: Page, name: string): Locator =>
+  page.getByRole('heading', { name, exact: true });
+
 /** A button whose name holds this text, such as a row that also speaks its value. */
 export const buttonWith = (page: Page | Locator, name: string | RegExp): Locator =>
   page.getByRole('button', { name });

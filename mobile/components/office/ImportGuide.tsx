@@ -1,6 +1,6 @@
 import { Download } from '@icons/Download';
 import type { ImportKind } from '@lorrybook/domain/transfer/calls';
-import { importTemplate } from '@lorrybook/domain/transfer/columns';
+import { importTemplate } from '@lorrybook/domain/transfer/template';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { Group, LinkRow, useAction, ValueRow } from '@/components/kit';

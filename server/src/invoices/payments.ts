@@ -1,34 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { brokenRule, found } from '@lorrybook/domain/api/problem';
-import type {
-  NewPayment,
-  Reversal,
-  Spread,
-} from '@lorrybook/domain/invoices/payment-calls';
+import type { NewPayment, Spread } from '@lorrybook/domain/invoices/payment-calls';
 import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
 import { settledBy, spreadReceipt } from '@lorrybook/domain/invoices/spread';
-import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { NotificationSubject } from '@lorrybook/domain/notifications/events';
 import { indianDay } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
-import { happenedAt, lockConsignment } from '../bookings/moves';
-import { isOneOf } from '../db/matching';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { happenedAt } from '../bookings/moves';
 import { IS_UNPAID, invoices } from '../db/schema/invoices';
 import { type PaymentRow, payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { readParty } from '../parties/queries';
-import { assertCreditStands } from './party-credit';
-import {
-  assertInForce,
-  type Balance,
-  lockBalances,
-  lockInvoice,
-  oldestFirst,
-  settle,
-} from './rows';
+import { assertInForce, lockBalances, lockInvoice, oldestFirst, settle } from './rows';
 
 const MAX_SPREAD_PARTS = 1000;
 
@@ -121,47 +107,4 @@ export async function readSpread({ tx }: Work, id: string): Promise<Spread> {
     .where(eq(payments.spreadId, id))
     .orderBy(payments.ordinal);
   return { id, parts };
-}
-
-/** Asked again, it leaves the first reversal as it is. */
-export async function reversePayment(
-  work: MemberWork,
-  id: string,
-  { reason, wholeReceipt }: Reversal
-): Promise<void> {
-  const { consignmentId, spreadId, method } = await readPayment(work, id);
-  // While its consignment is locked, a receipt can neither join an invoice nor leave one.
-  if (consignmentId) {
-    await lockConsignment(work, consignmentId);
-    work.announce({ topic: 'consignment', id: consignmentId });
-  }
-  const isWhole = wholeReceipt || method === 'credit';
-  const isChosen = and(
-    isWhole && spreadId ? eq(payments.spreadId, spreadId) : eq(payments.id, id),
-    isNull(payments.reversedAt)
-  );
-  const chosen = await work.tx.select().from(payments).where(isChosen);
-  const settled = await lockBalances(
-    work,
-    isOneOf(
-      invoices.id,
-      chosen.flatMap(({ invoiceId }) => invoiceId ?? [])
-    )
-  );
-  const reversed = await work.tx
-    .update(payments)
-    .set({
-      reversedAt: work.now,
-      reversedOn: indianDay(work.now),
-      reversedByName: work.member.name,
-      reversalReason: reason,
-    })
-    .where(isChosen)
-    .returning();
-  const reversedOn = groupBy(reversed, ({ invoiceId }) => invoiceId);
-  const changed = settled.filter((invoice) => reversedOn.has(invoice.id));
-  const changeFor = ({ id }: Balance): number =>
-    -sumOf(reversedOn.get(id) ?? [], settledBy);
-  await assertCreditStands(work, changed, changeFor);
-  await settle(work, changed, changeFor);
 }

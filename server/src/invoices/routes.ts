@@ -12,15 +12,10 @@ import { createInvoice, discardDraft, issueInvoice, voidInvoice } from './lifecy
 import { setOpeningBalances } from './opening';
 import { applyCredit } from './party-credit';
 import { paymentLink } from './payment-link';
-import {
-  readPayment,
-  readSpread,
-  recordPayment,
-  reversePayment,
-  spreadPayment,
-} from './payments';
+import { readPayment, readSpread, recordPayment, spreadPayment } from './payments';
 import { listInvoices } from './queries';
 import { receiveOnConsignment } from './receipts';
+import { reversePayment } from './reversal';
 import { raiseSeries, readSeries } from './series';
 import { readStatement } from './statement';
 import { billNext, countUnbilled, listUnbilled, listUnbilledPayers } from './unbilled';

@@ -6,7 +6,10 @@ import { nameKey } from '@lorrybook/domain/bookings/route';
 import { chargesTotal, loadTotals } from '@lorrybook/domain/bookings/totals';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import { formatDay } from '@lorrybook/domain/time';
-import { type BookingColumn, bookingColumns } from '@lorrybook/domain/transfer/columns';
+import {
+  type BookingColumn,
+  bookingColumns,
+} from '@lorrybook/domain/transfer/booking-columns';
 import { inArray } from 'drizzle-orm';
 import { homeBranch } from '../company/branches';
 import { readCompany } from '../company/company';

@@ -1,5 +1,5 @@
 import { type NewParty, newPartySchema } from '@lorrybook/domain/parties/calls';
-import type { BookingColumn } from '@lorrybook/domain/transfer/columns';
+import type { BookingColumn } from '@lorrybook/domain/transfer/booking-columns';
 import type { Work } from '../db/work';
 import type { BookingRow } from './booking-row';
 import { type NamedParty, type PartyBook, readNamedParty } from './party-book';

@@ -12,7 +12,10 @@ import {
 } from '@lorrybook/domain/csv/cells';
 import { DAY } from '@lorrybook/domain/csv/days';
 import type { CsvRow } from '@lorrybook/domain/csv/row';
-import { BOOKING_COLUMNS, type BookingColumn } from '@lorrybook/domain/transfer/columns';
+import {
+  BOOKING_COLUMNS,
+  type BookingColumn,
+} from '@lorrybook/domain/transfer/booking-columns';
 
 export type BookingRow = CsvRow<BookingColumn>;
 type Line = Omit<PackageLine, 'id'>;

@@ -6,7 +6,7 @@ import { describeFault } from '@lorrybook/domain/csv/row';
 import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
 import { MAX_IMPORT_BYTES, transferCalls } from '@lorrybook/domain/transfer/calls';
-import { importTemplate } from '@lorrybook/domain/transfer/columns';
+import { importTemplate } from '@lorrybook/domain/transfer/template';
 import { beforeEach, expect, test } from 'vitest';
 import { Firm } from '../testing/firm';
 import {

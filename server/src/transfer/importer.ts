@@ -1,6 +1,6 @@
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import type { ColumnRules } from '@lorrybook/domain/csv/header';
 import type { CsvRow } from '@lorrybook/domain/csv/row';
-import type { ColumnRules } from '@lorrybook/domain/csv/table';
 import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
 import type { NewParty } from '@lorrybook/domain/parties/calls';
 import { v5 as namedId } from 'uuid';

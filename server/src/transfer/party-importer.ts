@@ -10,7 +10,10 @@ import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type NewParty, newPartySchema } from '@lorrybook/domain/parties/calls';
 import { indianDay } from '@lorrybook/domain/time';
-import { PARTY_COLUMNS, type PartyColumn } from '@lorrybook/domain/transfer/columns';
+import {
+  PARTY_COLUMNS,
+  type PartyColumn,
+} from '@lorrybook/domain/transfer/party-columns';
 import { and } from 'drizzle-orm';
 import { isOneOf } from '../db/matching';
 import { IS_OPENING, invoices } from '../db/schema/invoices';

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Member } from '@lorrybook/domain/company/members';
 import { refuseMonthFirst } from '@lorrybook/domain/csv/days';
-import { readTable, type Table, unreadableFile } from '@lorrybook/domain/csv/table';
+import { unreadableFile } from '@lorrybook/domain/csv/header';
+import { readTable, type Table } from '@lorrybook/domain/csv/table';
 import { chunksOf, sumOf } from '@lorrybook/domain/lists';
 import {
   type ImportKind,

@@ -8,7 +8,7 @@ import { isReplaced, lockTrip } from './access';
 import { alertStaff, numbersOf } from './alerts';
 import { assertOnRoad } from './arrive';
 import { lockLoad, takeOff } from './legs';
-import { saveTrip } from './planning';
+import { saveTrip } from './save-trip';
 
 function reasonNeeded(aboard: readonly ConsignmentRow[]): Refusal {
   return new Refusal(

@@ -3,6 +3,7 @@ import { found, notFound } from '@lorrybook/domain/api/problem';
 import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { tidyPlate } from '@lorrybook/domain/india/plate';
+import { idsOf } from '@lorrybook/domain/lists';
 import type { TripQuery } from '@lorrybook/domain/trips/input';
 import { splitLegs, type Trip, type TripDetail } from '@lorrybook/domain/trips/record';
 import { summariseLegs } from '@lorrybook/domain/trips/summary';
@@ -91,10 +92,7 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
       .orderBy(...keys.order)
       .limit(keys.limit)
   );
-  const summaries = await summariseTrips(
-    work,
-    items.map(({ id }) => id)
-  );
+  const summaries = await summariseTrips(work, idsOf(items));
   return {
     items: items.map((trip) => ({
       ...trip,

@@ -17,8 +17,8 @@ import { hasDriven, isReplaced, lockTrip } from './access';
 import { alertStaff, numbersOf } from './alerts';
 import { assign, board, lockLoad, takeOff } from './legs';
 import { assertOpen } from './loading';
-import { busyElsewhere, saveTrip } from './planning';
 import { describeTrip } from './queries';
+import { busyElsewhere, saveTrip } from './save-trip';
 
 /**
  * Makes the trip's load what left the yard, which is what the driver saw. Whatever the office

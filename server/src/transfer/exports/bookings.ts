@@ -6,10 +6,10 @@ import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import type { CustomField } from '@lorrybook/domain/company/custom-fields';
 import type { CsvCell, CsvColumn } from '@lorrybook/domain/csv/write';
-import { groupBy } from '@lorrybook/domain/lists';
+import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { indianDay } from '@lorrybook/domain/time';
-import { BOOKING_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/columns';
+import { BOOKING_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/booking-columns';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';
 import { keyset } from '../../db/paging';
@@ -63,12 +63,7 @@ async function readPage(work: Work, query: PageQuery): Promise<Page<Exported>> {
   const lines = await tx
     .select({ of: packageLines.consignmentId, description: packageLines.description })
     .from(packageLines)
-    .where(
-      isOneOf(
-        packageLines.consignmentId,
-        items.map(({ id }) => id)
-      )
-    )
+    .where(isOneOf(packageLines.consignmentId, idsOf(items)))
     .orderBy(packageLines.position);
   const linesOf = groupBy(lines, ({ of }) => of);
   return {

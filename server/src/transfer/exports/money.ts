@@ -1,7 +1,7 @@
 import { METHOD_LABELS, type PaymentMethod } from '@lorrybook/domain/invoices/record';
 import { INVOICE_STATUS_LABELS, standing } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
-import { groupBy, sumOf } from '@lorrybook/domain/lists';
+import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';
 import { keyset } from '../../db/paging';
@@ -53,12 +53,7 @@ export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
     const notes = await tx
       .select()
       .from(creditNotes)
-      .where(
-        isOneOf(
-          creditNotes.invoiceId,
-          items.map(({ id }) => id)
-        )
-      )
+      .where(isOneOf(creditNotes.invoiceId, idsOf(items)))
       .orderBy(creditNotes.ordinal);
     const notesOf = groupBy(notes, ({ invoiceId }) => invoiceId);
     return {

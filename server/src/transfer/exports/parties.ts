@@ -1,8 +1,9 @@
 import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
+import { idsOf } from '@lorrybook/domain/lists';
 import { plainRupees } from '@lorrybook/domain/money';
 import type { Party } from '@lorrybook/domain/parties/calls';
-import { PARTY_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/columns';
+import { PARTY_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/party-columns';
 import { listParties } from '../../parties/queries';
 import { storedOpenings } from '../party-importer';
 import { type ExportSheet, stateColumn } from './sheet';
@@ -27,10 +28,7 @@ export const PARTY_SHEET: ExportSheet<Party & { opening?: OpeningBalance }> = {
   ],
   async readPage(work, query) {
     const { items, nextCursor } = await listParties(work, query);
-    const openings = await storedOpenings(
-      work,
-      items.map(({ id }) => id)
-    );
+    const openings = await storedOpenings(work, idsOf(items));
     return {
       items: items.map((party) => ({ ...party, opening: openings.get(party.id) })),
       nextCursor,

@@ -1,0 +1,21 @@
+import type { CustomField } from '../company/custom-fields';
+import { csvFile } from '../csv/write';
+import { bookingColumns } from './booking-columns';
+import type { ImportKind } from './calls';
+import type { Column } from './columns';
+import { PARTY_COLUMNS } from './party-columns';
+
+/** The usual headings over one row to write over. */
+export function importTemplate(
+  kind: ImportKind,
+  customFields: readonly CustomField[]
+): string {
+  const all = Object.values<Column>(
+    kind === 'parties' ? PARTY_COLUMNS : bookingColumns(customFields)
+  );
+  const usual = all.filter(({ example }) => example !== undefined);
+  return csvFile(
+    usual.map(({ heading, example }) => [heading, () => example]),
+    [null]
+  );
+}
