@@ -14,7 +14,7 @@ export interface CredentialStore {
 }
 
 /** Sends a request as the person with this e-mail address, and never as anyone else. */
-export type AuthorizedExchange = (email: string, request: Exchange) => Promise<unknown>;
+type AuthorizedExchange = (email: string, request: Exchange) => Promise<unknown>;
 
 function isUnauthorized(error: unknown): boolean {
   return error instanceof Refusal && error.status === 401;

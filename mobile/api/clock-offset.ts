@@ -1,6 +1,6 @@
 const TOLERANCE_MS = 5_000;
 
-export interface ClockReading {
+interface ClockReading {
   serverTime: number;
   deviceTime: number;
   roundTripMs: number;

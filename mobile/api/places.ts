@@ -12,7 +12,7 @@ import { savedItems } from './saved-items';
 
 const MOST_RECENT = 12;
 
-export interface PlaceOption extends Place {
+interface PlaceOption extends Place {
   /** The text as typed, which is in no list. */
   typed?: boolean;
 }

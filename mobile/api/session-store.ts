@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 export const ME_KEY = 'me';
 
-export interface Session {
+interface Session {
   status: 'restoring' | 'signedOut' | 'signedIn';
   me: Me | null;
   /** The server ended the last session, rather than the user. */

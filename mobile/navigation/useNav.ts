@@ -6,7 +6,7 @@ type Destination<Name extends ScreenName> = undefined extends ScreenParams[Name]
   ? [name: Name, params?: ScreenParams[Name]]
   : [name: Name, params: ScreenParams[Name]];
 
-export interface Nav {
+interface Nav {
   /** Opens a screen. If that very screen is behind this one, it goes back to it. */
   go<Name extends ScreenName>(...to: Destination<Name>): void;
   /** Opens a screen in place of this one, as after a save. It never asks about typed text. */

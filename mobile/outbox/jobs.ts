@@ -10,8 +10,7 @@ import { parkedJobs } from './order';
 /** How long a form waits for the server before it goes on with the job queued. */
 const PATIENCE_MS = 4_000;
 
-export type Outcome<C extends Call> =
-  { sent: true; answer: CallAnswer<C> } | { sent: false };
+type Outcome<C extends Call> = { sent: true; answer: CallAnswer<C> } | { sent: false };
 
 /** Saves a job and returns at once. If it is refused later, it is parked on the Sync screen. */
 export async function queueJob<C extends Call>(draft: JobDraft<C>): Promise<void> {

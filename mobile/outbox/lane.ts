@@ -10,7 +10,7 @@ export interface Task {
   run: () => Promise<void>;
 }
 
-export interface Lane {
+interface Lane {
   /** Runs tasks until none is due. Never throws. */
   drain: () => Promise<void>;
   /** Forgets all backoff, as when the connection returns. */

@@ -21,7 +21,7 @@ export interface PingState {
   dropped?: { count: number; reason: string };
 }
 
-export interface PingQueue extends Pick<PingStore, 'add' | 'discard' | 'reload'> {
+interface PingQueue extends Pick<PingStore, 'add' | 'discard' | 'reload'> {
   state: () => PingState;
   tasks: (jobs: StoredJob[]) => Task[];
   retry: (tripId: string) => void;

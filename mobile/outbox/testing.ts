@@ -26,7 +26,7 @@ export function memoryFiles(): FileStore {
   };
 }
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Moves the time on, or back, and fires the timers that come due. */
   advance: (ms: number) => void;
 }

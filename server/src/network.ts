@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
-export type Reach = 'loopback' | 'private' | 'public';
+type Reach = 'loopback' | 'private' | 'public';
 
 /** How far away a host name or address can be. `0.0.0.0` listens everywhere, so it is public. */
 export function reachOf(host: string): Reach {

@@ -23,7 +23,7 @@ export function describePlace(name: string, stateCode: string | null): string {
   return stateCode ? `${name}, ${stateName(stateCode)}` : name;
 }
 
-export interface Journey {
+interface Journey {
   originCity: string;
   pickupStateCode: string;
   destCity: string;

@@ -1,7 +1,7 @@
 import { formatDay } from '../time';
 import { type CustomField, type CustomValues, customValueErrors } from './custom-fields';
 
-export interface ShownValue {
+interface ShownValue {
   key: string;
   label: string;
   text: string;

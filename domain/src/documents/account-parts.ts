@@ -40,7 +40,7 @@ h2{margin-bottom:2pt}
 .stamp{position:fixed;top:38%;left:0;right:0;text-align:center;font-size:110pt;font-weight:700;color:rgba(0,0,0,.12);transform:rotate(-28deg)}
 @media screen{body{width:190mm;margin:10mm auto}}`;
 
-export type Fact = readonly [label: string, value: string];
+type Fact = readonly [label: string, value: string];
 
 function stateWithCode(code: string): string {
   return `${stateName(code)} (${code})`;

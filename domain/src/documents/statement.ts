@@ -20,7 +20,7 @@ import {
 import { type Html, html } from './html';
 import { type Paper, paper } from './paper';
 
-export interface PrintedStatement extends Omit<Statement, 'nextCursor'> {
+interface PrintedStatement extends Omit<Statement, 'nextCursor'> {
   company: Pick<
     Company,
     'name' | 'address' | 'gstin' | 'phone' | 'bankDetails' | 'upiId'

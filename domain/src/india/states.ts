@@ -1,4 +1,4 @@
-export interface State {
+interface State {
   /** The GST state code. */
   code: string;
   name: string;

@@ -14,7 +14,7 @@ const ENTRY_KINDS = [
   'credit_note',
   'reversal',
 ] as const;
-export type EntryKind = (typeof ENTRY_KINDS)[number];
+type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
   opening: 'Opening balance',

@@ -7,7 +7,7 @@ import { TAX_TREATMENTS } from '../company/settings';
 import { invoiceSchema, paymentSchema } from './record';
 
 export const CHARGE_HEADS = ['freight', 'loading', 'other'] as const;
-export type ChargeHead = (typeof CHARGE_HEADS)[number];
+type ChargeHead = (typeof CHARGE_HEADS)[number];
 
 export const CHARGE_HEAD_LABELS: Record<ChargeHead, string> = {
   freight: 'Freight',

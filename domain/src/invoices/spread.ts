@@ -1,6 +1,6 @@
 import { fractionOf } from './tax';
 
-export interface Received {
+interface Received {
   amountPaise: number;
   tdsPaise: number;
 }

@@ -2,7 +2,7 @@ import { plainRupees } from '../money';
 
 const MAX_NOTE_LENGTH = 50;
 
-export interface UpiRequest {
+interface UpiRequest {
   upiId: string;
   payeeName: string;
   amountPaise: number;

@@ -10,7 +10,7 @@ import {
 import { pageOf, searchQuery } from '../api/paging';
 
 export const RATE_BASES = ['per_kg', 'per_package', 'per_vehicle'] as const;
-export type RateBasis = (typeof RATE_BASES)[number];
+type RateBasis = (typeof RATE_BASES)[number];
 
 export const RATE_BASIS_LABELS: Record<RateBasis, string> = {
   per_kg: 'Per kg',

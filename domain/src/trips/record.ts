@@ -12,7 +12,6 @@ export const TRIP_STATUS_LABELS: Record<TripStatus, string> = {
 
 /** How goods left a trip. `removed` is before they were loaded, `unloaded` after. */
 export const LEG_OUTCOMES = ['delivered', 'unloaded', 'removed'] as const;
-export type LegOutcome = (typeof LEG_OUTCOMES)[number];
 
 const optionalText = z.string().nullable();
 

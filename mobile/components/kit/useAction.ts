@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { toastFailure, withdrawRetryOffer } from './toast';
 
-export interface RunningAction<Args extends unknown[]> {
+interface RunningAction<Args extends unknown[]> {
   run: (...args: Args) => Promise<void>;
   busy: boolean;
 }

@@ -1,6 +1,6 @@
 import { chooseAction } from '@/components/kit';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   run: () => unknown;
   danger?: boolean;

@@ -29,7 +29,7 @@ export function useLoadTotals({ control }: BookingFormState): LoadTotals {
   });
 }
 
-export interface MoneyTotals {
+interface MoneyTotals {
   subtotalPaise: number;
   totalPaise: number;
   payer: Party | undefined;

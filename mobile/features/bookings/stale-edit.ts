@@ -110,7 +110,7 @@ function aspects(customFields: readonly CustomField[]): Aspect[] {
   ];
 }
 
-export interface Merge {
+interface Merge {
   values: BookingValues;
   /** What the other person changed, one line each. */
   changes: string[];

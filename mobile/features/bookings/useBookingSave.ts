@@ -15,7 +15,7 @@ import { type BookingFormState, valuesOf } from './form-values';
 import { submitBooking } from './queued-bookings';
 import { mergeEdits } from './stale-edit';
 
-export interface Conflict {
+interface Conflict {
   title: string;
   message: string;
 }

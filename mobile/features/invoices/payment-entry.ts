@@ -9,7 +9,7 @@ import type { Day } from '@lorrybook/domain/time';
 import type { z } from 'zod';
 
 export const paymentEntrySchema = newPaymentSchema.safeExtend({ day: dayField });
-export type PaymentEntry = z.output<typeof paymentEntrySchema>;
+type PaymentEntry = z.output<typeof paymentEntrySchema>;
 
 export const USUAL_TDS_RATES = [1, 2] as const;
 

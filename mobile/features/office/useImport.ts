@@ -15,7 +15,7 @@ import { pickDocument } from '@/platform/pick-document';
 // Phones and browsers disagree about what type a CSV file has.
 const CSV_TYPES = ['text/*', 'application/csv', 'application/vnd.ms-excel', '.csv'];
 
-export interface ImportState {
+interface ImportState {
   fileName?: string;
   preview?: ImportPreview;
   /** Set from the moment that the import starts. */

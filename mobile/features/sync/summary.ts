@@ -3,7 +3,7 @@ import { isStuck, SET_ASIDE } from '@/outbox/job';
 import { readyJobs } from '@/outbox/order';
 import type { OutboxState } from '@/outbox/outbox';
 
-export interface SyncSummary {
+interface SyncSummary {
   refused: number;
   /** Those of the refused that the user set aside. */
   aside: number;

@@ -11,7 +11,7 @@ import { useCall } from '@/api/queries';
 
 type Sighting = Pick<Shipment, 'lastCity' | 'lastSeenAt'>;
 
-export interface Tracked {
+interface Tracked {
   query: UseQueryResult<Shipment | Matches>;
   shipment: Shipment | undefined;
   /** It was asked for by its link, which may be from a label whose booking is not synced yet. */

@@ -8,7 +8,7 @@ import { chooseAction, confirm } from '@/components/kit';
 import { startTracking, stopTracking } from '@/features/sync/tracking';
 import { isDrivenBy, useOwnTrips } from './useTrip';
 
-export interface Driving {
+interface Driving {
   start(): Promise<void>;
   arrive(stops: Stop[]): Promise<void>;
   /** With no reason it asks first, since nothing else stands between a slip and the end. */

@@ -17,7 +17,7 @@ import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
 
 /** What a set of bookings points to, read in one go. */
-export interface References {
+interface References {
   company: Company;
   parties: Map<string, Party>;
   branches: Map<string, Branch>;

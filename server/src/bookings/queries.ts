@@ -16,11 +16,11 @@ import { partiesById } from '../parties/queries';
 import { FOLLOWS_TRIP, LAST_LOCATION } from '../tracking/last-location';
 import { bookingFilter } from './search';
 
-export type ListedConsignment = Consignment &
+type ListedConsignment = Consignment &
   Pick<ConsignmentDetail, 'destBranchName' | 'partnerName'> & { ordinal: number };
 
 /** Consignments with their names and last location, oldest first unless `order` says otherwise. */
-export function selectConsignments(
+function selectConsignments(
   { tx }: Work,
   where: SQL | undefined,
   order: SQL[] = [sql`${consignments.ordinal}`]

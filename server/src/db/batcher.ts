@@ -1,4 +1,4 @@
-export interface BatchRules<Item, Result> {
+interface BatchRules<Item, Result> {
   /** Gives one result for each item, in order. */
   run(items: Item[]): Promise<Result[]>;
   /** How many batches may run at once. */

@@ -11,7 +11,7 @@ const MIGRATIONS = { migrationsFolder: join(DB_FOLDER, 'migrations') };
 const readScript = (...path: string[]): string =>
   readFileSync(join(DB_FOLDER, 'sql', ...path), 'utf8');
 
-export interface Migrator {
+interface Migrator {
   db: Db;
   runScript(script: string): Promise<unknown>;
   applyMigrations(config: typeof MIGRATIONS): Promise<void>;

@@ -14,7 +14,7 @@ function readCursor(cursor: string, length: number): (string | number)[] {
   }
 }
 
-export interface Keyset<K extends string> {
+interface Keyset<K extends string> {
   after: SQL | undefined;
   order: SQL[];
   /** One more than the page, to learn whether another follows. */

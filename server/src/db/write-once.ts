@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { writes } from './schema/writes';
 import type { Work } from './work';
 
-export interface Write {
+interface Write {
   /** The client's id for it. */
   id: string;
   /** What kind of write it is, such as the call's path. */

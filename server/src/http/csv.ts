@@ -11,7 +11,7 @@ import type { FastifyReply } from 'fastify';
 
 const PAGE_ROWS = 1000;
 
-export interface CsvDownload<T> {
+interface CsvDownload<T> {
   /** Made by us from plain ASCII, never from a user's text. */
   name: string;
   columns: readonly CsvColumn<T>[];

@@ -16,7 +16,7 @@ import { asInvoices } from './queries';
 import { receiveOnConsignment, standingReceipts } from './receipts';
 import { subtotalOf } from './rows';
 
-export type Dues = Omit<
+type Dues = Omit<
   ConsignmentBilling,
   'canInvoice' | 'canAdjust' | 'adjustments' | 'receipts'
 >;

@@ -4,7 +4,7 @@ import { selectRows } from '../db/database';
 import { IS_MONEY } from '../db/schema/payments';
 import type { Work } from '../db/work';
 
-export interface DayOfMoney {
+interface DayOfMoney {
   day: Day;
   /** With tax, and without drafts, void invoices or opening balances. */
   invoicedPaise: number;

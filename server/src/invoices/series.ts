@@ -9,7 +9,7 @@ import type { Work } from '../db/work';
 
 type Kind = (typeof documentSeries.$inferSelect)['kind'];
 
-export interface Numbered {
+interface Numbered {
   number: string;
   sequence: number;
 }

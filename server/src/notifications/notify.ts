@@ -7,7 +7,7 @@ import { readCompany } from '../company/company';
 import { notifications } from '../db/schema/notifications';
 import type { Work } from '../db/work';
 
-export interface Notice {
+interface Notice {
   event: NotificationEvent;
   /** The one member to tell. Left out, all staff are told. */
   memberId?: string;

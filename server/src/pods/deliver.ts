@@ -47,7 +47,7 @@ function wasOvertaken(
   return trip.startedAt !== null && goods.tripId !== trip.id;
 }
 
-export interface Standing {
+interface Standing {
   trip: TripRow | undefined;
   overtaken: boolean;
   earlierPods: number;

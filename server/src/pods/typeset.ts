@@ -7,7 +7,7 @@ export interface Style {
   align?: 'left' | 'right';
 }
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

@@ -11,7 +11,7 @@ import type { ScratchServer } from './scratch-server';
 import { on } from './trips';
 
 /** One random step. `pick` and `other` choose among whatever there is when it is taken. */
-export interface Step {
+interface Step {
   pick: number;
   other: number;
   paise: number;

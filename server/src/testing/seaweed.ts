@@ -10,7 +10,7 @@ import { freePort } from './free-port';
 
 export const findSeaweed = (): string | undefined => findProgram(['weed']);
 
-export interface Seaweed {
+interface Seaweed {
   /** A value for `S3_URL`. */
   url: string;
   start(): Promise<void>;

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import type { Firm } from './firm';
 
-export interface Deliveries {
+interface Deliveries {
   consignments: number;
   parties: number;
   /** Decides the amounts. */

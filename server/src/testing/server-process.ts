@@ -6,7 +6,7 @@ import { freePort } from './free-port';
 import { Mailbox } from './mailbox';
 
 /** What Node is given to run the `lorrybook` command, and where. */
-export interface Program {
+interface Program {
   cwd: string;
   args: string[];
 }

@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { freePort } from './free-port';
 
-export interface MailServer {
+interface MailServer {
   /** A value for `SMTP_URL`. */
   url: string;
   /** The last mail to each address, as it came over the wire. */

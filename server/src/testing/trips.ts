@@ -13,7 +13,7 @@ type Identified = { id: string };
 type Step<Name extends 'start' | 'arrive' | 'end'> = Partial<
   CallInput<(typeof tripCalls)[Name]>['body']
 >;
-export type TripBody = CallInput<typeof tripCalls.create>['body'];
+type TripBody = CallInput<typeof tripCalls.create>['body'];
 export type PodBody = Partial<CallInput<typeof podCalls.create>['body']> & {
   /** Null leaves the file out. */
   photo?: Uint8Array | null;

@@ -46,7 +46,7 @@ const CHECKS = [
   ['jump', (fix, { last }) => last !== undefined && !couldTravel(last, fix)],
 ] as const satisfies [string, (fix: Fix, circumstances: Circumstances) => boolean][];
 
-export type Fault = (typeof CHECKS)[number][0];
+type Fault = (typeof CHECKS)[number][0];
 
 export function faultOf(fix: Fix, circumstances: Circumstances): Fault | undefined {
   return CHECKS.find(([, findsFault]) => findsFault(fix, circumstances))?.[0];

@@ -12,7 +12,7 @@ import { IS_ABOARD } from './last-location';
 import { estimateProgress, type Place, pointOf, townOf } from './progress';
 import { readPositions } from './queries';
 
-export interface Outlook {
+interface Outlook {
   position: TripPosition | null;
   progress: Progress | null;
   destCities: string[];

@@ -20,7 +20,7 @@ export interface Saved {
 }
 
 /** `stale`: the sender, the trip or its track changed between the reading and the writing. */
-export type Outcome = Saved | 'notFound' | 'stale';
+type Outcome = Saved | 'notFound' | 'stale';
 
 function isFormerDriver({ id }: Member, trip: TripState): boolean {
   return trip.driverId !== id && (trip.formerDriverIds?.includes(id) ?? false);

@@ -10,7 +10,7 @@ import type { Upload } from './ping-store';
 
 const MAX_ATTEMPTS = 10;
 
-export interface Sender {
+interface Sender {
   member: Member;
   /** Checks the sender's access afresh, and throws if it has ended. */
   readmit(): Promise<Member>;

@@ -64,7 +64,7 @@ function ChoiceSheet<T>({
   );
 }
 
-export type ChoiceRowProps<T> = Choice<T> & Omit<PickRowProps, 'value' | 'onPress'>;
+type ChoiceRowProps<T> = Choice<T> & Omit<PickRowProps, 'value' | 'onPress'>;
 
 export function ChoiceRow<T>({
   options,

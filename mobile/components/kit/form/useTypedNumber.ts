@@ -5,7 +5,7 @@ import type { Bound } from './FieldRow';
 import type { InputRowProps } from './InputRow';
 
 /** How a kind of number is read and written. Unreadable text reads as NaN. */
-export interface Notation {
+interface Notation {
   read: (typed: string) => number;
   write: (value: number) => string;
 }

@@ -17,7 +17,7 @@ const CONTENT_TYPES = [
   ';',
 ];
 
-export interface Barrage {
+interface Barrage {
   byStatus: Record<number, number>;
   /** Each request that got a 5xx, an error that is no problem document, or no answer. */
   failures: string[];

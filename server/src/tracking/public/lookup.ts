@@ -74,7 +74,7 @@ export interface Enquiry {
   address: string;
 }
 
-export type Tracker = (enquiry: Enquiry) => Promise<Shipment | Matches | undefined>;
+type Tracker = (enquiry: Enquiry) => Promise<Shipment | Matches | undefined>;
 
 export function publicTracker(services: Services): Tracker {
   const limited = lookupLimiter(services);
