@@ -1,52 +1,8 @@
-import { dayField, instantField } from '../api/fields';
-import { addDays, type Day, indianDay } from '../time';
+import type { Day } from '../time';
+import { dayOf, partsOf, readDay } from '../written-days';
 import type { CellReader, CsvRow } from './row';
 import { unreadableFile } from './table';
 
-const MONTHS =
-  'january february march april may june july august september october november december'.split(
-    ' '
-  );
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
-const TIME = /(?:t|,? (?:at )?)\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m)? ?(?:ist)?$/;
-/** A spreadsheet's own count of days, which shows when a cell loses its date format. */
-const SERIAL = /^([345]\d{4})(?:\.\d+)?$/;
-const SERIAL_ZERO = '1899-12-30';
-
-function dayOf(year: string, month: string, date: string): Day | null {
-  const named =
-    month.length >= 3 && MONTHS.findIndex((name) => name.startsWith(month)) + 1;
-  const parts = [
-    year.length === 2 ? `20${year}` : year,
-    String(named || month).padStart(2, '0'),
-    date.padStart(2, '0'),
-  ];
-  return dayField.safeParse(parts.join('-')).data ?? null;
-}
-
-function partsOf(text: string): string[] {
-  const bare = text
-    .toLowerCase()
-    .replace(WEEKDAY, '')
-    .replace(TIME, '')
-    .replace(/(\d)(?:st|nd|rd|th)\b(?: of)?/, '$1')
-    .replace(/^(20\d\d)([01]\d)([0-3]\d)$/, '$1-$2-$3');
-  return bare.match(/\d+|\p{L}+/gu) ?? [];
-}
-
-function readDay(text: string): Day | null {
-  const serial = SERIAL.exec(text)?.[1];
-  if (serial)
-    return dayField.safeParse(addDays(SERIAL_ZERO, Number(serial))).data ?? null;
-  const instant = text.includes('T') && instantField.safeParse(text).data;
-  if (instant) return indianDay(instant);
-  const [first = '', second = '', third = '', ...rest] = partsOf(text);
-  if (rest.length > 0) return null;
-  if (/^\d{4}$/.test(first)) return dayOf(first, second, third);
-  return /^\d/.test(first) ? dayOf(third, second, first) : dayOf(third, first, second);
-}
-
-/** Day first, as in India, unless the year leads or the month is a word. */
 export const DAY: CellReader<Day> = {
   read: readDay,
   advice: 'Write the day, month and year, like 25/01/2027',

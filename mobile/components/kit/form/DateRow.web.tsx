@@ -1,15 +1,19 @@
-import { formatDay } from '@lorrybook/domain/time';
-import { type ReactNode, useState } from 'react';
-import { usePalette } from '@/theme/appearance';
-import { FONTS } from '@/theme/fonts';
+import { ChevronDown } from '@icons/ChevronDown';
+import { type Day, formatDay } from '@lorrybook/domain/time';
+import { readTypedDay } from '@lorrybook/domain/written-days';
+import { type ReactNode, useContext, useState } from 'react';
+import { serverToday } from '@/api/clock';
+import { Input } from '../Input';
 import { Row } from '../layout';
-import { Body } from '../text';
 import type { DateRowProps } from './DateRow';
 import { FieldRow } from './FieldRow';
+import { SubmitContext } from './useSubmit';
+
+const ADVICE = 'Write the day first, like 25/1 or 25/01/2027';
 
 /**
- * The browser's own date input. It writes dates in the browser's locale, perhaps month
- * first, so it shows only while it has the focus.
+ * Typed day first, or picked from the browser's calendar. The browser's own date input
+ * stays unseen, since it takes its order from the browser's language and not the page's.
  */
 export function DateRow({
   value,
@@ -21,39 +25,52 @@ export function DateRow({
   ...row
 }: DateRowProps): ReactNode {
   const [focused, setFocused] = useState(false);
-  const { ink } = usePalette();
+  const [draft, setDraft] = useState<{ text: string; day: Day | null } | null>(null);
+  const submit = useContext(SubmitContext);
+  // A date set from elsewhere, such as by a period's chip, replaces what was typed.
+  const typed = draft?.day === (value ?? null) ? draft : null;
+  const unreadable = Boolean(typed?.text.trim()) && !typed?.day;
+  const error = unreadable && !focused ? ADVICE : row.error;
   return (
-    <FieldRow {...row} focused={focused}>
-      <Row flex={1} alignSelf="stretch" justifyContent="flex-end" position="relative">
-        {!focused && (
-          <Body color={value ? '$ink' : '$inkSoft'}>
-            {value ? formatDay(value) : placeholder}
-          </Body>
-        )}
+    <FieldRow {...row} error={error} focused={focused}>
+      <Row flex={1} position="relative">
+        <Input
+          aria-label={row.label}
+          aria-invalid={Boolean(error)}
+          readOnly={row.disabled}
+          value={typed?.text ?? (value ? formatDay(value) : '')}
+          placeholder={focused ? 'dd/mm/yyyy' : placeholder}
+          maxLength={30}
+          selectTextOnFocus
+          onChangeText={(text) => {
+            const day = readTypedDay(text, serverToday());
+            setDraft({ text, day });
+            onChange(day);
+          }}
+          onSubmitEditing={unreadable ? undefined : submit}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            if (!unreadable) setDraft(null);
+          }}
+          style={{ flex: 1, textAlign: 'right' }}
+        />
+        <Row marginLeft={6} marginRight={-4}>
+          <ChevronDown size={18} color="$inkSoft" />
+        </Row>
+        {/* public/index.html lays it over the arrow, or over the whole date for a finger. */}
         <input
           type="date"
-          aria-label={row.label}
-          aria-invalid={Boolean(row.error)}
+          aria-hidden
+          tabIndex={-1}
           disabled={row.disabled}
           value={value ?? ''}
           min={min}
           max={max}
-          onChange={({ target }) => onChange(target.value || null)}
           onClick={({ currentTarget }) => currentTarget.showPicker()}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={{
-            position: 'absolute',
-            right: 0,
-            width: 150,
-            height: '100%',
-            padding: 0,
-            border: 0,
-            background: 'none',
-            color: ink,
-            font: `16px ${FONTS.medium}`,
-            cursor: 'pointer',
-            opacity: focused ? 1 : 0,
+          onChange={({ target }) => {
+            setDraft(null);
+            onChange(target.value || null);
           }}
         />
       </Row>
