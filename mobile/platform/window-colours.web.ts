@@ -6,4 +6,8 @@ export function paintWindow(scheme: Scheme): void {
   style.colorScheme = scheme;
   style.setProperty('--page', PALETTES[scheme].ground);
   style.setProperty('--focus', PALETTES[scheme].marigold);
+  // A phone's browser paints its own bars in this.
+  document
+    .querySelector('meta[name=theme-color]')
+    ?.setAttribute('content', PALETTES[scheme].ground);
 }

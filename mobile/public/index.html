@@ -7,6 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     >
     <title>Lorrybook</title>
+    <meta name="theme-color" content="#000000">
+    <link rel="manifest" href="/app/manifest.json">
+    <link rel="apple-touch-icon" href="/app/icon.png">
     <style>
       @font-face {
         font-family: Inter_500Medium;
@@ -41,8 +44,30 @@
       button {
         text-align: start;
       }
+      input {
+        text-overflow: ellipsis;
+      }
+      textarea {
+        field-sizing: content;
+      }
       svg {
         flex-shrink: 0;
+      }
+      /* The calendar of a date row: unseen, over its arrow, or all of it for a finger. */
+      input[type="date"] {
+        position: absolute;
+        right: -16px;
+        width: 44px;
+        height: 100%;
+        padding: 0;
+        border: 0;
+        opacity: 0;
+        cursor: pointer;
+      }
+      @media (pointer: coarse) {
+        input[type="date"] {
+          width: calc(100% + 16px);
+        }
       }
       :focus-visible {
         outline: 2px solid var(--focus);
