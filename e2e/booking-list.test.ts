@@ -60,7 +60,7 @@ test('the list has day headings, a search and filters', async () => {
   await page.getByRole('radio', { name: 'Parcel' }).click();
   await page.getByRole('radio', { name: 'Delivered' }).click();
   await snap(page, 'bookings-filter');
-  await button(page, 'Done').click();
+  await button(page, 'Show bookings').click();
   await expect.poll(() => listed(page)).toEqual(['PUN 1']);
   await button(page, 'Filter, 2').waitFor();
   await search.fill('nobody');
@@ -99,7 +99,7 @@ test('an operator opens on their own branch, books from it, and can find any num
   await page.getByRole('searchbox').fill('');
   await button(page, 'Filter, 1').click();
   await pick(page, 'Branch', 'All branches');
-  await button(page, 'Done').click();
+  await button(page, 'Show bookings').click();
   await expect.poll(() => listed(page)).toEqual(['PUN 1', 'NAG 1']);
   await openNewBooking(page);
   await button(page, /^From branch\s*Nagpur/).waitFor();

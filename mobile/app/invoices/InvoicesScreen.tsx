@@ -124,7 +124,7 @@ export function InvoicesScreen(): ReactNode {
       />
       {filtering && (
         <InvoiceFilterSheet
-          value={filters}
+          filters={filters}
           onChange={setFilters}
           onClose={() => setFiltering(false)}
         />

@@ -124,7 +124,7 @@ export function UnbilledScreen({ upTo }: Pick<UnbilledFilter, 'upTo'>): ReactNod
         onClearFilters={filterCount > 0 || search.q ? clear : undefined}
       />
       {sheet === 'filter' && (
-        <UnbilledFilterSheet value={filter} onChange={setFilter} onClose={close} />
+        <UnbilledFilterSheet filters={filter} onChange={setFilter} onClose={close} />
       )}
       {sheet === 'bill' && total && (
         <BillEveryoneSheet

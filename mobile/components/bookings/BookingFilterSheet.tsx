@@ -3,14 +3,13 @@ import { type ConsignmentType, TYPE_LABELS } from '@lorrybook/domain/bookings/in
 import { STATUS_LABELS, type Status } from '@lorrybook/domain/bookings/status';
 import type { ReactNode } from 'react';
 import {
-  Button,
   Chips,
+  type Filtering,
+  FilterSheet,
   Group,
   optionsOf,
-  Row,
   Section,
   Segmented,
-  Sheet,
 } from '@/components/kit';
 import { type BranchName, BranchPicker } from './BranchPicker';
 
@@ -22,21 +21,20 @@ export interface BookingFilters {
 
 export const NO_FILTERS: BookingFilters = { type: null, status: null, branch: null };
 
-interface BookingFilterSheetProps {
-  filters: BookingFilters;
-  onChange: (filters: BookingFilters) => void;
-  onClose: () => void;
-}
-
 export function BookingFilterSheet({
   filters,
   onChange,
   onClose,
-}: BookingFilterSheetProps): ReactNode {
+}: Filtering<BookingFilters>): ReactNode {
   const set = (change: Partial<BookingFilters>): void =>
     onChange({ ...filters, ...change });
   return (
-    <Sheet title="Filter bookings" onClose={onClose}>
+    <FilterSheet
+      title="Filter bookings"
+      action="Show bookings"
+      onClear={() => onChange(NO_FILTERS)}
+      onClose={onClose}
+    >
       <Segmented
         label="Type"
         options={[{ value: null, label: 'All types' }, ...optionsOf(TYPE_LABELS)]}
@@ -61,15 +59,6 @@ export function BookingFilterSheet({
           onClear={() => set({ branch: null })}
         />
       </Group>
-      <Row gap={8}>
-        <Button
-          grow
-          kind="secondary"
-          label="Clear"
-          onPress={() => onChange(NO_FILTERS)}
-        />
-        <Button grow label="Done" onPress={onClose} />
-      </Row>
-    </Sheet>
+    </FilterSheet>
   );
 }

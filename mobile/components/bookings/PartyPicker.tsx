@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { type RecentParties, usePartySearch } from '@/api/parties';
 import { Divider, LinkRow, PickerSheet } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
+import { afterTopModal } from '@/platform/modal-turns';
 import { PartyFormSheet } from './PartyFormSheet';
 import { PickerRow, type PickerRowProps } from './picker-row';
 
@@ -52,7 +53,7 @@ export function PartySheet({
           onClose={() => setAdding(false)}
           onSaved={(party) => {
             sheet.onPick(party);
-            sheet.onClose();
+            afterTopModal(sheet.onClose);
           }}
         />
       )}

@@ -2,13 +2,12 @@ import type { InvoiceQuery } from '@lorrybook/domain/invoices/calls';
 import { INVOICE_STATUS_LABELS } from '@lorrybook/domain/invoices/status';
 import type { ReactNode } from 'react';
 import {
-  Button,
   Chips,
+  type Filtering,
+  FilterSheet,
   type Option,
   optionsOf,
-  Row,
   Section,
-  Sheet,
 } from '@/components/kit';
 import { PeriodChoice } from './PeriodChoice';
 
@@ -21,37 +20,32 @@ export const STATUS_OPTIONS: Option<InvoiceFilters['status']>[] = [
   ...optionsOf(INVOICE_STATUS_LABELS),
 ];
 
-interface InvoiceFilterSheetProps {
-  value: InvoiceFilters;
-  onChange: (filters: InvoiceFilters) => void;
-  onClose: () => void;
-}
-
 export function InvoiceFilterSheet({
-  value,
+  filters,
   onChange,
   onClose,
-}: InvoiceFilterSheetProps): ReactNode {
+}: Filtering<InvoiceFilters>): ReactNode {
   return (
-    <Sheet title="Filter invoices" onClose={onClose}>
+    <FilterSheet
+      title="Filter invoices"
+      action="Show invoices"
+      onClear={() => onChange({})}
+      onClose={onClose}
+    >
       <Section title="Status">
         <Chips
           label="Status"
           options={STATUS_OPTIONS}
-          value={value.status}
-          onChange={(status) => onChange({ ...value, status })}
+          value={filters.status}
+          onChange={(status) => onChange({ ...filters, status })}
         />
       </Section>
       <Section title="Date of issue">
         <PeriodChoice
-          value={value}
-          onChange={(period) => onChange({ ...value, ...period })}
+          value={filters}
+          onChange={(period) => onChange({ ...filters, ...period })}
         />
       </Section>
-      <Row gap={8}>
-        <Button kind="secondary" label="Clear" onPress={() => onChange({})} />
-        <Button grow label="Show invoices" onPress={onClose} />
-      </Row>
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -5,13 +5,13 @@ import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
 import {
-  Button,
   Chips,
   DateRow,
+  type Filtering,
+  FilterSheet,
   Group,
   type Option,
   Section,
-  Sheet,
 } from '@/components/kit';
 import { addMonths, monthOf, monthPeriod } from '@/features/invoices/periods';
 
@@ -28,26 +28,25 @@ export function describeUnbilled({ status, upTo }: UnbilledFilter): string {
     .join(' · ');
 }
 
-interface UnbilledFilterSheetProps {
-  value: UnbilledFilter;
-  onChange: (filter: UnbilledFilter) => void;
-  onClose: () => void;
-}
-
 export function UnbilledFilterSheet({
-  value,
+  filters,
   onChange,
   onClose,
-}: UnbilledFilterSheetProps): ReactNode {
+}: Filtering<UnbilledFilter>): ReactNode {
   const lastMonthEnd = monthPeriod(addMonths(monthOf(serverToday()), -1)).to;
   return (
-    <Sheet title="What to bill" onClose={onClose}>
+    <FilterSheet
+      title="What to bill"
+      action="Show payers"
+      onClear={() => onChange({})}
+      onClose={onClose}
+    >
       <Section title="Status">
         <Chips
           label="Status"
           options={STATUS_OPTIONS}
-          value={value.status}
-          onChange={(status) => onChange({ ...value, status })}
+          value={filters.status}
+          onChange={(status) => onChange({ ...filters, status })}
         />
       </Section>
       <Section title="Picked up">
@@ -57,20 +56,19 @@ export function UnbilledFilterSheet({
             { value: undefined, label: 'Any time' },
             { value: lastMonthEnd, label: 'By the end of last month' },
           ]}
-          value={value.upTo}
-          onChange={(upTo) => onChange({ ...value, upTo })}
+          value={filters.upTo}
+          onChange={(upTo) => onChange({ ...filters, upTo })}
         />
         <Group>
           <DateRow
             optional
             icon={CalendarDays}
             label="On or before"
-            value={value.upTo ?? null}
-            onChange={(day) => onChange({ ...value, upTo: day ?? undefined })}
+            value={filters.upTo ?? null}
+            onChange={(day) => onChange({ ...filters, upTo: day ?? undefined })}
           />
         </Group>
       </Section>
-      <Button label="Show payers" onPress={onClose} />
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -4,6 +4,15 @@ export const Column = styled(View, { flexDirection: 'column' });
 
 export const Row = styled(View, { flexDirection: 'row', alignItems: 'center' });
 
+/** Two things at either end of a line. Where they do not fit, the second goes under. */
+export const Spread = styled(View, {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  columnGap: 12,
+});
+
 export const Divider = styled(View, {
   height: 1,
   backgroundColor: '$line',

@@ -54,6 +54,29 @@ export function Loading(): ReactNode {
   );
 }
 
+/** The outline of a list that is on its way. */
+export function LoadingCards(): ReactNode {
+  const bar = { height: 12, borderRadius: 6, backgroundColor: '$raised' } as const;
+  return (
+    <Column role="progressbar" aria-label="Loading" gap={8}>
+      {[1, 0.7, 0.4].map((opacity) => (
+        <Column
+          key={opacity}
+          gap={12}
+          padding={16}
+          borderRadius="$block"
+          backgroundColor="$card"
+          opacity={opacity}
+        >
+          <Column {...bar} width={110} />
+          <Column {...bar} width={220} />
+          <Column {...bar} width={160} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
 /** What the states below need of a react-query result. */
 export interface QueryStatus {
   error: unknown;
@@ -62,7 +85,13 @@ export interface QueryStatus {
 }
 
 /** Stands in for data that is not here: it is on its way, it failed, or we are offline. */
-export function Unavailable({ query }: { query: QueryStatus }): ReactNode {
+export function Unavailable({
+  query,
+  loading = <Loading />,
+}: {
+  query: QueryStatus;
+  loading?: ReactNode;
+}): ReactNode {
   if (query.error instanceof Unreachable && query.error.reason === 'offline') {
     return (
       <EmptyState
@@ -73,7 +102,7 @@ export function Unavailable({ query }: { query: QueryStatus }): ReactNode {
       />
     );
   }
-  if (!query.error || query.fetchStatus === 'fetching') return <Loading />;
+  if (!query.error || query.fetchStatus === 'fetching') return loading;
   return (
     <EmptyState
       icon={CircleAlert}

@@ -1,4 +1,3 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { Check } from '@icons/Check';
 import { PackageOpen } from '@icons/PackageOpen';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
@@ -25,6 +24,7 @@ import {
 } from '@/components/kit';
 import { ListEnd } from '@/components/kit/list/paged-source';
 import { SheetFrame } from '@/components/kit/sheet/SheetFrame';
+import { SheetList } from '@/components/kit/sheet/SheetList';
 import { useSearch } from '@/hooks/useSearch';
 import { MARGIN } from '@/theme/metrics';
 import { LoadMeter } from './LoadMeter';
@@ -86,17 +86,15 @@ export function LoadSheet({
           onChange={search.setText}
         />
       </Column>
-      <BottomSheetFlatList
+      <SheetList
         data={waiting}
         extraData={chosen}
-        keyExtractor={({ id }: Consignment) => id}
-        keyboardShouldPersistTaps="handled"
+        keyExtractor={({ id }) => id}
         contentContainerStyle={{
-          gap: 8,
           paddingHorizontal: MARGIN,
           paddingBottom: MARGIN,
         }}
-        renderItem={({ item }: { item: Consignment }) => (
+        renderItem={({ item }) => (
           <BookingCard
             booking={item}
             checked={isChosen(item)}
@@ -108,12 +106,13 @@ export function LoadSheet({
             onPress={() => toggle(item)}
           />
         )}
+        ItemSeparatorComponent={Gap}
         onEndReached={pages.loadMore}
         ListHeaderComponent={
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
-            contentContainerStyle={{ gap: 8 }}
+            contentContainerStyle={{ gap: 8, paddingBottom: 8 }}
           >
             {towns.length > 1 && (
               <Chip
@@ -158,4 +157,8 @@ export function LoadSheet({
       </Column>
     </SheetFrame>
   );
+}
+
+function Gap(): ReactNode {
+  return <Column height={8} />;
 }

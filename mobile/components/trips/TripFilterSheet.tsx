@@ -2,12 +2,11 @@ import { TriangleAlert } from '@icons/TriangleAlert';
 import { TRIP_STATUS_LABELS, type TripStatus } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
 import {
-  Button,
+  type Filtering,
+  FilterSheet,
   Group,
   optionsOf,
-  Row,
   Segmented,
-  Sheet,
   SwitchRow,
 } from '@/components/kit';
 import { DriverPicker, type Named } from './DriverPicker';
@@ -23,20 +22,19 @@ const STATUS_OPTIONS = [
   ...optionsOf(TRIP_STATUS_LABELS),
 ];
 
-interface TripFilterSheetProps {
-  filters: TripFilters;
-  onChange: (filters: TripFilters) => void;
-  onClose: () => void;
-}
-
 export function TripFilterSheet({
   filters,
   onChange,
   onClose,
-}: TripFilterSheetProps): ReactNode {
+}: Filtering<TripFilters>): ReactNode {
   const set = (change: TripFilters): void => onChange({ ...filters, ...change });
   return (
-    <Sheet title="Filter trips" onClose={onClose}>
+    <FilterSheet
+      title="Filter trips"
+      action="Show trips"
+      onClear={() => onChange({})}
+      onClose={onClose}
+    >
       <Segmented
         label="Status"
         options={STATUS_OPTIONS}
@@ -58,10 +56,6 @@ export function TripFilterSheet({
           onChange={(needsAttention) => set({ needsAttention })}
         />
       </Group>
-      <Row gap={8}>
-        <Button grow kind="secondary" label="Clear" onPress={() => onChange({})} />
-        <Button grow label="Show trips" onPress={onClose} />
-      </Row>
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -1,4 +1,3 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { SearchX } from '@icons/SearchX';
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { SearchBox } from '../SearchBox';
 import { EmptyState, Unavailable } from '../states';
 import { OptionRow } from './OptionRow';
 import { SheetFrame } from './SheetFrame';
+import { SheetList } from './SheetList';
 
 interface PickerSheetProps<T> {
   title: string;
@@ -72,14 +72,13 @@ export function PickerSheet<T>({
       </Column>
       {header}
       {!opening && (
-        <BottomSheetFlatList
+        <SheetList
+          // New matches start afresh: recycled rows would be out of order for the Tab key.
+          key={source.items.slice(0, 10).map(keyOf).join()}
           data={source.items}
           keyExtractor={keyOf}
-          // More than a screenful: on a busy browser, later rows may come only with a scroll.
-          initialNumToRender={20}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
-          renderItem={({ item }: { item: T }) => (
+          renderItem={({ item }) => (
             <OptionRow
               {...describe(item)}
               selected={keyOf(item) === selectedKey}

@@ -1,33 +1,16 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { X } from '@icons/X';
-import {
-  createContext,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import {
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  type ViewStyle,
-} from 'react-native';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '@/theme/appearance';
-import { MARGIN, SHEET_WIDTH } from '@/theme/metrics';
+import { useModalTurn } from '@/platform/modal-turns';
+import { useIsDesk } from '@/theme/desk';
 import { SubmitContext } from '../form/useSubmit';
 import { FrameContext } from '../frame';
-import { Column, Row } from '../layout';
-import { Pill } from '../Pill';
+import { Column } from '../layout';
 import { RetryToast } from '../RetryToast';
-import { Heading } from '../text';
 import { withdrawRetryOffer } from '../toast';
+import { BottomPanel, DialogPanel } from './panels';
+import { SheetContext } from './SheetTitle';
 
 export interface SheetFrameProps {
   title: string;
@@ -40,33 +23,8 @@ export interface SheetFrameProps {
 }
 
 const IN_BROWSER = Platform.OS === 'web';
-const TALL = ['90%'];
-const SLIDE = { duration: 220 };
 // A browser scrolls a merely hidden overflow to reach a focused field that is sliding in.
 const CLIPPED = (IN_BROWSER ? { overflow: 'clip' } : {}) as ViewStyle;
-
-const TitleContext = createContext({ title: '', close: (): void => {} });
-
-function TitleBar(): ReactNode {
-  const { title, close } = useContext(TitleContext);
-  return (
-    <Column paddingTop={8} paddingLeft={MARGIN} paddingRight={4} paddingBottom={4}>
-      <Column
-        alignSelf="center"
-        width={36}
-        height={4}
-        borderRadius="$pill"
-        backgroundColor="$line"
-      />
-      <Row gap={8}>
-        <Heading flex={1} aria-level={2} paddingVertical={8}>
-          {title}
-        </Heading>
-        <Pill kind="plain" icon={X} label="Close" onPress={close} />
-      </Row>
-    </Column>
-  );
-}
 
 /**
  * The sheet sits in a system modal, not a portal. So its content keeps its React context,
@@ -79,10 +37,12 @@ export function SheetFrame({
   tall = false,
   children,
 }: SheetFrameProps): ReactNode {
-  const palette = usePalette();
-  const { top } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   const { focused } = useContext(FrameContext);
+  const { depth } = useContext(SheetContext);
+  const { visible, onChanged } = useModalTurn(focused !== false, depth);
+  // It keeps the shape that it opened in, so that turning a tablet loses nothing typed.
+  const [isDialog] = useState(useIsDesk());
+  const Panel = isDialog ? DialogPanel : BottomPanel;
   const mounted = useRef(true);
   useEffect(() => {
     mounted.current = true;
@@ -104,7 +64,9 @@ export function SheetFrame({
   };
   return (
     <Modal
-      visible={focused !== false}
+      visible={visible}
+      onShow={onChanged}
+      onDismiss={onChanged}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -120,36 +82,15 @@ export function SheetFrame({
               onPress={close}
               style={StyleSheet.absoluteFill}
             />
-            <TitleContext value={{ title, close }}>
-              <BottomSheet
-                accessible={false}
-                accessibilityRole={null}
-                accessibilityLabel={null}
-                topInset={top + 24}
-                snapPoints={tall ? TALL : undefined}
-                enableDynamicSizing={!tall}
-                enablePanDownToClose={!mayClose}
-                // In a browser, a drag in the content selects text.
-                enableContentPanningGesture={!IN_BROWSER}
-                animationConfigs={SLIDE}
-                handleComponent={TitleBar}
-                backgroundComponent={null}
-                // Detached, it does no clipping of its own, which leaves that to CLIPPED.
-                detached={IN_BROWSER}
-                style={[
-                  styles.panel,
-                  {
-                    marginHorizontal: Math.max(0, (width - SHEET_WIDTH) / 2),
-                    backgroundColor: palette.sheet,
-                    borderColor: palette.line,
-                  },
-                ]}
-                onClose={() => mounted.current && onClose()}
+            <SheetContext value={{ title, close, isDialog, depth: depth + 1 }}>
+              <Panel
+                tall={tall}
+                onDraggedAway={mayClose ? undefined : () => mounted.current && onClose()}
               >
                 {/* Enter in a sheet must not submit the form behind it. */}
                 <SubmitContext value={undefined}>{children}</SubmitContext>
-              </BottomSheet>
-            </TitleContext>
+              </Panel>
+            </SheetContext>
           </Column>
         </KeyboardAvoidingView>
         <RetryToast />
@@ -161,9 +102,4 @@ export function SheetFrame({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: '#000000A6' },
-  panel: {
-    borderTopLeftRadius: 22,
-    borderTopRightRadius: 22,
-    borderWidth: StyleSheet.hairlineWidth,
-  },
 });

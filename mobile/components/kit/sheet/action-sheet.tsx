@@ -54,6 +54,8 @@ export function ActionSheetHost(): ReactNode {
   const { asked } = useQuestion();
   if (!asked) return null;
 
+  // A menu, unlike a question, has no answer to suggest.
+  const isMenu = asked.actions.length > 2;
   const answer = (index: number | null): void => {
     useQuestion.setState({ asked: null });
     asked.answer(index);
@@ -66,11 +68,15 @@ export function ActionSheetHost(): ReactNode {
           <Button
             key={label}
             label={label}
-            kind={danger ? 'danger' : index === 0 ? 'primary' : 'secondary'}
+            kind={danger ? 'danger' : index === 0 && !isMenu ? 'primary' : 'secondary'}
             onPress={() => answer(index)}
           />
         ))}
-        <Button kind="secondary" label={asked.cancelLabel} onPress={() => answer(null)} />
+        <Button
+          kind={isMenu ? 'plain' : 'secondary'}
+          label={asked.cancelLabel}
+          onPress={() => answer(null)}
+        />
       </Column>
     </Sheet>
   );
