@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '@/api/session';
 import { Mark } from '@/components/account/Mark';
 import { Caption, Column, Row, Strong } from '@/components/kit';
-import { pressOrSpace } from '@/components/kit/press';
-import { usePalette } from '@/theme/appearance';
-import { MARGIN, RADIUS, RAIL_WIDTH } from '@/theme/metrics';
-import { wash } from '@/theme/palette';
-import { TAB_ICONS, type TabsProps } from './tabs';
+import { MARGIN, RAIL_WIDTH } from '@/theme/metrics';
+import { TabButton } from './TabButton';
+import type { TabsProps } from './tabs';
 
 /** The tabs of a wide window. */
-export function SideRail({ tabs, lit, onOpen }: TabsProps): ReactNode {
-  const palette = usePalette();
+export function SideRail({ tabs, ...choice }: TabsProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const { me } = useSession();
   return (
@@ -31,32 +27,9 @@ export function SideRail({ tabs, lit, onOpen }: TabsProps): ReactNode {
         </Strong>
       </Row>
       <Column role="tablist" aria-orientation="vertical" flex={1} gap={4}>
-        {tabs.map((tab) => {
-          const Glyph = TAB_ICONS[tab];
-          const ink = tab === lit ? palette.marigold : palette.inkSoft;
-          return (
-            <Pressable
-              key={tab}
-              role="tab"
-              aria-label={tab}
-              aria-selected={tab === lit}
-              {...pressOrSpace(() => onOpen(tab))}
-              style={({ pressed }) => ({
-                flexDirection: 'row',
-                alignItems: 'center',
-                gap: 12,
-                minHeight: 48,
-                paddingHorizontal: 14,
-                borderRadius: RADIUS,
-                backgroundColor: tab === lit ? wash(ink) : 'transparent',
-                opacity: pressed ? 0.6 : 1,
-              })}
-            >
-              <Glyph size={22} color={ink} />
-              <Strong color={ink}>{tab}</Strong>
-            </Pressable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton key={tab} place="rail" tab={tab} {...choice} />
+        ))}
       </Column>
       <Column paddingHorizontal={12}>
         <Caption color="$ink" fontFamily="$bold" numberOfLines={2}>
