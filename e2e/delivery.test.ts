@@ -93,6 +93,23 @@ test('acceptance 8: a driver delivers with name, photo and signature, and the of
   await snap(office, 'booking-pod');
 });
 
+test('the address of a saved delivery does not open an empty form again', async () => {
+  const { driver, trip, near } = await openYard(server);
+  await startTrip(driver, trip);
+  const phone = await stage.signIn(driver.email, DRIVERS_PHONE);
+  await openOwnTrip(phone);
+  await button(phone, `Deliver ${near.number}`).click();
+  await fillProof(phone);
+  const address = phone.url();
+  await saveProof(phone);
+
+  await phone.goto(address);
+  await shown(phone, 'Already delivered').waitFor();
+  expect(await button(phone, 'Save delivery').count()).toBe(0);
+  await button(phone, 'Open the trip').click();
+  await shown(phone, '1 of 2 delivered').waitFor();
+});
+
 test('a whole trip is driven with no signal from a cold start, though the office gave it away', async () => {
   const { firm, admin, driver, trip, near, far, read, readTrip } = await openYard(
     server,

@@ -2,6 +2,7 @@ import { PackageSearch } from '@icons/PackageSearch';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { payingPartyId } from '@lorrybook/domain/bookings/terms';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
+import { podCalls } from '@lorrybook/domain/pods/calls';
 import { isHired } from '@lorrybook/domain/trips/record';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useCall } from '@/api/queries';
@@ -9,8 +10,10 @@ import type { ProofBody } from '@/api/trips';
 import { EmptyState, Loading, Screen, Unavailable } from '@/components/kit';
 import { ProofForm, type QueuedProof } from '@/components/trips/ProofForm';
 import { type Handover, reopenedProof } from '@/features/trips/proof-form';
+import { isProofFor } from '@/features/trips/queued-steps';
 import { useIsStaff, useTrip } from '@/features/trips/useTrip';
-import { unsentJobs } from '@/outbox/jobs';
+import { unsentJobs, useJobs } from '@/outbox/jobs';
+import { parkedJobs } from '@/outbox/order';
 import { queuedFileUri } from '@/platform/queued-files';
 import type { TripParams } from './routes';
 
@@ -26,7 +29,12 @@ function FromTrip({ consignmentId, tripId }: Params & { tripId: string }): React
   const legs = trip ? [...trip.consignments, ...trip.takenOff] : [];
   const leg = legs.find(({ id }) => id === consignmentId);
   if (trip && leg) {
-    return <ProofForm goods={{ ...leg, tripId, takesPaper: staff && isHired(trip) }} />;
+    return (
+      <ProofForm
+        goods={{ ...leg, tripId, takesPaper: staff && isHired(trip) }}
+        delivered={leg.outcome === 'delivered'}
+      />
+    );
   }
   return (
     <Frame>
@@ -43,6 +51,15 @@ function FromTrip({ consignmentId, tripId }: Params & { tripId: string }): React
 function FromBooking({ consignmentId: id }: Params): ReactNode {
   const query = useCall(bookingCalls.read, { params: { id } });
   const booking = query.data;
+  // One that a partner delivered may still lack its proof.
+  const proofs = useCall(
+    podCalls.list,
+    { params: { id } },
+    { enabled: booking?.status === 'delivered' }
+  );
+  const jobs = useJobs(query.dataUpdatedAt);
+  const refused = parkedJobs(jobs);
+  const isQueued = jobs.some((job) => isProofFor(job, id) && !refused.has(job.id));
   const isToPay =
     booking?.freightTerms === 'to_pay' && payingPartyId(booking) === booking.consigneeId;
   const dues = useCall(
@@ -63,7 +80,9 @@ function FromBooking({ consignmentId: id }: Params): ReactNode {
     collectPaise: isToPay ? (dues.data?.leftToCollectPaise ?? 0) : 0,
     takesPaper: booking.partnerId !== null,
   };
-  return <ProofForm goods={goods} />;
+  return (
+    <ProofForm goods={goods} delivered={isQueued || Boolean(proofs.data?.items.length)} />
+  );
 }
 
 async function reopen(

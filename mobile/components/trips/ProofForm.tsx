@@ -38,6 +38,7 @@ import {
 } from '@/features/trips/proof-form';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useNav } from '@/navigation/useNav';
+import { AlreadyDelivered } from './AlreadyDelivered';
 import { CollectionFields } from './CollectionFields';
 import { PhotoPicker } from './PhotoPicker';
 import { SignaturePad } from './SignaturePad';
@@ -56,9 +57,11 @@ interface ProofFormProps {
   goods: Handover;
   /** A refused proof that is being put right. It keeps its time and place. */
   queued?: QueuedProof;
+  /** It has a proof already, as when the page is reloaded just after the save. */
+  delivered?: boolean;
 }
 
-export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
+export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): ReactNode {
   // The form must not change under the receiver's finger when the trip is fetched again.
   const [goods] = useState(opened.goods);
   const nav = useNav();
@@ -82,6 +85,8 @@ export function ProofForm({ queued, ...opened }: ProofFormProps): ReactNode {
     toastDone(`Proof saved for ${goods.number}`);
     nav.finish();
   });
+  if (delivered && !isDirty) return <AlreadyDelivered goods={goods} />;
+
   // These three have no row of their own, and may be scrolled out of sight.
   const missing = [errors.payment, errors.photo, errors.signature].flatMap(
     (error) => error?.message ?? []
