@@ -26,44 +26,88 @@ const FOLLOWS_SYSTEM = {
   },
 };
 
-const LOOKS = [
-  { name: 'small', width: 360, height: 640, colorScheme: 'dark', axe: true },
-  { name: 'desk', width: 1280, height: 800, colorScheme: 'light', axe: true },
-  { name: 'large-text', width: 390, height: 844, colorScheme: 'light', text: 1.3 },
+const SMALL = { width: 360, height: 640 };
+const PHONE_LOOKS = [
+  { name: 'small', size: SMALL, colorScheme: 'dark', axe: true },
+  { name: 'large-text', size: SMALL, colorScheme: 'light', text: 1.3 },
 ];
+const DESK_LOOKS = [
+  { name: 'desk', size: { width: 1280, height: 800 }, colorScheme: 'light', axe: true },
+];
+
+const TRIP_MENU = 'More for this trip';
+const STOP_MENU = /^More for PUN/;
 
 /**
  * Each route's path as the app declares it, with the addresses that show it. Beside an
- * address are the buttons that open its sheets.
+ * address are the buttons that open its sheets, in a list where one leads to another.
  */
 const OFFICE = {
-  bookings: [['bookings', 'Filter']],
-  'bookings/new': [['bookings/new', /^Consignor/], [`bookings/new?editId=${ids.booked}`]],
+  bookings: [['bookings', 'Filter', ['Filter', /^Branch/]]],
+  'bookings/new': [
+    ['bookings/new', /^Consignor/, /^Destination/],
+    [`bookings/new?editId=${ids.booked}`],
+  ],
   'bookings/:id': [
-    [`bookings/${ids.booked}`, 'Assign to Trip', 'Hand to Partner', 'Cancel booking'],
-    [`bookings/${ids.toPay}`, 'Charge or deduct'],
+    [
+      `bookings/${ids.booked}`,
+      'Assign to Trip',
+      'Hand to Partner',
+      'Cancel booking',
+      /^E-way bill/,
+    ],
+    [
+      `bookings/${ids.toPay}`,
+      'Charge or deduct',
+      'Record receipt',
+      'Unload',
+      ['Withdraw or return', 'Returned undelivered'],
+    ],
     [`bookings/${ids.billed}`],
-    [`bookings/${ids.handedOver}`, 'Add an update'],
+    [`bookings/${ids.handedOver}`, 'Add an update', /^Docket/],
   ],
   scan: [['scan']],
   parties: [['parties', 'New Party']],
   'parties/:id': [[`parties/${ids.consignor}`]],
   trips: [['trips', 'Filter']],
-  'trips/new': [[`trips/new?consignmentIds=${ids.booked}`, 'Add consignments']],
-  'trips/:id': [[`trips/${ids.runningTrip}`, 'More for this trip']],
+  'trips/new': [
+    [
+      `trips/new?consignmentIds=${ids.booked}`,
+      'Add consignments',
+      'Scan labels',
+      /^Driver/,
+    ],
+  ],
+  'trips/:id': [
+    [`trips/${ids.runningTrip}`, TRIP_MENU, [TRIP_MENU, 'End with goods aboard']],
+    [
+      `trips/${ids.plannedTrip}`,
+      [TRIP_MENU, 'Change vehicle or driver'],
+      [TRIP_MENU, 'Call off this trip'],
+    ],
+  ],
   board: [['board']],
   'track/:number?': [[`track/${number}`]],
 };
 const ACCOUNTS = {
   invoices: [['invoices', 'Filter']],
   'invoices/:id': [
-    [`invoices/${ids.invoice}`, 'Record Payment', /^Credit note/, 'Send payment link'],
+    [
+      `invoices/${ids.invoice}`,
+      'Record Payment',
+      /^Credit note/,
+      'Send payment link',
+      /^Reverse/,
+    ],
+    [`invoices/${ids.unpaidInvoice}`, /^Void invoice/],
     [`invoices/${ids.draft}`],
   ],
   'invoices/new': [[`invoices/new?partyId=${ids.consignor}`]],
-  unbilled: [['unbilled', 'Bill everyone']],
+  unbilled: [['unbilled', 'Filter', 'Bill everyone']],
   ageing: [['ageing']],
-  'statement/:partyId': [[`statement/${ids.consignor}`, /^Opening balance/]],
+  'statement/:partyId': [
+    [`statement/${ids.consignor}`, /^Opening balance/, /^Period/, 'Share statement'],
+  ],
   'month-end': [['month-end']],
   reports: [['reports', /All branches$/]],
 };
@@ -72,22 +116,25 @@ const SETTINGS = {
   inbox: [['inbox']],
   partners: [['partners', 'Add partner']],
   'partners/unknown-dockets': [['partners/unknown-dockets']],
-  transfer: [['transfer']],
+  transfer: [['transfer', [/^Next consignment number/, /^Pune/]]],
   'transfer/parties': [['transfer/parties']],
   'transfer/bookings': [['transfer/bookings']],
-  settings: [['settings', /^Company details/]],
+  settings: [['settings', /^Company details/, /^Transit time/]],
   'settings/branches': [['settings/branches', 'Add branch']],
   'settings/staff': [['settings/staff', 'Invite']],
   'settings/fields': [['settings/fields', 'Add field']],
   'settings/notifications': [['settings/notifications']],
   'settings/rates': [['settings/rates', 'New Rate']],
-  'settings/tax': [['settings/tax']],
+  'settings/tax': [['settings/tax', /^Treatment/, /^Next number/]],
 };
 const DRIVER = {
   trips: [['trips']],
-  'trips/:id': [[`trips/${ids.runningTrip}`]],
-  'deliver/:consignmentId': [[`deliver/${ids.toPay}?tripId=${ids.runningTrip}`]],
-  profile: [['profile']],
+  'trips/:id': [[`trips/${ids.runningTrip}`, [STOP_MENU, 'Could not deliver']]],
+  'deliver/:consignmentId': [
+    [`deliver/${ids.toPay}?tripId=${ids.runningTrip}`, 'Take photo'],
+    [`deliver/${ids.delivered}?tripId=${ids.runningTrip}`],
+  ],
+  profile: [['profile', 'Edit your details']],
   sync: [['sync']],
 };
 const BEFORE_A_COMPANY = ['welcome', 'setup'];
@@ -105,27 +152,21 @@ function settle(page) {
   });
 }
 
-/** Chromium drops a change of theme if the page asks for it in that frame, so this insists. */
-async function switchTheme(page, wanted) {
-  const isWanted = async () => {
-    const ground = await page.evaluate('getComputedStyle(document.body).backgroundColor');
-    return (ground === 'rgb(0, 0, 0)') === (wanted === 'dark');
-  };
-  for (let tries = 0; tries < 60 && !(await isWanted()); tries++) {
-    for (const colorScheme of [wanted === 'dark' ? 'light' : 'dark', wanted]) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(50 + tries * 10);
-    }
-  }
-  expect(await isWanted()).toBe(true);
+async function switchTheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(
+    (dark) =>
+      (getComputedStyle(document.body).backgroundColor === 'rgb(0, 0, 0)') === dark,
+    colorScheme === 'dark'
+  );
 }
 
-/** Checks what the page shows now, in every look. */
-async function inspect(page, title) {
+/** Checks what the page shows now, in each look. */
+async function inspect(page, title, looks = [...PHONE_LOOKS, ...DESK_LOOKS]) {
   const place = title.replace(/[\da-f-]{30}(?=[\da-f]{6})/g, '').replace(/\W+/g, '-');
-  for (const { name, width, height, colorScheme, axe, text = 1 } of LOOKS) {
+  for (const { name, size, colorScheme, axe, text = 1 } of looks) {
     await switchTheme(page, colorScheme);
-    await page.setViewportSize({ width, height });
+    await page.setViewportSize(size);
     await scaleText(page, text);
     await settle(page);
     const faults = [
@@ -154,19 +195,40 @@ async function loaded(page) {
   expect(await page.getByRole('button', { name: 'Retry' }).count()).toBe(0);
 }
 
+async function openSheet(page, buttons) {
+  const sheet = page.getByRole('dialog').last();
+  for (const [step, name] of buttons.entries()) {
+    await button(step === 0 ? page : sheet, name)
+      .first()
+      .click();
+    await settle(page);
+    await sheet.waitFor();
+  }
+  await loaded(page);
+}
+
+async function closeSheets(page) {
+  const closers = button(page, 'Close');
+  for (let left = await closers.count(); left > 0; left--) {
+    await closers.last().click();
+    await expect.poll(() => closers.count()).toBe(left - 1);
+  }
+}
+
 async function tour(page, routes, who) {
   for (const [address, ...openers] of Object.values(routes).flat()) {
     await open(page, address);
     await loaded(page);
     await inspect(page, `${who} ${address}`);
-    for (const opener of openers) {
-      await button(page, opener).first().click();
-      const sheet = page.getByRole('dialog');
-      await sheet.waitFor();
-      await loaded(page);
-      await inspect(page, `sheet ${address} ${opener}`);
-      await button(sheet, 'Close').click();
-      await sheet.waitFor({ state: 'hidden' });
+    // A sheet keeps the shape that it opened in, so each width opens its own.
+    for (const looks of [DESK_LOOKS, PHONE_LOOKS]) {
+      await page.setViewportSize(looks[0].size);
+      await settle(page);
+      for (const opener of openers) {
+        await openSheet(page, [opener].flat());
+        await inspect(page, `sheet ${address} ${opener}`, looks);
+        await closeSheets(page);
+      }
     }
   }
 }
@@ -184,15 +246,17 @@ test('every route of the app is on the tour', () => {
   expect(declared.sort()).toEqual([...toured, ...BEFORE_A_COMPANY].sort());
 });
 
-test('the checks notice a small button, cut text and a faint word', async () => {
+test('the checks notice a small button, cut text, a split word and a faint one', async () => {
   const page = await stage.visit('about:blank');
   await page.setContent(
     `<button>Go</button><p style="color:#ddd">Faint</p>
-     <p style="overflow:hidden;width:20px">Thiruvananthapuram</p>`
+     <p style="overflow:hidden;width:20px">Thiruvananthapuram</p>
+     <p style="overflow-wrap:anywhere;width:60px">To Visakhapatnam</p>`
   );
   expect(await layoutFaults(page)).toEqual([
     expect.stringMatching(/^"Go" is /),
     '"Thiruvananthapuram" overflows',
+    '"Visakhapatnam" is split',
   ]);
   expect(await accessFaults(page)).toContain('color-contrast: <p>Faint</p>');
 });

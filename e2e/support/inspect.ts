@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
-/** Runs in the page. Names what is too small to tap, and what sticks out at a side. */
+/** Runs in the page. Names what is too small to tap, what sticks out, and what breaks mid-word. */
 function measure(): string[] {
   const TOUCH = 44;
   const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
@@ -41,6 +41,15 @@ function measure(): string[] {
     if (!holder || !text.textContent?.trim() || !isShown(holder)) continue;
     range.selectNodeContents(text);
     const { left, right, width } = range.getBoundingClientRect();
+    // Only a word longer than any town's name or amount may be too long for a line.
+    for (const { 0: word, index } of text.textContent.matchAll(
+      /(?<![\w@.₹])[\w₹][\w,.’]{1,19}(?![\w@.,])/g
+    )) {
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+        faults.push(`"${word}" is split`);
+    }
     const edges = width > 0 && edgesOf(text);
     if (!edges) continue;
     if (
@@ -61,8 +70,10 @@ export function layoutFaults(page: Page): Promise<string[]> {
 /** What axe rates serious or critical. */
 export async function accessFaults(page: Page): Promise<string[]> {
   if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axe.source);
+  // react-native-web takes the role from a sheet that is under another, and out of reach.
+  const context = '{ exclude: "[aria-modal]:not([role])" }';
   const violations: axe.Result[] = await page.evaluate(
-    'axe.run({ resultTypes: ["violations"], preload: false }).then((run) => run.violations)'
+    `axe.run(${context}, { resultTypes: ["violations"], preload: false }).then((run) => run.violations)`
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -79,7 +90,9 @@ export async function scaleText(page: Page, scale: number): Promise<void> {
   await page.evaluate((zoom) => {
     const text = ':is(span:not(:has(div)), [role=heading], [dir=auto], input, textarea)';
     const sheet = new CSSStyleSheet();
-    sheet.replaceSync(`${text}:not(${text} *) { zoom: ${zoom} }`);
+    // The second rule is the `maxFontSizeMultiplier` of a screen's title.
+    sheet.replaceSync(`${text}:not(${text} *) { zoom: ${zoom} }
+      #root [aria-level="1"] { zoom: ${Math.min(zoom, 1.1)} }`);
     document.adoptedStyleSheets = [sheet];
   }, scale);
 }

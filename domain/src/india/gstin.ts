@@ -14,6 +14,7 @@ export function gstinStateCode(gstin: string): string {
 
 /** Why a tidied GSTIN cannot be saved, or null if it can. */
 export function gstinFault(gstin: string): string | null {
+  if (!gstin) return 'Enter the 15 characters of the GSTIN';
   if (gstin.length !== 15) return `A GSTIN has 15 characters; this has ${gstin.length}`;
   if (!REGULAR.test(gstin) && !DEDUCTOR.test(gstin)) {
     return 'Check the letters and digits: a GSTIN reads like 27AAAAA0000A1Z2';

@@ -59,16 +59,11 @@ export function PartyScreen({ id }: { id: string }): ReactNode {
     <Screen
       title={party.name}
       body="list"
-      actions={
-        <>
-          <Pill icon={Pencil} label="Edit" onPress={() => setEditing(true)} />
-          <Pill icon={Trash2} label="Delete" onPress={remove.run} />
-        </>
-      }
+      actions={<Pill icon={Pencil} label="Edit" onPress={() => setEditing(true)} />}
     >
       <BookingList
         filter={{ partyId: id }}
-        aside={<PartyFacts party={party} />}
+        aside={<PartyFacts party={party} onDelete={remove.run} />}
         empty={{ icon: Package, title: 'No bookings with this party' }}
       />
       {editing && <PartyFormSheet party={party} onClose={() => setEditing(false)} />}
@@ -76,7 +71,13 @@ export function PartyScreen({ id }: { id: string }): ReactNode {
   );
 }
 
-function PartyFacts({ party }: { party: Party }): ReactNode {
+function PartyFacts({
+  party,
+  onDelete,
+}: {
+  party: Party;
+  onDelete: () => unknown;
+}): ReactNode {
   const nav = useNav();
   const { company } = useMe();
   return (
@@ -103,6 +104,13 @@ function PartyFacts({ party }: { party: Party }): ReactNode {
         icon={ScrollText}
         label="Statement"
         onPress={() => nav.go('Statement', { partyId: party.id })}
+      />
+      <LinkRow
+        icon={Trash2}
+        label="Delete"
+        tone="fault"
+        trailing={null}
+        onPress={onDelete}
       />
     </Group>
   );

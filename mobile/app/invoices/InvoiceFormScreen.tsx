@@ -16,6 +16,7 @@ import {
   PagedList,
   Row,
   Screen,
+  Spread,
   Strong,
   toastDone,
   useAction,
@@ -94,12 +95,10 @@ function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNod
   return (
     <>
       <OfflineNote />
-      <Row justifyContent="space-between" gap={12}>
+      <Spread>
         <Body color="$inkSoft">{countOf(consignmentIds.length, 'consignment')}</Body>
-        <Strong fontSize={18} flexShrink={0}>
-          {preview ? formatRupees(preview.totalPaise) : '—'}
-        </Strong>
-      </Row>
+        <Strong fontSize={18}>{preview ? formatRupees(preview.totalPaise) : '—'}</Strong>
+      </Spread>
       <Row gap={8} flexWrap="wrap">
         <Button
           grow

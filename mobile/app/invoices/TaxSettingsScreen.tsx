@@ -155,6 +155,7 @@ export function TaxSettingsScreen(): ReactNode {
             <Group title="Getting paid" note="These are printed on each new invoice.">
               <TextField
                 control={control}
+                stacked
                 name="upiId"
                 label="UPI id"
                 icon={AtSign}

@@ -10,7 +10,7 @@ import {
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useCall, usePages } from '@/api/queries';
-import { Chips, PagedList, Screen } from '@/components/kit';
+import { PagedList, Screen, Segmented } from '@/components/kit';
 import { BoardCard } from '@/components/tracking/BoardCard';
 import { useIsShown } from '@/features/tracking/useShownPosition';
 import { useNav } from '@/navigation/useNav';
@@ -42,7 +42,7 @@ export function BoardScreen(): ReactNode {
       body="list"
       toolbar={
         running > 0 && (
-          <Chips<Concern | 'all'>
+          <Segmented<Concern | 'all'>
             label="Show"
             options={[{ value: 'all', label: 'All' }, ...filters]}
             value={shown}

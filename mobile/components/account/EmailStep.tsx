@@ -21,7 +21,7 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactNode {
   );
   return (
     <>
-      <Group note="We mail you a code. There is no password, and no separate sign-up.">
+      <Group note="We mail you a code. You need no password or sign-up.">
         <EmailField
           control={form.control}
           name="email"

@@ -10,11 +10,9 @@ export function MemberCard({ onPress }: { onPress?: () => void }): ReactNode {
   const { member, company } = useMe();
   return (
     <Card flexDirection="row" alignItems="center" gap={12} onPress={onPress}>
-      <Avatar name={member.name} size={52} />
+      <Avatar name={member.name} size={48} />
       <Column flex={1}>
-        <Strong fontSize={18} lineHeight={24} numberOfLines={2}>
-          {member.name}
-        </Strong>
+        <Strong numberOfLines={3}>{member.name}</Strong>
         <Caption numberOfLines={2}>
           {ROLE_LABELS[member.role]} · {company.name}
         </Caption>

@@ -10,7 +10,7 @@ import type { Day } from '@lorrybook/domain/time';
 import { isAboard, lastLocationOf } from '@lorrybook/domain/tracking/position';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
-import { Caption, Card, Row, Strong } from '@/components/kit';
+import { Caption, Card, Row, Spread, Strong } from '@/components/kit';
 import { LastSeenLine } from '@/components/tracking/LastSeenLine';
 import { StatusBadge } from './StatusBadge';
 
@@ -43,12 +43,7 @@ export function BookingCard({
         </Caption>
         {badge ?? <StatusBadge booking={booking} />}
       </Row>
-      <Row justifyContent="space-between" gap={12}>
-        <Strong numberOfLines={1}>{describeRoute(booking)}</Strong>
-        <Strong flexShrink={0}>
-          {formatRupees(chargesTotal(booking), { short: true })}
-        </Strong>
-      </Row>
+      <Strong numberOfLines={1}>{describeRoute(booking)}</Strong>
       <Row gap={4}>
         <Caption color="$ink" numberOfLines={1} flexShrink={0} maxWidth="52%">
           {booking.consignorName}
@@ -58,14 +53,14 @@ export function BookingCard({
           {booking.consigneeName}
         </Caption>
       </Row>
-      <Row justifyContent="space-between" gap={12}>
+      <Spread>
         <Caption numberOfLines={1}>
-          {booking.type === 'ftl'
-            ? `FTL · ${describeLoad(booking)}`
-            : describeLoad(booking)}
+          {[booking.type === 'ftl' && 'FTL', describeLoad(booking), terms]
+            .filter(Boolean)
+            .join(' · ')}
         </Caption>
-        <Caption flexShrink={0}>{terms}</Caption>
-      </Row>
+        <Strong>{formatRupees(chargesTotal(booking), { short: true })}</Strong>
+      </Spread>
       {isAboard(booking) && (
         <LastSeenLine tripId={booking.tripId} known={lastLocationOf(booking)} />
       )}

@@ -13,7 +13,6 @@ import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
 import { useCall, write } from '@/api/queries';
 import {
-  Badge,
   Banner,
   Button,
   Column,
@@ -107,7 +106,8 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
               invoice.number ?? (invoice.automatic ? 'Automatic draft' : 'Draft invoice')
             }
             detail={`${invoice.partyName} · ${formatRupees(invoice.totalPaise)}`}
-            trailing={<Badge {...statusBadge(invoice.status)} />}
+            value={statusBadge(invoice.status).label}
+            tone={statusBadge(invoice.status).tone}
             onPress={() => nav.go('InvoiceDetail', { id: invoice.id })}
           />
         )}

@@ -4,7 +4,7 @@ import { stateName } from '@lorrybook/domain/india/states';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
-import { Body, Caption, Card, Column, Row, Strong } from '@/components/kit';
+import { Body, Caption, Card, Column, Row, Spread, Strong } from '@/components/kit';
 import type { Candidate } from '@/features/invoices/invoice-choice';
 import type { InvoiceChoice } from '@/features/invoices/useInvoiceChoice';
 
@@ -34,12 +34,12 @@ export function CandidateCard({ candidate, choice }: CandidateCardProps): ReactN
           <Circle size={22} color={fits ? '$inkSoft' : '$line'} />
         )}
         <Column flex={1}>
-          <Row justifyContent="space-between" columnGap={12} flexWrap="wrap">
+          <Spread>
             <Strong color={fits ? '$ink' : '$inkSoft'}>{candidate.number}</Strong>
             <Body color={isChosen ? '$ink' : '$inkSoft'}>
               {formatRupees(candidate.subtotalPaise)}
             </Body>
-          </Row>
+          </Spread>
           <Caption>
             {candidate.originCity} to {candidate.destCity} ·{' '}
             {formatDay(candidate.pickupDate, 'D MMM')}

@@ -1,6 +1,14 @@
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
-import { Body, Caption, Column, type Icon, Row, type Tone } from '@/components/kit';
+import {
+  Body,
+  Caption,
+  Column,
+  type Icon,
+  Row,
+  Spread,
+  type Tone,
+} from '@/components/kit';
 import { MARGIN } from '@/theme/metrics';
 import { STRUCK } from './amounts';
 
@@ -30,14 +38,14 @@ export function EntryRow({
     <Row alignItems="flex-start" gap={12} paddingHorizontal={MARGIN} paddingVertical={12}>
       <Glyph size={20} color="$inkSoft" />
       <Column flex={1} gap={2}>
-        <Row justifyContent="space-between" alignItems="flex-start" gap={12}>
+        <Spread>
           <Body>{title}</Body>
           {paise !== undefined && (
-            <Body flexShrink={0} color={`$${tone ?? 'ink'}`} {...(struck && STRUCK)}>
+            <Body color={`$${tone ?? 'ink'}`} {...(struck && STRUCK)}>
               {formatRupees(paise)}
             </Body>
           )}
-        </Row>
+        </Spread>
         <Row alignItems="flex-start" gap={8}>
           <Caption flex={1}>{lines.filter(Boolean).join('\n')}</Caption>
           {action ? (

@@ -1,7 +1,7 @@
 import type { Invoice } from '@lorrybook/domain/invoices/record';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
-import { Badge, Caption, Card, Row } from '@/components/kit';
+import { Badge, Caption, Card, Row, Spread } from '@/components/kit';
 import { balanceNote, dueLine, statusBadge } from '@/features/invoices/standing';
 import { NamedAmount } from './amounts';
 
@@ -19,10 +19,10 @@ export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
         paise={invoice.totalPaise}
         struck={invoice.status === 'void'}
       />
-      <Row justifyContent="space-between" columnGap={12} flexWrap="wrap">
+      <Spread>
         <Caption>{invoice.number ?? 'No number yet'}</Caption>
         <Caption>{balanceNote(invoice)}</Caption>
-      </Row>
+      </Spread>
       <Row justifyContent="space-between" gap={12}>
         <Caption color={`$${due.tone}`}>{due.text}</Caption>
         <Badge {...statusBadge(invoice.status)} />

@@ -4,7 +4,7 @@ import {
   type StatementEntry,
 } from '@lorrybook/domain/invoices/account-calls';
 import type { ReactNode } from 'react';
-import { Caption, Card, Row } from '@/components/kit';
+import { Caption, Card, Spread } from '@/components/kit';
 import { NamedAmount } from './amounts';
 
 interface StatementEntryCardProps {
@@ -23,10 +23,12 @@ export function StatementEntryCard({
         paise={entry.amountPaise}
         tone={entry.amountPaise < 0 ? 'good' : undefined}
       />
-      <Row justifyContent="space-between" alignItems="flex-start" gap={12}>
-        <Caption>{[entry.number, entryDetail(entry)].filter(Boolean).join('\n')}</Caption>
-        <Caption flexShrink={0}>Bal. {formatBalance(entry.balancePaise)}</Caption>
-      </Row>
+      <Spread>
+        <Caption>
+          {[entry.number, entryDetail(entry)].filter(Boolean).join(' · ')}
+        </Caption>
+        <Caption>Bal. {formatBalance(entry.balancePaise)}</Caption>
+      </Spread>
     </Card>
   );
 }

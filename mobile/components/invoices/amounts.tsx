@@ -1,6 +1,6 @@
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
-import { Amount, Body, Caption, Row, Strong, type Tone } from '@/components/kit';
+import { Amount, Body, Caption, Row, Spread, Strong, type Tone } from '@/components/kit';
 
 export const STRUCK = { color: '$inkSoft', textDecorationLine: 'line-through' } as const;
 
@@ -32,15 +32,17 @@ interface NamedAmountProps {
   struck?: boolean;
 }
 
-/** The first line of a card in a list. A long name gives way to the amount. */
+/** The first line of a card in a list. A long name gives the amount up to half of it. */
 export function NamedAmount({ name, paise, tone, struck }: NamedAmountProps): ReactNode {
   return (
-    <Row justifyContent="space-between" gap={12}>
-      <Strong numberOfLines={1}>{name}</Strong>
-      <Strong flexShrink={0} color={`$${tone ?? 'ink'}`} {...(struck && STRUCK)}>
+    <Spread>
+      <Strong numberOfLines={1} flexGrow={1} flexBasis={0} minWidth="45%">
+        {name}
+      </Strong>
+      <Strong color={`$${tone ?? 'ink'}`} {...(struck && STRUCK)}>
         {formatRupees(paise)}
       </Strong>
-    </Row>
+    </Spread>
   );
 }
 

@@ -21,6 +21,9 @@ interface BannerProps {
   action?: Action;
 }
 
+/** With less room than this beside the action, it goes under the words. */
+const LEAST_FOR_WORDS = 200;
+
 /** Says something that lasts, such as Offline. */
 export function Banner({
   title,
@@ -33,22 +36,25 @@ export function Banner({
   return (
     <Row
       role={tone === 'fault' ? 'alert' : 'status'}
-      gap={10}
+      flexWrap="wrap"
+      justifyContent="flex-end"
       minHeight={TOUCH}
       paddingLeft={12}
       paddingRight={action ? 0 : 12}
       borderRadius="$block"
       backgroundColor={wash(ink)}
     >
-      <Glyph size={20} color={ink} />
-      <Column flex={1} paddingVertical={10}>
-        <Strong color={tone === 'inkSoft' ? '$ink' : ink} fontSize={14} lineHeight={20}>
-          {title}
-        </Strong>
-        {message ? (
-          <Caption color={tone === 'inkSoft' ? ink : '$ink'}>{message}</Caption>
-        ) : null}
-      </Column>
+      <Row gap={10} flexGrow={1} flexBasis={LEAST_FOR_WORDS}>
+        <Glyph size={20} color={ink} />
+        <Column flex={1} paddingVertical={10}>
+          <Strong color={tone === 'inkSoft' ? '$ink' : ink} fontSize={14} lineHeight={20}>
+            {title}
+          </Strong>
+          {message ? (
+            <Caption color={tone === 'inkSoft' ? ink : '$ink'}>{message}</Caption>
+          ) : null}
+        </Column>
+      </Row>
       {action && <Button kind="plain" size="small" {...action} />}
     </Row>
   );

@@ -23,12 +23,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
         <Row gap={8} minHeight={48}>
           {onBack && <Pill icon={ArrowLeft} label="Back" onPress={onBack} />}
           <Column flex={1} paddingLeft={onBack ? 4 : 0}>
-            <Title
-              aria-level={1}
-              numberOfLines={2}
-              maxFontSizeMultiplier={onBack ? 1.2 : 1.1}
-              {...fit}
-            >
+            <Title aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.1} {...fit}>
               {title}
             </Title>
             {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}

@@ -85,6 +85,7 @@ export function Segmented<T>({
     <Row
       role="radiogroup"
       aria-label={label}
+      flexWrap="wrap"
       alignItems="stretch"
       padding={2}
       borderRadius="$block"
@@ -100,10 +101,11 @@ export function Segmented<T>({
             {...pressOrSpace(() => onChange(option.value))}
             style={({ pressed }) => ({
               flexGrow: 1,
-              flexShrink: 1,
               justifyContent: 'center',
+              minWidth: TOUCH,
+              maxWidth: '100%',
               minHeight: TOUCH,
-              paddingHorizontal: 8,
+              paddingHorizontal: 6,
               borderRadius: RADIUS - 2,
               backgroundColor: selected ? palette.ink : 'transparent',
               opacity: pressed ? 0.6 : 1,

@@ -1,7 +1,14 @@
 import { chunksOf } from '@lorrybook/domain/lists';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { COLUMN_WIDTH, MARGIN } from '@/theme/metrics';
+import { useIsDesk } from '@/theme/desk';
+import {
+  COLUMN_WIDTH,
+  DESK_MARGIN,
+  DESK_WIDTH,
+  MARGIN,
+  RAIL_WIDTH,
+} from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import { Card, LevelContext } from './Card';
 import { Column, Row } from './layout';
@@ -23,23 +30,31 @@ const CHARACTER = 0.56;
 /** Headline figures in equal columns. Crores are set smaller, and then one to a line. */
 export function SummaryCards({ items }: { items: readonly Summary[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width - 2 * MARGIN, COLUMN_WIDTH);
+  const room = useIsDesk()
+    ? Math.min(width - RAIL_WIDTH - 2 * DESK_MARGIN, DESK_WIDTH)
+    : Math.min(width - 2 * MARGIN, COLUMN_WIDTH);
   const longest = Math.max(...items.map(({ value }) => value.length));
   const sizeIn = (columns: number): number =>
     ((room + GAP) / columns - GAP - CARD_PADDING) / (longest * CHARACTER * fontScale);
-  const most = Math.min(items.length, room === COLUMN_WIDTH ? 4 : 2);
+  const most = Math.min(items.length, room >= COLUMN_WIDTH ? 4 : 2);
   const columns = [most, 2].find((count) => sizeIn(count) >= 15) ?? 1;
   const fontSize = Math.min(20, Math.floor(sizeIn(columns)));
   return (
     <Column gap={GAP}>
       {chunksOf(items, columns).map((line) => (
-        <Row key={line[0]?.label} alignItems="stretch" gap={GAP}>
+        <Row key={line[0]?.label} flexWrap="wrap" alignItems="stretch" gap={GAP}>
           <LevelContext value>
             {line.map(({ label, value, detail, tone, onPress }) => (
-              <Column key={label} flexGrow={1} flexBasis={0} minWidth={0}>
+              <Column key={label} flexGrow={1} flexBasis={0} minWidth="auto">
                 <Card gap={2} onPress={onPress}>
                   <Caption>{label}</Caption>
-                  <Strong fontSize={fontSize} lineHeight={28} color={`$${tone ?? 'ink'}`}>
+                  <Strong
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    fontSize={fontSize}
+                    lineHeight={28}
+                    color={`$${tone ?? 'ink'}`}
+                  >
                     {value}
                   </Strong>
                   {detail ? <Caption>{detail}</Caption> : null}

@@ -5,7 +5,7 @@ import { usePalette } from '@/theme/appearance';
 import { MARGIN, RADIUS, ROW_HEIGHT } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import type { Icon } from './icon';
-import { Column, Row } from './layout';
+import { Column, Row, Spread } from './layout';
 import { pressOrSpace } from './press';
 import { Body, Caption, Strong } from './text';
 
@@ -38,21 +38,15 @@ export function ValueRow({
   return (
     <Row gap={12} minHeight={ROW_HEIGHT} paddingHorizontal={MARGIN} paddingVertical={4}>
       {Glyph && <Glyph size={20} color={`$${labelTone ?? 'inkSoft'}`} />}
-      <Column flexGrow={1} flexShrink={1} paddingVertical={6}>
-        <Words color={`$${labelTone ?? 'ink'}`}>{label}</Words>
+      <Column flex={1} paddingVertical={6}>
+        <Spread>
+          <Words color={`$${labelTone ?? 'ink'}`}>{label}</Words>
+          {value ? (
+            <Words color={`$${tone ?? (strong ? 'ink' : 'inkSoft')}`}>{value}</Words>
+          ) : null}
+        </Spread>
         {detail ? <Caption>{detail}</Caption> : null}
       </Column>
-      {value ? (
-        <Words
-          flexShrink={0}
-          maxWidth="58%"
-          paddingVertical={6}
-          textAlign="right"
-          color={`$${tone ?? (strong ? 'ink' : 'inkSoft')}`}
-        >
-          {value}
-        </Words>
-      ) : null}
       {trailing}
     </Row>
   );

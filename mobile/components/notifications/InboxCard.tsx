@@ -8,6 +8,7 @@ import {
   Card,
   Column,
   Row,
+  Spread,
   Strong,
   usePalette,
 } from '@/components/kit';
@@ -30,15 +31,13 @@ export function InboxCard({ item, onPress }: InboxCardProps): ReactNode {
       </Column>
       <Column flex={1} gap={2}>
         <Headline numberOfLines={2}>{item.title}</Headline>
-        <Row gap={8} alignItems="flex-start">
-          <Caption flex={1} numberOfLines={4}>
-            {item.body}
-          </Caption>
-          <Column alignItems="flex-end" gap={4}>
+        <Spread>
+          <Caption numberOfLines={4}>{item.body}</Caption>
+          <Row gap={8}>
             <Caption>{formatTime(item.at)}</Caption>
             {!item.read && <Badge tone="marigold" label="New" />}
-          </Column>
-        </Row>
+          </Row>
+        </Spread>
       </Column>
     </Card>
   );

@@ -22,7 +22,7 @@ interface NextNumberSheetProps {
 export function NextNumberSheet({ branch, onClose }: NextNumberSheetProps): ReactNode {
   const params = { id: branch.id };
   const current = useCall(transferCalls.nextNumber, { params }, { saved: false }).data;
-  const form = useSchemaForm(nextNumberSchema, {});
+  const form = useSchemaForm(nextNumberSchema, { sequence: undefined });
   const typed = nextNumberSchema.safeParse(form.watch()).data?.sequence;
   return (
     <FormSheet

@@ -80,8 +80,8 @@ export function CrewFields({
           name="capacityKg"
           label="Capacity"
           icon={Weight}
-          unit="kg"
-          placeholder="Optional"
+          unit={hasCapacity ? 'kg' : undefined}
+          placeholder="kg, if known"
         />
       )}
       <SwitchRow

@@ -2,7 +2,7 @@ import { TriangleAlert } from '@icons/TriangleAlert';
 import type { Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
-import { Badge, Caption, Card, Row, Strong } from '@/components/kit';
+import { Badge, Caption, Card, Row, Spread, Strong } from '@/components/kit';
 import { LastSeenLine } from '@/components/tracking/LastSeenLine';
 import { useNav } from '@/navigation/useNav';
 import { TripBadge } from './TripBadge';
@@ -28,10 +28,10 @@ export function TripCard({ trip }: { trip: Trip }): ReactNode {
         {driverLabel(trip)}
       </Caption>
       {trip.consignmentCount > 0 && (
-        <Row justifyContent="space-between" gap={12}>
+        <Spread>
           <Caption numberOfLines={1}>{loadLabel(trip)}</Caption>
-          {trip.startedAt && <Caption flexShrink={0}>{progressLabel(trip)}</Caption>}
-        </Row>
+          {trip.startedAt && <Caption>{progressLabel(trip)}</Caption>}
+        </Spread>
       )}
       {trip.status === 'running' && <LastSeenLine tripId={trip.id} />}
     </Card>

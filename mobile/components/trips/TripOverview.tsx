@@ -18,6 +18,7 @@ import {
   Divider,
   Pill,
   Row,
+  Spread,
   Strong,
   type Tone,
 } from '@/components/kit';
@@ -59,12 +60,12 @@ function MoneyRow({
 }): ReactNode {
   if (!paise) return null;
   return (
-    <Row justifyContent="space-between" gap={12}>
+    <Spread>
       <Caption>{label}</Caption>
       <Caption fontFamily="$bold" color={`$${tone}`}>
         {formatRupees(paise)}
       </Caption>
-    </Row>
+    </Spread>
   );
 }
 
@@ -85,12 +86,12 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
       {atTheWheel && trip.status === 'running' && <LocationStatus tripId={trip.id} />}
       <Card gap={10}>
         <Column gap={2}>
-          <Row justifyContent="space-between" gap={8}>
+          <Spread rowGap={4}>
             <Strong fontSize={18} lineHeight={24}>
               {describeJourney(trip)}
             </Strong>
             <TripBadge trip={trip} />
-          </Row>
+          </Spread>
           {startedAt && (
             <Caption>
               Left {formatInstant(startedAt)} · {progressLabel(trip)}

@@ -24,16 +24,20 @@ function outlook({ status, flag, deliveredAt, expectedDate }: ConsignmentDetail)
 export function LabelCard({ booking, badge, children }: LabelCardProps): ReactNode {
   const { publicUrl } = useMe();
   const route = describeRoute(booking);
-  // Thiruvananthapuram has to fit beside the code without breaking.
-  const hasLongWord = /\S{14}/.test(route);
+  const headline = (
+    <Strong fontSize={20} lineHeight={26}>
+      {route}
+    </Strong>
+  );
+  // Thiruvananthapuram would break beside the code, so it goes above.
+  const hasLongWord = /\S{11}/.test(route);
   return (
     <Card gap={14}>
+      {hasLongWord && headline}
       <Row gap={12} alignItems="flex-start">
         <Column flex={1} gap={4}>
           <Row paddingBottom={4}>{badge}</Row>
-          <Strong fontSize={hasLongWord ? 16 : 20} lineHeight={hasLongWord ? 22 : 26}>
-            {route}
-          </Strong>
+          {!hasLongWord && headline}
           <Body color="$inkSoft" fontSize={14} lineHeight={20}>
             {describeLoad(booking)}
           </Body>

@@ -1,7 +1,7 @@
 import { ChevronRight } from '@icons/ChevronRight';
 import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import type { View } from 'react-native';
+import { PixelRatio, type View } from 'react-native';
 import { useIsDesk } from '@/theme/desk';
 import { MARGIN, ROW_HEIGHT } from '@/theme/metrics';
 import type { Icon } from '../icon';
@@ -52,6 +52,8 @@ interface FieldRowProps extends FieldLook, FieldNoteProps {
   children: ReactNode;
 }
 
+const BESIDE_FIRST_LINES = { alignSelf: 'flex-start', marginTop: 22 } as const;
+
 /** Icon, label and control on one line, with the error under them. */
 export function FieldRow({
   label,
@@ -68,7 +70,11 @@ export function FieldRow({
   return (
     <Column paddingHorizontal={MARGIN}>
       <Row gap={12} minHeight={ROW_HEIGHT}>
-        {Glyph && <Glyph size={20} color={accent ?? '$inkSoft'} />}
+        {Glyph && (
+          <Column {...(stacked && BESIDE_FIRST_LINES)}>
+            <Glyph size={20} color={accent ?? '$inkSoft'} />
+          </Column>
+        )}
         {stacked ? (
           <Column flex={1} paddingTop={10}>
             <Caption color={accent ?? '$inkSoft'} marginBottom={-6}>
@@ -116,7 +122,8 @@ export function PickRow({
   ...row
 }: PickRowProps): ReactNode {
   const desk = useIsDesk();
-  const stacked = (value?.length ?? 0) > (desk ? 36 : 17);
+  const letters = `${row.label}${value}`.length * PixelRatio.getFontScale();
+  const stacked = Boolean(value) && letters > (desk ? 46 : 26);
   const textAlign = stacked ? 'left' : 'right';
   const chosen = (
     <Column flex={stacked ? undefined : 1} paddingVertical={8}>

@@ -10,7 +10,7 @@ import { COLUMN_GAP } from '@/theme/metrics';
 import { LevelContext } from '../Card';
 import { BodyPaddingContext } from '../frame';
 import { Column } from '../layout';
-import { EmptyState, type EmptyStateProps, Unavailable } from '../states';
+import { EmptyState, type EmptyStateProps, LoadingCards, Unavailable } from '../states';
 import { Caption } from '../text';
 import { useRefreshControl } from '../useRefreshControl';
 import { headingAbove, type Line, linesOf } from './lines';
@@ -124,7 +124,7 @@ export function PagedList<T>({
         ListFooterComponent={<ListEnd source={source} />}
         ListEmptyComponent={
           source.isPending || (source.error && !source.data) ? (
-            <Unavailable query={source} />
+            <Unavailable query={source} loading={<LoadingCards />} />
           ) : (
             <EmptyState {...nothing} />
           )
