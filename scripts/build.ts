@@ -1,0 +1,5 @@
+import { buildServer } from './server-bundle';
+import { buildWebApp } from './web-app';
+
+buildWebApp();
+buildServer();
