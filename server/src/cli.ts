@@ -1,10 +1,12 @@
 #!/usr/bin/env node
+import cluster from 'node:cluster';
 import { resolve } from 'node:path';
 import { countOf } from '@lorrybook/domain/words';
 import { backUp } from './backup/back-up';
 import type { Manifest } from './backup/manifest';
 import { restore } from './backup/restore';
 import { explainingFaults, serveUntilStopped } from './main';
+import { superviseProcesses } from './processes';
 import { readSettings, SetupError } from './settings';
 
 const USAGE = `lorrybook                  Serve the API and the web app
@@ -19,7 +21,9 @@ function contents({ rows, files }: Manifest): string {
 await explainingFaults(async () => {
   const [command = 'serve', folder] = process.argv.slice(2);
   const settings = readSettings(process.env);
-  if (command === 'serve') {
+  if (command === 'serve' && settings.PROCESSES > 1 && cluster.isPrimary) {
+    superviseProcesses(settings.PROCESSES);
+  } else if (command === 'serve') {
     await serveUntilStopped(settings);
   } else if (command === 'backup' && folder) {
     console.log(

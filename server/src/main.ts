@@ -1,3 +1,4 @@
+import cluster from 'node:cluster';
 import { setFlagsFromString } from 'node:v8';
 import { type RunningServer, type ServerOptions, startServer } from './server';
 import { type Settings, SetupError } from './settings';
@@ -25,6 +26,8 @@ export async function serveUntilStopped(
   );
   const signalled = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
   void signalled.then(server.close).then(() => process.exit(0));
-  console.log(`Lorrybook is ready at ${server.services.publicUrl()}`);
+  cluster.worker?.send('serving');
+  if ((cluster.worker?.id ?? settings.PROCESSES) === settings.PROCESSES)
+    console.log(`Lorrybook is ready at ${server.services.publicUrl()}`);
   return server;
 }

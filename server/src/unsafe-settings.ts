@@ -3,7 +3,9 @@ import type { Settings } from './settings';
 
 /** What would put users at risk on a server that others can reach, each with its fix. */
 export function unsafeChoices({
+  DATABASE_URL,
   HOST,
+  PROCESSES,
   PUBLIC_URL,
   SMTP_URL,
   S3_URL,
@@ -35,6 +37,10 @@ export function unsafeChoices({
     [
       isPlainOnInternet(S3_URL ? new URL(S3_URL) : undefined),
       'S3_URL: use https for a store outside your own network.',
+    ],
+    [
+      PROCESSES > 1 && !DATABASE_URL,
+      'PROCESSES: the embedded database serves one process. Set DATABASE_URL to run more.',
     ],
   ];
   return choices.filter(([unsafe]) => unsafe).map(([, fix]) => fix);
