@@ -22,6 +22,7 @@ export interface User {
 export interface Caller {
   user: User;
   sessionId: string;
+  tokenHash: string;
   member: Member | null;
 }
 

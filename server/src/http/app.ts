@@ -1,13 +1,9 @@
-import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { IncomingMessage, ServerResponse } from 'node:http';
 import { Socket } from 'node:net';
 import swagger from '@fastify/swagger';
 import { notFound } from '@lorrybook/domain/api/problem';
 import Fastify, { type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
@@ -15,6 +11,7 @@ import { CAPABILITIES } from './capabilities';
 import { loggerOptions } from './logging';
 import { sendProblem } from './problems';
 import { Router } from './router';
+import { applySchemas } from './schemas';
 import { serveWebApp } from './web-app';
 
 const CONTENT_POLICY = {
@@ -29,14 +26,20 @@ const CONTENT_POLICY = {
   'frame-ancestors': ["'none'"],
 };
 
+const DATA_HEADERS = [
+  'cache-control',
+  'x-content-type-options',
+  'strict-transport-security',
+];
+
 /** Helmet sets the same headers on every answer, so it is run once and not for each ping. */
-function securityHeaders({ PUBLIC_URL }: Settings): OutgoingHttpHeaders {
+function securityHeaders({ PUBLIC_URL }: Settings): [name: string, value: unknown][] {
   const response = new ServerResponse(new IncomingMessage(new Socket()));
   helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: PUBLIC_URL?.startsWith('https:') ?? false,
   })(response.req, response, () => {});
-  return { ...response.getHeaders() };
+  return Object.entries({ ...response.getHeaders(), 'cache-control': 'no-store' });
 }
 
 export function createApp(settings: Settings): FastifyInstance {
@@ -54,23 +57,22 @@ export async function mountRoutes(
   app: FastifyInstance,
   services: Services
 ): Promise<void> {
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  applySchemas(app);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(() => {
     throw notFound('Call');
   });
   app.decorateRequest('caller', null);
-  // The app sets its clock by this, and knows by it that our server answered.
-  app.addHook('onSend', (_request, reply, _payload, done) => {
+  const forPages = securityHeaders(services.settings);
+  // The rest only tell a browser how to treat a page, and they would outweigh most answers.
+  const forData = forPages.filter(([name]) => DATA_HEADERS.includes(name));
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    const isData = String(reply.getHeader('content-type')).startsWith('application/json');
+    for (const [name, value] of isData ? forData : forPages)
+      if (!reply.hasHeader(name)) reply.header(name, value);
+    // The app sets its clock by this, and knows by it that our server answered.
     reply.header('x-server-time', services.now().getTime());
-    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
-    done();
-  });
-  const headers = securityHeaders(services.settings);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
+    done(null, payload);
   });
   await app.register(swagger, {
     transform: jsonSchemaTransform,

@@ -25,6 +25,11 @@ export interface Exchange<C extends Call> {
   reply: FastifyReply;
 }
 
+interface RouteOptions extends RouteShorthandOptions {
+  /** In place of `admit`, for a call that checks access again as it writes. */
+  identify?(authorization: string | undefined): Caller | Promise<Caller>;
+}
+
 type MemberCall = Call & { access: 'member' | 'staff' | 'admin' };
 type Handler<C extends Call, T> = (
   work: MemberWork,
@@ -49,7 +54,7 @@ export class Router {
   direct<C extends Call>(
     call: C,
     handle: (input: CallArguments<C>, exchange: Exchange<C>) => Promise<CallAnswer<C>>,
-    { schema, ...options }: RouteShorthandOptions = {}
+    { schema, identify, ...options }: RouteOptions = {}
   ): void {
     const status = call.status ?? 200;
     this.app.route({
@@ -68,11 +73,9 @@ export class Router {
         ...schema,
       },
       onRequest: async (request) => {
-        request.caller = await admit(
-          this.services,
-          call.access,
-          request.headers.authorization
-        );
+        const { authorization } = request.headers;
+        request.caller = await (identify?.(authorization) ??
+          admit(this.services, call.access, authorization));
       },
       handler: (request, reply) => {
         const { params, query, body, caller } = request;

@@ -71,11 +71,11 @@ export async function openChangeFeed(
 
   async function sendWaiting(): Promise<void> {
     while (waiting.length > 0) {
-      const payloads = sql.param(packPayloads(waiting));
+      const payloads = packPayloads(waiting).join('\n');
       waiting = [];
       try {
         await database.db.execute(
-          sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`
+          sql`select pg_notify(${CHANNEL}, payload) from string_to_table(${payloads}, E'\\n') payload`
         );
       } catch (error) {
         log.warn({ err: error }, 'A live update was not sent');

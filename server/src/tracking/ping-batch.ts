@@ -1,15 +1,17 @@
 import type { Member } from '@lorrybook/domain/company/members';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
+import { FifoMap } from 'toad-cache';
 import type { Services } from '../services';
 import {
   type Judged,
-  movedTrack,
   readTracks,
   savePings,
   type TripState,
+  tripKey,
   type Upload,
 } from './ping-store';
+import { REMEMBERED } from './senders';
 import { judgeFixes, type Track } from './track';
 
 export interface Saved {
@@ -34,55 +36,89 @@ function maySend(member: Member, trip: TripState): boolean {
 }
 
 function judge(upload: Upload, trip: TripState, now: number): Judged {
-  const { member, fixes } = upload;
-  const track: Track | null = JSON.parse(trip.track ?? 'null');
-  const judgement = judgeFixes(track, fixes, {
+  const { member } = upload.sender;
+  const { track, endedAt, seenAt } = trip;
+  const isSuperseded = isFormerDriver(member, trip) && track?.senderId === trip.driverId;
+  const judgement = judgeFixes(track, upload.fixes, {
     now,
-    endedAt: trip.endedAt,
-    seenAt: trip.seenAt,
-    isSuperseded: isFormerDriver(member, trip) && track?.senderId === trip.driverId,
+    endedAt,
+    seenAt,
+    isSuperseded,
   });
-  if (judgement.moved && judgement.track) judgement.track.senderId = member.id;
-  return { upload, trip, judgement };
+  const moved = judgement.moved ? judgement.track : null;
+  if (moved) moved.senderId = member.id;
+  return { upload, trip, judgement, moved };
 }
 
 function positionOf(tripId: string, { last, city, spot }: Track): TripPosition {
   const at = new Date(last.at).toISOString();
-  const stillSince = new Date(spot.at).toISOString();
+  const stillSince = spot.at === last.at ? at : new Date(spot.at).toISOString();
   return { tripId, lat: last.lat, lng: last.lng, city, at, stillSince };
 }
 
-/** Reads, judges and commits uploads for different trips, in two statements for them all. */
-export async function commitUploads(
-  { database: { db }, changes, now }: Services,
-  uploads: Upload[]
-): Promise<Outcome[]> {
-  const trips = await readTracks(db, uploads);
-  const time = now().getTime();
-  const judged = trips.flatMap((trip) => {
-    const upload = uploads[trip.place] as Upload;
-    return maySend(upload.member, trip) ? judge(upload, trip, time) : [];
-  });
-  const counts = await savePings(db, judged);
+/**
+ * Gives the function that judges and commits uploads for different trips, in one statement for
+ * them all. It judges by each trip as it last left it, and the statement finds out if that is stale.
+ */
+export function uploadCommitter(
+  services: Services
+): (uploads: Upload[]) => Promise<Outcome[]> {
+  const { database, changes, now } = services;
+  const trips = new FifoMap<TripState>(REMEMBERED);
 
-  const outcomes: Outcome[] = uploads.map(() => 'notFound');
-  for (const each of judged) {
-    const { trip, upload } = each;
-    const { member, tripId, fixes } = upload;
-    const stored = counts[trip.ordinal];
-    if (stored === undefined) {
-      outcomes[trip.place] = 'stale';
-      continue;
+  // Another server has moved the trip on, so a write from memory would be wasted.
+  changes.subscribe({
+    onGap() {},
+    onEvent(event) {
+      if (event.kind !== 'position') return;
+      const key = tripKey(event.companyId, event.position.tripId);
+      if (Date.parse(event.position.at) > (trips.get(key)?.seenAt ?? 0))
+        trips.delete(key);
+    },
+  });
+
+  function settle({ upload, trip, judgement, moved }: Judged, stored: number): Saved {
+    const { sender, tripId, key, fixes } = upload;
+    const { companyId } = sender.member;
+    trip.version += 1;
+    trip.track = judgement.track;
+    trips.set(key, trip);
+    if (moved) {
+      trip.seenAt = moved.last.at;
+      changes.send({ kind: 'position', companyId, position: positionOf(tripId, moved) });
     }
-    outcomes[trip.place] = {
+    return {
       stored,
-      running: trip.status !== 'completed' && !isFormerDriver(member, trip),
+      running: trip.status !== 'completed' && !isFormerDriver(sender.member, trip),
       predatesUnloading: fixes.some(({ at }) => at <= (trip.unloadedAt ?? 0)),
     };
-    const track = movedTrack(each);
-    if (!track) continue;
-    const position = positionOf(tripId, track);
-    changes.send({ kind: 'position', companyId: member.companyId, position });
   }
-  return outcomes;
+
+  return async (uploads) => {
+    const states = new Map(uploads.map((upload) => [upload, trips.get(upload.key)]));
+    const unknown = uploads.filter((upload) => !states.get(upload));
+    if (unknown.length > 0) {
+      for (const trip of await readTracks(database.db, unknown))
+        states.set(unknown[trip.place] as Upload, trip);
+    }
+    const time = now();
+    const judged = uploads.map((upload) => {
+      const trip = states.get(upload);
+      return trip && maySend(upload.sender.member, trip)
+        ? judge(upload, trip, time.getTime())
+        : undefined;
+    });
+    const counts = await savePings(
+      database.db,
+      judged.filter((each) => each !== undefined),
+      time
+    );
+    return uploads.map(({ key }, index) => {
+      const each = judged[index];
+      const stored = each && counts.get(each.trip.ordinal);
+      if (each && stored !== undefined) return settle(each, stored);
+      trips.delete(key);
+      return each ? 'stale' : 'notFound';
+    });
+  };
 }

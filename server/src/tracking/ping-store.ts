@@ -1,20 +1,25 @@
-import type { Member } from '@lorrybook/domain/company/members';
 import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import { type SQL, sql } from 'drizzle-orm';
+import { TOKEN_LIFE_MS } from '../auth/sessions';
 import { type Db, selectRows } from '../db/database';
 import { packDegrees } from './ping-table';
+import type { Sender } from './senders';
 import type { Judgement, Track } from './track';
 
+export const tripKey = (companyId: string, tripId: string): string => companyId + tripId;
+
 export interface Upload {
-  member: Member;
+  sender: Sender;
   tripId: string;
+  /** Its `tripKey`. */
+  key: string;
   fixes: (Fix & { id: string })[];
 }
 
 export interface TripState {
-  /** Which of the uploads it is for. */
-  place: number;
   ordinal: number;
+  /** Changes whenever the trip's row does. */
+  stamp: string;
   status: string;
   driverId: string;
   formerDriverIds: string[] | null;
@@ -22,88 +27,115 @@ export interface TripState {
   seenAt: number | null;
   unloadedAt: number | null;
   version: number;
-  track: string | null;
+  track: Track | null;
 }
 
 export interface Judged {
   upload: Upload;
   trip: TripState;
   judgement: Judgement;
+  /** The track, if this upload moved it. */
+  moved: Track | null;
 }
 
-type Value = number | boolean | string | null | undefined;
-/** A PostgreSQL type, and how to get its value from a row. */
-type Column<Row> = [type: string, pick: (row: Row) => Value];
+type Value = number | string | null | undefined;
 
-/** The rows as one array parameter for each column. */
-function arraysOf<Row>(rows: Row[], ...columns: Column<Row>[]): SQL {
-  const arrays = columns.map(([type, pick]) => {
-    if (type === 'text')
-      return sql`${sql.param(rows.map((row) => pick(row) ?? null))}::text[]`;
-    // Numbers, booleans and validated ids need none of the driver's slow quoting.
-    const literal = `{${rows.map((row) => pick(row) ?? 'null').join(',')}}`;
-    return sql`${literal}::text::${sql.raw(type)}[]`;
-  });
-  return sql.join(arrays, sql`, `);
+/** Rows on their way to a routine, as one array parameter for each column. */
+class Columns {
+  private readonly values: Value[][];
+
+  constructor(private readonly types: string[]) {
+    this.values = types.map(() => []);
+  }
+
+  add(...row: Value[]): void {
+    for (let column = 0; column < row.length; column++)
+      this.values[column]?.push(row[column]);
+  }
+
+  /** A value to a line, which spares the driver's slow quoting. None is a user's own text. */
+  getSQL(): SQL {
+    const arrays = this.types.map((type, column) => {
+      const lines = this.values[column]?.join('\n');
+      return sql`string_to_array(${lines}, E'\\n', '')::${sql.raw(type)}[]`;
+    });
+    return sql.join(arrays, sql`, `);
+  }
 }
 
 /** This and `savePings` call the routines in db/sql/routines/upload-pings.sql. */
-export function readTracks(db: Db, uploads: Upload[]): Promise<TripState[]> {
-  const keys = arraysOf(
-    uploads,
-    ['uuid', ({ member }) => member.companyId],
-    ['uuid', ({ tripId }) => tripId]
-  );
-  return selectRows(db, sql`select * from read_tracks(${keys})`);
-}
-
-/** The track, if this upload moved it. */
-export function movedTrack({ judgement }: Judged): Track | null {
-  return judgement.moved ? judgement.track : null;
+export function readTracks(
+  db: Db,
+  uploads: Upload[]
+): Promise<(TripState & { place: number })[]> {
+  const keys = new Columns(['uuid', 'uuid']);
+  for (const { sender, tripId } of uploads) keys.add(sender.member.companyId, tripId);
+  return selectRows(db, sql`select * from find_tracks(${keys.getSQL()})`);
 }
 
 /** How many new pings were stored, by trip ordinal. A stale upload is missing. */
 export async function savePings(
   db: Db,
-  judged: Judged[]
-): Promise<Record<number, number>> {
-  const uploads = arraysOf(
-    judged,
-    ['uuid', ({ upload }) => upload.member.companyId],
-    ['uuid', ({ upload }) => upload.tripId],
-    ['bigint', ({ trip }) => trip.ordinal],
-    ['uuid', ({ upload }) => upload.member.id],
-    ['text', ({ upload }) => upload.member.role],
-    ['uuid', ({ trip }) => trip.driverId],
-    ['integer', ({ trip }) => trip.version],
-    ['text', ({ judgement: { track } }) => track && JSON.stringify(track)],
-    ['float8', (each) => movedTrack(each)?.last.lat],
-    ['float8', (each) => movedTrack(each)?.last.lng],
-    ['text', (each) => movedTrack(each)?.city],
-    ['float8', (each) => movedTrack(each)?.last.at],
-    ['float8', (each) => movedTrack(each)?.spot.at],
-    ['float8', ({ judgement }) => judgement.withdrawnAt]
-  );
-  const pings = arraysOf(
-    judged.flatMap((of) => of.upload.fixes.map((fix) => ({ of, fix }))),
-    ['bigint', ({ of }) => of.trip.ordinal],
-    ['float8', ({ fix }) => fix.at],
-    ['uuid', ({ fix }) => fix.id],
-    ['integer', ({ fix }) => packDegrees(fix.lat)],
-    ['integer', ({ fix }) => packDegrees(fix.lng)],
-    ['real', ({ fix }) => Math.round(fix.accuracyM * 100) / 100],
-    ['boolean', ({ of, fix }) => of.judgement.trusted.has(fix)]
-  );
-  const towns = arraysOf(
-    judged.flatMap((of) => of.judgement.passes.map((pass) => ({ of, pass }))),
-    ['bigint', ({ of }) => of.trip.ordinal],
-    ['float8', ({ pass }) => pass.at],
-    ['text', ({ pass }) => pass.city],
-    ['text', ({ pass }) => pass.stateCode]
-  );
-  const [row] = await selectRows<{ counts: Record<number, number> }>(
+  judged: Judged[],
+  now: Date
+): Promise<Map<number, number>> {
+  const uploads = new Columns([
+    ...['uuid', 'uuid', 'bigint', 'xid', 'text', 'uuid', 'text', 'integer', 'text'],
+    ...['float8', 'float8', 'text', 'bigint', 'bigint', 'bigint'],
+  ]);
+  const pings = new Columns([
+    'bigint',
+    'bigint',
+    'uuid',
+    'integer',
+    'integer',
+    'real',
+    'boolean',
+    'boolean',
+  ]);
+  const towns = new Columns(['bigint', 'bigint', 'text', 'text']);
+  for (const { upload, trip, judgement, moved } of judged) {
+    const { member, tokenHash } = upload.sender;
+    const { ordinal } = trip;
+    uploads.add(
+      member.companyId,
+      upload.tripId,
+      ordinal,
+      trip.stamp,
+      tokenHash,
+      member.id,
+      member.role,
+      trip.version,
+      judgement.track && JSON.stringify(judgement.track),
+      moved?.last.lat,
+      moved?.last.lng,
+      moved?.city,
+      moved?.last.at,
+      moved?.spot.at,
+      judgement.withdrawnAt
+    );
+    for (const fix of upload.fixes) {
+      const accuracy = Math.round(fix.accuracyM * 100) / 100;
+      const trusted = judgement.trusted.has(fix);
+      const advances = trusted && fix.at > (trip.seenAt ?? 0);
+      pings.add(
+        ordinal,
+        fix.at,
+        fix.id,
+        packDegrees(fix.lat),
+        packDegrees(fix.lng),
+        accuracy,
+        Number(trusted),
+        Number(advances)
+      );
+    }
+    for (const { at, city, stateCode } of judgement.passes)
+      towns.add(ordinal, at, city, stateCode);
+  }
+  const since = new Date(now.getTime() - TOKEN_LIFE_MS).toISOString();
+  const [row] = await selectRows<{ counts: [number, number][] | null }>(
     db,
-    sql`select save_pings(${uploads}, ${pings}, ${towns}) as counts`
+    sql`select store_pings(${since}, ${uploads.getSQL()}, ${pings.getSQL()}, ${towns.getSQL()}) as counts`
   );
-  return row?.counts ?? {};
+  return new Map(row?.counts);
 }

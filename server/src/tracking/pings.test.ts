@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { authCalls } from '@lorrybook/domain/auth/calls';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { memberCalls } from '@lorrybook/domain/company/members';
 import { DAY_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { journeyCalls } from '@lorrybook/domain/tracking/journey';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { TOKEN_LIFE_MS } from '../auth/sessions';
+import { Client } from '../testing/client';
 import { Firm } from '../testing/firm';
 import {
   DELHI,
@@ -18,7 +21,6 @@ import {
 } from '../testing/pings';
 import { testServer } from '../testing/test-server';
 import { deliver, endTrip, HIRED, on, planTrip, startTrip } from '../testing/trips';
-import { commitUploads } from './ping-batch';
 
 const server = await testServer();
 const firm = await Firm.open(server);
@@ -199,6 +201,13 @@ describe('pings that come at an odd time', () => {
     expect(await stored(second.trip)).toEqual([]);
   });
 
+  test('learn that a trip has ended since its last upload', async () => {
+    const { trip, send } = await setOff();
+    expect(await send(pingAt(PUNE, minute(1)))).toMatchObject({ running: true });
+    await endTrip(admin, trip, { at: minute(100), reason: 'Breakdown' });
+    expect(await send(pingAt(PUNE, minute(2)))).toMatchObject({ running: false });
+  });
+
   test('are kept when they come before Start, and show once it does', async () => {
     const booking = await firm.book();
     const trip = await planTrip(firm, [booking], HIRED);
@@ -305,18 +314,54 @@ describe('access', () => {
     expect(await stored(trip)).toEqual([]);
   });
 
-  test('is checked again at the commit', async () => {
+  const withoutRefresh = ({ tokens }) =>
+    new Client(server.url, { ...tokens, refreshToken: 'spent' });
+  const change = ({ member }, body) =>
+    admin.send(memberCalls.update, { params: { id: member.id }, body });
+
+  test.each([
+    ['signed out', 401, (sender) => sender.send(authCalls.signOut, {})],
+    ['deactivated', 403, (sender) => change(sender, { active: false })],
+    ['made a driver', 404, (sender) => change(sender, { role: 'driver' })],
+  ])('ends at once for a remembered sender who is %s', async (_, status, end) => {
     const { trip } = await setOff();
-    const { member } = await firm.hire('operator');
-    await admin.send(memberCalls.update, {
-      params: { id: member.id },
-      body: { active: false },
+    const sender = await firm.hire('operator');
+    const remembered = withoutRefresh(sender);
+    await sendPings(sender, trip, pingAt(PUNE, minute(1)));
+    await end(sender);
+    const input = { params: { id: trip.id }, body: { pings: [pingAt(PUNE, minute(2))] } };
+    expect(await remembered.refusal(trackingCalls.sendPings, input)).toMatchObject({
+      status,
     });
-    const fixes = [{ ...pingAt(PUNE, START), at: START }];
-    const outcomes = await commitUploads(server.services, [
-      { member, tripId: trip.id, fixes },
-    ]);
-    expect(outcomes).toEqual(['stale']);
-    expect(await stored(trip)).toEqual([]);
+    expect(await stored(trip)).toHaveLength(1);
+  });
+
+  test('begins at once for a driver who is given a remembered trip', async () => {
+    const driver = await firm.hire('driver');
+    const trip = await planTrip(firm, [await firm.book()], HIRED);
+    await sendPings(admin, trip, pingAt(PUNE, minute(1)));
+    const body = {
+      driverMemberId: driver.member.id,
+      hiredDriverName: null,
+      hiredDriverPhone: null,
+    };
+    await admin.send(tripCalls.update, { params: { id: trip.id }, body });
+    expect(await sendPings(driver, trip, pingAt(PUNE, minute(2)))).toMatchObject({
+      accepted: 1,
+    });
+  });
+
+  test('ends when a remembered token expires', async () => {
+    const own = await Firm.open(server);
+    const trip = await planTrip(own, [await own.book()], HIRED);
+    await sendPings(own.admin, trip, pingAt(PUNE, minute(1)));
+    server.setClock(Date.now() + TOKEN_LIFE_MS);
+    onTestFinished(() => server.setClock(Date.now()));
+    const input = { params: { id: trip.id }, body: { pings: [] } };
+    expect(
+      await withoutRefresh(own.admin).refusal(trackingCalls.sendPings, input)
+    ).toMatchObject({
+      status: 401,
+    });
   });
 });

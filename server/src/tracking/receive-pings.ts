@@ -1,20 +1,21 @@
 import { notFound, Refusal } from '@lorrybook/domain/api/problem';
-import type { Member } from '@lorrybook/domain/company/members';
-import { type PingReceipt, pingSchema } from '@lorrybook/domain/tracking/calls';
+import {
+  type PingReceipt,
+  pingSchema,
+  trackingCalls,
+} from '@lorrybook/domain/tracking/calls';
+import { z } from 'zod';
 import { batched } from '../db/batcher';
 import { asMember } from '../db/work';
-import type { Services } from '../services';
+import type { Router } from '../http/router';
 import { correctDeliveredPlaces } from './last-location';
-import { commitUploads, type Saved } from './ping-batch';
-import type { Upload } from './ping-store';
+import { uploadCommitter } from './ping-batch';
+import { tripKey, type Upload } from './ping-store';
+import { type Sender, Senders } from './senders';
 
 const MAX_ATTEMPTS = 10;
 
-interface Sender {
-  member: Member;
-  /** Checks the sender's access afresh, and throws if it has ended. */
-  readmit(): Promise<Member>;
-}
+const compiledPing = z.compile(pingSchema);
 
 function sortOut(
   pings: unknown[]
@@ -22,7 +23,7 @@ function sortOut(
   const fixes: Upload['fixes'] = [];
   const rejected: PingReceipt['rejected'] = [];
   for (const sent of pings) {
-    const { data, error } = pingSchema.safeParse(sent);
+    const { data, error } = compiledPing.safeParse(sent);
     if (data) {
       fixes.push(data);
     } else {
@@ -36,39 +37,43 @@ function sortOut(
   return { fixes, rejected };
 }
 
-/** Gives the function that takes in an upload, which answers only once it is committed. */
-export function pingReceiver(
-  services: Services
-): (sender: Sender, tripId: string, pings: unknown[]) => Promise<PingReceipt> {
+/** Takes in uploads, and answers each only once it is committed. */
+export function receivePings(router: Router): void {
+  const { services } = router;
+  const senders = new Senders(services);
   const commit = batched({
-    run: (uploads: Upload[]) => commitUploads(services, uploads),
+    run: uploadCommitter(services),
     // The embedded database has one connection, so larger batches serve it better.
     lanes: services.settings.DATABASE_URL ? 3 : 1,
     capacity: 2_000,
     weightOf: ({ fixes }) => fixes.length + 1,
-    keyOf: ({ member, tripId }) => member.companyId + tripId,
+    keyOf: ({ key }) => key,
   });
 
-  async function commitAfresh(sender: Sender, upload: Upload): Promise<Saved> {
-    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-      const outcome = await commit(upload);
-      if (outcome === 'notFound') throw notFound('Trip');
-      if (outcome !== 'stale') return outcome;
-      upload.member = await sender.readmit();
-    }
-    throw new Refusal(503, 'trip_busy', 'This trip is being updated. Try again.');
-  }
-
-  return async (sender, tripId, pings) => {
-    const { member } = sender;
-    const { fixes, rejected } = sortOut(pings);
-    const saved = await commitAfresh(sender, { member, tripId, fixes });
-    if (saved.predatesUnloading) {
-      await asMember(services, member, (work) =>
-        correctDeliveredPlaces(work, tripId, fixes)
-      );
-    }
-    const { stored, running } = saved;
-    return { accepted: stored, duplicates: fixes.length - stored, rejected, running };
-  };
+  router.direct(
+    trackingCalls.sendPings,
+    async ({ params: { id: tripId }, body }, { caller, request }) => {
+      const { fixes, rejected } = sortOut(body.pings);
+      let sender: Sender = caller;
+      for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+        const key = tripKey(sender.member.companyId, tripId);
+        const outcome = await commit({ sender, tripId, key, fixes });
+        // The first attempt may rest on memory, so it can never refuse.
+        if (outcome === 'notFound' && attempt > 0) throw notFound('Trip');
+        if (typeof outcome === 'string') {
+          sender = await senders.admit(request.headers.authorization);
+          continue;
+        }
+        const { stored, running, predatesUnloading } = outcome;
+        if (predatesUnloading) {
+          await asMember(services, sender.member, (work) =>
+            correctDeliveredPlaces(work, tripId, fixes)
+          );
+        }
+        return { accepted: stored, duplicates: fixes.length - stored, rejected, running };
+      }
+      throw new Refusal(503, 'trip_busy', 'This trip is being updated. Try again.');
+    },
+    { identify: (authorization) => senders.recall(authorization) }
+  );
 }

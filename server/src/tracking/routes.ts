@@ -1,8 +1,6 @@
-import type { Member } from '@lorrybook/domain/company/members';
 import { HOUR_MS } from '@lorrybook/domain/time';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { journeyCalls } from '@lorrybook/domain/tracking/journey';
-import { admit } from '../auth/access';
 import { asMember } from '../db/work';
 import { writeOnce } from '../db/write-once';
 import { repeatChore } from '../http/chores';
@@ -13,18 +11,13 @@ import { checkIn, placeNamed } from './check-in';
 import { readConsignmentJourney, readTripJourney } from './journey';
 import { publicTrackRoutes } from './public/routes';
 import { listPings, readPositions } from './queries';
-import { pingReceiver } from './receive-pings';
+import { receivePings } from './receive-pings';
 import { tendPings } from './retention';
 
 export async function trackingRoutes(router: Router): Promise<void> {
   const { services } = router;
-  const receivePings = pingReceiver(services);
 
-  router.direct(trackingCalls.sendPings, ({ params, body }, { caller, request }) => {
-    const readmit = async (): Promise<Member> =>
-      (await admit(services, 'member', request.headers.authorization))?.member as Member;
-    return receivePings({ member: caller.member, readmit }, params.id, body.pings);
-  });
+  receivePings(router);
   router.scoped(trackingCalls.listPings, (work, { params, query }) =>
     listPings(work, params.id, query)
   );
