@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { type Db, withDatabase } from '../db/database';
 import { driverError } from '../db/faults';
-import { refuseNewerFormat } from '../db/migrate';
+import { currentFormat, refuseNewerFormat } from '../db/migrate';
 import { users } from '../db/schema/auth';
 import { openDiskStore } from '../files/disk-store';
 import { openFileStore } from '../files/file-store';
@@ -17,11 +17,19 @@ import { columnList, listTables, type Table } from './tables';
 
 async function loadTable(tx: Db, table: Table, backup: string): Promise<void> {
   const name = sql.identifier(table.name);
-  const insert = (lines: string[]): Promise<unknown> =>
-    tx.execute(
-      sql`insert into ${name} (${columnList(table)}) select ${columnList(table)}
+  const insert = async (lines: string[]): Promise<void> => {
+    if (!lines[0]) return;
+    // A column that is newer than the backup takes its default, as it did when it was added.
+    const saved = JSON.parse(lines[0]);
+    const columns = columnList({
+      ...table,
+      columns: table.columns.filter((column) => column in saved),
+    });
+    await tx.execute(
+      sql`insert into ${name} (${columns}) select ${columns}
           from jsonb_populate_recordset(null::${name}, ${`[${lines.join(',')}]`}::text::jsonb)`
     );
+  };
   // A fault in either stream ends the loop below with that fault.
   const input = pipeline(
     createReadStream(tableFile(backup, table.name)),
@@ -51,7 +59,11 @@ export function restore(settings: Settings, backup: string): Promise<Manifest> {
         'This installation already has data. Restore into a new DATA_DIR or an empty database.'
       );
     }
-    const tables = await listTables(tx);
+    // An older backup lacks the tables that were added since.
+    const isOlder = manifest.format < currentFormat();
+    const tables = (await listTables(tx)).filter(
+      ({ name }) => !isOlder || name in manifest.rows
+    );
     for (const table of tables) {
       const damaged = (reason: string): SetupError =>
         new SetupError(`The backup of ${table.name} is damaged: ${reason}.`);

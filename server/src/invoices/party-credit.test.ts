@@ -89,3 +89,13 @@ test('a bounced cheque whose excess was used is reversed after that use', async 
   await books.reverse(source.payment.id);
   expect(await account()).toMatchObject({ outstandingPaise: 1_600_00, excessPaise: 0 });
 });
+
+test('an opening credit can be used too', async () => {
+  await books.admin.send(accountCalls.setOpening, {
+    params: books.firm.consignor,
+    body: { amountPaise: -500_00, asOf: '2020-04-01' },
+  });
+  const { id } = await books.bill(200_00);
+  expect((await books.useCredit(id, 200_00)).reference).toBe('the opening balance');
+  expect(await account()).toMatchObject({ outstandingPaise: 0, excessPaise: 300_00 });
+});

@@ -6,7 +6,7 @@ import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { indianDay } from '@lorrybook/domain/time';
 import { someOf } from '@lorrybook/domain/words';
-import { and, eq, gt, gte, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import { isOneOf } from '../db/matching';
 import { invoices } from '../db/schema/invoices';
 import { payments } from '../db/schema/payments';
@@ -40,7 +40,6 @@ export async function applyCredit(
   const { partyId } = await readInvoiceRow(work, invoiceId);
   const isOverpaid = and(
     eq(invoices.partyId, partyId),
-    gte(invoices.totalPaise, 0),
     gt(invoices.paidPaise, invoices.totalPaise)
   );
   const locked = await lockBalances(work, or(eq(invoices.id, invoiceId), isOverpaid));

@@ -91,7 +91,8 @@ export const invoices = pgTable(
   (table) => [
     ...companyRules(table),
     belongsTo('invoice_party', table, table.partyId, parties),
-    check('invoice_paid', sql`paid_paise >= 0`),
+    // Using an opening credit takes what settles it below 0, as its total is.
+    check('invoice_paid', sql`paid_paise >= 0 or kind = 'opening'`),
     uniqueIndex('invoice_number').on(table.companyId, table.number),
     uniqueIndex('invoice_payment_link')
       .on(table.paymentLinkId)
