@@ -1,7 +1,7 @@
 import type { Day } from '../time';
 import { dayOf, partsOf, readDay } from '../written-days';
+import { unreadableFile } from './header';
 import type { CellReader, CsvRow } from './row';
-import { unreadableFile } from './table';
 
 export const DAY: CellReader<Day> = {
   read: readDay,

@@ -107,5 +107,3 @@ export function readTable<Key extends string>(
   });
   return table;
 }
-
-export { unreadableFile };
