@@ -41,6 +41,7 @@ const environmentSchema = z.object({
     )
     .optional(),
   PING_DAYS: z.coerce.number('Use a number of days').int().min(1).max(36_500).optional(),
+  CALLS_PER_MINUTE: z.coerce.number('Use a number of calls').int().min(1).default(6000),
   PROCESSES: z.coerce.number('Use a number of processes').int().min(1).max(64).default(1),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });

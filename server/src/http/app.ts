@@ -7,6 +7,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
+import { limitCalls } from './call-limit';
 import { CAPABILITIES } from './capabilities';
 import { loggerOptions } from './logging';
 import { sendProblem } from './problems';
@@ -74,6 +75,7 @@ export async function mountRoutes(
     reply.header('x-server-time', services.now().getTime());
     done(null, payload);
   });
+  limitCalls(app, services.settings.CALLS_PER_MINUTE);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type RunningServer, startServer } from '../server';
 import { readSettings } from '../settings';
+import { BUSY_USERS } from './busy-users';
 import type { Site } from './firm';
 import { Mailbox } from './mailbox';
 
@@ -19,7 +20,7 @@ export async function startScratchServer(
   const mailbox = new Mailbox();
   let offsetMs = 0;
   const server = await startServer(
-    readSettings({ PORT: '0', DATA_DIR: folder, ...environment }),
+    readSettings({ PORT: '0', DATA_DIR: folder, ...BUSY_USERS, ...environment }),
     {
       now: () => new Date(Date.now() + offsetMs),
       onOutboxMail: mailbox.hear,

@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { BUSY_USERS } from './busy-users';
 import type { Site } from './firm';
 import { freePort } from './free-port';
 import { Mailbox } from './mailbox';
@@ -22,7 +23,7 @@ function spawnCommand(
   environment: NodeJS.ProcessEnv
 ): ChildProcess {
   // Only the settings given here apply, so a drill can never reach a real database.
-  const env = { PATH: process.env.PATH, TZ: 'UTC', ...environment };
+  const env = { PATH: process.env.PATH, TZ: 'UTC', ...BUSY_USERS, ...environment };
   return spawn(process.execPath, [...args, ...command], { cwd, env });
 }
 
