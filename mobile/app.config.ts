@@ -3,6 +3,7 @@ import firebaseFiles from './firebase-files';
 
 const APP_ID = 'in.lorrybook.app';
 const GROUND = '#000000';
+const MARIGOLD = '#FF8F3F';
 const LOCATION_USE =
   'Lorrybook shares the truck’s position with your office while your trip is running.';
 
@@ -37,7 +38,11 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     googleServicesFile: firebaseFiles?.android,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GROUND },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: MARIGOLD,
+    },
     // expo-task-manager schedules jobs that outlive a restart.
     permissions: ['RECEIVE_BOOT_COMPLETED'],
     // Expo's template and expo-file-system ask for these. The app keeps to its own folders.
@@ -47,7 +52,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   // The server holds its API at the root, and the web build here.
   experiments: { baseUrl: '/app' },
   plugins: [
@@ -60,7 +65,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 220, backgroundColor: GROUND },
     ],
-    ['expo-notifications', { icon: './assets/notification.png', color: '#FF8F3F' }],
+    ['expo-notifications', { icon: './assets/notification.png', color: MARIGOLD }],
     [
       'expo-camera',
       {

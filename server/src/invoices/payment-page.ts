@@ -31,7 +31,9 @@ dl div{display:grid;grid-template-columns:1fr auto;column-gap:16px}
 dd{font-variant-numeric:tabular-nums}
 dd.soft{grid-column:1/-1}
 .total{font-weight:700}
-.quiet{background:var(--raised);color:var(--ink)}`;
+.quiet{background:var(--raised);color:var(--ink)}
+@media(min-width:900px){main:has(.invoice){grid-template:auto auto auto 1fr/1fr 1fr;align-items:start;max-width:976px}
+main>header,main>p{grid-column:1/-1}main>p{grid-row:5}.invoice{grid-area:2/2/5}}`;
 
 function row(label: string, paise: number, { kind = '', detail = '' } = {}): Html {
   return html`<div class="${kind}"><dt>${label}</dt><dd>${formatRupees(paise)}</dd>${detail && html`<dd class="soft">${detail}</dd>`}</div>`;
@@ -78,7 +80,7 @@ function settlementRows(invoice: InvoiceDetail): Html | false {
 function invoiceCard(invoice: InvoiceDetail): Html {
   const { lines, recipient, issuedAt } = invoice;
   const rest = lines.slice(LINES_SHOWN);
-  return html`<section class="card">
+  return html`<section class="card invoice">
 <div><h2>${invoiceTitle(invoice.treatment)} ${invoice.number}</h2>
 <p class="soft">To ${recipient.name}${issuedAt && ` · ${formatDay(issuedAt)}`}</p></div>
 <dl>${lines
