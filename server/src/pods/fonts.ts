@@ -24,7 +24,7 @@ const RUN = new RegExp(
   `${SCRIPTS.map(
     (name) =>
       `(?<${name}>\\p{scx=${name}}(?<![\\u02bc\\p{sc=Inherited}])[\\p{scx=${name}}\\u200c\\u200d]*)`
-  ).join('|')}|[^]`,
+  ).join('|')}|[ -~]+|[^]`,
   'gu'
 );
 

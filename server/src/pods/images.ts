@@ -40,7 +40,10 @@ async function redraw(
 }
 
 export function preparePhoto(bytes: Buffer): Promise<Picture> {
-  return redraw('photo', bytes, POD_PHOTO_SIDE, (image) => image.jpeg({ quality: 80 }));
+  // Fitting the Huffman tables to each picture would double the time.
+  return redraw('photo', bytes, POD_PHOTO_SIDE, (image) =>
+    image.jpeg({ quality: 75, optimiseCoding: false })
+  );
 }
 
 /** With no transparency left, the PDF takes this PNG as it is, without decoding it. */

@@ -54,8 +54,6 @@ async function storeFiles(
   facts: PodSheet,
   pictures: Promise<Pictures>
 ): Promise<Pod> {
-  const pdf = await drawPod(facts, pictures);
-  const { photo, signature } = await pictures;
   // Not named by the proof's id, or a clashing upload could overwrite a saved proof's files.
   const stem = `${facts.company.id}/pods/${facts.pod.at.slice(0, 10)}/${randomUUID()}`;
   const put = async (extension: string, bytes: Buffer): Promise<string> => {
@@ -63,9 +61,9 @@ async function storeFiles(
     return stem + extension;
   };
   const [photoPath, signaturePath, pdfPath] = await Promise.all([
-    put('.jpg', photo.bytes),
-    signature ? put('.png', signature.bytes) : null,
-    put('.pdf', pdf),
+    pictures.then(({ photo }) => put('.jpg', photo.bytes)),
+    pictures.then(({ signature }) => (signature ? put('.png', signature.bytes) : null)),
+    drawPod(facts, pictures).then((pdf) => put('.pdf', pdf)),
   ]);
   return { ...facts.pod, photoPath, signaturePath, pdfPath };
 }
