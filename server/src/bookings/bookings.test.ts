@@ -38,6 +38,16 @@ test('the year turns at midnight on 1 April in India, and the sequence runs on',
   expect((await firm.book()).number).toBe('PUN-26-000001');
   server.setClock('2027-03-31T18:31:00Z');
   expect((await firm.book()).number).toBe('PUN-27-000002');
+  await firm.book();
+  const pages = async (q) => {
+    const first = await firm.admin.send(bookingCalls.list, { query: { q, limit: 1 } });
+    const cursor = first.nextCursor;
+    const second =
+      cursor && (await firm.admin.send(bookingCalls.list, { query: { q, cursor } }));
+    return [...first.items, ...(second?.items ?? [])].map(({ number }) => number);
+  };
+  expect(await pages('pun-26')).toEqual(['PUN-26-000001']);
+  expect(await pages('PUN-27-')).toEqual(['PUN-27-000003', 'PUN-27-000002']);
 });
 
 test('20 clerks at one branch get 20 consecutive numbers', async () => {

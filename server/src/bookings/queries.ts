@@ -5,7 +5,12 @@ import type { Consignment, ConsignmentDetail } from '@lorrybook/domain/bookings/
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { isAmong, lookUp } from '../db/matching';
 import { keyset } from '../db/paging';
-import { consignments, packageLines, statusEvents } from '../db/schema/bookings';
+import {
+  type ConsignmentRow,
+  consignments,
+  packageLines,
+  statusEvents,
+} from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import { parties } from '../db/schema/parties';
 import { partners } from '../db/schema/partners';
@@ -17,7 +22,8 @@ import { FOLLOWS_TRIP, LAST_LOCATION } from '../tracking/last-location';
 import { bookingFilter } from './search';
 
 type ListedConsignment = Consignment &
-  Pick<ConsignmentDetail, 'destBranchName' | 'partnerName'> & { ordinal: number };
+  Pick<ConsignmentDetail, 'destBranchName' | 'partnerName'> &
+  Pick<ConsignmentRow, 'ordinal' | 'bookedOn'>;
 
 /** Consignments with their names and last location, oldest first unless `order` says otherwise. */
 function selectConsignments(
@@ -52,12 +58,16 @@ export async function listConsignments(
   work: Work,
   query: BookingQuery
 ): Promise<Page<Consignment>> {
-  const keys = keyset(query, { ordinal: consignments.ordinal }, 'desc');
+  const { where, isDated } = await bookingFilter(work, query);
+  const { bookedOn, ordinal } = consignments;
+  const keys = isDated
+    ? keyset(query, { bookedOn, ordinal }, 'desc')
+    : keyset(query, { ordinal }, 'desc');
   // The page is chosen first, so that only its rows are joined.
   const page = work.tx
     .select({ id: consignments.id })
     .from(consignments)
-    .where(and(keys.after, await bookingFilter(work, query)))
+    .where(and(keys.after, where))
     .orderBy(...keys.order)
     .limit(keys.limit);
   return keys.page(

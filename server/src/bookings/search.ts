@@ -1,7 +1,8 @@
 import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
 import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
-import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, or, type SQL, sql } from 'drizzle-orm';
 import { consignments, NEEDS_TRIP } from '../db/schema/bookings';
+import { matchesNothing } from '../db/search';
 import type { Work } from '../db/work';
 import { partyMatcher } from '../parties/queries';
 
@@ -14,22 +15,39 @@ function numberMatches(text: string): SQL | undefined {
   return sql`starts_with(${consignments.number}, ${text.toUpperCase()})`;
 }
 
-async function textMatches(work: Work, text: string): Promise<SQL | undefined> {
+/** The days on which numbers that start like `pun-25` were given. */
+function daysOfSeries(text: string): SQL | undefined {
+  const year = Number(/^[a-z]{2,5}-(\d\d)-?$/i.exec(text)?.[1]) + 2000;
+  return year
+    ? between(consignments.bookedOn, `${year}-04-01`, `${year + 1}-03-31`)
+    : undefined;
+}
+
+export interface BookingFilter {
+  where: SQL | undefined;
+  /** It names a range of days, and is best paged by day. */
+  isDated: boolean;
+}
+
+async function textMatches(work: Work, text: string): Promise<BookingFilter> {
   const isMatchingParty = await partyMatcher(work, text);
-  return or(
+  const days = isMatchingParty === matchesNothing ? daysOfSeries(text) : undefined;
+  const matches = or(
     numberMatches(text),
     isMatchingParty(consignments.consignorId),
     isMatchingParty(consignments.consigneeId)
   );
+  return { where: and(matches, days), isDated: days !== undefined };
 }
 
 export async function bookingFilter(
   work: Work,
   query: BookingQuery
-): Promise<SQL | undefined> {
+): Promise<BookingFilter> {
   const { q, type, status, branchId, partyId, needsTrip } = query;
-  return and(
-    q ? await textMatches(work, q) : undefined,
+  const text = q ? await textMatches(work, q) : undefined;
+  const where = and(
+    text?.where,
     type && eq(consignments.type, type),
     status && eq(consignments.status, status),
     needsTrip && NEEDS_TRIP,
@@ -43,4 +61,5 @@ export async function bookingFilter(
       ? or(eq(consignments.consignorId, partyId), eq(consignments.consigneeId, partyId))
       : undefined
   );
+  return { where, isDated: text?.isDated ?? false };
 }

@@ -14,7 +14,7 @@ import { placeOfSupply } from '@lorrybook/domain/invoices/tax';
 import { chunksOf, groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, count, eq, exists, lte, type SQL, sql } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/moves';
-import { isOneOf } from '../db/matching';
+import { isOneOf, lookUp } from '../db/matching';
 import { keyset } from '../db/paging';
 import { type ConsignmentRow, consignments, IS_UNBILLED } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
@@ -73,7 +73,7 @@ export async function listUnbilledPayers(
   // The page is chosen first, so that only its payers' consignments are added up.
   const { items, nextCursor } = keys.page(
     await tx
-      .select({ id: parties.id, name: parties.name, sortName: parties.sortName })
+      .select({ id: parties.id, sortName: parties.sortName })
       .from(parties)
       .where(and(keys.after, matches?.(parties.id), exists(owed)))
       .orderBy(...keys.order)
@@ -82,6 +82,7 @@ export async function listUnbilledPayers(
   const sums = await tx
     .select({
       partyId: consignments.payingPartyId,
+      partyName: lookUp<string>(parties.name, parties, consignments.payingPartyId),
       consignmentCount: count(),
       subtotalPaise: SUM_OF_SUBTOTALS,
       oldestPickupDate: sql<string>`min(pickup_date)::text`,
@@ -91,9 +92,7 @@ export async function listUnbilledPayers(
     .groupBy(consignments.payingPartyId);
   const sumsOf = groupBy(sums, ({ partyId }) => partyId);
   return {
-    items: items.flatMap(({ id, name }) =>
-      (sumsOf.get(id) ?? []).map((sum) => ({ ...sum, partyName: name }))
-    ),
+    items: items.flatMap(({ id }) => sumsOf.get(id) ?? []),
     nextCursor,
   };
 }
