@@ -25,6 +25,8 @@ export interface Database {
   db: Db;
   transaction<T>(run: (tx: Db) => Promise<T>, config?: PgTransactionConfig): Promise<T>;
   listen(channel: string, listener: Listener): Promise<void>;
+  /** Reaches the channel's listeners on every server. A payload is one line. */
+  notify(channel: string, payloads: string[]): Promise<void>;
   close(): Promise<void>;
 }
 

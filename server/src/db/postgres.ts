@@ -99,6 +99,12 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
     async listen(channel, listener) {
       stops.push(await keepListening(config, channel, listener));
     },
+    async notify(channel, payloads) {
+      await pool.query(
+        `select pg_notify($1, payload) from string_to_table($2, E'\\n') payload`,
+        [channel, payloads.join('\n')]
+      );
+    },
     async close() {
       await Promise.all(stops.map((stop) => stop()));
       await pool.end();

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Change } from '@lorrybook/domain/api/changes';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
-import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../db/database';
 
@@ -71,12 +70,10 @@ export async function openChangeFeed(
 
   async function sendWaiting(): Promise<void> {
     while (waiting.length > 0) {
-      const payloads = packPayloads(waiting).join('\n');
+      const payloads = packPayloads(waiting);
       waiting = [];
       try {
-        await database.db.execute(
-          sql`select pg_notify(${CHANNEL}, payload) from string_to_table(${payloads}, E'\\n') payload`
-        );
+        await database.notify(CHANNEL, payloads);
       } catch (error) {
         log.warn({ err: error }, 'A live update was not sent');
         onGap();

@@ -8,7 +8,6 @@ import type { CustomField } from '@lorrybook/domain/company/custom-fields';
 import type { CsvCell, CsvColumn } from '@lorrybook/domain/csv/write';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
-import { indianDay } from '@lorrybook/domain/time';
 import { BOOKING_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/booking-columns';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';
@@ -90,7 +89,7 @@ const partyColumns = (role: Role): CsvColumn<Exported>[] => [
 
 const COLUMNS: CsvColumn<Exported>[] = [
   [READ_AS.formerNumber.heading, (row) => row.number],
-  ['Booked on', (row) => indianDay(row.createdAt)],
+  ['Booked on', (row) => row.bookedOn],
   ['Status', ({ status, flag }) => (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status])],
   [READ_AS.type.heading, (row) => TYPE_LABELS[row.type]],
   [READ_AS.branch.heading, (row) => row.origin?.code],
@@ -102,7 +101,7 @@ const COLUMNS: CsvColumn<Exported>[] = [
   [READ_AS.destBranch.heading, (row) => row.destination?.code],
   [READ_AS.pickupDate.heading, (row) => row.pickupDate],
   [READ_AS.expectedDate.heading, (row) => row.expectedDate],
-  ['Delivered on', ({ deliveredAt }) => deliveredAt && indianDay(deliveredAt)],
+  ['Delivered on', (row) => row.deliveredOn],
   [READ_AS.count.heading, (row) => row.packageCount || null],
   [READ_AS.description.heading, (row) => row.goods],
   [READ_AS.totalKg.heading, (row) => row.weightKg || null],
