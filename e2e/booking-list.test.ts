@@ -68,8 +68,9 @@ test('the list has day headings, a search and filters', async () => {
   await expect.poll(() => listed(page)).toEqual(['PUN 3', 'PUN 2', 'PUN 1']);
 });
 
-test('the list pages on to the oldest booking', async () => {
-  for (let count = 0; count < 120; count++) await firm.book();
+test('the list pages on to the oldest booking, and a change fetches only the pages in view', async () => {
+  const oldest = await firm.book();
+  for (let count = 1; count < 170; count++) await firm.book();
   const page = await stage.signIn(firm.admin.email);
   await cards(page).first().hover();
   await expect
@@ -81,6 +82,20 @@ test('the list pages on to the oldest booking', async () => {
       { timeout: 30_000 }
     )
     .toContain('PUN 1');
+
+  const fetched: URL[] = [];
+  page.on('request', (request) => fetched.push(new URL(request.url())));
+  await firm.book();
+  await firm.admin.send(bookingCalls.changeStatus, {
+    params: { id: oldest.id },
+    body: { id: randomUUID(), status: 'cancelled' },
+  });
+  await button(page, /^PUN-\d\d-000001.*Cancelled/).waitFor();
+  const pagesFetched = fetched.filter(({ pathname }) => pathname === '/consignments');
+  expect(new Set(pagesFetched.map(({ search }) => search)).size).toBe(1);
+
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await expect.poll(() => listed(page), { timeout: 30_000 }).toContain('PUN 171');
 });
 
 test('an operator opens on their own branch, books from it, and can find any number', async () => {
@@ -118,6 +133,25 @@ test('a swipe offers Book again', async () => {
   await button(page, 'Share').waitFor();
   await button(page, 'Book again').click();
   expect(await field(page, 'Description').inputValue()).toBe('Cartons');
+});
+
+test('a finger swipes a card open, and a tap on it then only closes it', async () => {
+  await firm.book();
+  const page = await stage.signIn(firm.admin.email, { hasTouch: true });
+  const y = ((await cards(page).boundingBox())?.y ?? 0) + 40;
+  const finger = await page.context().newCDPSession(page);
+  for (let x = 340; x >= 140; x -= 20) {
+    const type = x === 340 ? 'touchStart' : 'touchMove';
+    await finger.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await button(page, 'Share').click({ trial: true });
+  await snap(page, 'bookings-swipe-touch');
+
+  await page.touchscreen.tap(50, y);
+  await button(page, 'Share').waitFor({ state: 'hidden' });
+  await cards(page).tap();
+  await button(page, 'Cancel booking').waitFor();
 });
 
 test('Edit and Cancel are offered only while a booking is booked', async () => {

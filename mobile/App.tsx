@@ -2,9 +2,8 @@ import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DataProvider } from '@/api/DataProvider';
+import { DataProvider, useData } from '@/api/DataProvider';
 import { useSession } from '@/api/session';
 import { CrashBoundary } from '@/components/account/CrashBoundary';
 import { JoinedNotice } from '@/components/account/JoinedNotice';
@@ -19,10 +18,13 @@ import { livePushChannel } from '@/features/notifications/live-channel';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { Navigator } from '@/navigation/Navigator';
 import { nameCrashReports } from '@/platform/crash-reports';
+import { KeyboardProvider } from '@/platform/keyboard';
 import { FONT_FILES } from '@/theme/font-files';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function App(): ReactNode {
+  // Storage is read while the fonts load.
+  const dataReady = useData();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;
   return (
@@ -31,9 +33,7 @@ export function App(): ReactNode {
         <KeyboardProvider>
           <ThemeProvider>
             <CrashBoundary>
-              <DataProvider>
-                <Screens />
-              </DataProvider>
+              <DataProvider>{dataReady && <Screens />}</DataProvider>
             </CrashBoundary>
             <ActionSheetHost />
             <RetryToast />

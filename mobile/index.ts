@@ -1,9 +1,10 @@
 import './platform/random-values';
+import './platform/crash-reports';
 import './features/sync/send-when-closed';
 import './features/sync/tracking';
-import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { prepareOfflineStart } from './platform/offline-start';
+import { startApp } from './platform/start-app';
 
 prepareOfflineStart();
-registerRootComponent(App);
+startApp(App);

@@ -28,6 +28,20 @@ function sourcesHash(): string {
   return hash.digest('hex');
 }
 
+/**
+ * The minifier leaves a few characters such as · in templates. One of them is enough to make a
+ * browser decode, hold and hash the whole script at two bytes a character, at every start.
+ */
+function escapeScripts(): void {
+  for (const file of filesIn(join(WEB_APP, '_expo/static/js'), /\.map$/)) {
+    const ascii = readFileSync(file, 'utf8').replace(
+      /[\u0080-\uffff]/g,
+      (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
+    );
+    writeFileSync(file, ascii);
+  }
+}
+
 /** Adds the worker that keeps the app's files in the browser, for a start with no connection. */
 function buildServiceWorker(): void {
   const files = filesIn(WEB_APP, /^\./).map((file) => ({
@@ -66,6 +80,7 @@ export function buildWebApp(): void {
     EXPO_NO_TELEMETRY: '1',
     NODE_ENV: 'production',
   });
+  escapeScripts();
   buildServiceWorker();
   compressFiles();
   writeFileSync(STAMP, sources);

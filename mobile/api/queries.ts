@@ -11,6 +11,7 @@ import {
 import { useContext, useMemo } from 'react';
 import { send } from './client';
 import type { RequestParts, SendOptions } from './exchange';
+import { pageAboveView, showRow } from './pages-in-view';
 import { type CallKey, queryClient } from './query-client';
 import { refreshEverything } from './refresh';
 import { refreshMe } from './session';
@@ -35,6 +36,8 @@ export type PagesResult<T> = UseInfiniteQueryResult<InfiniteData<Page<T>>> & {
   items: T[];
   /** For a list's `onEndReached`. */
   loadMore: () => void;
+  /** Told the row at the top of the screen, so that a refresh fetches only the pages near it. */
+  onTopRow: (row: unknown) => void;
 };
 
 function keyOf(call: Call, shape: CallKey[1], input: RequestParts): CallKey {
@@ -70,16 +73,20 @@ export function usePages<C extends Call>(
   input: CallInput<C>,
   options: ReadOptions = {}
 ): PagesResult<ItemOf<C>> {
+  const queryKey = keyOf(call, 'pages', input);
   const result = useInfiniteQuery({
-    queryKey: keyOf(call, 'pages', input),
+    queryKey,
     queryFn: async ({ pageParam: cursor, signal }) => {
       const query = { ...((input as RequestParts).query as object), cursor };
-      return (await send(call, { ...input, query }, { signal })) as Page<ItemOf<C>>;
+      const page =
+        pageAboveView(queryClient, queryKey, cursor) ??
+        (await send(call, { ...input, query }, { signal }));
+      return page as Page<ItemOf<C>>;
     },
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     subscribed: useContext(WatchingContext),
-    // Every loaded page would be fetched again, which age alone does not justify.
+    // Several pages would be fetched again, which age alone does not justify.
     refetchOnMount: ({ state }) => state.isInvalidated || state.data?.pages.length === 1,
     ...queryOptionsOf(options),
   });
@@ -88,7 +95,8 @@ export function usePages<C extends Call>(
   const loadMore = (): void => {
     if (hasNextPage && !isFetching) void fetchNextPage();
   };
-  return { ...result, items, loadMore };
+  const onTopRow = (row: unknown): void => showRow(queryClient, queryKey, row);
+  return { ...result, items, loadMore, onTopRow };
 }
 
 /** Fetches an answer ahead of need, so that `useCall` has it offline. Never throws. */

@@ -1,24 +1,54 @@
 import type { Me } from '@lorrybook/domain/auth/calls';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   NavigationContainer,
   type ParamListBase,
 } from '@react-navigation/native';
-import { type ComponentType, type ReactNode, useState } from 'react';
+import { type ComponentType, memo, type ReactNode, useCallback, useState } from 'react';
 import { usePalette } from '@/theme/appearance';
 import { useIsDesk } from '@/theme/desk';
 import { RAIL_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { linking, takeOpeningLink } from './linking';
 import type { ScreenName } from './params';
 import { mayReach, rootFor, rootsOf, tabsOf } from './reach';
+import type { TabName } from './route';
 import { ROUTES } from './routes';
 import { Scene } from './Scene';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
+import type { TabsProps } from './tabs';
 import { trailRouter } from './trail-router';
 
 const Tabs = createBottomTabNavigator<ParamListBase>();
+
+interface TabChoiceProps
+  extends Omit<TabsProps, 'onOpen'>,
+    Pick<BottomTabBarProps, 'navigation'> {
+  hasRail: boolean;
+}
+
+/** The bar or the rail, which is redrawn only when another tab is lit. */
+const TabChoice = memo(function TabChoice({
+  hasRail,
+  navigation,
+  ...choice
+}: TabChoiceProps): ReactNode {
+  const open = useCallback(
+    (tab: TabName): void => {
+      // A list that is already showing hears this, and scrolls to its top.
+      const target = navigation.getState().routes.find(({ name }) => name === tab)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(tab);
+    },
+    [navigation]
+  );
+  const Bar = hasRail ? SideRail : TabBar;
+  return <Bar {...choice} onOpen={open} />;
+});
 
 interface NavigatorProps {
   me: Me | null;
@@ -34,7 +64,6 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
   const [initialState] = useState(() => (me?.member ? takeOpeningLink() : undefined));
   const tabs = tabsOf(me);
   const hasRail = useIsDesk() && tabs.length > 0;
-  const Bar = hasRail ? SideRail : TabBar;
   const roots = rootsOf(me);
   const details = (Object.keys(ROUTES) as ScreenName[]).filter(
     (name) => !roots.includes(name) && mayReach(me, ROUTES[name].access)
@@ -58,15 +87,11 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
         }}
         tabBar={({ state, navigation }) =>
           tabs.length > 0 && (
-            <Bar
+            <TabChoice
+              hasRail={hasRail}
               tabs={tabs}
               lit={rootOf(state.routeNames[state.index] ?? 'Trips')}
-              onOpen={(tab) => {
-                // A list that is already showing hears this, and scrolls to its top.
-                const target = state.routes.find(({ name }) => name === tab)?.key;
-                navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-                navigation.navigate(tab);
-              }}
+              navigation={navigation}
             />
           )
         }
@@ -75,7 +100,7 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
           <Tabs.Screen key={name} name={name}>
             {({ route }) => (
               <Scene
-                screen={ROUTES[name].screen as ComponentType<object>}
+                screen={ROUTES[name].getScreen() as ComponentType<object>}
                 params={route.params}
                 isRoot={roots.includes(name)}
                 tabBarHeight={tabs.length > 0 && !hasRail ? TAB_BAR_HEIGHT : 0}

@@ -3,14 +3,15 @@ import {
   type ComponentType,
   memo,
   type ReactNode,
+  useContext,
   useDeferredValue,
   useEffect,
   useMemo,
 } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { WatchingContext } from '@/api/watching';
 import { CrashBoundary } from '@/components/account/CrashBoundary';
-import { type Frame, FrameContext } from '@/components/kit/frame';
+import { FocusedContext, type Frame, FrameContext } from '@/components/kit/frame';
 import { withdrawRetryOffer } from '@/components/kit/toast';
 import { useNav } from './useNav';
 
@@ -18,6 +19,10 @@ interface SceneProps extends Pick<Frame, 'tabBarHeight' | 'railWidth' | 'banner'
   isRoot: boolean;
   screen: ComponentType<object>;
   params: object | undefined;
+}
+
+function WhileFocused({ children }: { children: ReactNode }): ReactNode {
+  return useContext(FocusedContext) && children;
 }
 
 /** Holds one screen, and keeps it from the keyboard and screen readers while it is behind. */
@@ -49,23 +54,30 @@ export const Scene = memo(function Scene({
       onBack: isRoot ? undefined : back,
       tabBarHeight,
       railWidth,
-      focused,
       opening,
-      banner: focused && banner,
+      banner: <WhileFocused>{banner}</WhileFocused>,
     }),
-    [isRoot, back, tabBarHeight, railWidth, focused, opening, banner]
+    [isRoot, back, tabBarHeight, railWidth, opening, banner]
   );
   const content = useMemo(() => <Content {...params} />, [Content, params]);
 
-  // Unlike `display: none`, this leaves a list its size and its place. Phones detach the view.
-  const hidden = !focused && Platform.OS === 'web' && { visibility: 'hidden' };
   return (
-    <View aria-hidden={!focused} style={{ flex: 1, ...hidden }}>
+    <View aria-hidden={!focused} style={[styles.scene, !focused && styles.behind]}>
       <FrameContext value={frame}>
-        <WatchingContext value={watching}>
-          <CrashBoundary>{content}</CrashBoundary>
-        </WatchingContext>
+        <FocusedContext value={focused}>
+          <WatchingContext value={watching}>
+            <CrashBoundary>{content}</CrashBoundary>
+          </WatchingContext>
+        </FocusedContext>
       </FrameContext>
     </View>
   );
+});
+
+// An inherited style, such as the navigator's `pointerEvents` or `visibility`, would restyle
+// every node of both screens at each tap. `display: none` would lose a list its place.
+const styles = StyleSheet.create({
+  scene: { flex: 1, pointerEvents: 'auto' },
+  // Phones detach the view.
+  behind: (Platform.OS === 'web' ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
 });

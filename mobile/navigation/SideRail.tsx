@@ -8,7 +8,7 @@ import { TabButton } from './TabButton';
 import type { TabsProps } from './tabs';
 
 /** The tabs of a wide window. */
-export function SideRail({ tabs, ...choice }: TabsProps): ReactNode {
+export function SideRail({ tabs, lit, onOpen }: TabsProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const { me } = useSession();
   return (
@@ -28,7 +28,13 @@ export function SideRail({ tabs, ...choice }: TabsProps): ReactNode {
       </Row>
       <Column role="tablist" aria-orientation="vertical" flex={1} gap={4}>
         {tabs.map((tab) => (
-          <TabButton key={tab} place="rail" tab={tab} {...choice} />
+          <TabButton
+            key={tab}
+            place="rail"
+            tab={tab}
+            isLit={tab === lit}
+            onOpen={onOpen}
+          />
         ))}
       </Column>
       <Column paddingHorizontal={12}>

@@ -11,7 +11,7 @@ import type { TabsProps } from './tabs';
 // Android blurs only at a cost that a cheap phone cannot pay, so its bar is nearly solid.
 const VEIL_OPACITY = Platform.OS === 'android' ? 'F5' : 'B3';
 
-export function TabBar({ tabs, ...choice }: TabsProps): ReactNode {
+export function TabBar({ tabs, lit, onOpen }: TabsProps): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -24,7 +24,13 @@ export function TabBar({ tabs, ...choice }: TabsProps): ReactNode {
         <Divider />
         <Row role="tablist" alignSelf="center" width="100%" maxWidth={SHEET_WIDTH}>
           {tabs.map((tab) => (
-            <TabButton key={tab} place="bar" tab={tab} {...choice} />
+            <TabButton
+              key={tab}
+              place="bar"
+              tab={tab}
+              isLit={tab === lit}
+              onOpen={onOpen}
+            />
           ))}
         </Row>
       </Column>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Strong } from '@/components/kit';
 import { pressOrSpace } from '@/components/kit/press';
@@ -8,27 +8,33 @@ import { wash } from '@/theme/palette';
 import type { TabName } from './route';
 import { TAB_ICONS, type TabsProps } from './tabs';
 
-interface TabButtonProps extends Omit<TabsProps, 'tabs'> {
+interface TabButtonProps extends Pick<TabsProps, 'onOpen'> {
   tab: TabName;
+  isLit: boolean;
   place: 'bar' | 'rail';
 }
 
 const BAR_LABEL = { fontSize: 11, lineHeight: 14, maxFontSizeMultiplier: 1.4 };
 
-export function TabButton({ tab, lit, onOpen, place }: TabButtonProps): ReactNode {
+export const TabButton = memo(function TabButton({
+  tab,
+  isLit,
+  onOpen,
+  place,
+}: TabButtonProps): ReactNode {
   const palette = usePalette();
   const Glyph = TAB_ICONS[tab];
-  const ink = tab === lit ? palette.marigold : palette.inkSoft;
+  const ink = isLit ? palette.marigold : palette.inkSoft;
   const inRail = place === 'rail';
   return (
     <Pressable
       role="tab"
       aria-label={tab}
-      aria-selected={tab === lit}
+      aria-selected={isLit}
       {...pressOrSpace(() => onOpen(tab))}
       style={({ pressed }) => [
         styles[place],
-        inRail && tab === lit && { backgroundColor: wash(ink) },
+        inRail && isLit && { backgroundColor: wash(ink) },
         { alignItems: 'center', borderRadius: RADIUS, opacity: pressed ? 0.6 : 1 },
       ]}
     >
@@ -38,7 +44,7 @@ export function TabButton({ tab, lit, onOpen, place }: TabButtonProps): ReactNod
       </Strong>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flex: 1, justifyContent: 'center', gap: 2, height: TAB_BAR_HEIGHT - 1 },

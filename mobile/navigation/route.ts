@@ -7,8 +7,8 @@ export type TabName = 'Bookings' | 'Trips' | 'Invoices' | 'More' | 'Profile';
 export type ScreenAccess = Access | 'signedOut' | 'noCompany';
 
 export interface Route<Params> {
-  /** It gets the route's params as its props. */
-  screen: ComponentType<Params>;
+  /** The screen, whose code runs only once this is called. Its props are the route's params. */
+  getScreen: () => ComponentType<Params>;
   /** Its address under /app/. Params that the path does not name go in the query. */
   path: string;
   /** The tab that is lit while it shows, and where Back leads after a deep link. */

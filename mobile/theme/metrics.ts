@@ -12,3 +12,5 @@ export const DESK_WIDTH = 1200;
 export const DESK_MARGIN = 32;
 export const COLUMN_GAP = 24;
 export const RAIL_WIDTH = 208;
+/** How far a card shrinks under a finger. */
+export const PRESSED_SCALE = 0.975;

@@ -14,9 +14,18 @@ export type AccountParams = {
 };
 
 export const accountRoutes: Routes<AccountParams> = {
-  Welcome: { screen: WelcomeScreen, path: 'welcome', access: 'signedOut' },
-  CompanySetup: { screen: CompanySetupScreen, path: 'setup', access: 'noCompany' },
-  More: { screen: MoreScreen, path: 'more', tab: 'More', access: 'staff' },
-  Profile: { screen: ProfileScreen, path: 'profile', tab: 'More', access: 'member' },
-  Inbox: { screen: InboxScreen, path: 'inbox', tab: 'More', access: 'member' },
+  Welcome: { getScreen: () => WelcomeScreen, path: 'welcome', access: 'signedOut' },
+  CompanySetup: {
+    getScreen: () => CompanySetupScreen,
+    path: 'setup',
+    access: 'noCompany',
+  },
+  More: { getScreen: () => MoreScreen, path: 'more', tab: 'More', access: 'staff' },
+  Profile: {
+    getScreen: () => ProfileScreen,
+    path: 'profile',
+    tab: 'More',
+    access: 'member',
+  },
+  Inbox: { getScreen: () => InboxScreen, path: 'inbox', tab: 'More', access: 'member' },
 };

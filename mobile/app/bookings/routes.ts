@@ -19,28 +19,38 @@ export type BookingParams = {
 
 export const bookingRoutes: Routes<BookingParams> = {
   Bookings: {
-    screen: BookingsScreen,
+    getScreen: () => BookingsScreen,
     path: 'bookings',
     tab: 'Bookings',
     access: 'staff',
   },
   BookingForm: {
-    screen: BookingFormScreen,
+    getScreen: () => BookingFormScreen,
     path: 'bookings/new',
     tab: 'Bookings',
     access: 'staff',
   },
   BookingDetail: {
-    screen: BookingDetailScreen,
+    getScreen: () => BookingDetailScreen,
     path: 'bookings/:id',
     tab: 'Bookings',
     access: 'staff',
   },
-  Scan: { screen: ScanScreen, path: 'scan', tab: 'Bookings', access: 'staff' },
-  Parties: { screen: PartiesScreen, path: 'parties', tab: 'More', access: 'staff' },
-  Party: { screen: PartyScreen, path: 'parties/:id', tab: 'More', access: 'staff' },
+  Scan: { getScreen: () => ScanScreen, path: 'scan', tab: 'Bookings', access: 'staff' },
+  Parties: {
+    getScreen: () => PartiesScreen,
+    path: 'parties',
+    tab: 'More',
+    access: 'staff',
+  },
+  Party: {
+    getScreen: () => PartyScreen,
+    path: 'parties/:id',
+    tab: 'More',
+    access: 'staff',
+  },
   RateCard: {
-    screen: RateCardScreen,
+    getScreen: () => RateCardScreen,
     path: 'settings/rates',
     tab: 'More',
     access: 'admin',

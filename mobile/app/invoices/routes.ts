@@ -22,44 +22,49 @@ export type InvoiceParams = {
 
 export const invoiceRoutes: Routes<InvoiceParams> = {
   Invoices: {
-    screen: InvoicesScreen,
+    getScreen: () => InvoicesScreen,
     path: 'invoices',
     tab: 'Invoices',
     access: 'staff',
   },
   InvoiceDetail: {
-    screen: InvoiceDetailScreen,
+    getScreen: () => InvoiceDetailScreen,
     path: 'invoices/:id',
     tab: 'Invoices',
     access: 'staff',
   },
   InvoiceForm: {
-    screen: InvoiceFormScreen,
+    getScreen: () => InvoiceFormScreen,
     path: 'invoices/new',
     tab: 'Invoices',
     access: 'staff',
   },
   Unbilled: {
-    screen: UnbilledScreen,
+    getScreen: () => UnbilledScreen,
     path: 'unbilled',
     tab: 'Invoices',
     access: 'staff',
   },
-  Ageing: { screen: AgeingScreen, path: 'ageing', tab: 'Invoices', access: 'staff' },
+  Ageing: {
+    getScreen: () => AgeingScreen,
+    path: 'ageing',
+    tab: 'Invoices',
+    access: 'staff',
+  },
   Statement: {
-    screen: StatementScreen,
+    getScreen: () => StatementScreen,
     path: 'statement/:partyId',
     tab: 'Invoices',
     access: 'staff',
   },
   MonthEnd: {
-    screen: MonthEndScreen,
+    getScreen: () => MonthEndScreen,
     path: 'month-end',
     tab: 'Invoices',
     access: 'staff',
   },
   TaxSettings: {
-    screen: TaxSettingsScreen,
+    getScreen: () => TaxSettingsScreen,
     path: 'settings/tax',
     tab: 'More',
     access: 'admin',

@@ -18,17 +18,21 @@ const forStaff = { tab: 'More', access: 'staff' } as const;
 const forAdmins = { tab: 'More', access: 'admin' } as const;
 
 export const officeRoutes: Routes<OfficeParams> = {
-  Partners: { screen: PartnersScreen, path: 'partners', ...forStaff },
+  Partners: { getScreen: () => PartnersScreen, path: 'partners', ...forStaff },
   UnknownDockets: {
-    screen: UnknownDocketsScreen,
+    getScreen: () => UnknownDocketsScreen,
     path: 'partners/unknown-dockets',
     ...forAdmins,
   },
-  Reports: { screen: ReportsScreen, path: 'reports', ...forStaff },
-  Transfer: { screen: TransferScreen, path: 'transfer', ...forAdmins },
-  ImportParties: { screen: ImportPartiesScreen, path: 'transfer/parties', ...forAdmins },
+  Reports: { getScreen: () => ReportsScreen, path: 'reports', ...forStaff },
+  Transfer: { getScreen: () => TransferScreen, path: 'transfer', ...forAdmins },
+  ImportParties: {
+    getScreen: () => ImportPartiesScreen,
+    path: 'transfer/parties',
+    ...forAdmins,
+  },
   ImportBookings: {
-    screen: ImportBookingsScreen,
+    getScreen: () => ImportBookingsScreen,
     path: 'transfer/bookings',
     ...forAdmins,
   },

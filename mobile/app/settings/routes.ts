@@ -16,13 +16,17 @@ export type SettingsParams = {
 const forAdmins = { tab: 'More', access: 'admin' } as const;
 
 export const settingsRoutes: Routes<SettingsParams> = {
-  Settings: { ...forAdmins, screen: SettingsScreen, path: 'settings' },
-  Branches: { ...forAdmins, screen: BranchesScreen, path: 'settings/branches' },
-  Staff: { ...forAdmins, screen: StaffScreen, path: 'settings/staff' },
-  CustomFields: { ...forAdmins, screen: CustomFieldsScreen, path: 'settings/fields' },
+  Settings: { ...forAdmins, getScreen: () => SettingsScreen, path: 'settings' },
+  Branches: { ...forAdmins, getScreen: () => BranchesScreen, path: 'settings/branches' },
+  Staff: { ...forAdmins, getScreen: () => StaffScreen, path: 'settings/staff' },
+  CustomFields: {
+    ...forAdmins,
+    getScreen: () => CustomFieldsScreen,
+    path: 'settings/fields',
+  },
   NotificationSettings: {
     ...forAdmins,
-    screen: NotificationSettingsScreen,
+    getScreen: () => NotificationSettingsScreen,
     path: 'settings/notifications',
   },
 };

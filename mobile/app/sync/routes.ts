@@ -6,5 +6,5 @@ export type SyncParams = {
 };
 
 export const syncRoutes: Routes<SyncParams> = {
-  Sync: { screen: SyncScreen, path: 'sync', tab: 'More', access: 'member' },
+  Sync: { getScreen: () => SyncScreen, path: 'sync', tab: 'More', access: 'member' },
 };

@@ -9,10 +9,10 @@ export type TrackingParams = {
 
 export const trackingRoutes: Routes<TrackingParams> = {
   PublicTrack: {
-    screen: PublicTrackScreen,
+    getScreen: () => PublicTrackScreen,
     path: 'track/:number?',
     tab: 'More',
     access: 'public',
   },
-  Board: { screen: BoardScreen, path: 'board', tab: 'Trips', access: 'staff' },
+  Board: { getScreen: () => BoardScreen, path: 'board', tab: 'Trips', access: 'staff' },
 };

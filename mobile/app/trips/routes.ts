@@ -12,16 +12,21 @@ export type TripParams = {
 };
 
 export const tripRoutes: Routes<TripParams> = {
-  Trips: { screen: TripsScreen, path: 'trips', tab: 'Trips', access: 'member' },
-  TripForm: { screen: NewTripScreen, path: 'trips/new', tab: 'Trips', access: 'staff' },
+  Trips: { getScreen: () => TripsScreen, path: 'trips', tab: 'Trips', access: 'member' },
+  TripForm: {
+    getScreen: () => NewTripScreen,
+    path: 'trips/new',
+    tab: 'Trips',
+    access: 'staff',
+  },
   TripDetail: {
-    screen: TripDetailScreen,
+    getScreen: () => TripDetailScreen,
     path: 'trips/:id',
     tab: 'Trips',
     access: 'member',
   },
   Deliver: {
-    screen: DeliverScreen,
+    getScreen: () => DeliverScreen,
     path: 'deliver/:consignmentId',
     tab: 'Trips',
     access: 'member',

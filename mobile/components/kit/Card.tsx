@@ -1,9 +1,10 @@
 import { type GetProps, styled } from '@tamagui/core';
-import { createContext, type ReactNode, useContext, useState } from 'react';
-import { Animated, Platform, Pressable } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { Pressable } from 'react-native';
 import { RADIUS } from '@/theme/metrics';
 import { Column } from './layout';
 import { pressOrSpace } from './press';
+import { Springy } from './Springy';
 
 const Surface = styled(Column, {
   backgroundColor: '$card',
@@ -36,19 +37,10 @@ export function Card({
   checked,
   ...surface
 }: CardProps): ReactNode {
-  const [scale] = useState(() => new Animated.Value(1));
   const swiped = useContext(SwipedContext);
   const flexGrow = useContext(LevelContext) ? 1 : 0;
   if (!onPress) return <Surface flexGrow={flexGrow} {...surface} />;
 
-  const springTo = (toValue: number): void =>
-    Animated.spring(scale, {
-      toValue,
-      speed: 40,
-      bounciness: 6,
-      isInteraction: false,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -58,19 +50,17 @@ export function Card({
         ? { onPress: () => swiped || onPress() }
         : pressOrSpace(onPress))}
       onLongPress={onLongPress}
-      onPressIn={() => springTo(0.975)}
-      onPressOut={() => springTo(1)}
       style={{ flexGrow, borderRadius: RADIUS, outlineOffset: 0 }}
     >
       {({ pressed }) => (
-        <Animated.View style={{ flexGrow, transform: [{ scale }] }}>
+        <Springy pressed={pressed} flexGrow={flexGrow}>
           <Surface
             flexGrow={flexGrow}
             backgroundColor={pressed ? '$raised' : '$card'}
             borderColor={checked ? '$marigold' : 'transparent'}
             {...surface}
           />
-        </Animated.View>
+        </Springy>
       )}
     </Pressable>
   );

@@ -1,10 +1,7 @@
 import { type ReactNode, useContext, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard';
 import {
   COLUMN_GAP,
   COLUMN_WIDTH,

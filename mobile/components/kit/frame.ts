@@ -9,8 +9,6 @@ export interface Frame {
   tabBarHeight: number;
   /** What the side rail takes of a wide window. Zero where there is none. */
   railWidth: number;
-  /** False while another screen is over it. */
-  focused?: boolean;
   /** True for a screen's first frame, which answers the tap with the title alone. */
   opening?: boolean;
   /** Shown under every screen's title. */
@@ -18,6 +16,9 @@ export interface Frame {
 }
 
 export const FrameContext = createContext<Frame>({ tabBarHeight: 0, railWidth: 0 });
+
+/** False while another screen is over this one. Apart from the frame, so that leaving redraws little. */
+export const FocusedContext = createContext(true);
 
 /** The padding that keeps scrolling content in its column and clear of the bars. */
 export const BodyPaddingContext = createContext({

@@ -5,16 +5,19 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { serverToday } from '@/api/clock';
+import { WatchingContext } from '@/api/watching';
 import { useIsDesk } from '@/theme/desk';
 import { COLUMN_GAP } from '@/theme/metrics';
 import { LevelContext } from '../Card';
 import { BodyPaddingContext } from '../frame';
 import { Column } from '../layout';
+import { Resting } from '../Resting';
 import { EmptyState, type EmptyStateProps, LoadingCards, Unavailable } from '../states';
 import { Caption } from '../text';
 import { useRefreshControl } from '../useRefreshControl';
 import { headingAbove, type Line, linesOf } from './lines';
 import { ListEnd, loadMore, type PagedSource } from './paged-source';
+import { useDrawAhead } from './useDrawAhead';
 
 interface PagedListProps<T> {
   /** A result of `usePages`, or `wholeList(items)`. */
@@ -53,10 +56,13 @@ export function PagedList<T>({
   const refreshControl = useRefreshControl(() => source.refetch());
   const list = useRef<FlashListRef<Line<T>>>(null);
   useScrollToTop(list);
+  const watching = useContext(WatchingContext);
+  const drawAhead = useDrawAhead();
 
   const desk = useIsDesk();
   const beside = desk && Boolean(aside);
   const across = desk && !beside ? deskColumns : 1;
+  const lines = linesOf(source.items, across, headingOf);
   const nothing = onClearFilters ? noMatches(onClearFilters) : empty;
   return (
     <View style={styles.panes}>
@@ -74,62 +80,73 @@ export function PagedList<T>({
           {aside}
         </ScrollView>
       )}
-      <FlashList
-        style={styles.pane}
-        ref={list}
-        data={linesOf(source.items, across, headingOf)}
-        keyExtractor={({ items }) => keyOf(items[0])}
-        renderItem={({ item: line }) => {
-          const { items } = line;
-          const heading = headingAbove(line, headingOf);
-          return (
-            <Column gap={8} paddingBottom={8}>
-              {heading ? (
-                <Caption role="heading" aria-level={2} fontFamily="$bold" paddingTop={8}>
-                  {heading}
-                </Caption>
-              ) : null}
-              {across === 1 ? (
-                renderItem(items[0])
-              ) : (
-                <Pair
-                  left={renderItem(items[0])}
-                  right={items[1] && renderItem(items[1])}
-                />
-              )}
+      <Resting resting={!watching}>
+        <FlashList
+          style={styles.pane}
+          ref={list}
+          data={lines}
+          keyExtractor={({ items }) => keyOf(items[0])}
+          renderItem={({ item: line }) => {
+            const { items } = line;
+            const heading = headingAbove(line, headingOf);
+            return (
+              <Column gap={8} paddingBottom={8}>
+                {heading ? (
+                  <Caption
+                    role="heading"
+                    aria-level={2}
+                    fontFamily="$bold"
+                    paddingTop={8}
+                  >
+                    {heading}
+                  </Caption>
+                ) : null}
+                {across === 1 ? (
+                  renderItem(items[0])
+                ) : (
+                  <Pair
+                    left={renderItem(items[0])}
+                    right={items[1] && renderItem(items[1])}
+                  />
+                )}
+              </Column>
+            );
+          }}
+          contentContainerStyle={{
+            paddingBottom,
+            paddingRight: gutter,
+            paddingLeft: beside ? COLUMN_GAP / 2 : gutter,
+          }}
+          keyboardShouldPersistTaps="handled"
+          // A new first item, such as the booking just saved, has to come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          {...drawAhead}
+          onScroll={() =>
+            source.onTopRow?.(lines[list.current?.getFirstVisibleIndex() ?? 0]?.items[0])
+          }
+          onEndReached={() => loadMore(source)}
+          onEndReachedThreshold={1}
+          ListHeaderComponent={
+            <Column
+              gap={12}
+              paddingTop={4}
+              paddingBottom={header || (aside && !beside) ? 8 : 0}
+            >
+              {!beside && aside}
+              {header}
             </Column>
-          );
-        }}
-        contentContainerStyle={{
-          paddingBottom,
-          paddingRight: gutter,
-          paddingLeft: beside ? COLUMN_GAP / 2 : gutter,
-        }}
-        keyboardShouldPersistTaps="handled"
-        // A new first item, such as the booking just saved, has to come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        onEndReached={() => loadMore(source)}
-        onEndReachedThreshold={1}
-        ListHeaderComponent={
-          <Column
-            gap={12}
-            paddingTop={4}
-            paddingBottom={header || (aside && !beside) ? 8 : 0}
-          >
-            {!beside && aside}
-            {header}
-          </Column>
-        }
-        ListFooterComponent={<ListEnd source={source} />}
-        ListEmptyComponent={
-          source.isPending || (source.error && !source.data) ? (
-            <Unavailable query={source} loading={<LoadingCards />} />
-          ) : (
-            <EmptyState {...nothing} />
-          )
-        }
-      />
+          }
+          ListFooterComponent={<ListEnd source={source} />}
+          ListEmptyComponent={
+            source.isPending || (source.error && !source.data) ? (
+              <Unavailable query={source} loading={<LoadingCards />} />
+            ) : (
+              <EmptyState {...nothing} />
+            )
+          }
+        />
+      </Resting>
     </View>
   );
 }

@@ -1,25 +1,13 @@
-import {
-  createContext,
-  memo,
-  type ReactNode,
-  type RefObject,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import { Pressable } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Pressable, View } from 'react-native';
 import { usePalette } from '@/theme/appearance';
 import { RADIUS } from '@/theme/metrics';
 import { type Tone, wash } from '@/theme/palette';
 import type { Action } from '../Banner';
 import { SwipedContext } from '../Card';
 import type { Icon } from '../icon';
-import { Row } from '../layout';
 import { Caption } from '../text';
+import { Slider, type SliderMethods } from './Slider';
 
 export interface SwipeAction extends Action {
   icon: Icon;
@@ -33,39 +21,10 @@ interface SwipeActionsProps {
   children: ReactNode;
 }
 
-const PartsContext = createContext<Record<'front' | 'behind', ReactNode>>({
-  front: null,
-  behind: null,
-});
-
-function Part({ name }: { name: 'front' | 'behind' }): ReactNode {
-  return useContext(PartsContext)[name];
-}
-
-interface SliderProps {
-  ref: RefObject<SwipeableMethods | null>;
-  onOpen: (open: boolean) => void;
-}
-
-/** `Swipeable` rebuilds its gestures on every render, so a reused row's parts go round it. */
-const Slider = memo(function Slider({ ref, onOpen }: SliderProps): ReactNode {
-  return (
-    <Swipeable
-      ref={ref}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => onOpen(true)}
-      onSwipeableClose={() => onOpen(false)}
-      renderRightActions={() => <Part name="behind" />}
-    >
-      <Part name="front" />
-    </Swipeable>
-  );
-});
-
 /** Shortcuts behind a card. Each must also be on the record's own screen. */
 export function SwipeActions({ id, actions, children }: SwipeActionsProps): ReactNode {
   const palette = usePalette();
-  const row = useRef<SwipeableMethods>(null);
+  const row = useRef<SliderMethods>(null);
   const [open, setOpen] = useState(false);
   const shownId = useRef(id);
   useEffect(() => {
@@ -77,41 +36,41 @@ export function SwipeActions({ id, actions, children }: SwipeActionsProps): Reac
   }, [id, open]);
   if (actions.length === 0) return children;
 
-  const buttons = actions.map(({ label, icon: Glyph, tone = 'marigold', onPress }) => (
-    <Pressable
-      key={label}
-      role="button"
-      onPress={() => {
-        row.current?.close();
-        onPress();
-      }}
-      style={({ pressed }) => ({
-        flex: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 4,
-        marginLeft: 8,
-        borderRadius: RADIUS,
-        backgroundColor: wash(palette[tone]),
-        opacity: pressed ? 0.6 : 1,
-      })}
-    >
-      <Glyph size={20} color={palette[tone]} />
-      <Caption color={palette[tone]} textAlign="center">
-        {label}
-      </Caption>
-    </Pressable>
-  ));
+  const buttons =
+    open &&
+    actions.map(({ label, icon: Glyph, tone = 'marigold', onPress }) => (
+      <Pressable
+        key={label}
+        role="button"
+        onPress={() => {
+          row.current?.close();
+          onPress();
+        }}
+        style={({ pressed }) => ({
+          flex: 1,
+          alignItems: 'center',
+          justifyContent: 'center',
+          gap: 4,
+          marginLeft: 8,
+          borderRadius: RADIUS,
+          backgroundColor: wash(palette[tone]),
+          opacity: pressed ? 0.6 : 1,
+        })}
+      >
+        <Glyph size={20} color={palette[tone]} />
+        <Caption color={palette[tone]} textAlign="center">
+          {label}
+        </Caption>
+      </Pressable>
+    ));
   const behind = (
-    <Row alignItems="stretch" width={actions.length * 88}>
-      {open && buttons}
-    </Row>
+    <View style={{ flexDirection: 'row', width: actions.length * 88 }}>{buttons}</View>
   );
   return (
-    <PartsContext value={{ front: children, behind }}>
-      <SwipedContext value={open}>
-        <Slider ref={row} onOpen={setOpen} />
-      </SwipedContext>
-    </PartsContext>
+    <SwipedContext value={open}>
+      <Slider ref={row} onOpen={setOpen} behind={behind}>
+        {children}
+      </Slider>
+    </SwipedContext>
   );
 }

@@ -13,6 +13,7 @@ export interface PagedSource<T> extends QueryStatus {
   isFetchingNextPage: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage: () => unknown;
+  onTopRow?: (row: unknown) => void;
 }
 
 /** A list that is all here already. */

@@ -1,11 +1,18 @@
-import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Modal, Platform, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { useModalTurn } from '@/platform/modal-turns';
 import { useIsDesk } from '@/theme/desk';
 import { SubmitContext } from '../form/useSubmit';
-import { FrameContext } from '../frame';
+import { FocusedContext } from '../frame';
 import { Column } from '../layout';
 import { RetryToast } from '../RetryToast';
 import { withdrawRetryOffer } from '../toast';
@@ -37,12 +44,11 @@ export function SheetFrame({
   tall = false,
   children,
 }: SheetFrameProps): ReactNode {
-  const { focused } = useContext(FrameContext);
+  const focused = useContext(FocusedContext);
   const { depth } = useContext(SheetContext);
-  const { visible, onChanged } = useModalTurn(focused !== false, depth);
+  const { visible, onChanged } = useModalTurn(focused, depth);
   // It keeps the shape that it opened in, so that turning a tablet loses nothing typed.
   const [isDialog] = useState(useIsDesk());
-  const Panel = isDialog ? DialogPanel : BottomPanel;
   const mounted = useRef(true);
   useEffect(() => {
     mounted.current = true;
@@ -58,6 +64,11 @@ export function SheetFrame({
     () => () => (opener as HTMLElement | null)?.focus({ preventScroll: true }),
     [opener]
   );
+
+  // A sheet starts below the screen, so its first frame is only the dimming. A typist's next
+  // keys would miss it, so one that a key opened is drawn whole.
+  const rising = useDeferredValue(false, !isDialog && !opener?.matches(':focus-visible'));
+  const Panel = !rising && (isDialog ? DialogPanel : BottomPanel);
 
   const close = async (): Promise<void> => {
     if (!mayClose || (await mayClose())) onClose();
@@ -83,13 +94,17 @@ export function SheetFrame({
               style={StyleSheet.absoluteFill}
             />
             <SheetContext value={{ title, close, isDialog, depth: depth + 1 }}>
-              <Panel
-                tall={tall}
-                onDraggedAway={mayClose ? undefined : () => mounted.current && onClose()}
-              >
-                {/* Enter in a sheet must not submit the form behind it. */}
-                <SubmitContext value={undefined}>{children}</SubmitContext>
-              </Panel>
+              {Panel && (
+                <Panel
+                  tall={tall}
+                  onDraggedAway={
+                    mayClose ? undefined : () => mounted.current && onClose()
+                  }
+                >
+                  {/* Enter in a sheet must not submit the form behind it. */}
+                  <SubmitContext value={undefined}>{children}</SubmitContext>
+                </Panel>
+              )}
             </SheetContext>
           </Column>
         </KeyboardAvoidingView>

@@ -1,14 +1,21 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactNode, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useDrawAhead } from '../list/useDrawAhead';
 import { SheetContext } from './SheetTitle';
 
 /** The list of a `tall` sheet. */
 export function SheetList<T>(list: FlashListProps<T>): ReactNode {
   const { isDialog } = useContext(SheetContext);
   const sheetScroller = useBottomSheetScrollableCreator();
+  const drawAhead = useDrawAhead();
+  const { height } = useWindowDimensions();
   return (
     <FlashList
+      // Until the sheet has measured itself it has no height, and every row would be drawn.
+      style={{ maxHeight: height }}
+      {...drawAhead}
       renderScrollComponent={isDialog ? undefined : sheetScroller}
       keyboardShouldPersistTaps="handled"
       // The best match of a new search is at the top.
