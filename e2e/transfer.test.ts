@@ -105,3 +105,16 @@ test('an admin downloads each kind of record', async () => {
   expect(await firstRow('invoices')).toMatchObject({ Total: '1575.00' });
   expect(await firstRow('payments')).toMatchObject({ Amount: '575.00' });
 });
+
+test('a download leaves nothing in the browser, and one with no room says so', async () => {
+  const page = await openTransfer(await Firm.open(server));
+  const exportParties = page.getByRole('button', { name: 'Export parties' });
+  expect(await downloadedText(exportParties)).toContain('Deccan Auto Parts');
+  expect(String(await page.evaluate('caches.keys()'))).not.toContain('download');
+
+  await page.evaluate(`void (Cache.prototype.put = async () => {
+    throw new DOMException('Full', 'QuotaExceededError');
+  })`);
+  await exportParties.click();
+  await page.getByText('The download broke off').waitFor();
+});

@@ -1,3 +1,4 @@
+import { v4 as uuid } from 'uuid';
 import { safeFileName } from '@/lib/file-name';
 import type { FileLabel, OutgoingFile } from './share-file';
 
@@ -17,11 +18,23 @@ export async function shareFile({
   save(new Blob([content as BlobPart], { type: mimeType }), name);
 }
 
-/** The browser keeps a blob outside the page's memory, and moves a large one to disk. */
+/** A blob from the network is held in memory, but one from a cache stays on disk, and outlives it. */
+async function blobOnDisk(response: Response): Promise<Blob> {
+  const name = `download-${uuid()}`;
+  const cache = await caches.open(name);
+  try {
+    await cache.put(response.url, response);
+    return await ((await cache.match(response.url)) as Response).blob();
+  } finally {
+    await caches.delete(name);
+  }
+}
+
 export async function receiveFile(
   { name }: FileLabel,
   response: Response
 ): Promise<() => Promise<void>> {
-  const blob = await response.blob();
+  // Plain HTTP has no caches.
+  const blob = await (isSecureContext ? blobOnDisk(response) : response.blob());
   return async () => save(blob, name);
 }
