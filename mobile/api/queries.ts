@@ -20,7 +20,7 @@ import { WatchingContext } from './watching';
 const CHANGES_ME = /^\/(me|company|companies|members|branches)(\/|$)/;
 const UNSAVED_LIFE_MS = 60_000;
 
-export interface ReadOptions {
+interface ReadOptions {
   enabled?: boolean;
   /** Shows the last answer while the one for a new input loads, as a search should. */
   keepPrevious?: boolean;
@@ -29,7 +29,7 @@ export interface ReadOptions {
   saved?: boolean;
 }
 
-export type ItemOf<C extends Call> = CallAnswer<C> extends Page<infer T> ? T : never;
+type ItemOf<C extends Call> = CallAnswer<C> extends Page<infer T> ? T : never;
 
 export type PagesResult<T> = UseInfiniteQueryResult<InfiniteData<Page<T>>> & {
   /** The rows of every page loaded so far. */

@@ -23,7 +23,7 @@ function daysOfSeries(text: string): SQL | undefined {
     : undefined;
 }
 
-export interface BookingFilter {
+interface BookingFilter {
   where: SQL | undefined;
   /** It names a range of days, and is best paged by day. */
   isDated: boolean;

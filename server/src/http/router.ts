@@ -19,7 +19,7 @@ type CallerFor<C extends Call> = C['access'] extends 'public'
     ? Caller
     : Caller & { member: Member };
 
-export interface Exchange<C extends Call> {
+interface Exchange<C extends Call> {
   caller: CallerFor<C>;
   request: FastifyRequest;
   reply: FastifyReply;

@@ -1,17 +1,11 @@
-import { brokenRule, invalidField } from '@lorrybook/domain/api/problem';
-import type { Consignment } from '@lorrybook/domain/bookings/record';
-import { assertCanMove } from '@lorrybook/domain/bookings/status';
-import { isStaff } from '@lorrybook/domain/company/roles';
 import type { Pod } from '@lorrybook/domain/pods/calls';
-import { describeLoss, lossFault } from '@lorrybook/domain/pods/condition';
-import { MAX_PODS, stepsToDelivery, takesPod } from '@lorrybook/domain/pods/rules';
+import { describeLoss } from '@lorrybook/domain/pods/condition';
+import { stepsToDelivery } from '@lorrybook/domain/pods/rules';
 import { formatInstant } from '@lorrybook/domain/time';
-import { isHired } from '@lorrybook/domain/trips/record';
 import { eq } from 'drizzle-orm';
 import {
   addEvents,
   type EventDetails,
-  happenedAt,
   lockConsignment,
   moveConsignments,
 } from '../bookings/moves';
@@ -21,72 +15,10 @@ import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { recordCollection } from '../invoices/collection';
 import { notify } from '../notifications/notify';
-import { handlingTrip, hasDriven, isReplaced } from '../trips/access';
 import { alertStaff } from '../trips/alerts';
 import { assign, closeLegs } from '../trips/legs';
-import { assertOpen } from '../trips/loading';
+import { checkDelivery, type Goods } from './check-delivery';
 import type { PodUpload } from './upload';
-
-type Goods = Pick<
-  Consignment,
-  'id' | 'number' | 'status' | 'flag' | 'tripId' | 'partnerId' | 'packageCount'
->;
-
-/** The driver had these goods on the road, and the office has changed that since. */
-function wasOvertaken(
-  work: MemberWork,
-  goods: Goods,
-  trip: TripRow | undefined
-): boolean {
-  if (!trip || !hasDriven(work, trip)) return false;
-  if (isReplaced(work, trip)) return true;
-  // Staff who drive also deliver from the office, knowing where the goods are.
-  if (isStaff(work.member.role) && (isHired(trip) || trip.status !== 'running')) {
-    return false;
-  }
-  return trip.startedAt !== null && goods.tripId !== trip.id;
-}
-
-interface Standing {
-  trip: TripRow | undefined;
-  overtaken: boolean;
-  earlierPods: number;
-}
-
-/** Refuses a proof that these goods cannot take from this member. */
-export async function checkDelivery(
-  work: MemberWork,
-  goods: Goods,
-  upload: PodUpload
-): Promise<Standing> {
-  const trip = await handlingTrip(work, goods.id);
-  const overtaken = wasOvertaken(work, goods, trip);
-  // A driver who ended the trip themselves knew that the goods had left their hands.
-  const endedByThem = trip?.endedBy === work.member.id && trip.endedAt;
-  const isAfterEnd = endedByThem && happenedAt(work, upload.at) > endedByThem;
-  if (overtaken && isAfterEnd) assertOpen(trip);
-  if (!overtaken && goods.flag) {
-    throw brokenRule(
-      'flagged',
-      `${goods.number} is ${goods.flag}, so it is not to be delivered.`
-    );
-  }
-  if (!overtaken && !takesPod(goods.status)) assertCanMove(goods, 'delivered');
-  const isOthersTruck = goods.partnerId !== null || (trip !== undefined && isHired(trip));
-  if (!upload.signature && !(isOthersTruck && isStaff(work.member.role))) {
-    throw invalidField('signature', 'Add the receiver’s signature');
-  }
-  const tooMany = lossFault(upload, goods.packageCount);
-  if (tooMany) throw invalidField('shortCount', tooMany);
-  const earlierPods = await work.tx.$count(pods, eq(pods.consignmentId, goods.id));
-  if (earlierPods >= MAX_PODS) {
-    throw brokenRule(
-      'too_many_pods',
-      `${goods.number} has ${MAX_PODS} proofs of delivery already.`
-    );
-  }
-  return { trip, overtaken, earlierPods };
-}
 
 async function raise(
   work: MemberWork,

@@ -14,7 +14,7 @@ import {
 import { REMEMBERED } from './senders';
 import { judgeFixes, type Track } from './track';
 
-export interface Saved {
+interface Saved {
   stored: number;
   running: boolean;
   /** Some of the fixes date from before goods left the trip. */
