@@ -74,10 +74,9 @@ export const Scene = memo(function Scene({
   );
 });
 
-// An inherited style, such as the navigator's `pointerEvents` or `visibility`, would restyle
-// every node of both screens at each tap. `display: none` would lose a list its place.
 const styles = StyleSheet.create({
-  scene: { flex: 1, pointerEvents: 'auto' },
+  scene: { flex: 1 },
+  // `visibility` would restyle every node at each tap, and `display` would lose a list its place.
   // Phones detach the view.
   behind: (Platform.OS === 'web' ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
 });

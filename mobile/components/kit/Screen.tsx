@@ -69,7 +69,7 @@ export function Screen({
       paddingTop={insets.top + (railWidth ? MARGIN : 8)}
     >
       <Column gap={8} paddingHorizontal={gutter} paddingBottom={8}>
-        <ScreenHeader {...header} />
+        <ScreenHeader {...header} actions={!opening && header.actions} />
         {toolbar && !opening ? (
           <Column gap={8} paddingRight={otherColumn}>
             {toolbar}
