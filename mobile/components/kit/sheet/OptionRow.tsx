@@ -1,5 +1,5 @@
 import { Check } from '@icons/Check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PressableRow, type RowProps, ValueRow } from '../rows';
 
 interface OptionRowProps extends RowProps {
@@ -7,10 +7,13 @@ interface OptionRowProps extends RowProps {
   onPress: () => void;
 }
 
+/** A search redraws its options at each key, and most of them have not changed. */
+const OptionText = memo(ValueRow);
+
 export function OptionRow({ selected, onPress, ...row }: OptionRowProps): ReactNode {
   return (
     <PressableRow accessibilityState={{ selected }} onPress={onPress}>
-      <ValueRow trailing={selected && <Check size={20} color="$marigold" />} {...row} />
+      <OptionText trailing={selected && <Check size={20} color="$marigold" />} {...row} />
     </PressableRow>
   );
 }

@@ -1,5 +1,6 @@
 import { SearchX } from '@icons/SearchX';
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Searching } from '@/hooks/useSearch';
 import { MARGIN } from '@/theme/metrics';
@@ -57,8 +58,44 @@ export function PickerSheet<T>({
     const [first] = source.items;
     if (first !== undefined && enteredOn === search.text) pick(first);
   });
+  const list = useRef<FlashListRef<T>>(null);
+  const type = (text: string): void => {
+    search.setText(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
   // The search box takes keys at once, and the options follow it.
-  const opening = useDeferredValue(false, true);
+  const options = useDeferredValue<ReactNode>(
+    <SheetList
+      ref={list}
+      data={source.items}
+      // By place, so that new matches keep their order for the Tab key.
+      keyExtractor={(_, index) => String(index)}
+      contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
+      renderItem={({ item }) => (
+        <OptionRow
+          key={keyOf(item)}
+          {...describe(item)}
+          selected={keyOf(item) === selectedKey}
+          onPress={() => pick(item)}
+        />
+      )}
+      ItemSeparatorComponent={Rule}
+      onEndReached={() => loadMore(source)}
+      ListFooterComponent={<ListEnd source={source} />}
+      ListEmptyComponent={
+        source.isPending || source.error ? (
+          <Unavailable query={source} />
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title={search.q ? 'No matches' : 'Nothing to choose yet'}
+            message={emptyMessage}
+          />
+        )
+      }
+    />,
+    null
+  );
   return (
     <SheetFrame tall title={title} onClose={onClose}>
       <Column paddingHorizontal={MARGIN} paddingBottom={8}>
@@ -66,41 +103,12 @@ export function PickerSheet<T>({
           autoFocus
           label={searchLabel}
           value={search.text}
-          onChange={search.setText}
+          onChange={type}
           onSubmit={() => setEnteredOn(search.text)}
         />
       </Column>
       {header}
-      {!opening && (
-        <SheetList
-          // New matches start afresh: recycled rows would be out of order for the Tab key.
-          key={source.items.slice(0, 10).map(keyOf).join()}
-          data={source.items}
-          keyExtractor={keyOf}
-          contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
-          renderItem={({ item }) => (
-            <OptionRow
-              {...describe(item)}
-              selected={keyOf(item) === selectedKey}
-              onPress={() => pick(item)}
-            />
-          )}
-          ItemSeparatorComponent={Rule}
-          onEndReached={() => loadMore(source)}
-          ListFooterComponent={<ListEnd source={source} />}
-          ListEmptyComponent={
-            source.isPending || source.error ? (
-              <Unavailable query={source} />
-            ) : (
-              <EmptyState
-                icon={SearchX}
-                title={search.q ? 'No matches' : 'Nothing to choose yet'}
-                message={emptyMessage}
-              />
-            )
-          }
-        />
-      )}
+      {options}
     </SheetFrame>
   );
 }

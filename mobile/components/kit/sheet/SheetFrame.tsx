@@ -1,8 +1,10 @@
 import {
   type ReactNode,
+  useCallback,
   useContext,
   useDeferredValue,
   useEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -70,9 +72,13 @@ export function SheetFrame({
   const rising = useDeferredValue(false, !isDialog && !opener?.matches(':focus-visible'));
   const Panel = !rising && (isDialog ? DialogPanel : BottomPanel);
 
-  const close = async (): Promise<void> => {
+  const close = useCallback(async (): Promise<void> => {
     if (!mayClose || (await mayClose())) onClose();
-  };
+  }, [mayClose, onClose]);
+  const sheet = useMemo(
+    () => ({ title, close, isDialog, depth: depth + 1 }),
+    [title, close, isDialog, depth]
+  );
   return (
     <Modal
       visible={visible}
@@ -93,7 +99,7 @@ export function SheetFrame({
               onPress={close}
               style={StyleSheet.absoluteFill}
             />
-            <SheetContext value={{ title, close, isDialog, depth: depth + 1 }}>
+            <SheetContext value={sheet}>
               {Panel && (
                 <Panel
                   tall={tall}

@@ -1,12 +1,14 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactNode, useContext } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDrawAhead } from '../list/useDrawAhead';
 import { SheetContext } from './SheetTitle';
 
 /** The list of a `tall` sheet. */
-export function SheetList<T>(list: FlashListProps<T>): ReactNode {
+export function SheetList<T>(
+  list: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }
+): ReactNode {
   const { isDialog } = useContext(SheetContext);
   const sheetScroller = useBottomSheetScrollableCreator();
   const drawAhead = useDrawAhead();
