@@ -31,6 +31,19 @@ const listed = async (page: Page) =>
     .sort()
     .reverse();
 
+async function scrollToOldest(page: Page) {
+  await cards(page).first().hover();
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 3000);
+        return listed(page);
+      },
+      { timeout: 30_000 }
+    )
+    .toContain('PUN 1');
+}
+
 test('the list has day headings, a search and filters', async () => {
   const long = await firm.addParty({
     name: 'Maharashtra State Co-operative Agricultural Marketing Federation',
@@ -72,16 +85,7 @@ test('the list pages on to the oldest booking, and a change fetches only the pag
   const oldest = await firm.book();
   for (let count = 1; count < 170; count++) await firm.book();
   const page = await stage.signIn(firm.admin.email);
-  await cards(page).first().hover();
-  await expect
-    .poll(
-      async () => {
-        await page.mouse.wheel(0, 3000);
-        return listed(page);
-      },
-      { timeout: 30_000 }
-    )
-    .toContain('PUN 1');
+  await scrollToOldest(page);
 
   const fetched: URL[] = [];
   page.on('request', (request) => fetched.push(new URL(request.url())));
@@ -96,6 +100,17 @@ test('the list pages on to the oldest booking, and a change fetches only the pag
 
   await page.getByRole('tab', { name: 'Bookings' }).click();
   await expect.poll(() => listed(page), { timeout: 30_000 }).toContain('PUN 171');
+});
+
+test('a list that was left far down is fresh when it is next shown from its top', async () => {
+  for (let count = 0; count < 120; count++) await firm.book();
+  const page = await stage.signIn(firm.admin.email);
+  await scrollToOldest(page);
+  await page.getByRole('searchbox').fill('7');
+  await expect.poll(() => listed(page)).toEqual(['PUN 7']);
+  await firm.book();
+  await page.getByRole('searchbox').fill('');
+  await button(page, /^PUN-\d\d-000121/).waitFor();
 });
 
 test('an operator opens on their own branch, books from it, and can find any number', async () => {

@@ -70,7 +70,16 @@ export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
   const { error, fetchStatus, isPending, refetch } =
     openedIds.length > 0 && !opened.data ? opened : unbilled;
   return {
-    candidates: { ...unbilled, error, fetchStatus, isPending, refetch, items },
+    // Every page stays loaded and fresh, since rows out of view may be on the invoice.
+    candidates: {
+      ...unbilled,
+      error,
+      fetchStatus,
+      isPending,
+      refetch,
+      items,
+      onTopRow: undefined,
+    },
     chosenIds,
     placeOfSupply: chosen[0]?.placeOfSupply,
     partyId,

@@ -122,7 +122,7 @@ export function PagedList<T>({
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
           {...drawAhead}
-          onScroll={() =>
+          onCommitLayoutEffect={() =>
             source.onTopRow?.(lines[list.current?.getFirstVisibleIndex() ?? 0]?.items[0])
           }
           onEndReached={() => loadMore(source)}
