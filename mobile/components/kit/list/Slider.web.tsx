@@ -20,7 +20,7 @@ interface Place {
 
 /**
  * A browser has no second thread for gestures, so Reanimated would gain nothing here, and
- * setting it up for each row was a sixth of the app's opening.
+ * it is slow to load and to set up for each row.
  */
 export function Slider({ ref, onOpen, behind, children }: SliderProps): ReactNode {
   const [{ offset, animated }, setPlace] = useState<Place>({
