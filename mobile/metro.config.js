@@ -14,9 +14,15 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
-// A module runs when one of its exports is first used, so the app starts with one screen's code.
+// Metro asks whether a path is `in` this. A library's inner loops would pay for each lookup.
+const libraries = new Proxy({}, { has: (_, path) => path.includes('node_modules') });
+
+// Our modules run when they are first used, so the app starts with one screen's code.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: libraries },
+  },
 });
 
 module.exports = config;
