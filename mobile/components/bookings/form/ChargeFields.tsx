@@ -3,13 +3,16 @@ import { Forklift } from '@icons/Forklift';
 import { IndianRupee } from '@icons/IndianRupee';
 import { formatRupees } from '@lorrybook/domain/money';
 import { describeRate, freightAt, rateFor } from '@lorrybook/domain/rates/quote';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Group, LinkRow, RupeesField } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useLoadTotals } from '@/features/bookings/running-totals';
 import { useLaneRates } from '@/features/bookings/useLaneRates';
 import { useSuggestedAmount } from '@/features/bookings/useSuggestedAmount';
+
+// The quote is worked out at each key typed into the load, which changes none of these rows.
+const Charge = memo(RupeesField) as typeof RupeesField;
 
 export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): ReactNode {
   const { control, setValue } = form;
@@ -24,7 +27,7 @@ export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): Re
   const overridden = quotedPaise > 0 && quotedPaise !== freightPaise;
   return (
     <Group title="Charges">
-      <RupeesField
+      <Charge
         control={control}
         name="freightPaise"
         label={type === 'ftl' ? 'Agreed freight' : 'Freight'}
@@ -45,14 +48,14 @@ export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): Re
           }
         />
       )}
-      <RupeesField
+      <Charge
         control={control}
         name="loadingPaise"
         label="Loading"
         icon={Forklift}
         emptyAs={0}
       />
-      <RupeesField
+      <Charge
         control={control}
         name="otherPaise"
         label="Other"

@@ -44,15 +44,9 @@ function useOnceShown(shown: boolean): boolean {
   return shown || was;
 }
 
-/** Rarely used fields. They stay folded until they are asked for, needed, or hold a value. */
-export function MoreFields({ form }: FormPart): ReactNode {
+/** Shown once the goods' value calls for a bill, or the rare fields are open. */
+function EwayBillSection({ form, open }: FormPart & { open: boolean }): ReactNode {
   const { control } = form;
-  const [asked, setAsked] = useState(false);
-  const filled = useWatch({
-    control,
-    name: RARE_FIELDS,
-    compute: (values) => values.some(Boolean),
-  });
   const [ewayBillNo, ewayBillExpiry] = useWatch({
     control,
     name: ['ewayBillNo', 'ewayBillExpiry'],
@@ -62,18 +56,28 @@ export function MoreFields({ form }: FormPart): ReactNode {
     { declaredValuePaise, ewayBillNo, ewayBillExpiry },
     serverToday()
   );
-  const open = useOnceShown(asked || filled);
-  const showsBill = useOnceShown(
-    open || Boolean(reminder ?? ewayBillNo ?? ewayBillExpiry)
+  const shown = useOnceShown(open || Boolean(reminder ?? ewayBillNo ?? ewayBillExpiry));
+  if (!shown) return null;
+  return (
+    <Section title="E-way bill">
+      <EwayBillFields control={control} />
+      <EwayBanner reminder={reminder} />
+    </Section>
   );
+}
+
+/** Rarely used fields. They stay folded until they are asked for, needed, or hold a value. */
+export function MoreFields({ form }: FormPart): ReactNode {
+  const [asked, setAsked] = useState(false);
+  const filled = useWatch({
+    control: form.control,
+    name: RARE_FIELDS,
+    compute: (values) => values.some(Boolean),
+  });
+  const open = useOnceShown(asked || filled);
   return (
     <>
-      {showsBill && (
-        <Section title="E-way bill">
-          <EwayBillFields control={control} />
-          <EwayBanner reminder={reminder} />
-        </Section>
-      )}
+      <EwayBillSection form={form} open={open} />
       {open ? (
         <RareFields form={form} />
       ) : (

@@ -11,7 +11,7 @@ interface SaveBarProps extends FormPart {
   onSave: () => unknown;
 }
 
-export function SaveBar({ form, busy, onSave }: SaveBarProps): ReactNode {
+function Totals({ form }: FormPart): ReactNode {
   const [type, vehicleType, capacityT] = useWatch({
     control: form.control,
     name: ['type', 'vehicleType', 'capacityT'],
@@ -19,20 +19,26 @@ export function SaveBar({ form, busy, onSave }: SaveBarProps): ReactNode {
   const load = useLoadTotals(form);
   const { subtotalPaise, totalPaise } = useMoneyTotals(form);
   return (
+    <Column flex={1} role="group" aria-label="Totals">
+      <Row columnGap={6} alignItems="baseline" flexWrap="wrap">
+        <Strong fontSize={20} lineHeight={26}>
+          {formatRupees(subtotalPaise, { short: true })}
+        </Strong>
+        {totalPaise !== subtotalPaise && (
+          <Caption>{formatRupees(totalPaise, { short: true })} with GST</Caption>
+        )}
+      </Row>
+      <Caption numberOfLines={1}>
+        {describeLoad({ type, vehicleType, capacityT, ...load })}
+      </Caption>
+    </Column>
+  );
+}
+
+export function SaveBar({ form, busy, onSave }: SaveBarProps): ReactNode {
+  return (
     <Row gap={12}>
-      <Column flex={1} role="group" aria-label="Totals">
-        <Row columnGap={6} alignItems="baseline" flexWrap="wrap">
-          <Strong fontSize={20} lineHeight={26}>
-            {formatRupees(subtotalPaise, { short: true })}
-          </Strong>
-          {totalPaise !== subtotalPaise && (
-            <Caption>{formatRupees(totalPaise, { short: true })} with GST</Caption>
-          )}
-        </Row>
-        <Caption numberOfLines={1}>
-          {describeLoad({ type, vehicleType, capacityT, ...load })}
-        </Caption>
-      </Column>
+      <Totals form={form} />
       <Column minWidth={112}>
         <Button label="Save" busy={busy} onPress={onSave} />
       </Column>
