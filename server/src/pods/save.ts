@@ -91,12 +91,16 @@ export async function savePod(
   const pod = facts && (await storeFiles(services, facts, pictures));
   const { photo, signature, ...fields } = upload;
   const content = [consignmentId, fields, digestOf(photo), digestOf(signature)];
-  return asMember(services, member, (work) =>
-    writeOnce(
+  return asMember(services, member, (work) => {
+    let saved: Pod | undefined;
+    return writeOnce(
       work,
       { id: upload.id, kind: 'pod', content },
-      async () => pod && deliver(work, pod, upload),
-      () => readPod(work, upload.id)
-    )
-  );
+      async () => {
+        if (pod) await deliver(work, pod, upload);
+        saved = pod;
+      },
+      async () => saved ?? readPod(work, upload.id)
+    );
+  });
 }
