@@ -69,6 +69,17 @@
           width: calc(100% + 16px);
         }
       }
+      /* What a mouse can press lightens under it. */
+      @media (hover: hover) {
+        :is(button, [role="tab"], [role="radio"], [role="checkbox"], [role="switch"]):not([aria-disabled="true"]):hover::after {
+          content: "";
+          position: absolute;
+          inset: 0;
+          border-radius: inherit;
+          background: #8888881f;
+          pointer-events: none;
+        }
+      }
       :focus-visible {
         outline: 2px solid var(--focus);
         outline-offset: -2px;

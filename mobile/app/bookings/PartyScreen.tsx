@@ -31,6 +31,9 @@ import {
 import { useNav } from '@/navigation/useNav';
 import { callPhone } from '@/platform/links';
 
+/** The title of a small phone may cut a longer name short. */
+const LONGEST_TITLE = 28;
+
 export function PartyScreen({ id }: { id: string }): ReactNode {
   const nav = useNav();
   const query = useCall(partyCalls.read, { params: { id } });
@@ -82,6 +85,7 @@ function PartyFacts({
   const { company } = useMe();
   return (
     <Group>
+      {party.name.length > LONGEST_TITLE && <ValueRow strong label={party.name} />}
       <ValueRow
         icon={MapPin}
         label={addressOf(party)}

@@ -1,6 +1,7 @@
 import { CameraOff } from '@icons/CameraOff';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Banner, Column } from '@/components/kit';
 import { type CameraFault, QrCamera } from '@/platform/QrCamera';
 
@@ -20,6 +21,8 @@ const FAULTS: Record<CameraFault, { title: string; message: string }> = {
 
 export function Viewfinder({ onCode }: { onCode: (text: string) => void }): ReactNode {
   const focused = useIsFocused();
+  // On a small phone it leaves room for what was scanned, and for Done.
+  const height = Math.min(280, useWindowDimensions().height / 3);
   const [fault, setFault] = useState<CameraFault | null>(null);
   const lastSeen = useRef(new Map<string, number>());
   const see = (text: string): void => {
@@ -42,7 +45,7 @@ export function Viewfinder({ onCode }: { onCode: (text: string) => void }): Reac
       role="img"
       aria-label="Camera"
       position="relative"
-      height={280}
+      height={height}
       alignItems="center"
       justifyContent="center"
       overflow="hidden"
@@ -52,8 +55,8 @@ export function Viewfinder({ onCode }: { onCode: (text: string) => void }): Reac
       {focused && <QrCamera onCode={see} onFault={setFault} />}
       <Column
         position="relative"
-        width={200}
-        height={200}
+        width={height * 0.7}
+        height={height * 0.7}
         borderWidth={3}
         borderRadius={22}
         borderColor="$marigold"

@@ -54,6 +54,7 @@ export function ManualUpdateSheet({ booking, onClose }: BookingSheetProps): Reac
           name="note"
           icon={StickyNote}
           label="Update"
+          placeholder="What they told you"
           stacked
         />
         <TextField

@@ -49,6 +49,9 @@ export function ReasonSheet({
           control={form.control}
           name="reason"
           label="Reason"
+          placeholder={
+            suggestions.length > 0 ? 'Tap one above, or write your own' : undefined
+          }
           stacked
           autoFocus={suggestions.length === 0}
         />
