@@ -47,6 +47,9 @@
       input {
         text-overflow: ellipsis;
       }
+      ::selection {
+        background: #ff8f3f66;
+      }
       textarea {
         field-sizing: content;
       }

@@ -125,6 +125,8 @@ export function TaxSettingsScreen(): ReactNode {
                 inputMode="numeric"
               />
             </Group>
+          </Pane>
+          <Pane>
             <Group title="Invoices">
               <TextField
                 control={control}
@@ -150,8 +152,6 @@ export function TaxSettingsScreen(): ReactNode {
                 options={ON_DELIVERY_OPTIONS}
               />
             </Group>
-          </Pane>
-          <Pane>
             <Group title="Getting paid" note="These are printed on each new invoice.">
               <TextField
                 control={control}

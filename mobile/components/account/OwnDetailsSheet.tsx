@@ -20,6 +20,7 @@ export function OwnDetailsSheet({ onClose }: { onClose: () => void }): ReactNode
         <TextField
           control={control}
           name="name"
+          stacked
           label="Name"
           icon={User}
           autoCapitalize="words"

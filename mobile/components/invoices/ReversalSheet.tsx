@@ -59,11 +59,7 @@ export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNo
           control={form.control}
           name="reason"
           label="Reason"
-          placeholder={
-            payment.isCredit
-              ? 'Wrong invoice…'
-              : 'Cheque bounced, wrong invoice, refunded…'
-          }
+          placeholder={payment.isCredit ? 'Wrong invoice…' : 'Cheque bounced, refunded…'}
         />
         {payment.isPart && (
           <SwitchField

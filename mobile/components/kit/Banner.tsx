@@ -39,8 +39,7 @@ export function Banner({
       flexWrap="wrap"
       justifyContent="flex-end"
       minHeight={TOUCH}
-      paddingLeft={12}
-      paddingRight={action ? 0 : 12}
+      paddingHorizontal={12}
       borderRadius="$block"
       backgroundColor={wash(ink)}
     >
@@ -55,7 +54,11 @@ export function Banner({
           ) : null}
         </Column>
       </Row>
-      {action && <Button kind="plain" size="small" {...action} />}
+      {action && (
+        <Column marginRight={-12}>
+          <Button kind="plain" size="small" {...action} />
+        </Column>
+      )}
     </Row>
   );
 }

@@ -7,7 +7,7 @@ import { Caption, Column, Pill, Row, Strong, usePalette } from '@/components/kit
 import type { Bar } from '@/features/office/report-bars';
 
 const HEIGHT = 140;
-const WIDEST_BAR = 36;
+const WIDEST_PERCENT = 12;
 
 interface ReportBarsProps {
   /** What a screen reader says that the chart is. */
@@ -19,7 +19,6 @@ interface ReportBarsProps {
 /** Names its tallest bar until another is tapped. */
 export function ReportBars({ label, bars, format }: ReportBarsProps): ReactNode {
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState<string>();
   const most = Math.max(...bars.map(({ value }) => value));
   const chosen = bars.find((bar) => bar.label === tapped);
@@ -29,8 +28,9 @@ export function ReportBars({ label, bars, format }: ReportBarsProps): ReactNode 
     disabled: !bar,
     onPress: () => setTapped(bar?.label),
   });
-  const step = width / bars.length;
-  const barWidth = Math.min(step * 0.7, WIDEST_BAR);
+  // Across, in per cent, so that the bars need no measuring and keep up with a resize.
+  const step = 100 / bars.length;
+  const barWidth = Math.min(step * 0.7, WIDEST_PERCENT);
 
   return (
     <Column gap={8}>
@@ -58,15 +58,10 @@ export function ReportBars({ label, bars, format }: ReportBarsProps): ReactNode 
           {...stepTo(bars[place + 1])}
         />
       </Row>
-      <Column
-        role="group"
-        aria-label={label}
-        position="relative"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
+      <Column role="group" aria-label={label} position="relative">
         <Svg width="100%" height={HEIGHT} aria-hidden>
           {[0.5, HEIGHT / 2, HEIGHT - 0.5].map((y) => (
-            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.line} />
+            <Line key={y} x1={0} x2="100%" y1={y} y2={y} stroke={palette.line} />
           ))}
           {bars.map((bar, index) => {
             if (bar.value <= 0) return null;
@@ -74,11 +69,11 @@ export function ReportBars({ label, bars, format }: ReportBarsProps): ReactNode 
             return (
               <Rect
                 key={bar.label}
-                x={index * step + (step - barWidth) / 2}
+                x={`${index * step + (step - barWidth) / 2}%`}
                 y={HEIGHT - height}
-                width={barWidth}
+                width={`${barWidth}%`}
                 height={height}
-                rx={Math.min(3, barWidth / 2)}
+                rx={2}
                 fill={palette.marigold}
                 opacity={bar === shown ? 1 : 0.65}
               />

@@ -21,7 +21,7 @@ const STYLE = `
 .phone{display:inline-block;padding:13px 0;margin:-13px 0}
 .state{font-weight:600}
 .good{color:var(--good)}.waiting{color:var(--waiting)}.fault{color:var(--fault)}
-.code{width:216px;margin:auto;border-radius:14px;overflow:hidden}
+.code{width:216px;max-width:100%;margin:auto;border-radius:14px;overflow:hidden}
 .code svg{display:block}
 .centred{text-align:center}
 .copy{padding:12px;border-radius:10px;background:var(--raised);white-space:pre-line}

@@ -32,7 +32,7 @@ export function DateRow({
   const unreadable = Boolean(typed?.text.trim()) && !typed?.day;
   const error = unreadable && !focused ? ADVICE : row.error;
   return (
-    <FieldRow {...row} error={error} focused={focused}>
+    <FieldRow {...row} labelWidth="38%" error={error} focused={focused}>
       <Row flex={1} position="relative">
         <Input
           aria-label={row.label}

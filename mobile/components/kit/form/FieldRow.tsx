@@ -48,6 +48,8 @@ interface FieldRowProps extends FieldLook, FieldNoteProps {
   focused?: boolean;
   /** The label above the value, which leaves a long value the whole width. */
   stacked?: boolean;
+  /** The most of the line that the label takes before it wraps. */
+  labelWidth?: `${number}%`;
   trailing?: ReactNode;
   children: ReactNode;
 }
@@ -60,6 +62,7 @@ export function FieldRow({
   icon: Glyph,
   focused = false,
   stacked = false,
+  labelWidth = '55%',
   error,
   warning,
   hint,
@@ -87,7 +90,7 @@ export function FieldRow({
             <Body
               color={accent ?? '$ink'}
               flexShrink={0}
-              maxWidth="55%"
+              maxWidth={labelWidth}
               paddingVertical={8}
             >
               {label}

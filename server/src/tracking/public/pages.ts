@@ -23,6 +23,7 @@ header{display:flex;align-items:center;gap:12px}
 header div{flex:1;min-width:0}
 header svg{flex:none;width:44px;fill:var(--marigold)}
 header circle{fill:var(--ink);stroke:var(--ground);stroke-width:2.5}
+@media(max-width:340px){header svg{display:none}}
 .pulse{display:none;flex:none;padding:3px 10px;border-radius:99px;background:var(--card);color:var(--good);font-size:13px;font-weight:700}
 .live .pulse{display:block}
 .pulse:before{content:"";display:inline-block;width:7px;height:7px;margin:0 6px 1px 0;border-radius:50%;background:currentColor}
