@@ -75,3 +75,21 @@ test('a date is typed day first, even in an American browser', async () => {
   const { items } = await firm.admin.send(bookingCalls.list, { query: {} });
   expect(items).toMatchObject([{ pickupDate: '2027-01-09' }]);
 });
+
+test('an optional date that cannot be read stops the save, and is not dropped', async () => {
+  const page = await stage.signIn(firm.admin.email);
+  await openNewBooking(page);
+  await fillParcel(page);
+  await button(page, /^More details/).click();
+  const date = field(page, 'Expected by');
+  await date.fill('31/13');
+  await button(page, 'Save').click();
+  await shown(page, 'Check the details marked in red').waitFor();
+  await shown(page, /^Write the day first/).waitFor();
+
+  await date.fill('31/1');
+  await date.press('Enter');
+  await page.getByRole('heading', { name: 'PUN-26-000001' }).waitFor();
+  const { items } = await firm.admin.send(bookingCalls.list, { query: {} });
+  expect(items).toMatchObject([{ expectedDate: '2027-01-31' }]);
+});

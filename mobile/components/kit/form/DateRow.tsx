@@ -14,6 +14,8 @@ import { type FieldLook, PickRow } from './FieldRow';
 export interface DateRowProps extends FieldLook {
   value: Day | null | undefined;
   onChange: (day: Day | null) => void;
+  /** Told whether what is typed is no date. Only a browser's row is typed into. */
+  onUnreadable?: (is: boolean) => void;
   error?: string;
   min?: Day;
   max?: Day;

@@ -1,7 +1,7 @@
 import { ChevronDown } from '@icons/ChevronDown';
 import { type Day, formatDay } from '@lorrybook/domain/time';
 import { readTypedDay } from '@lorrybook/domain/written-days';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { Input } from '../Input';
 import { Row } from '../layout';
@@ -18,6 +18,7 @@ const ADVICE = 'Write the day first, like 25/1 or 25/01/2027';
 export function DateRow({
   value,
   onChange,
+  onUnreadable,
   min,
   max = '2099-12-31',
   optional = false,
@@ -30,6 +31,10 @@ export function DateRow({
   // A date set from elsewhere, such as by a period's chip, replaces what was typed.
   const typed = draft?.day === (value ?? null) ? draft : null;
   const unreadable = Boolean(typed?.text.trim()) && !typed?.day;
+  useEffect(() => {
+    onUnreadable?.(unreadable);
+    return () => onUnreadable?.(false);
+  });
   const error = unreadable && !focused ? ADVICE : row.error;
   return (
     <FieldRow {...row} labelWidth="38%" error={error} focused={focused}>

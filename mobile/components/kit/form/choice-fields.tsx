@@ -6,6 +6,7 @@ import { SwitchRow, type SwitchRowProps } from '../rows';
 import { ChoiceRow } from './ChoiceRow';
 import { DateRow, type DateRowProps } from './DateRow';
 import type { Bound, FieldLook } from './FieldRow';
+import { markUnreadable } from './unreadable-fields';
 
 const STATE_OPTIONS = STATES.map(({ code, name }) => ({ value: code, label: name })).sort(
   (one, other) => one.label.localeCompare(other.label)
@@ -67,6 +68,7 @@ export function DateField<Values extends FieldValues, Output>({
   return (
     <DateRow
       {...row}
+      onUnreadable={(is) => markUnreadable(control, name, is)}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

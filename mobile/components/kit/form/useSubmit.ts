@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { toastFailure } from '../toast';
 import { useAction } from '../useAction';
 import { isFieldMounted } from './mounted-fields';
+import { hasUnreadable } from './unreadable-fields';
 
 /** Within it, Enter in a one-line field submits. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
@@ -25,9 +26,11 @@ export function showFieldErrors<Values extends FieldValues, Output>(
   return shown.length > 0;
 }
 
+const CHECK_THE_RED = 'Check the details marked in red';
+
 /** A browser scrolls to the first error. A phone does so only for a typed field. */
 function pointAtErrors(): void {
-  if (Platform.OS !== 'web') toastFailure('Check the details marked in red');
+  if (Platform.OS !== 'web') toastFailure(CHECK_THE_RED);
 }
 
 /**
@@ -40,6 +43,7 @@ export function useSubmit<Values extends FieldValues, Output>(
 ): { submit: () => Promise<void>; busy: boolean } {
   const { run, busy } = useAction(() =>
     form.handleSubmit(async (values) => {
+      if (hasUnreadable(form.control)) return toastFailure(CHECK_THE_RED);
       try {
         await save(values);
       } catch (error) {
