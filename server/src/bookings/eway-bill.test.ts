@@ -23,7 +23,9 @@ async function remindersAt(time, { admin } = firm) {
   ]);
   const { items } = await admin.send(notificationCalls.list, { query: {} });
   return items
-    .filter(({ event }) => event === 'needs_attention')
+    .filter(
+      ({ event, subject }) => event === 'needs_attention' && subject === 'consignment'
+    )
     .map(({ title }) => title);
 }
 
