@@ -10,7 +10,8 @@ export const FEW_MATCHES = 500;
 /** The condition that a column holds the id of a record which was found. */
 export type Matcher = (column: PgColumn) => SQL;
 
-export const matchesNothing: Matcher = () => sql`false`;
+/** Under row-level security a plain `false` is planned as a parallel scan, which is slow to start. */
+export const matchesNothing: Matcher = (column) => isOneOf(column, []);
 
 /**
  * Finds the records in which a column holds its text. A few are listed outright, so that a
