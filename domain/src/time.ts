@@ -39,6 +39,11 @@ export function financialYear(day: Day): number {
   return date.month() >= 3 ? date.year() : date.year() - 1;
 }
 
+/** The first and last day of the financial year that began in `year`. */
+export function financialYearDays(year: number): { from: Day; to: Day } {
+  return { from: `${year}-04-01`, to: `${year + 1}-03-31` };
+}
+
 export function formatDay(day: Day, pattern = 'D MMM YYYY'): string {
   return dayjs.utc(day).format(pattern);
 }

@@ -1,5 +1,11 @@
 import { financialYearLabel } from '@lorrybook/domain/invoices/number';
-import { addDays, type Day, financialYear, formatDay } from '@lorrybook/domain/time';
+import {
+  addDays,
+  type Day,
+  financialYear,
+  financialYearDays,
+  formatDay,
+} from '@lorrybook/domain/time';
 import dayjs from 'dayjs';
 
 /** Both days count. An end that is left out is open. */
@@ -36,8 +42,7 @@ export function usualPeriods(today: Day): (Period & { label: string })[] {
     { label: 'Last month', ...monthPeriod(addMonths(monthOf(today), -1)) },
     ...[year, year - 1].map((start) => ({
       label: `FY ${financialYearLabel(start)}`,
-      from: `${start}-04-01`,
-      to: `${start + 1}-03-31`,
+      ...financialYearDays(start),
     })),
   ];
 }

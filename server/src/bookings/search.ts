@@ -1,5 +1,6 @@
 import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
 import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
+import { financialYearDays } from '@lorrybook/domain/time';
 import { and, between, eq, or, type SQL, sql } from 'drizzle-orm';
 import { consignments, NEEDS_TRIP } from '../db/schema/bookings';
 import { matchesNothing } from '../db/search';
@@ -17,10 +18,10 @@ function numberMatches(text: string): SQL | undefined {
 
 /** The days on which numbers that start like `pun-25` were given. */
 function daysOfSeries(text: string): SQL | undefined {
-  const year = Number(/^[a-z]{2,5}-(\d\d)-?$/i.exec(text)?.[1]) + 2000;
-  return year
-    ? between(consignments.bookedOn, `${year}-04-01`, `${year + 1}-03-31`)
-    : undefined;
+  const year = /^[a-z]{2,5}-(\d\d)-?$/i.exec(text)?.[1];
+  if (!year) return undefined;
+  const { from, to } = financialYearDays(2000 + Number(year));
+  return between(consignments.bookedOn, from, to);
 }
 
 interface BookingFilter {
