@@ -27,7 +27,8 @@ export async function serveUntilStopped(
   const signalled = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
   void signalled.then(server.close).then(() => process.exit(0));
   cluster.worker?.send('serving');
-  if ((cluster.worker?.id ?? settings.PROCESSES) === settings.PROCESSES)
+  // Of several processes, only the last to start says so.
+  if (!cluster.worker || cluster.worker.id === settings.PROCESSES)
     console.log(`Lorrybook is ready at ${server.services.publicUrl()}`);
   return server;
 }

@@ -32,6 +32,9 @@ export const signedOut = (): Refusal =>
 const ago = ({ now }: Services, ms: number): string =>
   new Date(now().getTime() - ms).toISOString();
 
+/** A token holds only if it was issued after this. */
+export const tokenCutoff = (services: Services): string => ago(services, TOKEN_LIFE_MS);
+
 async function issue(
   db: Db,
   now: Date,
@@ -130,7 +133,7 @@ function callerFinder(services: Services): CallerFinder {
     lanes: 2,
     capacity: 500,
     async run(hashes: string[]) {
-      const rows = await query.execute({ hashes, since: ago(services, TOKEN_LIFE_MS) });
+      const rows = await query.execute({ hashes, since: tokenCutoff(services) });
       const callers = new Map(rows.map((row) => [row.tokenHash, row]));
       return hashes.map((hash) => callers.get(hash));
     },

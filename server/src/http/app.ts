@@ -7,7 +7,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-import { limitCalls } from './call-limit';
+import { callCounter } from './call-limit';
 import { CAPABILITIES } from './capabilities';
 import { loggerOptions } from './logging';
 import { sendProblem } from './problems';
@@ -75,7 +75,6 @@ export async function mountRoutes(
     reply.header('x-server-time', services.now().getTime());
     done(null, payload);
   });
-  limitCalls(app, services.settings.CALLS_PER_MINUTE);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
@@ -84,8 +83,11 @@ export async function mountRoutes(
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });
+  const countCall = callCounter(services.settings.CALLS_PER_MINUTE);
   for (const addRoutes of CAPABILITIES) {
-    await app.register(async (scope) => addRoutes(new Router(scope, services)));
+    await app.register(async (scope) =>
+      addRoutes(new Router(scope, services, countCall))
+    );
   }
   await app.register(serveWebApp, { prefix: '/app' });
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));

@@ -12,6 +12,7 @@ import type { Caller } from '../auth/sessions';
 import { asMember, type MemberWork } from '../db/work';
 import { writeOnce } from '../db/write-once';
 import type { Services } from '../services';
+import type { CallCounter } from './call-limit';
 
 type CallerFor<C extends Call> = C['access'] extends 'public'
   ? null
@@ -28,6 +29,8 @@ interface Exchange<C extends Call> {
 interface RouteOptions extends RouteShorthandOptions {
   /** In place of `admit`, for a call that checks access again as it writes. */
   identify?(authorization: string | undefined): Caller | Promise<Caller>;
+  /** Left out of `CALLS_PER_MINUTE`. */
+  uncounted?: boolean;
 }
 
 type MemberCall = Call & { access: 'member' | 'staff' | 'admin' };
@@ -47,14 +50,15 @@ export class Router {
   constructor(
     /** This capability's own scope, for the plugins and hooks that only it needs. */
     readonly app: FastifyInstance,
-    readonly services: Services
+    readonly services: Services,
+    private readonly countCall: CallCounter
   ) {}
 
   /** For a handler that opens its own transactions, or needs the request itself. */
   direct<C extends Call>(
     call: C,
     handle: (input: CallArguments<C>, exchange: Exchange<C>) => Promise<CallAnswer<C>>,
-    { schema, identify, ...options }: RouteOptions = {}
+    { schema, identify, uncounted, ...options }: RouteOptions = {}
   ): void {
     const status = call.status ?? 200;
     this.app.route({
@@ -72,10 +76,12 @@ export class Router {
         response: { ...(call.answer && { [status]: call.answer }), '4xx': problemSchema },
         ...schema,
       },
-      onRequest: async (request) => {
+      onRequest: async (request, reply) => {
         const { authorization } = request.headers;
         request.caller = await (identify?.(authorization) ??
           admit(this.services, call.access, authorization));
+        if (request.caller && !uncounted)
+          await this.countCall(request.caller.user.id, reply);
       },
       handler: (request, reply) => {
         const { params, query, body, caller } = request;

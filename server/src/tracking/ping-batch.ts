@@ -2,6 +2,7 @@ import type { Member } from '@lorrybook/domain/company/members';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
 import { FifoMap } from 'toad-cache';
+import { tokenCutoff } from '../auth/sessions';
 import type { Services } from '../services';
 import {
   type Judged,
@@ -101,17 +102,17 @@ export function uploadCommitter(
       for (const trip of await readTracks(database.db, unknown))
         states.set(unknown[trip.place] as Upload, trip);
     }
-    const time = now();
+    const time = now().getTime();
     const judged = uploads.map((upload) => {
       const trip = states.get(upload);
       return trip && maySend(upload.sender.member, trip)
-        ? judge(upload, trip, time.getTime())
+        ? judge(upload, trip, time)
         : undefined;
     });
     const counts = await savePings(
       database.db,
       judged.filter((each) => each !== undefined),
-      time
+      tokenCutoff(services)
     );
     return uploads.map(({ key }, index) => {
       const each = judged[index];

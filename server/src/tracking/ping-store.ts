@@ -1,6 +1,5 @@
 import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import { type SQL, sql } from 'drizzle-orm';
-import { TOKEN_LIFE_MS } from '../auth/sessions';
 import { type Db, selectRows } from '../db/database';
 import { packDegrees } from './ping-table';
 import type { Sender } from './senders';
@@ -77,7 +76,7 @@ export function readTracks(
 export async function savePings(
   db: Db,
   judged: Judged[],
-  now: Date
+  tokenCutoff: string
 ): Promise<Map<number, number>> {
   const uploads = new Columns([
     ...['uuid', 'uuid', 'bigint', 'xid', 'text', 'uuid', 'text', 'integer', 'text'],
@@ -132,10 +131,9 @@ export async function savePings(
     for (const { at, city, stateCode } of judgement.passes)
       towns.add(ordinal, at, city, stateCode);
   }
-  const since = new Date(now.getTime() - TOKEN_LIFE_MS).toISOString();
   const [row] = await selectRows<{ counts: [number, number][] | null }>(
     db,
-    sql`select store_pings(${since}, ${uploads.getSQL()}, ${pings.getSQL()}, ${towns.getSQL()}) as counts`
+    sql`select store_pings(${tokenCutoff}, ${uploads.getSQL()}, ${pings.getSQL()}, ${towns.getSQL()}) as counts`
   );
   return new Map(row?.counts);
 }

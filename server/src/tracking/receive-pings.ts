@@ -74,6 +74,6 @@ export function receivePings(router: Router): void {
       }
       throw new Refusal(503, 'trip_busy', 'This trip is being updated. Try again.');
     },
-    { identify: (authorization) => senders.recall(authorization) }
+    { identify: (authorization) => senders.recall(authorization), uncounted: true }
   );
 }
