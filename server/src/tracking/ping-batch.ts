@@ -3,9 +3,11 @@ import { isStaff } from '@lorrybook/domain/company/roles';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
 import { FifoMap } from 'toad-cache';
 import { tokenCutoff } from '../auth/sessions';
+import type { Db } from '../db/database';
 import type { Services } from '../services';
 import {
   type Judged,
+  lockTrack,
   readTracks,
   savePings,
   type TripState,
@@ -57,13 +59,20 @@ function positionOf(tripId: string, { last, city, spot }: Track): TripPosition {
   return { tripId, lat: last.lat, lng: last.lng, city, at, stillSince };
 }
 
-/**
- * Gives the function that judges and commits uploads for different trips, in one statement for
- * them all. It judges by each trip as it last left it, and the statement finds out if that is stale.
- */
-export function uploadCommitter(
-  services: Services
-): (uploads: Upload[]) => Promise<Outcome[]> {
+/** An upload that its sender may make, and how many of its pings were new unless it was stale. */
+type Written = { judged: Judged; stored: number | undefined } | undefined;
+
+interface Committer {
+  /**
+   * Uploads for different trips, in one statement. Each is judged by its trip as this server last
+   * left it, and the statement finds out if that is stale.
+   */
+  together(uploads: Upload[]): Promise<Outcome[]>;
+  /** With the track locked, or a server that writes from memory would win every race for it. */
+  alone(upload: Upload): Promise<Outcome>;
+}
+
+export function uploadCommitter(services: Services): Committer {
   const { database, changes, now } = services;
   const trips = new FifoMap<TripState>(REMEMBERED);
 
@@ -95,31 +104,46 @@ export function uploadCommitter(
     };
   }
 
-  return async (uploads) => {
+  async function write(db: Db, uploads: Upload[]): Promise<Written[]> {
     const states = new Map(uploads.map((upload) => [upload, trips.get(upload.key)]));
     const unknown = uploads.filter((upload) => !states.get(upload));
     if (unknown.length > 0) {
-      for (const trip of await readTracks(database.db, unknown))
+      for (const trip of await readTracks(db, unknown))
         states.set(unknown[trip.place] as Upload, trip);
     }
     const time = now().getTime();
-    const judged = uploads.map((upload) => {
+    const all = uploads.map((upload) => {
       const trip = states.get(upload);
       return trip && maySend(upload.sender.member, trip)
         ? judge(upload, trip, time)
         : undefined;
     });
-    const counts = await savePings(
-      database.db,
-      judged.filter((each) => each !== undefined),
-      tokenCutoff(services)
+    const allowed = all.filter((judged) => judged !== undefined);
+    const counts = await savePings(db, allowed, tokenCutoff(services));
+    return all.map(
+      (judged) => judged && { judged, stored: counts.get(judged.trip.ordinal) }
     );
-    return uploads.map(({ key }, index) => {
-      const each = judged[index];
-      const stored = each && counts.get(each.trip.ordinal);
-      if (each && stored !== undefined) return settle(each, stored);
-      trips.delete(key);
-      return each ? 'stale' : 'notFound';
-    });
+  }
+
+  /** Only after the commit, since it remembers and announces what was written. */
+  function conclude({ key }: Upload, written: Written): Outcome {
+    if (written?.stored !== undefined) return settle(written.judged, written.stored);
+    trips.delete(key);
+    return written ? 'stale' : 'notFound';
+  }
+
+  return {
+    async together(uploads) {
+      const written = await write(database.db, uploads);
+      return uploads.map((upload, index) => conclude(upload, written[index]));
+    },
+    async alone(upload) {
+      const [written] = await database.transaction(async (tx) => {
+        await lockTrack(tx, upload);
+        trips.delete(upload.key);
+        return write(tx, [upload]);
+      });
+      return conclude(upload, written);
+    },
   };
 }

@@ -72,6 +72,12 @@ export function readTracks(
   return selectRows(db, sql`select * from find_tracks(${keys.getSQL()})`);
 }
 
+export async function lockTrack(tx: Db, { sender, tripId }: Upload): Promise<void> {
+  await tx.execute(sql`
+    select from trip_positions
+    where company_id = ${sender.member.companyId} and trip_id = ${tripId} for no key update`);
+}
+
 /** How many new pings were stored, by trip ordinal. A stale upload is missing. */
 export async function savePings(
   db: Db,

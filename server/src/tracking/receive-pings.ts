@@ -41,8 +41,9 @@ function sortOut(
 export function receivePings(router: Router): void {
   const { services } = router;
   const senders = new Senders(services);
-  const commit = batched({
-    run: uploadCommitter(services),
+  const { together, alone } = uploadCommitter(services);
+  const inBatch = batched({
+    run: together,
     // The embedded database has one connection, so larger batches serve it better.
     lanes: services.settings.DATABASE_URL ? 3 : 1,
     capacity: 2_000,
@@ -57,6 +58,7 @@ export function receivePings(router: Router): void {
       let sender: Sender = caller;
       for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
         const key = tripKey(sender.member.companyId, tripId);
+        const commit = attempt === 0 ? inBatch : alone;
         const outcome = await commit({ sender, tripId, key, fixes });
         // The first attempt may rest on memory, so it can never refuse.
         if (outcome === 'notFound' && attempt > 0) throw notFound('Trip');
