@@ -1,7 +1,7 @@
+import { createApp, mountRoutes } from './app/app';
+import { openChangeFeed } from './db/change-feed';
 import { openDatabase } from './db/database';
 import { openFileStore } from './files/file-store';
-import { createApp, mountRoutes } from './http/app';
-import { openChangeFeed } from './live/change-feed';
 import { openMailer } from './mail/mailer';
 import { type PushSender, relayPushes } from './notifications/push';
 import type { Services } from './services';

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { ChangeFeed } from './db/change-feed';
 import type { Database } from './db/database';
 import type { FileStore } from './files/file-store';
-import type { ChangeFeed } from './live/change-feed';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 

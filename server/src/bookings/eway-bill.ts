@@ -12,7 +12,8 @@ import { consignments } from '../db/schema/bookings';
 import { inCompany, type MemberWork } from '../db/work';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
-import { addEvents, lockConsignment } from './moves';
+import { addEvents } from '../timeline/events';
+import { lockConsignment } from './locks';
 
 /** A bill is often made late, or extended on the road, so this outlasts Edit. */
 export async function setEwayBill(

@@ -18,7 +18,7 @@ import { tripPositions } from '../db/schema/tracking';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-import { FOLLOWS_TRIP, LAST_LOCATION } from '../tracking/last-location';
+import { FOLLOWS_TRIP, LAST_LOCATION } from './last-location';
 import { bookingFilter } from './search';
 
 type ListedConsignment = Consignment &

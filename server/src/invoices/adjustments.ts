@@ -7,7 +7,7 @@ import type {
 import { canBeInvoiced } from '@lorrybook/domain/invoices/status';
 import { formatRupees } from '@lorrybook/domain/money';
 import { eq } from 'drizzle-orm';
-import { lockConsignment } from '../bookings/moves';
+import { lockConsignment } from '../bookings/locks';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
 import { adjustments, payments } from '../db/schema/payments';

@@ -5,7 +5,7 @@ import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
 import { idsOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { and, eq, isNull } from 'drizzle-orm';
-import { lockConsignments } from '../bookings/moves';
+import { lockConsignments } from '../bookings/locks';
 import { readCompany } from '../company/company';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { type InvoiceRow, invoices } from '../db/schema/invoices';

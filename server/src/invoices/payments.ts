@@ -8,12 +8,12 @@ import type { NotificationSubject } from '@lorrybook/domain/notifications/events
 import { indianDay } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
 import { and, eq, getTableColumns } from 'drizzle-orm';
-import { happenedAt } from '../bookings/moves';
 import { IS_UNPAID, invoices } from '../db/schema/invoices';
 import { type PaymentRow, payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { readParty } from '../parties/queries';
+import { happenedAt } from '../timeline/events';
 import { assertInForce, lockBalances, lockInvoice, oldestFirst, settle } from './rows';
 
 const MAX_SPREAD_PARTS = 1000;

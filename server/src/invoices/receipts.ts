@@ -3,7 +3,7 @@ import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { and, isNull, sql } from 'drizzle-orm';
-import { lockConsignment } from '../bookings/moves';
+import { lockConsignment } from '../bookings/locks';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { type PaymentRow, payments } from '../db/schema/payments';

@@ -3,7 +3,7 @@ import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import { indianDay } from '@lorrybook/domain/time';
 import { and, eq, isNull } from 'drizzle-orm';
-import { lockConsignment } from '../bookings/moves';
+import { lockConsignment } from '../bookings/locks';
 import { isOneOf } from '../db/matching';
 import { invoices } from '../db/schema/invoices';
 import { payments } from '../db/schema/payments';

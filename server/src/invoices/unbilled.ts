@@ -13,7 +13,7 @@ import { canBeInvoiced, MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/sta
 import { placeOfSupply } from '@lorrybook/domain/invoices/tax';
 import { chunksOf, groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, count, eq, exists, lte, type SQL, sql } from 'drizzle-orm';
-import { lockConsignments } from '../bookings/moves';
+import { lockConsignments } from '../bookings/locks';
 import { isOneOf, lookUp } from '../db/matching';
 import { keyset } from '../db/paging';
 import { type ConsignmentRow, consignments, IS_UNBILLED } from '../db/schema/bookings';

@@ -1,6 +1,6 @@
 import type { Change } from '@lorrybook/domain/api/changes';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
-import type { FeedEvent } from './change-feed';
+import type { FeedEvent } from '../db/change-feed';
 
 export type Stop = () => void;
 

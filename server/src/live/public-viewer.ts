@@ -1,6 +1,6 @@
+import { readFollowed } from '../bookings/last-location';
 import { inCompany } from '../db/work';
 import type { Services } from '../services';
-import { readFollowed } from '../tracking/last-location';
 import { companyOfConsignment } from '../tracking/public/lookup';
 import type { Connection } from './connection';
 import type { Hub, Stop } from './hub';

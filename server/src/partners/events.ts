@@ -1,26 +1,16 @@
 import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
-import type {
-  Partner,
-  PartnerEvent,
-  UnmatchedEvent,
-} from '@lorrybook/domain/partners/calls';
-import { type EventOutcome, stepLabel } from '@lorrybook/domain/partners/kinds';
+import type { PartnerEvent, UnmatchedEvent } from '@lorrybook/domain/partners/calls';
+import type { EventOutcome } from '@lorrybook/domain/partners/kinds';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
-import { happenedAt, moveConsignments } from '../bookings/moves';
 import { keyset } from '../db/paging';
-import {
-  type ConsignmentRow,
-  consignments,
-  docketKeyOf,
-  statusEvents,
-} from '../db/schema/bookings';
+import { type ConsignmentRow, statusEvents } from '../db/schema/bookings';
 import { partnerEvents, partners } from '../db/schema/partners';
 import type { Work } from '../db/work';
-import { noteStep, sighting } from './steps';
+import { happenedAt } from '../timeline/events';
 
 const UNMATCHED = sql`${partnerEvents.outcome} = 'unknown_docket'`;
 
-async function judge(
+export async function judgeEvent(
   work: Work,
   consignment: ConsignmentRow | undefined,
   event: PartnerEvent
@@ -40,7 +30,7 @@ async function judge(
 }
 
 /** False for an event that was seen before, unless its docket was unknown then. */
-async function logEvent(
+export async function logEvent(
   work: Work,
   partnerId: string,
   { eventId, docket, status }: PartnerEvent,
@@ -56,40 +46,6 @@ async function logEvent(
     })
     .returning({ eventId: partnerEvents.eventId });
   return logged.length > 0;
-}
-
-export async function receiveEvent(
-  work: Work,
-  partner: Partner,
-  event: PartnerEvent
-): Promise<EventOutcome> {
-  // A POD takes the same lock, so only one of the two finds the goods undelivered.
-  const [consignment] = await work.tx
-    .select()
-    .from(consignments)
-    .where(
-      and(
-        eq(consignments.partnerId, partner.id),
-        eq(consignments.docketKey, docketKeyOf(sql`${event.docket}`))
-      )
-    )
-    .for('no key update');
-  const outcome = await judge(work, consignment, event);
-  const isNew = await logEvent(work, partner.id, event, outcome);
-  if (!consignment) {
-    work.announce({ topic: 'partner', id: partner.id });
-    return outcome;
-  }
-  if (!isNew) return 'repeated';
-  const step = { at: event.at, city: event.city || null, note: event.note ?? '' };
-  if (outcome === 'delivered') {
-    const seen = sighting(work, consignment, step);
-    await moveConsignments(work, [consignment], 'delivered', step, seen);
-  } else if (outcome === 'noted') {
-    const note = [stepLabel(event.status), step.note].filter(Boolean).join(': ');
-    await noteStep(work, consignment, partner, { ...step, note });
-  }
-  return outcome;
 }
 
 export async function listUnmatchedEvents(

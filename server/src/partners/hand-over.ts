@@ -2,10 +2,12 @@ import { brokenRule, invalidField, Refusal } from '@lorrybook/domain/api/problem
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
 import type { ManualUpdate, Partner } from '@lorrybook/domain/partners/calls';
 import { eq } from 'drizzle-orm';
-import { addEvents, lockConsignment, moveConsignments } from '../bookings/moves';
+import { lockConsignment } from '../bookings/locks';
+import { moveConsignments } from '../bookings/moves';
 import { refuseBreach } from '../db/faults';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
+import { addEvents } from '../timeline/events';
 import { readPartner } from './partners';
 import { noteStep } from './steps';
 

@@ -1,9 +1,9 @@
 import type { Partner } from '@lorrybook/domain/partners/calls';
 import { eq } from 'drizzle-orm';
-import { addEvents, type EventDetails, happenedAt } from '../bookings/moves';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { Work } from '../db/work';
 import { notify } from '../notifications/notify';
+import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
 
 /** What a step changes of the last location: nothing, unless it names a city and is the newest. */
 export function sighting(

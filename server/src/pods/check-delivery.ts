@@ -6,12 +6,11 @@ import { lossFault } from '@lorrybook/domain/pods/condition';
 import { MAX_PODS, takesPod } from '@lorrybook/domain/pods/rules';
 import { isHired } from '@lorrybook/domain/trips/record';
 import { eq } from 'drizzle-orm';
-import { happenedAt } from '../bookings/moves';
 import { pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
-import { handlingTrip, hasDriven, isReplaced } from '../trips/access';
-import { assertOpen } from '../trips/loading';
+import { happenedAt } from '../timeline/events';
+import { assertOpen, handlingTrip, hasDriven, isReplaced } from '../trips/access';
 import type { PodUpload } from './upload';
 
 export type Goods = Pick<

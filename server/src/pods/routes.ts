@@ -1,12 +1,9 @@
 import { found } from '@lorrybook/domain/api/problem';
-import { MAX_POD_FILE_BYTES, type PodPart, podCalls } from '@lorrybook/domain/pods/calls';
+import { type PodPart, podCalls } from '@lorrybook/domain/pods/calls';
 import type { FastifyReply } from 'fastify';
 import { asMember } from '../db/work';
-import { acceptUploads } from '../http/multipart';
 import type { Router } from '../http/router';
 import { listPods, type NumberedPod, readPod } from './queries';
-import { savePod } from './save';
-import { podUploadSchema } from './upload';
 
 const FILES = {
   pdf: { path: 'pdfPath', type: 'application/pdf', ending: '.pdf' },
@@ -14,13 +11,8 @@ const FILES = {
   signature: { path: 'signaturePath', type: 'image/png', ending: '-signature.png' },
 } as const;
 
-export async function podRoutes(router: Router): Promise<void> {
+export function podRoutes(router: Router): void {
   const { services } = router;
-  const withPictures = await acceptUploads(router, {
-    files: ['photo', 'signature'],
-    maxBytes: MAX_POD_FILE_BYTES,
-  });
-
   async function download(
     reply: FastifyReply,
     pod: NumberedPod,
@@ -34,11 +26,6 @@ export async function podRoutes(router: Router): Promise<void> {
     return bytes;
   }
 
-  router.direct(
-    { ...podCalls.create, body: podUploadSchema },
-    ({ params, body }, { caller }) => savePod(services, caller.member, params.id, body),
-    withPictures
-  );
   router.scoped(podCalls.list, async (work, { params }) => ({
     items: await listPods(work, params.id),
   }));

@@ -10,6 +10,7 @@ import {
 } from '@lorrybook/domain/tracking/journey';
 import { FRESH_FOR_MS } from '@lorrybook/domain/tracking/position';
 import { and, count, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { IS_ABOARD } from '../bookings/last-location';
 import { isOneOf } from '../db/matching';
 import { keyset } from '../db/paging';
 import { consignments } from '../db/schema/bookings';
@@ -17,7 +18,6 @@ import { members } from '../db/schema/company';
 import { tripPositions } from '../db/schema/tracking';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
-import { IS_ABOARD } from './last-location';
 import { readOutlooks } from './outlook';
 
 /** Each running trip with its place in `CONCERNS`, and the time since which that has held. */

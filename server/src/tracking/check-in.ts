@@ -1,9 +1,9 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { CheckIn } from '@lorrybook/domain/tracking/calls';
 import { sql } from 'drizzle-orm';
-import { happenedAt } from '../bookings/moves';
 import { townsPassed, tripPositions } from '../db/schema/tracking';
 import type { MemberWork } from '../db/work';
+import { happenedAt } from '../timeline/events';
 import { townNamed } from '../towns/towns';
 import { hasDriven, lockTrip } from '../trips/access';
 import { correctDeliveredPlaces } from './last-location';

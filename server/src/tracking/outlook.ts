@@ -2,13 +2,13 @@ import { groupBy } from '@lorrybook/domain/lists';
 import type { Progress } from '@lorrybook/domain/tracking/journey';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
 import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { IS_ABOARD } from '../bookings/last-location';
 import { isOneOf } from '../db/matching';
 import { consignments } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import { townsPassed } from '../db/schema/tracking';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
-import { IS_ABOARD } from './last-location';
 import { estimateProgress, type Place, pointOf, townOf } from './progress';
 import { readPositions } from './queries';
 

@@ -1,14 +1,14 @@
 import { brokenRule, Refusal } from '@lorrybook/domain/api/problem';
 import type { ImportTally } from '@lorrybook/domain/transfer/calls';
 import { and, eq, sql } from 'drizzle-orm';
-import { addBookings } from '../bookings/create';
 import { consignments } from '../db/schema/bookings';
-import { importBatches, imports } from '../db/schema/imports';
+import { type ImportEntry, importBatches, imports } from '../db/schema/imports';
 import { parties } from '../db/schema/parties';
 import type { MemberWork } from '../db/work';
 import { setOpeningBalances } from '../invoices/opening';
 import { addParties } from '../parties/actions';
-import { type ImportEntry, storedIds } from './importer';
+import { addBookings } from '../workflows/book';
+import { storedIds } from './importer';
 import { storedOpenings } from './party-importer';
 
 /** Adds what is still missing, and gives the number of rows that added something. */

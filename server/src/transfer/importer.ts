@@ -1,20 +1,11 @@
-import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import type { ColumnRules } from '@lorrybook/domain/csv/header';
 import type { CsvRow } from '@lorrybook/domain/csv/row';
-import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
-import type { NewParty } from '@lorrybook/domain/parties/calls';
 import { v5 as namedId } from 'uuid';
 import { isOneOf } from '../db/matching';
 import type { consignments } from '../db/schema/bookings';
+import type { ImportEntry } from '../db/schema/imports';
 import type { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
-
-/** All that one row adds. */
-export interface ImportEntry {
-  parties: NewParty[];
-  booking?: NewBooking;
-  opening?: OpeningBalance & { partyId: string };
-}
 
 /** A row that is ready, with the words in which the preview shows it. */
 export interface ReadyRow {

@@ -1,4 +1,4 @@
-import { found, notFound } from '@lorrybook/domain/api/problem';
+import { brokenRule, found, notFound } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { and, arrayContains, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 import { legs } from '../db/schema/deliveries';
@@ -54,4 +54,19 @@ export async function handlingTrip(
     .limit(1);
   if (!row && !isStaff(work.member.role)) throw notFound('Consignment');
   return row?.trip;
+}
+
+export function assertOpen(trip: TripRow): void {
+  if (trip.status !== 'completed') return;
+  throw brokenRule('trip_ended', `The trip of ${trip.vehicleNo} has ended.`);
+}
+
+/** A step on the road needs a running trip, unless the office changed it behind its driver. */
+export function assertOnRoad(work: MemberWork, trip: TripRow): void {
+  if (trip.status === 'running' || isReplaced(work, trip)) return;
+  if (trip.status === 'planned') {
+    throw brokenRule('trip_not_started', `${trip.vehicleNo} has not left yet.`);
+  }
+  const endedByOffice = trip.startedAt !== null && trip.endedBy !== work.member.id;
+  if (!endedByOffice || !hasDriven(work, trip)) assertOpen(trip);
 }

@@ -1,5 +1,7 @@
+import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
+import type { NewParty } from '@lorrybook/domain/parties/calls';
 import { integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import type { ImportEntry } from '../../transfer/importer';
 import {
   belongsTo,
   companyId,
@@ -7,6 +9,13 @@ import {
   companyPolicy,
   companyRules,
 } from '../columns';
+
+/** All that one row adds. */
+export interface ImportEntry {
+  parties: NewParty[];
+  booking?: NewBooking;
+  opening?: OpeningBalance & { partyId: string };
+}
 
 /** The file that a member previewed last, and how far its import has come. */
 export const imports = pgTable(

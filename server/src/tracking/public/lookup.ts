@@ -3,12 +3,12 @@ import { readLabel } from '@lorrybook/domain/bookings/tracking-link';
 import { FRESH_FOR_MS } from '@lorrybook/domain/tracking/position';
 import type { Matches, Shipment } from '@lorrybook/domain/tracking/public';
 import { and, eq, type SQL } from 'drizzle-orm';
+import { FOLLOWS_TRIP, LAST_LOCATION } from '../../bookings/last-location';
 import { consignments, statusEvents } from '../../db/schema/bookings';
 import { companies } from '../../db/schema/company';
 import { tripPositions } from '../../db/schema/tracking';
 import { inCompany, type Work } from '../../db/work';
 import type { Services } from '../../services';
-import { FOLLOWS_TRIP, LAST_LOCATION } from '../last-location';
 import { lookupLimiter } from './lookup-limit';
 
 const MAX_MATCHES = 200;

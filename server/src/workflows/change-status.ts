@@ -3,10 +3,11 @@ import type { StatusChange } from '@lorrybook/domain/bookings/calls';
 import { assertCanMove } from '@lorrybook/domain/bookings/status';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { forbidden } from '../auth/access';
+import { lockConsignment } from '../bookings/locks';
+import { moveConsignments } from '../bookings/moves';
 import type { MemberWork } from '../db/work';
 import { handToPartner } from '../partners/hand-over';
-import { arriveOne } from '../trips/arrive';
-import { lockConsignment, moveConsignments } from './moves';
+import { arriveOne } from './arrive';
 
 export async function changeStatus(
   work: MemberWork,

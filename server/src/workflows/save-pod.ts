@@ -2,20 +2,20 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { Member } from '@lorrybook/domain/company/members';
 import type { Pod } from '@lorrybook/domain/pods/calls';
 import { eq } from 'drizzle-orm';
-import { happenedAt } from '../bookings/moves';
 import { readConsignment } from '../bookings/queries';
 import { readCompany } from '../company/company';
 import { pods } from '../db/schema/deliveries';
 import { asMember, type MemberWork } from '../db/work';
 import { writeOnce } from '../db/write-once';
+import { checkDelivery } from '../pods/check-delivery';
+import { preparePhoto, prepareSignature } from '../pods/images';
+import { drawPod, type Pictures, type PodSheet } from '../pods/pdf';
+import { placeOf } from '../pods/place';
+import { readPod } from '../pods/queries';
+import type { PodUpload } from '../pods/upload';
 import type { Services } from '../services';
-import { checkDelivery } from './check-delivery';
+import { happenedAt } from '../timeline/events';
 import { deliver } from './deliver';
-import { preparePhoto, prepareSignature } from './images';
-import { drawPod, type Pictures, type PodSheet } from './pdf';
-import { placeOf } from './place';
-import { readPod } from './queries';
-import type { PodUpload } from './upload';
 
 /** What the PDF will say, or nothing if this proof is stored already. */
 async function gatherFacts(

@@ -1,22 +1,22 @@
 import { brokenRule, found } from '@lorrybook/domain/api/problem';
 import { authCalls, meCalls } from '@lorrybook/domain/auth/calls';
 import { HOUR_MS } from '@lorrybook/domain/time';
-import { updateMember } from '../company/members';
-import { repeatChore } from '../http/chores';
-import type { Router } from '../http/router';
-import { subscriberOf } from '../network';
-import { forgetDevice } from '../notifications/devices';
-import { dropLapsedAllowances } from './allowances';
-import { dropExpiredCodes, redeemCode, sendCode } from './codes';
-import { acceptInvite, memberAtSignIn } from './invites';
-import { describeCaller } from './me';
+import { dropLapsedAllowances } from '../auth/allowances';
+import { dropExpiredCodes, redeemCode, sendCode } from '../auth/codes';
+import { acceptInvite, memberAtSignIn } from '../auth/invites';
 import {
   closeSession,
   dropExpiredSessions,
   findOrAddUser,
   openSession,
   refreshSession,
-} from './sessions';
+} from '../auth/sessions';
+import { updateMember } from '../company/members';
+import { repeatChore } from '../http/chores';
+import type { Router } from '../http/router';
+import { subscriberOf } from '../network';
+import { forgetDevice } from '../notifications/devices';
+import { describeCaller } from './me';
 
 export function authRoutes(router: Router): void {
   const { services } = router;

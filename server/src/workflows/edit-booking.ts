@@ -5,13 +5,14 @@ import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { formatRupees } from '@lorrybook/domain/money';
 import { eq } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
+import { lockConsignment } from '../bookings/locks';
+import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
+import { readConsignment } from '../bookings/queries';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { claimWrite } from '../db/write-once';
 import { passReceiptsToPayer } from '../invoices/receipts';
-import { addEvents, lockConsignment } from './moves';
-import { bookedColumns, packageRows, readReferences } from './prepare';
-import { readConsignment } from './queries';
+import { addEvents } from '../timeline/events';
 
 export async function editBooking(
   work: MemberWork,

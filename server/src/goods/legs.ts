@@ -1,19 +1,16 @@
 import { notFound } from '@lorrybook/domain/api/problem';
 import { idsOf } from '@lorrybook/domain/lists';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
-import {
-  addEvents,
-  happenedAt,
-  lockConsignments,
-  moveConsignments,
-} from '../bookings/moves';
+import { lockConsignments } from '../bookings/locks';
+import { moveConsignments } from '../bookings/moves';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
+import { addEvents, happenedAt } from '../timeline/events';
 import { keepLastLocation } from '../tracking/last-location';
-import { announceTrip } from './alerts';
+import { announceTrip } from '../trips/alerts';
 
 // Every function here that takes consignment rows needs them locked.
 

@@ -4,32 +4,23 @@ import { formatInstant } from '@lorrybook/domain/time';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
 import { standingOf } from '@lorrybook/domain/trips/load';
 import { and, eq } from 'drizzle-orm';
-import {
-  addEvents,
-  type EventDetails,
-  happenedAt,
-  lockConsignment,
-  moveConsignments,
-} from '../bookings/moves';
+import { lockConsignment } from '../bookings/locks';
+import { moveConsignments } from '../bookings/moves';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
+import { lockLoad } from '../goods/legs';
 import { notify } from '../notifications/notify';
-import { handlingTrip, hasDriven, isReplaced, lockTrip } from './access';
-import { alertStaff, announceTrip, numbersOf } from './alerts';
-import { lockLoad } from './legs';
-import { assertOpen } from './loading';
-
-/** A step on the road needs a running trip, unless the office changed it behind its driver. */
-export function assertOnRoad(work: MemberWork, trip: TripRow): void {
-  if (trip.status === 'running' || isReplaced(work, trip)) return;
-  if (trip.status === 'planned') {
-    throw brokenRule('trip_not_started', `${trip.vehicleNo} has not left yet.`);
-  }
-  const endedByOffice = trip.startedAt !== null && trip.endedBy !== work.member.id;
-  if (!endedByOffice || !hasDriven(work, trip)) assertOpen(trip);
-}
+import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
+import {
+  assertOnRoad,
+  handlingTrip,
+  hasDriven,
+  isReplaced,
+  lockTrip,
+} from '../trips/access';
+import { alertStaff, announceTrip, numbersOf } from '../trips/alerts';
 
 /** Flags a step that a driver took with goods which the office has since put elsewhere. */
 async function flagIfOvertaken(

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Change } from '@lorrybook/domain/api/changes';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from '../db/database';
+import type { Database } from './database';
 
 const CHANNEL = 'lorrybook_changes';
 // NOTIFY takes under 8,000 bytes.

@@ -10,24 +10,15 @@ import {
 } from '@lorrybook/domain/trips/load';
 import { eq } from 'drizzle-orm';
 import { forbidden } from '../auth/access';
-import {
-  addEvents,
-  happenedAt,
-  lockConsignment,
-  lockConsignments,
-} from '../bookings/moves';
+import { lockConsignment, lockConsignments } from '../bookings/locks';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
-import { hasDriven, isReplaced, lockTrip } from './access';
-import { alertStaff, numbersOf } from './alerts';
-import { assign, board, isAboard, lockLoad, takeOff } from './legs';
-import { describeTrip } from './queries';
-
-export function assertOpen(trip: TripRow): void {
-  if (trip.status !== 'completed') return;
-  throw brokenRule('trip_ended', `The trip of ${trip.vehicleNo} has ended.`);
-}
+import { assign, board, isAboard, lockLoad, takeOff } from '../goods/legs';
+import { addEvents, happenedAt } from '../timeline/events';
+import { assertOpen, hasDriven, isReplaced, lockTrip } from '../trips/access';
+import { alertStaff, numbersOf } from '../trips/alerts';
+import { describeTrip } from '../trips/queries';
 
 export function readLoad({ tx }: Work, trip: TripRow): Promise<ConsignmentRow[]> {
   return tx.select().from(consignments).where(eq(consignments.tripId, trip.id));

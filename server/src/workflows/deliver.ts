@@ -3,22 +3,21 @@ import { describeLoss } from '@lorrybook/domain/pods/condition';
 import { stepsToDelivery } from '@lorrybook/domain/pods/rules';
 import { formatInstant } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
-import {
-  addEvents,
-  type EventDetails,
-  lockConsignment,
-  moveConsignments,
-} from '../bookings/moves';
+import { lockConsignment } from '../bookings/locks';
+import { moveConsignments } from '../bookings/moves';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
-import type { MemberWork } from '../db/work';
+import type { MemberWork, Work } from '../db/work';
+import { assign, closeLegs } from '../goods/legs';
+import { billOnDelivery } from '../invoices/automatic';
 import { recordCollection } from '../invoices/collection';
 import { notify } from '../notifications/notify';
+import { checkDelivery, type Goods } from '../pods/check-delivery';
+import type { PodUpload } from '../pods/upload';
+import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
+import { keepLastLocation } from '../tracking/last-location';
 import { alertStaff } from '../trips/alerts';
-import { assign, closeLegs } from '../trips/legs';
-import { checkDelivery, type Goods } from './check-delivery';
-import type { PodUpload } from './upload';
 
 async function raise(
   work: MemberWork,
@@ -51,17 +50,44 @@ async function takeBack(
     .where(eq(consignments.id, goods.id));
 }
 
+/** The last step, whether a proof or a partner vouches for it. */
+export async function completeDelivery(
+  work: Work,
+  goods: ConsignmentRow,
+  details: EventDetails,
+  alsoSet?: Partial<ConsignmentRow>
+): Promise<void> {
+  await keepLastLocation(work, [goods.id], happenedAt(work, details.at));
+  const [delivered] = (await moveConsignments(
+    work,
+    [goods],
+    'delivered',
+    details,
+    alsoSet
+  )) as [ConsignmentRow];
+  await notify(work, {
+    event: 'delivered',
+    title: `${goods.number} delivered`,
+    body: `Delivered at ${goods.destCity}.`,
+    subject: 'consignment',
+    subjectId: goods.id,
+  });
+  await billOnDelivery(work, delivered);
+}
+
 /** Writes each step that the goods have yet to take. Only the last has the note. */
 async function markDelivered(
   work: MemberWork,
   goods: ConsignmentRow,
   { note, ...place }: EventDetails
 ): Promise<void> {
-  let rows = [goods];
+  let row = goods;
   for (const status of stepsToDelivery(goods.status)) {
-    const where = status === 'in_transit' ? { at: place.at } : place;
-    const details = status === 'delivered' ? { ...where, note } : where;
-    rows = await moveConsignments(work, rows, status, details);
+    if (status === 'delivered') await completeDelivery(work, row, { ...place, note });
+    else {
+      const where = status === 'in_transit' ? { at: place.at } : place;
+      [row] = (await moveConsignments(work, [row], status, where)) as [ConsignmentRow];
+    }
   }
 }
 

@@ -1,6 +1,8 @@
-import { authRoutes } from '../auth/routes';
+import { authRoutes } from '../account/routes';
 import { bookingRoutes } from '../bookings/routes';
 import { companyRoutes } from '../company/routes';
+import type { Router } from '../http/router';
+import { serviceRoutes } from '../http/service-routes';
 import { invoiceRoutes } from '../invoices/routes';
 import { liveRoutes } from '../live/routes';
 import { notificationRoutes } from '../notifications/routes';
@@ -12,8 +14,9 @@ import { reportRoutes } from '../reports/routes';
 import { trackingRoutes } from '../tracking/routes';
 import { transferRoutes } from '../transfer/routes';
 import { tripRoutes } from '../trips/routes';
-import type { Router } from './router';
-import { serviceRoutes } from './service-routes';
+import { bookingStepRoutes } from '../workflows/booking-routes';
+import { deliveryRoutes } from '../workflows/delivery-routes';
+import { tripStepRoutes } from '../workflows/trip-routes';
 
 export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   serviceRoutes,
@@ -28,6 +31,9 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   liveRoutes,
   invoiceRoutes,
   partnerRoutes,
+  bookingStepRoutes,
+  tripStepRoutes,
+  deliveryRoutes,
   reportRoutes,
   transferRoutes,
   notificationRoutes,

@@ -1,14 +1,13 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { formatInstant } from '@lorrybook/domain/time';
 import type { TripEnd } from '@lorrybook/domain/trips/input';
-import { happenedAt } from '../bookings/moves';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
-import { isReplaced, lockTrip } from './access';
-import { alertStaff, numbersOf } from './alerts';
-import { assertOnRoad } from './arrive';
-import { lockLoad, takeOff } from './legs';
-import { saveTrip } from './save-trip';
+import { lockLoad, takeOff } from '../goods/legs';
+import { happenedAt } from '../timeline/events';
+import { assertOnRoad, isReplaced, lockTrip } from '../trips/access';
+import { alertStaff, numbersOf } from '../trips/alerts';
+import { saveTrip } from '../trips/save-trip';
 
 function reasonNeeded(aboard: readonly ConsignmentRow[]): Refusal {
   return new Refusal(

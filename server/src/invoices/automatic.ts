@@ -1,27 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { NewBooking } from '@lorrybook/domain/bookings/input';
-import { lockConsignment } from '../bookings/moves';
 import { readCompany } from '../company/company';
 import type { ConsignmentRow } from '../db/schema/bookings';
-import type { MemberWork, Work } from '../db/work';
+import type { Work } from '../db/work';
 import { readParty } from '../parties/queries';
 import { joinAutomaticDraft } from './drafts';
 import { issueNew } from './issue';
-import { addReceipt } from './receipts';
-
-/** Records money taken with the booking as a receipt on its consignment. */
-export async function takeAdvance(
-  work: MemberWork,
-  consignmentId: string,
-  advance: NonNullable<NewBooking['advance']>
-): Promise<void> {
-  await addReceipt(work, await lockConsignment(work, consignmentId), {
-    ...advance,
-    id: randomUUID(),
-    tdsPaise: 0,
-    reference: 'Taken with the booking',
-  });
-}
 
 async function issueAlone(work: Work, row: ConsignmentRow): Promise<void> {
   const payer = await readParty(work, row.payingPartyId);

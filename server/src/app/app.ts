@@ -5,15 +5,15 @@ import { notFound } from '@lorrybook/domain/api/problem';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
+import { callCounter } from '../http/call-limit';
+import { loggerOptions } from '../http/logging';
+import { sendProblem } from '../http/problems';
+import { Router } from '../http/router';
+import { applySchemas } from '../http/schemas';
+import { serveWebApp } from '../http/web-app';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-import { callCounter } from './call-limit';
 import { CAPABILITIES } from './capabilities';
-import { loggerOptions } from './logging';
-import { sendProblem } from './problems';
-import { Router } from './router';
-import { applySchemas } from './schemas';
-import { serveWebApp } from './web-app';
 
 const CONTENT_POLICY = {
   'default-src': ["'self'"],

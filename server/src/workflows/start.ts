@@ -6,19 +6,18 @@ import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
 import { wasCalledOff } from '@lorrybook/domain/trips/record';
 import { describeCargo } from '@lorrybook/domain/trips/stops';
 import { and, eq, ne } from 'drizzle-orm';
-import { happenedAt } from '../bookings/moves';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
+import { assign, board, lockLoad, takeOff } from '../goods/legs';
 import { notify } from '../notifications/notify';
-import { hasDriven, isReplaced, lockTrip } from './access';
-import { alertStaff, numbersOf } from './alerts';
-import { assign, board, lockLoad, takeOff } from './legs';
-import { assertOpen } from './loading';
-import { describeTrip } from './queries';
-import { busyElsewhere, saveTrip } from './save-trip';
+import { happenedAt } from '../timeline/events';
+import { assertOpen, hasDriven, isReplaced, lockTrip } from '../trips/access';
+import { alertStaff, numbersOf } from '../trips/alerts';
+import { describeTrip } from '../trips/queries';
+import { busyElsewhere, saveTrip } from '../trips/save-trip';
 
 /**
  * Makes the trip's load what left the yard, which is what the driver saw. Whatever the office

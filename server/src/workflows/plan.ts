@@ -6,10 +6,10 @@ import { describeCargo } from '@lorrybook/domain/trips/stops';
 import { readMember } from '../company/members';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
-import { lockTrip } from './access';
-import { lockLoad, takeOff } from './legs';
-import { assertOpen, loadTrip, readLoad } from './loading';
-import { saveTrip, tellDriver } from './save-trip';
+import { lockLoad, takeOff } from '../goods/legs';
+import { assertOpen, lockTrip } from '../trips/access';
+import { saveTrip, tellDriver } from '../trips/save-trip';
+import { loadTrip, readLoad } from './load';
 
 async function assertCanRun(work: Work, crew: Crew): Promise<void> {
   const { name, active, role } = await readMember(work, crew.driverMemberId);

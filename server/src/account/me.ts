@@ -1,10 +1,10 @@
 import type { Me } from '@lorrybook/domain/auth/calls';
+import { listInvites } from '../auth/invites';
+import type { Caller } from '../auth/sessions';
 import { homeBranch } from '../company/branches';
 import { readCompany } from '../company/company';
 import { asMember } from '../db/work';
 import type { Services } from '../services';
-import { listInvites } from './invites';
-import type { Caller } from './sessions';
 
 export async function describeCaller(
   services: Services,

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import { lockConsignment } from '../bookings/locks';
+import { type Numbered, takeNumbers } from '../bookings/numbers';
+import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
+import { consignments, packageLines } from '../db/schema/bookings';
+import type { MemberWork } from '../db/work';
+import { addReceipt } from '../invoices/receipts';
+import { notify } from '../notifications/notify';
+import { addEvents } from '../timeline/events';
+
+type NewRow = typeof consignments.$inferInsert;
+
+/** Records money taken with the booking as a receipt on its consignment. */
+async function takeAdvance(
+  work: MemberWork,
+  consignmentId: string,
+  advance: NonNullable<NewBooking['advance']>
+): Promise<void> {
+  await addReceipt(work, await lockConsignment(work, consignmentId), {
+    ...advance,
+    id: randomUUID(),
+    tdsPaise: 0,
+    reference: 'Taken with the booking',
+  });
+}
+
+/** Books up to a few hundred consignments in a fixed number of statements, and tells nobody. */
+export async function addBookings(
+  work: MemberWork,
+  bookings: readonly NewBooking[]
+): Promise<NewRow[]> {
+  const known = await readReferences(work, bookings);
+  const checked = bookings.map(({ id, advance: _, ...booking }) => ({
+    id,
+    ...bookedColumns(booking, known),
+  }));
+  const numbers = await takeNumbers(work, bookings);
+  const rows = checked.map((columns) => ({
+    ...columns,
+    ...(numbers.get(columns.id) as Numbered),
+    status: 'booked' as const,
+    createdBy: work.member.id,
+    createdAt: work.now,
+    updatedAt: work.now,
+  }));
+  await work.tx.insert(consignments).values(rows);
+  const lines = bookings.flatMap((booking) => packageRows(booking.id, booking));
+  if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
+  await addEvents(work, 'move', rows, {});
+  for (const { id, advance } of bookings)
+    if (advance) await takeAdvance(work, id, advance);
+  return rows;
+}
+
+export async function book(work: MemberWork, booking: NewBooking): Promise<void> {
+  const [row] = await addBookings(work, [booking]);
+  await notify(work, {
+    event: 'booking_created',
+    title: `New booking ${row?.number}`,
+    body: `To ${booking.destCity}, booked by ${work.member.name}.`,
+    subject: 'consignment',
+    subjectId: booking.id,
+  });
+}

@@ -1,0 +1,49 @@
+import { tripCalls } from '@lorrybook/domain/trips/calls';
+import type { TripDetail } from '@lorrybook/domain/trips/record';
+import { readConsignment } from '../bookings/queries';
+import type { MemberWork } from '../db/work';
+import type { Router } from '../http/router';
+import { tripAnswer } from '../trips/queries';
+import { arriveTrip, recordAttempt } from './arrive';
+import { endTrip } from './end';
+import { flagConsignment, unloadTrip } from './load';
+import { addToTrip, callOffTrip, changeTrip, planTrip } from './plan';
+import { startTrip } from './start';
+
+type OnTrip<Body> = { params: { id: string }; body: Body };
+
+/** A write on one trip, answered with the trip. */
+function step<Body>(take: (work: MemberWork, id: string, body: Body) => Promise<void>): {
+  write(work: MemberWork, input: OnTrip<Body>): Promise<void>;
+  read(work: MemberWork, input: OnTrip<Body>): Promise<TripDetail>;
+} {
+  return {
+    write: (work, { params, body }) => take(work, params.id, body),
+    read: (work, { params }) => tripAnswer(work, params.id),
+  };
+}
+
+export function tripStepRoutes(router: Router): void {
+  router.once(tripCalls.create, {
+    write: (work, { body }) => planTrip(work, body),
+    read: (work, { body }) => tripAnswer(work, body.id),
+  });
+  router.scoped(tripCalls.update, async (work, { params, body }) => {
+    await changeTrip(work, params.id, body);
+    return tripAnswer(work, params.id);
+  });
+  router.scoped(tripCalls.load, async (work, { params, body }) => {
+    await addToTrip(work, params.id, body);
+    return tripAnswer(work, params.id);
+  });
+  router.once(tripCalls.unload, step(unloadTrip));
+  router.once(tripCalls.start, step(startTrip));
+  router.once(tripCalls.arrive, step(arriveTrip));
+  router.once(tripCalls.attempt, step(recordAttempt));
+  router.once(tripCalls.end, step(endTrip));
+  router.once(tripCalls.callOff, step(callOffTrip));
+  router.once(tripCalls.flag, {
+    write: (work, { params, body }) => flagConsignment(work, params.id, body),
+    read: (work, { params }) => readConsignment(work, params.id),
+  });
+}
