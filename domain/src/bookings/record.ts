@@ -27,6 +27,8 @@ export const consignmentSchema = z.object({
   id: z.string(),
   companyId: z.string(),
   number: z.string(),
+  /** Its LR number in the firm's earlier books, if it was imported with one. */
+  paperNumber: optionalText,
   version: z.int(),
   type: z.enum(CONSIGNMENT_TYPES),
   status: z.enum(STATUSES),

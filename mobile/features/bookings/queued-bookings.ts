@@ -36,6 +36,7 @@ export async function submitBooking(body: NewBooking, named: Named): Promise<voi
 }
 
 const NOT_YET = {
+  paperNumber: null,
   flag: null,
   flagReason: null,
   partnerId: null,

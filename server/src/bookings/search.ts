@@ -2,7 +2,7 @@ import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
 import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
 import { financialYearDays } from '@lorrybook/domain/time';
 import { and, between, eq, or, type SQL, sql } from 'drizzle-orm';
-import { consignments, NEEDS_TRIP } from '../db/schema/bookings';
+import { consignments, NEEDS_TRIP, paperKeyOf } from '../db/schema/bookings';
 import { matchesNothing } from '../db/search';
 import type { Work } from '../db/work';
 import { partyMatcher } from '../parties/queries';
@@ -35,6 +35,7 @@ async function textMatches(work: Work, text: string): Promise<BookingFilter> {
   const days = isMatchingParty === matchesNothing ? daysOfSeries(text) : undefined;
   const matches = or(
     numberMatches(text),
+    eq(consignments.paperKey, paperKeyOf(sql`${text}`)),
     isMatchingParty(consignments.consignorId),
     isMatchingParty(consignments.consigneeId)
   );

@@ -132,6 +132,9 @@ export function BookingDetails({
   };
   return (
     <Group title="Details">
+      {booking.paperNumber && (
+        <ValueRow label="Paper LR number" value={booking.paperNumber} />
+      )}
       <ValueRow label="From branch" value={booking.originBranchName} />
       <ValueRow
         label="Pickup"

@@ -38,6 +38,9 @@ export const NEEDS_TRIP = sql`(trip_id is null and flag is null and status in ('
 
 export const docketKeyOf = (docket: SQL): SQL => sql`upper(replace(${docket}, ' ', ''))`;
 
+/** A spreadsheet drops the zeros that a printed number starts with. */
+export const paperKeyOf = (number: SQL): SQL => sql`ltrim(${docketKeyOf(number)}, '0')`;
+
 export const IS_UNBILLED = sql`(not billed and flag is null and status in ('in_transit', 'delivered'))`;
 
 const indianDayOf = (at: SQL): SQL => sql`(${at} at time zone interval '05:30')::date`;
@@ -49,6 +52,9 @@ export const consignments = pgTable(
     ordinal: ordinal(),
     number: text().notNull(),
     sequence: integer().notNull(),
+    /** The LR number that an imported booking had in the firm's earlier books. */
+    paperNumber: text(),
+    paperKey: text().generatedAlwaysAs(paperKeyOf(sql`paper_number`)),
     /** Goes up when the booking's own fields change. */
     version: integer().notNull().default(1),
     type: text({ enum: CONSIGNMENT_TYPES }).notNull(),
@@ -132,6 +138,9 @@ export const consignments = pgTable(
       .where(sql`partner_id is not null`),
     index('consignments_newest').on(table.companyId, table.ordinal),
     index('consignments_by_sequence').on(table.companyId, table.sequence),
+    index('consignments_by_paper_number')
+      .on(table.companyId, table.paperKey)
+      .where(sql`paper_key is not null`),
     index('consignments_by_status').on(table.companyId, table.status, table.ordinal),
     index('full_loads')
       .on(

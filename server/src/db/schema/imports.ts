@@ -1,6 +1,7 @@
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
 import type { NewParty } from '@lorrybook/domain/parties/calls';
+import { sql } from 'drizzle-orm';
 import { integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import {
   belongsTo,
@@ -8,6 +9,7 @@ import {
   companyKey,
   companyPolicy,
   companyRules,
+  instant,
 } from '../columns';
 
 /** All that one row adds. */
@@ -26,6 +28,8 @@ export const imports = pgTable(
     readyCount: integer().notNull().default(0),
     doneCount: integer().notNull().default(0),
     addedCount: integer().notNull().default(0),
+    /** Put off by each batch that is added. */
+    expiresAt: instant().notNull().default(sql`now()`),
   },
   companyRules
 );
