@@ -37,7 +37,8 @@ export const bookingCalls = {
   list: defineCall({
     method: 'GET',
     path: '/consignments',
-    summary: 'List consignments, newest first; `q` is a number, a paper LR number or part of a party name',
+    summary:
+      'List consignments, newest first; `q` is a number, a paper LR number or part of a party name',
     access: 'staff',
     query: bookingQuery,
     answer: pageOf(consignmentSchema),

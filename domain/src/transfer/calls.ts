@@ -68,7 +68,7 @@ export const transferCalls = {
     query: z.object({ kind: z.enum(IMPORT_KINDS) }),
     answer: importPreviewSchema,
   }),
-  advance: defineCall({
+  addNext: defineCall({
     method: 'POST',
     path: '/imports/:id/next',
     summary: "Add a previewed file's next rows. Repeat until `doneCount` is `readyCount`",

@@ -74,7 +74,7 @@ export function useImport(kind: ImportKind): Importing {
     try {
       await holdingChanges(async () => {
         while (wanted.current && progress.doneCount < readyCount) {
-          progress = await send(transferCalls.advance, { params: { id } });
+          progress = await send(transferCalls.addNext, { params: { id } });
           update({ progress });
         }
       });

@@ -23,7 +23,7 @@ export async function finishImport(
   { id }: ImportPreview
 ): Promise<ImportTally> {
   for (;;) {
-    const progress = await admin.send(transferCalls.advance, { params: { id } });
+    const progress = await admin.send(transferCalls.addNext, { params: { id } });
     if (progress.doneCount === progress.readyCount) return progress;
   }
 }

@@ -189,7 +189,7 @@ test('a preview adds nothing, and an import that stopped is finished by the same
   const file = bookingRegister(600);
   const { id } = await preview('bookings', file);
   expect(await bookings()).toEqual([]);
-  const progress = await firm.admin.send(transferCalls.advance, { params: { id } });
+  const progress = await firm.admin.send(transferCalls.addNext, { params: { id } });
   expect(progress).toEqual({ readyCount: 600, doneCount: 250, addedCount: 250 });
 
   expect(await load('bookings', file)).toMatchObject({
@@ -197,7 +197,7 @@ test('a preview adds nothing, and an import that stopped is finished by the same
     addedCount: 350,
   });
   expect(
-    (await firm.admin.refusal(transferCalls.advance, { params: { id } })).status
+    (await firm.admin.refusal(transferCalls.addNext, { params: { id } })).status
   ).toBe(404);
   const remarks = (await bookings()).map(({ remark }) => remark);
   expect(remarks).toEqual(Array.from({ length: 600 }, (_, n) => `Earlier LR ${n + 1}`));
@@ -220,7 +220,7 @@ test('a party deleted after the preview stops the import with the way on', async
   const { id } = await preview('bookings', `${HEADINGS}\n${PARCEL}`);
   await firm.admin.send(partyCalls.remove, { params: firm.consignee });
   expect(
-    await firm.admin.refusal(transferCalls.advance, { params: { id } })
+    await firm.admin.refusal(transferCalls.addNext, { params: { id } })
   ).toMatchObject({
     detail: 'Consignee not found. Choose the file again to add the rest.',
   });

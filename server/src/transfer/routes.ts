@@ -10,7 +10,7 @@ import { asMember, type Work } from '../db/work';
 import { sendCsv } from '../http/csv';
 import { acceptUploads, fileField } from '../http/multipart';
 import type { Router } from '../http/router';
-import { advanceImport } from './advance';
+import { addNextBatch } from './add-batch';
 import { bookingSheet } from './exports/bookings';
 import { INVOICE_SHEET, PAYMENT_SHEET } from './exports/money';
 import { PARTY_SHEET } from './exports/parties';
@@ -39,8 +39,8 @@ export async function transferRoutes(router: Router): Promise<void> {
       previewImport(services, caller.member, query.kind, body.file),
     await acceptUploads(router, { files: ['file'], maxBytes: MAX_IMPORT_BYTES })
   );
-  router.scoped(transferCalls.advance, (work, { params }) =>
-    advanceImport(work, params.id)
+  router.scoped(transferCalls.addNext, (work, { params }) =>
+    addNextBatch(work, params.id)
   );
 
   router.direct(transferCalls.export, async ({ params: { kind } }, { caller, reply }) => {

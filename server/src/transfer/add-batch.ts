@@ -52,7 +52,7 @@ function outOfDate(cause: string): Refusal {
 }
 
 /** Adds one batch. After a lost reply, the next call simply goes on from where that one ended. */
-export async function advanceImport(work: MemberWork, id: string): Promise<ImportTally> {
+export async function addNextBatch(work: MemberWork, id: string): Promise<ImportTally> {
   const { tx } = work;
   // Two admins may import the same file at once.
   await tx.execute(
