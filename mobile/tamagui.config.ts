@@ -1,20 +1,31 @@
 import { createFont, createTamagui, createTokens } from '@tamagui/core';
 import { FONTS } from './theme/fonts';
-import { MARGIN, PILL, RADIUS, TOUCH } from './theme/metrics';
 import { PALETTES } from './theme/palette';
+import { LEADING, RADIUS, SIZE, SPACE, TEXT } from './theme/scale';
 
-const size = { true: 16 };
+const type = {
+  size: { ...TEXT, true: TEXT.body },
+  lineHeight: { ...LEADING, true: LEADING.body },
+};
+
+/** For a margin that takes back a neighbour's padding. */
+const pulls = {
+  '-tight': -SPACE.tight,
+  '-close': -SPACE.close,
+  '-near': -SPACE.near,
+  '-apart': -SPACE.apart,
+};
 
 export const tamaguiConfig = createTamagui({
   fonts: {
-    body: createFont({ family: FONTS.medium, size }),
-    bold: createFont({ family: FONTS.bold, size }),
+    body: createFont({ family: FONTS.medium, ...type }),
+    bold: createFont({ family: FONTS.bold, ...type }),
   },
   tokens: createTokens({
     color: {},
-    space: { true: MARGIN },
-    size: { true: TOUCH },
-    radius: { true: RADIUS, block: RADIUS, pill: PILL },
+    space: { ...SPACE, ...pulls, true: SPACE.margin },
+    size: { ...SIZE, true: SIZE.touch },
+    radius: { ...RADIUS, true: RADIUS.block },
     zIndex: { true: 0 },
   }),
   // An icon with no colour of its own reads `color`.

@@ -29,6 +29,14 @@ export function send<C extends Call>(
   return answer as Promise<CallAnswer<C>>;
 }
 
+/** Fetches an answer now, for a tap or a paper. What stays on screen uses `useCall`. */
+export function read<C extends Call & { method: 'GET' }>(
+  call: C,
+  input: CallInput<C>
+): Promise<CallAnswer<C>> {
+  return send(call, input);
+}
+
 /** Makes a call whose answer is a file, and hands that to `take` as it begins to arrive. */
 export function fetchFile<C extends Call, T>(
   call: C,

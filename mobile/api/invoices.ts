@@ -5,46 +5,15 @@ import {
   type PartyAgeing,
   type Statement,
 } from '@lorrybook/domain/invoices/account-calls';
-import {
-  type InvoiceQuery,
-  invoiceCalls,
-  type NewInvoice,
-} from '@lorrybook/domain/invoices/calls';
+import { type InvoiceQuery, invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { chunksOf } from '@lorrybook/domain/lists';
 import { send } from './client';
-import { primeCall, write } from './queries';
 
 const FULL_PAGE = 1000;
 const MOST_PRINTED_INVOICES = 500;
 const READS_AT_ONCE = 6;
-
-/** Shows the invoice that a write returned, without waiting to read it again. */
-async function shown(writing: Promise<InvoiceDetail>): Promise<InvoiceDetail> {
-  const invoice = await writing;
-  primeCall(invoiceCalls.read, { params: { id: invoice.id } }, invoice);
-  return invoice;
-}
-
-export function createInvoice(body: NewInvoice): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.create, { body }));
-}
-
-/** The server refuses if the draft's total is no longer the one on screen. */
-export function issueDraft({ id, totalPaise }: InvoiceDetail): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.issue, { params: { id }, body: { totalPaise } }));
-}
-
-export function voidInvoice(id: string, reason: string): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.void, { params: { id }, body: { reason } }));
-}
-
-export function creditInvoice(
-  input: CallInput<typeof invoiceCalls.credit>
-): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.credit, input));
-}
 
 async function everyPage<P extends Page<unknown>>(
   readPage: (paging: { cursor: string | undefined; limit: number }) => Promise<P>

@@ -1,7 +1,6 @@
 import { type InboxItem, notificationCalls } from '@lorrybook/domain/notifications/calls';
-import { Platform } from 'react-native';
 import { send } from './client';
-import { type PagesResult, usePages, write } from './queries';
+import { type PagesResult, usePages } from './queries';
 
 export function useInbox(): PagesResult<InboxItem> {
   return usePages(notificationCalls.list, { query: {} });
@@ -9,18 +8,4 @@ export function useInbox(): PagesResult<InboxItem> {
 
 export async function fetchNewest(limit: number): Promise<InboxItem[]> {
   return (await send(notificationCalls.list, { query: { limit } })).items;
-}
-
-export async function markRead(id: string): Promise<void> {
-  await write(notificationCalls.markRead, { params: { id } });
-}
-
-export async function markAllRead(throughId: string): Promise<void> {
-  await write(notificationCalls.markAllRead, { body: { throughId } });
-}
-
-export async function storeDeviceToken(token: string): Promise<void> {
-  await send(notificationCalls.registerDevice, {
-    body: { token, platform: Platform.OS },
-  });
 }

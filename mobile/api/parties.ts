@@ -1,12 +1,11 @@
 import type { CallInput } from '@lorrybook/domain/api/call';
-import { gstinStateCode } from '@lorrybook/domain/india/gstin';
 import { uniqueBy } from '@lorrybook/domain/lists';
-import { type NewParty, type Party, partyCalls } from '@lorrybook/domain/parties/calls';
+import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { partyMatches } from '@lorrybook/domain/parties/matching';
 import { useMemo } from 'react';
 import type { PagedSource } from '@/components/kit';
 import type { Searching } from '@/hooks/useSearch';
-import { submitJob, useJobsOf } from '@/outbox/jobs';
+import { useJobsOf } from '@/outbox/jobs';
 import { prefetch, useCall, usePages } from './queries';
 import { savedItems } from './saved-items';
 
@@ -18,28 +17,6 @@ export async function keepRegulars(branchId: string): Promise<void> {
     prefetch(partyCalls.recent, { query: { branchId, limit: 300 } }),
     prefetch(partyCalls.list, { query: { limit: 100 } }),
   ]);
-}
-
-/** Adds a party now, or queues it ahead of the bookings that will name it. */
-export async function addParty(companyId: string, body: NewParty): Promise<Party> {
-  const { gstin = null, stateCode = null, taxTreatment = null } = body;
-  const party: Party = {
-    ...body,
-    companyId,
-    gstin,
-    taxTreatment,
-    stateCode: gstin ? gstinStateCode(gstin) : stateCode,
-  };
-  const outcome = await submitJob({
-    id: body.id,
-    call: partyCalls.create,
-    input: { body },
-    label: `New party ${body.name}`,
-    line: 'bookings',
-    fix: { screen: 'Parties', params: { queuedId: body.id } },
-    display: party,
-  });
-  return outcome.sent ? outcome.answer : party;
 }
 
 /** The parties that wait in the outbox. */

@@ -10,14 +10,11 @@ import {
 } from '@tanstack/react-query';
 import { useContext, useMemo } from 'react';
 import { send } from './client';
-import type { RequestParts, SendOptions } from './exchange';
+import type { RequestParts } from './exchange';
 import { pageAboveView, showRow } from './pages-in-view';
 import { type CallKey, queryClient } from './query-client';
-import { refreshEverything } from './refresh';
-import { refreshMe } from './session';
 import { WatchingContext } from './watching';
 
-const CHANGES_ME = /^\/(me|company|companies|members|branches)(\/|$)/;
 const UNSAVED_LIFE_MS = 60_000;
 
 interface ReadOptions {
@@ -114,16 +111,4 @@ export function primeCall<C extends Call>(
   answer: CallAnswer<C>
 ): void {
   queryClient.setQueryData<unknown>(keyOf(call, 'one', input), answer);
-}
-
-/** A write that needs the server now. Whatever is on screen is refreshed after it. */
-export async function write<C extends Call>(
-  call: C,
-  input: CallInput<C>,
-  options?: SendOptions
-): Promise<CallAnswer<C>> {
-  const answer = await send(call, input, options);
-  if (CHANGES_ME.test(call.path)) await refreshMe().catch(() => {});
-  void refreshEverything();
-  return answer;
 }

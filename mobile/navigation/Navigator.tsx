@@ -11,7 +11,7 @@ import {
 import { type ComponentType, memo, type ReactNode, useCallback, useState } from 'react';
 import { usePalette } from '@/theme/appearance';
 import { useIsDesk } from '@/theme/desk';
-import { RAIL_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { SIZE } from '@/theme/scale';
 import { linking, takeOpeningLink } from './linking';
 import type { ScreenName } from './params';
 import { mayReach, rootFor, rootsOf, tabsOf } from './reach';
@@ -103,8 +103,8 @@ export function Navigator({ me, banner, children }: NavigatorProps): ReactNode {
                 screen={ROUTES[name].getScreen() as ComponentType<object>}
                 params={route.params}
                 isRoot={roots.includes(name)}
-                tabBarHeight={tabs.length > 0 && !hasRail ? TAB_BAR_HEIGHT : 0}
-                railWidth={hasRail ? RAIL_WIDTH : 0}
+                tabBarHeight={tabs.length > 0 && !hasRail ? SIZE.tabBar : 0}
+                railWidth={hasRail ? SIZE.rail : 0}
                 banner={banner}
               />
             )}

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '@/api/session';
 import { Mark } from '@/components/account/Mark';
 import { Caption, Column, Row, Strong } from '@/components/kit';
-import { MARGIN, RAIL_WIDTH } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/scale';
 import { TabButton } from './TabButton';
 import type { TabsProps } from './tabs';
 
@@ -13,20 +13,20 @@ export function SideRail({ tabs, lit, onOpen }: TabsProps): ReactNode {
   const { me } = useSession();
   return (
     <Column
-      width={RAIL_WIDTH}
-      gap={MARGIN}
-      paddingHorizontal={12}
-      paddingTop={top + MARGIN}
-      paddingBottom={bottom + MARGIN}
+      width="$rail"
+      gap="$margin"
+      paddingHorizontal="$apart"
+      paddingTop={top + SPACE.margin}
+      paddingBottom={bottom + SPACE.margin}
       backgroundColor="$card"
     >
-      <Row gap={10} minHeight={48} paddingHorizontal={12}>
-        <Mark width={32} />
-        <Strong fontSize={18} lineHeight={24} maxFontSizeMultiplier={1.3}>
+      <Row gap="$easy" minHeight="$control" paddingHorizontal="$apart">
+        <Mark width={SIZE.logo} />
+        <Strong fontSize="$heading" lineHeight="$heading" maxFontSizeMultiplier={1.3}>
           Lorrybook
         </Strong>
       </Row>
-      <Column role="tablist" aria-orientation="vertical" flex={1} gap={4}>
+      <Column role="tablist" aria-orientation="vertical" flex={1} gap="$tight">
         {tabs.map((tab) => (
           <TabButton
             key={tab}
@@ -37,7 +37,7 @@ export function SideRail({ tabs, lit, onOpen }: TabsProps): ReactNode {
           />
         ))}
       </Column>
-      <Column paddingHorizontal={12}>
+      <Column paddingHorizontal="$apart">
         <Caption color="$ink" fontFamily="$bold" numberOfLines={2}>
           {me?.company?.name}
         </Caption>

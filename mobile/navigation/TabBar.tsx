@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Divider, Row } from '@/components/kit';
 import { usePalette, useScheme } from '@/theme/appearance';
-import { SHEET_WIDTH } from '@/theme/metrics';
 import { TabButton } from './TabButton';
 import type { TabsProps } from './tabs';
 
@@ -22,7 +21,7 @@ export function TabBar({ tabs, lit, onOpen }: TabsProps): ReactNode {
     >
       <Column paddingBottom={bottom} backgroundColor={palette.ground + VEIL_OPACITY}>
         <Divider />
-        <Row role="tablist" alignSelf="center" width="100%" maxWidth={SHEET_WIDTH}>
+        <Row role="tablist" alignSelf="center" width="100%" maxWidth="$dialog">
           {tabs.map((tab) => (
             <TabButton
               key={tab}

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { Strong } from '@/components/kit';
 import { pressOrSpace } from '@/components/kit/press';
 import { usePalette } from '@/theme/appearance';
-import { RADIUS, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { wash } from '@/theme/palette';
+import { LEADING, RADIUS, SIZE, SPACE, TEXT } from '@/theme/scale';
 import type { TabName } from './route';
 import { TAB_ICONS, type TabsProps } from './tabs';
 
@@ -14,7 +14,11 @@ interface TabButtonProps extends Pick<TabsProps, 'onOpen'> {
   place: 'bar' | 'rail';
 }
 
-const BAR_LABEL = { fontSize: 11, lineHeight: 14, maxFontSizeMultiplier: 1.4 };
+const BAR_LABEL = {
+  fontSize: TEXT.tab,
+  lineHeight: LEADING.tab,
+  maxFontSizeMultiplier: 1.4,
+};
 
 export const TabButton = memo(function TabButton({
   tab,
@@ -35,10 +39,10 @@ export const TabButton = memo(function TabButton({
       style={({ pressed }) => [
         styles[place],
         inRail && isLit && { backgroundColor: wash(ink) },
-        { alignItems: 'center', borderRadius: RADIUS, opacity: pressed ? 0.6 : 1 },
+        { alignItems: 'center', borderRadius: RADIUS.block, opacity: pressed ? 0.6 : 1 },
       ]}
     >
-      <Glyph size={inRail ? 22 : 24} color={ink} />
+      <Glyph size={inRail ? '$iconMedium' : '$iconLarge'} color={ink} />
       <Strong color={ink} {...(!inRail && BAR_LABEL)}>
         {tab}
       </Strong>
@@ -47,6 +51,11 @@ export const TabButton = memo(function TabButton({
 });
 
 const styles = StyleSheet.create({
-  bar: { flex: 1, justifyContent: 'center', gap: 2, height: TAB_BAR_HEIGHT - 1 },
-  rail: { flexDirection: 'row', gap: 12, minHeight: 48, paddingHorizontal: 14 },
+  bar: { flex: 1, justifyContent: 'center', gap: SPACE.hair, height: SIZE.tabBar - 1 },
+  rail: {
+    flexDirection: 'row',
+    gap: SPACE.apart,
+    minHeight: SIZE.control,
+    paddingHorizontal: SPACE.inset,
+  },
 });

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
-import { DESK_FROM } from './metrics';
+import { DESK_FROM } from './scale';
 
 function onResize(listener: () => void): () => void {
   const subscription = Dimensions.addEventListener('change', listener);

@@ -32,6 +32,8 @@ export type CallInput<C extends Call> = {
   [K in Part & keyof C]: z.input<C[K]>;
 };
 
+export type CallBody<C extends Call> = z.input<C['body']>;
+
 /** What a handler receives, once validated. */
 export type CallArguments<C extends Call> = {
   [K in Part & keyof C]: z.output<C[K]>;

@@ -1,10 +1,9 @@
 import { Building2 } from '@icons/Building2';
 import { LogOut } from '@icons/LogOut';
 import { Plus } from '@icons/Plus';
-import { meCalls } from '@lorrybook/domain/auth/calls';
 import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
 import { type ReactNode, useState } from 'react';
-import { write } from '@/api/queries';
+import { joinCompany } from '@/actions/account';
 import { refreshMe, signOut, useSession } from '@/api/session';
 import { CompanyForm } from '@/components/account/CompanyForm';
 import {
@@ -22,7 +21,7 @@ export function CompanySetupScreen(): ReactNode {
   const { me } = useSession();
   const [ownCompany, setOwnCompany] = useState(false);
   const join = useAction(async (memberId: string) => {
-    await write(meCalls.join, { body: { memberId } });
+    await joinCompany({ memberId });
   });
   const lookForInvite = useAction(async () => {
     const { member, invites } = await refreshMe();

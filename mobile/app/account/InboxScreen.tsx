@@ -3,7 +3,8 @@ import { BellOff } from '@icons/BellOff';
 import { CheckCheck } from '@icons/CheckCheck';
 import { indianDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
-import { markAllRead, useInbox } from '@/api/notifications';
+import { markAllRead } from '@/actions/notifications';
+import { useInbox } from '@/api/notifications';
 import {
   Banner,
   PagedList,

@@ -6,6 +6,7 @@ import { EmailStep, type SentCode } from '@/components/account/EmailStep';
 import { Mark } from '@/components/account/Mark';
 import { Amount, Banner, Body, Button, Column, Screen } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
+import { SIZE } from '@/theme/scale';
 
 export function WelcomeScreen(): ReactNode {
   const nav = useNav();
@@ -13,14 +14,14 @@ export function WelcomeScreen(): ReactNode {
   const [sent, setSent] = useState<SentCode | null>(null);
   const [entering, setEntering] = useState<'email' | 'code'>('email');
   return (
-    <Screen maxWidth={420}>
-      <Column flexGrow={1} justifyContent="center" gap={16}>
-        <Column gap={8} paddingBottom={16}>
-          <Mark width={88} />
-          <Amount role="heading" aria-level={1} paddingTop={8}>
+    <Screen maxWidth={SIZE.signIn}>
+      <Column flexGrow={1} justifyContent="center" gap="$margin">
+        <Column gap="$near" paddingBottom="$margin">
+          <Mark width={SIZE.bigLogo} />
+          <Amount role="heading" aria-level={1} paddingTop="$near">
             Lorrybook
           </Amount>
-          <Body color="$inkSoft" fontSize={18} lineHeight={26}>
+          <Body color="$inkSoft" fontSize="$heading" lineHeight="$figure">
             Book the load, follow the truck, prove the delivery and bill it with GST.
           </Body>
         </Column>

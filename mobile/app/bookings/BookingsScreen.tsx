@@ -59,7 +59,7 @@ export function BookingsScreen(): ReactNode {
         </>
       }
       toolbar={
-        <Row gap={8}>
+        <Row gap="$near">
           <Column flex={1}>
             <SearchBox
               label="Search bookings"

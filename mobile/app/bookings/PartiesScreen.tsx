@@ -34,11 +34,11 @@ export function PartiesScreen({ queuedId }: { queuedId?: string }): ReactNode {
     const waits = queued.includes(party);
     return (
       <Card
-        gap={2}
-        paddingVertical={12}
+        gap="$hair"
+        paddingVertical="$apart"
         onPress={() => (waits ? setSheet({ party }) : nav.go('Party', { id: party.id }))}
       >
-        <Row gap={8} justifyContent="space-between">
+        <Row gap="$near" justifyContent="space-between">
           <Strong numberOfLines={2}>{party.name}</Strong>
           {waits && <Badge label="Not sent yet" />}
         </Row>

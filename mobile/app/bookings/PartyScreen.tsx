@@ -12,7 +12,8 @@ import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { addressOf } from '@lorrybook/domain/parties/address';
 import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { type ReactNode, useState } from 'react';
-import { useCall, write } from '@/api/queries';
+import { removeParty } from '@/actions/parties';
+import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { BookingList } from '@/components/bookings/BookingList';
 import { PartyFormSheet } from '@/components/bookings/PartyFormSheet';
@@ -47,7 +48,7 @@ export function PartyScreen({ id }: { id: string }): ReactNode {
       danger: true,
     });
     if (!agreed) return;
-    await write(partyCalls.remove, { params: { id } });
+    await removeParty(id);
     toastDone('Party deleted');
     nav.finish();
   });

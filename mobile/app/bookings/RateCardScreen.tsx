@@ -37,9 +37,9 @@ export function RateCardScreen(): ReactNode {
         keyOf={({ id }) => id}
         headingOf={({ fromCity }) => `From ${fromCity}`}
         renderItem={(rate) => (
-          <Card gap={2} paddingVertical={12} onPress={() => setSheet({ rate })}>
+          <Card gap="$hair" paddingVertical="$apart" onPress={() => setSheet({ rate })}>
             <Strong>{describePlace(rate.toCity, rate.toStateCode)}</Strong>
-            <Body color="$inkSoft" fontSize={14}>
+            <Body color="$inkSoft" fontSize="$small">
               {describeRate(rate)}
             </Body>
           </Card>

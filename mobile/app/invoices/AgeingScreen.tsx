@@ -82,7 +82,7 @@ export function AgeingScreen(): ReactNode {
         aside={
           isOwed &&
           !search.q && (
-            <Card role="group" aria-label="All parties" gap={4} padding={16}>
+            <Card role="group" aria-label="All parties" gap="$tight" padding="$margin">
               <Caption>Outstanding</Caption>
               <BigAmount paise={total.outstandingPaise} />
               <AgeingBands ageing={total} />

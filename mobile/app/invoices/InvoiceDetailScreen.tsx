@@ -3,13 +3,13 @@ import { FileX } from '@icons/FileX';
 import { IndianRupee } from '@icons/IndianRupee';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
-import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import { settlements, uncreditedSubtotal } from '@lorrybook/domain/invoices/settlements';
 import { invoiceTitle } from '@lorrybook/domain/invoices/tax-wording';
 import { formatDay } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
-import { useCall, write } from '@/api/queries';
+import { recordPayment } from '@/actions/payments';
+import { useCall } from '@/api/queries';
 import { MoneyLine } from '@/components/invoices/amounts';
 import { DraftActions } from '@/components/invoices/DraftActions';
 import { InvoiceCorrections } from '@/components/invoices/InvoiceCorrections';
@@ -138,7 +138,7 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
           taxablePaise={uncreditedSubtotal(invoice)}
           onClose={() => setPaying(false)}
           onSave={async (body) => {
-            await write(paymentCalls.record, { params: { id }, body });
+            await recordPayment(id, body);
             toastDone('Payment recorded');
           }}
         />

@@ -4,7 +4,7 @@ import { formatRupees } from '@lorrybook/domain/money';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { v4 } from 'uuid';
-import { createInvoice } from '@/api/invoices';
+import { createInvoice } from '@/actions/invoices';
 import { CandidateCard } from '@/components/invoices/CandidateCard';
 import { InvoiceReview } from '@/components/invoices/InvoiceReview';
 import { OfflineNote } from '@/components/invoices/OfflineNote';
@@ -59,7 +59,7 @@ function ChoiceHeading({ choice }: { choice: InvoiceChoice }): ReactNode {
   const most = mostForOneInvoice(candidates.items, choice.placeOfSupply);
   const hasAll = chosenIds.length >= most.length;
   return (
-    <Row justifyContent="space-between" minHeight={44} marginBottom={-8}>
+    <Row justifyContent="space-between" minHeight="$touch" marginBottom="$-near">
       <Heading aria-level={2}>Consignments</Heading>
       {candidates.items.length > 1 && (
         <Button
@@ -97,9 +97,11 @@ function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNod
       <OfflineNote />
       <Spread>
         <Body color="$inkSoft">{countOf(consignmentIds.length, 'consignment')}</Body>
-        <Strong fontSize={18}>{preview ? formatRupees(preview.totalPaise) : '—'}</Strong>
+        <Strong fontSize="$heading">
+          {preview ? formatRupees(preview.totalPaise) : '—'}
+        </Strong>
       </Spread>
-      <Row gap={8} flexWrap="wrap">
+      <Row gap="$near" flexWrap="wrap">
         <Button
           grow
           kind="secondary"

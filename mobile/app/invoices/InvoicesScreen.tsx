@@ -97,7 +97,7 @@ export function InvoicesScreen(): ReactNode {
         )}
         header={
           narrowedBy.length > 0 ? (
-            <Row marginBottom={-12} marginRight={-12}>
+            <Row marginBottom="$-apart" marginRight="$-apart">
               <Strong flex={1}>{narrowedBy.join(' · ')}</Strong>
               {invoices.items.some(({ status }) => isInForce(status)) && (
                 <Button

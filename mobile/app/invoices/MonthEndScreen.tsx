@@ -52,7 +52,7 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactNode {
     summary.voidCount > 0 && `not counting ${summary.voidCount} void`,
   ];
   return (
-    <Card role="group" aria-label="Totals" gap={6}>
+    <Card role="group" aria-label="Totals" gap="$close">
       <MoneyLine label="Sales before GST" paise={summary.subtotalPaise} />
       <MoneyLine label="GST charged" paise={summary.taxPaise} />
       <MoneyLine minor label="CGST" paise={summary.cgstPaise} />
@@ -61,7 +61,7 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactNode {
       {summary.roundOffPaise !== 0 && (
         <MoneyLine minor label="Round off" paise={summary.roundOffPaise} />
       )}
-      <Divider marginVertical={4} />
+      <Divider marginVertical="$tight" />
       <MoneyLine strong label="Total" paise={summary.totalPaise} />
       <Caption>{counts.filter(Boolean).join(', ')}</Caption>
     </Card>
@@ -82,7 +82,7 @@ function MonthFiles({
       label={MONTH_FILE_LABELS[file]}
       detail={`${file === 'register' ? 'For a spreadsheet' : file} · ${countOf(rowCount, 'row')}`}
       disabled={share.busy}
-      trailing={<Download size={20} color="$marigold" />}
+      trailing={<Download size="$icon" color="$marigold" />}
       onPress={() => share.run(file)}
     />
   );

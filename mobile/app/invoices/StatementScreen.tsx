@@ -8,11 +8,11 @@ import {
   type Statement,
   type StatementEntry,
 } from '@lorrybook/domain/invoices/account-calls';
-import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
+import { spreadReceipt } from '@/actions/payments';
 import { serverToday } from '@/api/clock';
-import { useCall, usePages, write } from '@/api/queries';
+import { useCall, usePages } from '@/api/queries';
 import { refreshEverything } from '@/api/refresh';
 import { useMe } from '@/api/session';
 import { AccountSummary } from '@/components/invoices/AccountSummary';
@@ -160,7 +160,7 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
           duePaise={account.outstandingPaise}
           onClose={close}
           onSave={async (body) => {
-            const { parts } = await write(paymentCalls.spread, { params, body });
+            const { parts } = await spreadReceipt(partyId, body);
             toastDone(`Receipt set against ${countOf(parts.length, 'bill')}`);
           }}
         />

@@ -6,14 +6,13 @@ import { Percent } from '@icons/Percent';
 import { Scale } from '@icons/Scale';
 import { Tag } from '@icons/Tag';
 import { Zap } from '@icons/Zap';
-import { companyCalls } from '@lorrybook/domain/company/calls';
 import {
   type CompanySettings,
   companySettingsSchema,
 } from '@lorrybook/domain/company/settings';
 import { forwardChargeDeclaration } from '@lorrybook/domain/documents/invoice';
 import type { ReactNode } from 'react';
-import { write } from '@/api/queries';
+import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
 import { financialYearOptions } from '@/components/invoices/ForwardCharge';
 import { TREATMENT_OPTIONS } from '@/components/invoices/InvoiceReview';
@@ -67,7 +66,7 @@ export function TaxSettingsScreen(): ReactNode {
   const nav = useNav();
   const form = useSchemaForm(taxSettingsSchema, useMe().company);
   const { submit, busy } = useSubmit(form, async (body) => {
-    await write(companyCalls.update, { body });
+    await saveSettings(body);
     toastDone('Settings saved');
     nav.finish();
   });

@@ -38,7 +38,7 @@ function PayerCard({
   onPress: () => void;
 }): ReactNode {
   return (
-    <Card gap={2} onPress={onPress}>
+    <Card gap="$hair" onPress={onPress}>
       <NamedAmount name={payer.partyName} paise={payer.subtotalPaise} />
       <Caption>
         {countOf(payer.consignmentCount, 'consignment')} since{' '}

@@ -42,7 +42,7 @@ function Progress({
     );
   }
   return (
-    <Card gap={12}>
+    <Card gap="$apart">
       <Strong>{`${formatCount(doneCount)} of ${countOfKind(kind, readyCount)}`}</Strong>
       <ProgressBar label="Imported" share={doneCount / readyCount} />
       <Caption>

@@ -41,7 +41,7 @@ function PartnerCard({ partner, onPress }: PartnerCardProps): ReactNode {
   const { name, type, mode } = partner;
   return (
     <Card onPress={onPress}>
-      <Row gap={12}>
+      <Row gap="$apart">
         <Column flex={1}>
           <Strong numberOfLines={2}>{name}</Strong>
           <Caption>{PARTNER_TYPE_LABELS[type]}</Caption>

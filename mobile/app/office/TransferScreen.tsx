@@ -43,7 +43,7 @@ function ExportRow({ kind, icon }: { kind: ExportKind; icon: Icon }): ReactNode 
         busy ? (
           <ActivityIndicator color={inkSoft} />
         ) : (
-          <Download size={18} color="$inkSoft" />
+          <Download size="$iconSmall" color="$inkSoft" />
         )
       }
       onPress={run}

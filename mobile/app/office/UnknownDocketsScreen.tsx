@@ -23,8 +23,8 @@ export function UnknownDocketsScreen(): ReactNode {
           )
         }
         renderItem={({ docket, status, partnerName, receivedAt }) => (
-          <Card gap={2}>
-            <Row justifyContent="space-between" gap={12}>
+          <Card gap="$hair">
+            <Row justifyContent="space-between" gap="$apart">
               <Strong>{docket}</Strong>
               <Caption flexShrink={0}>{formatTime(receivedAt)}</Caption>
             </Row>

@@ -3,8 +3,8 @@ import {
   type NotificationEvent,
 } from '@lorrybook/domain/notifications/events';
 import { type ReactNode, useState } from 'react';
+import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
-import { saveSettings } from '@/api/settings';
 import { Group, Screen, SwitchRow, useAction } from '@/components/kit';
 import { NOTIFICATION_KINDS } from '@/data/notification-kinds';
 

@@ -4,12 +4,13 @@ import { MapPinOff } from '@icons/MapPinOff';
 import { RefreshCw } from '@icons/RefreshCw';
 import { countOf } from '@lorrybook/domain/words';
 import type { ReactElement, ReactNode } from 'react';
+import { discardPings, dismissDropped, retryPings } from '@/actions/sync';
 import { checkConnection, useOnline } from '@/api/connection';
 import { Banner, PagedList, Pill, Screen, wholeList } from '@/components/kit';
 import { JobCard } from '@/components/sync/JobCard';
 import { QueueCard } from '@/components/sync/QueueCard';
 import { summarize, waitingText } from '@/features/sync/summary';
-import { currentOutbox, flushOutbox, useOutbox } from '@/outbox/current';
+import { flushOutbox, useOutbox } from '@/outbox/current';
 import { isStuck } from '@/outbox/job';
 import { parkedJobs } from '@/outbox/order';
 import type { OutboxState } from '@/outbox/outbox';
@@ -38,8 +39,8 @@ function entriesOf({ jobs, pings, refusedPings }: OutboxState): Entry[] {
         detail="Sent oldest first"
         state={tripId in refusedPings ? 'refused' : 'waiting'}
         reason={refusedPings[tripId]}
-        onRetry={async () => (await currentOutbox()).retryPings(tripId)}
-        onDiscard={async () => (await currentOutbox()).discardPings(tripId)}
+        onRetry={() => retryPings(tripId)}
+        onDiscard={() => discardPings(tripId)}
       />
     ),
   }));
@@ -74,7 +75,7 @@ export function SyncScreen(): ReactNode {
           message={dropped.reason}
           action={{
             label: 'OK',
-            onPress: async () => (await currentOutbox()).dismissDropped(),
+            onPress: () => dismissDropped(),
           }}
         />
       )}

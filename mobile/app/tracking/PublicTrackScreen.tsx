@@ -11,6 +11,7 @@ import {
   useSubmit,
 } from '@/components/kit';
 import { ShipmentResult } from '@/components/tracking/ShipmentResult';
+import { SIZE } from '@/theme/scale';
 
 const enquirySchema = z.object({ number: requiredText('a consignment number', 200) });
 
@@ -22,7 +23,7 @@ export function PublicTrackScreen({ number = '' }: { number?: string }): ReactNo
     setAsked(({ times }) => ({ text: values.number, times: times + 1 }));
   });
   return (
-    <Screen title="Track a shipment" maxWidth={480}>
+    <Screen title="Track a shipment" maxWidth={SIZE.notice}>
       <Group>
         <TextField
           control={form.control}

@@ -4,14 +4,13 @@ import { X } from '@icons/X';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { describeLoad } from '@lorrybook/domain/bookings/load';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
-import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { crewFields } from '@lorrybook/domain/trips/input';
 import { loadFault } from '@lorrybook/domain/trips/load';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import { write } from '@/api/queries';
-import { showTrip, useConsignments } from '@/api/trips';
+import { createTrip } from '@/actions/trips';
+import { useConsignments } from '@/api/trips';
 import {
   Banner,
   Button,
@@ -71,7 +70,7 @@ function NewTripForm({
     if (emptyFault ?? ruleFault) return;
     const body = { ...crew, id, fromTripId, consignmentIds: load.map((each) => each.id) };
     try {
-      showTrip(await write(tripCalls.create, { body }));
+      await createTrip(body);
       toastDone(`Trip created for ${crew.vehicleNo}`);
     } catch (error) {
       // An earlier Save went through unanswered. That trip is the one to go on with.

@@ -2,10 +2,10 @@ import { Hash } from '@icons/Hash';
 import { MapPin } from '@icons/MapPin';
 import { User } from '@icons/User';
 import { Warehouse } from '@icons/Warehouse';
-import { companyCalls, newCompanySchema } from '@lorrybook/domain/company/calls';
+import { newCompanySchema } from '@lorrybook/domain/company/calls';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
-import { write } from '@/api/queries';
+import { createCompany } from '@/actions/company';
 import {
   Button,
   Group,
@@ -36,7 +36,7 @@ export function CompanyForm({ children, ...header }: CompanyFormProps): ReactNod
   const form = useSchemaForm(newCompanySchema, blank);
   const { control } = form;
   const { submit, busy } = useSubmit(form, async (body) => {
-    await write(companyCalls.create, { body });
+    await createCompany(body);
   });
   return (
     <Screen

@@ -12,7 +12,7 @@ export function JoinedNotice(): ReactNode {
   return (
     <Card role="status">
       <Strong>You have joined {company.name}</Strong>
-      <Row gap={8} flexWrap="wrap">
+      <Row gap="$near" flexWrap="wrap">
         <Button
           grow
           size="small"

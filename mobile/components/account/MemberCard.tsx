@@ -3,21 +3,22 @@ import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { Caption, Card, Column, Strong } from '@/components/kit';
+import { SIZE } from '@/theme/scale';
 import { Avatar } from './Avatar';
 
 /** Who is signed in. With `onPress` it leads to Profile. */
 export function MemberCard({ onPress }: { onPress?: () => void }): ReactNode {
   const { member, company } = useMe();
   return (
-    <Card flexDirection="row" alignItems="center" gap={12} onPress={onPress}>
-      <Avatar name={member.name} size={48} />
+    <Card flexDirection="row" alignItems="center" gap="$apart" onPress={onPress}>
+      <Avatar name={member.name} size={SIZE.control} />
       <Column flex={1}>
         <Strong numberOfLines={3}>{member.name}</Strong>
         <Caption numberOfLines={2}>
           {ROLE_LABELS[member.role]} · {company.name}
         </Caption>
       </Column>
-      {onPress && <ChevronRight size={18} color="$inkSoft" />}
+      {onPress && <ChevronRight size="$iconSmall" color="$inkSoft" />}
     </Card>
   );
 }

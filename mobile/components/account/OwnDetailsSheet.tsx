@@ -2,7 +2,7 @@ import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
 import { meCalls } from '@lorrybook/domain/auth/calls';
 import type { ReactNode } from 'react';
-import { write } from '@/api/queries';
+import { saveOwnDetails } from '@/actions/account';
 import { useMe } from '@/api/session';
 import { FormSheet, Group, PhoneField, TextField, useSchemaForm } from '@/components/kit';
 
@@ -13,7 +13,7 @@ export function OwnDetailsSheet({ onClose }: { onClose: () => void }): ReactNode
     <FormSheet
       title="Your details"
       form={form}
-      onSave={(body) => write(meCalls.update, { body })}
+      onSave={(body) => saveOwnDetails(body)}
       onClose={onClose}
     >
       <Group>

@@ -36,15 +36,15 @@ export function BookingCard({
       ? ''
       : FREIGHT_TERMS_LABELS[booking.freightTerms];
   return (
-    <Card gap={4} paddingVertical={12} {...card}>
-      <Row justifyContent="space-between" gap={8}>
+    <Card gap="$tight" paddingVertical="$apart" {...card}>
+      <Row justifyContent="space-between" gap="$near">
         <Caption fontFamily="$bold" numberOfLines={1}>
           {booking.number || PENDING_NUMBER}
         </Caption>
         {badge ?? <StatusBadge booking={booking} />}
       </Row>
       <Strong numberOfLines={1}>{describeRoute(booking)}</Strong>
-      <Row gap={4}>
+      <Row gap="$tight">
         <Caption color="$ink" numberOfLines={1} flexShrink={0} maxWidth="52%">
           {booking.consignorName}
         </Caption>

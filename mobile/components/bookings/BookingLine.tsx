@@ -22,8 +22,14 @@ export function BookingLine({
 }: ComponentProps<typeof BookingCard>): ReactNode {
   const reminder = ewayReminder(booking, today);
   return (
-    <Card flexDirection="row" alignItems="center" gap={16} paddingVertical={10} {...card}>
-      <Column flex={3} flexBasis={0} minWidth={140}>
+    <Card
+      flexDirection="row"
+      alignItems="center"
+      gap="$margin"
+      paddingVertical="$easy"
+      {...card}
+    >
+      <Column flex={3} flexBasis={0} minWidth="$cellMd">
         <Strong>{booking.number || PENDING_NUMBER}</Strong>
         <Caption numberOfLines={1}>{describeLoad(booking)}</Caption>
       </Column>
@@ -42,11 +48,11 @@ export function BookingLine({
         <Body numberOfLines={1}>{booking.consignorName}</Body>
         <Caption numberOfLines={1}>to {booking.consigneeName}</Caption>
       </Column>
-      <Column minWidth={144} alignItems="flex-end">
+      <Column minWidth="$cellLg" alignItems="flex-end">
         <Strong>{formatRupees(chargesTotal(booking), { short: true })}</Strong>
         <Caption>{FREIGHT_TERMS_LABELS[booking.freightTerms]}</Caption>
       </Column>
-      <Column minWidth={124} flexDirection="row" justifyContent="flex-end">
+      <Column minWidth="$cellSm" flexDirection="row" justifyContent="flex-end">
         {badge ?? <StatusBadge booking={booking} />}
       </Column>
     </Card>

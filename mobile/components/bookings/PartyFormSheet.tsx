@@ -9,13 +9,11 @@ import {
   type NewParty,
   newPartySchema,
   type Party,
-  partyCalls,
 } from '@lorrybook/domain/parties/calls';
 import { phoneDigitsIn } from '@lorrybook/domain/parties/matching';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
-import { addParty } from '@/api/parties';
-import { write } from '@/api/queries';
+import { addParty, updateParty } from '@/actions/parties';
 import { useMe } from '@/api/session';
 import {
   ChoiceField,
@@ -68,9 +66,7 @@ export function PartyFormSheet({
   const save = async (values: NewParty): Promise<void> => {
     const { id, ...body } = values;
     const saved =
-      party && !queued
-        ? await write(partyCalls.update, { params: { id }, body })
-        : await addParty(company.id, values);
+      party && !queued ? await updateParty(id, body) : await addParty(company.id, values);
     onSaved?.(saved);
   };
   const treatments = [

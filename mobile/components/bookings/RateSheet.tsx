@@ -1,13 +1,12 @@
 import {
   RATE_BASIS_LABELS,
   type Rate,
-  rateCalls,
   rateTermsSchema,
 } from '@lorrybook/domain/rates/calls';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
-import { write } from '@/api/queries';
+import { removeRate, saveRate } from '@/actions/rates';
 import { useMe } from '@/api/session';
 import {
   Button,
@@ -52,7 +51,7 @@ export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
     const title = 'Delete this rate?';
     const message = 'Bookings that used it keep their freight.';
     if (!(await confirm({ title, message, action: 'Delete rate', danger: true }))) return;
-    await write(rateCalls.remove, { params });
+    await removeRate(params.id);
     onClose();
   });
   return (
@@ -60,7 +59,7 @@ export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
       title={rate ? 'Edit rate' : 'New rate'}
       action="Save rate"
       form={form}
-      onSave={(body) => write(rateCalls.save, { params, body })}
+      onSave={(body) => saveRate(params.id, body)}
       onClose={onClose}
       footer={
         rate && (

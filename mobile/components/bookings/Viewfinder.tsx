@@ -58,7 +58,7 @@ export function Viewfinder({ onCode }: { onCode: (text: string) => void }): Reac
         width={height * 0.7}
         height={height * 0.7}
         borderWidth={3}
-        borderRadius={22}
+        borderRadius="$panel"
         borderColor="$marigold"
       />
     </Column>

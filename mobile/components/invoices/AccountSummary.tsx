@@ -8,7 +8,7 @@ import { BigAmount, MoneyLine } from './amounts';
 export function AccountSummary({ account }: { account: PartyAccount }): ReactNode {
   const { balancePaise, advancesPaise, excessPaise } = account;
   return (
-    <Card role="group" aria-label="Balance" gap={4} padding={16}>
+    <Card role="group" aria-label="Balance" gap="$tight" padding="$margin">
       <Caption>
         {balancePaise < 0 ? 'In their credit today' : 'Owed to you today'}
       </Caption>

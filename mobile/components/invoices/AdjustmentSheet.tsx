@@ -1,11 +1,10 @@
 import {
-  billingCalls,
   CHARGE_HEAD_LABELS,
   newAdjustmentSchema,
 } from '@lorrybook/domain/invoices/billing-calls';
 import type { ReactNode } from 'react';
 import { v4 } from 'uuid';
-import { write } from '@/api/queries';
+import { adjustCharges } from '@/actions/invoices';
 import {
   AmountField,
   ChoiceField,
@@ -46,7 +45,7 @@ export function AdjustmentSheet({
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        await write(billingCalls.adjust, { params: { id }, body });
+        await adjustCharges(id, body);
         toastDone(`${KIND_LABELS[body.kind]} added`);
       }}
     >

@@ -23,23 +23,29 @@ export function AgeingBands({ ageing, brief = false }: AgeingBandsProps): ReactN
   const owing = AGEING_BANDS.filter(({ key }) => ageing[key] > 0);
   const Words = brief ? Caption : Body;
   return (
-    <Column gap={brief ? 2 : 6}>
+    <Column gap={brief ? '$hair' : '$close'}>
       {owing.length > 0 && (
-        <Row aria-hidden gap={2} marginBottom={6} borderRadius="$pill" overflow="hidden">
+        <Row
+          aria-hidden
+          gap="$hair"
+          marginBottom="$close"
+          borderRadius="$pill"
+          overflow="hidden"
+        >
           {owing.map(({ key }) => (
             <Column
               key={key}
               {...FILLS[key]}
-              height={brief ? 4 : 10}
-              minWidth={4}
+              height={brief ? '$bar' : '$band'}
+              minWidth="$bar"
               flexGrow={(100 * ageing[key]) / ageing.outstandingPaise}
             />
           ))}
         </Row>
       )}
       {(brief ? owing : AGEING_BANDS).map(({ key, label, from }) => (
-        <Row key={key} gap={8}>
-          <Column {...FILLS[key]} width={8} height={8} borderRadius="$pill" />
+        <Row key={key} gap="$near">
+          <Column {...FILLS[key]} width="$dot" height="$dot" borderRadius="$pill" />
           <Words flex={1} color="$inkSoft">
             {from === null ? label : `${label} late`}
           </Words>

@@ -52,7 +52,7 @@ export function BillEveryoneSheet({
       {state === 'ready' ? (
         <>
           <OfflineNote />
-          <Card gap={4} padding={16}>
+          <Card gap="$tight" padding="$margin">
             <Caption>Before GST</Caption>
             <BigAmount paise={atStart.subtotalPaise} />
             <Caption>
@@ -68,7 +68,7 @@ export function BillEveryoneSheet({
         </>
       ) : (
         <>
-          <Card gap={8} padding={16}>
+          <Card gap="$near" padding="$margin">
             <Caption>{invoices}, with GST</Caption>
             <BigAmount paise={billed.totalPaise} />
             <ProgressBar
@@ -99,7 +99,7 @@ export function BillEveryoneSheet({
           )}
           {state === 'stopped' && <Button label="Go on" onPress={start} />}
           {state === 'done' && (
-            <Column gap={8}>
+            <Column gap="$near">
               <Button
                 kind="secondary"
                 icon={Printer}

@@ -7,11 +7,11 @@ import {
   CHARGE_HEAD_LABELS,
   type ConsignmentBilling,
 } from '@lorrybook/domain/invoices/billing-calls';
-import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
-import { useCall, write } from '@/api/queries';
+import { receiveForBooking } from '@/actions/payments';
+import { useCall } from '@/api/queries';
 import {
   Banner,
   Button,
@@ -25,7 +25,6 @@ import {
 } from '@/components/kit';
 import { statusBadge } from '@/features/invoices/standing';
 import { useNav } from '@/navigation/useNav';
-import { MARGIN } from '@/theme/metrics';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { MoneyLine } from './amounts';
 import { EntryRow } from './EntryRow';
@@ -40,7 +39,7 @@ function excessOf({ receivedPaise, totalPaise }: ConsignmentBilling): number {
 function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
   const { treatment, leftToCollectPaise } = billing;
   return (
-    <Column role="group" aria-label="Amount to collect" gap={6} padding={MARGIN}>
+    <Column role="group" aria-label="Amount to collect" gap="$close" padding="$margin">
       <MoneyLine label="Charges" paise={billing.subtotalPaise} />
       <MoneyLine
         label={
@@ -133,7 +132,7 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
           onPress={() => nav.go('InvoiceForm', { consignmentIds: [booking.id] })}
         />
       )}
-      <Row gap={8} flexWrap="wrap">
+      <Row gap="$near" flexWrap="wrap">
         {billing.canAdjust && (
           <Button
             {...small}
@@ -157,7 +156,7 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
           taxablePaise={billing.subtotalPaise}
           onClose={close}
           onSave={async (body) => {
-            await write(paymentCalls.receive, { params: { id: booking.id }, body });
+            await receiveForBooking(booking.id, body);
             toastDone('Receipt recorded');
           }}
         />

@@ -24,14 +24,14 @@ export function CandidateCard({ candidate, choice }: CandidateCardProps): ReactN
     <Card
       checked={isChosen}
       borderColor="transparent"
-      paddingVertical={10}
+      paddingVertical="$easy"
       onPress={fits ? toggle : undefined}
     >
-      <Row gap={12}>
+      <Row gap="$apart">
         {isChosen ? (
-          <CircleCheck size={22} color="$marigold" />
+          <CircleCheck size="$iconMedium" color="$marigold" />
         ) : (
-          <Circle size={22} color={fits ? '$inkSoft' : '$line'} />
+          <Circle size="$iconMedium" color={fits ? '$inkSoft' : '$line'} />
         )}
         <Column flex={1}>
           <Spread>

@@ -8,7 +8,7 @@ import { creditAmounts } from '@lorrybook/domain/invoices/tax';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { v4 } from 'uuid';
-import { creditInvoice } from '@/api/invoices';
+import { creditInvoice } from '@/actions/invoices';
 import {
   AmountField,
   FormSheet,

@@ -1,8 +1,6 @@
-import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import type { ReactNode } from 'react';
-import { issueDraft } from '@/api/invoices';
-import { write } from '@/api/queries';
+import { discardDraft, issueDraft } from '@/actions/invoices';
 import { Button, confirm, Row, toastDone, useAction } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
 import { OfflineNote } from './OfflineNote';
@@ -20,14 +18,14 @@ export function DraftActions({ invoice }: { invoice: InvoiceDetail }): ReactNode
       danger: true,
     });
     if (!agreed) return;
-    await write(invoiceCalls.discard, { params: { id: invoice.id } });
+    await discardDraft(invoice.id);
     toastDone('Draft discarded');
     nav.finish();
   });
   return (
     <>
       <OfflineNote />
-      <Row gap={8}>
+      <Row gap="$near">
         <Button
           kind="secondary"
           label="Discard"

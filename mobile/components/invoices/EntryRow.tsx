@@ -9,7 +9,6 @@ import {
   Spread,
   type Tone,
 } from '@/components/kit';
-import { MARGIN } from '@/theme/metrics';
 import { STRUCK } from './amounts';
 
 interface EntryRowProps {
@@ -35,9 +34,14 @@ export function EntryRow({
   action,
 }: EntryRowProps): ReactNode {
   return (
-    <Row alignItems="flex-start" gap={12} paddingHorizontal={MARGIN} paddingVertical={12}>
-      <Glyph size={20} color="$inkSoft" />
-      <Column flex={1} gap={2}>
+    <Row
+      alignItems="flex-start"
+      gap="$apart"
+      paddingHorizontal="$margin"
+      paddingVertical="$apart"
+    >
+      <Glyph size="$icon" color="$inkSoft" />
+      <Column flex={1} gap="$hair">
         <Spread>
           <Body>{title}</Body>
           {paise !== undefined && (
@@ -46,10 +50,10 @@ export function EntryRow({
             </Body>
           )}
         </Spread>
-        <Row alignItems="flex-start" gap={8}>
+        <Row alignItems="flex-start" gap="$near">
           <Caption flex={1}>{lines.filter(Boolean).join('\n')}</Caption>
           {action ? (
-            <Column marginRight={-12} marginTop={-8} marginBottom={-12}>
+            <Column marginRight="$-apart" marginTop="$-near" marginBottom="$-apart">
               {action}
             </Column>
           ) : null}

@@ -1,12 +1,11 @@
 import { FileCheck } from '@icons/FileCheck';
-import { companyCalls } from '@lorrybook/domain/company/calls';
 import { companySettingsSchema } from '@lorrybook/domain/company/settings';
 import { forwardChargeDeclaration } from '@lorrybook/domain/documents/invoice';
 import { financialYearLabel } from '@lorrybook/domain/invoices/number';
 import { financialYear } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
+import { saveSettings } from '@/actions/company';
 import { serverToday } from '@/api/clock';
-import { write } from '@/api/queries';
 import { useMe } from '@/api/session';
 import {
   Banner,
@@ -55,7 +54,7 @@ function ConfirmationSheet({ onClose }: { onClose: () => void }): ReactNode {
         />
       }
       onSave={async (body) => {
-        await write(companyCalls.update, { body });
+        await saveSettings(body);
         toastDone('New invoices will carry the declaration');
       }}
     >

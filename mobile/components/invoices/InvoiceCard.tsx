@@ -13,7 +13,7 @@ interface InvoiceCardProps {
 export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
   const due = dueLine(invoice, serverToday());
   return (
-    <Card gap={4} onPress={onPress}>
+    <Card gap="$tight" onPress={onPress}>
       <NamedAmount
         name={invoice.partyName}
         paise={invoice.totalPaise}
@@ -23,7 +23,7 @@ export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
         <Caption>{invoice.number ?? 'No number yet'}</Caption>
         <Caption>{balanceNote(invoice)}</Caption>
       </Spread>
-      <Row justifyContent="space-between" gap={12}>
+      <Row justifyContent="space-between" gap="$apart">
         <Caption color={`$${due.tone}`}>{due.text}</Caption>
         <Badge {...statusBadge(invoice.status)} />
       </Row>

@@ -5,7 +5,7 @@ import { uncreditedSubtotal } from '@lorrybook/domain/invoices/settlements';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
 import { type ReactNode, useState } from 'react';
-import { voidInvoice } from '@/api/invoices';
+import { voidInvoice } from '@/actions/invoices';
 import { useMe } from '@/api/session';
 import { Group, LinkRow, ReasonSheet, toastDone } from '@/components/kit';
 import { CreditNoteSheet } from './CreditNoteSheet';

@@ -11,8 +11,8 @@ export function InvoiceHeadline({ invoice }: { invoice: Invoice }): ReactNode {
   const due = dueLine(invoice, serverToday());
   const isOwed = balancePaise > 0;
   return (
-    <Card role="group" aria-label="Standing" gap={4} padding={16}>
-      <Row justifyContent="space-between" gap={12}>
+    <Card role="group" aria-label="Standing" gap="$tight" padding="$margin">
+      <Row justifyContent="space-between" gap="$apart">
         <Caption>{isOwed ? 'Balance due' : 'Total'}</Caption>
         <Badge {...statusBadge(status)} />
       </Row>
@@ -20,7 +20,12 @@ export function InvoiceHeadline({ invoice }: { invoice: Invoice }): ReactNode {
       {status === 'part_paid' && (
         <ProgressBar label="Settled" share={invoice.paidPaise / totalPaise} tone="good" />
       )}
-      <Row justifyContent="space-between" columnGap={12} flexWrap="wrap" paddingTop={4}>
+      <Row
+        justifyContent="space-between"
+        columnGap="$apart"
+        flexWrap="wrap"
+        paddingTop="$tight"
+      >
         <Caption color={`$${due.tone}`}>
           {status === 'paid' ? 'Settled in full' : due.text}
         </Caption>

@@ -29,7 +29,7 @@ export function InvoiceSending({ invoice }: { invoice: InvoiceDetail }): ReactNo
   const look = { kind: 'secondary', size: 'small', grow: true } as const;
   return (
     <Column>
-      <Row gap={8} flexWrap="wrap">
+      <Row gap="$near" flexWrap="wrap">
         <Button
           {...look}
           icon={FileText}

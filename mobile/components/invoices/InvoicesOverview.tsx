@@ -58,7 +58,7 @@ export function InvoicesOverview({
           },
         ]}
       />
-      <Row gap={8} flexWrap="wrap">
+      <Row gap="$near" flexWrap="wrap">
         <Button {...link} label="Statements" onPress={() => setChoosingParty(true)} />
         <Button {...link} label="Ageing" onPress={() => nav.go('Ageing')} />
         <Button {...link} label="Month end" onPress={() => nav.go('MonthEnd')} />

@@ -5,7 +5,8 @@ import {
   nextNumberSchema,
 } from '@lorrybook/domain/invoices/calls';
 import { type ReactNode, useState } from 'react';
-import { useCall, write } from '@/api/queries';
+import { setInvoiceSeries } from '@/actions/invoices';
+import { useCall } from '@/api/queries';
 import {
   Body,
   FormSheet,
@@ -30,7 +31,7 @@ function NextNumberSheet({
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        const { nextNumber } = await write(invoiceCalls.setSeries, { body });
+        const { nextNumber } = await setInvoiceSeries(body);
         toastDone(`The next invoice is ${nextNumber}`);
       }}
     >

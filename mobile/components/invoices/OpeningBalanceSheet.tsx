@@ -1,14 +1,13 @@
 import { CalendarDays } from '@icons/CalendarDays';
 import { paiseField } from '@lorrybook/domain/api/fields';
 import {
-  accountCalls,
   openingBalanceSchema,
   type PartyAccount,
 } from '@lorrybook/domain/invoices/account-calls';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { setOpeningBalance } from '@/actions/payments';
 import { serverToday } from '@/api/clock';
-import { write } from '@/api/queries';
 import {
   AmountField,
   DateField,
@@ -55,9 +54,9 @@ export function OpeningBalanceSheet({
       form={form}
       onClose={onClose}
       onSave={async ({ sign, ...opening }) => {
-        await write(accountCalls.setOpening, {
-          params: { id: account.party.id },
-          body: { ...opening, amountPaise: sign * opening.amountPaise },
+        await setOpeningBalance(account.party.id, {
+          ...opening,
+          amountPaise: sign * opening.amountPaise,
         });
         toastDone('Opening balance saved');
       }}

@@ -57,7 +57,7 @@ export function PaymentLinkSheet({ invoice, onClose }: PaymentLinkSheetProps): R
         {({ url, message }) => (
           <>
             <Card>
-              <Body fontSize={14} lineHeight={20} userSelect="text">
+              <Body fontSize="$small" lineHeight="$small" userSelect="text">
                 {message}
               </Body>
             </Card>

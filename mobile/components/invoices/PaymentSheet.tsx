@@ -123,7 +123,7 @@ export function PaymentSheet({
         />
       </Group>
       {taxablePaise ? (
-        <Row gap={8} flexWrap="wrap">
+        <Row gap="$near" flexWrap="wrap">
           {USUAL_TDS_RATES.map((rate) => (
             <Chip
               key={rate}

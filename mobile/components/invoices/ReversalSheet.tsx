@@ -1,7 +1,7 @@
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
-import { write } from '@/api/queries';
+import { reversePayment } from '@/actions/payments';
 import {
   Body,
   FormSheet,
@@ -44,7 +44,7 @@ export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNo
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        await write(paymentCalls.reverse, { params: { id: payment.id }, body });
+        await reversePayment(payment.id, body);
         toastDone(`${thing} reversed`);
       }}
     >

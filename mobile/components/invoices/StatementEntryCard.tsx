@@ -17,7 +17,7 @@ export function StatementEntryCard({
   onPress,
 }: StatementEntryCardProps): ReactNode {
   return (
-    <Card gap={2} paddingVertical={10} onPress={onPress}>
+    <Card gap="$hair" paddingVertical="$easy" onPress={onPress}>
       <NamedAmount
         name={ENTRY_KIND_LABELS[entry.kind]}
         paise={entry.amountPaise}

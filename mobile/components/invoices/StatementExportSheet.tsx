@@ -30,7 +30,7 @@ export function StatementExportSheet({
   return (
     <Sheet title="Share statement" onClose={onClose}>
       <PeriodChoice value={period} onChange={onChange} />
-      <Row gap={8}>
+      <Row gap="$near">
         <Button
           grow
           kind="secondary"

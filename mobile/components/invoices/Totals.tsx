@@ -19,7 +19,7 @@ export function Totals({ basis, amounts, reason, children }: TotalsProps): React
     .map(({ label, paise }) => `${label} ${formatRupees(paise)}`)
     .join(' and ');
   return (
-    <Card role="group" aria-label="Totals" gap={6}>
+    <Card role="group" aria-label="Totals" gap="$close">
       <MoneyLine label="Subtotal" paise={amounts.subtotalPaise} />
       {basis.treatment === 'forward' && (
         <MoneyLine label={`Tax at ${basis.taxRatePct}%`} paise={amounts.taxPaise} />
@@ -27,11 +27,11 @@ export function Totals({ basis, amounts, reason, children }: TotalsProps): React
       {taxRows(basis, amounts).map((row) => (
         <MoneyLine key={row.label} minor {...row} />
       ))}
-      <Divider marginVertical={4} />
+      <Divider marginVertical="$tight" />
       <MoneyLine strong label="Total" paise={amounts.totalPaise} />
       {children}
       {reason ? (
-        <Caption paddingTop={4}>
+        <Caption paddingTop="$tight">
           {recipientTax ? `${reason} That is ${recipientTax}.` : reason}
         </Caption>
       ) : null}

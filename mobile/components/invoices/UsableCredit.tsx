@@ -1,11 +1,12 @@
 import { PiggyBank } from '@icons/PiggyBank';
 import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
-import { creditUseSchema, paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
+import { creditUseSchema } from '@lorrybook/domain/invoices/payment-calls';
 import type { Invoice } from '@lorrybook/domain/invoices/record';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
 import { v4 } from 'uuid';
-import { useCall, write } from '@/api/queries';
+import { applyCredit } from '@/actions/payments';
+import { useCall } from '@/api/queries';
 import {
   AmountField,
   Banner,
@@ -31,7 +32,7 @@ function CreditSheet({ invoice, mostPaise, onClose }: CreditSheetProps): ReactNo
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        await write(paymentCalls.useCredit, { params: { id: invoice.id }, body });
+        await applyCredit(invoice.id, body);
         toastDone('Credit used');
       }}
     >

@@ -1,6 +1,7 @@
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { Amount, Body, Caption, Row, Spread, Strong, type Tone } from '@/components/kit';
+import { LEADING, TEXT } from '@/theme/scale';
 
 export const STRUCK = { color: '$inkSoft', textDecorationLine: 'line-through' } as const;
 
@@ -16,7 +17,10 @@ export function BigAmount({
   return (
     <Amount
       maxFontSizeMultiplier={1.2}
-      {...(text.length > 12 && { fontSize: 28, lineHeight: 36 })}
+      {...(text.length > 12 && {
+        fontSize: TEXT.longAmount,
+        lineHeight: LEADING.longAmount,
+      })}
       {...(struck && STRUCK)}
     >
       {text}
@@ -65,8 +69,8 @@ export function MoneyLine({
 }: MoneyLineProps): ReactNode {
   const Words = strong ? Strong : minor ? Caption : Body;
   return (
-    <Row justifyContent="space-between" gap={12}>
-      <Words color={strong ? '$ink' : '$inkSoft'} paddingLeft={minor ? 12 : 0}>
+    <Row justifyContent="space-between" gap="$apart">
+      <Words color={strong ? '$ink' : '$inkSoft'} paddingLeft={minor ? '$apart' : 0}>
         {label}
       </Words>
       <Words flexShrink={0} color={`$${tone ?? (minor ? 'inkSoft' : 'ink')}`}>

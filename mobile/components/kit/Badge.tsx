@@ -16,15 +16,15 @@ export function Badge({ label, tone = 'inkSoft', icon: Glyph }: BadgeProps): Rea
   const ink = usePalette()[tone];
   return (
     <Row
-      gap={4}
+      gap="$tight"
       maxWidth="100%"
-      paddingHorizontal={9}
-      paddingVertical={3}
+      paddingHorizontal="$badgeX"
+      paddingVertical="$badgeY"
       borderRadius="$pill"
       backgroundColor={wash(ink)}
     >
-      {Glyph && <Glyph size={13} color={ink} />}
-      <Strong color={ink} fontSize={12} lineHeight={18} numberOfLines={1}>
+      {Glyph && <Glyph size="$iconBadge" color={ink} />}
+      <Strong color={ink} fontSize="$badge" lineHeight="$caption" numberOfLines={1}>
         {label}
       </Strong>
     </Row>

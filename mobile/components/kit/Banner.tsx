@@ -1,7 +1,6 @@
 import { Info } from '@icons/Info';
 import type { ReactNode } from 'react';
 import { usePalette } from '@/theme/appearance';
-import { TOUCH } from '@/theme/metrics';
 import { type Tone, wash } from '@/theme/palette';
 import { Button } from './Button';
 import type { Icon } from './icon';
@@ -38,15 +37,19 @@ export function Banner({
       role={tone === 'fault' ? 'alert' : 'status'}
       flexWrap="wrap"
       justifyContent="flex-end"
-      minHeight={TOUCH}
-      paddingHorizontal={12}
+      minHeight="$touch"
+      paddingHorizontal="$apart"
       borderRadius="$block"
       backgroundColor={wash(ink)}
     >
-      <Row gap={10} flexGrow={1} flexBasis={LEAST_FOR_WORDS}>
-        <Glyph size={20} color={ink} />
-        <Column flex={1} paddingVertical={10}>
-          <Strong color={tone === 'inkSoft' ? '$ink' : ink} fontSize={14} lineHeight={20}>
+      <Row gap="$easy" flexGrow={1} flexBasis={LEAST_FOR_WORDS}>
+        <Glyph size="$icon" color={ink} />
+        <Column flex={1} paddingVertical="$easy">
+          <Strong
+            color={tone === 'inkSoft' ? '$ink' : ink}
+            fontSize="$small"
+            lineHeight="$small"
+          >
             {title}
           </Strong>
           {message ? (
@@ -55,7 +58,7 @@ export function Banner({
         </Column>
       </Row>
       {action && (
-        <Column marginRight={-12}>
+        <Column marginRight="$-apart">
           <Button kind="plain" size="small" {...action} />
         </Column>
       )}

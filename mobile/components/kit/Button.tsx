@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { usePalette } from '@/theme/appearance';
-import { RADIUS, TOUCH } from '@/theme/metrics';
 import { wash } from '@/theme/palette';
+import { RADIUS, SIZE, SPACE, TEXT } from '@/theme/scale';
 import type { Icon } from './icon';
 import { Strong } from './text';
 
-const HEIGHTS = { small: TOUCH, regular: 50, large: 64 };
-const TEXT_SIZES = { small: 14, regular: 16, large: 19 };
+const HEIGHTS = { small: SIZE.touch, regular: SIZE.button, large: SIZE.bigButton };
+const TEXT_SIZES = { small: TEXT.small, regular: TEXT.body, large: TEXT.action };
 
 export interface ButtonProps {
   label: string;
@@ -55,11 +55,11 @@ export function Button({
         justifyContent: 'center',
         flexGrow: grow ? 1 : 0,
         maxWidth: '100%',
-        gap: 8,
+        gap: SPACE.near,
         minHeight: HEIGHTS[size],
-        paddingHorizontal: size === 'small' ? 12 : 16,
-        paddingVertical: 8,
-        borderRadius: RADIUS,
+        paddingHorizontal: size === 'small' ? SPACE.apart : SPACE.margin,
+        paddingVertical: SPACE.near,
+        borderRadius: RADIUS.block,
         backgroundColor: fill,
         outlineOffset: 2,
         opacity: disabled ? 0.45 : pressed ? 0.7 : 1,
@@ -68,7 +68,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        Glyph && <Glyph size={size === 'large' ? 24 : 20} color={ink} />
+        Glyph && <Glyph size={size === 'large' ? '$iconLarge' : '$icon'} color={ink} />
       )}
       <Strong color={ink} fontSize={TEXT_SIZES[size]} textAlign="center">
         {label}

@@ -1,18 +1,18 @@
 import { type GetProps, styled } from '@tamagui/core';
 import { createContext, type ReactNode, useContext } from 'react';
 import { Pressable } from 'react-native';
-import { RADIUS } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/scale';
 import { Column } from './layout';
 import { pressOrSpace } from './press';
 import { Springy } from './Springy';
 
 const Surface = styled(Column, {
   backgroundColor: '$card',
-  borderRadius: RADIUS,
+  borderRadius: RADIUS.block,
   borderWidth: 1.5,
   borderColor: 'transparent',
-  padding: 14,
-  gap: 8,
+  padding: SPACE.inset,
+  gap: SPACE.near,
 });
 
 /** True for a card that is dragged aside. A browser counts the end of the drag as a click. */
@@ -50,7 +50,7 @@ export function Card({
         ? { onPress: () => swiped || onPress() }
         : pressOrSpace(onPress))}
       onLongPress={onLongPress}
-      style={{ flexGrow, borderRadius: RADIUS, outlineOffset: 0 }}
+      style={{ flexGrow, borderRadius: RADIUS.block, outlineOffset: 0 }}
     >
       {({ pressed }) => (
         <Springy pressed={pressed} flexGrow={flexGrow}>

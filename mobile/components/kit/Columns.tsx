@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsDesk } from '@/theme/desk';
-import { COLUMN_GAP, MARGIN } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 
 /**
  * Puts its `Pane`s side by side at a desk, and one under the other on a phone. The order
@@ -16,7 +16,7 @@ export function Pane({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: MARGIN },
-  beside: { flexDirection: 'row', alignItems: 'flex-start', gap: COLUMN_GAP },
-  share: { flex: 1, gap: MARGIN },
+  stack: { gap: SPACE.margin },
+  beside: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gutter },
+  share: { flex: 1, gap: SPACE.margin },
 });

@@ -13,15 +13,15 @@ interface SectionProps {
 
 export function Section({ title, action, note, children }: SectionProps): ReactNode {
   return (
-    <Column gap={8}>
+    <Column gap="$near">
       {title ? (
-        <Row justifyContent="space-between" gap={8} paddingTop={action ? 0 : 8}>
+        <Row justifyContent="space-between" gap="$near" paddingTop={action ? 0 : '$near'}>
           <Heading aria-level={2}>{title}</Heading>
           {action}
         </Row>
       ) : null}
       {children}
-      {note ? <Caption paddingHorizontal={4}>{note}</Caption> : null}
+      {note ? <Caption paddingHorizontal="$tight">{note}</Caption> : null}
     </Column>
   );
 }
@@ -34,7 +34,7 @@ export function Group({ children, ...section }: SectionProps): ReactNode {
       <Column backgroundColor="$card" borderRadius="$block" overflow="hidden">
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Divider marginLeft={16} />}
+            {index > 0 && <Divider marginLeft="$margin" />}
             {row}
           </Fragment>
         ))}

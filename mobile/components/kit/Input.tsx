@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { FONTS } from '@/theme/fonts';
-import { TOUCH } from '@/theme/metrics';
+import { SIZE, TEXT } from '@/theme/scale';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -41,10 +41,10 @@ export function Input({ style, ref, ...props }: InputProps): ReactNode {
       style={[
         {
           minWidth: 0,
-          minHeight: TOUCH,
+          minHeight: SIZE.touch,
           padding: 0,
           fontFamily: FONTS.medium,
-          fontSize: 16,
+          fontSize: TEXT.body,
           color: props.readOnly ? palette.inkSoft : palette.ink,
         },
         style,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { usePalette } from '@/theme/appearance';
 import { useIsDesk } from '@/theme/desk';
-import { PILL, TOUCH } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/scale';
 import type { Icon } from './icon';
 import { Strong } from './text';
 
@@ -47,19 +47,19 @@ export function Pill({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 6,
-        minWidth: TOUCH,
-        minHeight: TOUCH,
-        paddingHorizontal: caption ? 14 : 0,
-        borderRadius: PILL,
+        gap: SPACE.close,
+        minWidth: SIZE.touch,
+        minHeight: SIZE.touch,
+        paddingHorizontal: caption ? SPACE.inset : 0,
+        borderRadius: RADIUS.pill,
         backgroundColor: fill,
         outlineOffset: kind === 'plain' ? -2 : 2,
         opacity: disabled ? 0.45 : pressed ? 0.6 : 1,
       })}
     >
-      <Glyph size={20} color={ink} />
+      <Glyph size="$icon" color={ink} />
       {caption ? (
-        <Strong color={ink} fontSize={14}>
+        <Strong color={ink} fontSize="$small">
           {caption}
         </Strong>
       ) : null}

@@ -2,7 +2,7 @@ import { CircleAlert } from '@icons/CircleAlert';
 import { X } from '@icons/X';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MARGIN, SHEET_WIDTH } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 import { Button } from './Button';
 import { Column, Row } from './layout';
 import { Pill } from './Pill';
@@ -27,29 +27,29 @@ export function RetryToast(): ReactNode {
   return (
     <Column
       position="absolute"
-      top={top + 8}
-      left={MARGIN}
-      right={MARGIN}
+      top={top + SPACE.near}
+      left="$margin"
+      right="$margin"
       alignItems="center"
       pointerEvents="box-none"
     >
       <Row
         role="alert"
         width="100%"
-        maxWidth={SHEET_WIDTH}
-        paddingLeft={14}
+        maxWidth="$dialog"
+        paddingLeft="$inset"
         borderRadius="$block"
         borderWidth={1}
         borderColor="$fault"
         backgroundColor="$card"
       >
-        <CircleAlert size={20} color="$fault" />
+        <CircleAlert size="$icon" color="$fault" />
         <Body
           flex={1}
-          fontSize={14}
-          lineHeight={20}
-          paddingVertical={12}
-          paddingLeft={10}
+          fontSize="$small"
+          lineHeight="$small"
+          paddingVertical="$apart"
+          paddingLeft="$easy"
         >
           {offer.message}
         </Body>

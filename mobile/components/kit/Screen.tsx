@@ -2,13 +2,7 @@ import { type ReactNode, useContext, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard';
-import {
-  COLUMN_GAP,
-  COLUMN_WIDTH,
-  DESK_MARGIN,
-  DESK_WIDTH,
-  MARGIN,
-} from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/scale';
 import { BodyPaddingContext, FrameContext } from './frame';
 import { Column, Divider } from './layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -38,7 +32,7 @@ export function Screen({
   onRefresh,
   scrollEnabled,
   narrow = false,
-  maxWidth = narrow ? COLUMN_WIDTH : undefined,
+  maxWidth = narrow ? SIZE.column : undefined,
   children,
   ...header
 }: ScreenProps): ReactNode {
@@ -50,13 +44,13 @@ export function Screen({
 
   const room = width - railWidth;
   const [margin, widest] = railWidth
-    ? [DESK_MARGIN, DESK_WIDTH]
-    : [MARGIN + insets.left, COLUMN_WIDTH];
+    ? [SPACE.desk, SIZE.desk]
+    : [SPACE.margin + insets.left, SIZE.column];
   const gutter = Math.max(margin, (room - (maxWidth ?? widest)) / 2);
   // Across two columns, the toolbar keeps to the first and the footer to the second.
-  const otherColumn = railWidth && !maxWidth ? (room + COLUMN_GAP) / 2 - gutter : 0;
+  const otherColumn = railWidth && !maxWidth ? (room + SPACE.gutter) / 2 - gutter : 0;
   const barHeight = tabBarHeight + insets.bottom;
-  const paddingBottom = footer ? MARGIN : barHeight + MARGIN;
+  const paddingBottom = footer ? SPACE.margin : barHeight + SPACE.margin;
   const padding = useMemo(
     () => ({ paddingHorizontal: gutter, paddingBottom }),
     [gutter, paddingBottom]
@@ -66,12 +60,12 @@ export function Screen({
     <Column
       flex={1}
       backgroundColor="$ground"
-      paddingTop={insets.top + (railWidth ? MARGIN : 8)}
+      paddingTop={insets.top + (railWidth ? SPACE.margin : SPACE.near)}
     >
-      <Column gap={8} paddingHorizontal={gutter} paddingBottom={8}>
+      <Column gap="$near" paddingHorizontal={gutter} paddingBottom="$near">
         <ScreenHeader {...header} actions={!opening && header.actions} />
         {toolbar && !opening ? (
-          <Column gap={8} paddingRight={otherColumn}>
+          <Column gap="$near" paddingRight={otherColumn}>
             {toolbar}
           </Column>
         ) : null}
@@ -79,7 +73,12 @@ export function Screen({
       {opening ? null : body === 'scroll' ? (
         <KeyboardAwareScrollView
           style={{ flex: 1 }}
-          contentContainerStyle={{ ...padding, flexGrow: 1, paddingTop: 4, gap: MARGIN }}
+          contentContainerStyle={{
+            ...padding,
+            flexGrow: 1,
+            paddingTop: SPACE.tight,
+            gap: SPACE.margin,
+          }}
           bottomOffset={(footer ? footerHeight : 0) + 40}
           keyboardShouldPersistTaps="handled"
           scrollEnabled={scrollEnabled}
@@ -88,7 +87,7 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <Column flex={1} {...(body === 'fill' && { ...padding, gap: MARGIN })}>
+        <Column flex={1} {...(body === 'fill' && { ...padding, gap: SPACE.margin })}>
           <BodyPaddingContext value={padding}>{children}</BodyPaddingContext>
         </Column>
       )}
@@ -97,10 +96,10 @@ export function Screen({
           <Column backgroundColor="$ground" paddingBottom={barHeight}>
             <Divider />
             <Column
-              gap={8}
+              gap="$near"
               paddingLeft={gutter + otherColumn}
               paddingRight={gutter}
-              paddingVertical={12}
+              paddingVertical="$apart"
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             >
               {footer}

@@ -1,5 +1,6 @@
 import { ArrowLeft } from '@icons/ArrowLeft';
 import { type ReactNode, useContext } from 'react';
+import { LEADING, TEXT } from '@/theme/scale';
 import { FrameContext } from './frame';
 import { Column, Row } from './layout';
 import { Pill } from './Pill';
@@ -16,13 +17,17 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactNode {
   const { onBack, banner } = useContext(FrameContext);
   // Beside Back and the actions, a consignment number still has to fit on one line.
-  const fit = onBack && { fontSize: 22, lineHeight: 28, letterSpacing: -0.4 };
+  const fit = onBack && {
+    fontSize: TEXT.subtitle,
+    lineHeight: LEADING.subtitle,
+    letterSpacing: -0.4,
+  };
   return (
-    <Column gap={8}>
+    <Column gap="$near">
       {title ? (
-        <Row gap={8} minHeight={48}>
+        <Row gap="$near" minHeight="$control">
           {onBack && <Pill icon={ArrowLeft} label="Back" onPress={onBack} />}
-          <Column flex={1} paddingLeft={onBack ? 4 : 0}>
+          <Column flex={1} paddingLeft={onBack ? '$tight' : 0}>
             <Title aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.1} {...fit}>
               {title}
             </Title>

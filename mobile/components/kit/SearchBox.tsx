@@ -25,8 +25,8 @@ export function SearchBox({
 }: SearchBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
   return (
-    <Row gap={8} paddingLeft={14} borderRadius="$block" backgroundColor="$raised">
-      <Search size={18} color={focused ? '$marigold' : '$inkSoft'} />
+    <Row gap="$near" paddingLeft="$inset" borderRadius="$block" backgroundColor="$raised">
+      <Search size="$iconSmall" color={focused ? '$marigold' : '$inkSoft'} />
       <Input
         role="searchbox"
         aria-label={label}

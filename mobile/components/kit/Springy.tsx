@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Animated } from 'react-native';
-import { PRESSED_SCALE } from '@/theme/metrics';
+import { PRESSED_SCALE } from '@/theme/scale';
 
 export interface SpringyProps {
   pressed: boolean;

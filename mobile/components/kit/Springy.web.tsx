@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PRESSED_SCALE } from '@/theme/metrics';
+import { PRESSED_SCALE } from '@/theme/scale';
 import type { SpringyProps } from './Springy';
 
 /** In CSS, since `Animated` renders each frame, which restarts the screen that is opening. */

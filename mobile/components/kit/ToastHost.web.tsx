@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { FONTS } from '@/theme/fonts';
-import { RADIUS } from '@/theme/metrics';
+import { RADIUS, SPACE, TEXT } from '@/theme/scale';
 
 /** Mounted on the page's body, so that a toast shows over an open sheet too. */
 export function ToastHost(): ReactNode {
@@ -12,18 +12,18 @@ export function ToastHost(): ReactNode {
     <Toaster
       position="top-center"
       offset={8}
-      mobileOffset={{ top: 8 }}
+      mobileOffset={{ top: SPACE.near }}
       theme={useScheme()}
       visibleToasts={2}
       toastOptions={{
         style: {
-          gap: 12,
+          gap: SPACE.apart,
           fontFamily: FONTS.medium,
-          fontSize: 14,
+          fontSize: TEXT.small,
           color: palette.ground,
           background: palette.ink,
           border: 0,
-          borderRadius: RADIUS,
+          borderRadius: RADIUS.block,
           // It passes over Back and the title's buttons, which must still work.
           pointerEvents: 'none',
         },

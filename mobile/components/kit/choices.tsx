@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { usePalette } from '@/theme/appearance';
-import { PILL, RADIUS, TOUCH } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/scale';
 import { Row } from './layout';
 import { pressOrSpace } from './press';
 import { Strong } from './text';
@@ -42,17 +42,17 @@ export function Chip({ label, onPress, selected }: ChipProps): ReactNode {
       {...(selected === undefined ? { onPress: () => onPress() } : pressOrSpace(onPress))}
       style={({ pressed }) => ({
         justifyContent: 'center',
-        minHeight: TOUCH,
+        minHeight: SIZE.touch,
         maxWidth: '100%',
         alignItems: 'center',
-        minWidth: TOUCH + 12,
-        paddingHorizontal: 12,
-        borderRadius: PILL,
+        minWidth: SIZE.touch + SIZE.marker,
+        paddingHorizontal: SPACE.apart,
+        borderRadius: RADIUS.pill,
         backgroundColor: selected ? palette.ink : palette.raised,
         opacity: pressed ? 0.6 : 1,
       })}
     >
-      <Strong fontSize={14} color={selected ? '$ground' : '$ink'} numberOfLines={1}>
+      <Strong fontSize="$small" color={selected ? '$ground' : '$ink'} numberOfLines={1}>
         {label}
       </Strong>
     </Pressable>
@@ -62,7 +62,7 @@ export function Chip({ label, onPress, selected }: ChipProps): ReactNode {
 /** One of many short options, wrapping over lines. */
 export function Chips<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
   return (
-    <Row role="radiogroup" aria-label={label} flexWrap="wrap" gap={8}>
+    <Row role="radiogroup" aria-label={label} flexWrap="wrap" gap="$near">
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -89,7 +89,7 @@ export function Segmented<T>({
       aria-label={label}
       flexWrap="wrap"
       alignItems="stretch"
-      padding={2}
+      padding="$hair"
       borderRadius="$block"
       backgroundColor="$raised"
     >
@@ -104,18 +104,18 @@ export function Segmented<T>({
             style={({ pressed }) => ({
               flexGrow: 1,
               justifyContent: 'center',
-              minWidth: TOUCH,
+              minWidth: SIZE.touch,
               maxWidth: '100%',
-              minHeight: TOUCH,
-              paddingHorizontal: 6,
-              borderRadius: RADIUS - 2,
+              minHeight: SIZE.touch,
+              paddingHorizontal: SPACE.close,
+              borderRadius: RADIUS.block - 2,
               backgroundColor: selected ? palette.ink : 'transparent',
               opacity: pressed ? 0.6 : 1,
             })}
           >
             <Strong
-              fontSize={14}
-              lineHeight={18}
+              fontSize="$small"
+              lineHeight="$caption"
               textAlign="center"
               color={selected ? '$ground' : '$inkSoft'}
             >

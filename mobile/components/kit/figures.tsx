@@ -2,14 +2,8 @@ import { chunksOf } from '@lorrybook/domain/lists';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useIsDesk } from '@/theme/desk';
-import {
-  COLUMN_WIDTH,
-  DESK_MARGIN,
-  DESK_WIDTH,
-  MARGIN,
-  RAIL_WIDTH,
-} from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
+import { SIZE, SPACE, TEXT } from '@/theme/scale';
 import { Card, LevelContext } from './Card';
 import { Column, Row } from './layout';
 import { Caption, Strong } from './text';
@@ -22,7 +16,7 @@ export interface Summary {
   onPress?: () => unknown;
 }
 
-const GAP = 8;
+const GAP = SPACE.near;
 const CARD_PADDING = 32;
 /** The width of a figure's character, as a share of its font size. */
 const CHARACTER = 0.56;
@@ -31,14 +25,14 @@ const CHARACTER = 0.56;
 export function SummaryCards({ items }: { items: readonly Summary[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const room = useIsDesk()
-    ? Math.min(width - RAIL_WIDTH - 2 * DESK_MARGIN, DESK_WIDTH)
-    : Math.min(width - 2 * MARGIN, COLUMN_WIDTH);
+    ? Math.min(width - SIZE.rail - 2 * SPACE.desk, SIZE.desk)
+    : Math.min(width - 2 * SPACE.margin, SIZE.column);
   const longest = Math.max(...items.map(({ value }) => value.length));
   const sizeIn = (columns: number): number =>
     ((room + GAP) / columns - GAP - CARD_PADDING) / (longest * CHARACTER * fontScale);
-  const most = Math.min(items.length, room >= COLUMN_WIDTH ? 4 : 2);
+  const most = Math.min(items.length, room >= SIZE.column ? 4 : 2);
   const columns = [most, 2].find((count) => sizeIn(count) >= 15) ?? 1;
-  const fontSize = Math.min(20, Math.floor(sizeIn(columns)));
+  const fontSize = Math.min(TEXT.figure, Math.floor(sizeIn(columns)));
   return (
     <Column gap={GAP}>
       {chunksOf(items, columns).map((line) => (
@@ -46,13 +40,13 @@ export function SummaryCards({ items }: { items: readonly Summary[] }): ReactNod
           <LevelContext value>
             {line.map(({ label, value, detail, tone, onPress }) => (
               <Column key={label} flexGrow={1} flexBasis={0} minWidth="auto">
-                <Card gap={2} onPress={onPress}>
+                <Card gap="$hair" onPress={onPress}>
                   <Caption>{label}</Caption>
                   <Strong
                     numberOfLines={1}
                     adjustsFontSizeToFit
                     fontSize={fontSize}
-                    lineHeight={28}
+                    lineHeight="$subtitle"
                     color={`$${tone ?? 'ink'}`}
                   >
                     {value}
@@ -88,14 +82,14 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      height={8}
+      height="$dot"
       borderRadius="$pill"
       overflow="hidden"
       backgroundColor="$line"
     >
       <Column
         width={`${percent}%`}
-        height={8}
+        height="$dot"
         borderRadius="$pill"
         backgroundColor={`$${tone}`}
       />

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode } from 'react';
-import { MARGIN } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 
 /** What the navigator tells the screen that it holds. */
 export interface Frame {
@@ -22,6 +22,6 @@ export const FocusedContext = createContext(true);
 
 /** The padding that keeps scrolling content in its column and clear of the bars. */
 export const BodyPaddingContext = createContext({
-  paddingHorizontal: MARGIN,
-  paddingBottom: MARGIN,
+  paddingHorizontal: SPACE.margin,
+  paddingBottom: SPACE.margin,
 });

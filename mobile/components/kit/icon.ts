@@ -1,4 +1,5 @@
+import type { SizeTokens } from '@tamagui/core';
 import type { ComponentType } from 'react';
 
 /** A lucide icon, as in `import { Truck } from '@icons/Truck'`. */
-export type Icon = ComponentType<{ size?: number; color?: string }>;
+export type Icon = ComponentType<{ size?: SizeTokens; color?: string }>;

@@ -10,11 +10,11 @@ export const Spread = styled(View, {
   flexWrap: 'wrap',
   alignItems: 'center',
   justifyContent: 'space-between',
-  columnGap: 12,
+  columnGap: '$apart',
 });
 
 export const Divider = styled(View, {
-  height: 1,
+  height: '$rule',
   backgroundColor: '$line',
   opacity: 0.7,
 });

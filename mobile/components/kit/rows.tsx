@@ -2,8 +2,8 @@ import { ChevronRight } from '@icons/ChevronRight';
 import type { ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 import { usePalette } from '@/theme/appearance';
-import { MARGIN, RADIUS, ROW_HEIGHT } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
+import { RADIUS } from '@/theme/scale';
 import type { Icon } from './icon';
 import { Column, Row, Spread } from './layout';
 import { pressOrSpace } from './press';
@@ -36,9 +36,14 @@ export function ValueRow({
   const Words = strong ? Strong : Body;
   const labelTone = value ? undefined : tone;
   return (
-    <Row gap={12} minHeight={ROW_HEIGHT} paddingHorizontal={MARGIN} paddingVertical={4}>
-      {Glyph && <Glyph size={20} color={`$${labelTone ?? 'inkSoft'}`} />}
-      <Column flex={1} paddingVertical={6}>
+    <Row
+      gap="$apart"
+      minHeight="$row"
+      paddingHorizontal="$margin"
+      paddingVertical="$tight"
+    >
+      {Glyph && <Glyph size="$icon" color={`$${labelTone ?? 'inkSoft'}`} />}
+      <Column flex={1} paddingVertical="$close">
         <Spread>
           <Words color={`$${labelTone ?? 'ink'}`}>{label}</Words>
           {value ? (
@@ -61,7 +66,7 @@ export function PressableRow(props: PressableProps & { ref?: Ref<View> }): React
       {...props}
       style={({ pressed }) => ({
         backgroundColor: pressed ? raised : 'transparent',
-        borderRadius: RADIUS,
+        borderRadius: RADIUS.block,
         opacity: props.disabled ? 0.5 : 1,
       })}
     />
@@ -77,7 +82,7 @@ interface LinkRowProps extends RowProps {
 export function LinkRow({
   onPress,
   disabled,
-  trailing = <ChevronRight size={18} color="$inkSoft" />,
+  trailing = <ChevronRight size="$iconSmall" color="$inkSoft" />,
   ...row
 }: LinkRowProps): ReactNode {
   return (
@@ -112,15 +117,15 @@ export function SwitchRow({
         {...row}
         trailing={
           <Row
-            width={48}
-            padding={4}
+            width="$control"
+            padding="$tight"
             borderRadius="$pill"
             justifyContent={value ? 'flex-end' : 'flex-start'}
             backgroundColor={value ? '$marigold' : '$line'}
           >
             <Column
-              width={20}
-              height={20}
+              width="$knob"
+              height="$knob"
               borderRadius="$pill"
               backgroundColor={value ? '$onMarigold' : '$inkSoft'}
             />

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { Unreachable } from '@/api/errors';
 import { messageOf } from '@/lib/errors';
 import { usePalette } from '@/theme/appearance';
+import { RADIUS, SIZE } from '@/theme/scale';
 import type { Action } from './Banner';
 import { Button } from './Button';
 import type { Icon } from './icon';
@@ -25,20 +26,30 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   return (
-    <Column alignItems="center" gap={8} paddingVertical={48} paddingHorizontal={16}>
-      <Column padding={20} marginBottom={8} borderRadius="$pill" backgroundColor="$card">
-        <Glyph size={32} color="$inkSoft" />
+    <Column
+      alignItems="center"
+      gap="$near"
+      paddingVertical="$far"
+      paddingHorizontal="$margin"
+    >
+      <Column
+        padding="$wide"
+        marginBottom="$near"
+        borderRadius="$pill"
+        backgroundColor="$card"
+      >
+        <Glyph size="$iconHuge" color="$inkSoft" />
       </Column>
       <Heading aria-level={2} textAlign="center">
         {title}
       </Heading>
       {message ? (
-        <Body color="$inkSoft" textAlign="center" maxWidth={340}>
+        <Body color="$inkSoft" textAlign="center" maxWidth="$paragraph">
           {message}
         </Body>
       ) : null}
       {action && (
-        <Column marginTop={12} minWidth={160}>
+        <Column marginTop="$apart" minWidth="$cellXl">
           <Button {...action} />
         </Column>
       )}
@@ -48,7 +59,7 @@ export function EmptyState({
 
 export function Loading(): ReactNode {
   return (
-    <Column padding={32}>
+    <Column padding="$desk">
       <ActivityIndicator aria-label="Loading" color={usePalette().inkSoft} />
     </Column>
   );
@@ -56,21 +67,25 @@ export function Loading(): ReactNode {
 
 /** The outline of a list that is on its way. */
 export function LoadingCards(): ReactNode {
-  const bar = { height: 12, borderRadius: 6, backgroundColor: '$raised' } as const;
+  const bar = {
+    height: SIZE.marker,
+    borderRadius: RADIUS.bar,
+    backgroundColor: '$raised',
+  } as const;
   return (
-    <Column role="progressbar" aria-label="Loading" gap={8}>
+    <Column role="progressbar" aria-label="Loading" gap="$near">
       {[1, 0.7, 0.4].map((opacity) => (
         <Column
           key={opacity}
-          gap={12}
-          padding={16}
+          gap="$apart"
+          padding="$margin"
           borderRadius="$block"
           backgroundColor="$card"
           opacity={opacity}
         >
-          <Column {...bar} width={110} />
-          <Column {...bar} width={220} />
-          <Column {...bar} width={160} />
+          <Column {...bar} width="$cellXs" />
+          <Column {...bar} width="$phrase" />
+          <Column {...bar} width="$cellXl" />
         </Column>
       ))}
     </Column>

@@ -25,15 +25,15 @@ export function InboxCard({ item, onPress }: InboxCardProps): ReactNode {
   const ink = usePalette()[item.read ? 'inkSoft' : tone];
   const Headline = item.read ? Body : Strong;
   return (
-    <Card flexDirection="row" alignItems="flex-start" gap={12} onPress={onPress}>
-      <Column padding={10} borderRadius="$pill" backgroundColor={wash(ink)}>
-        <Glyph size={20} color={ink} />
+    <Card flexDirection="row" alignItems="flex-start" gap="$apart" onPress={onPress}>
+      <Column padding="$easy" borderRadius="$pill" backgroundColor={wash(ink)}>
+        <Glyph size="$icon" color={ink} />
       </Column>
-      <Column flex={1} gap={2}>
+      <Column flex={1} gap="$hair">
         <Headline numberOfLines={2}>{item.title}</Headline>
         <Spread>
           <Caption numberOfLines={4}>{item.body}</Caption>
-          <Row gap={8}>
+          <Row gap="$near">
             <Caption>{formatTime(item.at)}</Caption>
             {!item.read && <Badge tone="marigold" label="New" />}
           </Row>

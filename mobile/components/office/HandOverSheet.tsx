@@ -1,7 +1,6 @@
 import { Handshake } from '@icons/Handshake';
 import { Plus } from '@icons/Plus';
 import { StickyNote } from '@icons/StickyNote';
-import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import {
   handOverSchema,
   type Partner,
@@ -11,7 +10,8 @@ import { PARTNER_TYPE_LABELS } from '@lorrybook/domain/partners/kinds';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
-import { usePages, write } from '@/api/queries';
+import { changeBookingStatus } from '@/actions/bookings';
+import { usePages } from '@/api/queries';
 import { useMe } from '@/api/session';
 import {
   FormSheet,
@@ -86,7 +86,7 @@ export function HandOverSheet({ booking, onClose }: BookingSheetProps): ReactNod
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        await write(bookingCalls.changeStatus, { params: { id: booking.id }, body });
+        await changeBookingStatus(booking.id, body);
         toastDone(`Handed to ${partnerName}`);
       }}
     >

@@ -3,8 +3,9 @@ import { consignmentNumber } from '@lorrybook/domain/bookings/number';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import { nextNumberSchema, transferCalls } from '@lorrybook/domain/transfer/calls';
 import type { ReactNode } from 'react';
+import { setNextNumber } from '@/actions/transfer';
 import { serverToday } from '@/api/clock';
-import { useCall, write } from '@/api/queries';
+import { useCall } from '@/api/queries';
 import {
   FormSheet,
   Group,
@@ -35,7 +36,7 @@ export function NextNumberSheet({ branch, onClose }: NextNumberSheetProps): Reac
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        const { number } = await write(transferCalls.setNextNumber, { params, body });
+        const { number } = await setNextNumber(branch.id, body);
         toastDone(`The next is ${number}`);
       }}
     >

@@ -5,7 +5,6 @@ import {
   type NewPartner,
   newPartnerSchema,
   type Partner,
-  partnerCalls,
   type SavedPartner,
 } from '@lorrybook/domain/partners/calls';
 import {
@@ -14,7 +13,7 @@ import {
 } from '@lorrybook/domain/partners/kinds';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
-import { write } from '@/api/queries';
+import { addPartner, replacePartnerSecret, updatePartner } from '@/actions/partners';
 import {
   Button,
   ChoiceField,
@@ -47,7 +46,6 @@ export function PartnerSheet({
   onClose,
 }: PartnerSheetProps): ReactNode {
   const [id] = useState(() => partner?.id ?? newId());
-  const params = { id };
   const form = useSchemaForm(
     newPartnerSchema,
     partner ?? { id, name: '', type: 'courier', mode: 'manual' }
@@ -57,11 +55,11 @@ export function PartnerSheet({
   const hasSecret = partner?.mode === 'api';
 
   const save = async (body: NewPartner): Promise<void> => {
-    if (partner) return onSaved(await write(partnerCalls.update, { params, body }));
-    const saved = await write(partnerCalls.create, { body });
+    if (partner) return onSaved(await updatePartner(id, body));
+    const saved = await addPartner(body);
     // The secret went with a reply that was lost, so nobody has it.
     const secretLost = saved.mode === 'api' && !saved.secret;
-    onSaved(secretLost ? await write(partnerCalls.replaceSecret, { params }) : saved);
+    onSaved(secretLost ? await replacePartnerSecret(id) : saved);
   };
   const replace = useAction(async () => {
     const sure = await confirm({
@@ -71,7 +69,7 @@ export function PartnerSheet({
       danger: true,
     });
     if (!sure) return;
-    onSaved(await write(partnerCalls.replaceSecret, { params }));
+    onSaved(await replacePartnerSecret(id));
     onClose();
   });
 

@@ -33,10 +33,10 @@ export function ReportBars({ label, bars, format }: ReportBarsProps): ReactNode 
   const barWidth = Math.min(step * 0.7, WIDEST_PERCENT);
 
   return (
-    <Column gap={8}>
+    <Column gap="$near">
       <Row>
         <Column flex={1} aria-live="polite">
-          <Strong fontSize={20} lineHeight={28}>
+          <Strong fontSize="$figure" lineHeight="$subtitle">
             {format(shown?.value ?? 0)}
           </Strong>
           <Caption>

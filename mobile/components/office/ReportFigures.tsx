@@ -79,10 +79,10 @@ function StatusCounts({ report }: { report: Report }): ReactNode {
   ].filter(({ count }) => count > 0);
   return (
     <Section title="Bookings by status" note="Where the period's bookings stand today.">
-      <Card gap={14}>
+      <Card gap="$inset">
         {counts.map(({ label, count, tone }) => (
-          <Column key={label} gap={6}>
-            <Row justifyContent="space-between" gap={12}>
+          <Column key={label} gap="$close">
+            <Row justifyContent="space-between" gap="$apart">
               <Body>{label}</Body>
               <Strong>{formatCount(count)}</Strong>
             </Row>
@@ -103,7 +103,7 @@ export function ReportFigures({ report }: { report: Report }): ReactNode {
       <Columns>
         <Pane>
           <Section title={`By ${unit}`}>
-            <Card gap={12}>
+            <Card gap="$apart">
               <Segmented
                 label="Chart"
                 options={optionsOf(MEASURE_LABELS)}

@@ -2,14 +2,10 @@ import { Hash } from '@icons/Hash';
 import { MapPin } from '@icons/MapPin';
 import { StickyNote } from '@icons/StickyNote';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
-import {
-  docketSchema,
-  manualUpdateSchema,
-  partnerCalls,
-} from '@lorrybook/domain/partners/calls';
+import { docketSchema, manualUpdateSchema } from '@lorrybook/domain/partners/calls';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
-import { write } from '@/api/queries';
+import { addPartnerUpdate, correctDocket } from '@/actions/partners';
 import { Chip, FormSheet, Group, Row, TextField, useSchemaForm } from '@/components/kit';
 
 export interface BookingSheetProps {
@@ -35,11 +31,9 @@ export function ManualUpdateSheet({ booking, onClose }: BookingSheetProps): Reac
       title="Partner update"
       form={form}
       onClose={onClose}
-      onSave={(body) =>
-        write(partnerCalls.addUpdate, { params: { id: booking.id }, body })
-      }
+      onSave={(body) => addPartnerUpdate(booking.id, body)}
     >
-      <Row flexWrap="wrap" gap={8}>
+      <Row flexWrap="wrap" gap="$near">
         {USUAL_STEPS.map((step) => (
           <Chip
             key={step}
@@ -80,9 +74,7 @@ export function DocketSheet({ booking, onClose }: BookingSheetProps): ReactNode 
       title="Correct the docket"
       form={form}
       onClose={onClose}
-      onSave={(body) =>
-        write(partnerCalls.correctDocket, { params: { id: booking.id }, body })
-      }
+      onSave={(body) => correctDocket(booking.id, body)}
     >
       <Group>
         <TextField

@@ -4,14 +4,13 @@ import { MapPin } from '@icons/MapPin';
 import { Warehouse } from '@icons/Warehouse';
 import {
   type Branch,
-  branchCalls,
   type NewBranch,
   newBranchSchema,
 } from '@lorrybook/domain/company/branches';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
 import type { ReactNode } from 'react';
 import { v4 as newId } from 'uuid';
-import { write } from '@/api/queries';
+import { addBranch, updateBranch } from '@/actions/company';
 import { useMe } from '@/api/session';
 import {
   FormSheet,
@@ -37,8 +36,8 @@ export function BranchFormSheet({ branch, onClose }: BranchFormSheetProps): Reac
   const { control } = form;
   const save = async ({ id, ...typed }: NewBranch): Promise<void> => {
     const body = { ...typed, city: typed.city || typed.name };
-    if (branch) await write(branchCalls.update, { params: { id }, body });
-    else await write(branchCalls.create, { body: { id, ...body } });
+    if (branch) await updateBranch(id, body);
+    else await addBranch({ id, ...body });
     toastDone('Branch saved');
   };
   return (

@@ -1,8 +1,8 @@
 import { Phone } from '@icons/Phone';
 import { companySettingsSchema } from '@lorrybook/domain/company/settings';
 import type { ReactNode } from 'react';
+import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
-import { saveSettings } from '@/api/settings';
 import { CompanyFields } from '@/components/account/CompanyFields';
 import { FormSheet, PhoneField, useSchemaForm } from '@/components/kit';
 

@@ -5,8 +5,8 @@ import {
 } from '@lorrybook/domain/company/custom-fields';
 import type { ReactNode } from 'react';
 import { v4 as newId } from 'uuid';
+import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
-import { saveSettings } from '@/api/settings';
 import {
   Button,
   confirm,

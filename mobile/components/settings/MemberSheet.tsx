@@ -3,14 +3,13 @@ import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
 import {
   type Member,
-  memberCalls,
   type NewMember,
   newMemberSchema,
 } from '@lorrybook/domain/company/members';
 import { ROLE_LABELS, type Role } from '@lorrybook/domain/company/roles';
 import type { ReactNode } from 'react';
 import { v4 as newId } from 'uuid';
-import { write } from '@/api/queries';
+import { inviteMember, updateMember } from '@/actions/company';
 import {
   Button,
   confirm,
@@ -56,8 +55,8 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
   const { control } = form;
   const [role, branchId] = form.watch(['role', 'branchId']);
   const save = async ({ id, email, ...body }: NewMember): Promise<void> => {
-    if (member) await write(memberCalls.update, { params: { id }, body });
-    else await write(memberCalls.invite, { body: { id, email, ...body } });
+    if (member) await updateMember(id, body);
+    else await inviteMember({ id, email, ...body });
     toastDone(member ? 'Saved' : 'Invite sent');
   };
   return (
@@ -136,7 +135,7 @@ function AccessButton({
         danger: true,
       }));
     if (!sure) return;
-    await write(memberCalls.update, { params: { id }, body: { active: !active } });
+    await updateMember(id, { active: !active });
     toastDone(active ? 'Deactivated' : 'They can sign in again');
     onDone();
   });

@@ -3,6 +3,7 @@ import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/account/Avatar';
 import { Badge, Caption, Card, Column, Strong } from '@/components/kit';
+import { SIZE } from '@/theme/scale';
 
 interface StaffCardProps {
   member: Member;
@@ -11,8 +12,8 @@ interface StaffCardProps {
 
 export function StaffCard({ member, onPress }: StaffCardProps): ReactNode {
   return (
-    <Card flexDirection="row" alignItems="center" gap={12} onPress={onPress}>
-      <Avatar name={member.name} size={40} />
+    <Card flexDirection="row" alignItems="center" gap="$apart" onPress={onPress}>
+      <Avatar name={member.name} size={SIZE.avatar} />
       <Column flex={1}>
         <Strong numberOfLines={1}>{member.name}</Strong>
         <Caption numberOfLines={1}>

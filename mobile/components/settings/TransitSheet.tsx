@@ -1,7 +1,7 @@
 import { companySettingsSchema } from '@lorrybook/domain/company/settings';
 import type { ReactNode } from 'react';
+import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
-import { saveSettings } from '@/api/settings';
 import { FormSheet, Group, NumberField, useSchemaForm } from '@/components/kit';
 
 const schema = companySettingsSchema.pick({ transitDays: true });

@@ -1,12 +1,9 @@
 import { MapPin } from '@icons/MapPin';
 import type { Place } from '@lorrybook/domain/bookings/route';
-import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { type ReactNode, useState } from 'react';
-import { v4 as uuid } from 'uuid';
-import { serverNowIso } from '@/api/clock';
+import { checkIn } from '@/actions/trips';
 import { CitySheet } from '@/components/bookings/CityPicker';
 import { Button, toastDone, useAction } from '@/components/kit';
-import { submitJob } from '@/outbox/jobs';
 
 interface CheckInButtonProps {
   tripId: string;
@@ -19,19 +16,9 @@ export function CheckInButton({
   label = 'Post where you are',
 }: CheckInButtonProps): ReactNode {
   const [open, setOpen] = useState(false);
-  const { run, busy } = useAction(async ({ name, stateCode }: Place) => {
-    const id = uuid();
-    const { sent } = await submitJob({
-      id,
-      call: trackingCalls.checkIn,
-      input: {
-        params: { id: tripId },
-        body: { id, city: name, stateCode, at: serverNowIso() },
-      },
-      label: `Now at ${name}`,
-      line: 'trips',
-    });
-    toastDone(sent ? `Posted: now at ${name}` : `Saved: now at ${name}`);
+  const { run, busy } = useAction(async (place: Place) => {
+    const sent = await checkIn(tripId, place);
+    toastDone(sent ? `Posted: now at ${place.name}` : `Saved: now at ${place.name}`);
   });
   return (
     <>

@@ -1,9 +1,9 @@
 import { formatInstant } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
+import { discardJob, retryJob, setJobAside } from '@/actions/sync';
 import { clockOffset } from '@/api/clock';
 import type { ScreenName } from '@/navigation/params';
 import { useNav } from '@/navigation/useNav';
-import { currentOutbox } from '@/outbox/current';
 import { isStuck, SET_ASIDE, type StoredJob } from '@/outbox/job';
 import { QueueCard, type QueueState } from './QueueCard';
 
@@ -41,9 +41,9 @@ export function JobCard({ job, heldBy }: JobCardProps): ReactNode {
       state={stateOf({ job, heldBy })}
       reason={reasonOf({ job, heldBy })}
       onFix={fix && (() => nav.go(fix.screen as ScreenName, fix.params as never))}
-      onRetry={async () => (await currentOutbox()).retryJob(id)}
-      onSetAside={async () => (await currentOutbox()).setJobAside(id)}
-      onDiscard={async () => (await currentOutbox()).discardJob(id)}
+      onRetry={() => retryJob(id)}
+      onSetAside={() => setJobAside(id)}
+      onDiscard={() => discardJob(id)}
     />
   );
 }

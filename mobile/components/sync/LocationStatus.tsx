@@ -59,7 +59,7 @@ export function LocationStatus({ tripId }: { tripId: string }): ReactNode {
   if (mode !== 'on') {
     const needsSettings = ON_PHONE && mode === 'blocked';
     return (
-      <Column gap={8}>
+      <Column gap="$near">
         <Banner
           icon={MapPinOff}
           title="Tracking is manual"
@@ -79,7 +79,7 @@ export function LocationStatus({ tripId }: { tripId: string }): ReactNode {
     ? `Last location ${formatTime(trip.lastPing.at)}`
     : 'Finding the truck’s position';
   return (
-    <Column gap={8}>
+    <Column gap="$near">
       <Banner tone="good" icon={Navigation} title="Tracking is on" message={lastFix} />
       {trip?.pausedMs ? (
         <Banner

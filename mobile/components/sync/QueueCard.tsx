@@ -13,7 +13,6 @@ import {
   Strong,
   useAction,
 } from '@/components/kit';
-import { TOUCH } from '@/theme/metrics';
 
 const BADGES = {
   waiting: { label: 'Waiting', tone: 'waiting' },
@@ -59,19 +58,19 @@ export function QueueCard(props: QueueCardProps): ReactNode {
 
   return (
     <Card>
-      <Row gap={8} alignItems="flex-start">
+      <Row gap="$near" alignItems="flex-start">
         <Strong flex={1}>{title}</Strong>
         <Badge {...BADGES[state]} />
       </Row>
       {reason ? (
         <Body color={state === 'refused' ? '$fault' : '$inkSoft'}>{reason}</Body>
       ) : null}
-      <Row gap={8}>
+      <Row gap="$near">
         <Caption flex={1}>{detail}</Caption>
         {!isParked && (
-          <Column margin={-12}>
+          <Column margin="$-apart">
             <PressableRow aria-label={`Discard ${title}`} onPress={() => discard.run()}>
-              <Row minHeight={TOUCH} paddingHorizontal={12}>
+              <Row minHeight="$touch" paddingHorizontal="$apart">
                 <Caption fontFamily="$bold">Discard</Caption>
               </Row>
             </PressableRow>
@@ -82,7 +81,7 @@ export function QueueCard(props: QueueCardProps): ReactNode {
         <Button {...button('Set aside')} kind="secondary" onPress={setAside.run} />
       )}
       {isParked && (
-        <Row gap={8} flexWrap="wrap" paddingTop={4}>
+        <Row gap="$near" flexWrap="wrap" paddingTop="$tight">
           {onFix && <Button {...button('Fix')} grow onPress={onFix} />}
           <Button {...button('Retry')} grow kind="secondary" onPress={retry.run} />
           <Button {...button('Discard')} grow kind="danger" onPress={discard.run} />

@@ -36,20 +36,23 @@ export function BoardCard({ trip, onPress }: BoardCardProps): ReactNode {
   const bound = destCities.length > 0 ? `To ${nameTowns(destCities)}` : 'Nothing aboard';
   return (
     <Column>
-      <Card onPress={onPress} gap={10}>
-        <Column paddingRight={driverPhone ? 48 : 0}>
+      <Card onPress={onPress} gap="$easy">
+        <Column paddingRight={driverPhone ? '$far' : 0}>
           <Strong numberOfLines={1}>{trip.vehicleNo}</Strong>
           <Caption numberOfLines={1}>{`${bound} · ${driverName}`}</Caption>
         </Column>
-        <Row gap={6}>
-          <MapPin size={18} color={position && !silence ? '$moving' : '$inkSoft'} />
+        <Row gap="$close">
+          <MapPin
+            size="$iconSmall"
+            color={position && !silence ? '$moving' : '$inkSoft'}
+          />
           <Body flex={1} numberOfLines={1} color={position ? '$ink' : '$inkSoft'}>
             {position ? placeName(position.city) : 'No location yet'}
           </Body>
           {position && <Caption flexShrink={0}>{formatRecent(position.at, now)}</Caption>}
         </Row>
         {silence || stop || daysLate > 0 ? (
-          <Row gap={6} flexWrap="wrap">
+          <Row gap="$close" flexWrap="wrap">
             {silence ? (
               <Badge
                 label={silence}
@@ -66,7 +69,7 @@ export function BoardCard({ trip, onPress }: BoardCardProps): ReactNode {
       </Card>
       {/* Over the card and not in it, since one button cannot hold another. */}
       {driverPhone ? (
-        <Column position="absolute" top={12} right={12}>
+        <Column position="absolute" top="$apart" right="$apart">
           <Pill
             icon={Phone}
             label={`Call ${driverName}`}

@@ -31,8 +31,8 @@ export function JourneyCard({
   if (!location) {
     return (
       <Card>
-        <Row gap={12}>
-          <MapPinOff size={24} color="$inkSoft" />
+        <Row gap="$apart">
+          <MapPinOff size="$iconLarge" color="$inkSoft" />
           <Column flex={1}>
             <Strong>No location yet</Strong>
             <Caption>{waiting}</Caption>
@@ -46,11 +46,14 @@ export function JourneyCard({
   const warning = silence || (isUnderWay && stopLabel(location));
   const source = lat === null || lng === null ? 'No GPS' : formatPoint({ lat, lng });
   return (
-    <Card gap={12}>
-      <Row gap={12}>
-        <MapPin size={24} color={isUnderWay && !silence ? '$moving' : '$inkSoft'} />
+    <Card gap="$apart">
+      <Row gap="$apart">
+        <MapPin
+          size="$iconLarge"
+          color={isUnderWay && !silence ? '$moving' : '$inkSoft'}
+        />
         <Column flex={1}>
-          <Strong fontSize={20} lineHeight={26}>
+          <Strong fontSize="$figure" lineHeight="$figure">
             {placeName(city)}
           </Strong>
           <Caption userSelect="text">{`${formatRecent(at, now)} · ${source}`}</Caption>

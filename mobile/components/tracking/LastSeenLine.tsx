@@ -23,8 +23,8 @@ export function LastSeenLine({ tripId, known }: LastSeenLineProps): ReactNode {
   if (!location) return null;
   const silence = lastSeenLabel(location.at, now);
   return (
-    <Row gap={4}>
-      <MapPin size={14} color={silence ? '$inkSoft' : '$moving'} />
+    <Row gap="$tight">
+      <MapPin size="$iconInline" color={silence ? '$inkSoft' : '$moving'} />
       <Caption color={silence ? '$ink' : '$moving'} numberOfLines={1}>
         {placeName(location.city)}
       </Caption>

@@ -5,9 +5,9 @@ import { progressLabel } from '@/features/tracking/wording';
 
 export function ProgressLine({ progress }: { progress: Progress }): ReactNode {
   return (
-    <Column gap={6}>
+    <Column gap="$close">
       <ProgressBar label="Estimated progress" share={progress.share} tone="moving" />
-      <Row justifyContent="space-between" gap={12}>
+      <Row justifyContent="space-between" gap="$apart">
         <Caption color="$ink">{progressLabel(progress)}</Caption>
         <Caption flexShrink={0}>Estimate</Caption>
       </Row>

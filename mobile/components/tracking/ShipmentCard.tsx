@@ -18,7 +18,7 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
   const silence = lastSeenAt && isUnderWay(shipment) && lastSeenLabel(lastSeenAt, now);
   return (
     <>
-      <Card gap={12}>
+      <Card gap="$apart">
         <Column>
           <Strong>{shipment.number}</Strong>
           <Caption>{shipment.transporter}</Caption>
@@ -34,7 +34,7 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
             <Divider />
             <Column>
               <Caption>Last location</Caption>
-              <Strong fontSize={20} lineHeight={28}>
+              <Strong fontSize="$figure" lineHeight="$subtitle">
                 {placeName(lastCity)}
               </Strong>
               <Caption>{formatInstant(lastSeenAt)}</Caption>

@@ -14,12 +14,12 @@ export function TownsPassed({ towns, now }: TownsPassedProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const isLong = towns.length > FIRST_FEW + 1;
   return (
-    <Column gap={8}>
+    <Column gap="$near">
       <Caption fontFamily="$bold">Towns passed</Caption>
-      <Column role="list" aria-label="Towns passed" gap={8}>
+      <Column role="list" aria-label="Towns passed" gap="$near">
         {(showsAll || !isLong ? towns : towns.slice(0, FIRST_FEW)).map((town) => (
-          <Row key={town.at} role="listitem" justifyContent="space-between" gap={12}>
-            <Body fontSize={15} numberOfLines={1}>
+          <Row key={town.at} role="listitem" justifyContent="space-between" gap="$apart">
+            <Body fontSize="$note" numberOfLines={1}>
               {town.city}
             </Body>
             <Caption flexShrink={0}>
@@ -29,7 +29,7 @@ export function TownsPassed({ towns, now }: TownsPassedProps): ReactNode {
         ))}
       </Column>
       {isLong && (
-        <Column marginBottom={-8}>
+        <Column marginBottom="$-near">
           <Button
             kind="plain"
             size="small"

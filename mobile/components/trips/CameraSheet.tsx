@@ -78,7 +78,7 @@ export function CameraSheet({
               />
             )}
           </Column>
-          <Row gap={8}>
+          <Row gap="$near">
             <Button
               grow
               size="large"

@@ -3,7 +3,8 @@ import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { TRIP_STATUS_LABELS, type Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
-import { usePages, write } from '@/api/queries';
+import { loadTrip } from '@/actions/trips';
+import { usePages } from '@/api/queries';
 import { confirm, LinkRow, PickerSheet, toastDone, useAction } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
 import { useNav } from '@/navigation/useNav';
@@ -36,7 +37,7 @@ export function ChooseTripSheet({
     };
     if (trip.status === 'running' && !(await confirm(question))) return;
     const body = { consignmentIds: [id], fromTripId };
-    await write(tripCalls.load, { params: { id: trip.id }, body });
+    await loadTrip(trip.id, body);
     toastDone(`${number} is on ${trip.vehicleNo}`);
   });
   return (

@@ -32,10 +32,10 @@ export function CollectionFields({
   const payment = useWatch({ control, name: 'payment' });
   const due = formatRupees(duePaise);
   return (
-    <Column gap={8}>
+    <Column gap="$near">
       <Card alignItems="center" gap={0}>
         <Caption>To Pay: collect from the receiver</Caption>
-        <Amount color="$waiting" fontSize={due.length > 12 ? 28 : 40}>
+        <Amount color="$waiting" fontSize={due.length > 12 ? '$longAmount' : '$amount'}>
           {due}
         </Amount>
       </Card>

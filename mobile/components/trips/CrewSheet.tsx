@@ -1,9 +1,7 @@
-import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { type Crew, crewFields } from '@lorrybook/domain/trips/input';
 import type { Trip } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
-import { write } from '@/api/queries';
-import { showTrip } from '@/api/trips';
+import { updateTrip } from '@/actions/trips';
 import { FormSheet, toastDone, useSchemaForm } from '@/components/kit';
 import { CrewFields } from './CrewFields';
 
@@ -31,7 +29,7 @@ export function CrewSheet({
       ([name, value]) => value !== opened[name as keyof Crew]
     );
     const body = Object.fromEntries(changed);
-    showTrip(await write(tripCalls.update, { params: { id: trip.id }, body }));
+    await updateTrip(trip.id, body);
     toastDone('Trip updated');
   }
   return (

@@ -35,7 +35,7 @@ function goodsLine({ packageCount, weightKg, goods, vehicleType }: Leg): string 
 function Heading({ leg }: { leg: Leg }): ReactNode {
   const { outcome } = leg;
   return (
-    <Row justifyContent="space-between" gap={8}>
+    <Row justifyContent="space-between" gap="$near">
       <Caption fontFamily="$bold">{leg.number}</Caption>
       {outcome === 'unloaded' || outcome === 'removed' ? (
         <Badge label={outcome === 'unloaded' ? 'Unloaded' : 'Not loaded'} />
@@ -51,7 +51,11 @@ function PastLeg({ leg }: { leg: Leg }): ReactNode {
   const isUnsent = useJobs().some((job) => isProofFor(job, leg.id));
   const openBooking = (): void => nav.go('BookingDetail', { id: leg.id });
   return (
-    <Card gap={4} paddingVertical={12} onPress={useIsStaff() ? openBooking : undefined}>
+    <Card
+      gap="$tight"
+      paddingVertical="$apart"
+      onPress={useIsStaff() ? openBooking : undefined}
+    >
       <Heading leg={leg} />
       <Strong numberOfLines={1}>{leg.consignee.name}</Strong>
       {leg.leftAt && <Caption>{formatInstant(leg.leftAt)}</Caption>}
@@ -101,7 +105,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
     ]);
   const nearRole = near === consignor ? 'Consignor' : 'Consignee';
   return (
-    <Card gap={4} paddingVertical={12}>
+    <Card gap="$tight" paddingVertical="$apart">
       <Heading leg={leg} />
       <Strong>{consignee.name}</Strong>
       <Caption color="$ink">
@@ -118,7 +122,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
         <Strong color="$waiting">Collect {formatRupees(leg.collectPaise)}</Strong>
       )}
       {leg.note ? <Caption color="$fault">{leg.note}</Caption> : null}
-      <Row gap={8} paddingTop={6}>
+      <Row gap="$near" paddingTop="$close">
         <Pill
           icon={Phone}
           label={`Call ${nearRole}, ${near.name}`}

@@ -16,8 +16,8 @@ export function LoadMeter({ load, capacityKg }: LoadMeterProps): ReactNode {
   const count = load.filter(({ status }) => status !== 'delivered').length;
   const weight = formatKg(weightKg) + (limit ? ` of ${formatKg(limit)}` : '');
   return (
-    <Column gap={6}>
-      <Row justifyContent="space-between" gap={12}>
+    <Column gap="$close">
+      <Row justifyContent="space-between" gap="$apart">
         <Caption>{countOf(count, 'consignment')}</Caption>
         <Caption fontFamily="$bold" color={isOver ? '$fault' : '$ink'}>
           {isFullLoad ? 'Full truck load' : weight}

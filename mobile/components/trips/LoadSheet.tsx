@@ -26,7 +26,7 @@ import { ListEnd } from '@/components/kit/list/paged-source';
 import { SheetFrame } from '@/components/kit/sheet/SheetFrame';
 import { SheetList } from '@/components/kit/sheet/SheetList';
 import { useSearch } from '@/hooks/useSearch';
-import { MARGIN } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 import { LoadMeter } from './LoadMeter';
 
 interface LoadSheetProps {
@@ -79,7 +79,7 @@ export function LoadSheet({
 
   return (
     <SheetFrame tall title="Add consignments" onClose={onClose}>
-      <Column paddingHorizontal={MARGIN} paddingBottom={8}>
+      <Column paddingHorizontal="$margin" paddingBottom="$near">
         <SearchBox
           label="Number or party"
           value={search.text}
@@ -91,8 +91,8 @@ export function LoadSheet({
         extraData={chosen}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{
-          paddingHorizontal: MARGIN,
-          paddingBottom: MARGIN,
+          paddingHorizontal: SPACE.margin,
+          paddingBottom: SPACE.margin,
         }}
         renderItem={({ item }) => (
           <BookingCard
@@ -112,7 +112,7 @@ export function LoadSheet({
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
-            contentContainerStyle={{ gap: 8, paddingBottom: 8 }}
+            contentContainerStyle={{ gap: SPACE.near, paddingBottom: SPACE.near }}
           >
             {towns.length > 1 && (
               <Chip
@@ -143,7 +143,12 @@ export function LoadSheet({
         }
       />
       <Divider />
-      <Column gap={10} padding={MARGIN} paddingTop={12} paddingBottom={bottom + MARGIN}>
+      <Column
+        gap="$easy"
+        padding="$margin"
+        paddingTop="$apart"
+        paddingBottom={bottom + SPACE.margin}
+      >
         {refusal && <Banner tone="fault" title={refusal} />}
         <LoadMeter load={[...load, ...chosen]} capacityKg={capacityKg} />
         <Button
@@ -160,5 +165,5 @@ export function LoadSheet({
 }
 
 function Gap(): ReactNode {
-  return <Column height={8} />;
+  return <Column height="$dot" />;
 }

@@ -15,10 +15,14 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
   const trip = detail ?? listed;
   const step = detail && nextStep(detail);
   return (
-    <Card gap={12} padding={16} onPress={() => nav.go('TripDetail', { id: trip.id })}>
-      <Column gap={2}>
-        <Row justifyContent="space-between" gap={8}>
-          <Strong fontSize={24} lineHeight={32} numberOfLines={1}>
+    <Card
+      gap="$apart"
+      padding="$margin"
+      onPress={() => nav.go('TripDetail', { id: trip.id })}
+    >
+      <Column gap="$hair">
+        <Row justifyContent="space-between" gap="$near">
+          <Strong fontSize="$plate" lineHeight="$plate" numberOfLines={1}>
             {trip.vehicleNo}
           </Strong>
           <TripBadge trip={trip} />
@@ -26,7 +30,7 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
         <Body>{describeJourney(trip)}</Body>
       </Column>
       {trip.status === 'running' ? (
-        <Column gap={6}>
+        <Column gap="$close">
           <ProgressBar
             label="Delivered"
             tone="good"
@@ -38,15 +42,15 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
         <Caption>{loadLabel(trip)}</Caption>
       )}
       <Row
-        gap={8}
-        minHeight={64}
-        paddingHorizontal={16}
-        paddingVertical={8}
+        gap="$near"
+        minHeight="$bigButton"
+        paddingHorizontal="$margin"
+        paddingVertical="$near"
         borderRadius="$block"
         backgroundColor="$marigold"
       >
         <Column flex={1}>
-          <Strong color="$onMarigold" fontSize={19} lineHeight={26}>
+          <Strong color="$onMarigold" fontSize="$action" lineHeight="$figure">
             Open trip
           </Strong>
           {step && (
@@ -55,7 +59,7 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
             </Caption>
           )}
         </Column>
-        <ChevronRight size={24} color="$onMarigold" />
+        <ChevronRight size="$iconLarge" color="$onMarigold" />
       </Row>
     </Card>
   );

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Button, Column, Row, useAction, usePalette } from '@/components/kit';
 import { shrinkPhoto } from '@/platform/photo';
 import { pickDocument } from '@/platform/pick-document';
-import { RADIUS } from '@/theme/metrics';
+import { RADIUS, SIZE } from '@/theme/scale';
 import { CameraSheet } from './CameraSheet';
 
 interface PhotoPickerProps {
@@ -35,21 +35,21 @@ export function PhotoPicker({
     onChange(shrunk);
   });
   return (
-    <Row gap={8} alignItems="stretch">
+    <Row gap="$near" alignItems="stretch">
       {value ? (
         <Image
           source={value}
           accessibilityLabel="The photo"
           contentFit="contain"
           style={{
-            width: 144,
-            minHeight: 108,
-            borderRadius: RADIUS,
+            width: SIZE.cellLg,
+            minHeight: SIZE.photo,
+            borderRadius: RADIUS.block,
             backgroundColor: card,
           }}
         />
       ) : null}
-      <Column flex={1} gap={8} justifyContent="center">
+      <Column flex={1} gap="$near" justifyContent="center">
         <Button
           kind="secondary"
           size={value || offersFile ? 'regular' : 'large'}

@@ -20,6 +20,7 @@ import {
   useAction,
   usePalette,
 } from '@/components/kit';
+import { RADIUS, SIZE } from '@/theme/scale';
 
 interface PodPictureProps {
   id: string;
@@ -47,8 +48,8 @@ function PodPicture({ id, part, token }: PodPictureProps): ReactNode {
       cachePolicy="memory"
       style={{
         flex: 1,
-        height: 120,
-        borderRadius: 10,
+        height: SIZE.picture,
+        borderRadius: RADIUS.inner,
         backgroundColor: isPhoto ? raised : '#FFFFFF',
       }}
     />
@@ -70,8 +71,8 @@ export function PodCard({ pod, number, fetchedAt }: PodCardProps): ReactNode {
   const download = useAction(() => downloadPod(pod, number));
   const loss = describeLoss(pod);
   return (
-    <Card gap={12}>
-      <Column gap={2}>
+    <Card gap="$apart">
+      <Column gap="$hair">
         <Strong>Received by {pod.receiverName}</Strong>
         <Caption>
           {[
@@ -90,7 +91,7 @@ export function PodCard({ pod, number, fetchedAt }: PodCardProps): ReactNode {
         {loss ? <Caption color="$waiting">{loss}</Caption> : null}
         {pod.remark ? <Caption color="$ink">{pod.remark}</Caption> : null}
       </Column>
-      <Row gap={8}>
+      <Row gap="$near">
         <PodPicture id={pod.id} part="photo" token={token} />
         {pod.signaturePath && <PodPicture id={pod.id} part="signature" token={token} />}
       </Row>

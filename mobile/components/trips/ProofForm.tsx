@@ -8,8 +8,8 @@ import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
+import { saveProof } from '@/actions/trips';
 import { serverNow } from '@/api/clock';
-import { saveProof } from '@/api/trips';
 import {
   Button,
   Caption,

@@ -22,7 +22,7 @@ export function RecentTrucks({ typed, onPick }: RecentTrucksProps): ReactNode {
     .slice(0, MOST_SUGGESTED);
   if (trips.length === 0) return null;
   return (
-    <Row flexWrap="wrap" gap={8} paddingHorizontal={16} paddingBottom={12}>
+    <Row flexWrap="wrap" gap="$near" paddingHorizontal="$margin" paddingBottom="$apart">
       {trips.map((trip) => (
         <Chip
           key={trip.id}

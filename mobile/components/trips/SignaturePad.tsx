@@ -12,7 +12,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Button, Caption, Section } from '@/components/kit';
 import { isSigned, pathOf, type Stroke } from '@/features/trips/strokes';
-import { RADIUS } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/scale';
 
 // Ink on paper in either theme, since this very picture goes into the PDF.
 const PAPER = '#FFFFFF';
@@ -119,16 +119,16 @@ export function SignaturePad({
 const styles = StyleSheet.create({
   pad: {
     height: HEIGHT,
-    borderRadius: RADIUS,
+    borderRadius: RADIUS.block,
     overflow: 'hidden',
     backgroundColor: PAPER,
   },
   guide: {
     position: 'absolute',
-    left: 24,
-    right: 24,
-    bottom: 10,
-    paddingTop: 4,
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    bottom: SPACE.easy,
+    paddingTop: SPACE.tight,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: GUIDE,
     pointerEvents: 'none',

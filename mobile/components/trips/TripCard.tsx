@@ -12,11 +12,11 @@ export function TripCard({ trip }: { trip: Trip }): ReactNode {
   const nav = useNav();
   return (
     <Card
-      gap={4}
-      paddingVertical={12}
+      gap="$tight"
+      paddingVertical="$apart"
       onPress={() => nav.go('TripDetail', { id: trip.id })}
     >
-      <Row gap={6}>
+      <Row gap="$close">
         <Caption flex={1} fontFamily="$bold" numberOfLines={1}>
           {trip.vehicleNo}
         </Caption>

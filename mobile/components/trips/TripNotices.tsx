@@ -1,11 +1,9 @@
 import { TriangleAlert } from '@icons/TriangleAlert';
 import { isStaff } from '@lorrybook/domain/company/roles';
-import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
-import { write } from '@/api/queries';
+import { clearAlerts } from '@/actions/trips';
 import { useMe } from '@/api/session';
-import { showTrip } from '@/api/trips';
 import { Banner, useAction } from '@/components/kit';
 import { stepsOf } from '@/features/trips/queued-steps';
 import { useNav } from '@/navigation/useNav';
@@ -18,9 +16,7 @@ export function TripNotices({ trip }: { trip: TripDetail }): ReactNode {
   const { member } = useMe();
   const refused = stepsOf(trip, useJobs()).find(({ refusal }) => refusal);
   const alerts = trip.alerts.filter(({ clearedBy }) => clearedBy === null);
-  const { run: markSeen } = useAction(async () =>
-    showTrip(await write(tripCalls.clearAlerts, { params: { id: trip.id } }))
-  );
+  const { run: markSeen } = useAction(() => clearAlerts(trip.id));
   return (
     <>
       {alerts.length > 0 && (

@@ -37,7 +37,7 @@ function DriverRow({ trip }: { trip: Trip }): ReactNode {
   const { name, phone } = driverOf(trip);
   const role = isHired(trip) ? `Hired truck, updated by ${trip.driverName}` : 'Driver';
   return (
-    <Row gap={8}>
+    <Row gap="$near">
       <Column flex={1}>
         <Body>{name}</Body>
         <Caption>{phone ? `${formatPhone(phone)} · ${role}` : role}</Caption>
@@ -84,10 +84,10 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
     <>
       <TripNotices trip={trip} />
       {atTheWheel && trip.status === 'running' && <LocationStatus tripId={trip.id} />}
-      <Card gap={10}>
-        <Column gap={2}>
-          <Spread rowGap={4}>
-            <Strong fontSize={18} lineHeight={24}>
+      <Card gap="$easy">
+        <Column gap="$hair">
+          <Spread rowGap="$tight">
+            <Strong fontSize="$heading" lineHeight="$heading">
               {describeJourney(trip)}
             </Strong>
             <TripBadge trip={trip} />
@@ -114,7 +114,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
       </Card>
       {startedAt && !atTheWheel && <TripTracking tripId={trip.id} />}
       {staff && isOpen && (
-        <Row gap={8}>
+        <Row gap="$near">
           <Button
             grow
             kind="secondary"

@@ -1,8 +1,6 @@
-import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Leg, TripDetail } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
-import { write } from '@/api/queries';
-import { showTrip } from '@/api/trips';
+import { loadTrip } from '@/actions/trips';
 import { ChooseTripSheet } from './ChooseTripSheet';
 import { CrewSheet } from './CrewSheet';
 import { LoadSheet } from './LoadSheet';
@@ -48,7 +46,7 @@ export function TripSheets({ open, ...sheet }: TripSheetsProps): ReactNode {
           capacityKg={trip.capacityKg}
           onAdd={async (chosen) => {
             const body = { consignmentIds: chosen.map(({ id }) => id) };
-            showTrip(await write(tripCalls.load, { params: { id: trip.id }, body }));
+            await loadTrip(trip.id, body);
           }}
           onClose={onClose}
         />

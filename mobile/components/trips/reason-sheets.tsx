@@ -1,18 +1,17 @@
 import { FLAG_LABELS, type Flag } from '@lorrybook/domain/bookings/status';
-import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
 import { stillAboard } from '@lorrybook/domain/trips/stops';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { write } from '@/api/queries';
 import {
+  callOffTrip,
+  flagBooking,
   type Goods,
   saveAttempt,
   saveUnloading,
-  showTrip,
   type TripName,
-} from '@/api/trips';
+} from '@/actions/trips';
 import { ReasonSheet } from '@/components/kit';
 import { useDriving } from '@/features/trips/useDriving';
 
@@ -96,14 +95,7 @@ export function CallOffSheet({ trip, onClose }: Closing<{ trip: Trip }>): ReactN
       message="Its consignments stay assigned and wait for another trip."
       action="Call off"
       suggestions={['Vehicle not available', 'Not enough load', 'Entered by mistake']}
-      onSave={async (reason) =>
-        showTrip(
-          await write(tripCalls.callOff, {
-            params: { id: trip.id },
-            body: { id, reason },
-          })
-        )
-      }
+      onSave={(reason) => callOffTrip(trip.id, { id, reason })}
       onClose={onClose}
     />
   );
@@ -136,12 +128,7 @@ export function FlagSheet({
   return (
     <ReasonSheet
       {...wording}
-      onSave={(reason) =>
-        write(tripCalls.flag, {
-          params: { id: consignmentId },
-          body: { id, flag, reason },
-        })
-      }
+      onSave={(reason) => flagBooking(consignmentId, { id, flag, reason })}
       onClose={onClose}
     />
   );

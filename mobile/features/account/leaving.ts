@@ -1,5 +1,4 @@
-import { meCalls } from '@lorrybook/domain/auth/calls';
-import { write } from '@/api/queries';
+import { leaveCompany } from '@/actions/account';
 import { signOut, useSession } from '@/api/session';
 import { confirm } from '@/components/kit';
 import { unsentJobs } from '@/outbox/jobs';
@@ -26,6 +25,6 @@ export async function askToLeave(companyName: string): Promise<void> {
     danger: true,
   });
   if (!sure) return;
-  await write(meCalls.leave, {});
+  await leaveCompany();
   useSession.setState({ justJoined: false });
 }

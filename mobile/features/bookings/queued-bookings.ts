@@ -6,11 +6,9 @@ import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { partyMatches } from '@lorrybook/domain/parties/matching';
 import { useMemo } from 'react';
-import { serverNowIso } from '@/api/clock';
-import { primeCall } from '@/api/queries';
 import { type Membership, useMe } from '@/api/session';
 import type { Job } from '@/outbox/job';
-import { submitJob, useJobsOf } from '@/outbox/jobs';
+import { useJobsOf } from '@/outbox/jobs';
 import type { Named } from './form-values';
 
 type Display = Named & { consignor: Party; consignee: Party; savedAt: string };
@@ -18,22 +16,6 @@ type BookingJob = Job<typeof bookingCalls.create, Display>;
 
 /** A booking in the outbox, in the shape of a stored one. Its number is empty. */
 export type QueuedBooking = ConsignmentDetail & { job: BookingJob };
-
-/** Books now, or queues the booking. It waits for any party that is queued. */
-export async function submitBooking(body: NewBooking, named: Named): Promise<void> {
-  const outcome = await submitJob({
-    id: body.id,
-    call: bookingCalls.create,
-    input: { body },
-    label: `Booking for ${named.consignor?.name} to ${body.destCity}`,
-    line: 'bookings',
-    needs: [body.consignorId, body.consigneeId, body.payerId].flatMap((id) => id ?? []),
-    fix: { screen: 'BookingForm', params: { queuedId: body.id } },
-    display: { ...named, savedAt: serverNowIso() },
-  });
-  if (outcome.sent)
-    primeCall(bookingCalls.read, { params: { id: body.id } }, outcome.answer);
-}
 
 const NOT_YET = {
   paperNumber: null,

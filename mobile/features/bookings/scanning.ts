@@ -2,11 +2,11 @@ import { Refusal } from '@lorrybook/domain/api/problem';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
 import { type LabelTarget, readLabel } from '@lorrybook/domain/bookings/tracking-link';
-import { tripCalls } from '@lorrybook/domain/trips/calls';
-import { send } from '@/api/client';
+import { loadTrip } from '@/actions/trips';
+import { read } from '@/api/client';
 import { isOnline } from '@/api/connection';
 import { Unreachable } from '@/api/errors';
-import { primeCall, write } from '@/api/queries';
+import { primeCall } from '@/api/queries';
 import { savedItems } from '@/api/saved-items';
 import { unsentJobs } from '@/outbox/jobs';
 
@@ -25,13 +25,13 @@ const isQueued = (target: LabelTarget): boolean =>
 
 async function fetchBooking(target: LabelTarget): Promise<Consignment> {
   if ('number' in target) {
-    const { items } = await send(bookingCalls.list, { query: { q: target.number } });
+    const { items } = await read(bookingCalls.list, { query: { q: target.number } });
     const booking = items.find(({ number }) => number === target.number);
     if (booking) return booking;
     throw new Refusal(404, 'not_found', `No booking has the number ${target.number}.`);
   }
   const input = { params: target };
-  const booking = await send(bookingCalls.read, input).catch((error: unknown) => {
+  const booking = await read(bookingCalls.read, input).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.status === 404)) throw error;
     throw new Refusal(
       404,
@@ -69,10 +69,7 @@ export async function loadOntoTrip(tripId: string, text: string): Promise<Loaded
   const booking = await bookingFor(text);
   const wasAboard = booking.tripId === tripId;
   if (!wasAboard) {
-    await write(tripCalls.load, {
-      params: { id: tripId },
-      body: { consignmentIds: [booking.id] },
-    });
+    await loadTrip(tripId, { consignmentIds: [booking.id] });
   }
   return { booking, wasAboard };
 }

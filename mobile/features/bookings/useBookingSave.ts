@@ -1,18 +1,16 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
-import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import {
   type ConsignmentDetail,
   consignmentDetailSchema,
 } from '@lorrybook/domain/bookings/record';
 import { useState } from 'react';
-import { primeCall, write } from '@/api/queries';
+import { submitBooking, updateBooking } from '@/actions/bookings';
+import { discardJob } from '@/actions/sync';
 import { useMe } from '@/api/session';
 import { toastDone, useSubmit } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
-import { discardJob } from '@/outbox/jobs';
 import { type BookingFormState, valuesOf } from './form-values';
-import { submitBooking } from './queued-bookings';
 import { mergeEdits } from './stale-edit';
 
 interface Conflict {
@@ -50,12 +48,7 @@ export function useBookingSave(
     { id, advance: _, ...body }: NewBooking,
     version: number
   ): Promise<void> {
-    const params = { id };
-    const saved = await write(bookingCalls.update, {
-      params,
-      body: { ...body, version },
-    });
-    primeCall(bookingCalls.read, { params }, saved);
+    await updateBooking(id, { ...body, version });
     toastDone('Changes saved');
     nav.finish();
   }

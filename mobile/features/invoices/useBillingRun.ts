@@ -1,10 +1,6 @@
-import {
-  type BillingRun,
-  type BillingStep,
-  billingCalls,
-} from '@lorrybook/domain/invoices/billing-calls';
+import type { BillingRun, BillingStep } from '@lorrybook/domain/invoices/billing-calls';
 import { useEffect, useRef, useState } from 'react';
-import { send } from '@/api/client';
+import { billNext } from '@/actions/invoices';
 import { refreshEverything } from '@/api/refresh';
 
 const NOTHING_YET: BillingStep = {
@@ -45,7 +41,7 @@ export function useBillingRun(body: BillingRun): BillingProgress {
     let done = false;
     try {
       while (wanted.current && !done) {
-        const step = await send(billingCalls.billNext, { body });
+        const step = await billNext(body);
         done = step.done;
         setBilled((before) => ({
           invoiceCount: before.invoiceCount + step.invoiceCount,

@@ -1,14 +1,15 @@
 import { MemoryPushChannel } from '@lorrybook/domain/notifications/push-channel';
 import * as Notifications from 'expo-notifications';
-import { fetchNewest, storeDeviceToken } from '@/api/notifications';
+import { storeDeviceToken } from '@/actions/notifications';
+import { fetchNewest } from '@/api/notifications';
 import { onAlertTap } from '@/platform/alerts';
 import { feedLivePushes, livePushChannel } from './live-channel';
 import { startPushes, usePushes } from './pushes';
 
 jest.mock('@/api/notifications', () => ({
   fetchNewest: jest.fn(),
-  storeDeviceToken: jest.fn(),
 }));
+jest.mock('@/actions/notifications', () => ({ storeDeviceToken: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),

@@ -1,8 +1,8 @@
 import type { PushChannel } from '@lorrybook/domain/notifications/push-channel';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { storeDeviceToken } from '@/actions/notifications';
 import { onReconnect } from '@/api/connection';
-import { storeDeviceToken } from '@/api/notifications';
 import { askForAlerts, clearAlerts, raiseAlert } from '@/platform/alerts';
 
 export const usePushes = create<{ refused: boolean }>(() => ({ refused: false }));

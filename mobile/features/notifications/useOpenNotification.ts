@@ -1,7 +1,7 @@
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { PushMessage } from '@lorrybook/domain/notifications/calls';
 import { useCallback } from 'react';
-import { markRead } from '@/api/notifications';
+import { markRead } from '@/actions/notifications';
 import { useMe } from '@/api/session';
 import { useNav } from '@/navigation/useNav';
 

@@ -4,10 +4,9 @@ import {
   type ImportPreview,
   type ImportTally,
   MAX_IMPORT_BYTES,
-  transferCalls,
 } from '@lorrybook/domain/transfer/calls';
 import { useEffect, useRef, useState } from 'react';
-import { send } from '@/api/client';
+import { importNextRows, previewImport } from '@/actions/transfer';
 import { holdingChanges, refreshEverything } from '@/api/refresh';
 import { messageOf } from '@/lib/errors';
 import { pickDocument } from '@/platform/pick-document';
@@ -58,7 +57,7 @@ export function useImport(kind: ImportKind): Importing {
     setState({ fileName, busy: 'reading' });
     try {
       const files = { file: file.blob };
-      const preview = await send(transferCalls.preview, { query: { kind } }, { files });
+      const preview = await previewImport({ kind }, files);
       setState({ fileName, preview });
     } catch (error) {
       setState({ fileName, failure: messageOf(error) });
@@ -74,7 +73,7 @@ export function useImport(kind: ImportKind): Importing {
     try {
       await holdingChanges(async () => {
         while (wanted.current && progress.doneCount < readyCount) {
-          progress = await send(transferCalls.addNext, { params: { id } });
+          progress = await importNextRows(id);
           update({ progress });
         }
       });

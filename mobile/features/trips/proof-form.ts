@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@lorrybook/domain/time';
 import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import type { Leg } from '@lorrybook/domain/trips/record';
 import { z } from 'zod';
-import type { ProofBody } from '@/api/trips';
+import type { ProofBody } from '@/actions/trips';
 
 /** What is being delivered, whether it is known from its trip or from its booking. */
 export interface Handover

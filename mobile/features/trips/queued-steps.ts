@@ -7,7 +7,7 @@ import {
   type TripDetail,
 } from '@lorrybook/domain/trips/record';
 import { summariseLegs } from '@lorrybook/domain/trips/summary';
-import type { ProofBody } from '@/api/trips';
+import type { ProofBody } from '@/actions/trips';
 import { isJobOf, isStepOf, type StoredJob } from '@/outbox/job';
 import { parkedJobs } from '@/outbox/order';
 

@@ -35,10 +35,10 @@ interface FactsProps {
 function PartyRow({ part, party }: { part: string; party: Party }): ReactNode {
   const nav = useNav();
   return (
-    <Row paddingRight={12}>
+    <Row paddingRight="$apart">
       <Column flex={1}>
         <PressableRow onPress={() => nav.go('Party', { id: party.id })}>
-          <Column paddingHorizontal={16} paddingVertical={12} gap={2}>
+          <Column paddingHorizontal="$margin" paddingVertical="$apart" gap="$hair">
             <Caption>{part}</Caption>
             <Strong>{party.name}</Strong>
             <Caption>{addressOf(party)}</Caption>

@@ -1,8 +1,7 @@
-import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
-import { write } from '@/api/queries';
+import { changeBookingStatus } from '@/actions/bookings';
 import { ReasonSheet, toastDone } from '@/components/kit';
 
 const USUAL_REASONS = ['Customer cancelled', 'Booked twice', 'Goods not ready'];
@@ -23,10 +22,7 @@ export function CancelSheet({ booking, onClose }: CancelSheetProps): ReactNode {
       suggestions={USUAL_REASONS}
       onClose={onClose}
       onSave={async (note) => {
-        await write(bookingCalls.changeStatus, {
-          params: { id: booking.id },
-          body: { id, status: 'cancelled', note },
-        });
+        await changeBookingStatus(booking.id, { id, status: 'cancelled', note });
         toastDone('Booking cancelled');
       }}
     />

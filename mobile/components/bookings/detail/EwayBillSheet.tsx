@@ -1,8 +1,7 @@
-import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { ewayBillSchema } from '@lorrybook/domain/bookings/input';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
 import type { ReactNode } from 'react';
-import { write } from '@/api/queries';
+import { saveEwayBill } from '@/actions/bookings';
 import { FormSheet, useSchemaForm } from '@/components/kit';
 import { EwayBillFields } from '../EwayBillFields';
 
@@ -18,7 +17,7 @@ export function EwayBillSheet({ booking, onClose }: EwayBillSheetProps): ReactNo
     <FormSheet
       title="E-way bill"
       form={form}
-      onSave={(body) => write(bookingCalls.setEwayBill, { params: { id }, body })}
+      onSave={(body) => saveEwayBill(id, body)}
       onClose={onClose}
     >
       <EwayBillFields control={form.control} />

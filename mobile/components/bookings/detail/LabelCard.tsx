@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import QRCode from 'react-native-qrcode-svg';
 import { useMe } from '@/api/session';
 import { Body, Caption, Card, Column, Row, Strong } from '@/components/kit';
+import { SIZE } from '@/theme/scale';
 
 interface LabelCardProps {
   booking: ConsignmentDetail;
@@ -25,20 +26,20 @@ export function LabelCard({ booking, badge, children }: LabelCardProps): ReactNo
   const { publicUrl } = useMe();
   const route = describeRoute(booking);
   const headline = (
-    <Strong fontSize={20} lineHeight={26}>
+    <Strong fontSize="$figure" lineHeight="$figure">
       {route}
     </Strong>
   );
   // Thiruvananthapuram would break beside the code, so it goes above.
   const hasLongWord = /\S{11}/.test(route);
   return (
-    <Card gap={14}>
+    <Card gap="$inset">
       {hasLongWord && headline}
-      <Row gap={12} alignItems="flex-start">
-        <Column flex={1} gap={4}>
-          <Row paddingBottom={4}>{badge}</Row>
+      <Row gap="$apart" alignItems="flex-start">
+        <Column flex={1} gap="$tight">
+          <Row paddingBottom="$tight">{badge}</Row>
           {!hasLongWord && headline}
-          <Body color="$inkSoft" fontSize={14} lineHeight={20}>
+          <Body color="$inkSoft" fontSize="$small" lineHeight="$small">
             {describeLoad(booking)}
           </Body>
           <Caption>{outlook(booking)}</Caption>
@@ -47,14 +48,14 @@ export function LabelCard({ booking, badge, children }: LabelCardProps): ReactNo
         <Column
           role="img"
           aria-label="QR label"
-          padding={8}
-          borderRadius={10}
+          padding="$near"
+          borderRadius="$inner"
           backgroundColor="#FFFFFF"
         >
-          <QRCode value={trackingLink(publicUrl, booking.id)} size={96} />
+          <QRCode value={trackingLink(publicUrl, booking.id)} size={SIZE.qr} />
         </Column>
       </Row>
-      <Row gap={8} alignItems="stretch">
+      <Row gap="$near" alignItems="stretch">
         {children}
       </Row>
     </Card>

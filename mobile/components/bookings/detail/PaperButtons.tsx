@@ -14,7 +14,7 @@ import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
-import { send } from '@/api/client';
+import { read } from '@/api/client';
 import { isOnline } from '@/api/connection';
 import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
@@ -115,7 +115,7 @@ export function LorryReceiptButton({ booking }: PaperProps): ReactNode {
   const { run, busy } = useAction(async () => {
     // Paper outlives the screen, so it gets the newest balance that can be had.
     const money =
-      saved && !isOnline() ? saved : await send(billingCalls.ofConsignment, input);
+      saved && !isOnline() ? saved : await read(billingCalls.ofConsignment, input);
     await printOrShare(lorryReceiptPaper({ booking, money, company, publicUrl }));
   });
   return <Shortcut icon={FileText} label="Lorry receipt" busy={busy} onPress={run} />;

@@ -6,6 +6,7 @@ import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
 import { PENDING_NUMBER } from '@lorrybook/domain/bookings/number';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
+import { discardJob } from '@/actions/sync';
 import {
   Banner,
   Button,
@@ -18,7 +19,6 @@ import {
 } from '@/components/kit';
 import type { QueuedBooking } from '@/features/bookings/queued-bookings';
 import { useNav } from '@/navigation/useNav';
-import { discardJob } from '@/outbox/jobs';
 import { QueuedBadge } from '../BookingList';
 import {
   BookingCharges,

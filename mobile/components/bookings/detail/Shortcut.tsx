@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { type ButtonProps, Caption, type Icon, usePalette } from '@/components/kit';
+import { RADIUS, SPACE } from '@/theme/scale';
 
 type ShortcutProps = Pick<ButtonProps, 'label' | 'spokenLabel' | 'busy' | 'onPress'> & {
   icon: Icon;
@@ -24,10 +25,10 @@ export function Shortcut({
       style={({ pressed }) => ({
         flex: 1,
         alignItems: 'center',
-        gap: 4,
-        paddingVertical: 10,
-        paddingHorizontal: 2,
-        borderRadius: 10,
+        gap: SPACE.tight,
+        paddingVertical: SPACE.easy,
+        paddingHorizontal: SPACE.hair,
+        borderRadius: RADIUS.inner,
         backgroundColor: palette.raised,
         opacity: pressed ? 0.7 : 1,
       })}
@@ -35,7 +36,7 @@ export function Shortcut({
       {busy ? (
         <ActivityIndicator color={palette.ink} aria-hidden />
       ) : (
-        <Glyph size={20} color="$ink" />
+        <Glyph size="$icon" color="$ink" />
       )}
       <Caption color="$ink" textAlign="center">
         {label}

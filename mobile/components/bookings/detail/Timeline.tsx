@@ -32,21 +32,21 @@ export function Timeline({ events }: { events: readonly ShownEvent[] }): ReactNo
           const isMove = event.kind === 'move';
           const isOldest = index === events.length - 1;
           return (
-            <Row key={event.id} role="listitem" gap={12} alignItems="stretch">
-              <Column alignItems="center" width={12} paddingTop={5} gap={5}>
+            <Row key={event.id} role="listitem" gap="$apart" alignItems="stretch">
+              <Column alignItems="center" width="$marker" paddingTop="$dot" gap="$dot">
                 <Column
-                  width={12}
-                  height={12}
+                  width="$marker"
+                  height="$marker"
                   borderRadius="$pill"
                   {...(isMove
                     ? { backgroundColor: `$${STATUS_TONES[event.status]}` }
                     : { borderWidth: 2, borderColor: '$inkSoft' })}
                 />
-                {!isOldest && <Column flex={1} width={2} backgroundColor="$line" />}
+                {!isOldest && <Column flex={1} width="$thread" backgroundColor="$line" />}
               </Column>
-              <Column flex={1} gap={2} paddingBottom={isOldest ? 0 : 16}>
+              <Column flex={1} gap="$hair" paddingBottom={isOldest ? 0 : '$margin'}>
                 {isMove && <Strong>{STATUS_LABELS[event.status]}</Strong>}
-                {event.note ? <Body fontSize={15}>{event.note}</Body> : null}
+                {event.note ? <Body fontSize="$note">{event.note}</Body> : null}
                 <Caption>{byline(event)}</Caption>
               </Column>
             </Row>

@@ -85,7 +85,7 @@ export function MoreFields({ form }: FormPart): ReactNode {
           <LinkRow
             label="More details"
             detail="E-way bill, pickup city, delivery branch, third-party payer, remark"
-            trailing={<ChevronDown size={18} color="$inkSoft" />}
+            trailing={<ChevronDown size="$iconSmall" color="$inkSoft" />}
             onPress={() => setAsked(true)}
           />
         </Group>

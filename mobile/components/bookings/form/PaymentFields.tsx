@@ -70,7 +70,7 @@ export function PaymentFields({
             }
           />
           {receivedPaise > 0 && (
-            <Column padding={8}>
+            <Column padding="$near">
               <SegmentedField
                 control={control}
                 name="advance.method"

@@ -20,8 +20,8 @@ function Totals({ form }: FormPart): ReactNode {
   const { subtotalPaise, totalPaise } = useMoneyTotals(form);
   return (
     <Column flex={1} role="group" aria-label="Totals">
-      <Row columnGap={6} alignItems="baseline" flexWrap="wrap">
-        <Strong fontSize={20} lineHeight={26}>
+      <Row columnGap="$close" alignItems="baseline" flexWrap="wrap">
+        <Strong fontSize="$figure" lineHeight="$figure">
           {formatRupees(subtotalPaise, { short: true })}
         </Strong>
         {totalPaise !== subtotalPaise && (
@@ -37,9 +37,9 @@ function Totals({ form }: FormPart): ReactNode {
 
 export function SaveBar({ form, busy, onSave }: SaveBarProps): ReactNode {
   return (
-    <Row gap={12}>
+    <Row gap="$apart">
       <Totals form={form} />
-      <Column minWidth={112}>
+      <Column minWidth="$cellXs">
         <Button label="Save" busy={busy} onPress={onSave} />
       </Column>
     </Row>

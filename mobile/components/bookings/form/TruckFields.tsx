@@ -42,7 +42,12 @@ export function TruckFields({ form }: FormPart): ReactNode {
           {...thenGoTo(form, 'capacityT')}
         />
         {suggested.length > 0 && (
-          <Row flexWrap="wrap" gap={8} paddingHorizontal={16} paddingBottom={12}>
+          <Row
+            flexWrap="wrap"
+            gap="$near"
+            paddingHorizontal="$margin"
+            paddingBottom="$apart"
+          >
             {suggested.map((truck) => (
               <Chip key={truck.name} label={truck.name} onPress={() => choose(truck)} />
             ))}

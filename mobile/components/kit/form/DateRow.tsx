@@ -80,7 +80,7 @@ export function DateRow({
             value={noonOf(draft)}
             onValueChange={(_, date) => setDraft(indianDay(date))}
           />
-          <Row gap={8}>
+          <Row gap="$near">
             {optional && (
               <Button grow kind="secondary" label="Clear" onPress={() => finish(null)} />
             )}

@@ -60,8 +60,8 @@ export function DateRow({
           }}
           style={{ flex: 1, textAlign: 'right' }}
         />
-        <Row marginLeft={6} marginRight={-4}>
-          <ChevronDown size={18} color="$inkSoft" />
+        <Row marginLeft="$close" marginRight="$-tight">
+          <ChevronDown size="$iconSmall" color="$inkSoft" />
         </Row>
         {/* public/index.html lays it over the arrow, or over the whole date for a finger. */}
         <input

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { PixelRatio, type View } from 'react-native';
 import { useIsDesk } from '@/theme/desk';
-import { MARGIN, ROW_HEIGHT } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 import type { Icon } from '../icon';
 import { Column, Row } from '../layout';
 import { PressableRow } from '../rows';
@@ -37,7 +37,7 @@ export function FieldNote({ error, warning, hint }: FieldNoteProps): ReactNode {
     <Caption
       role={error ? 'alert' : undefined}
       color={error ? '$fault' : warning ? '$waiting' : '$inkSoft'}
-      paddingBottom={10}
+      paddingBottom="$easy"
     >
       {note}
     </Caption>
@@ -54,7 +54,7 @@ interface FieldRowProps extends FieldLook, FieldNoteProps {
   children: ReactNode;
 }
 
-const BESIDE_FIRST_LINES = { alignSelf: 'flex-start', marginTop: 22 } as const;
+const BESIDE_FIRST_LINES = { alignSelf: 'flex-start', marginTop: SPACE.label } as const;
 
 /** Icon, label and control on one line, with the error under them. */
 export function FieldRow({
@@ -71,16 +71,16 @@ export function FieldRow({
 }: FieldRowProps): ReactNode {
   const accent = error ? '$fault' : focused ? '$marigold' : undefined;
   return (
-    <Column paddingHorizontal={MARGIN}>
-      <Row gap={12} minHeight={ROW_HEIGHT}>
+    <Column paddingHorizontal="$margin">
+      <Row gap="$apart" minHeight="$row">
         {Glyph && (
           <Column {...(stacked && BESIDE_FIRST_LINES)}>
-            <Glyph size={20} color={accent ?? '$inkSoft'} />
+            <Glyph size="$icon" color={accent ?? '$inkSoft'} />
           </Column>
         )}
         {stacked ? (
-          <Column flex={1} paddingTop={10}>
-            <Caption color={accent ?? '$inkSoft'} marginBottom={-6}>
+          <Column flex={1} paddingTop="$easy">
+            <Caption color={accent ?? '$inkSoft'} marginBottom="$-close">
               {label}
             </Caption>
             {children}
@@ -91,7 +91,7 @@ export function FieldRow({
               color={accent ?? '$ink'}
               flexShrink={0}
               maxWidth={labelWidth}
-              paddingVertical={8}
+              paddingVertical="$near"
             >
               {label}
             </Body>
@@ -129,7 +129,7 @@ export function PickRow({
   const stacked = Boolean(value) && letters > (desk ? 46 : 26);
   const textAlign = stacked ? 'left' : 'right';
   const chosen = (
-    <Column flex={stacked ? undefined : 1} paddingVertical={8}>
+    <Column flex={stacked ? undefined : 1} paddingVertical="$near">
       <Body textAlign={textAlign} numberOfLines={2} color={value ? '$ink' : '$inkSoft'}>
         {value || placeholder}
       </Body>
@@ -141,8 +141,8 @@ export function PickRow({
     </Column>
   );
   const chevron = (
-    <Column marginLeft={-6} marginRight={-4}>
-      <ChevronRight size={18} color="$inkSoft" />
+    <Column marginLeft="$-close" marginRight="$-tight">
+      <ChevronRight size="$iconSmall" color="$inkSoft" />
     </Column>
   );
   return (

@@ -1,4 +1,5 @@
 import { type ReactNode, useContext, useState } from 'react';
+import { SIZE, SPACE } from '@/theme/scale';
 import { Input, type InputProps } from '../Input';
 import { Body } from '../text';
 import { type FieldLook, FieldRow } from './FieldRow';
@@ -51,11 +52,15 @@ export function InputRow({
         }}
         style={[
           !stacked && { flex: 1, textAlign: 'right' },
-          multiline && { minHeight: 72, paddingVertical: 12, textAlignVertical: 'top' },
+          multiline && {
+            minHeight: SIZE.textArea,
+            paddingVertical: SPACE.apart,
+            textAlignVertical: 'top',
+          },
         ]}
       />
       {unit && !stacked ? (
-        <Body color="$inkSoft" flexShrink={0} marginLeft={-6}>
+        <Body color="$inkSoft" flexShrink={0} marginLeft="$-close">
           {unit}
         </Body>
       ) : null}

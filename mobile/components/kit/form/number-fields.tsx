@@ -1,6 +1,7 @@
 import { type ReactNode, useContext } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FONTS } from '@/theme/fonts';
+import { SIZE, TEXT } from '@/theme/scale';
 import { Card } from '../Card';
 import { Input } from '../Input';
 import { Caption } from '../text';
@@ -63,9 +64,9 @@ export function AmountField<Values extends FieldValues, Output>({
 }: AmountFieldProps<Values, Output>): ReactNode {
   const { error, ...typed } = useTypedNumber(bound, RUPEES);
   const submit = useContext(SubmitContext);
-  const fontSize = (typed.value?.length ?? 0) > 12 ? 28 : 40;
+  const fontSize = (typed.value?.length ?? 0) > 12 ? TEXT.longAmount : TEXT.amount;
   return (
-    <Card alignItems="center" gap={0} paddingBottom={6}>
+    <Card alignItems="center" gap={0} paddingBottom="$close">
       <Caption color={error ? '$fault' : '$inkSoft'}>{label}</Caption>
       <Input
         aria-label={label}
@@ -79,7 +80,7 @@ export function AmountField<Values extends FieldValues, Output>({
         {...typed}
         style={{
           width: '100%',
-          minHeight: 60,
+          minHeight: SIZE.amountField,
           fontFamily: FONTS.bold,
           fontSize,
           textAlign: 'center',

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { serverToday } from '@/api/clock';
 import { WatchingContext } from '@/api/watching';
 import { useIsDesk } from '@/theme/desk';
-import { COLUMN_GAP } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 import { LevelContext } from '../Card';
 import { BodyPaddingContext } from '../frame';
 import { Column } from '../layout';
@@ -70,11 +70,11 @@ export function PagedList<T>({
         <ScrollView
           style={styles.pane}
           contentContainerStyle={{
-            gap: 12,
-            paddingTop: 4,
+            gap: SPACE.apart,
+            paddingTop: SPACE.tight,
             paddingBottom,
             paddingLeft: gutter,
-            paddingRight: COLUMN_GAP / 2,
+            paddingRight: SPACE.gutter / 2,
           }}
         >
           {aside}
@@ -90,13 +90,13 @@ export function PagedList<T>({
             const { items } = line;
             const heading = headingAbove(line, headingOf);
             return (
-              <Column gap={8} paddingBottom={8}>
+              <Column gap="$near" paddingBottom="$near">
                 {heading ? (
                   <Caption
                     role="heading"
                     aria-level={2}
                     fontFamily="$bold"
-                    paddingTop={8}
+                    paddingTop="$near"
                   >
                     {heading}
                   </Caption>
@@ -115,7 +115,7 @@ export function PagedList<T>({
           contentContainerStyle={{
             paddingBottom,
             paddingRight: gutter,
-            paddingLeft: beside ? COLUMN_GAP / 2 : gutter,
+            paddingLeft: beside ? SPACE.gutter / 2 : gutter,
           }}
           keyboardShouldPersistTaps="handled"
           // A new first item, such as the booking just saved, has to come into view.
@@ -129,9 +129,9 @@ export function PagedList<T>({
           onEndReachedThreshold={1}
           ListHeaderComponent={
             <Column
-              gap={12}
-              paddingTop={4}
-              paddingBottom={header || (aside && !beside) ? 8 : 0}
+              gap="$apart"
+              paddingTop="$tight"
+              paddingBottom={header || (aside && !beside) ? '$near' : 0}
             >
               {!beside && aside}
               {header}
@@ -164,7 +164,7 @@ function Pair({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  pair: { flexDirection: 'row', gap: 8 },
+  pair: { flexDirection: 'row', gap: SPACE.near },
   pane: { flex: 1 },
 });
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePalette } from '@/theme/appearance';
-import { RADIUS } from '@/theme/metrics';
 import { type Tone, wash } from '@/theme/palette';
+import { RADIUS, SPACE } from '@/theme/scale';
 import type { Action } from '../Banner';
 import { SwipedContext } from '../Card';
 import type { Icon } from '../icon';
@@ -50,14 +50,14 @@ export function SwipeActions({ id, actions, children }: SwipeActionsProps): Reac
           flex: 1,
           alignItems: 'center',
           justifyContent: 'center',
-          gap: 4,
-          marginLeft: 8,
-          borderRadius: RADIUS,
+          gap: SPACE.tight,
+          marginLeft: SPACE.near,
+          borderRadius: RADIUS.block,
           backgroundColor: wash(palette[tone]),
           opacity: pressed ? 0.6 : 1,
         })}
       >
-        <Glyph size={20} color={palette[tone]} />
+        <Glyph size="$icon" color={palette[tone]} />
         <Caption color={palette[tone]} textAlign="center">
           {label}
         </Caption>

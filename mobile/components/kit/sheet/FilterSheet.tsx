@@ -28,7 +28,7 @@ export function FilterSheet({
   return (
     <Sheet {...sheet}>
       {children}
-      <Row gap={8}>
+      <Row gap="$near">
         <Button kind="secondary" label="Clear" onPress={onClear} />
         <Button grow label={action} onPress={sheet.onClose} />
       </Row>

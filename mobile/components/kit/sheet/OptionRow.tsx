@@ -13,7 +13,10 @@ const OptionText = memo(ValueRow);
 export function OptionRow({ selected, onPress, ...row }: OptionRowProps): ReactNode {
   return (
     <PressableRow accessibilityState={{ selected }} onPress={onPress}>
-      <OptionText trailing={selected && <Check size={20} color="$marigold" />} {...row} />
+      <OptionText
+        trailing={selected && <Check size="$icon" color="$marigold" />}
+        {...row}
+      />
     </PressableRow>
   );
 }

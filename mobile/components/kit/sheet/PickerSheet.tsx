@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Searching } from '@/hooks/useSearch';
-import { MARGIN } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 import { Column, Divider } from '../layout';
 import { ListEnd, loadMore, type PagedSource } from '../list/paged-source';
 import type { RowProps } from '../rows';
@@ -70,7 +70,7 @@ export function PickerSheet<T>({
       data={source.items}
       // By place, so that new matches keep their order for the Tab key.
       keyExtractor={(_, index) => String(index)}
-      contentContainerStyle={{ paddingBottom: bottom + MARGIN }}
+      contentContainerStyle={{ paddingBottom: bottom + SPACE.margin }}
       renderItem={({ item }) => (
         <OptionRow
           key={keyOf(item)}
@@ -98,7 +98,7 @@ export function PickerSheet<T>({
   );
   return (
     <SheetFrame tall title={title} onClose={onClose}>
-      <Column paddingHorizontal={MARGIN} paddingBottom={8}>
+      <Column paddingHorizontal="$margin" paddingBottom="$near">
         <SearchBox
           autoFocus
           label={searchLabel}
@@ -114,5 +114,5 @@ export function PickerSheet<T>({
 }
 
 function Rule(): ReactNode {
-  return <Divider marginLeft={MARGIN} />;
+  return <Divider marginLeft="$margin" />;
 }

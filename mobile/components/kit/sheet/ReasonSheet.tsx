@@ -34,7 +34,7 @@ export function ReasonSheet({
     <FormSheet {...sheet} form={form} onSave={({ reason }) => onSave(reason)}>
       {message ? <Body color="$inkSoft">{message}</Body> : null}
       {suggestions.length > 0 && (
-        <Row flexWrap="wrap" gap={8}>
+        <Row flexWrap="wrap" gap="$near">
           {suggestions.map((reason) => (
             <Chip
               key={reason}

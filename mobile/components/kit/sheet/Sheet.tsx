@@ -2,7 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useContext } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MARGIN } from '@/theme/metrics';
+import { SPACE } from '@/theme/scale';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 import { SheetContext } from './SheetTitle';
 
@@ -26,10 +26,10 @@ function SheetBody({ children }: { children: ReactNode }): ReactNode {
     <Scroller
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
-        gap: MARGIN,
-        paddingTop: 4,
-        paddingHorizontal: MARGIN,
-        paddingBottom: (isDialog ? 0 : bottom) + MARGIN,
+        gap: SPACE.margin,
+        paddingTop: SPACE.tight,
+        paddingHorizontal: SPACE.margin,
+        paddingBottom: (isDialog ? 0 : bottom) + SPACE.margin,
       }}
     >
       {children}

@@ -1,6 +1,5 @@
 import { X } from '@icons/X';
 import { createContext, type ReactNode, useContext } from 'react';
-import { MARGIN } from '@/theme/metrics';
 import { Column, Row } from '../layout';
 import { Pill } from '../Pill';
 import { Heading } from '../text';
@@ -16,18 +15,23 @@ export const SheetContext = createContext({
 export function SheetTitle(): ReactNode {
   const { title, close, isDialog } = useContext(SheetContext);
   return (
-    <Column paddingTop={8} paddingLeft={MARGIN} paddingRight={4} paddingBottom={4}>
+    <Column
+      paddingTop="$near"
+      paddingLeft="$margin"
+      paddingRight="$tight"
+      paddingBottom="$tight"
+    >
       {!isDialog && (
         <Column
           alignSelf="center"
-          width={36}
-          height={4}
+          width="$handle"
+          height="$bar"
           borderRadius="$pill"
           backgroundColor="$line"
         />
       )}
-      <Row gap={8}>
-        <Heading flex={1} aria-level={2} paddingVertical={8}>
+      <Row gap="$near">
+        <Heading flex={1} aria-level={2} paddingVertical="$near">
           {title}
         </Heading>
         <Pill kind="plain" icon={X} label="Close" onPress={close} />

@@ -63,7 +63,7 @@ export function ActionSheetHost(): ReactNode {
   return (
     <Sheet title={asked.title} onClose={() => answer(null)}>
       {asked.message ? <Body color="$inkSoft">{asked.message}</Body> : null}
-      <Column gap={8}>
+      <Column gap="$near">
         {asked.actions.map(({ label, danger }, index) => (
           <Button
             key={label}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/appearance';
-import { DESK_MARGIN, SHEET_WIDTH } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/scale';
 import { SheetTitle } from './SheetTitle';
 
 interface PanelProps {
@@ -16,14 +16,14 @@ interface PanelProps {
 const IN_BROWSER = Platform.OS === 'web';
 const TALL = ['90%'];
 const SLIDE = { duration: 220 };
-const CORNER = 22;
+const CORNER = RADIUS.panel;
 
 /** On a phone, a sheet rises from the foot, where the thumb is. */
 export function BottomPanel({ tall, onDraggedAway, children }: PanelProps): ReactNode {
   const { sheet, line } = usePalette();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const marginHorizontal = Math.max(0, (width - SHEET_WIDTH) / 2);
+  const marginHorizontal = Math.max(0, (width - SIZE.dialog) / 2);
   return (
     <BottomSheet
       accessible={false}
@@ -80,16 +80,16 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: DESK_MARGIN,
+    padding: SPACE.desk,
     pointerEvents: 'box-none',
   },
   dialog: {
-    width: SHEET_WIDTH,
+    width: SIZE.dialog,
     maxWidth: '100%',
     maxHeight: '100%',
     borderRadius: CORNER,
     borderWidth: 1,
     overflow: 'hidden',
   },
-  tall: { height: 680 },
+  tall: { height: SIZE.tallDialog },
 });

@@ -1,0 +1,50 @@
+import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { serverNowIso } from '@/api/clock';
+import { primeCall } from '@/api/queries';
+import type { Named } from '@/features/bookings/form-values';
+import { submitJob } from './queue';
+import { write } from './write';
+
+export function changeBookingStatus(
+  id: string,
+  body: CallBody<typeof bookingCalls.changeStatus>
+): Promise<CallAnswer<typeof bookingCalls.changeStatus>> {
+  return write(bookingCalls.changeStatus, { params: { id }, body });
+}
+
+export function saveEwayBill(
+  id: string,
+  body: CallBody<typeof bookingCalls.setEwayBill>
+): Promise<CallAnswer<typeof bookingCalls.setEwayBill>> {
+  return write(bookingCalls.setEwayBill, { params: { id }, body });
+}
+
+export function updateBooking(
+  id: string,
+  body: CallBody<typeof bookingCalls.update>
+): Promise<ConsignmentDetail> {
+  return write(bookingCalls.update, { params: { id }, body }).then(showBooking);
+}
+
+/** Books now, or queues the booking. It waits for any party that is queued. */
+export async function submitBooking(body: NewBooking, named: Named): Promise<void> {
+  const outcome = await submitJob({
+    id: body.id,
+    call: bookingCalls.create,
+    input: { body },
+    label: `Booking for ${named.consignor?.name} to ${body.destCity}`,
+    line: 'bookings',
+    needs: [body.consignorId, body.consigneeId, body.payerId].flatMap((id) => id ?? []),
+    fix: { screen: 'BookingForm', params: { queuedId: body.id } },
+    display: { ...named, savedAt: serverNowIso() },
+  });
+  if (outcome.sent) showBooking(outcome.answer);
+}
+
+function showBooking(booking: ConsignmentDetail): ConsignmentDetail {
+  primeCall(bookingCalls.read, { params: { id: booking.id } }, booking);
+  return booking;
+}

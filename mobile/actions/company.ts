@@ -1,0 +1,44 @@
+import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
+import { branchCalls } from '@lorrybook/domain/company/branches';
+import { companyCalls } from '@lorrybook/domain/company/calls';
+import { memberCalls } from '@lorrybook/domain/company/members';
+import { write } from './write';
+
+export function createCompany(
+  body: CallBody<typeof companyCalls.create>
+): Promise<CallAnswer<typeof companyCalls.create>> {
+  return write(companyCalls.create, { body });
+}
+
+export function updateBranch(
+  id: string,
+  body: CallBody<typeof branchCalls.update>
+): Promise<CallAnswer<typeof branchCalls.update>> {
+  return write(branchCalls.update, { params: { id }, body });
+}
+
+export function addBranch(
+  body: CallBody<typeof branchCalls.create>
+): Promise<CallAnswer<typeof branchCalls.create>> {
+  return write(branchCalls.create, { body });
+}
+
+export function updateMember(
+  id: string,
+  body: CallBody<typeof memberCalls.update>
+): Promise<CallAnswer<typeof memberCalls.update>> {
+  return write(memberCalls.update, { params: { id }, body });
+}
+
+export function inviteMember(
+  body: CallBody<typeof memberCalls.invite>
+): Promise<CallAnswer<typeof memberCalls.invite>> {
+  return write(memberCalls.invite, { body });
+}
+
+/** Changes only the settings that are given. `useMe` has them once this resolves. */
+export async function saveSettings(
+  body: CallBody<typeof companyCalls.update>
+): Promise<void> {
+  await write(companyCalls.update, { body });
+}

@@ -1,0 +1,59 @@
+import type { CallAnswer, CallBody, CallInput } from '@lorrybook/domain/api/call';
+import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
+import { invoiceCalls, type NewInvoice } from '@lorrybook/domain/invoices/calls';
+import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
+import { send } from '@/api/client';
+import { primeCall } from '@/api/queries';
+import { write } from './write';
+
+export function adjustCharges(
+  id: string,
+  body: CallBody<typeof billingCalls.adjust>
+): Promise<CallAnswer<typeof billingCalls.adjust>> {
+  return write(billingCalls.adjust, { params: { id }, body });
+}
+
+export function discardDraft(
+  id: string
+): Promise<CallAnswer<typeof invoiceCalls.discard>> {
+  return write(invoiceCalls.discard, { params: { id } });
+}
+
+export function setInvoiceSeries(
+  body: CallBody<typeof invoiceCalls.setSeries>
+): Promise<CallAnswer<typeof invoiceCalls.setSeries>> {
+  return write(invoiceCalls.setSeries, { body });
+}
+
+/** Shows the invoice that a write returned, without waiting to read it again. */
+async function shown(writing: Promise<InvoiceDetail>): Promise<InvoiceDetail> {
+  const invoice = await writing;
+  primeCall(invoiceCalls.read, { params: { id: invoice.id } }, invoice);
+  return invoice;
+}
+
+export function createInvoice(body: NewInvoice): Promise<InvoiceDetail> {
+  return shown(write(invoiceCalls.create, { body }));
+}
+
+/** The server refuses if the draft's total is no longer the one on screen. */
+export function issueDraft({ id, totalPaise }: InvoiceDetail): Promise<InvoiceDetail> {
+  return shown(write(invoiceCalls.issue, { params: { id }, body: { totalPaise } }));
+}
+
+export function voidInvoice(id: string, reason: string): Promise<InvoiceDetail> {
+  return shown(write(invoiceCalls.void, { params: { id }, body: { reason } }));
+}
+
+export function creditInvoice(
+  input: CallInput<typeof invoiceCalls.credit>
+): Promise<InvoiceDetail> {
+  return shown(write(invoiceCalls.credit, input));
+}
+
+/** One step of a long run, which refreshes the screens itself when it stops. */
+export function billNext(
+  body: CallBody<typeof billingCalls.billNext>
+): Promise<CallAnswer<typeof billingCalls.billNext>> {
+  return send(billingCalls.billNext, { body });
+}

@@ -1,0 +1,38 @@
+import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
+import { gstinStateCode } from '@lorrybook/domain/india/gstin';
+import { type NewParty, type Party, partyCalls } from '@lorrybook/domain/parties/calls';
+import { submitJob } from './queue';
+import { write } from './write';
+
+export function removeParty(id: string): Promise<CallAnswer<typeof partyCalls.remove>> {
+  return write(partyCalls.remove, { params: { id } });
+}
+
+export function updateParty(
+  id: string,
+  body: CallBody<typeof partyCalls.update>
+): Promise<CallAnswer<typeof partyCalls.update>> {
+  return write(partyCalls.update, { params: { id }, body });
+}
+
+/** Adds a party now, or queues it ahead of the bookings that will name it. */
+export async function addParty(companyId: string, body: NewParty): Promise<Party> {
+  const { gstin = null, stateCode = null, taxTreatment = null } = body;
+  const party: Party = {
+    ...body,
+    companyId,
+    gstin,
+    taxTreatment,
+    stateCode: gstin ? gstinStateCode(gstin) : stateCode,
+  };
+  const outcome = await submitJob({
+    id: body.id,
+    call: partyCalls.create,
+    input: { body },
+    label: `New party ${body.name}`,
+    line: 'bookings',
+    fix: { screen: 'Parties', params: { queuedId: body.id } },
+    display: party,
+  });
+  return outcome.sent ? outcome.answer : party;
+}

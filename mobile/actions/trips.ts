@@ -1,0 +1,172 @@
+import type { CallAnswer, CallBody, CallInput } from '@lorrybook/domain/api/call';
+import type { Place } from '@lorrybook/domain/bookings/route';
+import { idsOf } from '@lorrybook/domain/lists';
+import { podCalls } from '@lorrybook/domain/pods/calls';
+import { trackingCalls } from '@lorrybook/domain/tracking/calls';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
+import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
+import { describeCargo, type Stop, stillAboard } from '@lorrybook/domain/trips/stops';
+import { v4 as uuid } from 'uuid';
+import { serverNowIso } from '@/api/clock';
+import { primeCall } from '@/api/queries';
+import { isStepOf } from '@/outbox/job';
+import { unsentJobs } from '@/outbox/jobs';
+import { queueJob, submitJob } from './queue';
+import { write } from './write';
+
+export function createTrip(body: CallBody<typeof tripCalls.create>): Promise<TripDetail> {
+  return write(tripCalls.create, { body }).then(showTrip);
+}
+
+export function loadTrip(
+  id: string,
+  body: CallBody<typeof tripCalls.load>
+): Promise<TripDetail> {
+  return write(tripCalls.load, { params: { id }, body }).then(showTrip);
+}
+
+export function updateTrip(
+  id: string,
+  body: CallBody<typeof tripCalls.update>
+): Promise<TripDetail> {
+  return write(tripCalls.update, { params: { id }, body }).then(showTrip);
+}
+
+export function clearAlerts(id: string): Promise<TripDetail> {
+  return write(tripCalls.clearAlerts, { params: { id } }).then(showTrip);
+}
+
+export function callOffTrip(
+  id: string,
+  body: CallBody<typeof tripCalls.callOff>
+): Promise<TripDetail> {
+  return write(tripCalls.callOff, { params: { id }, body }).then(showTrip);
+}
+
+export function flagBooking(
+  id: string,
+  body: CallBody<typeof tripCalls.flag>
+): Promise<CallAnswer<typeof tripCalls.flag>> {
+  return write(tripCalls.flag, { params: { id }, body });
+}
+
+const LINE = 'trips';
+
+type StepName = 'start' | 'arrive' | 'attempt' | 'unload' | 'end';
+type StepCall = (typeof tripCalls)[StepName];
+
+export type TripName = Pick<Trip, 'id' | 'vehicleNo'>;
+export type Goods = Pick<Leg, 'id' | 'number' | 'status' | 'destCity'>;
+
+/** Every later step needs the trip's Start, while that is still in the queue. */
+function queuedStart(tripId: string | undefined): string[] {
+  return unsentJobs()
+    .filter((job) => tripId && isStepOf(job, tripCalls.start, tripId))
+    .map(({ id }) => id);
+}
+
+async function takeStep<Name extends StepName>(
+  name: Name,
+  trip: TripName,
+  label: string,
+  details: Omit<CallInput<(typeof tripCalls)[Name]>['body'], 'id' | 'at'>
+): Promise<void> {
+  const needs = queuedStart(trip.id);
+  // Starting again takes the place of a refused Start, and so frees the steps behind it.
+  const id = (name === 'start' && needs[0]) || uuid();
+  const params = { id: trip.id };
+  const outcome = await submitJob<StepCall>({
+    id,
+    call: tripCalls[name],
+    input: { params, body: { ...details, id, at: serverNowIso() } },
+    label: `${trip.vehicleNo}: ${label}`,
+    line: LINE,
+    needs: name === 'start' ? [] : needs,
+    // Ending before its proofs are in would leave delivered goods aboard.
+    afterUploads: name === 'end',
+  });
+  if (outcome.sent) showTrip(outcome.answer);
+}
+
+function showTrip(trip: TripDetail): TripDetail {
+  primeCall(tripCalls.read, { params: { id: trip.id } }, trip);
+  return trip;
+}
+
+export function saveStart(trip: TripDetail): Promise<void> {
+  return takeStep('start', trip, 'Start Trip', {
+    consignmentIds: idsOf(stillAboard(trip)),
+  });
+}
+
+export function saveArrival(trip: Trip, { city, consignments }: Stop): Promise<void> {
+  return takeStep('arrive', trip, `arrived at ${city}`, {
+    consignmentIds: idsOf(consignments),
+  });
+}
+
+export function saveAttempt(trip: Trip, leg: Leg, reason: string): Promise<void> {
+  return takeStep('attempt', trip, `could not deliver ${leg.number}`, {
+    consignmentId: leg.id,
+    reason,
+  });
+}
+
+export function saveUnloading(
+  trip: TripName,
+  legs: readonly Goods[],
+  reason: string
+): Promise<void> {
+  return takeStep('unload', trip, `took off ${describeCargo(legs)}`, {
+    consignmentIds: idsOf(legs),
+    reason,
+  });
+}
+
+export function saveEnd(trip: TripDetail, reason?: string): Promise<void> {
+  return takeStep('end', trip, 'End Trip', {
+    consignmentIds: idsOf(stillAboard(trip)),
+    reason,
+  });
+}
+
+export type ProofBody = CallInput<typeof podCalls.create>['body'];
+
+/** Only queues it: a proof that the server refuses must stay on the phone, to be put right. */
+export function saveProof(
+  goods: { id: string; number: string; tripId: string | undefined },
+  body: ProofBody,
+  files: Record<string, string>
+): Promise<void> {
+  const { id: consignmentId, tripId } = goods;
+  return queueJob({
+    id: body.id,
+    call: podCalls.create,
+    input: { params: { id: consignmentId }, body },
+    files,
+    display: goods,
+    label: `Proof of delivery for ${goods.number}`,
+    line: LINE,
+    needs: queuedStart(tripId),
+    fix: { screen: 'Deliver', params: { consignmentId, queuedId: body.id } },
+  });
+}
+
+/** Says which town the truck is at. False if that waits on the device. */
+export async function checkIn(
+  tripId: string,
+  { name, stateCode }: Place
+): Promise<boolean> {
+  const id = uuid();
+  const { sent } = await submitJob({
+    id,
+    call: trackingCalls.checkIn,
+    input: {
+      params: { id: tripId },
+      body: { id, city: name, stateCode, at: serverNowIso() },
+    },
+    label: `Now at ${name}`,
+    line: LINE,
+  });
+  return sent;
+}
