@@ -31,6 +31,11 @@ const NEXT_STATUSES: Record<Status, readonly Status[]> = {
   cancelled: [],
 };
 
+/** Neither delivered nor cancelled. */
+export const OPEN_STATUSES = STATUSES.filter(
+  (status) => NEXT_STATUSES[status].length > 0
+);
+
 export function canMove(from: Status, to: Status): boolean {
   return NEXT_STATUSES[from].includes(to);
 }

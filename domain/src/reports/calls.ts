@@ -25,6 +25,8 @@ const reportSchema = figuresSchema.extend({
   to: z.string(),
   /** Null with no deliveries. */
   onTimePct: z.number().nullable(),
+  /** Loads still undelivered today whose expected date has passed, and is not after `to`. */
+  overdueCount: z.int(),
   /** In order. A day on which nothing happened is left out. */
   days: z.array(figuresSchema.extend({ day: z.string() })),
 });

@@ -4,7 +4,7 @@ import { plainRupees } from '../money';
 import type { Report } from './calls';
 import { onTimePct } from './figures';
 
-type Column = CsvColumn<Report['days'][number]>;
+type Column = CsvColumn<Report['days'][number] & { overdueCount?: number }>;
 
 const COLUMNS: Column[] = [
   ['Date', (row) => row.day],
@@ -20,6 +20,7 @@ const COLUMNS: Column[] = [
   ['Credit notes (₹)', (row) => plainRupees(row.creditedPaise)],
   ['Collected (₹)', (row) => plainRupees(row.collectedPaise)],
   ['TDS (₹)', (row) => plainRupees(row.tdsPaise)],
+  ['Overdue, undelivered', (row) => row.overdueCount],
 ];
 
 /** A row for each day, and the totals last. */

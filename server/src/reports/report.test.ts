@@ -55,6 +55,23 @@ test('a delivery is on time until the last millisecond of its expected day', asy
   expect((await report('2027-01-04', '2027-01-06')).onTimePct).toBe(66.7);
 });
 
+test('a load that is past its date and undelivered shows as overdue, however old', async () => {
+  const { firm, admin } = books;
+  const due = { pickupDate: '2027-01-04', expectedDate: '2027-01-05' };
+  await bookInTransit(firm, due);
+  await firm.book({ ...due, expectedDate: '2027-01-12' });
+  await deliverAt(await books.dispatch(due), '2027-01-04T07:00:00Z');
+  const returned = await bookInTransit(firm, due);
+  await admin.send(tripCalls.flag, on(returned, { flag: 'returned', reason: 'Refused' }));
+  server.setClock('2027-01-12T06:00:00Z');
+  expect(await report('2027-01-01', '2027-01-31')).toMatchObject({
+    onTimePct: 100,
+    overdueCount: 1,
+  });
+  expect((await report('2027-01-12')).overdueCount).toBe(1);
+  expect((await report('2027-01-04')).overdueCount).toBe(0);
+});
+
 test('flagged goods are counted apart from their status', async () => {
   const { firm, admin } = books;
   await admin.send(

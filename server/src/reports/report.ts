@@ -1,9 +1,9 @@
-import type { Flag, Status } from '@lorrybook/domain/bookings/status';
+import { type Flag, OPEN_STATUSES, type Status } from '@lorrybook/domain/bookings/status';
 import type { Member } from '@lorrybook/domain/company/members';
 import type { Figures, Report, ReportQuery } from '@lorrybook/domain/reports/calls';
 import { addFigures, onTimePct } from '@lorrybook/domain/reports/figures';
-import type { Day } from '@lorrybook/domain/time';
-import { and, between, count, eq, type SQL } from 'drizzle-orm';
+import { type Day, indianDay } from '@lorrybook/domain/time';
+import { and, between, count, eq, inArray, isNull, lt, lte, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { readBranch } from '../company/branches';
 import { consignments } from '../db/schema/bookings';
@@ -40,15 +40,31 @@ function countDeliveries(
     .groupBy(deliveredOn, onTime);
 }
 
+/** A load that was due before the period is no less overdue, so the first day does not count. */
+function countOverdue({ tx, now }: Work, { to, branchId }: ReportQuery): Promise<number> {
+  const { expectedDate } = consignments;
+  return tx.$count(
+    consignments,
+    and(
+      inArray(status, OPEN_STATUSES),
+      isNull(flag),
+      lt(expectedDate, indianDay(now)),
+      lte(expectedDate, to),
+      branchId ? eq(originBranchId, branchId) : undefined
+    )
+  );
+}
+
 export async function readReport(
   services: Services,
   member: Member,
   query: ReportQuery
 ): Promise<Report> {
   // No figure depends on another, so each has a connection of its own.
-  const [bookings, deliveries, money] = await Promise.all([
+  const [bookings, deliveries, overdueCount, money] = await Promise.all([
     asMember(services, member, (work) => countBookings(work, query)),
     asMember(services, member, (work) => countDeliveries(work, query)),
+    asMember(services, member, (work) => countOverdue(work, query)),
     asMember(services, member, (work) => moneyByDay(work, query)),
   ]);
 
@@ -78,6 +94,7 @@ export async function readReport(
     to: query.to,
     ...totals,
     onTimePct: onTimePct(totals),
+    overdueCount,
     days,
   };
 }

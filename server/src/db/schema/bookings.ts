@@ -241,6 +241,8 @@ export const statusEvents = pgTable(
     source: text({ enum: EVENT_SOURCES }).notNull(),
     byName: text(),
     at: instant().notNull(),
+    /** Null on events from before it was kept. */
+    enteredAt: instant(),
   },
   (table) => [
     primaryKey({

@@ -1,5 +1,6 @@
 import { LEG_OUTCOMES } from '@lorrybook/domain/trips/record';
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -62,7 +63,11 @@ export const pods = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     byName: text().notNull(),
+    /** Null where an old proof's name fits no member, or several. */
+    byMemberId: uuid(),
     at: instant().notNull(),
+    /** Staff have not accepted it, so it proves nothing and its money is not counted. */
+    held: boolean().notNull().default(false),
   },
   (table) => [
     ...companyRules(table),

@@ -46,6 +46,7 @@ export const partnerEvents = pgTable(
     status: text().notNull(),
     outcome: text({ enum: EVENT_OUTCOMES }).notNull(),
     receivedAt: instant().notNull(),
+    dismissedAt: instant(),
   },
   (table) => [
     primaryKey({

@@ -1,9 +1,20 @@
+import { HELD_STEP_KINDS, VERDICTS } from '@lorrybook/domain/trips/held-steps';
 import { TRIP_STATUSES } from '@lorrybook/domain/trips/record';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   belongsTo,
+  companyId,
   companyKey,
+  companyPolicy,
   companyRules,
   decimal,
   instant,
@@ -52,6 +63,56 @@ export const trips = pgTable(
   ]
 );
 export type TripRow = typeof trips.$inferSelect;
+
+/** Who had a trip before its present driver, whose own turn began when the last of these ended. */
+export const formerDrivers = pgTable(
+  'former_drivers',
+  {
+    companyId: companyId(),
+    tripId: uuid().notNull(),
+    ordinal: ordinal(),
+    memberId: uuid().notNull(),
+    hiredDriverName: text(),
+    hiredDriverPhone: text(),
+    since: instant().notNull(),
+    until: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'former_driver',
+      columns: [table.companyId, table.tripId, table.ordinal],
+    }),
+    companyPolicy(),
+    belongsTo('former_driver_trip', table, table.tripId, trips),
+    belongsTo('former_driver_member', table, table.memberId, members),
+    index('former_drivers_by_member').on(table.companyId, table.memberId),
+  ]
+);
+
+/** Steps that wait for staff to accept or reject them. A proof's own row is in `pods`. */
+export const heldSteps = pgTable(
+  'held_steps',
+  {
+    ...companyKey(),
+    ordinal: ordinal(),
+    tripId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    kind: text({ enum: HELD_STEP_KINDS }).notNull(),
+    /** The call's body, to be taken as it was sent. */
+    step: jsonb().$type<object>().notNull(),
+    at: instant().notNull(),
+    enteredAt: instant().notNull(),
+    verdict: text({ enum: VERDICTS }),
+    decidedBy: text(),
+  },
+  (table) => [
+    ...companyRules(table),
+    belongsTo('held_step_trip', table, table.tripId, trips),
+    belongsTo('held_step_member', table, table.memberId, members),
+    index('held_steps_by_trip').on(table.companyId, table.tripId),
+  ]
+);
+export type HeldStepRow = typeof heldSteps.$inferSelect;
 
 export const tripAlerts = pgTable(
   'trip_alerts',

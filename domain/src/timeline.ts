@@ -1,0 +1,72 @@
+import type { StatusEvent } from './bookings/record';
+import { addDays, type Day, formatInstant, MINUTE_MS, startOfDay } from './time';
+
+/** Two clocks differ by this much, and a typed time has no seconds. */
+const SLACK_MS = 2 * MINUTE_MS;
+const MAX_DAYS_BEFORE_PICKUP = 30;
+
+/** A step cannot have happened before this. */
+export interface Bound {
+  at: string;
+  by: 'pickup' | 'step';
+}
+
+/** Paperwork can be entered late, so the first step on the road is held only to the pickup date. */
+export function pickupBound(pickupDate: Day): Bound {
+  return { at: startOfDay(addDays(pickupDate, -MAX_DAYS_BEFORE_PICKUP)), by: 'pickup' };
+}
+
+export function stepBounds(times: readonly (string | null | undefined)[]): Bound[] {
+  return times.flatMap((at) => (at ? { at, by: 'step' } : []));
+}
+
+export function isWellBefore(at: string, other: string): boolean {
+  return Date.parse(other) - Date.parse(at) > SLACK_MS;
+}
+
+export interface Dating {
+  at: string;
+  /** The time that was given and cannot be true, and what rules it out. */
+  fault?: { claimedAt: string; bound: Bound };
+}
+
+/** When a step is recorded as having happened: as claimed if that can be true, and otherwise now. */
+export function dateStep(
+  claimedAt: string | undefined,
+  now: string,
+  bounds: readonly Bound[]
+): Dating {
+  if (!claimedAt || claimedAt >= now) return { at: now };
+  const [bound] = bounds
+    .filter(({ at }) => at > claimedAt)
+    .sort((one, other) => other.at.localeCompare(one.at));
+  if (!bound) return { at: claimedAt };
+  const earliest = bound.at < now ? bound.at : now;
+  return isWellBefore(claimedAt, earliest)
+    ? { at: now, fault: { claimedAt, bound } }
+    : { at: earliest };
+}
+
+/** Follows "is", as in "That is before the step that it follows, on …". */
+export function describeBound({ at, by }: Bound): string {
+  return by === 'pickup'
+    ? `more than ${MAX_DAYS_BEFORE_PICKUP} days before the pickup date`
+    : `before the step that it follows, on ${formatInstant(at)}`;
+}
+
+/** Sorts events, given as they were written, by when they happened. Moves never change places. */
+export function inOrderOfTime<T extends Pick<StatusEvent, 'kind' | 'at'>>(
+  events: readonly T[]
+): T[] {
+  let [bookedAt, reached] = [0, 0];
+  return events
+    .map((event) => {
+      const at = Date.parse(event.at);
+      if (event.kind === 'note') return { event, place: Math.max(at, bookedAt) };
+      bookedAt ||= at;
+      reached = Math.max(at, reached);
+      return { event, place: reached };
+    })
+    .sort((one, other) => one.place - other.place)
+    .map(({ event }) => event);
+}
