@@ -1,7 +1,9 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
-import { createContext } from 'react';
+import type { Doubt } from '@lorrybook/domain/doubts';
+import { createContext, useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { confirm } from '../sheet/action-sheet';
 import { toastFailure } from '../toast';
 import { useAction } from '../useAction';
 import { isFieldMounted } from './mounted-fields';
@@ -33,17 +35,44 @@ function pointAtErrors(): void {
   if (Platform.OS !== 'web') toastFailure(CHECK_THE_RED);
 }
 
+/** What is unlikely among a form's values. */
+export type DoubtsOf<Output> = (values: Output) => (Doubt | null | false)[];
+
+async function standsBy(doubts: ReturnType<DoubtsOf<unknown>>): Promise<boolean> {
+  for (const doubt of doubts) {
+    if (!doubt) continue;
+    const { question: title, reason: message } = doubt;
+    if (
+      !(await confirm({
+        title,
+        message,
+        action: 'Yes, that is right',
+        cancelLabel: 'Correct it',
+      }))
+    )
+      return false;
+  }
+  return true;
+}
+
 /**
- * Checks the form, then saves. A refusal lands on its field, and any other failure in a
+ * Checks the form, asks about each doubt, then saves. A refusal lands on its field, and any other failure in a
  * toast with Retry. Either way the form stays filled.
  */
 export function useSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  save: (values: Output) => unknown
+  save: (values: Output) => unknown,
+  doubtsOf?: DoubtsOf<Output>
 ): { submit: () => Promise<void>; busy: boolean } {
+  // A retry is not questioned again, though its own first try may have changed what is due.
+  const settled = useRef<string>(undefined);
   const { run, busy } = useAction(() =>
     form.handleSubmit(async (values) => {
       if (hasUnreadable(form.control)) return toastFailure(CHECK_THE_RED);
+      if (doubtsOf && settled.current !== JSON.stringify(values)) {
+        if (!(await standsBy(doubtsOf(values)))) return;
+        settled.current = JSON.stringify(values);
+      }
       try {
         await save(values);
       } catch (error) {

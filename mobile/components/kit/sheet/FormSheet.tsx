@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
-import { SubmitContext, useSubmit } from '../form/useSubmit';
+import { type DoubtsOf, SubmitContext, useSubmit } from '../form/useSubmit';
 import { confirmDiscard } from './action-sheet';
 import { Sheet } from './Sheet';
 
@@ -10,6 +10,7 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** The sheet closes once this resolves. If it throws, the form stays filled. */
   onSave: (values: Output) => unknown;
+  doubtsOf?: DoubtsOf<Output>;
   onClose: () => void;
   action?: string;
   danger?: boolean;
@@ -23,16 +24,21 @@ export function FormSheet<Values extends FieldValues, Output>({
   title,
   form,
   onSave,
+  doubtsOf,
   onClose,
   action = 'Save',
   danger = false,
   footer,
   children,
 }: FormSheetProps<Values, Output>): ReactNode {
-  const { submit, busy } = useSubmit(form, async (values) => {
-    await onSave(values);
-    onClose();
-  });
+  const { submit, busy } = useSubmit(
+    form,
+    async (values) => {
+      await onSave(values);
+      onClose();
+    },
+    doubtsOf
+  );
   const mayClose = form.formState.isDirty ? confirmDiscard : undefined;
   return (
     <Sheet title={title} onClose={onClose} mayClose={mayClose}>
