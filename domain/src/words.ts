@@ -16,10 +16,10 @@ export function formatKg(kg: number): string {
   return `${groupDigits(whole)}${fraction ? `.${fraction}` : ''} kg`;
 }
 
-const MOST_NAMED = 5;
+export const MOST_NAMED = 5;
 
 /** `a, b, c, d, e and 3 more`. */
-export function someOf(names: readonly string[]): string {
-  const rest = names.length - MOST_NAMED;
+export function someOf(names: readonly string[], total = names.length): string {
+  const rest = total - MOST_NAMED;
   return names.slice(0, MOST_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { gstinField, phoneField, requiredText, textField } from '../api/fields';
+import { isUin } from '../india/gstin';
 import { NOTIFICATION_EVENTS } from '../notifications/events';
 import { customFieldSchema } from './custom-fields';
 
@@ -10,7 +11,10 @@ export const AUTO_INVOICE_MODES = ['off', 'draft', 'issue'] as const;
 
 export const companySettingsSchema = z.object({
   name: requiredText('the company name', 120),
-  gstin: gstinField,
+  gstin: gstinField.refine(
+    (gstin) => !isUin(gstin),
+    'This is a UIN, which cannot issue invoices. Enter your GSTIN'
+  ),
   address: requiredText('the address', 400),
   phone: phoneField.nullable(),
   // `/26-27/00001` takes 12 of the 16 characters that Rule 46 allows.

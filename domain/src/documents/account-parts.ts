@@ -1,4 +1,4 @@
-import { gstinStateCode } from '../india/gstin';
+import { gstinLabel, gstinStateCode } from '../india/gstin';
 import { stateName } from '../india/states';
 import type { InvoiceDetail, Snapshot } from '../invoices/record';
 import type { Amounts } from '../invoices/tax';
@@ -68,7 +68,7 @@ export function addressPanel(
   return html`<section class="panel">
 <div><h2>${heading}</h2><p class="name">${name}</p><p class="lines">${address}</p>
 <p>${city}${stateCode && `, ${stateWithCode(stateCode)}`}</p>
-<p>${gstin ? html`GSTIN <b>${gstin}</b>` : 'Not registered under GST'}</p></div>
+<p>${gstin ? html`${gstinLabel(gstin)} <b>${gstin}</b>` : 'Not registered under GST'}</p></div>
 <div class="narrow">${facts.map(([label, value]) => html`<p class="pair"><span>${label}</span><b>${value}</b></p>`)}</div>
 </section>`;
 }

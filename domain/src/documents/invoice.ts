@@ -1,4 +1,5 @@
 import { financialYearLabel } from '../invoices/number';
+import { accountHasChanged, type PayTo } from '../invoices/pay-to';
 import type { InvoiceDetail } from '../invoices/record';
 import { invoiceTitle } from '../invoices/tax-wording';
 import { upiLink } from '../invoices/upi';
@@ -54,8 +55,8 @@ function settlementRows({ paidPaise, balancePaise, excessPaise }: InvoiceDetail)
 }
 
 /** The QR asks for the balance, so that nobody pays an advance twice. */
-function howToPay({ supplier, balancePaise, number }: InvoiceDetail): Html | false {
-  const { bankDetails, upiId, name } = supplier;
+function howToPay({ supplier, balancePaise, number }: InvoiceDetail, payTo: PayTo): Html {
+  const { bankDetails, upiId, name } = payTo;
   const link = upiLink({
     upiId,
     payeeName: name,
@@ -69,7 +70,10 @@ function howToPay({ supplier, balancePaise, number }: InvoiceDetail): Html | fal
       balancePaise > 0 &&
       html`<div class="narrow upi"><div class="code">${qrSvg(link)}</div><div><h2>Pay by UPI</h2><p>Scan to pay ${formatRupees(balancePaise)}</p><p><b>${upiId}</b></p></div></div>`,
   ];
-  return ways.some(Boolean) && html`<section class="panel">${ways}</section>`;
+  const change =
+    accountHasChanged(supplier, payTo) &&
+    html`<p class="notice">Our payment details have changed since this invoice was issued. Do not pay to those on an earlier copy.</p>`;
+  return html`${change}${ways.some(Boolean) && html`<section class="panel">${ways}</section>`}`;
 }
 
 function nameOf({ treatment, number }: InvoiceDetail): string {
@@ -77,12 +81,12 @@ function nameOf({ treatment, number }: InvoiceDetail): string {
   return number ? `${title} ${number}` : `Draft ${title}`;
 }
 
-function invoiceBody(invoice: InvoiceDetail): Html {
+function invoiceBody(invoice: InvoiceDetail, payTo: PayTo = invoice.supplier): Html {
   const { supplier, recipient, number, forwardChargeSince } = invoice;
   const title = invoiceTitle(invoice.treatment);
   const dayOf = (day: Day | null): string => (day ? formatDay(day) : 'Set at issue');
   const closing = html`${totalsPanel(invoice, invoice, 'Total', settlementRows(invoice))}
-${invoice.status !== 'void' && howToPay(invoice)}
+${invoice.status !== 'void' && howToPay(invoice, payTo)}
 ${signaturePanel(supplier.name, [
   forwardChargeSince !== null &&
     noteBlock('Declaration', forwardChargeDeclaration(forwardChargeSince)),
@@ -99,9 +103,12 @@ ${addressPanel('Billed to', recipient, [
 ${linesTable(invoice, nameOf(invoice), closing)}</article>`;
 }
 
-/** A tax invoice under Rules 46 and 54(3) of the CGST Rules, or a Bill of Supply. */
-export function invoicePaper(invoice: InvoiceDetail): Paper {
-  return paper(nameOf(invoice), PAGE_NUMBERS + STYLE, invoiceBody(invoice));
+/**
+ * A tax invoice under Rules 46 and 54(3) of the CGST Rules, or a Bill of Supply. `payTo` stands
+ * in for the account that it was issued with.
+ */
+export function invoicePaper(invoice: InvoiceDetail, payTo?: PayTo): Paper {
+  return paper(nameOf(invoice), PAGE_NUMBERS + STYLE, invoiceBody(invoice, payTo));
 }
 
 /**
@@ -110,5 +117,5 @@ export function invoicePaper(invoice: InvoiceDetail): Paper {
  */
 export function invoiceStackPaper(invoices: readonly InvoiceDetail[]): Paper {
   const title = `Invoices ${invoices[0]?.number} to ${invoices.at(-1)?.number}`;
-  return paper(title, STYLE, html`${invoices.map(invoiceBody)}`);
+  return paper(title, STYLE, html`${invoices.map((invoice) => invoiceBody(invoice))}`);
 }

@@ -7,8 +7,10 @@ import { chargesTotal } from '../bookings/totals';
 import { trackingLink } from '../bookings/tracking-link';
 import { shownCustomValues } from '../company/custom-values';
 import type { Company } from '../company/settings';
+import { gstinLabel } from '../india/gstin';
 import { formatPhone } from '../india/phone';
 import type { ConsignmentBilling } from '../invoices/billing-calls';
+import { excessReceived } from '../invoices/excess';
 import { formatRupees, groupDigits } from '../money';
 import { addressOf } from '../parties/address';
 import type { Party } from '../parties/calls';
@@ -65,7 +67,7 @@ function contact({
   phone: string | null;
   gstin: string | null;
 }): string {
-  return [phone && formatPhone(phone), gstin && `GSTIN ${gstin}`]
+  return [phone && formatPhone(phone), gstin && `${gstinLabel(gstin)} ${gstin}`]
     .filter(Boolean)
     .join(' · ');
 }
@@ -129,7 +131,7 @@ function charges({ booking, money }: Receipt): Html {
     ${tax}
     ${moneyRow('Total', money.totalPaise, 'total')}
     ${unlessZero('Received', money.receivedPaise)}
-    ${moneyRow('Left to collect', money.leftToCollectPaise, 'total')}`;
+    ${excessReceived(money) > 0 ? moneyRow('Received in excess', excessReceived(money), 'total') : moneyRow('Left to collect', money.leftToCollectPaise, 'total')}`;
 }
 
 /** A driver sees no prices but what the consignee must pay at the door. */

@@ -70,6 +70,10 @@ const unbilledPayerSchema = z.object({
   consignmentCount: z.int(),
   subtotalPaise: z.int(),
   oldestPickupDate: z.string(),
+  /** How many of them have no charge. */
+  unpricedCount: z.int(),
+  /** Why no invoice can go to this payer. */
+  obstacle: z.string().nullable(),
 });
 export type UnbilledPayer = z.infer<typeof unbilledPayerSchema>;
 
@@ -77,6 +81,21 @@ const unbilledTotalSchema = z.object({
   payerCount: z.int(),
   consignmentCount: z.int(),
   subtotalPaise: z.int(),
+  /** The part that a billing run takes. It leaves the unpriced, and payers with an obstacle. */
+  billablePayerCount: z.int(),
+  billableCount: z.int(),
+  billablePaise: z.int(),
+  unpricedCount: z.int(),
+  /** Counted apart: goods that have arrived, and can be invoiced once they are delivered. */
+  arrivedCount: z.int(),
+  arrivedPaise: z.int(),
+  /** The first few. */
+  arrivedNumbers: z.array(z.string()),
+  /** Counted apart: drafts that staff saved, which a billing run leaves alone. */
+  draftCount: z.int(),
+  draftPaise: z.int(),
+  /** The first few. */
+  draftPartyNames: z.array(z.string()),
 });
 export type UnbilledTotal = z.infer<typeof unbilledTotalSchema>;
 
@@ -94,6 +113,8 @@ const unbilledConsignmentSchema = z.object({
 export type UnbilledConsignment = z.infer<typeof unbilledConsignmentSchema>;
 
 const billingRunSchema = unbilledFilter.extend({
+  /** A new one for each step. Sent again, it bills nothing and answers as it did at first. */
+  id: idField().optional(),
   /** Bills this payer alone. */
   partyId: idField().optional(),
 });

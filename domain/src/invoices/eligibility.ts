@@ -1,5 +1,6 @@
 import { brokenRule, type Refusal } from '../api/problem';
 import { STATUS_LABELS, type Status } from '../bookings/status';
+import { unbillableForm } from '../india/gstin';
 import { stateName } from '../india/states';
 import type { Party } from '../parties/calls';
 import { canBeInvoiced } from './status';
@@ -61,5 +62,32 @@ export function placeObstacle(
   return brokenRule(
     'mixed_places_of_supply',
     `${payer.name} has no GSTIN, and these goods were handed over in different states (${[...places].map(stateName).join(', ')}). Make one invoice for each state.`
+  );
+}
+
+/** GSTR-1 takes neither the filer's own GSTIN as a recipient, nor some forms of registration. */
+export function recipientObstacle(
+  { name, gstin }: Pick<Payer, 'name' | 'gstin'>,
+  company: { gstin: string }
+): Refusal | undefined {
+  if (gstin === company.gstin) {
+    return brokenRule(
+      'own_gstin',
+      `${name} has your own GSTIN, and a firm cannot invoice itself. Correct the party’s GSTIN, or bill another party.`
+    );
+  }
+  const form = unbillableForm(gstin ?? '');
+  if (!form) return undefined;
+  return brokenRule(
+    'unbillable_gstin',
+    `The GSTIN of ${name} is ${form}, which cannot be billed. Enter their regular GSTIN.`
+  );
+}
+
+export function priceObstacle(subtotalPaise: number): Refusal | undefined {
+  if (subtotalPaise > 0) return undefined;
+  return brokenRule(
+    'unpriced',
+    'These goods have no charge, so there is nothing to invoice. Add the freight on the booking, with Charge or deduct.'
   );
 }

@@ -1,6 +1,7 @@
 import type { CsvCell } from '../csv/write';
 import { groupBy } from '../lists';
 import { plainRupees } from '../money';
+import { recipientObstacle } from './eligibility';
 import { type BookEntry, dateCell, netOf, placeCell, type Sheet } from './month-book';
 import type { MonthFile } from './month-end-calls';
 import type { Amounts } from './tax';
@@ -9,9 +10,23 @@ const B2CL_ABOVE_PAISE = 10_000_000;
 
 type Table = 'b2b' | 'b2cl' | 'b2cs' | 'exemp';
 
+/** The name is optional, and the tool refuses a row whose name is any longer or holds other characters. */
+const ACCEPTED_NAME = /^(?:(?![:"<>[\]\\^`{|}])[ -~]){1,99}$/;
+
+export function hasRefusedRecipient({
+  partyName,
+  partyGstin,
+  filerGstin,
+}: BookEntry): boolean {
+  return (
+    recipientObstacle({ name: partyName, gstin: partyGstin }, { gstin: filerGstin }) !==
+    undefined
+  );
+}
+
 /** Where an invoice is reported. A credit note follows its invoice. */
 export function gstr1Table(entry: BookEntry): Table | null {
-  if (entry.isVoid) return null;
+  if (entry.isVoid || entry.totalPaise === 0 || hasRefusedRecipient(entry)) return null;
   if (entry.treatment === 'exempt') return 'exemp';
   if (entry.partyGstin) return 'b2b';
   // The b2c tables have no reverse charge column, so there it would become our own tax.
@@ -51,8 +66,7 @@ const reverseCharge: Cell = ({ treatment }) => (treatment === 'reverse' ? 'Y' : 
 
 const RECIPIENT: Record<string, Cell> = {
   'GSTIN/UIN of Recipient': (entry) => entry.partyGstin,
-  // The name is optional, and the tool refuses a row for any other character in it.
-  'Receiver Name': ({ partyName }) => (/[^ -~]|[:"]/.test(partyName) ? '' : partyName),
+  'Receiver Name': ({ partyName }) => (ACCEPTED_NAME.test(partyName) ? partyName : ''),
 };
 const INVOICE = {
   'Invoice Number': number,

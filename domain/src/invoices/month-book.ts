@@ -13,6 +13,8 @@ export interface BookEntry extends TaxBasis, Amounts {
   isVoid: boolean;
   partyName: string;
   partyGstin: string | null;
+  /** The company's own. */
+  filerGstin: string;
   sac: string;
   /** The invoice itself, or the one that a credit note corrects. */
   invoiceNumber: string;

@@ -2,7 +2,7 @@ import type { CsvColumn } from '../csv/write';
 import { gstinLooksMistyped } from '../india/gstin';
 import { plainRupees } from '../money';
 import { countOf } from '../words';
-import { gstr1Sheets, gstr1Table } from './gstr1';
+import { gstr1Sheets, hasRefusedRecipient } from './gstr1';
 import {
   type BookEntry,
   dateCell,
@@ -12,7 +12,7 @@ import {
   signed,
 } from './month-book';
 import { MONTH_FILES, type MonthFile, type MonthSummary } from './month-end-calls';
-import type { Amounts } from './tax';
+import { type Amounts, isGstSlab } from './tax';
 import { invoiceTitle, TREATMENT_LABELS } from './tax-wording';
 
 const NAMED_IN_A_WARNING = 5;
@@ -85,8 +85,18 @@ export function summariseMonth(entries: readonly BookEntry[]): MonthSummary {
     })),
     warnings: [
       ...warning(
-        standing.filter((entry) => gstr1Table(entry) === null),
+        standing.filter(
+          ({ treatment, partyGstin }) => treatment === 'reverse' && !partyGstin
+        ),
         'GSTR-1 has no table for reverse charge to a party with no GSTIN, so these are only in the sales register'
+      ),
+      ...warning(
+        standing.filter(hasRefusedRecipient),
+        'GSTR-1 takes neither your own GSTIN nor a tax collector’s as the recipient, so these are only in the sales register'
+      ),
+      ...warning(
+        standing.filter(({ taxRatePct }) => !isGstSlab(taxRatePct)),
+        'The rate on these is not a GST slab, so the offline tool will refuse them'
       ),
       ...warning(
         standing.filter(({ partyGstin }) => gstinLooksMistyped(partyGstin ?? '')),

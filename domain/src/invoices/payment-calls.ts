@@ -8,6 +8,7 @@ import {
   reasonField,
   textField,
 } from '../api/fields';
+import type { Day } from '../time';
 import { PAYMENT_METHODS, paymentSchema } from './record';
 
 export const newPaymentSchema = z
@@ -19,7 +20,7 @@ export const newPaymentSchema = z
     tdsPaise: paiseField.default(0),
     method: z.enum(PAYMENT_METHODS),
     reference: textField(120).default(''),
-    /** When it was received. Left out or in the future, it is now. */
+    /** When it was received. Left out, it is now. A day after today is refused. */
     at: instantField.optional(),
   })
   .refine(({ amountPaise, tdsPaise }) => amountPaise + tdsPaise > 0, {
@@ -27,6 +28,12 @@ export const newPaymentSchema = z
     message: 'Enter an amount above 0',
   });
 export type NewPayment = z.output<typeof newPaymentSchema>;
+
+export function postDatedFault(day: Day, today: Day): string | null {
+  return day > today
+    ? 'A payment cannot be dated after today. Record a post-dated cheque on the day that it clears'
+    : null;
+}
 
 export const creditUseSchema = z.object({
   id: idField(),

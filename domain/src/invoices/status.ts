@@ -18,6 +18,11 @@ export function canBeInvoiced(status: Status): boolean {
   return status === 'delivered' || status === 'in_transit';
 }
 
+/** Goods that could be invoiced on the road cannot be between their arrival and their delivery. */
+export function waitsForDelivery(status: Status): boolean {
+  return status === 'arrived';
+}
+
 /** Issued and not void: it counts in the accounts, and takes payments and credit notes. */
 export function isInForce(status: InvoiceStatus): boolean {
   return status !== 'draft' && status !== 'void';

@@ -8,6 +8,13 @@ export type TaxKind = (typeof TAX_KINDS)[number];
 const REVERSE_CHARGE_RATE_PCT = 5;
 const TERRITORIES_WITH_UTGST = new Set(['04', '26', '31', '35', '38', '97']);
 
+const GST_SLABS_PCT = [0, 0.1, 0.25, 1, 1.5, 3, 5, 6, 7.5, 12, 18, 28];
+
+/** The offline tool refuses any other rate. */
+export function isGstSlab(ratePct: number): boolean {
+  return GST_SLABS_PCT.includes(ratePct);
+}
+
 /** All that decides the tax on an amount. */
 export interface TaxBasis {
   treatment: TaxTreatment;

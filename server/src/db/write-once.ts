@@ -45,3 +45,23 @@ export async function writeOnce<T>(
     stored: claim === 'changed' ? await read() : undefined,
   });
 }
+
+/** For a write that leaves no one record to read: its first answer is kept for every retry. */
+export function answerOnce<T>(
+  work: Work,
+  write: Write,
+  apply: () => Promise<T>
+): Promise<T> {
+  const { tx } = work;
+  const isOwn = eq(writes.id, write.id);
+  return writeOnce(
+    work,
+    write,
+    async () =>
+      tx
+        .update(writes)
+        .set({ answer: await apply() })
+        .where(isOwn),
+    async () => (await tx.select().from(writes).where(isOwn))[0]?.answer as T
+  );
+}

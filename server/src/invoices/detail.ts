@@ -1,6 +1,6 @@
 import { found, notFound, type Refusal } from '@lorrybook/domain/api/problem';
 import type { PreviewRequest } from '@lorrybook/domain/invoices/calls';
-import { placeObstacle, possiblePayerIds } from '@lorrybook/domain/invoices/eligibility';
+import { possiblePayerIds } from '@lorrybook/domain/invoices/eligibility';
 import type { InvoiceDetail, InvoicePreview } from '@lorrybook/domain/invoices/record';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { standing } from '@lorrybook/domain/invoices/status';
@@ -16,7 +16,7 @@ import { payments } from '../db/schema/payments';
 import type { Work } from '../db/work';
 import { partiesById, readParty } from '../parties/queries';
 import { creditNotesOf } from './credit-notes';
-import { type Plan, plannedColumns, planObstacle } from './plan';
+import { issueObstacle, type Plan, plannedColumns, planObstacle } from './plan';
 import { standingReceipts } from './receipts';
 import { readInvoiceRow } from './rows';
 import { snapshotWriter } from './snapshot';
@@ -82,7 +82,7 @@ async function readDraft(work: Work, draft: InvoiceRow): Promise<InvoiceDetail> 
   return {
     ...draft,
     ...standing(draft),
-    ...(await review(work, plan, placeObstacle(rows, payer))),
+    ...(await review(work, plan, issueObstacle(await readCompany(work), plan))),
     payments: [],
     creditNotes: [],
   };

@@ -47,5 +47,8 @@ export function servePaymentPage(router: Router): void {
   serve(paymentPageCalls.page, (linked) =>
     paymentPage(linked, indianDay(services.now()))
   );
-  serve(paymentPageCalls.invoice, ({ invoice }) => invoicePaper(invoice).markup);
+  serve(
+    paymentPageCalls.invoice,
+    ({ invoice, company }) => invoicePaper(invoice, company).markup
+  );
 }

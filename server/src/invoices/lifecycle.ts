@@ -1,6 +1,5 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { NewInvoice } from '@lorrybook/domain/invoices/calls';
-import { placeObstacle } from '@lorrybook/domain/invoices/eligibility';
 import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
 import { idsOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
@@ -15,7 +14,13 @@ import { readParty } from '../parties/queries';
 import { readInvoice } from './detail';
 import { leavingAutomaticDrafts, saveDraft } from './drafts';
 import { issueDraft, issueNew } from './issue';
-import { freeConsignments, inBookingOrder, plannedColumns, planObstacle } from './plan';
+import {
+  freeConsignments,
+  inBookingOrder,
+  issueObstacle,
+  plannedColumns,
+  planObstacle,
+} from './plan';
 import { passReceiptsToPayer } from './receipts';
 import { assertInForce, lockInvoice, readInvoiceRow } from './rows';
 
@@ -57,11 +62,12 @@ export async function issueInvoice(
   const { invoice, rows } = await lockWithConsignments(work, id);
   if (invoice.status !== 'draft') return assertInForce(invoice, 'be issued again');
   const payer = await readParty(work, invoice.partyId);
-  const obstacle = placeObstacle(rows, payer);
-  if (obstacle) throw obstacle;
   const { chosenTreatment: treatment, automatic } = invoice;
   const plan = { id, payer, rows, treatment, automatic };
-  const { totalPaise } = plannedColumns(await readCompany(work), plan);
+  const company = await readCompany(work);
+  const obstacle = issueObstacle(company, plan);
+  if (obstacle) throw obstacle;
+  const { totalPaise } = plannedColumns(company, plan);
   if (totalPaise !== (seenTotalPaise ?? totalPaise)) {
     throw brokenRule(
       'draft_changed',

@@ -4,6 +4,7 @@ import { monthSheet } from '@lorrybook/domain/invoices/month-end';
 import type { MonthFile } from '@lorrybook/domain/invoices/month-end-calls';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { readCompany } from '../company/company';
 import { creditNotes, invoices } from '../db/schema/invoices';
 import type { Work } from '../db/work';
 
@@ -40,7 +41,9 @@ const entryColumns = (document: typeof invoices | typeof creditNotes) => ({
 });
 
 /** The month's invoices in number order, and then its credit notes in theirs. */
-export async function readMonth({ tx }: Work, month: string): Promise<BookEntry[]> {
+export async function readMonth(work: Work, month: string): Promise<BookEntry[]> {
+  const { tx } = work;
+  const { gstin: filerGstin } = await readCompany(work);
   const issued = await tx
     .select(entryColumns(invoices))
     .from(invoices)
@@ -52,7 +55,7 @@ export async function readMonth({ tx }: Work, month: string): Promise<BookEntry[
     .innerJoin(invoices, eq(invoices.id, creditNotes.invoiceId))
     .where(isInMonth(creditNotes.issuedAt, month))
     .orderBy(creditNotes.sequence);
-  return [...issued, ...credited];
+  return [...issued, ...credited].map((entry) => ({ ...entry, filerGstin }));
 }
 
 export function monthCsv(entries: readonly BookEntry[], file: MonthFile): string {

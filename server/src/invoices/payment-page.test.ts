@@ -36,11 +36,17 @@ test('the page asks for the balance, and opening it marks nothing paid', async (
   expect(await open(url)).not.toContain('upi://');
 });
 
-test("it gives today's bank details, while the invoice keeps those that it was issued with", async () => {
-  const { url } = await linkTo((await books.bill(100)).id);
-  await books.configure({ bankDetails: 'A/c 7777' });
-  expect(await open(url)).toContain('A/c 7777');
-  expect(await open(`${url}/invoice`)).toContain('A/c 5010 0234');
+test("the page and its invoice give one place to pay, today's", async () => {
+  const { id } = await books.bill(100);
+  const { url } = await linkTo(id);
+  expect(await open(`${url}/invoice`)).not.toContain('have changed');
+  await books.configure({ bankDetails: 'A/c 7777', upiId: 'new@okbank' });
+  for (const page of [await open(url), await open(`${url}/invoice`)]) {
+    expect(page).toMatch(/(?=.*A\/c 7777)(?=.*new@okbank)/s);
+    expect(page).not.toMatch(/5010 0234|sahyadri@okbank/);
+  }
+  expect(await open(`${url}/invoice`)).toContain('have changed');
+  expect((await books.read(id)).supplier.bankDetails).toBe('A/c 5010 0234');
 });
 
 test('names stay text, and the page may load and run nothing', async () => {

@@ -14,10 +14,12 @@ import { publicPage } from '../http/public-page';
 import type { LinkedInvoice } from './payment-link';
 
 const LINES_SHOWN = 5;
+const WIDEST_FIGURE_EM = 0.7;
 
 const STYLE = `
 .card{display:grid;grid-template-columns:minmax(0,1fr);gap:12px}
-.amount{font-size:clamp(26px,9.5vw,40px);font-weight:700;line-height:1.15;letter-spacing:-.02em}
+div:has(>.amount){container-type:inline-size}
+.amount{font-size:26px;white-space:nowrap;font-weight:700;line-height:1.15;letter-spacing:-.02em}
 .phone{display:inline-block;padding:13px 0;margin:-13px 0}
 .state{font-weight:600}
 .good{color:var(--good)}.waiting{color:var(--waiting)}.fault{color:var(--fault)}
@@ -27,13 +29,20 @@ const STYLE = `
 .copy{padding:12px;border-radius:10px;background:var(--raised);white-space:pre-line}
 .copy.centred{font-weight:600;-webkit-user-select:all;user-select:all}
 dl{display:grid;gap:8px;padding-top:12px;border-top:1px solid var(--line)}
-dl div{display:grid;grid-template-columns:1fr auto;column-gap:16px}
-dd{font-variant-numeric:tabular-nums}
-dd.soft{grid-column:1/-1}
+dl div{display:flex;flex-wrap:wrap;column-gap:16px}
+dt{flex:1;overflow-wrap:normal}
+dd{margin-left:auto;font-variant-numeric:tabular-nums}
+dd.soft{width:100%}
 .total{font-weight:700}
 .quiet{background:var(--raised);color:var(--ink)}
 @media(min-width:900px){main:has(.invoice){grid-template:auto auto auto 1fr/1fr 1fr;align-items:start;max-width:976px}
 main>header,main>p{grid-column:1/-1}main>p{grid-row:5}.invoice{grid-area:2/2/5}}`;
+
+/** The page loads no font, so the amount is sized for the widest figures that a system font has. */
+function amountStyle(amount: string): string {
+  const widthEm = amount.length * WIDEST_FIGURE_EM;
+  return `.amount{font-size:min(40px,${(100 / widthEm).toFixed(2)}cqi)}`;
+}
 
 function row(label: string, paise: number, { kind = '', detail = '' } = {}): Html {
   return html`<div class="${kind}"><dt>${label}</dt><dd>${formatRupees(paise)}</dd>${detail && html`<dd class="soft">${detail}</dd>`}</div>`;
@@ -102,15 +111,16 @@ ${settlementRows(invoice)}
 
 export function paymentPage({ invoice, company }: LinkedInvoice, today: Day): string {
   const isDue = invoice.balancePaise > 0;
+  const amount = isDue ? formatRupees(invoice.balancePaise) : 'Settled';
   const phone =
     company.phone &&
     html` Questions? Call <a class="phone" href="tel:+91${company.phone}">${company.phone}</a>.`;
   return publicPage(
     `${invoice.number} from ${company.name}`,
-    STYLE,
+    STYLE + amountStyle(amount),
     html`<header><h1>${company.name}</h1><p class="soft">GSTIN ${invoice.supplier.gstin}</p></header>
 <section class="card"><div><p class="soft">${isDue ? 'To pay on' : 'Invoice'} ${invoice.number}</p>
-<p class="amount">${isDue ? formatRupees(invoice.balancePaise) : 'Settled'}</p></div>${stateLine(invoice, today)}</section>
+<p class="amount">${amount}</p></div>${stateLine(invoice, today)}</section>
 ${isDue && waysToPay(invoice, company)}${invoiceCard(invoice)}
 <p class="soft centred">${isDue && `A payment shows here once ${company.name} has recorded it, so pay only once.`}${phone}</p>`
   );

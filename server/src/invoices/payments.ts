@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { brokenRule, found } from '@lorrybook/domain/api/problem';
-import type { NewPayment, Spread } from '@lorrybook/domain/invoices/payment-calls';
+import { brokenRule, found, invalidField } from '@lorrybook/domain/api/problem';
+import {
+  type NewPayment,
+  postDatedFault,
+  type Spread,
+} from '@lorrybook/domain/invoices/payment-calls';
 import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
 import { settledBy, spreadReceipt } from '@lorrybook/domain/invoices/spread';
 import { formatRupees } from '@lorrybook/domain/money';
@@ -22,6 +26,8 @@ export function paymentColumns(
   work: MemberWork,
   payment: NewPayment
 ): NewPayment & Pick<PaymentRow, 'at' | 'receivedOn' | 'byName'> {
+  const fault = postDatedFault(indianDay(payment.at ?? work.now), indianDay(work.now));
+  if (fault) throw invalidField('at', fault);
   const at = happenedAt(work, payment.at);
   return { ...payment, at, receivedOn: indianDay(at), byName: work.member.name };
 }

@@ -3,6 +3,8 @@ import type { Company, TaxTreatment } from '@lorrybook/domain/company/settings';
 import {
   payerObstacle,
   placeObstacle,
+  priceObstacle,
+  recipientObstacle,
   statusObstacle,
 } from '@lorrybook/domain/invoices/eligibility';
 import {
@@ -14,6 +16,7 @@ import {
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { sql } from 'drizzle-orm';
+import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { InvoiceRow } from '../db/schema/invoices';
@@ -66,18 +69,29 @@ export function plannedColumns(company: Company, plan: Plan): PlannedColumns {
   };
 }
 
-/** Why a new invoice cannot be made as planned. */
-export async function planObstacle(
-  work: Work,
+/** Why no invoice can be issued as planned, be it new or a draft. */
+export function issueObstacle(
+  company: Company,
   { payer, rows }: Plan
-): Promise<Refusal | undefined> {
+): Refusal | undefined {
+  return (
+    statusObstacle(rows) ??
+    recipientObstacle(payer, company) ??
+    placeObstacle(rows, payer) ??
+    priceObstacle(subtotalOf(rows))
+  );
+}
+
+/** Why a new invoice cannot be made as planned. */
+export async function planObstacle(work: Work, plan: Plan): Promise<Refusal | undefined> {
+  const { payer, rows } = plan;
   const taken = rows.find(({ billed }) => billed);
   if (taken?.invoiceId) {
     const { number, partyName } = await readInvoiceRow(work, taken.invoiceId);
     const where = number ? `invoice ${number}` : `a draft invoice to ${partyName}`;
     return brokenRule('already_invoiced', `${taken.number} is already on ${where}.`);
   }
-  return statusObstacle(rows) ?? payerObstacle(rows, payer) ?? placeObstacle(rows, payer);
+  return payerObstacle(rows, payer) ?? issueObstacle(await readCompany(work), plan);
 }
 
 export function invoiceIdByConsignment(plans: readonly Plan[]): Map<string, string> {

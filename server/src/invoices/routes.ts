@@ -2,6 +2,7 @@ import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
+import { answerOnce } from '../db/write-once';
 import type { Router } from '../http/router';
 import { adjustCharges, readBilling } from './adjustments';
 import { listAgeing, readAccount, readAgeing, readSummary } from './ageing';
@@ -18,7 +19,8 @@ import { receiveOnConsignment } from './receipts';
 import { reversePayment } from './reversal';
 import { raiseSeries, readSeries } from './series';
 import { readStatement } from './statement';
-import { billNext, countUnbilled, listUnbilled, listUnbilledPayers } from './unbilled';
+import { billNext, listUnbilled, listUnbilledPayers } from './unbilled';
+import { countUnbilled } from './unbilled-total';
 
 function serveInvoices(router: Router): void {
   router.scoped(invoiceCalls.list, (work, { query }) => listInvoices(work, query));
@@ -91,7 +93,15 @@ function serveBilling(router: Router): void {
   router.scoped(billingCalls.consignments, (work, { params, query }) =>
     listUnbilled(work, params.id, query)
   );
-  router.scoped(billingCalls.billNext, (work, { body }) => billNext(work, body));
+  router.scoped(billingCalls.billNext, (work, { body }) =>
+    body.id
+      ? answerOnce(
+          work,
+          { id: body.id, kind: billingCalls.billNext.path, content: body },
+          () => billNext(work, body)
+        )
+      : billNext(work, body)
+  );
 }
 
 function serveAccounts(router: Router): void {

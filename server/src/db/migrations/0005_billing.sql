@@ -1,1 +1,1 @@
-select 1;
+ALTER TABLE "writes" ADD COLUMN "answer" jsonb;

@@ -1,0 +1,116 @@
+import { found } from '@lorrybook/domain/api/problem';
+import type {
+  UnbilledFilter,
+  UnbilledTotal,
+} from '@lorrybook/domain/invoices/billing-calls';
+import { MOST_NAMED } from '@lorrybook/domain/words';
+import {
+  and,
+  count,
+  eq,
+  exists,
+  isNull,
+  type SQL,
+  type SQLWrapper,
+  sql,
+} from 'drizzle-orm';
+import { readCompany } from '../company/company';
+import { consignments } from '../db/schema/bookings';
+import { invoices } from '../db/schema/invoices';
+import type { Work } from '../db/work';
+import {
+  COUNT_OF_UNPRICED,
+  canBeBilled,
+  isPickedUpBy,
+  isUnbilled,
+  SUM_OF_SUBTOTALS,
+} from './unbilled-filters';
+
+type Part<Prefix extends string> = Pick<
+  UnbilledTotal,
+  Extract<keyof UnbilledTotal, `${Prefix}${string}`>
+>;
+
+const sumWhere = (value: SQLWrapper, where: SQL = sql`true`): SQL<number> =>
+  sql`coalesce(sum(${value}) filter (where ${where}), 0)`.mapWith(Number);
+
+const firstFew = (name: SQLWrapper, order: SQLWrapper): SQL<string[]> =>
+  sql`coalesce(to_jsonb((array_agg(${name} order by ${order}))[1:${MOST_NAMED}]), '[]')`;
+
+async function countArrived(
+  { tx }: Work,
+  { upTo }: UnbilledFilter
+): Promise<Part<'arrived'>> {
+  const [arrived] = await tx
+    .select({
+      arrivedCount: count(),
+      arrivedPaise: SUM_OF_SUBTOTALS,
+      arrivedNumbers: firstFew(consignments.number, consignments.ordinal),
+    })
+    .from(consignments)
+    .where(
+      and(
+        sql`status = 'arrived' and not billed`,
+        isNull(consignments.flag),
+        isPickedUpBy(upTo)
+      )
+    );
+  return found(arrived, 'Total');
+}
+
+async function countSavedDrafts(
+  { tx }: Work,
+  { upTo }: UnbilledFilter
+): Promise<Part<'draft'>> {
+  const lines = tx
+    .select({ id: consignments.id })
+    .from(consignments)
+    .where(and(eq(consignments.invoiceId, invoices.id), isPickedUpBy(upTo)));
+  const [drafts] = await tx
+    .select({
+      draftCount: count(),
+      draftPaise: sumWhere(invoices.subtotalPaise),
+      draftPartyNames: firstFew(invoices.partyName, invoices.ordinal),
+    })
+    .from(invoices)
+    .where(
+      and(eq(invoices.status, 'draft'), eq(invoices.automatic, false), exists(lines))
+    );
+  return found(drafts, 'Total');
+}
+
+export async function countUnbilled(
+  work: Work,
+  filter: UnbilledFilter
+): Promise<UnbilledTotal> {
+  const { tx } = work;
+  const byPayer = tx
+    .select({
+      payerId: consignments.payingPartyId,
+      lines: count().as('lines'),
+      unpriced: COUNT_OF_UNPRICED.as('unpriced'),
+      paise: SUM_OF_SUBTOTALS.as('paise'),
+    })
+    .from(consignments)
+    .where(isUnbilled(filter))
+    .groupBy(consignments.payingPartyId)
+    .as('by_payer');
+  const { payerId, lines, unpriced, paise } = byPayer;
+  const isBillable = sql`${paise} > 0 and ${canBeBilled(payerId, await readCompany(work))}`;
+  const [total] = await tx
+    .select({
+      payerCount: count(),
+      consignmentCount: sumWhere(lines),
+      subtotalPaise: sumWhere(paise),
+      billablePayerCount: sumWhere(sql`1`, isBillable),
+      billableCount: sumWhere(sql`${lines} - ${unpriced}`, isBillable),
+      billablePaise: sumWhere(paise, isBillable),
+      unpricedCount: sumWhere(unpriced),
+    })
+    .from(byPayer);
+  return {
+    ...found(total, 'Total'),
+    ...(await countArrived(work, filter)),
+    ...(await countSavedDrafts(work, filter)),
+  };
+}
