@@ -5,7 +5,12 @@ import { podCalls } from '@lorrybook/domain/pods/calls';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
-import { describeCargo, type Stop, stillAboard } from '@lorrybook/domain/trips/stops';
+import {
+  cargoOf,
+  describeCargo,
+  type Stop,
+  stillAboard,
+} from '@lorrybook/domain/trips/stops';
 import { v4 as uuid } from 'uuid';
 import { serverNowIso } from '@/api/clock';
 import { primeCall } from '@/api/queries';
@@ -117,7 +122,7 @@ export function saveUnloading(
   legs: readonly Goods[],
   reason: string
 ): Promise<void> {
-  return takeStep('unload', trip, `took off ${describeCargo(legs)}`, {
+  return takeStep('unload', trip, `took off ${describeCargo(cargoOf(legs))}`, {
     consignmentIds: idsOf(legs),
     reason,
   });

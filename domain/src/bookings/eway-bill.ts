@@ -38,6 +38,10 @@ export function ewayReminder(booking: EwayFacts, today: Day): EwayReminder | nul
     };
   }
   if (!expiry || expiry > lastLapsingDay(today)) return null;
+  return ewayLapse(expiry, today);
+}
+
+export function ewayLapse(expiry: Day, today: Day): EwayReminder {
   if (expiry < today) {
     return {
       kind: 'lapsed',

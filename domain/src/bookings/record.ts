@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { branchSchema } from '../company/branches';
+import { codedSchema } from '../messages/wording';
 import { partySchema } from '../parties/calls';
 import { CONSIGNMENT_TYPES } from './input';
 import { EVENT_SOURCES, FLAGS, STATUSES } from './status';
@@ -14,6 +15,7 @@ export const statusEventSchema = z.object({
   /** A `note` leaves the status as it was, and is never shown to the public. */
   kind: z.enum(['move', 'note']),
   note: z.string(),
+  coded: codedSchema,
   city: optionalText,
   lat: z.number().nullable(),
   lng: z.number().nullable(),

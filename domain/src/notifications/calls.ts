@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { idField, idParams, requiredText } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
+import { codedSchema } from '../messages/wording';
 import { NOTIFICATION_EVENTS, NOTIFICATION_SUBJECTS } from './events';
 
 export const pushMessageSchema = z.object({
@@ -9,6 +10,7 @@ export const pushMessageSchema = z.object({
   event: z.enum(NOTIFICATION_EVENTS),
   title: z.string(),
   body: z.string(),
+  coded: codedSchema,
   subject: z.enum(NOTIFICATION_SUBJECTS),
   subjectId: z.string(),
   at: z.string(),

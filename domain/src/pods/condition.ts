@@ -1,9 +1,6 @@
 import { countOf } from '../words';
 
-interface Condition {
-  shortCount: number;
-  damagedCount: number;
-}
+export type Condition = { shortCount: number; damagedCount: number };
 
 /** `1 package short, 2 packages damaged`, or nothing for a clean delivery. */
 export function describeLoss({ shortCount, damagedCount }: Condition): string {

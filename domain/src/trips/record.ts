@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { consignmentSchema } from '../bookings/record';
+import { codedSchema } from '../messages/wording';
 
 export const TRIP_STATUSES = ['planned', 'running', 'completed'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
@@ -54,6 +55,7 @@ export const legSchema = consignmentSchema
     outcome: z.enum(LEG_OUTCOMES).nullable(),
     /** Why the last attempt to deliver failed, or why the goods left the trip. */
     note: z.string(),
+    coded: codedSchema,
   });
 export type Leg = z.infer<typeof legSchema>;
 
@@ -89,6 +91,7 @@ export type Trip = z.infer<typeof tripSchema>;
 const tripAlertSchema = z.object({
   id: z.string(),
   message: z.string(),
+  coded: codedSchema,
   at: z.string(),
   /** Who marked it as seen. */
   clearedBy: optionalText,

@@ -42,11 +42,16 @@ export function nameTowns(towns: readonly string[]): string {
   return rest > 1 ? `${towns.slice(0, 2).join(', ')} and ${rest} more` : towns.join(', ');
 }
 
+export type Cargo = { count: number; towns: string[] };
+
+export function cargoOf(load: readonly Bound[]): Cargo {
+  return { count: load.length, towns: stopsOf(load).map(({ city }) => city) };
+}
+
 /** `3 consignments to Nashik, Mumbai`. */
-export function describeCargo(load: readonly Bound[]): string {
-  if (load.length === 0) return 'Nothing is loaded';
-  const towns = nameTowns(stopsOf(load).map(({ city }) => city));
-  return `${countOf(load.length, 'consignment')} to ${towns}`;
+export function describeCargo({ count, towns }: Cargo): string {
+  if (count === 0) return 'Nothing is loaded';
+  return `${countOf(count, 'consignment')} to ${nameTowns(towns)}`;
 }
 
 /** `Pune → Nashik, Mumbai`, or `Within Pune`. */

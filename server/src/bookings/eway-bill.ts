@@ -1,12 +1,7 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
-import {
-  EWAY_DONE_STATUSES,
-  ewayReminder,
-  formatEwayBill,
-  lastLapsingDay,
-} from '@lorrybook/domain/bookings/eway-bill';
+import { EWAY_DONE_STATUSES, lastLapsingDay } from '@lorrybook/domain/bookings/eway-bill';
 import type { EwayBill } from '@lorrybook/domain/bookings/input';
-import { formatDay, indianDay } from '@lorrybook/domain/time';
+import { type Day, indianDay } from '@lorrybook/domain/time';
 import { and, between, eq, isNull, notInArray, sql } from 'drizzle-orm';
 import { consignments } from '../db/schema/bookings';
 import { inCompany, type MemberWork } from '../db/work';
@@ -35,9 +30,9 @@ export async function setEwayBill(
     .update(consignments)
     .set({ ewayBillNo, ewayBillExpiry, version: stored.version + 1, updatedAt: work.now })
     .where(eq(consignments.id, id));
-  const validity = ewayBillExpiry ? `, valid until ${formatDay(ewayBillExpiry)}` : '';
-  const note = `E-way bill ${ewayBillNo ? formatEwayBill(ewayBillNo) : 'number removed'}${validity}`;
-  await addEvents(work, 'note', [stored], { note });
+  await addEvents(work, 'note', [stored], {
+    note: { code: 'eway_bill_set', number: ewayBillNo, expiry: ewayBillExpiry },
+  });
 }
 
 /** Tells staff once of each expiry. Rows are claimed first, so two servers cannot both tell. */
@@ -60,15 +55,17 @@ export async function remindOfLapsingBills(services: Services): Promise<void> {
         .set({ ewayRemindedOf: sql`${consignments.ewayBillExpiry}` })
         .where(isDue)
         .returning();
-      for (const consignment of claimed) {
-        const reminder = ewayReminder(consignment, today);
-        if (!reminder) continue;
+      for (const { id, number, ewayBillExpiry } of claimed) {
         await notify(work, {
           event: 'needs_attention',
-          title: `${consignment.number}: ${reminder.title}`,
-          body: reminder.message,
+          coded: {
+            code: 'eway_bill_lapsing',
+            number,
+            expiry: ewayBillExpiry as Day,
+            today,
+          },
           subject: 'consignment',
-          subjectId: consignment.id,
+          subjectId: id,
         });
       }
     });

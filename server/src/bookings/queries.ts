@@ -18,6 +18,7 @@ import { tripPositions } from '../db/schema/tracking';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
+import { withNoteWorded } from '../timeline/events';
 import { FOLLOWS_TRIP, LAST_LOCATION } from './last-location';
 import { bookingFilter } from './search';
 
@@ -108,6 +109,7 @@ export async function readConsignment(
       .select()
       .from(statusEvents)
       .where(eq(statusEvents.consignmentId, id))
-      .orderBy(statusEvents.ordinal),
+      .orderBy(statusEvents.ordinal)
+      .then((rows) => rows.map(withNoteWorded)),
   };
 }

@@ -1,5 +1,6 @@
 import { notFound } from '@lorrybook/domain/api/problem';
 import { idsOf } from '@lorrybook/domain/lists';
+import type { Note } from '@lorrybook/domain/messages/notes';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
@@ -8,7 +9,7 @@ import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
-import { addEvents, happenedAt } from '../timeline/events';
+import { addEvents, happenedAt, storedNote } from '../timeline/events';
 import { keepLastLocation } from '../tracking/last-location';
 import { announceTrip } from '../trips/alerts';
 
@@ -46,7 +47,7 @@ export async function lockLoad(
 export async function closeLegs(
   work: Work,
   ids: readonly string[],
-  { at, note, delivered }: { at: string; note: string; delivered?: boolean }
+  { at, note, delivered }: { at: string; note: Note; delivered?: boolean }
 ): Promise<void> {
   const closed = await work.tx
     .update(legs)
@@ -55,7 +56,7 @@ export async function closeLegs(
       outcome: delivered
         ? 'delivered'
         : sql`case when ${legs.loadedAt} is null then 'removed' else 'unloaded' end`,
-      note,
+      ...storedNote(note),
     })
     .from(trips)
     .where(
@@ -75,7 +76,7 @@ export async function closeLegs(
 export async function takeOff(
   work: Work,
   rows: readonly ConsignmentRow[],
-  details: { note: string; at?: string | undefined }
+  details: { note: Note; at?: string | undefined }
 ): Promise<void> {
   if (rows.length === 0) return;
   const ids = idsOf(rows);
@@ -97,20 +98,20 @@ export async function assign(
 ): Promise<ConsignmentRow[]> {
   if (rows.length === 0) return [];
   const moving = rows.filter(({ tripId }) => tripId !== null);
-  await takeOff(work, moving, { note: `Moved to ${trip.vehicleNo}`, at });
+  await takeOff(work, moving, { note: { code: 'moved', vehicleNo: trip.vehicleNo }, at });
   await work.tx
     .insert(legs)
     .values(rows.map(({ id }) => ({ tripId: trip.id, consignmentId: id })))
     .onConflictDoUpdate({
       target: [legs.companyId, legs.tripId, legs.consignmentId],
-      set: { leftAt: null, outcome: null, note: '' },
+      set: { leftAt: null, outcome: null, ...storedNote() },
     });
   const placed = await work.tx
     .update(consignments)
     .set({ tripId: trip.id, updatedAt: work.now })
     .where(isOneOf(consignments.id, idsOf(rows)))
     .returning();
-  const details = { note: `Assigned to ${trip.vehicleNo}`, at };
+  const details = { note: { code: 'assigned', vehicleNo: trip.vehicleNo }, at } as const;
   const booked = placed.filter(({ status }) => status === 'booked');
   const others = placed.filter(({ status }) => status !== 'booked');
   const moved = new Set(idsOf(moving));
@@ -133,7 +134,7 @@ export async function board(
     .update(legs)
     .set({ loadedAt: sql`coalesce(${legs.loadedAt}, ${at}::timestamptz)` })
     .where(and(eq(legs.tripId, trip.id), isOneOf(legs.consignmentId, ids)));
-  const details = { at, note: `Left on ${trip.vehicleNo}` };
+  const details = { at, note: { code: 'left', vehicleNo: trip.vehicleNo } } as const;
   const fresh = rows.filter(({ status }) => status === 'assigned');
   await moveConsignments(work, fresh, 'in_transit', details);
   const underWay = rows.filter(({ status }) => status !== 'assigned');

@@ -20,6 +20,7 @@ import { keyset } from '../db/paging';
 import { inboxMarks, notifications } from '../db/schema/notifications';
 import type { MemberWork } from '../db/work';
 import type { Services } from '../services';
+import { withNoticeWorded } from './notify';
 
 const KEPT_DAYS = 90;
 
@@ -50,7 +51,7 @@ export async function listInbox(
     rows
       .sort((one, other) => other.ordinal - one.ordinal)
       .map((row) => ({
-        ...row,
+        ...withNoticeWorded(row),
         read:
           row.ordinal <= (mark?.readThrough ?? 0) ||
           row.causedBy === member.id ||

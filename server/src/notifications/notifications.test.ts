@@ -32,7 +32,7 @@ relayPushes(services, sender);
 const inbox = async (person, query = {}) =>
   (await person.send(notificationCalls.list, { query })).items;
 const unread = async (person) =>
-  (await inbox(person)).filter(({ read }) => !read).map(({ title }) => title);
+  (await inbox(person)).filter(({ read }) => !read).map(({ body }) => body);
 const register = (person, token) =>
   person.send(notificationCalls.registerDevice, { body: { token, platform: 'android' } });
 const devicesOf = ({ member }) =>
@@ -40,14 +40,14 @@ const devicesOf = ({ member }) =>
 const pushesOf = (firm) =>
   pushes.filter(({ subjectId }) => subjectId === firm.company.id);
 
-function tell(firm, title, { to, by, thenFail } = {}) {
+function tell(firm, reason, { to, by, thenFail } = {}) {
   const actor = { companyId: firm.company.id, member: by?.member ?? null };
   return inCompany(services, actor, async (work) => {
-    const about = { subject: 'trip', subjectId: firm.company.id, body: '' };
+    const about = { subject: 'trip', subjectId: firm.company.id };
     await notify(work, {
       ...about,
       event: 'trip_started',
-      title,
+      coded: { code: 'not_delivered', number: 'PUN-26-000001', reason },
       memberId: to?.member.id,
     });
     if (thenFail) throw new Error('rolled back');
@@ -84,7 +84,7 @@ test('a muted event is not written', async () => {
   });
   await firm.book();
   await tell(firm, 'Not muted');
-  expect(await inbox(firm.admin)).toMatchObject([{ title: 'Not muted' }]);
+  expect(await inbox(firm.admin)).toMatchObject([{ body: 'Not muted' }]);
 });
 
 test("pages weave a member's own notifications with the staff's, newest first", async () => {
@@ -107,7 +107,7 @@ test("pages weave a member's own notifications with the staff's, newest first", 
     const page = await operator.send(notificationCalls.list, {
       query: { limit: 2, cursor },
     });
-    titles.push(page.items.map(({ title }) => title).join(''));
+    titles.push(page.items.map(({ body }) => body).join(''));
     cursor = page.nextCursor;
   } while (cursor);
   expect(titles).toEqual(['65', '32', '10']);
@@ -154,7 +154,7 @@ test('the sender gets each committed notification once, for the right devices', 
 
   const sent = () =>
     pushesOf(firm)
-      .map(({ title, tokens }) => `${title}: ${tokens}`)
+      .map(({ body, tokens }) => `${body}: ${tokens}`)
       .sort();
   await expect
     .poll(sent, { timeout: 20_000 })

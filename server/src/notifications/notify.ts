@@ -1,4 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import {
+  type Notice,
+  type NoticeWords,
+  wordNotice,
+} from '@lorrybook/domain/messages/notices';
 import type {
   NotificationEvent,
   NotificationSubject,
@@ -7,18 +12,19 @@ import { readCompany } from '../company/company';
 import { notifications } from '../db/schema/notifications';
 import type { Work } from '../db/work';
 
-interface Notice {
+interface Dispatch {
   event: NotificationEvent;
   /** The one member to tell. Left out, all staff are told. */
   memberId?: string;
-  title: string;
-  body: string;
+  coded?: Notice;
+  title?: string;
+  body?: string;
   subject: NotificationSubject;
   subjectId: string;
 }
 
 /** Writes a notification in the transaction that causes it, unless the company has muted it. */
-export async function notify(work: Work, notice: Notice): Promise<void> {
+export async function notify(work: Work, notice: Dispatch): Promise<void> {
   const { mutedNotifications } = await readCompany(work);
   if (mutedNotifications.includes(notice.event)) return;
   const id = randomUUID();
@@ -32,4 +38,10 @@ export async function notify(work: Work, notice: Notice): Promise<void> {
     memberId,
     onlyMember: memberId !== undefined,
   });
+}
+
+export function withNoticeWorded<Row extends NoticeWords & { coded: Notice | null }>(
+  row: Row
+): Row {
+  return row.coded ? { ...row, ...wordNotice(row.coded) } : row;
 }

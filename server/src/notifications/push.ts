@@ -8,6 +8,7 @@ import { members } from '../db/schema/company';
 import { deviceTokens, notifications } from '../db/schema/notifications';
 import { inCompany, type Work } from '../db/work';
 import type { Services } from '../services';
+import { withNoticeWorded } from './notify';
 
 /** The server's end of a push service, such as FCM or APNs. */
 export interface PushSender {
@@ -59,5 +60,5 @@ async function claim(
         row.causedBy ? ne(members.id, row.causedBy) : undefined
       )
     );
-  return { message: pushMessageSchema.parse(row), devices };
+  return { message: pushMessageSchema.parse(withNoticeWorded(row)), devices };
 }

@@ -71,6 +71,10 @@ export async function correctDocket(
     .where(eq(consignments.id, id))
     .catch(refuseTakenDocket(partner, partnerDocket));
   await addEvents(work, 'note', [consignment], {
-    note: `Docket changed from ${consignment.partnerDocket} to ${partnerDocket}`,
+    note: {
+      code: 'docket_changed',
+      from: consignment.partnerDocket ?? '',
+      to: partnerDocket,
+    },
   });
 }

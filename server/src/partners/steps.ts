@@ -30,8 +30,13 @@ export async function noteStep(
   await addEvents(work, 'note', [consignment], { ...step, city: step.city || null });
   await notify(work, {
     event: 'partner_update',
-    title: `${consignment.number}: update from ${partner.name}`,
-    body: [step.note, step.city].filter(Boolean).join(' · '),
+    coded: {
+      code: 'partner_update',
+      number: consignment.number,
+      partner: partner.name,
+      note: step.note ?? '',
+      city: step.city || null,
+    },
     subject: 'consignment',
     subjectId: consignment.id,
   });

@@ -1,11 +1,12 @@
 import type { EventSource } from '@lorrybook/domain/bookings/status';
+import { type CodedNote, type Note, wordNote } from '@lorrybook/domain/messages/notes';
 import { type ConsignmentRow, statusEvents } from '../db/schema/bookings';
 import type { Work } from '../db/work';
 
 export interface EventDetails {
   /** When it happened. Left out or in the future, it is now. */
   at?: string | undefined;
-  note?: string;
+  note?: Note;
   city?: string | null;
   lat?: number | null;
   lng?: number | null;
@@ -15,6 +16,19 @@ export interface EventDetails {
 
 export function happenedAt({ now }: Work, at: string | undefined): string {
   return at && at < now ? at : now;
+}
+
+interface StoredNote {
+  note: string;
+  coded: CodedNote | null;
+}
+
+export function storedNote(note: Note = ''): StoredNote {
+  return typeof note === 'string' ? { note, coded: null } : { note: '', coded: note };
+}
+
+export function withNoteWorded<Row extends StoredNote>(row: Row): Row {
+  return { ...row, note: wordNote(row.coded ?? row.note) };
 }
 
 function sourceOf({ member }: Work): EventSource {
@@ -32,6 +46,7 @@ export async function addEvents(
   if (rows.length === 0) return;
   const event = {
     ...details,
+    ...storedNote(details.note),
     kind,
     source: details.source ?? sourceOf(work),
     byName: work.member?.name,

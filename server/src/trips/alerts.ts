@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { someOf } from '@lorrybook/domain/words';
+import { type Alert, wordAlert } from '@lorrybook/domain/messages/alerts';
+import type { TripDetail } from '@lorrybook/domain/trips/record';
 import { and, eq, isNull } from 'drizzle-orm';
 import { type TripRow, tripAlerts } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
@@ -13,23 +14,30 @@ export function announceTrip(
   work.announce({ topic: 'trip', id, memberId: driverMemberId });
 }
 
-/** Keeps the message on the trip until someone has seen it, and tells the staff. */
-export async function alertStaff(
-  work: Work,
-  trip: TripRow,
-  message: string
-): Promise<void> {
+/** Keeps the alert on the trip until someone has seen it, and tells the staff. */
+export async function alertStaff(work: Work, trip: TripRow, alert: Alert): Promise<void> {
   await work.tx
     .insert(tripAlerts)
-    .values({ id: randomUUID(), tripId: trip.id, message, at: work.now });
+    .values({ id: randomUUID(), tripId: trip.id, coded: alert, at: work.now });
   await notify(work, {
     event: 'needs_attention',
-    title: `${trip.vehicleNo} needs attention`,
-    body: message,
+    coded: { code: 'alert', about: trip.vehicleNo, alert },
     subject: 'trip',
     subjectId: trip.id,
   });
   announceTrip(work, trip);
+}
+
+export async function readAlerts(
+  { tx }: Work,
+  tripId: string
+): Promise<TripDetail['alerts']> {
+  const rows = await tx
+    .select()
+    .from(tripAlerts)
+    .where(eq(tripAlerts.tripId, tripId))
+    .orderBy(tripAlerts.ordinal);
+  return rows.map((row) => (row.coded ? { ...row, message: wordAlert(row.coded) } : row));
 }
 
 export async function clearAlerts(work: MemberWork, tripId: string): Promise<void> {
@@ -40,7 +48,6 @@ export async function clearAlerts(work: MemberWork, tripId: string): Promise<voi
     .where(and(eq(tripAlerts.tripId, tripId), isNull(tripAlerts.clearedBy)));
 }
 
-/** `PUN-26-000001, PUN-26-000002 and 3 more`. */
-export function numbersOf(rows: readonly { number: string }[]): string {
-  return someOf(rows.map(({ number }) => number).sort());
+export function numbersOf(rows: readonly { number: string }[]): string[] {
+  return rows.map(({ number }) => number);
 }

@@ -9,6 +9,7 @@ import { legs, pods } from '../db/schema/deliveries';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { amountsToCollect } from '../invoices/collection';
+import { withNoteWorded } from '../timeline/events';
 
 const consignor = alias(parties, 'consignor');
 const consignee = alias(parties, 'consignee');
@@ -37,6 +38,7 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
       leftAt: legs.leftAt,
       outcome: legs.outcome,
       note: legs.note,
+      coded: legs.coded,
     })
     .from(legs)
     .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
@@ -49,7 +51,10 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
     work,
     rows.filter(({ outcome }) => outcome === null)
   );
-  return rows.map((row) => ({ ...row, collectPaise: due.get(row.id) ?? 0 }));
+  return rows.map((row) => ({
+    ...withNoteWorded(row),
+    collectPaise: due.get(row.id) ?? 0,
+  }));
 }
 
 export async function summariseTrips(

@@ -27,6 +27,7 @@ import { tripAlerts, trips } from '../db/schema/trips';
 import { searchRecords } from '../db/search';
 import type { MemberWork, Work } from '../db/work';
 import { isReplaced, withinReach } from './access';
+import { readAlerts } from './alerts';
 import { readLegs, summariseTrips } from './leg-queries';
 
 function selectTrips({ tx }: Work, where: SQL | undefined) {
@@ -42,11 +43,13 @@ function selectTrips({ tx }: Work, where: SQL | undefined) {
     .where(where);
 }
 
-/** `MH12AB1234 with Ravi Pawar`. */
-export async function describeTrip(work: Work, id: string): Promise<string> {
+export async function readCrew(
+  work: Work,
+  id: string
+): Promise<{ vehicleNo: string; driver: string }> {
   const [row] = await selectTrips(work, eq(trips.id, id));
   const { vehicleNo, hiredDriverName, driverName } = found(row, 'Trip');
-  return `${vehicleNo} with ${hiredDriverName ?? driverName}`;
+  return { vehicleNo, driver: hiredDriverName ?? driverName };
 }
 
 async function textMatches(work: Work, text: string): Promise<SQL | undefined> {
@@ -115,13 +118,7 @@ export async function tripAnswer(work: MemberWork, id: string): Promise<TripDeta
     ...summariseLegs(all),
     needsAttention: staff && trip.needsAttention,
     ...splitLegs(all),
-    alerts: staff
-      ? await work.tx
-          .select()
-          .from(tripAlerts)
-          .where(eq(tripAlerts.tripId, id))
-          .orderBy(tripAlerts.ordinal)
-      : [],
+    alerts: staff ? await readAlerts(work, id) : [],
   };
 }
 

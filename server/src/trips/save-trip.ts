@@ -1,8 +1,11 @@
 import { brokenRule, type Refusal } from '@lorrybook/domain/api/problem';
+import type { Notice } from '@lorrybook/domain/messages/notices';
 import { isHired } from '@lorrybook/domain/trips/record';
+import { type Cargo, cargoOf } from '@lorrybook/domain/trips/stops';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import { readMember } from '../company/members';
 import { refuseBreach } from '../db/faults';
+import type { ConsignmentRow } from '../db/schema/bookings';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { notify } from '../notifications/notify';
@@ -32,18 +35,24 @@ export async function busyElsewhere(
   );
 }
 
+/** A truck and what it carries, for a notification. */
+export function laden(
+  { vehicleNo }: TripRow,
+  load: readonly ConsignmentRow[]
+): Cargo & { vehicleNo: string } {
+  return { vehicleNo, ...cargoOf(load) };
+}
+
 export async function tellDriver(
   work: Work,
   trip: TripRow,
-  title: string,
-  body: string
+  coded: Notice
 ): Promise<void> {
   if (isHired(trip)) return;
   await notify(work, {
     event: 'trip_assigned',
     memberId: trip.driverMemberId,
-    title,
-    body,
+    coded,
     subject: 'trip',
     subjectId: trip.id,
   });
@@ -62,8 +71,7 @@ export async function saveTrip(
   }
   if (next.driverMemberId !== trip.driverMemberId) {
     next.formerDriverIds = [...new Set([...trip.formerDriverIds, trip.driverMemberId])];
-    const body = 'It has gone to another driver.';
-    await tellDriver(work, trip, `${trip.vehicleNo} is no longer your trip`, body);
+    await tellDriver(work, trip, { code: 'trip_taken', vehicleNo: trip.vehicleNo });
     announceTrip(work, trip);
   }
   const raced = brokenRule('driver_busy', 'This driver has just started another trip.');

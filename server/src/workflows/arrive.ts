@@ -1,6 +1,6 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
-import { formatInstant } from '@lorrybook/domain/time';
+import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
 import { standingOf } from '@lorrybook/domain/trips/load';
 import { and, eq } from 'drizzle-orm';
@@ -12,7 +12,7 @@ import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { lockLoad } from '../goods/legs';
 import { notify } from '../notifications/notify';
-import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
+import { addEvents, type EventDetails, happenedAt, storedNote } from '../timeline/events';
 import {
   assertOnRoad,
   handlingTrip,
@@ -27,20 +27,21 @@ async function flagIfOvertaken(
   work: MemberWork,
   trip: TripRow,
   rows: readonly ConsignmentRow[],
-  did: string,
+  code: 'arrived_unaware' | 'attempted_unaware',
   at: string | undefined
 ): Promise<void> {
   const strays = rows.filter((row) => row.tripId !== trip.id || isReplaced(work, trip));
   if (strays.length === 0) return;
   const numbers = numbersOf(strays);
   if (!hasDriven(work, trip)) {
-    throw brokenRule('not_aboard', `No longer on this trip: ${numbers}.`);
+    throw brokenRule('not_aboard', `No longer on this trip: ${listNumbers(numbers)}.`);
   }
-  await alertStaff(
-    work,
-    trip,
-    `${work.member.name} ${did} ${numbers} on ${formatInstant(happenedAt(work, at))}, without having seen the office’s changes.`
-  );
+  await alertStaff(work, trip, {
+    code,
+    by: work.member.name,
+    numbers,
+    at: happenedAt(work, at),
+  });
 }
 
 async function markArrived(
@@ -72,7 +73,7 @@ export async function arriveTrip(
   if (!consignmentIds && arriving.length === 0) {
     throw brokenRule('invalid_transition', 'Nothing on this trip is in transit.');
   }
-  await flagIfOvertaken(work, trip, rows, 'arrived with', at);
+  await flagIfOvertaken(work, trip, rows, 'arrived_unaware', at);
   await markArrived(work, arriving, { at });
   announceTrip(work, trip);
 }
@@ -89,7 +90,7 @@ export async function arriveOne(
     throw brokenRule('flagged', `${row.number} is ${standingOf(row)}.`);
   }
   if (trip && hasDriven(work, trip)) {
-    await flagIfOvertaken(work, trip, [row], 'arrived with', at);
+    await flagIfOvertaken(work, trip, [row], 'arrived_unaware', at);
   }
   await markArrived(work, [row], { note, at });
   if (trip) announceTrip(work, trip);
@@ -107,10 +108,10 @@ export async function recordAttempt(
   if (row.status === 'delivered' && !hasDriven(work, trip)) {
     throw brokenRule('invalid_transition', `${row.number} is already delivered.`);
   }
-  await flagIfOvertaken(work, trip, named, 'could not deliver', at);
+  await flagIfOvertaken(work, trip, named, 'attempted_unaware', at);
   const arrives = canArriveWith(trip, row);
   if (arrives) await markArrived(work, named, { at });
-  const note = `Could not deliver: ${reason}`;
+  const note = { code: 'not_delivered', reason } as const;
   await addEvents(work, 'note', [arrives ? { ...row, status: 'arrived' } : row], {
     note,
     at,
@@ -118,13 +119,12 @@ export async function recordAttempt(
   if (row.tripId === id && row.status !== 'delivered') {
     await work.tx
       .update(legs)
-      .set({ note })
+      .set(storedNote(note))
       .where(and(eq(legs.tripId, id), eq(legs.consignmentId, consignmentId)));
   }
   await notify(work, {
     event: 'needs_attention',
-    title: `${row.number} could not be delivered`,
-    body: reason,
+    coded: { code: 'not_delivered', number: row.number, reason },
     subject: 'consignment',
     subjectId: row.id,
   });

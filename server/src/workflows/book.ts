@@ -54,11 +54,15 @@ export async function addBookings(
 }
 
 export async function book(work: MemberWork, booking: NewBooking): Promise<void> {
-  const [row] = await addBookings(work, [booking]);
+  const [row] = (await addBookings(work, [booking])) as [NewRow];
   await notify(work, {
     event: 'booking_created',
-    title: `New booking ${row?.number}`,
-    body: `To ${booking.destCity}, booked by ${work.member.name}.`,
+    coded: {
+      code: 'booked',
+      number: row.number,
+      city: booking.destCity,
+      by: work.member.name,
+    },
     subject: 'consignment',
     subjectId: booking.id,
   });

@@ -1,7 +1,6 @@
+import type { Alert } from '@lorrybook/domain/messages/alerts';
 import type { Pod } from '@lorrybook/domain/pods/calls';
-import { describeLoss } from '@lorrybook/domain/pods/condition';
 import { stepsToDelivery } from '@lorrybook/domain/pods/rules';
-import { formatInstant } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
@@ -23,13 +22,12 @@ async function raise(
   work: MemberWork,
   goods: Goods,
   trip: TripRow | undefined,
-  message: string
+  alert: Alert
 ): Promise<void> {
-  if (trip) return alertStaff(work, trip, message);
+  if (trip) return alertStaff(work, trip, alert);
   await notify(work, {
     event: 'needs_attention',
-    title: `${goods.number} needs attention`,
-    body: message,
+    coded: { code: 'alert', about: goods.number, alert },
     subject: 'consignment',
     subjectId: goods.id,
   });
@@ -67,8 +65,7 @@ export async function completeDelivery(
   )) as [ConsignmentRow];
   await notify(work, {
     event: 'delivered',
-    title: `${goods.number} delivered`,
-    body: `Delivered at ${goods.destCity}.`,
+    coded: { code: 'delivered', number: goods.number, city: goods.destCity },
     subject: 'consignment',
     subjectId: goods.id,
   });
@@ -100,37 +97,38 @@ export async function deliver(
   const goods = await lockConsignment(work, pod.consignmentId);
   const { trip, overtaken, earlierPods } = await checkDelivery(work, goods, upload);
   await work.tx.insert(pods).values(pod);
-  const { at, city, lat, lng } = pod;
-  const loss = describeLoss(pod);
-  const note = [`Received by ${pod.receiverName}`, loss].filter(Boolean).join(', ');
-  const did = `${pod.byName} delivered ${goods.number} on ${formatInstant(at)}`;
+  const { at, city, lat, lng, receiverName, shortCount, damagedCount } = pod;
+  const condition = { shortCount, damagedCount };
+  const handover = { receiverName, ...condition };
+  const step = { by: pod.byName, number: goods.number, at };
   if (goods.status === 'delivered') {
-    const attached = earlierPods > 0 ? 'Another proof' : 'Proof';
+    const isAnother = earlierPods > 0;
     await addEvents(work, 'note', [goods], {
-      note: `${attached} of delivery attached. ${note}`,
+      note: { code: 'proof_attached', isAnother, ...handover },
       at,
     });
-    if (earlierPods > 0) {
-      await raise(
-        work,
-        goods,
-        trip,
-        `${did}, but it had a proof already. Both are kept.`
-      );
-    }
+    if (isAnother) await raise(work, goods, trip, { code: 'delivered_twice', ...step });
   } else {
     if (overtaken && trip) {
       await takeBack(work, goods, trip, at);
-      const unaware = `${did}, without having seen the office’s changes.`;
-      await raise(
-        work,
-        goods,
-        trip,
-        goods.flag ? `${unaware} It was ${goods.flag}.` : unaware
-      );
+      await raise(work, goods, trip, {
+        code: 'delivered_unaware',
+        ...step,
+        flag: goods.flag,
+      });
     }
-    await closeLegs(work, [goods.id], { at, note: loss, delivered: true });
-    await markDelivered(work, goods, { at, city, lat, lng, note });
+    await closeLegs(work, [goods.id], {
+      at,
+      note: { code: 'loss', ...condition },
+      delivered: true,
+    });
+    await markDelivered(work, goods, {
+      at,
+      city,
+      lat,
+      lng,
+      note: { code: 'received', ...handover },
+    });
   }
   if (pod.collectedPaise > 0) {
     await recordCollection(work, goods, {
@@ -140,5 +138,11 @@ export async function deliver(
       at,
     });
   }
-  if (loss) await raise(work, goods, trip, `${goods.number} was delivered with ${loss}.`);
+  if (shortCount + damagedCount > 0) {
+    await raise(work, goods, trip, {
+      code: 'delivered_with_loss',
+      number: goods.number,
+      ...condition,
+    });
+  }
 }

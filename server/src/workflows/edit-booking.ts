@@ -2,7 +2,6 @@ import { brokenRule, invalidField, Refusal } from '@lorrybook/domain/api/problem
 import type { BookingEdit } from '@lorrybook/domain/bookings/input';
 import { canEdit, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
-import { formatRupees } from '@lorrybook/domain/money';
 import { eq } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import { lockConsignment } from '../bookings/locks';
@@ -66,10 +65,11 @@ export async function editBooking(
   await work.tx.delete(packageLines).where(eq(packageLines.consignmentId, id));
   const lines = packageRows(id, booking);
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
-  const [before, after] = [chargesTotal(stored), chargesTotal(booking)];
-  const note =
-    before === after
-      ? 'Booking edited'
-      : `Booking edited: charges changed from ${formatRupees(before)} to ${formatRupees(after)}`;
-  await addEvents(work, 'note', [stored], { note });
+  await addEvents(work, 'note', [stored], {
+    note: {
+      code: 'edited',
+      beforePaise: chargesTotal(stored),
+      afterPaise: chargesTotal(booking),
+    },
+  });
 }

@@ -1,5 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
-import { formatInstant } from '@lorrybook/domain/time';
+import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { TripEnd } from '@lorrybook/domain/trips/input';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
@@ -13,7 +13,7 @@ function reasonNeeded(aboard: readonly ConsignmentRow[]): Refusal {
   return new Refusal(
     409,
     'goods_aboard',
-    `Still aboard: ${numbersOf(aboard)}. Give a reason to end the trip without delivering.`,
+    `Still aboard: ${listNumbers(numbersOf(aboard))}. Give a reason to end the trip without delivering.`,
     { errors: [{ path: 'reason', message: 'Enter a reason' }] }
   );
 }
@@ -28,8 +28,12 @@ export async function endTrip(
   const { member } = work;
   const at = happenedAt(work, claimedAt);
   if (isReplaced(work, trip)) {
-    const ended = `${member.name} ended this trip on ${formatInstant(at)}, but it is with another driver now.`;
-    return alertStaff(work, trip, reason ? `${ended} Their reason: ${reason}` : ended);
+    return alertStaff(work, trip, {
+      code: 'ended_replaced',
+      by: member.name,
+      at,
+      reason,
+    });
   }
   if (trip.status === 'completed') {
     await saveTrip(work, trip, {
@@ -41,8 +45,10 @@ export async function endTrip(
   const { aboard } = await lockLoad(work, trip);
   const known = aboard.filter((row) => seenIds?.includes(row.id) ?? true);
   if (known.length > 0 && !reason) throw reasonNeeded(known);
-  const why = reason || 'The driver’s phone did not show them as aboard';
-  await takeOff(work, aboard, { at, note: `Trip of ${trip.vehicleNo} ended: ${why}` });
+  await takeOff(work, aboard, {
+    at,
+    note: { code: 'trip_ended', vehicleNo: trip.vehicleNo, reason },
+  });
   const ended = await saveTrip(work, trip, {
     status: 'completed',
     endedAt: trip.startedAt && at < trip.startedAt ? trip.startedAt : at,
@@ -50,9 +56,9 @@ export async function endTrip(
     endReason: reason,
   });
   if (aboard.length === 0) return;
-  await alertStaff(
-    work,
-    ended,
-    `Ended with goods aboard, which now need a trip: ${numbersOf(aboard)}. ${why}`
-  );
+  await alertStaff(work, ended, {
+    code: 'ended_with_goods',
+    numbers: numbersOf(aboard),
+    reason,
+  });
 }

@@ -1,6 +1,6 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
-import { FLAG_LABELS } from '@lorrybook/domain/bookings/status';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { FlagChange, Loading, Unloading } from '@lorrybook/domain/trips/input';
 import {
   assertCanTravel,
@@ -18,7 +18,7 @@ import { assign, board, isAboard, lockLoad, takeOff } from '../goods/legs';
 import { addEvents, happenedAt } from '../timeline/events';
 import { assertOpen, hasDriven, isReplaced, lockTrip } from '../trips/access';
 import { alertStaff, numbersOf } from '../trips/alerts';
-import { describeTrip } from '../trips/queries';
+import { readCrew } from '../trips/queries';
 
 export function readLoad({ tx }: Work, trip: TripRow): Promise<ConsignmentRow[]> {
   return tx.select().from(consignments).where(eq(consignments.tripId, trip.id));
@@ -31,9 +31,10 @@ async function assertFree(
 ): Promise<void> {
   assertCanTravel(row);
   if (row.tripId === null || row.tripId === fromTripId) return;
+  const { vehicleNo, driver } = await readCrew(work, row.tripId);
   throw brokenRule(
     'on_another_trip',
-    `${row.number} is already on ${await describeTrip(work, row.tripId)}.`
+    `${row.number} is already on ${vehicleNo} with ${driver}.`
   );
 }
 
@@ -69,16 +70,20 @@ export async function unloadTrip(
   const others = named.filter((row) => !leaving.includes(row));
   if (others.length > 0) {
     if (!hasDriven(work, trip)) {
-      throw brokenRule('not_aboard', `No longer on this trip: ${numbersOf(others)}.`);
+      throw brokenRule(
+        'not_aboard',
+        `No longer on this trip: ${listNumbers(numbersOf(others))}.`
+      );
     }
-    await alertStaff(
-      work,
-      trip,
-      `${work.member.name} unloaded ${numbersOf(others)} without having seen the office’s changes: ${reason}`
-    );
+    await alertStaff(work, trip, {
+      code: 'unloaded_unaware',
+      by: work.member.name,
+      numbers: numbersOf(others),
+      reason,
+    });
   }
-  const verb = isPlanned ? 'Held off' : 'Unloaded from';
-  await takeOff(work, leaving, { at, note: `${verb} ${trip.vehicleNo}: ${reason}` });
+  const code = isPlanned ? 'held_off' : 'unloaded';
+  await takeOff(work, leaving, { at, note: { code, vehicleNo: trip.vehicleNo, reason } });
 }
 
 export async function flagConsignment(
@@ -98,7 +103,7 @@ export async function flagConsignment(
       `${row.number} is ${standingOf(row)}, so it cannot be ${flag}.${instead}`
     );
   }
-  const note = `${flag ? FLAG_LABELS[flag] : 'Back in service'}: ${reason}`;
+  const note = { code: 'flagged', flag, reason } as const;
   if (row.tripId) await takeOff(work, [row], { note });
   else await addEvents(work, 'note', [row], { note });
   await work.tx

@@ -1,5 +1,5 @@
 import type { Partner, PartnerEvent } from '@lorrybook/domain/partners/calls';
-import { type EventOutcome, stepLabel } from '@lorrybook/domain/partners/kinds';
+import type { EventOutcome } from '@lorrybook/domain/partners/kinds';
 import { and, eq, sql } from 'drizzle-orm';
 import { consignments, docketKeyOf } from '../db/schema/bookings';
 import type { Work } from '../db/work';
@@ -35,7 +35,7 @@ export async function receiveEvent(
     const seen = sighting(work, consignment, step);
     await completeDelivery(work, consignment, step, seen);
   } else if (outcome === 'noted') {
-    const note = [stepLabel(event.status), step.note].filter(Boolean).join(': ');
+    const note = { code: 'partner_step', status: event.status, note: step.note } as const;
     await noteStep(work, consignment, partner, { ...step, note });
   }
   return outcome;

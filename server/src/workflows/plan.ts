@@ -2,13 +2,12 @@ import { brokenRule, invalidField } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { Crew, Loading, NewTrip } from '@lorrybook/domain/trips/input';
 import { assertLoadFits } from '@lorrybook/domain/trips/load';
-import { describeCargo } from '@lorrybook/domain/trips/stops';
 import { readMember } from '../company/members';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
 import { lockLoad, takeOff } from '../goods/legs';
 import { assertOpen, lockTrip } from '../trips/access';
-import { saveTrip, tellDriver } from '../trips/save-trip';
+import { laden, saveTrip, tellDriver } from '../trips/save-trip';
 import { loadTrip, readLoad } from './load';
 
 async function assertCanRun(work: Work, crew: Crew): Promise<void> {
@@ -32,12 +31,7 @@ export async function planTrip(
     .values({ ...crew, status: 'planned', createdAt: work.now })
     .returning()) as [TripRow];
   const load = await loadTrip(work, trip, { consignmentIds, fromTripId });
-  await tellDriver(
-    work,
-    trip,
-    `New trip on ${trip.vehicleNo}`,
-    `${describeCargo(load)}.`
-  );
+  await tellDriver(work, trip, { code: 'trip_given', ...laden(trip, load) });
 }
 
 export async function addToTrip(
@@ -49,7 +43,7 @@ export async function addToTrip(
   const added = await loadTrip(work, trip, loading);
   // At the dock, a push for each scanned label would only be noise.
   if (added.length === 0 || trip.status !== 'running') return;
-  await tellDriver(work, trip, `Added to ${trip.vehicleNo}`, `${describeCargo(added)}.`);
+  await tellDriver(work, trip, { code: 'load_added', ...laden(trip, added) });
 }
 
 export async function changeTrip(
@@ -72,11 +66,11 @@ export async function changeTrip(
   if (crew.capacityKg !== trip.capacityKg) assertLoadFits(load, crew.capacityKg);
   const saved = await saveTrip(work, trip, changes);
   for (const { id } of load) work.announce({ topic: 'consignment', id });
-  const body = `${describeCargo(load)}.`;
+
   if (saved.driverMemberId !== trip.driverMemberId) {
-    await tellDriver(work, saved, `New trip on ${saved.vehicleNo}`, body);
+    await tellDriver(work, saved, { code: 'trip_given', ...laden(saved, load) });
   } else if (saved.vehicleNo !== trip.vehicleNo) {
-    await tellDriver(work, saved, `Your trip is now on ${saved.vehicleNo}`, body);
+    await tellDriver(work, saved, { code: 'vehicle_changed', ...laden(saved, load) });
   }
 }
 
@@ -92,7 +86,7 @@ export async function callOffTrip(
   }
   const { aboard } = await lockLoad(work, trip);
   await takeOff(work, aboard, {
-    note: `Trip of ${trip.vehicleNo} called off: ${reason}`,
+    note: { code: 'called_off', vehicleNo: trip.vehicleNo, reason },
   });
   await saveTrip(work, trip, {
     status: 'completed',
@@ -100,5 +94,9 @@ export async function callOffTrip(
     endedBy: work.member.id,
     endReason: reason,
   });
-  await tellDriver(work, trip, `Your trip on ${trip.vehicleNo} is called off`, reason);
+  await tellDriver(work, trip, {
+    code: 'trip_called_off',
+    vehicleNo: trip.vehicleNo,
+    reason,
+  });
 }

@@ -1,10 +1,9 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { idsOf } from '@lorrybook/domain/lists';
-import { formatInstant } from '@lorrybook/domain/time';
+import type { LoadDifferences } from '@lorrybook/domain/messages/alerts';
 import type { LoadStep } from '@lorrybook/domain/trips/input';
 import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
 import { wasCalledOff } from '@lorrybook/domain/trips/record';
-import { describeCargo } from '@lorrybook/domain/trips/stops';
 import { and, eq, ne } from 'drizzle-orm';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
@@ -16,21 +15,22 @@ import { notify } from '../notifications/notify';
 import { happenedAt } from '../timeline/events';
 import { assertOpen, hasDriven, isReplaced, lockTrip } from '../trips/access';
 import { alertStaff, numbersOf } from '../trips/alerts';
-import { describeTrip } from '../trips/queries';
-import { busyElsewhere, saveTrip } from '../trips/save-trip';
+import { readCrew } from '../trips/queries';
+import { busyElsewhere, laden, saveTrip } from '../trips/save-trip';
 
 /**
  * Makes the trip's load what left the yard, which is what the driver saw. Whatever the office
  * changed in the meantime is undone where it can be, and reported.
  */
-async function settleLoad(
+async function reconcileLoad(
   work: MemberWork,
   trip: TripRow,
   seenIds: string[] | undefined,
   at: string
-): Promise<{ load: ConsignmentRow[]; differences: string[] }> {
+): Promise<{ load: ConsignmentRow[]; differences: LoadDifferences }> {
   const { aboard, named } = await lockLoad(work, trip, seenIds);
-  if (!seenIds) return { load: aboard, differences: [] };
+  if (!seenIds)
+    return { load: aboard, differences: { addedLate: [], regained: [], disputed: [] } };
   const unseen = aboard.filter((row) => !named.includes(row));
   const kept = aboard.filter((row) => named.includes(row));
   const gone = named.filter((row) => !aboard.includes(row));
@@ -38,17 +38,18 @@ async function settleLoad(
   const regained = gone.filter((row) => canTravel(row) && row.loadedAt === null);
   const disputed = gone.filter((row) => !regained.includes(row));
   assertLoadFits([...kept, ...regained], null);
-  await takeOff(work, unseen, { note: `Left behind by ${trip.vehicleNo}`, at });
+  await takeOff(work, unseen, {
+    note: { code: 'left_behind', vehicleNo: trip.vehicleNo },
+    at,
+  });
   const load = [...kept, ...(await assign(work, trip, regained, at))];
-  const report = (rows: ConsignmentRow[], text: string): string[] =>
-    rows.length > 0 ? [`${text}: ${numbersOf(rows)}.`] : [];
   return {
     load,
-    differences: [
-      ...report(unseen, 'Added too late, and now in need of a trip'),
-      ...report(regained, 'Taken off too late, and back on this trip'),
-      ...report(disputed, 'On the driver’s list, but recorded elsewhere'),
-    ],
+    differences: {
+      addedLate: numbersOf(unseen),
+      regained: numbersOf(regained),
+      disputed: numbersOf(disputed),
+    },
   };
 }
 
@@ -84,11 +85,11 @@ async function compareLateStart(
     ...named.filter((row) => row.tripId !== trip.id),
   ];
   if (differing.length === 0) return;
-  await alertStaff(
-    work,
-    trip,
-    `${work.member.name} left with a different list from the office’s. Check ${numbersOf(differing)}.`
-  );
+  await alertStaff(work, trip, {
+    code: 'left_with_other_list',
+    by: work.member.name,
+    numbers: numbersOf(differing),
+  });
 }
 
 /** Never a refusal: the truck has left, and the other trip's End may only be waiting for signal. */
@@ -105,11 +106,10 @@ async function reportSharedVehicle(work: MemberWork, trip: TripRow): Promise<voi
     )
     .limit(1);
   if (!other) return;
-  await alertStaff(
-    work,
-    trip,
-    `The same vehicle is on another running trip: ${await describeTrip(work, other.id)}. End that one if it is over.`
-  );
+  await alertStaff(work, trip, {
+    code: 'vehicle_shared',
+    ...(await readCrew(work, other.id)),
+  });
 }
 
 export async function startTrip(
@@ -121,12 +121,12 @@ export async function startTrip(
   const { member } = work;
   const at = happenedAt(work, step.at);
   const replaced = isReplaced(work, trip);
-  const started = `${member.name} started this trip on ${formatInstant(at)}`;
+  const started = { by: member.name, at };
   if (
     replaced &&
     (trip.startedAt || (await busyElsewhere(work, { id, driverMemberId: member.id })))
   ) {
-    return alertStaff(work, trip, `${started}, but it is with another driver now.`);
+    return alertStaff(work, trip, { code: 'started_replaced', ...started });
   }
   if (trip.startedAt) {
     if (!hasDriven(work, trip) || trip.startedBy === member.id) {
@@ -152,23 +152,33 @@ export async function startTrip(
       hiredDriverPhone: null,
     }),
   });
-  const { load, differences } = await settleLoad(work, running, step.consignmentIds, at);
+  const { load, differences } = await reconcileLoad(
+    work,
+    running,
+    step.consignmentIds,
+    at
+  );
   if (load.length === 0 && !step.consignmentIds) {
     throw brokenRule('empty_trip', 'This trip has nothing to carry. Add a consignment.');
   }
   await board(work, running, load, at);
-  if (replaced)
-    differences.unshift('It had gone to another driver, and is theirs again.');
-  if (wasCalledOff(trip)) differences.unshift('It had been called off, and is running.');
-  if (differences.length > 0) {
-    const unaware = `${started} without having seen the office’s changes.`;
-    await alertStaff(work, running, [unaware, ...differences].join(' '));
+  const overruled = { wasCalledOff: wasCalledOff(trip), wasReplaced: replaced };
+  if (
+    overruled.wasCalledOff ||
+    replaced ||
+    Object.values(differences).flat().length > 0
+  ) {
+    await alertStaff(work, running, {
+      code: 'started_unaware',
+      ...started,
+      ...overruled,
+      ...differences,
+    });
   }
   await reportSharedVehicle(work, running);
   await notify(work, {
     event: 'trip_started',
-    title: `${trip.vehicleNo} has left`,
-    body: `${describeCargo(load)}.`,
+    coded: { code: 'trip_left', ...laden(trip, load) },
     subject: 'trip',
     subjectId: id,
   });

@@ -2,6 +2,7 @@ import { CONSIGNMENT_TYPES } from '@lorrybook/domain/bookings/input';
 import { EVENT_SOURCES, FLAGS, STATUSES } from '@lorrybook/domain/bookings/status';
 import { FREIGHT_TERMS } from '@lorrybook/domain/bookings/terms';
 import type { CustomValues } from '@lorrybook/domain/company/custom-fields';
+import type { CodedNote } from '@lorrybook/domain/messages/notes';
 import { type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
@@ -234,7 +235,9 @@ export const statusEvents = pgTable(
     consignmentId: uuid().notNull(),
     status: text({ enum: STATUSES }).notNull(),
     kind: text({ enum: ['move', 'note'] }).notNull(),
+    /** Someone's own words, or a sentence stored before notes had codes. */
     note: text().notNull().default(''),
+    coded: jsonb().$type<CodedNote>(),
     city: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),

@@ -1,9 +1,11 @@
+import type { CodedNote } from '@lorrybook/domain/messages/notes';
 import { LEG_OUTCOMES } from '@lorrybook/domain/trips/record';
 import {
   boolean,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -34,6 +36,7 @@ export const legs = pgTable(
     leftAt: instant(),
     outcome: text({ enum: LEG_OUTCOMES }),
     note: text().notNull().default(''),
+    coded: jsonb().$type<CodedNote>(),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.tripId, table.consignmentId] }),

@@ -1,3 +1,4 @@
+import type { Notice } from '@lorrybook/domain/messages/notices';
 import {
   NOTIFICATION_EVENTS,
   NOTIFICATION_SUBJECTS,
@@ -6,6 +7,7 @@ import {
   bigint,
   boolean,
   index,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
@@ -23,8 +25,10 @@ export const notifications = pgTable(
     /** Null means all staff, so that one row serves two thousand of them. */
     memberId: uuid(),
     causedBy: uuid(),
-    title: text().notNull(),
-    body: text().notNull(),
+    /** These two are filled only in rows from before notifications had codes. */
+    title: text().notNull().default(''),
+    body: text().notNull().default(''),
+    coded: jsonb().$type<Notice>(),
     subject: text({ enum: NOTIFICATION_SUBJECTS }).notNull(),
     subjectId: uuid().notNull(),
     at: instant().notNull(),

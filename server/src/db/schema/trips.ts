@@ -1,3 +1,4 @@
+import type { Alert } from '@lorrybook/domain/messages/alerts';
 import { HELD_STEP_KINDS, VERDICTS } from '@lorrybook/domain/trips/held-steps';
 import { TRIP_STATUSES } from '@lorrybook/domain/trips/record';
 import { sql } from 'drizzle-orm';
@@ -120,7 +121,9 @@ export const tripAlerts = pgTable(
     ...companyKey(),
     ordinal: ordinal(),
     tripId: uuid().notNull(),
-    message: text().notNull(),
+    /** Filled only in rows from before alerts had codes. */
+    message: text().notNull().default(''),
+    coded: jsonb().$type<Alert>(),
     at: instant().notNull(),
     clearedBy: text(),
   },

@@ -1,0 +1,67 @@
+import type { Flag } from '../bookings/status';
+import { type Condition, describeLoss } from '../pods/condition';
+import { formatInstant } from '../time';
+import { whyAboard } from './notes';
+import { type Coded, inWords, listNumbers } from './wording';
+
+type Step = { by: string; at: string };
+type Goods = { numbers: string[] };
+
+/** How the load that left differs from the one that the office had entered. */
+export type LoadDifferences = {
+  addedLate: string[];
+  regained: string[];
+  disputed: string[];
+};
+
+const UNAWARE = 'without having seen the office’s changes';
+
+const did = (verb: string, { by, at }: Step): string =>
+  `${by} ${verb} on ${formatInstant(at)}`;
+
+const listed = (label: string, numbers: string[]): string | false =>
+  numbers.length > 0 && `${label}: ${listNumbers(numbers)}.`;
+
+/** What can need the staff's attention on a trip or a delivery. */
+const ALERTS = {
+  started_unaware: (
+    start: Step & LoadDifferences & { wasCalledOff: boolean; wasReplaced: boolean }
+  ) =>
+    [
+      `${did('started this trip', start)} ${UNAWARE}.`,
+      start.wasCalledOff && 'It had been called off, and is running.',
+      start.wasReplaced && 'It had gone to another driver, and is theirs again.',
+      listed('Added too late, and now in need of a trip', start.addedLate),
+      listed('Taken off too late, and back on this trip', start.regained),
+      listed('On the driver’s list, but recorded elsewhere', start.disputed),
+    ]
+      .filter(Boolean)
+      .join(' '),
+  started_replaced: (start: Step) =>
+    `${did('started this trip', start)}, but it is with another driver now.`,
+  left_with_other_list: ({ by, numbers }: { by: string } & Goods) =>
+    `${by} left with a different list from the office’s. Check ${listNumbers(numbers)}.`,
+  vehicle_shared: ({ vehicleNo, driver }: { vehicleNo: string; driver: string }) =>
+    `The same vehicle is on another running trip: ${vehicleNo} with ${driver}. End that one if it is over.`,
+  arrived_unaware: (step: Step & Goods) =>
+    `${did(`arrived with ${listNumbers(step.numbers)}`, step)}, ${UNAWARE}.`,
+  attempted_unaware: (step: Step & Goods) =>
+    `${did(`could not deliver ${listNumbers(step.numbers)}`, step)}, ${UNAWARE}.`,
+  unloaded_unaware: ({ by, numbers, reason }: { by: string; reason: string } & Goods) =>
+    `${by} unloaded ${listNumbers(numbers)} ${UNAWARE}: ${reason}`,
+  delivered_unaware: (step: Step & { number: string; flag: Flag | null }) =>
+    `${did(`delivered ${step.number}`, step)}, ${UNAWARE}.${step.flag ? ` It was ${step.flag}.` : ''}`,
+  delivered_twice: (step: Step & { number: string }) =>
+    `${did(`delivered ${step.number}`, step)}, but it had a proof already. Both are kept.`,
+  delivered_with_loss: (loss: Condition & { number: string }) =>
+    `${loss.number} was delivered with ${describeLoss(loss)}.`,
+  ended_replaced: (end: Step & { reason: string }) =>
+    `${did('ended this trip', end)}, but it is with another driver now.${end.reason && ` Their reason: ${end.reason}`}`,
+  ended_with_goods: ({ numbers, reason }: Goods & { reason: string }) =>
+    `Ended with goods aboard, which now need a trip: ${listNumbers(numbers)}. ${whyAboard(reason)}`,
+};
+export type Alert = Coded<typeof ALERTS>;
+
+export function wordAlert(alert: Alert): string {
+  return inWords(ALERTS, alert);
+}

@@ -1,0 +1,62 @@
+import { formatEwayBill } from '../bookings/eway-bill';
+import { FLAG_LABELS, type Flag } from '../bookings/status';
+import { formatRupees } from '../money';
+import { stepLabel } from '../partners/kinds';
+import { type Condition, describeLoss } from '../pods/condition';
+import { type Day, formatDay } from '../time';
+import { type Coded, inWords } from './wording';
+
+type Vehicle = { vehicleNo: string };
+type Reason = { reason: string };
+type Handover = Condition & { receiverName: string };
+
+const receivedBy = (handover: Handover): string =>
+  [`Received by ${handover.receiverName}`, describeLoss(handover)]
+    .filter(Boolean)
+    .join(', ');
+
+/** What a consignment's timeline, and its leg of a trip, can say. */
+const NOTES = {
+  edited: ({ beforePaise, afterPaise }: { beforePaise: number; afterPaise: number }) =>
+    beforePaise === afterPaise
+      ? 'Booking edited'
+      : `Booking edited: charges changed from ${formatRupees(beforePaise)} to ${formatRupees(afterPaise)}`,
+  eway_bill_set: ({ number, expiry }: { number: string | null; expiry: Day | null }) =>
+    `E-way bill ${number ? formatEwayBill(number) : 'number removed'}${expiry ? `, valid until ${formatDay(expiry)}` : ''}`,
+  assigned: ({ vehicleNo }: Vehicle) => `Assigned to ${vehicleNo}`,
+  moved: ({ vehicleNo }: Vehicle) => `Moved to ${vehicleNo}`,
+  held_off: ({ vehicleNo, reason }: Vehicle & Reason) =>
+    `Held off ${vehicleNo}: ${reason}`,
+  called_off: ({ vehicleNo, reason }: Vehicle & Reason) =>
+    `Trip of ${vehicleNo} called off: ${reason}`,
+  left: ({ vehicleNo }: Vehicle) => `Left on ${vehicleNo}`,
+  left_behind: ({ vehicleNo }: Vehicle) => `Left behind by ${vehicleNo}`,
+  unloaded: ({ vehicleNo, reason }: Vehicle & Reason) =>
+    `Unloaded from ${vehicleNo}: ${reason}`,
+  trip_ended: ({ vehicleNo, reason }: Vehicle & Reason) =>
+    `Trip of ${vehicleNo} ended: ${whyAboard(reason)}`,
+  not_delivered: ({ reason }: Reason) => `Could not deliver: ${reason}`,
+  flagged: ({ flag, reason }: { flag: Flag | null } & Reason) =>
+    `${flag ? FLAG_LABELS[flag] : 'Back in service'}: ${reason}`,
+  received: receivedBy,
+  loss: describeLoss,
+  proof_attached: (proof: Handover & { isAnother: boolean }) =>
+    `${proof.isAnother ? 'Another proof' : 'Proof'} of delivery attached. ${receivedBy(proof)}`,
+  docket_changed: ({ from, to }: { from: string; to: string }) =>
+    `Docket changed from ${from} to ${to}`,
+  partner_step: ({ status, note }: { status: string; note: string }) =>
+    [stepLabel(status), note].filter(Boolean).join(': '),
+};
+export type CodedNote = Coded<typeof NOTES>;
+
+/** A string is someone's own words. */
+export type Note = CodedNote | string;
+
+/** A trip ends with goods aboard and no reason only when its driver did not know of them. */
+export function whyAboard(reason: string): string {
+  return reason || 'The driver’s phone did not show them as aboard';
+}
+
+export function wordNote(note: Note): string {
+  return typeof note === 'string' ? note : inWords(NOTES, note);
+}

@@ -1,0 +1,84 @@
+import { ewayLapse } from '../bookings/eway-bill';
+import { METHOD_LABELS, type PaymentMethod } from '../invoices/record';
+import { formatRupees } from '../money';
+import type { Day } from '../time';
+import { type Cargo, describeCargo } from '../trips/stops';
+import { type Alert, wordAlert } from './alerts';
+import { type Note, wordNote } from './notes';
+import { type Coded, inWords } from './wording';
+
+export interface NoticeWords {
+  title: string;
+  body: string;
+}
+
+type Goods = { number: string };
+type Vehicle = { vehicleNo: string };
+type Laden = Vehicle & Cargo;
+
+export type PaymentNews = {
+  amountPaise: number;
+  method: PaymentMethod;
+  by: string;
+  /** The party who paid. */
+  from?: string;
+  /** The number of the invoice or consignment that it was paid on. */
+  on?: string;
+};
+
+const withCargo = (title: string, cargo: Cargo): NoticeWords => ({
+  title,
+  body: `${describeCargo(cargo)}.`,
+});
+
+/** What a notification can say. */
+const NOTICES = {
+  booked: ({ number, city, by }: Goods & { city: string; by: string }) => ({
+    title: `New booking ${number}`,
+    body: `To ${city}, booked by ${by}.`,
+  }),
+  trip_given: (trip: Laden) => withCargo(`New trip on ${trip.vehicleNo}`, trip),
+  load_added: (trip: Laden) => withCargo(`Added to ${trip.vehicleNo}`, trip),
+  vehicle_changed: (trip: Laden) =>
+    withCargo(`Your trip is now on ${trip.vehicleNo}`, trip),
+  trip_taken: ({ vehicleNo }: Vehicle) => ({
+    title: `${vehicleNo} is no longer your trip`,
+    body: 'It has gone to another driver.',
+  }),
+  trip_called_off: ({ vehicleNo, reason }: Vehicle & { reason: string }) => ({
+    title: `Your trip on ${vehicleNo} is called off`,
+    body: reason,
+  }),
+  trip_left: (trip: Laden) => withCargo(`${trip.vehicleNo} has left`, trip),
+  delivered: ({ number, city }: Goods & { city: string }) => ({
+    title: `${number} delivered`,
+    body: `Delivered at ${city}.`,
+  }),
+  not_delivered: ({ number, reason }: Goods & { reason: string }) => ({
+    title: `${number} could not be delivered`,
+    body: reason,
+  }),
+  partner_update: (
+    step: Goods & { partner: string; note: Note; city: string | null }
+  ) => ({
+    title: `${step.number}: update from ${step.partner}`,
+    body: [wordNote(step.note), step.city].filter(Boolean).join(' · '),
+  }),
+  eway_bill_lapsing: (bill: Goods & { expiry: Day; today: Day }) => {
+    const { title, message } = ewayLapse(bill.expiry, bill.today);
+    return { title: `${bill.number}: ${title}`, body: message };
+  },
+  paid: ({ amountPaise, method, from, on, by }: PaymentNews) => ({
+    title: `${formatRupees(amountPaise, { short: true })} received`,
+    body: `${METHOD_LABELS[method]}, ${[from && `from ${from}`, on && `on ${on}`].filter(Boolean).join(' ')}, recorded by ${by}.`,
+  }),
+  alert: ({ about, alert }: { about: string; alert: Alert }) => ({
+    title: `${about} needs attention`,
+    body: wordAlert(alert),
+  }),
+};
+export type Notice = Coded<typeof NOTICES>;
+
+export function wordNotice(notice: Notice): NoticeWords {
+  return inWords(NOTICES, notice);
+}
