@@ -18,6 +18,14 @@ function contents({ rows, files }: Manifest): string {
   return `${countOf(records, 'record')} and ${countOf(files, 'file')}`;
 }
 
+function nameMissingFiles({ missingFiles }: Manifest): void {
+  if (missingFiles.length === 0) return;
+  console.warn(
+    `Left out ${countOf(missingFiles.length, 'file')} that could not be found:`
+  );
+  for (const path of missingFiles) console.warn(`  ${path}`);
+}
+
 await explainingFaults(async () => {
   const [command = 'serve', folder] = process.argv.slice(2);
   const settings = readSettings(process.env);
@@ -26,12 +34,13 @@ await explainingFaults(async () => {
   } else if (command === 'serve') {
     await serveUntilStopped(settings);
   } else if (command === 'backup' && folder) {
-    console.log(
-      `Saved ${contents(await backUp(settings, resolve(folder)))} in ${folder}.`
-    );
+    const manifest = await backUp(settings, resolve(folder));
+    console.log(`Saved ${contents(manifest)} in ${folder}.`);
+    nameMissingFiles(manifest);
   } else if (command === 'restore' && folder) {
     const manifest = await restore(settings, resolve(folder));
     console.log(`Restored ${contents(manifest)}, as they were at ${manifest.takenAt}.`);
+    nameMissingFiles(manifest);
   } else {
     throw new SetupError(USAGE);
   }

@@ -40,6 +40,8 @@ test('a damaged backup restores nothing, and a whole one gives the same answers 
   truncateSync(tableFile(damaged, 'payments'), 40);
   await expect(restore(settings, damaged)).rejects.toThrow(/payments is damaged/);
 
+  // An installation that has been started, but never used, still counts as empty.
+  await (await startServer(settings)).close();
   await restore(settings, backup);
   const copy = await startServer(settings);
   const answers = await readEverything(copy.url, world).finally(copy.close);

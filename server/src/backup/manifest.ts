@@ -9,6 +9,8 @@ const manifestSchema = z.object({
   /** How many rows each table had. */
   rows: z.record(z.string(), z.int()),
   files: z.int(),
+  /** Files that a record names, and that were not there to copy. */
+  missingFiles: z.array(z.string()).default([]),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 

@@ -6,33 +6,22 @@ export interface Table {
   /** Those that hold data of their own: a generated column is worked out again. */
   columns: string[];
   counters: string[];
-  parents: string[];
 }
 
-/** Every table, read from the database itself so that none is forgotten, parents first. */
-export async function listTables(db: Db): Promise<Table[]> {
-  const tables = await selectRows<Table>(
+/** Every table, read from the database itself so that none is forgotten. */
+export function listTables(db: Db): Promise<Table[]> {
+  return selectRows<Table>(
     db,
     sql`select relname as name,
           array(select attname::text from pg_attribute
                 where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = ''
                 order by attnum) as columns,
           array(select attname::text from pg_attribute
-                where attrelid = t.oid and attidentity <> '') as counters,
-          array(select confrelid::regclass::text from pg_constraint
-                where conrelid = t.oid and contype = 'f' and confrelid <> t.oid) as parents
+                where attrelid = t.oid and attidentity <> '') as counters
         from pg_class t
         where relnamespace = 'public'::regnamespace and relkind in ('r', 'p') and not relispartition
         order by relname`
   );
-  const ordered = new Set<Table>();
-  const place = (table: Table): void => {
-    for (const parent of tables.filter(({ name }) => table.parents.includes(name)))
-      place(parent);
-    ordered.add(table);
-  };
-  tables.forEach(place);
-  return [...ordered];
 }
 
 export const columnList = ({ columns }: Table): ReturnType<typeof sql.join> =>

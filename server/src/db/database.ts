@@ -31,13 +31,17 @@ export interface Database {
 }
 
 /** Opens the database that the settings name, with its schema up to date. */
-export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
+export async function openDatabase(
+  settings: Settings,
+  log: Log,
+  upgrade?: (tx: Db) => Promise<void>
+): Promise<Database> {
   if (settings.DATABASE_URL) {
     const { openPostgres } = await import('./postgres');
-    return openPostgres(settings.DATABASE_URL, log);
+    return openPostgres(settings.DATABASE_URL, log, upgrade);
   }
   const { openEmbedded } = await import('./embedded');
-  return openEmbedded(settings.DATA_DIR, log);
+  return openEmbedded(settings.DATA_DIR, log, upgrade);
 }
 
 /** For a command that needs the database for one job. */

@@ -1,10 +1,9 @@
 import { HOUR_MS } from '@lorrybook/domain/time';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SetupError } from '../settings';
 import type { Database, Db, Listener, Log } from './database';
-import { migrate } from './migrate';
+import { migrate, type Upgrade } from './migrate';
 
 const MIGRATION_LOCK = 7_202_601;
 const RELISTEN_MS = 1000;
@@ -16,7 +15,10 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 const asDb = (client: pg.Pool | pg.PoolClient | pg.Client): Db =>
   drizzle({ client, casing: 'snake_case' });
 
-async function migrateUnderLock(config: pg.ClientConfig): Promise<void> {
+async function migrateUnderLock(
+  config: pg.ClientConfig,
+  upgrade?: Upgrade
+): Promise<void> {
   const client = new pg.Client(config);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
@@ -25,11 +27,7 @@ async function migrateUnderLock(config: pg.ClientConfig): Promise<void> {
   });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate({
-      db: asDb(client),
-      runScript: (script) => client.query(script),
-      applyMigrations: (folder) => applyMigrations(drizzle({ client }), folder),
-    });
+    await migrate(asDb(client), (script) => client.query(script), upgrade);
   } finally {
     await client.end();
   }
@@ -67,13 +65,17 @@ async function keepListening(
   };
 }
 
-export async function openPostgres(url: string, log: Log): Promise<Database> {
+export async function openPostgres(
+  url: string,
+  log: Log,
+  upgrade?: Upgrade
+): Promise<Database> {
   const config = {
     connectionString: url,
     keepAlive: true,
     connectionTimeoutMillis: 15_000,
   };
-  await migrateUnderLock(config);
+  await migrateUnderLock(config, upgrade);
   // A new connection's first calls are slow, since it has yet to read the catalog.
   const pool = new pg.Pool({ ...config, max: 16, idleTimeoutMillis: HOUR_MS });
   pool.on('error', (error) =>

@@ -23,7 +23,10 @@ export function openS3Store(url: string): FileStore {
     const response = await client.fetch(address, { method, body, signal });
     const answer = Buffer.from(await response.arrayBuffer());
     if (response.ok) return answer;
-    const code = `S3_${response.status}`;
+    // A missing bucket is a 404 too, but only a missing file has the disk's code for one.
+    const code = answer.includes('<Code>NoSuchKey</Code>')
+      ? 'ENOENT'
+      : `S3_${response.status}`;
     throw Object.assign(new Error(`The file store answered ${response.status}`), {
       code,
     });

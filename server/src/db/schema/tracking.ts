@@ -10,7 +10,7 @@ import {
 import { belongsTo, companyId, companyPolicy, instant } from '../columns';
 import { trips } from './trips';
 
-// The pings themselves are in sql/routines/pings.sql, since their table is partitioned.
+// The pings themselves are in migrations/0008_pings.sql: Drizzle cannot describe partitions.
 
 /** Where each trip was last seen. A ping changes this one row, whatever is aboard. */
 export const tripPositions = pgTable(

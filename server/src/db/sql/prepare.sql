@@ -1,5 +1,10 @@
 create extension if not exists pg_trgm;
 
+-- The migrations that have run, as Drizzle's tools keep them.
+create schema if not exists drizzle;
+create table if not exists drizzle.__drizzle_migrations (
+  id serial primary key, hash text not null, created_at bigint);
+
 -- A company's work runs as this role, which row-level security binds.
 do $$
 begin
