@@ -5,7 +5,7 @@ import { ROOT } from './run';
 /** The server's folders and top files, lowest first. Each imports only those before it. */
 const ORDER = Object.values({
   ground: [
-    ...['folders', 'network', 'unavailable', 'settings'],
+    ...['folders', 'network', 'unavailable', 'heavy-work', 'settings'],
     ...['towns', 'mail', 'files', 'db', 'backup', 'auth', 'http'],
     ...['company', 'notifications', 'timeline'],
   ],

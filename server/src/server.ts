@@ -2,6 +2,7 @@ import { createApp, mountRoutes } from './app/app';
 import { openChangeFeed } from './db/change-feed';
 import { openDatabase } from './db/database';
 import { openFileStore } from './files/file-store';
+import { HeavyWork } from './heavy-work';
 import { openMailer } from './mail/mailer';
 import { type PushSender, relayPushes } from './notifications/push';
 import type { Services } from './services';
@@ -45,6 +46,7 @@ export async function startServer(
       files: openFileStore(settings),
       mailer: openMailer(settings, onOutboxMail),
       changes: await openChangeFeed(database, app.log),
+      heavy: new HeavyWork(),
       publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
     };
     if (pushSender) relayPushes(services, pushSender);

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { ChangeFeed } from './db/change-feed';
 import type { Database } from './db/database';
 import type { FileStore } from './files/file-store';
+import type { HeavyWork } from './heavy-work';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 
@@ -12,6 +13,7 @@ export interface Services {
   files: FileStore;
   mailer: Mailer;
   changes: ChangeFeed;
+  heavy: HeavyWork;
   log: FastifyBaseLogger;
   now(): Date;
   publicUrl(): string;

@@ -8,10 +8,14 @@ import {
   csvRecords,
 } from '@lorrybook/domain/csv/write';
 import type { FastifyReply } from 'fastify';
+import type { Services } from '../services';
+import { countTransfer, STALLED_MS } from './transfers';
 
-const PAGE_ROWS = 1000;
+/** Other calls wait while a page is read and written, so it is small. */
+const PAGE_ROWS = 200;
 
 interface CsvDownload<T> {
+  companyId: string;
   /** Made by us from plain ASCII, never from a user's text. */
   name: string;
   columns: readonly CsvColumn<T>[];
@@ -22,19 +26,24 @@ interface CsvDownload<T> {
 
 /** Streams a file page by page, as fast as the caller takes it. Return it from `router.direct`. */
 export async function sendCsv<T>(
+  { heavy }: Services,
   reply: FastifyReply,
-  { name, columns, readPage, byteOrderMark = true }: CsvDownload<T>
+  { companyId, name, columns, readPage, byteOrderMark = true }: CsvDownload<T>
 ): Promise<unknown> {
+  countTransfer(reply, 'exportsOfCompany', companyId);
+  const readInTurn = (cursor?: string): Promise<Page<T>> =>
+    heavy.run('rows', companyId, () => readPage({ limit: PAGE_ROWS, cursor }));
   // Read before anything is sent, so that a refusal still gets its own status.
-  let page = await readPage({ limit: PAGE_ROWS });
+  let page = await readInTurn();
   async function* chunks(): AsyncGenerator<string> {
     const mark = byteOrderMark ? BYTE_ORDER_MARK : '';
     yield mark + csvHeading(columns) + csvRecords(columns, page.items);
     while (page.nextCursor) {
-      page = await readPage({ limit: PAGE_ROWS, cursor: page.nextCursor });
+      page = await readInTurn(page.nextCursor);
       yield csvRecords(columns, page.items);
     }
   }
+  reply.raw.setTimeout(STALLED_MS);
   return reply
     .type(`${CSV_MIME_TYPE}; charset=utf-8`)
     .header('content-disposition', `attachment; filename="${name}"`)

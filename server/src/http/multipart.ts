@@ -1,12 +1,18 @@
 import multipart from '@fastify/multipart';
 import { invalidField, Refusal } from '@lorrybook/domain/api/problem';
-import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { Member } from '@lorrybook/domain/company/members';
+import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { Router } from './router';
+import { countTransfer, STALLED_MS } from './transfers';
+import { UploadedFile } from './uploaded-file';
 
-export const fileField = (what: string): z.ZodType<Buffer> =>
+export const fileField = (what: string): z.ZodType<UploadedFile> =>
   z
-    .custom<Buffer>(Buffer.isBuffer, `Add ${what}, as a file`)
+    .custom<UploadedFile>(
+      (value) => value instanceof UploadedFile,
+      `Add ${what}, as a file`
+    )
     .meta({ type: 'string', format: 'binary' });
 
 interface Uploads {
@@ -18,6 +24,7 @@ interface Uploads {
 /** An empty part is no part. */
 async function readParts(
   request: FastifyRequest,
+  reply: FastifyReply,
   { files: [first], maxBytes }: Uploads
 ): Promise<object> {
   if (!request.isMultipart())
@@ -25,11 +32,16 @@ async function readParts(
   const parts: [string, unknown][] = [];
   try {
     for await (const part of request.parts()) {
-      const value = part.type === 'file' ? await part.toBuffer() : String(part.value);
+      const value =
+        part.type === 'file'
+          ? await UploadedFile.receive(part.file, reply)
+          : String(part.value);
       if (value.length > 0) parts.push([part.fieldname, value]);
     }
   } catch (error) {
-    const { code, statusCode } = error as { code?: string; statusCode?: number };
+    const { code, statusCode, syscall } = error as NodeJS.ErrnoException & {
+      statusCode?: number;
+    };
     if (code === 'FST_REQ_FILE_TOO_LARGE') {
       throw new Refusal(
         413,
@@ -37,13 +49,13 @@ async function readParts(
         `A file can be at most ${maxBytes / 1024 / 1024} MB.`
       );
     }
-    if (statusCode) throw error;
+    if (statusCode || syscall) throw error;
     throw invalidField(first, 'The multipart form is cut short or malformed');
   }
   return Object.fromEntries(parts);
 }
 
-/** Gives the options of a route whose body is a form with files, for its schema to check. */
+/** Gives the options of a member's route whose body is a form with files, for its schema to check. */
 export async function acceptUploads(
   { app }: Router,
   uploads: Uploads
@@ -57,8 +69,14 @@ export async function acceptUploads(
   await app.register(multipart, { limits });
   return {
     schema: { consumes: ['multipart/form-data'] },
-    async preValidation(request) {
-      request.body = await readParts(request, uploads);
+    async preValidation(request, reply) {
+      const member = request.caller?.member as Member;
+      countTransfer(reply, 'uploadsOfMember', member.id);
+      countTransfer(reply, 'uploadsOfCompany', member.companyId);
+      request.socket.setTimeout(STALLED_MS);
+      request.body = await readParts(request, reply, uploads);
+      // From here the caller waits for us.
+      request.socket.setTimeout(0);
     },
   };
 }

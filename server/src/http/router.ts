@@ -11,6 +11,7 @@ import { admit } from '../auth/access';
 import type { Caller } from '../auth/sessions';
 import { asMember, type MemberWork } from '../db/work';
 import { writeOnce } from '../db/write-once';
+import type { Lane } from '../heavy-work';
 import type { Services } from '../services';
 import type { CallCounter } from './call-limit';
 
@@ -31,7 +32,12 @@ interface RouteOptions extends RouteShorthandOptions {
   identify?(authorization: string | undefined): Caller | Promise<Caller>;
   /** Left out of `CALLS_PER_MINUTE`. */
   uncounted?: boolean;
+  /** The handler waits for its company's turn in this lane. */
+  heavy?: Lane;
 }
+
+/** A list that asks for more rows than this is heavy work. */
+const LIGHT_ROWS = 200;
 
 type MemberCall = Call & { access: 'member' | 'staff' | 'admin' };
 type Handler<C extends Call, T> = (
@@ -58,7 +64,7 @@ export class Router {
   direct<C extends Call>(
     call: C,
     handle: (input: CallArguments<C>, exchange: Exchange<C>) => Promise<CallAnswer<C>>,
-    { schema, identify, uncounted, ...options }: RouteOptions = {}
+    { schema, identify, uncounted, heavy, ...options }: RouteOptions = {}
   ): void {
     const status = call.status ?? 200;
     this.app.route({
@@ -86,11 +92,17 @@ export class Router {
       handler: (request, reply) => {
         const { params, query, body, caller } = request;
         reply.status(status);
-        return handle({ params, query, body } as CallArguments<C>, {
-          caller: caller as CallerFor<C>,
-          request,
-          reply,
-        });
+        const answer = (): Promise<CallAnswer<C>> =>
+          handle({ params, query, body } as CallArguments<C>, {
+            caller: caller as CallerFor<C>,
+            request,
+            reply,
+          });
+        const { limit = 0 } = (call.query ? query : {}) as { limit?: number };
+        const lane = heavy ?? (limit > LIGHT_ROWS ? 'rows' : undefined);
+        return lane && caller?.member
+          ? this.services.heavy.run(lane, caller.member.companyId, answer)
+          : answer();
       },
     });
   }
@@ -99,7 +111,7 @@ export class Router {
   scoped<C extends MemberCall>(
     call: C,
     handle: Handler<C, CallAnswer<C>>,
-    options?: RouteShorthandOptions
+    options?: RouteOptions
   ): void {
     this.direct(
       call,
@@ -113,7 +125,7 @@ export class Router {
   once<C extends MemberCall & { body: { _output: { id: string } } }>(
     call: C,
     { write, read }: { write: Handler<C, unknown>; read: Handler<C, CallAnswer<C>> },
-    options?: RouteShorthandOptions
+    options?: RouteOptions
   ): void {
     this.scoped(
       call,

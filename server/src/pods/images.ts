@@ -1,12 +1,27 @@
 import { invalidField } from '@lorrybook/domain/api/problem';
 import { MAX_POD_PIXELS, POD_PHOTO_SIDE } from '@lorrybook/domain/pods/calls';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 // Uploads are told apart by their content, and only these two decoders ever see one.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'] });
 // No upload is read twice.
 sharp.cache(false);
+
+/** Such a picture is held whole while it is decoded, at up to 8 bytes a pixel. */
+const MAX_PROGRESSIVE_PIXELS = 13_000_000;
+/** Any other is held a strip at a time, and a strip is as wide as the picture. */
+const MAX_SIDE = 16_384;
+
+/** Reads only the header. */
+function sizeFault({ width, height, isProgressive }: Metadata): string | undefined {
+  if (width * height > MAX_POD_PIXELS)
+    return `has over ${MAX_POD_PIXELS / 1e6} megapixels`;
+  if (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS)
+    return `is progressive or interlaced, and has over ${MAX_PROGRESSIVE_PIXELS / 1e6} megapixels`;
+  if (Math.max(width, height) > MAX_SIDE) return `has a side of over ${MAX_SIDE} pixels`;
+  return undefined;
+}
 
 export interface Picture {
   bytes: Buffer;
@@ -25,10 +40,8 @@ async function redraw(
     throw invalidField(field, `The ${field} is not a whole JPEG or PNG picture`);
   };
   const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(unreadable);
-  if (width * height > MAX_POD_PIXELS) {
-    throw invalidField(field, `The ${field} has over ${MAX_POD_PIXELS / 1e6} megapixels`);
-  }
+  const fault = sizeFault(await image.metadata().catch(unreadable));
+  if (fault) throw invalidField(field, `The ${field} ${fault}`);
   image
     .autoOrient()
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })

@@ -35,12 +35,17 @@ export async function transferRoutes(router: Router): Promise<void> {
       ...transferCalls.preview,
       body: z.object({ file: fileField('a CSV that is not empty') }),
     },
-    ({ query, body }, { caller }) =>
-      previewImport(services, caller.member, query.kind, body.file),
-    await acceptUploads(router, { files: ['file'], maxBytes: MAX_IMPORT_BYTES })
+    async ({ query, body }, { caller }) =>
+      previewImport(services, caller.member, query.kind, await body.file.read()),
+    {
+      ...(await acceptUploads(router, { files: ['file'], maxBytes: MAX_IMPORT_BYTES })),
+      heavy: 'imports',
+    }
   );
-  router.scoped(transferCalls.addNext, (work, { params }) =>
-    addNextBatch(work, params.id)
+  router.scoped(
+    transferCalls.addNext,
+    (work, { params }) => addNextBatch(work, params.id),
+    { heavy: 'rows' }
   );
 
   router.direct(transferCalls.export, async ({ params: { kind } }, { caller, reply }) => {
@@ -48,7 +53,8 @@ export async function transferRoutes(router: Router): Promise<void> {
     const { columns, readPage } = await asMember(services, member, (work) =>
       sheetOf(work, kind)
     );
-    return sendCsv(reply, {
+    return sendCsv(services, reply, {
+      companyId: member.companyId,
       name: `${kind}-${indianDay(services.now())}.csv`,
       columns,
       readPage: (query) => asMember(services, member, (work) => readPage(work, query)),

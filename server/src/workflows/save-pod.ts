@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Member } from '@lorrybook/domain/company/members';
 import type { Pod } from '@lorrybook/domain/pods/calls';
 import { eq } from 'drizzle-orm';
@@ -42,19 +42,27 @@ async function gatherFacts(
   };
 }
 
-async function preparePictures(upload: PodUpload): Promise<Pictures> {
-  const [photo, signature] = await Promise.all([
-    preparePhoto(upload.photo),
-    upload.signature && prepareSignature(upload.signature),
-  ]);
-  return { photo, signature };
+async function preparePictures({ photo, signature }: PodUpload): Promise<Pictures> {
+  // One after the other, so that a proof holds one decoded picture at a time.
+  return {
+    photo: await preparePhoto(await photo.read()),
+    signature: signature && (await prepareSignature(await signature.read())),
+  };
 }
 
 async function storeFiles(
-  { files }: Services,
+  { files, heavy }: Services,
   facts: PodSheet,
-  pictures: Promise<Pictures>
+  upload: PodUpload
 ): Promise<Pod> {
+  const [{ photo, signature }, pdf] = await heavy.run(
+    'pictures',
+    facts.company.id,
+    () => {
+      const pictures = preparePictures(upload);
+      return Promise.all([pictures, drawPod(facts, pictures)]);
+    }
+  );
   // Not named by the proof's id, or a clashing upload could overwrite a saved proof's files.
   const stem = `${facts.company.id}/pods/${facts.pod.at.slice(0, 10)}/${randomUUID()}`;
   const put = async (extension: string, bytes: Buffer): Promise<string> => {
@@ -62,15 +70,12 @@ async function storeFiles(
     return stem + extension;
   };
   const [photoPath, signaturePath, pdfPath] = await Promise.all([
-    pictures.then(({ photo }) => put('.jpg', photo.bytes)),
-    pictures.then(({ signature }) => (signature ? put('.png', signature.bytes) : null)),
-    drawPod(facts, pictures).then((pdf) => put('.pdf', pdf)),
+    put('.jpg', photo.bytes),
+    signature ? put('.png', signature.bytes) : null,
+    put('.pdf', pdf),
   ]);
   return { ...facts.pod, photoPath, signaturePath, pdfPath };
 }
-
-const digestOf = (bytes: Buffer | undefined): string | undefined =>
-  bytes && createHash('sha256').update(bytes).digest('base64url');
 
 /**
  * Checks, then draws and stores the files with no transaction open, then commits. A crash can
@@ -82,15 +87,12 @@ export async function savePod(
   consignmentId: string,
   upload: PodUpload
 ): Promise<Pod> {
-  // They are decoded while the facts are read. A fault in them is told after any other.
-  const pictures = preparePictures(upload);
-  pictures.catch(() => {});
   const facts = await asMember(services, member, (work) =>
     gatherFacts(work, consignmentId, upload)
   );
-  const pod = facts && (await storeFiles(services, facts, pictures));
+  const pod = facts && (await storeFiles(services, facts, upload));
   const { photo, signature, ...fields } = upload;
-  const content = [consignmentId, fields, digestOf(photo), digestOf(signature)];
+  const content = [consignmentId, fields, photo.digest, signature?.digest];
   return asMember(services, member, (work) => {
     let saved: Pod | undefined;
     return writeOnce(

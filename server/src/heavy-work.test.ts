@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { HeavyWork } from './heavy-work';
+
+function gate() {
+  let open: () => void;
+  const opened = new Promise((resolve) => {
+    open = resolve;
+  });
+  return { open, opened };
+}
+
+test("one company's backlog leaves room for another, and is itself bounded", async () => {
+  const heavy = new HeavyWork();
+  const { open, opened } = gate();
+  const backlog = Array.from({ length: 11 }, () =>
+    heavy.run('imports', 'loud', () => opened)
+  );
+  await expect(heavy.run('imports', 'loud', () => opened)).rejects.toMatchObject({
+    status: 429,
+    code: 'busy',
+  });
+  expect(await heavy.run('imports', 'quiet', async () => 'done')).toBe('done');
+  open();
+  await Promise.all(backlog);
+});
+
+test('companies take turns in a full lane', async () => {
+  const heavy = new HeavyWork();
+  const started = [];
+  await Promise.all(
+    [...'aaabbbccc'].map((company) =>
+      heavy.run('imports', company, async () => started.push(company))
+    )
+  );
+  expect(started.join('')).toBe('abcabcabc');
+});
+
+test('a job that fails gives up its turn', async () => {
+  const heavy = new HeavyWork();
+  const failing = heavy.run('rows', 'a', () => Promise.reject(new Error('broken')));
+  const next = heavy.run('rows', 'a', async () => 'done');
+  await expect(failing).rejects.toThrow('broken');
+  expect(await next).toBe('done');
+});

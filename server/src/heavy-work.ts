@@ -1,0 +1,51 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Refusal } from '@lorrybook/domain/api/problem';
+import PQueue from 'p-queue';
+
+/** How many jobs of each kind run at once, and how many of one company's may wait. */
+const LANES = {
+  /** Decoding a POD's pictures and drawing its PDF. */
+  pictures: { inAll: 3, perCompany: 2, waiting: 200 },
+  /** Reading and checking an uploaded file. */
+  imports: { inAll: 2, perCompany: 1, waiting: 10 },
+  /** Many rows at once: a page of an export, a report, a month's file, a billing run. */
+  rows: { inAll: 4, perCompany: 1, waiting: 200 },
+};
+export type Lane = keyof typeof LANES;
+
+export const busy = (): Refusal =>
+  new Refusal(
+    429,
+    'busy',
+    'Your company has a lot under way just now. Try again in a minute.'
+  );
+
+/**
+ * A job waits behind its own company's jobs first, and only then in the line that all share. So
+ * companies take turns, and no one of them can fill a lane.
+ */
+export class HeavyWork {
+  private readonly queues = new Map<string, PQueue>();
+
+  /** Call it outside any transaction, and never from another job of the same lane. */
+  async run<T>(lane: Lane, companyId: string, job: () => Promise<T>): Promise<T> {
+    const { inAll, perCompany, waiting } = LANES[lane];
+    const own = this.queue(`${lane} ${companyId}`, perCompany);
+    if (own.size >= waiting) throw busy();
+    return own.add(() =>
+      this.queue(lane, inAll).add(async () => {
+        // The embedded database never yields, so other calls are let in between jobs.
+        await nextTurn();
+        return job();
+      })
+    );
+  }
+
+  private queue(key: string, concurrency: number): PQueue {
+    const queue =
+      this.queues.get(key) ??
+      new PQueue({ concurrency }).once('idle', () => this.queues.delete(key));
+    this.queues.set(key, queue);
+    return queue;
+  }
+}
