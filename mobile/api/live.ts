@@ -11,14 +11,14 @@ import { type LinkOptions, type LiveLink, openLiveLink } from './live-link';
 import { applyChanges, refreshEverything } from './refresh';
 import { refreshMe } from './session';
 
-/** Rows come and go quickly in a scrolling list, so the server is told once they settle. */
-const SETTLE_MS = 100;
+/** Rows come and go quickly in a scrolling list, so the server is told once they pause. */
+const PAUSE_MS = 100;
 
 const usePositions = create<Record<string, TripPosition | null>>(() => ({}));
 /** How many mounted components show each trip, the most recently shown last. */
 const shown = new Map<string, number>();
 let memberLink: LiveLink | undefined;
-let settling = false;
+let pausing = false;
 
 /** A link to our server that also reconnects when the signal or the app comes back. */
 export function connectLive(options: Omit<LinkOptions, 'open'>): LiveLink {
@@ -41,7 +41,7 @@ export function connectLive(options: Omit<LinkOptions, 'open'>): LiveLink {
 }
 
 function sendWatchList(): void {
-  settling = false;
+  pausing = false;
   const tripIds = [...shown.keys()].slice(-MAX_WATCHED_TRIPS);
   memberLink?.send({ type: 'watch', tripIds });
   usePositions.setState(
@@ -54,8 +54,8 @@ function countShown(tripId: string, step: number): void {
   const count = (shown.get(tripId) ?? 0) + step;
   shown.delete(tripId);
   if (count > 0) shown.set(tripId, count);
-  if (!settling) setTimeout(sendWatchList, SETTLE_MS);
-  settling = true;
+  if (!pausing) setTimeout(sendWatchList, PAUSE_MS);
+  pausing = true;
 }
 
 /** Keeps the signed-in member's screens current. Returns the function that stops it. */

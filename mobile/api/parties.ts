@@ -45,7 +45,7 @@ export function usePartySearch(
     { saved: !search.q }
   );
   const text = search.text.trim();
-  const answered = search.settled && pages.data !== undefined && !pages.error;
+  const answered = search.caughtUp && pages.data !== undefined && !pages.error;
   const known = [
     ...queued,
     ...((recentOf && recent.data?.items) ?? []),
@@ -58,5 +58,5 @@ export function usePartySearch(
     ],
     ({ id }) => id
   );
-  return { ...pages, items, isPending: pages.isPending || !search.settled };
+  return { ...pages, items, isPending: pages.isPending || !search.caughtUp };
 }

@@ -37,7 +37,7 @@ function savedPlaces(): Place[] {
 
 /** `first` and recent places, then the town list's matches, then the text as it was typed. */
 export function usePlaceSearch(
-  { text, q, settled }: Searching,
+  { text, q, caughtUp }: Searching,
   first: readonly Place[]
 ): PagedSource<PlaceOption> {
   const [saved] = useState(savedPlaces);
@@ -48,7 +48,7 @@ export function usePlaceSearch(
   );
   const wanted = nameKey(text);
   const fits = ({ name }: Place): boolean => nameKey(name).startsWith(wanted);
-  const current = settled && !towns.isPlaceholderData;
+  const current = caughtUp && !towns.isPlaceholderData;
   // The server also knows old names, such as Bombay, which `fits` would drop.
   const listed = (wanted ? (towns.data?.items ?? []) : []).filter(
     (town) => current || fits(town)

@@ -7,7 +7,7 @@ export interface Searching {
   /** What to ask the server for: the text once typing pauses, or undefined if empty. */
   q: string | undefined;
   /** Whether `q` has caught up with the text. */
-  settled: boolean;
+  caughtUp: boolean;
 }
 
 export function useSearch(pauseMs = 200): Searching {
@@ -18,5 +18,5 @@ export function useSearch(pauseMs = 200): Searching {
     const timer = setTimeout(() => setQ(wanted), wanted ? pauseMs : 0);
     return () => clearTimeout(timer);
   }, [wanted, pauseMs]);
-  return { text, setText, q: q || undefined, settled: q === wanted };
+  return { text, setText, q: q || undefined, caughtUp: q === wanted };
 }

@@ -40,7 +40,7 @@ interface Settling {
 }
 
 /** What is still owed, and what was paid beyond the total. At most one is above 0. */
-export function standing({ status, totalPaise, paidPaise }: Settling): {
+export function balanceOf({ status, totalPaise, paidPaise }: Settling): {
   balancePaise: number;
   excessPaise: number;
 } {
@@ -53,7 +53,7 @@ export function daysOverdue(
   invoice: Settling & { dueAt: Day | null },
   today: Day
 ): number {
-  if (!invoice.dueAt || standing(invoice).balancePaise === 0) return 0;
+  if (!invoice.dueAt || balanceOf(invoice).balancePaise === 0) return 0;
   return Math.max(daysBetween(invoice.dueAt, today), 0);
 }
 

@@ -55,27 +55,27 @@ export function assertLoadFits(
   if (fault) throw fault;
 }
 
-type Standing = Pick<Consignment, 'status' | 'flag'>;
+type Condition = Pick<Consignment, 'status' | 'flag'>;
 
 /** Undelivered goods that are in the company's own hands. */
-export function canTravel({ status, flag }: Standing): boolean {
+export function canTravel({ status, flag }: Condition): boolean {
   return !flag && ['booked', 'assigned', 'in_transit', 'arrived'].includes(status);
 }
 
 /** `in transit`, or the flag if there is one: `withdrawn`. */
-export function standingOf({ flag, status }: Standing): string {
+export function conditionOf({ flag, status }: Condition): string {
   return (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status]).toLowerCase();
 }
 
-export function assertCanTravel(goods: Standing & Pick<Consignment, 'number'>): void {
+export function assertCanTravel(goods: Condition & Pick<Consignment, 'number'>): void {
   if (canTravel(goods)) return;
   throw brokenRule(
     'invalid_transition',
-    `${goods.number} is ${standingOf(goods)}, so it cannot go on a trip.`
+    `${goods.number} is ${conditionOf(goods)}, so it cannot go on a trip.`
   );
 }
 
 /** A booking is cancelled up to its assignment. From then to delivery it can be flagged. */
-export function canFlag({ status }: Standing): boolean {
+export function canFlag({ status }: Condition): boolean {
   return ['assigned', 'in_transit', 'arrived', 'handed_to_partner'].includes(status);
 }

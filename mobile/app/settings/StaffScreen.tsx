@@ -8,7 +8,7 @@ import { MemberSheet } from '@/components/settings/MemberSheet';
 import { StaffCard } from '@/components/settings/StaffCard';
 import { useSearch } from '@/hooks/useSearch';
 
-const STANDINGS = [
+const ACTIVITY_OPTIONS = [
   { value: 'true', label: 'Active' },
   { value: 'false', label: 'Deactivated' },
 ] as const;
@@ -48,7 +48,7 @@ export function StaffScreen(): ReactNode {
         header={
           <Segmented
             label="Show"
-            options={STANDINGS}
+            options={ACTIVITY_OPTIONS}
             value={active}
             onChange={setActive}
           />

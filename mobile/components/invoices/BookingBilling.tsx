@@ -23,7 +23,7 @@ import {
   Section,
   toastDone,
 } from '@/components/kit';
-import { statusBadge } from '@/features/invoices/standing';
+import { statusBadge } from '@/features/invoices/status-words';
 import { useNav } from '@/navigation/useNav';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { MoneyLine } from './amounts';

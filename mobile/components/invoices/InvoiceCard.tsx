@@ -2,7 +2,7 @@ import type { Invoice } from '@lorrybook/domain/invoices/record';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
 import { Badge, Caption, Card, Row, Spread } from '@/components/kit';
-import { balanceNote, dueLine, statusBadge } from '@/features/invoices/standing';
+import { balanceNote, dueLine, statusBadge } from '@/features/invoices/status-words';
 import { NamedAmount } from './amounts';
 
 interface InvoiceCardProps {

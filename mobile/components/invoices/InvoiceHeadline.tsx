@@ -3,7 +3,7 @@ import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
 import { Badge, Caption, Card, ProgressBar, Row } from '@/components/kit';
-import { balanceNote, dueLine, statusBadge } from '@/features/invoices/standing';
+import { balanceNote, dueLine, statusBadge } from '@/features/invoices/status-words';
 import { BigAmount } from './amounts';
 
 export function InvoiceHeadline({ invoice }: { invoice: Invoice }): ReactNode {

@@ -14,7 +14,7 @@ import { useOutbox } from '@/outbox/current';
 /** Online, most work is gone in a moment, and a banner would only make the screen jump. */
 const SLOW_MS = 5_000;
 /** A form that is still open takes its own refusal back within this time. */
-const REFUSAL_SETTLES_MS = 300;
+const REFUSAL_LASTS_MS = 300;
 
 export function SyncBanner(): ReactNode {
   const nav = useNav();
@@ -23,7 +23,7 @@ export function SyncBanner(): ReactNode {
   const summary = summarize(useOutbox());
   const waiting = waitingText(summary);
   const isSlow = useLasting(waiting !== '', SLOW_MS);
-  const hasRefused = useLasting(summary.refused > 0, REFUSAL_SETTLES_MS);
+  const hasRefused = useLasting(summary.refused > 0, REFUSAL_LASTS_MS);
   const action = { label: 'View', onPress: () => nav.go('Sync') };
 
   if (onSyncScreen) return null;

@@ -29,3 +29,11 @@ export function isAmong(column: PgColumn, few: SQLWrapper): SQL {
 export function lookUp<T>(value: PgColumn | SQL, table: PgTable, id: PgColumn): SQL<T> {
   return sql`(select ${value} from ${table} where ${table}.id = ${id})`;
 }
+
+/** A value for each row, picked by a column's id, so that one statement updates them all. */
+export function valueFor(
+  column: PgColumn,
+  values: Iterable<readonly [string, string | number]>
+): SQL {
+  return sql`(${JSON.stringify(Object.fromEntries(values))}::jsonb ->> ${column}::text)`;
+}

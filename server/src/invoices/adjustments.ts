@@ -12,8 +12,9 @@ import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
 import { adjustments, payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
+import { billedCharges } from './charges';
 import { duesReader } from './collection';
-import { billedCharges, lockInvoice } from './rows';
+import { lockInvoice } from './locks';
 
 const SUM_COLUMNS = {
   freight: 'addedFreightPaise',

@@ -12,9 +12,9 @@ import type { ConsignmentRow } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
 import type { MemberWork, Work } from '../db/work';
 import { partiesById } from '../parties/queries';
+import { subtotalOf } from './charges';
 import { asInvoices } from './queries';
 import { receiveOnConsignment, standingReceipts } from './receipts';
-import { subtotalOf } from './rows';
 
 type Dues = Omit<
   ConsignmentBilling,

@@ -11,7 +11,7 @@ import { indianDay } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
 import { creditNotes } from '../db/schema/invoices';
 import type { MemberWork, Work } from '../db/work';
-import { assertInForce, lockInvoice, settle } from './rows';
+import { assertInForce, lockInvoice, settle } from './locks';
 import { takeNumbers } from './series';
 
 export function creditNotesOf({ tx }: Work, invoiceId: string): Promise<CreditNote[]> {

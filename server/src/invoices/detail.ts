@@ -3,7 +3,7 @@ import type { PreviewRequest } from '@lorrybook/domain/invoices/calls';
 import { possiblePayerIds } from '@lorrybook/domain/invoices/eligibility';
 import type { InvoiceDetail, InvoicePreview } from '@lorrybook/domain/invoices/record';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
-import { standing } from '@lorrybook/domain/invoices/status';
+import { balanceOf } from '@lorrybook/domain/invoices/status';
 import { taxReason } from '@lorrybook/domain/invoices/tax-wording';
 import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { addDays, indianDay } from '@lorrybook/domain/time';
@@ -16,9 +16,9 @@ import { payments } from '../db/schema/payments';
 import type { Work } from '../db/work';
 import { partiesById, readParty } from '../parties/queries';
 import { creditNotesOf } from './credit-notes';
+import { readInvoiceRow } from './locks';
 import { issueObstacle, type Plan, plannedColumns, planObstacle } from './plan';
 import { standingReceipts } from './receipts';
-import { readInvoiceRow } from './rows';
 import { snapshotWriter } from './snapshot';
 
 function readConsignments(
@@ -81,7 +81,7 @@ async function readDraft(work: Work, draft: InvoiceRow): Promise<InvoiceDetail> 
   const plan = { id, payer, rows, treatment, automatic };
   return {
     ...draft,
-    ...standing(draft),
+    ...balanceOf(draft),
     ...(await review(work, plan, issueObstacle(await readCompany(work), plan))),
     payments: [],
     creditNotes: [],
@@ -99,7 +99,7 @@ export async function readInvoice(work: Work, id: string): Promise<InvoiceDetail
   const { content } = found(snapshot, 'Invoice');
   return {
     ...invoice,
-    ...standing(invoice),
+    ...balanceOf(invoice),
     ...content,
     taxReason: taxReason(invoice, content.recipient),
     obstacle: null,

@@ -5,13 +5,14 @@ import { placeOfSupply } from '@lorrybook/domain/invoices/tax';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { and, eq, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
-import { isOneOf } from '../db/matching';
+import { isOneOf, valueFor } from '../db/matching';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { IS_AUTOMATIC_DRAFT, invoices } from '../db/schema/invoices';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
+import { subtotalOf } from './charges';
+import { lockInvoices } from './locks';
 import { attachConsignments, type Plan, plannedColumns } from './plan';
-import { lockInvoices, subtotalOf, valueFor } from './rows';
 
 export async function saveDraft(work: Work, plan: Plan): Promise<void> {
   const columns = plannedColumns(await readCompany(work), plan);

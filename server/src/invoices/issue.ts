@@ -4,11 +4,12 @@ import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { addDays, indianDay } from '@lorrybook/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
-import { isOneOf } from '../db/matching';
+import { isOneOf, valueFor } from '../db/matching';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { type BranchShares, invoiceSnapshots, invoices } from '../db/schema/invoices';
 import { payments } from '../db/schema/payments';
 import type { Work } from '../db/work';
+import { subtotalOf } from './charges';
 import { leavingAutomaticDrafts } from './drafts';
 import {
   attachConsignments,
@@ -17,7 +18,6 @@ import {
   plannedColumns,
 } from './plan';
 import { standingReceipts } from './receipts';
-import { subtotalOf, valueFor } from './rows';
 import { takeNumbers } from './series';
 import { snapshotWriter } from './snapshot';
 

@@ -14,6 +14,7 @@ import { readParty } from '../parties/queries';
 import { readInvoice } from './detail';
 import { leavingAutomaticDrafts, saveDraft } from './drafts';
 import { issueDraft, issueNew } from './issue';
+import { assertInForce, lockInvoice, readInvoiceRow } from './locks';
 import {
   freeConsignments,
   inBookingOrder,
@@ -22,7 +23,6 @@ import {
   planObstacle,
 } from './plan';
 import { passReceiptsToPayer } from './receipts';
-import { assertInForce, lockInvoice, readInvoiceRow } from './rows';
 
 export async function createInvoice(work: Work, request: NewInvoice): Promise<void> {
   const rows = inBookingOrder(await lockConsignments(work, request.consignmentIds));

@@ -12,7 +12,7 @@ import { IS_OPENING, invoices } from '../db/schema/invoices';
 import { payments } from '../db/schema/payments';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-import { settle } from './rows';
+import { settle } from './locks';
 
 /** Sets or replaces up to 1,000 parties' opening balances. What was paid against one still counts. */
 export async function setOpeningBalances(

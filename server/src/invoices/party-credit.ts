@@ -18,7 +18,7 @@ import {
   oldestFirst,
   readInvoiceRow,
   settle,
-} from './rows';
+} from './locks';
 
 const MAX_SOURCES = 1000;
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Company } from '@lorrybook/domain/company/settings';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
-import { standing } from '@lorrybook/domain/invoices/status';
+import { balanceOf } from '@lorrybook/domain/invoices/status';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatDay } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
@@ -10,7 +10,7 @@ import { invoices } from '../db/schema/invoices';
 import { inCompany, type Work } from '../db/work';
 import type { Services } from '../services';
 import { readInvoice } from './detail';
-import { assertInForce, lockInvoice } from './rows';
+import { assertInForce, lockInvoice } from './locks';
 
 /** 128 bits: unguessable, and short enough for a text message. */
 const LINK_BYTES = 16;
@@ -26,7 +26,7 @@ export async function paymentLink(
   await work.tx.update(invoices).set({ paymentLinkId }).where(eq(invoices.id, id));
   const url = `${work.services.publicUrl()}/pay/${paymentLinkId}`;
   const { name } = await readCompany(work);
-  const { balancePaise } = standing(invoice);
+  const { balancePaise } = balanceOf(invoice);
   const state =
     balancePaise > 0 && invoice.dueAt
       ? `${formatRupees(balancePaise)} is due by ${formatDay(invoice.dueAt)}. See it and pay`

@@ -18,7 +18,7 @@ import type { MemberWork, Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { readParty } from '../parties/queries';
 import { happenedAt } from '../timeline/events';
-import { assertInForce, lockBalances, lockInvoice, oldestFirst, settle } from './rows';
+import { assertInForce, lockBalances, lockInvoice, oldestFirst, settle } from './locks';
 
 const MAX_SPREAD_PARTS = 1000;
 
@@ -35,7 +35,7 @@ export function paymentColumns(
 /** `what` follows the method: "Cash, from Konkan Hardware on INV/26-27/00001". */
 export async function tellOfPayment(
   work: MemberWork,
-  { amountPaise, method }: NewPayment,
+  { amountPaise, method }: Pick<NewPayment, 'amountPaise' | 'method'>,
   what: string,
   subject: NotificationSubject,
   subjectId: string

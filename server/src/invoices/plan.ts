@@ -17,11 +17,12 @@ import { idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
-import { isOneOf } from '../db/matching';
+import { isOneOf, valueFor } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { InvoiceRow } from '../db/schema/invoices';
 import type { Work } from '../db/work';
-import { readInvoiceRow, subtotalOf, valueFor } from './rows';
+import { subtotalOf } from './charges';
+import { readInvoiceRow } from './locks';
 
 /** An invoice that is about to be saved. */
 export interface Plan {

@@ -3,7 +3,7 @@ import { found } from '@lorrybook/domain/api/problem';
 import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
 import type { InvoiceQuery } from '@lorrybook/domain/invoices/calls';
 import type { Invoice } from '@lorrybook/domain/invoices/record';
-import { standing } from '@lorrybook/domain/invoices/status';
+import { balanceOf } from '@lorrybook/domain/invoices/status';
 import { taxAmounts, taxBasis } from '@lorrybook/domain/invoices/tax';
 import { indianDay } from '@lorrybook/domain/time';
 import { and, eq, gte, lt, lte, or, type SQL, sql } from 'drizzle-orm';
@@ -19,7 +19,7 @@ export async function asInvoices(
   work: Work,
   rows: readonly InvoiceRow[]
 ): Promise<Invoice[]> {
-  const listed = rows.map((row) => ({ ...row, ...standing(row) }));
+  const listed = rows.map((row) => ({ ...row, ...balanceOf(row) }));
   const drafts = rows.filter(({ status }) => status === 'draft');
   if (drafts.length === 0) return listed;
   const company = await readCompany(work);

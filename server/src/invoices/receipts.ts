@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
@@ -8,8 +9,8 @@ import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { type PaymentRow, payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
+import { lockInvoice, settle } from './locks';
 import { paymentColumns, tellOfPayment } from './payments';
-import { lockInvoice, settle } from './rows';
 
 export function standingReceipts(
   { tx }: Work,
@@ -39,7 +40,7 @@ export async function passReceiptsToPayer(
 }
 
 /** Stores a receipt on a locked consignment, and on its invoice if it has one. False for a repeat. */
-export async function addReceipt(
+async function addReceipt(
   work: MemberWork,
   row: ConsignmentRow,
   receipt: NewPayment
@@ -77,6 +78,30 @@ export async function receiveOnConsignment(
     );
   }
   if (await addReceipt(work, row, receipt)) {
-    await tellOfPayment(work, receipt, `on ${row.number}`, 'consignment', row.id);
+    await tellOfReceipt(work, row, receipt);
   }
+}
+
+type Advance = Pick<NewPayment, 'amountPaise' | 'method' | 'at'>;
+
+/** Records money taken with a booking, and tells nobody. */
+export async function takeAdvance(
+  work: MemberWork,
+  consignmentId: string,
+  advance: Advance
+): Promise<void> {
+  await addReceipt(work, await lockConsignment(work, consignmentId), {
+    ...advance,
+    id: randomUUID(),
+    tdsPaise: 0,
+    reference: 'Taken with the booking',
+  });
+}
+
+export function tellOfReceipt(
+  work: MemberWork,
+  { id, number }: Pick<ConsignmentRow, 'id' | 'number'>,
+  advance: Advance
+): Promise<void> {
+  return tellOfPayment(work, advance, `on ${number}`, 'consignment', id);
 }

@@ -8,9 +8,9 @@ import { isOneOf } from '../db/matching';
 import { invoices } from '../db/schema/invoices';
 import { payments } from '../db/schema/payments';
 import type { MemberWork } from '../db/work';
+import { type Balance, lockBalances, settle } from './locks';
 import { assertCreditStands } from './party-credit';
 import { readPayment } from './payments';
-import { type Balance, lockBalances, settle } from './rows';
 
 /** Asked again, it leaves the first reversal as it is. */
 export async function reversePayment(

@@ -17,7 +17,7 @@ interface Numbered {
 const yearOf = ({ now }: Work): number => financialYear(indianDay(now));
 
 /** The series stays locked until the commit, so its numbers have no gap or twin. */
-async function advance(work: Work, kind: Kind, count: number): Promise<number> {
+async function reserve(work: Work, kind: Kind, count: number): Promise<number> {
   const [series] = await work.tx
     .insert(documentSeries)
     .values({ kind, year: yearOf(work), lastSequence: count })
@@ -38,7 +38,7 @@ export async function takeNumbers(
   const { invoicePrefix } = await readCompany(work);
   const prefix = kind === 'invoice' ? invoicePrefix : creditNotePrefix(invoicePrefix);
   const year = yearOf(work);
-  const first = (await advance(work, kind, count)) - count + 1;
+  const first = (await reserve(work, kind, count)) - count + 1;
   return (index) => ({
     sequence: first + index,
     number: documentNumber(prefix, year, first + index),
@@ -60,10 +60,10 @@ export async function raiseSeries(
   work: Work,
   nextSequence: number
 ): Promise<InvoiceSeries> {
-  const next = (await advance(work, 'invoice', 0)) + 1;
+  const next = (await reserve(work, 'invoice', 0)) + 1;
   if (nextSequence < next) {
     throw invalidField('nextSequence', `Enter ${next} or more: numbers only go upwards`);
   }
-  await advance(work, 'invoice', nextSequence - next);
+  await reserve(work, 'invoice', nextSequence - next);
   return readSeries(work);
 }

@@ -13,7 +13,7 @@ import { adjustments } from '../db/schema/payments';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-import { billedCharges } from './rows';
+import { billedCharges } from './charges';
 
 const distinct = (values: (string | null)[]): string[] => [
   ...new Set(values.filter((value): value is string => Boolean(value))),

@@ -23,9 +23,9 @@ import { branches } from '../db/schema/company';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { partiesById, partyMatcher, readParty } from '../parties/queries';
+import { subtotalOf } from './charges';
 import { issueNew } from './issue';
 import { inBookingOrder, type Plan } from './plan';
-import { subtotalOf } from './rows';
 import {
   COUNT_OF_UNPRICED,
   canBeBilled,

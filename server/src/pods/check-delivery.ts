@@ -33,7 +33,7 @@ function wasOvertaken(
   return trip.startedAt !== null && goods.tripId !== trip.id;
 }
 
-interface Standing {
+interface Circumstances {
   trip: TripRow | undefined;
   overtaken: boolean;
   earlierPods: number;
@@ -44,7 +44,7 @@ export async function checkDelivery(
   work: MemberWork,
   goods: Goods,
   upload: PodUpload
-): Promise<Standing> {
+): Promise<Circumstances> {
   const trip = await handlingTrip(work, goods.id);
   const overtaken = wasOvertaken(work, goods, trip);
   // A driver who ended the trip themselves knew that the goods had left their hands.

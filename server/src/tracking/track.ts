@@ -3,8 +3,8 @@ import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import { nearestTown } from '../towns/towns';
 import { type Circumstances, couldTravel, faultOf } from './fix-checks';
 
-/** Inside this circle a truck is standing, and its fixes only wander. */
-const STANDING_WITHIN_M = 500;
+/** Inside this circle a truck has halted, and its fixes only wander. */
+const HALTED_WITHIN_M = 500;
 const PASSES_WITHIN_M = 6_000;
 /** This many fixes that agree with each other overturn any track that they contradict. */
 const FULL_SUPPORT = 3;
@@ -52,7 +52,7 @@ function accept(judgement: Judgement, fix: Fix): void {
     city: track?.city ?? null,
     passed: track?.passed ?? null,
   };
-  if (!track || metresBetween(track.spot, fix) > Math.max(STANDING_WITHIN_M, accuracyM)) {
+  if (!track || metresBetween(track.spot, fix) > Math.max(HALTED_WITHIN_M, accuracyM)) {
     const town = nearestTown(fix);
     next.spot = { lat, lng, at };
     next.city = town?.name ?? null;

@@ -2,7 +2,7 @@ import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
-import { standingOf } from '@lorrybook/domain/trips/load';
+import { conditionOf } from '@lorrybook/domain/trips/load';
 import { and, eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
@@ -87,7 +87,7 @@ export async function arriveOne(
   const trip = await handlingTrip(work, id);
   const row = await lockConsignment(work, id);
   if (row.flag) {
-    throw brokenRule('flagged', `${row.number} is ${standingOf(row)}.`);
+    throw brokenRule('flagged', `${row.number} is ${conditionOf(row)}.`);
   }
   if (trip && hasDriven(work, trip)) {
     await flagIfOvertaken(work, trip, [row], 'arrived_unaware', at);

@@ -1,29 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
-import { lockConsignment } from '../bookings/locks';
 import { type Numbered, takeNumbers } from '../bookings/numbers';
 import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
-import { addReceipt } from '../invoices/receipts';
+import { takeAdvance, tellOfReceipt } from '../invoices/receipts';
 import { notify } from '../notifications/notify';
 import { addEvents } from '../timeline/events';
 
 type NewRow = typeof consignments.$inferInsert;
-
-/** Records money taken with the booking as a receipt on its consignment. */
-async function takeAdvance(
-  work: MemberWork,
-  consignmentId: string,
-  advance: NonNullable<NewBooking['advance']>
-): Promise<void> {
-  await addReceipt(work, await lockConsignment(work, consignmentId), {
-    ...advance,
-    id: randomUUID(),
-    tdsPaise: 0,
-    reference: 'Taken with the booking',
-  });
-}
 
 /** Books up to a few hundred consignments in a fixed number of statements, and tells nobody. */
 export async function addBookings(
@@ -66,4 +50,5 @@ export async function book(work: MemberWork, booking: NewBooking): Promise<void>
     subject: 'consignment',
     subjectId: booking.id,
   });
+  if (row && booking.advance) await tellOfReceipt(work, row, booking.advance);
 }

@@ -6,7 +6,7 @@ import {
   assertCanTravel,
   assertLoadFits,
   canFlag,
-  standingOf,
+  conditionOf,
 } from '@lorrybook/domain/trips/load';
 import { eq } from 'drizzle-orm';
 import { forbidden } from '../auth/access';
@@ -100,7 +100,7 @@ export async function flagConsignment(
     const instead = row.status === 'booked' ? ' Cancel the booking instead.' : '';
     throw brokenRule(
       'invalid_transition',
-      `${row.number} is ${standingOf(row)}, so it cannot be ${flag}.${instead}`
+      `${row.number} is ${conditionOf(row)}, so it cannot be ${flag}.${instead}`
     );
   }
   const note = { code: 'flagged', flag, reason } as const;

@@ -31,13 +31,13 @@ export function Slider({ ref, onOpen, behind, children }: SliderProps): ReactNod
   const grip = useRef<{ x: number; offset: number; dragging: boolean }>(null);
   const width = (): number => back.current?.offsetWidth ?? 0;
 
-  function settle(open: boolean): void {
+  function snap(open: boolean): void {
     setPlace({ offset: open ? width() : 0, animated: true });
     if (!open) setTimeout(() => grip.current?.dragging || onOpen(false), SLIDE_MS);
   }
 
   useImperativeHandle(ref, () => ({
-    close: () => settle(false),
+    close: () => snap(false),
     reset: () => setPlace({ offset: 0, animated: false }),
   }));
 
@@ -60,7 +60,7 @@ export function Slider({ ref, onOpen, behind, children }: SliderProps): ReactNod
     if (!held || (!held.dragging && offset === 0)) return;
     const wasOpen = held.offset > 0;
     const changed = !held.dragging || Math.abs(offset - held.offset) > COMMITTED;
-    settle(changed ? !wasOpen : wasOpen);
+    snap(changed ? !wasOpen : wasOpen);
   }
 
   return (

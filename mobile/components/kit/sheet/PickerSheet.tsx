@@ -52,7 +52,7 @@ export function PickerSheet<T>({
   // A quick typist's Enter comes before the answer does, so it waits for it.
   const [enteredOn, setEnteredOn] = useState<string | null>(null);
   useEffect(() => {
-    if (enteredOn === null || !search.settled || source.fetchStatus === 'fetching')
+    if (enteredOn === null || !search.caughtUp || source.fetchStatus === 'fetching')
       return;
     setEnteredOn(null);
     const [first] = source.items;

@@ -1,5 +1,5 @@
 import { METHOD_LABELS, type PaymentMethod } from '@lorrybook/domain/invoices/record';
-import { INVOICE_STATUS_LABELS, standing } from '@lorrybook/domain/invoices/status';
+import { balanceOf, INVOICE_STATUS_LABELS } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
@@ -35,7 +35,7 @@ export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
     ['Credit notes', ({ credits }) => credits.map(({ number }) => number).join('; ')],
     rupeesColumn('Credited', ({ credits }) => sumOf(credits, (note) => note.totalPaise)),
     rupeesColumn('Settled', (row) => row.paidPaise),
-    rupeesColumn('Balance', (row) => standing(row).balancePaise),
+    rupeesColumn('Balance', (row) => balanceOf(row).balancePaise),
     ['Void reason', (row) => row.voidReason],
   ],
   async readPage({ tx }, query) {

@@ -1,37 +1,13 @@
 import { brokenRule, found } from '@lorrybook/domain/api/problem';
-import { type Charges, chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { isInForce, settledStatus } from '@lorrybook/domain/invoices/status';
-import { idsOf, sumOf } from '@lorrybook/domain/lists';
+import { idsOf } from '@lorrybook/domain/lists';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import { isOneOf } from '../db/matching';
-import type { ConsignmentRow } from '../db/schema/bookings';
+import { isOneOf, valueFor } from '../db/matching';
 import { type InvoiceRow, invoices } from '../db/schema/invoices';
 import type { Work } from '../db/work';
 
 // Every write here takes its locks in one order, so that two of them queue and never deadlock:
 // consignments by id, then the party, then invoices by id, then the number series.
-
-/** A value for each row, picked by a column's id, so that one statement updates them all. */
-export function valueFor(
-  column: PgColumn,
-  values: Iterable<readonly [string, string | number]>
-): SQL {
-  return sql`(${JSON.stringify(Object.fromEntries(values))}::jsonb ->> ${column}::text)`;
-}
-
-/** The charges as booked, with what was added or deducted since. */
-export function billedCharges(row: ConsignmentRow): Charges {
-  return {
-    freightPaise: row.freightPaise + row.addedFreightPaise,
-    loadingPaise: row.loadingPaise + row.addedLoadingPaise,
-    otherPaise: row.otherPaise + row.addedOtherPaise,
-  };
-}
-
-export function subtotalOf(rows: readonly ConsignmentRow[]): number {
-  return sumOf(rows, (row) => chargesTotal(billedCharges(row)));
-}
 
 const isInvoice = (id: string): SQL | undefined =>
   and(eq(invoices.id, id), eq(invoices.kind, 'invoice'));
