@@ -41,10 +41,13 @@ function keyOf(call: Call, shape: CallKey[1], input: RequestParts): CallKey {
   return [call.path, shape, input];
 }
 
-function queryOptionsOf({ keepPrevious, saved, ...options }: ReadOptions): object {
+function queryOptionsOf(
+  { staleOn }: Call,
+  { keepPrevious, saved, ...options }: ReadOptions
+): object {
   return {
     ...options,
-    meta: { saved },
+    meta: { saved, staleOn },
     ...(saved === false && { gcTime: UNSAVED_LIFE_MS }),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
@@ -60,7 +63,7 @@ export function useCall<C extends Call>(
     queryKey: keyOf(call, 'one', input),
     queryFn: ({ signal }) => send(call, input, { signal }),
     subscribed: useContext(WatchingContext),
-    ...queryOptionsOf(options),
+    ...queryOptionsOf(call, options),
   });
 }
 
@@ -85,7 +88,7 @@ export function usePages<C extends Call>(
     subscribed: useContext(WatchingContext),
     // Several pages would be fetched again, which age alone does not justify.
     refetchOnMount: ({ state }) => state.isInvalidated || state.data?.pages.length === 1,
-    ...queryOptionsOf(options),
+    ...queryOptionsOf(call, options),
   });
   const { data, hasNextPage, isFetching, fetchNextPage } = result;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
@@ -101,6 +104,7 @@ export function prefetch<C extends Call>(call: C, input: CallInput<C>): Promise<
   return queryClient.prefetchQuery({
     queryKey: keyOf(call, 'one', input),
     queryFn: () => send(call, input),
+    ...queryOptionsOf(call, {}),
   });
 }
 

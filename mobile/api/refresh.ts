@@ -1,4 +1,5 @@
-import type { Change, ChangeTopic } from '@lorrybook/domain/api/changes';
+import { type Change, makesStale, type StaleOn } from '@lorrybook/domain/api/changes';
+import { meCalls } from '@lorrybook/domain/auth/calls';
 import type { Query } from '@tanstack/react-query';
 import { type CallKey, queryClient } from './query-client';
 import { refreshMe } from './session';
@@ -6,44 +7,16 @@ import { refreshMe } from './session';
 /** A busy company changes many times a second, so live changes are gathered this long. */
 const GATHER_MS = 1_000;
 
-/**
- * For each topic, the first path segment of its own calls, then those of the other answers
- * that show its records. Reports are costly, and are fetched only when they are opened.
- */
-const SHOWN_IN: Record<ChangeTopic, string[]> = {
-  company: ['company', 'invoices', 'unbilled'],
-  member: ['members', 'trips', 'board'],
-  branch: ['branches'],
-  party: ['parties', 'consignments', 'invoices', 'unbilled', 'ageing'],
-  consignment: [
-    'consignments',
-    'trips',
-    'board',
-    'invoices',
-    'unbilled',
-    'parties',
-    'partners',
-  ],
-  trip: ['trips', 'consignments', 'board'],
-  invoice: ['invoices', 'consignments', 'unbilled', 'ageing', 'parties'],
-  rate: ['rates'],
-  partner: ['partners'],
-  notification: ['notifications'],
-};
-const SHOWN_IN_ME: ChangeTopic[] = ['company', 'member', 'branch'];
-
 let gathered: Change[] = [];
 let refreshing = false;
 let holds = 0;
 let quietTimer: ReturnType<typeof setTimeout> | undefined;
 
-function shows(query: Query, { topic, id }: Change): boolean {
-  const [path, , { params }] = query.queryKey as CallKey;
-  const root = path.split('/')[1] ?? '';
-  const [own, ...others] = SHOWN_IN[topic];
-  if (root !== own) return others.includes(root);
-  const shownId = (params as { id?: string } | undefined)?.id;
-  return shownId === undefined || shownId === id;
+function shows({ meta, queryKey }: Query, change: Change): boolean {
+  const staleOn = meta?.staleOn as StaleOn[] | undefined;
+  const [, , { params }] = queryKey as CallKey;
+  // An answer that was saved or primed has no topics until a screen reads it.
+  return !staleOn || makesStale(change, staleOn, (params as { id?: string })?.id);
 }
 
 async function refresh(predicate?: (query: Query) => boolean): Promise<void> {
@@ -74,7 +47,7 @@ async function refreshGathered(): Promise<void> {
     gathered = [];
     await Promise.allSettled([
       refresh((query) => changes.some((change) => shows(query, change))),
-      changes.some(({ topic }) => SHOWN_IN_ME.includes(topic)) && refreshMe(),
+      changes.some((change) => makesStale(change, meCalls.read.staleOn)) && refreshMe(),
       new Promise((resolve) => setTimeout(resolve, GATHER_MS)),
     ]);
   }

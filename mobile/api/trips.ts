@@ -19,7 +19,7 @@ export function useConsignments(ids: readonly string[]): UseQueryResult<Consignm
     queryKey: ['/trips/new', 'one', { query: { ids } }] satisfies CallKey,
     queryFn: () =>
       Promise.all(ids.map((id) => send(bookingCalls.read, { params: { id } }))),
-    meta: { saved: false },
+    meta: { saved: false, staleOn: ['consignment', 'trip'] },
     gcTime: 0,
   });
 }

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { StaleOn } from './changes';
 
 /**
  * Who may make a call: anyone, any signed-in person, any active member of a company,
@@ -12,6 +13,8 @@ export interface Call {
   path: string;
   summary: string;
   access: Access;
+  /** The changes after which a screen that shows the answer fetches it again. */
+  staleOn?: readonly StaleOn[];
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -21,7 +24,15 @@ export interface Call {
   status?: number;
 }
 
-export function defineCall<const C extends Call>(call: C): C {
+/** A read that answers with data must say what makes it stale, if only `staleOn: []`. */
+type Declared = Call &
+  (
+    | { method: Exclude<Call['method'], 'GET'> }
+    | { answer?: undefined }
+    | Required<Pick<Call, 'staleOn'>>
+  );
+
+export function defineCall<const C extends Declared>(call: C): C {
   return call;
 }
 

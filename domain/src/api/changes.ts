@@ -21,3 +21,14 @@ export interface Change {
   /** Keeps it from the other staff. */
   onlyMember?: boolean;
 }
+
+/** Any record of a topic or, as `trip:id`, only the one that the call's `:id` names. */
+export type StaleOn = ChangeTopic | `${ChangeTopic}:id`;
+
+export function makesStale(
+  { topic, id }: Change,
+  staleOn: readonly StaleOn[],
+  shownId?: string
+): boolean {
+  return staleOn.includes(topic) || (id === shownId && staleOn.includes(`${topic}:id`));
+}

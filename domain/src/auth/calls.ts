@@ -83,6 +83,7 @@ export const meCalls = {
     path: '/me',
     summary: 'Who is signed in, and their company',
     access: 'user',
+    staleOn: ['company', 'member', 'branch'],
     answer: meSchema,
   }),
   update: defineCall({

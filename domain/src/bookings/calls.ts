@@ -40,6 +40,7 @@ export const bookingCalls = {
     summary:
       'List consignments, newest first; `q` is a number, a paper LR number or part of a party name',
     access: 'staff',
+    staleOn: ['consignment', 'trip', 'invoice', 'party', 'branch'],
     query: bookingQuery,
     answer: pageOf(consignmentSchema),
   }),
@@ -48,6 +49,7 @@ export const bookingCalls = {
     path: '/consignments/:id',
     summary: 'Read a consignment, with its packages and timeline',
     access: 'staff',
+    staleOn: ['consignment:id', 'trip', 'invoice', 'party', 'branch', 'partner'],
     params: idParams,
     answer: consignmentDetailSchema,
   }),

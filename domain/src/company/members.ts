@@ -43,6 +43,7 @@ export const memberCalls = {
     path: '/members',
     summary: 'List staff and drivers by name',
     access: 'staff',
+    staleOn: ['member'],
     query: memberQuery,
     answer: pageOf(memberSchema),
   }),

@@ -71,6 +71,7 @@ export const invoiceCalls = {
     path: '/invoices',
     summary: "List invoices, newest first; `q` is a number or part of a party's name",
     access: 'staff',
+    staleOn: ['consignment', 'invoice', 'party', 'company'],
     query: invoiceQuery,
     answer: pageOf(invoiceSchema),
   }),
@@ -79,6 +80,7 @@ export const invoiceCalls = {
     path: '/invoices/summary',
     summary: 'Read what is owed, and what this month has invoiced and collected',
     access: 'staff',
+    staleOn: ['consignment', 'invoice', 'party', 'company'],
     answer: invoiceSummarySchema,
   }),
   read: defineCall({
@@ -86,6 +88,7 @@ export const invoiceCalls = {
     path: '/invoices/:id',
     summary: 'Read an invoice with all that it prints, its payments and its credit notes',
     access: 'staff',
+    staleOn: ['invoice:id', 'consignment', 'party', 'company'],
     params: idParams,
     answer: invoiceDetailSchema,
   }),
@@ -158,6 +161,7 @@ export const invoiceCalls = {
     path: '/invoices/series',
     summary: "Read this financial year's next invoice number",
     access: 'staff',
+    staleOn: ['invoice', 'company'],
     answer: seriesSchema,
   }),
   setSeries: defineCall({

@@ -57,6 +57,7 @@ export const monthEndCalls = {
     path: '/month-end/:month',
     summary: "Read a month's sales and tax, and how many rows each of its files has",
     access: 'staff',
+    staleOn: ['consignment', 'invoice', 'party', 'company'],
     params: monthParams,
     answer: monthSummarySchema,
   }),

@@ -35,6 +35,7 @@ export const notificationCalls = {
     path: '/notifications',
     summary: "One's own inbox, newest first",
     access: 'member',
+    staleOn: ['notification'],
     query: pageQuery,
     answer: pageOf(inboxItemSchema),
   }),

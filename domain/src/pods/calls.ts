@@ -99,6 +99,7 @@ export const podCalls = {
     path: '/consignments/:id/pods',
     summary: 'List a consignment’s proofs of delivery, in the order received',
     access: 'member',
+    staleOn: ['consignment:id', 'trip'],
     params: idParams,
     answer: z.object({ items: z.array(podSchema) }),
   }),

@@ -57,6 +57,7 @@ export const rateCalls = {
     path: '/rates',
     summary: 'List the rate card by lane; `q` is part of either city',
     access: 'staff',
+    staleOn: ['rate', 'party'],
     query: searchQuery.extend({ fromCity: textField(80).optional() }),
     answer: pageOf(rateSchema),
   }),

@@ -47,6 +47,7 @@ export const reportCalls = {
     summary:
       'Read bookings, deliveries and money for a range of Indian days, both included',
     access: 'staff',
+    staleOn: ['consignment', 'trip', 'invoice'],
     query: reportQuery,
     answer: reportSchema,
   }),

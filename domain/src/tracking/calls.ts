@@ -71,6 +71,7 @@ export const trackingCalls = {
     path: '/trips/:id/pings',
     summary: "List a trip's pings, oldest fix first",
     access: 'member',
+    staleOn: ['trip:id'],
     params: idParams,
     query: pageQuery,
     answer: pageOf(
@@ -98,6 +99,7 @@ export const trackingCalls = {
     path: '/towns',
     summary: 'Find Indian towns by name or former name, the best known first',
     access: 'user',
+    staleOn: [],
     query: z.object({
       q: textField(100).optional(),
       limit: z.coerce.number<number>().int().min(1).max(100).default(20),

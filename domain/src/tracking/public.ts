@@ -27,6 +27,7 @@ export const publicCalls = {
     path: '/public/track/:number',
     summary: 'Track a consignment by its number or its id, without signing in',
     access: 'public',
+    staleOn: [],
     params: z.object({ number: textField(100) }),
     query: z.object({ company: idField().optional() }),
     answer: z.union([shipmentSchema, matchesSchema]),

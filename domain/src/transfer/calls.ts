@@ -88,6 +88,7 @@ export const transferCalls = {
     path: '/branches/:id/next-number',
     summary: "Read the number that a branch's next consignment will get",
     access: 'admin',
+    staleOn: ['branch:id', 'consignment'],
     params: idParams,
     answer: numberingSchema,
   }),

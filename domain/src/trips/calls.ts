@@ -25,6 +25,7 @@ export const tripCalls = {
     summary:
       'List trips, newest first; `q` is a vehicle, a driver or a consignment number. A driver gets their own',
     access: 'member',
+    staleOn: ['trip', 'consignment', 'member'],
     query: tripQuery,
     answer: pageOf(tripSchema),
   }),
@@ -34,6 +35,7 @@ export const tripCalls = {
     path: '/trips/:id',
     summary: 'Read a trip, with its consignments',
     access: 'member',
+    staleOn: ['trip:id', 'consignment', 'member', 'party', 'invoice'],
   }),
   create: defineCall({
     method: 'POST',

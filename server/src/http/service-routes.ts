@@ -6,6 +6,7 @@ import type { Router } from './router';
 const health = defineCall({
   method: 'GET',
   path: '/health',
+  staleOn: [],
   summary: 'Answers 200 while the server is ready and its database answers',
   access: 'public',
   answer: z.object({ status: z.literal('ok') }),
