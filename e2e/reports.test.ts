@@ -87,3 +87,32 @@ test('the report shows the period’s figures and chart, narrows, and exports', 
   await shown(page, 'Nothing in this period').waitFor();
   await snap(page, 'report-empty');
 });
+
+test('an open report, its CSV and month end follow a colleague’s work', async () => {
+  const books = await busyWeek();
+  const page = await signIn(books.admin.email);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, 'Reports').click();
+  await shown(page, '1 of 2 deliveries').waitFor();
+  const exported = async () => csvRows(await downloadedText(button(page, 'Export CSV')));
+  const before = await exported();
+
+  const late = await books.dispatch({
+    pickupDate: '2027-01-02',
+    expectedDate: '2027-01-03',
+  });
+  await sendPartnerEvent(books.firm, books.partner, {
+    docket: late,
+    at: '2027-01-06T05:00:00Z',
+  });
+  await shown(page, '1 of 3 deliveries').waitFor();
+  expect(await exported()).not.toEqual(before);
+
+  await page.goto('/app/month-end');
+  await shown(page, 'Export all as zip').waitFor();
+  await button(page, 'Earlier month').click();
+  await shown(page, 'Nothing issued this month').waitFor();
+  server.setClock('2026-12-31T06:00:00Z');
+  await books.invoice([await books.dispatch({ pickupDate: '2026-12-31' })]);
+  await shown(page, 'Export all as zip').waitFor();
+});

@@ -1,8 +1,5 @@
 import type { Me } from '@lorrybook/domain/auth/calls';
-import {
-  type BottomTabBarProps,
-  createBottomTabNavigator,
-} from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   NavigationContainer,
@@ -12,6 +9,7 @@ import { type ComponentType, memo, type ReactNode, useCallback, useState } from 
 import { usePalette } from '@/theme/appearance';
 import { useIsDesk } from '@/theme/desk';
 import { SIZE } from '@/theme/scale';
+import { createTabs } from './create-tabs';
 import { linking, takeOpeningLink } from './linking';
 import type { ScreenName } from './params';
 import { mayReach, rootFor, rootsOf, tabsOf } from './reach';
@@ -23,7 +21,7 @@ import { TabBar } from './TabBar';
 import type { TabsProps } from './tabs';
 import { trailRouter } from './trail-router';
 
-const Tabs = createBottomTabNavigator<ParamListBase>();
+const Tabs = createTabs<ParamListBase>();
 
 interface TabChoiceProps
   extends Omit<TabsProps, 'onOpen'>,
