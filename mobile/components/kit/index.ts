@@ -24,9 +24,10 @@ export {
 export { InputRow } from './form/InputRow';
 export { focusFieldNow } from './form/mounted-fields';
 export { AmountField, NumberField, RupeesField } from './form/number-fields';
+export { SubmitContext } from './form/submit-context';
 export { EmailField, GstinField, PhoneField, TextField } from './form/text-fields';
 export { useSchemaForm } from './form/useSchemaForm';
-export { SubmitContext, showFieldErrors, useSubmit } from './form/useSubmit';
+export { showFieldErrors, useSubmit } from './form/useSubmit';
 export { Group, Section } from './Group';
 export type { Icon } from './icon';
 export { Column, Divider, Row, Spread } from './layout';

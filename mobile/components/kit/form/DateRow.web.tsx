@@ -7,7 +7,7 @@ import { Input } from '../Input';
 import { Row } from '../layout';
 import type { DateRowProps } from './DateRow';
 import { FieldRow } from './FieldRow';
-import { SubmitContext } from './useSubmit';
+import { SubmitContext } from './submit-context';
 
 const ADVICE = 'Write the day first, like 25/1 or 25/01/2027';
 

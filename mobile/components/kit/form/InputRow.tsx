@@ -3,7 +3,7 @@ import { SIZE, SPACE } from '@/theme/scale';
 import { Input, type InputProps } from '../Input';
 import { Body } from '../text';
 import { type FieldLook, FieldRow } from './FieldRow';
-import { SubmitContext } from './useSubmit';
+import { SubmitContext } from './submit-context';
 
 export interface InputRowProps extends FieldLook, InputProps {
   error?: string;

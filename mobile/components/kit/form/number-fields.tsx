@@ -7,7 +7,7 @@ import { Input } from '../Input';
 import { Caption } from '../text';
 import { FieldNote } from './FieldRow';
 import { InputRow, type InputRowProps } from './InputRow';
-import { SubmitContext } from './useSubmit';
+import { SubmitContext } from './submit-context';
 import { DECIMAL, type NumberBound, RUPEES, useTypedNumber } from './useTypedNumber';
 
 type NumberFieldProps<Values extends FieldValues, Output> = NumberBound<Values, Output> &

@@ -1,6 +1,6 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { Doubt } from '@lorrybook/domain/doubts';
-import { createContext, useRef } from 'react';
+import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { confirm } from '../sheet/action-sheet';
@@ -8,9 +8,6 @@ import { toastFailure } from '../toast';
 import { useAction } from '../useAction';
 import { isFieldMounted } from './mounted-fields';
 import { hasUnreadable } from './unreadable-fields';
-
-/** Within it, Enter in a one-line field submits. */
-export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
 
 /** Puts a refusal's errors on the fields that they name. False if it names none of them. */
 export function showFieldErrors<Values extends FieldValues, Output>(

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
-import { type DoubtsOf, SubmitContext, useSubmit } from '../form/useSubmit';
+import { SubmitContext } from '../form/submit-context';
+import { type DoubtsOf, useSubmit } from '../form/useSubmit';
 import { confirmDiscard } from './action-sheet';
 import { Sheet } from './Sheet';
 

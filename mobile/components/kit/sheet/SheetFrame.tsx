@@ -13,7 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { useModalTurn } from '@/platform/modal-turns';
 import { useIsDesk } from '@/theme/desk';
-import { SubmitContext } from '../form/useSubmit';
+import { SubmitContext } from '../form/submit-context';
 import { FocusedContext } from '../frame';
 import { Column } from '../layout';
 import { RetryToast } from '../RetryToast';
