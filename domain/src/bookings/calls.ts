@@ -16,6 +16,8 @@ const bookingQuery = searchQuery.extend({
   status: z.enum(STATUSES).optional(),
   /** Bookings from this branch or to it. */
   branchId: idField().optional(),
+  /** Goods that lie at this branch now. */
+  atBranchId: idField().optional(),
   /** Bookings with this consignor or consignee. */
   partyId: idField().optional(),
   /** Only undelivered goods that are on no trip, with no partner, and not flagged. */

@@ -3,6 +3,7 @@ import { branchSchema } from '../company/branches';
 import { codedSchema } from '../messages/wording';
 import { partySchema } from '../parties/calls';
 import { CONSIGNMENT_TYPES } from './input';
+import { placeSchema } from './place';
 import { EVENT_SOURCES, FLAGS, STATUSES } from './status';
 import { FREIGHT_TERMS } from './terms';
 
@@ -72,6 +73,9 @@ export const consignmentSchema = z.object({
   vehicleNo: optionalText,
   /** Its one invoice that is not void. */
   invoiceId: optionalText,
+  place: placeSchema,
+  /** The branch at which it lies now, if that is its place. */
+  atBranchId: optionalText,
   lastLat: z.number().nullable(),
   lastLng: z.number().nullable(),
   lastCity: optionalText,

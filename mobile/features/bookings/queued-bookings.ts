@@ -2,6 +2,7 @@ import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { bookedFacts } from '@lorrybook/domain/bookings/facts';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import { originOf } from '@lorrybook/domain/bookings/place';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { partyMatches } from '@lorrybook/domain/parties/matching';
@@ -38,6 +39,7 @@ function asBooking(job: BookingJob, { company, member }: Membership): QueuedBook
   const { id, advance: _, ...body } = job.input.body as NewBooking;
   const { savedAt, ...named } = job.display;
   const { originBranch } = named;
+  const place = originOf(body);
   return {
     ...bookedFacts(body, { company, originBranch }),
     ...named,
@@ -48,6 +50,8 @@ function asBooking(job: BookingJob, { company, member }: Membership): QueuedBook
     number: '',
     version: 0,
     status: 'booked',
+    place,
+    atBranchId: place.kind === 'branch' ? place.branchId : null,
     consignorName: named.consignor.name,
     consigneeName: named.consignee.name,
     originBranchName: originBranch.name,

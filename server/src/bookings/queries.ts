@@ -20,6 +20,7 @@ import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
 import { withNoteWorded } from '../timeline/events';
 import { FOLLOWS_TRIP, LAST_LOCATION } from './last-location';
+import { CURRENT_PLACE } from './place';
 import { bookingFilter } from './search';
 
 type ListedConsignment = Consignment &
@@ -37,6 +38,7 @@ function selectConsignments(
     .select({
       ...getTableColumns(consignments),
       ...LAST_LOCATION,
+      ...CURRENT_PLACE,
       consignorName: lookUp<string>(parties.name, parties, consignments.consignorId),
       consigneeName: lookUp<string>(parties.name, parties, consignments.consigneeId),
       originBranchName: lookUp<string>(branches.name, branches, originBranchId),

@@ -6,6 +6,7 @@ import { consignments, NEEDS_TRIP, paperKeyOf } from '../db/schema/bookings';
 import { matchesNothing } from '../db/search';
 import type { Work } from '../db/work';
 import { partyMatcher } from '../parties/queries';
+import { liesAt } from './place';
 
 /** A whole number, the start of one (`pun-26`), or its last digits (`123`). */
 function numberMatches(text: string): SQL | undefined {
@@ -53,6 +54,7 @@ export async function bookingFilter(
     type && eq(consignments.type, type),
     status && eq(consignments.status, status),
     needsTrip && NEEDS_TRIP,
+    query.atBranchId ? liesAt(work, query.atBranchId) : undefined,
     branchId
       ? or(
           eq(consignments.originBranchId, branchId),

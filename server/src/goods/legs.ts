@@ -4,6 +4,7 @@ import type { Note } from '@lorrybook/domain/messages/notes';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
+import { placeGoods, setDown } from '../bookings/place';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
@@ -80,8 +81,10 @@ export async function takeOff(
 ): Promise<void> {
   if (rows.length === 0) return;
   const ids = idsOf(rows);
-  await keepLastLocation(work, ids, happenedAt(work, details.at));
-  await closeLegs(work, ids, { note: details.note, at: happenedAt(work, details.at) });
+  const at = happenedAt(work, details.at);
+  await keepLastLocation(work, ids, at);
+  await setDown(work, ids, at);
+  await closeLegs(work, ids, { note: details.note, at });
   await work.tx
     .update(consignments)
     .set({ tripId: null, loadedAt: null, updatedAt: work.now })
@@ -134,6 +137,7 @@ export async function board(
     .update(legs)
     .set({ loadedAt: sql`coalesce(${legs.loadedAt}, ${at}::timestamptz)` })
     .where(and(eq(legs.tripId, trip.id), isOneOf(legs.consignmentId, ids)));
+  await placeGoods(work, rows, { kind: 'trip', tripId: trip.id }, at);
   const details = { at, note: { code: 'left', vehicleNo: trip.vehicleNo } } as const;
   const fresh = rows.filter(({ status }) => status === 'assigned');
   await moveConsignments(work, fresh, 'in_transit', details);

@@ -4,10 +4,11 @@ import type { ManualUpdate, Partner } from '@lorrybook/domain/partners/calls';
 import { eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
+import { placeGoods } from '../bookings/place';
 import { refuseBreach } from '../db/faults';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
-import { addEvents } from '../timeline/events';
+import { addEvents, happenedAt } from '../timeline/events';
 import { readPartner } from './partners';
 import { noteStep } from './steps';
 
@@ -35,6 +36,12 @@ export async function handToPartner(
     { note, at },
     { partnerId, partnerDocket }
   ).catch(refuseTakenDocket(partner, partnerDocket));
+  await placeGoods(
+    work,
+    [consignment],
+    { kind: 'partner', partnerId },
+    happenedAt(work, at)
+  );
 }
 
 async function lockHandedOver(

@@ -43,7 +43,10 @@ export async function seedDeliveries(
         ${admin.member.id}, booked, booked
       from series, generate_series(last_sequence - ${consignments}::int + 1, last_sequence) as n,
         lateral (select now() - (last_sequence - n) * ${days / consignments}::float * interval '1 day' as booked) as spread
-      returning id
+      returning id, delivered_at
+    ), placed as (
+      insert into places (company_id, consignment_id, kind, since)
+      select ${company.id}, id, 'handed_over', delivered_at from added
     )
     insert into package_lines (company_id, id, consignment_id, position, count, description,
       weight_kg, declared_value_paise)

@@ -1,11 +1,13 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
+import { destinationOf } from '@lorrybook/domain/bookings/place';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
 import { conditionOf } from '@lorrybook/domain/trips/load';
 import { and, eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
+import { placeGoods } from '../bookings/place';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
@@ -53,6 +55,8 @@ async function markArrived(
     const here = rows.filter(({ destCity }) => destCity === city);
     await moveConsignments(work, here, 'arrived', { ...details, city });
   }
+  const offTruck = rows.filter(({ loadedAt }) => loadedAt === null);
+  await placeGoods(work, offTruck, destinationOf, happenedAt(work, details.at));
 }
 
 /** In transit, and not on some other truck. */

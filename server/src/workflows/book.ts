@@ -1,5 +1,7 @@
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
+import { originOf } from '@lorrybook/domain/bookings/place';
 import { type Numbered, takeNumbers } from '../bookings/numbers';
+import { placeGoods } from '../bookings/place';
 import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
@@ -32,6 +34,7 @@ export async function addBookings(
   const lines = bookings.flatMap((booking) => packageRows(booking.id, booking));
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
   await addEvents(work, 'move', rows, {});
+  await placeGoods(work, rows, originOf, work.now);
   for (const { id, advance } of bookings)
     if (advance) await takeAdvance(work, id, advance);
   return rows;

@@ -5,8 +5,10 @@ import { isStaff } from '@lorrybook/domain/company/roles';
 import { forbidden } from '../auth/access';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
+import { placeGoods } from '../bookings/place';
 import type { MemberWork } from '../db/work';
 import { handToPartner } from '../partners/hand-over';
+import { happenedAt } from '../timeline/events';
 import { arriveOne } from './arrive';
 
 export async function changeStatus(
@@ -28,4 +30,5 @@ export async function changeStatus(
     );
   }
   await moveConsignments(work, [consignment], status, { note, at });
+  await placeGoods(work, [consignment], { kind: 'handed_over' }, happenedAt(work, at));
 }

@@ -4,6 +4,7 @@ import { stepsToDelivery } from '@lorrybook/domain/pods/rules';
 import { eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
+import { placeGoods } from '../bookings/place';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
@@ -55,7 +56,9 @@ export async function completeDelivery(
   details: EventDetails,
   alsoSet?: Partial<ConsignmentRow>
 ): Promise<void> {
-  await keepLastLocation(work, [goods.id], happenedAt(work, details.at));
+  const at = happenedAt(work, details.at);
+  await keepLastLocation(work, [goods.id], at);
+  await placeGoods(work, [goods], { kind: 'handed_over' }, at);
   const [delivered] = (await moveConsignments(
     work,
     [goods],

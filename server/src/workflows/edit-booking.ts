@@ -1,10 +1,12 @@
 import { brokenRule, invalidField, Refusal } from '@lorrybook/domain/api/problem';
 import type { BookingEdit } from '@lorrybook/domain/bookings/input';
+import { originOf } from '@lorrybook/domain/bookings/place';
 import { canEdit, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { eq } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import { lockConsignment } from '../bookings/locks';
+import { placeGoods } from '../bookings/place';
 import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
 import { readConsignment } from '../bookings/queries';
 import { consignments, packageLines } from '../db/schema/bookings';
@@ -62,6 +64,7 @@ export async function editBooking(
     .where(eq(consignments.id, id));
   if (columns.payingPartyId !== stored.payingPartyId)
     await passReceiptsToPayer(work, [id]);
+  await placeGoods(work, [stored], originOf(columns), work.now);
   await work.tx.delete(packageLines).where(eq(packageLines.consignmentId, id));
   const lines = packageRows(id, booking);
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);

@@ -5,6 +5,7 @@ import type { LoadStep } from '@lorrybook/domain/trips/input';
 import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
 import { wasCalledOff } from '@lorrybook/domain/trips/record';
 import { and, eq, ne } from 'drizzle-orm';
+import { placeGoods } from '../bookings/place';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
@@ -63,7 +64,9 @@ async function backdateStart(work: MemberWork, trip: TripRow, at: string): Promi
   });
   if (!isEarlier) return;
   const { aboard } = await lockLoad(work, trip);
-  const ids = idsOf(aboard.filter(({ loadedAt }) => loadedAt === startedAt));
+  const fromStart = aboard.filter(({ loadedAt }) => loadedAt === startedAt);
+  const ids = idsOf(fromStart);
+  await placeGoods(work, fromStart, { kind: 'trip', tripId: trip.id }, at);
   await work.tx
     .update(consignments)
     .set({ loadedAt: at })

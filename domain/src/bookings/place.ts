@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+export const PLACE_KINDS = ['branch', 'town', 'trip', 'partner', 'handed_over'] as const;
+
+/** Where goods are. The status says how far they have come. */
+export const placeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('branch'), branchId: z.string() }),
+  z.object({ kind: z.literal('town'), city: z.string() }),
+  z.object({ kind: z.literal('trip'), tripId: z.string() }),
+  z.object({ kind: z.literal('partner'), partnerId: z.string() }),
+  /** To the receiver or, when a booking is cancelled, back to the sender. */
+  z.object({ kind: z.literal('handed_over') }),
+]);
+export type Place = z.infer<typeof placeSchema>;
+
+/** Goods wait for their first truck at the pickup city, or else at the branch that booked them. */
+export function originOf(booking: {
+  originBranchId: string;
+  pickupCity?: string | null;
+}): Place {
+  const { originBranchId: branchId, pickupCity: city } = booking;
+  return city ? { kind: 'town', city } : { kind: 'branch', branchId };
+}
+
+export function destinationOf(booking: {
+  destBranchId: string | null;
+  destCity: string;
+}): Place {
+  const { destBranchId: branchId, destCity: city } = booking;
+  return branchId ? { kind: 'branch', branchId } : { kind: 'town', city };
+}
