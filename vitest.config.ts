@@ -20,7 +20,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'postgres',
-          include: serverTests,
+          include: [...serverTests, 'e2e/node/stored-formats.test.ts'],
           globalSetup: 'server/src/testing/postgres-setup.ts',
         },
       },

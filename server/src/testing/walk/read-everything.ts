@@ -4,7 +4,7 @@ import { SPECIMENS } from './specimens';
 import type { Ids, World } from './world';
 
 /** What each route answers to its sample request. A file is given as its hash. */
-export async function readRoutes(
+async function readRoutes(
   url: string,
   routes: string[],
   token: string | undefined,
