@@ -135,7 +135,7 @@ test('after each step of any history, goods have exactly one place, which their 
           by,
         }).then(
           () => taken.add(name),
-          (refusal) => expect([403, 404, 409]).toContain(refusal.status)
+          ({ problem }) => expect([403, 404, 409]).toContain(problem?.status)
         );
         expect(await selectRows(db, sql.raw(MISPLACED_GOODS))).toEqual([]);
       }
