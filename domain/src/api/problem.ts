@@ -44,3 +44,11 @@ export function found<T>(record: T | undefined | null, thing: string): T {
   if (record === undefined || record === null) throw notFound(thing);
   return record;
 }
+
+/** For a record that was put together from parts, each of which passed alone. */
+export function validated<T>(schema: z.ZodType<T>, record: unknown): T {
+  const { data, error } = schema.safeParse(record);
+  const [issue] = error?.issues ?? [];
+  if (issue) throw invalidField(issue.path.join('.'), issue.message);
+  return data as T;
+}

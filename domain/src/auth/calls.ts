@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import { emailField, idField } from '../api/fields';
 import { branchSchema } from '../company/branches';
 import { memberSchema, newMemberSchema } from '../company/members';
@@ -77,6 +78,8 @@ export const authCalls = {
   }),
 };
 
+export const ownDetailsSchema = newMemberSchema.pick({ name: true, phone: true });
+
 export const meCalls = {
   read: defineCall({
     method: 'GET',
@@ -91,7 +94,7 @@ export const meCalls = {
     path: '/me',
     summary: "Change one's own name or phone",
     access: 'member',
-    body: newMemberSchema.pick({ name: true, phone: true }),
+    body: editOf(ownDetailsSchema),
     answer: memberSchema,
   }),
   join: defineCall({

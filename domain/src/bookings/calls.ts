@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import { idField, idParams, instantField, requiredText, textField } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
 import {
@@ -79,7 +80,7 @@ export const bookingCalls = {
     summary: 'Set the e-way bill’s number and expiry, at any time before delivery',
     access: 'staff',
     params: idParams,
-    body: ewayBillSchema,
+    body: editOf(ewayBillSchema),
     answer: consignmentDetailSchema,
   }),
   changeStatus: defineCall({

@@ -3,6 +3,7 @@ import type { Company } from '../company/settings';
 import { addDays } from '../time';
 import type { BookingFields } from './input';
 import type { Consignment } from './record';
+import { nameKey } from './route';
 import { type LoadTotals, loadTotals } from './totals';
 
 export type Booking = Omit<BookingFields, 'advance'>;
@@ -22,13 +23,15 @@ export function bookedFacts(
   { company, originBranch, destBranch }: Surroundings
 ): BookedFacts {
   const isFtl = booking.type === 'ftl';
+  const endsAtBranch =
+    destBranch && nameKey(destBranch.city) === nameKey(booking.destCity);
   return {
     ...booking,
     ...loadTotals(packages),
     payerId: booking.payerId ?? null,
     pickupCity: booking.pickupCity || null,
     pickupStateCode: booking.pickupStateCode ?? originBranch.stateCode,
-    destStateCode: booking.destStateCode ?? destBranch?.stateCode ?? null,
+    destStateCode: booking.destStateCode ?? (endsAtBranch ? destBranch.stateCode : null),
     destBranchId: booking.destBranchId ?? null,
     expectedDate:
       booking.expectedDate ?? addDays(booking.pickupDate, company.transitDays),

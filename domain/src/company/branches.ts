@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import {
   idField,
   idParams,
@@ -29,16 +30,18 @@ export const newBranchSchema = z.object({
     .regex(/^[A-Z]{2,5}$/, 'Use 2 to 5 letters, like PUN'),
   /** The branch's name, if left out. */
   city: textField(80).optional(),
-  /** The company's state, if left out. */
-  stateCode: stateCodeField.optional(),
+  /** If left out, its city's. For a city that is in no list, the company's. */
+  stateCode: stateCodeField.nullish(),
 });
 export type NewBranch = z.output<typeof newBranchSchema>;
 
-const branchEditSchema = newBranchSchema
-  .omit({ id: true })
-  .extend({ city: requiredText('the city', 80) })
-  .partial();
+const branchEditSchema = editOf(
+  newBranchSchema.omit({ id: true }).extend({ city: requiredText('the city', 80) })
+);
 export type BranchEdit = z.output<typeof branchEditSchema>;
+
+const misplacedBranchSchema = branchSchema.extend({ cityStateCode: z.string() });
+export type MisplacedBranch = z.infer<typeof misplacedBranchSchema>;
 
 export const branchCalls = {
   list: defineCall({
@@ -49,6 +52,15 @@ export const branchCalls = {
     staleOn: ['branch'],
     query: searchQuery,
     answer: pageOf(branchSchema),
+  }),
+  misplaced: defineCall({
+    method: 'GET',
+    path: '/branches/misplaced',
+    summary:
+      'Branches stored in another state than their city’s, until their state is saved',
+    access: 'admin',
+    staleOn: ['branch'],
+    answer: z.object({ items: z.array(misplacedBranchSchema) }),
   }),
   read: defineCall({
     method: 'GET',

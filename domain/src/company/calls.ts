@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import { idField, textField } from '../api/fields';
 import { newBranchSchema } from './branches';
 import { companySchema, companySettingsSchema } from './settings';
@@ -29,7 +30,7 @@ export const companyCalls = {
     path: '/company',
     summary: "Change any of the company's settings",
     access: 'admin',
-    body: companySettingsSchema.partial(),
+    body: editOf(companySettingsSchema),
     answer: companySchema,
   }),
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dayField, requiredText, textField } from '../api/fields';
 import type { FieldError } from '../api/problem';
+import { parseDecimal } from '../money';
 
 const CUSTOM_FIELD_TYPES = ['text', 'number', 'date'] as const;
 const keyField = z.string().regex(/^[A-Za-z0-9][\w-]{0,39}$/, 'Use letters and digits');
@@ -18,9 +19,17 @@ export const customValuesSchema = z
   .refine((values) => Object.keys(values).length <= 100, 'Use at most 100 fields');
 export type CustomValues = z.infer<typeof customValuesSchema>;
 
+/** A number where that reads back as it was typed. `004512` and twenty digits stay text. */
+export function customNumber(typed: string): number | string {
+  return parseDecimal(typed)?.toString() === typed ? Number(typed) : typed;
+}
+
 const VALUE_RULES = {
   text: z.string('Enter text'),
-  number: z.number('Enter a number'),
+  number: z.custom(
+    (value) => typeof value === 'number' || parseDecimal(String(value).trim()) !== null,
+    'Enter a number'
+  ),
   date: dayField,
 };
 

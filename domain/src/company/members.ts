@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import { emailField, idField, idParams, phoneField, requiredText } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
 import { ROLES } from './roles';
@@ -28,10 +29,9 @@ export const newMemberSchema = z.object({
 });
 export type NewMember = z.output<typeof newMemberSchema>;
 
-const memberEditSchema = newMemberSchema
-  .omit({ id: true, email: true })
-  .extend({ active: z.boolean() })
-  .partial();
+const memberEditSchema = editOf(
+  newMemberSchema.omit({ id: true, email: true }).extend({ active: z.boolean() })
+);
 export type MemberEdit = z.output<typeof memberEditSchema>;
 
 const memberQuery = searchQuery.extend({ active: z.enum(['true', 'false']).optional() });

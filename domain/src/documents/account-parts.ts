@@ -64,11 +64,12 @@ export function addressPanel(
   facts: readonly Fact[]
 ): Html {
   const { name, address, city, gstin } = recipient;
-  const stateCode = gstin ? gstinStateCode(gstin) : recipient.stateCode;
+  const registeredIn = gstin && gstinStateCode(gstin);
+  const { stateCode } = recipient;
   return html`<section class="panel">
 <div><h2>${heading}</h2><p class="name">${name}</p><p class="lines">${address}</p>
 <p>${city}${stateCode && `, ${stateWithCode(stateCode)}`}</p>
-<p>${gstin ? html`${gstinLabel(gstin)} <b>${gstin}</b>` : 'Not registered under GST'}</p></div>
+<p>${gstin ? html`${gstinLabel(gstin)} <b>${gstin}</b>${registeredIn && registeredIn !== stateCode && `, ${stateWithCode(registeredIn)}`}` : 'Not registered under GST'}</p></div>
 <div class="narrow">${facts.map(([label, value]) => html`<p class="pair"><span>${label}</span><b>${value}</b></p>`)}</div>
 </section>`;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import {
   gstinField,
   idField,
@@ -33,12 +34,13 @@ export const newPartySchema = z.object({
   gstin: gstinField.nullish(),
   address: textField(400),
   city: requiredText('the city', 80),
+  /** The address's state: its city's, if left out. The GSTIN's decides only tax. */
   stateCode: stateCodeField.nullish(),
   taxTreatment: z.enum(TAX_TREATMENTS).nullish(),
 });
 export type NewParty = z.output<typeof newPartySchema>;
 
-const partyEditSchema = newPartySchema.omit({ id: true }).partial();
+const partyEditSchema = editOf(newPartySchema.omit({ id: true }));
 export type PartyEdit = z.output<typeof partyEditSchema>;
 
 const recentPartiesQuery = z.object({

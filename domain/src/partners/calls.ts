@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { type Edit, editOf } from '../api/edits';
 import { idField, idParams, instantField, requiredText, textField } from '../api/fields';
 import { pageOf, pageQuery, searchQuery } from '../api/paging';
 import { statusChangeSchema } from '../bookings/calls';
@@ -32,7 +33,7 @@ export const newPartnerSchema = partnerFields.extend({
   type: partnerFields.shape.type.default('other'),
 });
 export type NewPartner = z.output<typeof newPartnerSchema>;
-export type PartnerEdit = Partial<z.output<typeof partnerFields>>;
+export type PartnerEdit = Edit<z.output<typeof partnerFields>>;
 
 const docketField = statusChangeSchema.shape.partnerDocket.unwrap();
 export const docketSchema = z.object({ partnerDocket: docketField });
@@ -97,7 +98,7 @@ export const partnerCalls = {
     summary: 'Change a partner. A switch to API makes a secret; one to manual ends it',
     access: 'admin',
     params: idParams,
-    body: partnerFields.partial(),
+    body: editOf(partnerFields),
     answer: savedPartnerSchema,
   }),
   replaceSecret: defineCall({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import {
   idParams,
   paiseField,
@@ -35,16 +36,18 @@ export const rateSchema = z.object({
 });
 export type Rate = z.infer<typeof rateSchema>;
 
-export const rateTermsSchema = z
-  .object({
-    fromCity: requiredText('the origin', 80),
-    toCity: requiredText('the destination', 80),
-    toStateCode: stateCodeField.nullish(),
-    basis: z.enum(RATE_BASES),
-    vehicleType: textField(80).nullish(),
-    ratePaise: paiseField.min(1, 'Enter a rate above 0'),
-    minimumPaise: paiseField.default(0),
-  })
+const rateFields = z.object({
+  fromCity: requiredText('the origin', 80),
+  toCity: requiredText('the destination', 80),
+  toStateCode: stateCodeField.nullish(),
+  basis: z.enum(RATE_BASES),
+  vehicleType: textField(80).nullish(),
+  ratePaise: paiseField.min(1, 'Enter a rate above 0'),
+  minimumPaise: paiseField,
+});
+
+export const rateTermsSchema = rateFields
+  .extend({ minimumPaise: paiseField.default(0) })
   .refine(({ basis, vehicleType }) => basis !== 'per_vehicle' || Boolean(vehicleType), {
     path: ['vehicleType'],
     error: 'Enter the vehicle type',
@@ -68,6 +71,15 @@ export const rateCalls = {
     access: 'admin',
     params: idParams,
     body: rateTermsSchema,
+    answer: rateSchema,
+  }),
+  update: defineCall({
+    method: 'PATCH',
+    path: '/rates/:id',
+    summary: 'Change a rate',
+    access: 'admin',
+    params: idParams,
+    body: editOf(rateFields),
     answer: rateSchema,
   }),
   remove: defineCall({

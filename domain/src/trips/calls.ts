@@ -1,4 +1,5 @@
 import { defineCall } from '../api/call';
+import { editOf } from '../api/edits';
 import { idParams } from '../api/fields';
 import { pageOf } from '../api/paging';
 import { consignmentDetailSchema } from '../bookings/record';
@@ -52,7 +53,7 @@ export const tripCalls = {
     path: '/trips/:id',
     summary: 'Change the driver or the capacity, or before departure the vehicle',
     access: 'staff',
-    body: crewFields.partial(),
+    body: editOf(crewFields),
   }),
   load: defineCall({
     ...onTrip,

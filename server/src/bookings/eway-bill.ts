@@ -1,3 +1,4 @@
+import { applyEdit, type Edit } from '@lorrybook/domain/api/edits';
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { EWAY_DONE_STATUSES, lastLapsingDay } from '@lorrybook/domain/bookings/eway-bill';
 import type { EwayBill } from '@lorrybook/domain/bookings/input';
@@ -14,10 +15,13 @@ import { lockConsignment } from './locks';
 export async function setEwayBill(
   work: MemberWork,
   id: string,
-  bill: EwayBill
+  edit: Edit<EwayBill>
 ): Promise<void> {
-  const { ewayBillNo = null, ewayBillExpiry = null } = bill;
   const stored = await lockConsignment(work, id);
+  // Without `was`, the body is the whole bill, and what it leaves out is removed.
+  const { ewayBillNo = null, ewayBillExpiry = null } = edit.was
+    ? { ...stored, ...applyEdit(stored, edit) }
+    : edit;
   if (stored.ewayBillNo === ewayBillNo && stored.ewayBillExpiry === ewayBillExpiry)
     return;
   if (EWAY_DONE_STATUSES.includes(stored.status)) {

@@ -15,6 +15,7 @@ import type { packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
+import { stateOfCity } from '../towns/state-of-city';
 
 /** What a set of bookings points to, read in one go. */
 interface References {
@@ -76,11 +77,18 @@ export function bookedColumns(booking: Booking, known: References): BookedColumn
   if (errors[0]) throw new Refusal(404, 'not_found', `${errors[0].message}.`, { errors });
   const [badValue] = customValueErrors(known.company.customFields, booking.custom);
   if (badValue) throw invalidField(badValue.path, badValue.message);
-  const facts = bookedFacts(booking, {
-    company: known.company,
-    originBranch: known.branches.get(booking.originBranchId) as Branch,
-    destBranch: known.branches.get(booking.destBranchId ?? ''),
-  });
+  const originBranch = known.branches.get(booking.originBranchId) as Branch;
+  const pickupStateCode =
+    booking.pickupStateCode ??
+    (booking.pickupCity ? stateOfCity(booking.pickupCity, originBranch.stateCode) : null);
+  const facts = bookedFacts(
+    { ...booking, pickupStateCode },
+    {
+      company: known.company,
+      originBranch,
+      destBranch: known.branches.get(booking.destBranchId ?? ''),
+    }
+  );
   return { ...facts, payingPartyId: payingPartyId(booking) };
 }
 

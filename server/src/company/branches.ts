@@ -1,14 +1,22 @@
+import { applyEdit } from '@lorrybook/domain/api/edits';
 import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
 import { found, Refusal } from '@lorrybook/domain/api/problem';
-import type { Branch, BranchEdit, NewBranch } from '@lorrybook/domain/company/branches';
+import type {
+  Branch,
+  BranchEdit,
+  MisplacedBranch,
+  NewBranch,
+} from '@lorrybook/domain/company/branches';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
 import { and, eq } from 'drizzle-orm';
 import { refuseBreach } from '../db/faults';
+import { lockRow } from '../db/lock-row';
 import { anyContains } from '../db/matching';
 import { keyset } from '../db/paging';
 import { consignments } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import type { MemberWork, Work } from '../db/work';
+import { stateOfCity } from '../towns/state-of-city';
 import { readCompany } from './company';
 
 function refuseTakenCode(code: string | undefined): (error: unknown) => never {
@@ -51,11 +59,25 @@ export async function homeBranch(work: MemberWork): Promise<Branch> {
   return found(first, 'Branch');
 }
 
+export async function misplacedBranches({ tx }: Work): Promise<MisplacedBranch[]> {
+  const unchecked = await tx
+    .select()
+    .from(branches)
+    .where(eq(branches.stateChecked, false))
+    .orderBy(branches.sortName);
+  return unchecked.flatMap((branch) => {
+    const cityStateCode = stateOfCity(branch.city, branch.stateCode) ?? branch.stateCode;
+    return cityStateCode === branch.stateCode ? [] : { ...branch, cityStateCode };
+  });
+}
+
 export async function addBranch(work: Work, branch: NewBranch): Promise<void> {
-  const stateCode = branch.stateCode ?? gstinStateCode((await readCompany(work)).gstin);
+  const city = branch.city || branch.name;
+  const home = gstinStateCode((await readCompany(work)).gstin);
+  const stateCode = branch.stateCode ?? stateOfCity(city, home) ?? home;
   await work.tx
     .insert(branches)
-    .values({ ...branch, city: branch.city || branch.name, stateCode })
+    .values({ ...branch, city, stateCode })
     .catch(refuseTakenCode(branch.code));
   work.announce({ topic: 'branch', id: branch.id });
 }
@@ -63,15 +85,12 @@ export async function addBranch(work: Work, branch: NewBranch): Promise<void> {
 export async function updateBranch(
   work: Work,
   id: string,
-  changes: BranchEdit
+  edit: BranchEdit
 ): Promise<Branch> {
   const { tx } = work;
-  const [stored] = await tx
-    .select()
-    .from(branches)
-    .where(eq(branches.id, id))
-    .for('no key update');
-  const { code } = found(stored, 'Branch');
+  const stored = await lockRow(work, branches, id, 'Branch');
+  const { stateCode: chosen, ...changes } = applyEdit(stored, edit);
+  const { code } = stored;
   if (changes.code && changes.code !== code) {
     const [booking] = await tx
       .select({ id: consignments.id })
@@ -84,9 +103,12 @@ export async function updateBranch(
       throw new Refusal(409, 'branch_code_frozen', `${message}.`, { errors });
     }
   }
+  const { city = stored.city } = changes;
+  const stateCode =
+    chosen ?? (city === stored.city ? undefined : stateOfCity(city, stored.stateCode));
   await tx
     .update(branches)
-    .set({ code, ...changes })
+    .set({ code, ...changes, ...(stateCode && { stateCode, stateChecked: true }) })
     .where(eq(branches.id, id))
     .catch(refuseTakenCode(changes.code));
   work.announce({ topic: 'branch', id });

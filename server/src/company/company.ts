@@ -1,5 +1,11 @@
-import { found } from '@lorrybook/domain/api/problem';
-import type { Company, CompanySettings } from '@lorrybook/domain/company/settings';
+import { applyEdit, type Edit } from '@lorrybook/domain/api/edits';
+import { found, validated } from '@lorrybook/domain/api/problem';
+import {
+  type Company,
+  type CompanySettings,
+  companySettingsSchema,
+} from '@lorrybook/domain/company/settings';
+import { lockRow } from '../db/lock-row';
 import { companies } from '../db/schema/company';
 import type { Work } from '../db/work';
 
@@ -16,8 +22,11 @@ export async function readCompany(work: Work): Promise<Company> {
 
 export async function updateCompany(
   work: Work,
-  changes: Partial<CompanySettings>
+  edit: Edit<CompanySettings>
 ): Promise<Company> {
+  const stored = await lockRow(work, companies, work.companyId, 'Company');
+  // A list that was merged with someone else's may have grown too long.
+  const changes = validated(companySettingsSchema.partial(), applyEdit(stored, edit));
   await work.tx.update(companies).set({ ...changes, id: work.companyId });
   alreadyRead.delete(work);
   work.announce({ topic: 'company', id: work.companyId });

@@ -1,3 +1,4 @@
+import { applyEdit } from '@lorrybook/domain/api/edits';
 import type { Page } from '@lorrybook/domain/api/paging';
 import { brokenRule, found, Refusal } from '@lorrybook/domain/api/problem';
 import type {
@@ -9,6 +10,7 @@ import type {
 import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { refuseBreach } from '../db/faults';
+import { lockRow } from '../db/lock-row';
 import { anyContains } from '../db/matching';
 import { keyset } from '../db/paging';
 import { companies, members } from '../db/schema/company';
@@ -70,11 +72,12 @@ export async function inviteMember(work: MemberWork, invite: NewMember): Promise
 export async function updateMember(
   work: Work,
   id: string,
-  changes: MemberEdit
+  edit: MemberEdit
 ): Promise<Member> {
   const { tx } = work;
   // One change at a time, or two admins could each demote the other.
   await tx.select({ id: companies.id }).from(companies).for('no key update');
+  const changes = applyEdit(await lockRow(work, members, id, 'Member'), edit);
   if (changes.branchId) await readBranch(work, changes.branchId);
   const [member] = await tx
     .update(members)

@@ -4,7 +4,13 @@ import { memberCalls } from '@lorrybook/domain/company/members';
 import { DAY_MS } from '@lorrybook/domain/time';
 import { type Allowance, spendAllowance } from '../auth/allowances';
 import type { Router } from '../http/router';
-import { addBranch, listBranches, readBranch, updateBranch } from './branches';
+import {
+  addBranch,
+  listBranches,
+  misplacedBranches,
+  readBranch,
+  updateBranch,
+} from './branches';
 import { updateCompany } from './company';
 import { inviteMember, listMembers, readMember, updateMember } from './members';
 import { setUpCompany } from './set-up';
@@ -24,6 +30,9 @@ export function companyRoutes(router: Router): void {
   router.scoped(companyCalls.update, (work, { body }) => updateCompany(work, body));
 
   router.scoped(branchCalls.list, (work, { query }) => listBranches(work, query));
+  router.scoped(branchCalls.misplaced, async (work) => ({
+    items: await misplacedBranches(work),
+  }));
   router.scoped(branchCalls.read, (work, { params }) => readBranch(work, params.id));
   router.once(branchCalls.create, {
     write: (work, { body }) => addBranch(work, body),

@@ -1,15 +1,22 @@
+import { applyEdit } from '@lorrybook/domain/api/edits';
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
 import type { NewParty, Party, PartyEdit } from '@lorrybook/domain/parties/calls';
 import { eq } from 'drizzle-orm';
 import { driverError } from '../db/faults';
+import { lockRow } from '../db/lock-row';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
+import { stateOfCity } from '../towns/state-of-city';
 import { readParty } from './queries';
 
-/** A registered party's state is its GSTIN's. */
-function withState<T extends PartyEdit>(party: T): T {
-  return party.gstin ? { ...party, stateCode: gstinStateCode(party.gstin) } : party;
+/** An address that names no state is in its city's. A GSTIN only tells namesakes apart. */
+function withState<T extends Pick<NewParty, 'city' | 'stateCode' | 'gstin'>>(
+  party: T
+): T {
+  const { city, stateCode, gstin } = party;
+  const likely = gstin && gstinStateCode(gstin);
+  return { ...party, stateCode: stateCode ?? stateOfCity(city, likely) ?? null };
 }
 
 export async function addParties(
@@ -23,12 +30,19 @@ export async function addParties(
 export async function updateParty(
   work: Work,
   id: string,
-  changes: PartyEdit
+  edit: PartyEdit
 ): Promise<Party> {
-  const { gstin } = await readParty(work, id);
+  const stored = await lockRow(work, parties, id, 'Party');
+  const changes = applyEdit(stored, edit);
+  const hasMoved = (changes.city ?? stored.city) !== stored.city;
+  const { stateCode } = withState({
+    ...stored,
+    ...(hasMoved && { stateCode: null }),
+    ...changes,
+  });
   await work.tx
     .update(parties)
-    .set(withState({ gstin, ...changes }))
+    .set({ ...changes, stateCode })
     .where(eq(parties.id, id));
   work.announce({ topic: 'party', id });
   return readParty(work, id);

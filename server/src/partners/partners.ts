@@ -1,3 +1,4 @@
+import { applyEdit } from '@lorrybook/domain/api/edits';
 import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
 import { brokenRule, found, Refusal } from '@lorrybook/domain/api/problem';
 import type {
@@ -8,6 +9,7 @@ import type {
 } from '@lorrybook/domain/partners/calls';
 import { and, eq } from 'drizzle-orm';
 import { hashSecret, newSecret } from '../auth/secrets';
+import { lockRow } from '../db/lock-row';
 import { anyContains } from '../db/matching';
 import { keyset } from '../db/paging';
 import { type PartnerRow, partners } from '../db/schema/partners';
@@ -73,9 +75,10 @@ export async function addPartner(work: Work, partner: NewPartner): Promise<Saved
 export async function updatePartner(
   work: Work,
   id: string,
-  changes: PartnerEdit
+  edit: PartnerEdit
 ): Promise<SavedPartner> {
-  const before = await readPartner(work, id);
+  const before = await lockRow(work, partners, id, 'Partner');
+  const changes = applyEdit(before, edit);
   const { mode = before.mode } = changes;
   await change(work, id, {
     ...changes,

@@ -1,14 +1,17 @@
+import { applyEdit, type Edit } from '@lorrybook/domain/api/edits';
 import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
-import { found, invalidField } from '@lorrybook/domain/api/problem';
+import { found, invalidField, validated } from '@lorrybook/domain/api/problem';
 import { nameKey } from '@lorrybook/domain/bookings/route';
 import {
   MAX_RATES_FROM_A_CITY,
   type Rate,
   type RateTerms,
+  rateTermsSchema,
 } from '@lorrybook/domain/rates/calls';
 import { countOf } from '@lorrybook/domain/words';
 import { and, eq } from 'drizzle-orm';
 import { refuseBreach } from '../db/faults';
+import { lockRow } from '../db/lock-row';
 import { anyContains } from '../db/matching';
 import { keyset } from '../db/paging';
 import { rates } from '../db/schema/rates';
@@ -64,6 +67,16 @@ export async function saveRate(work: Work, id: string, terms: RateTerms): Promis
   }
   work.announce({ topic: 'rate', id });
   return { id, ...columns };
+}
+
+export async function updateRate(
+  work: Work,
+  id: string,
+  edit: Edit<RateTerms>
+): Promise<Rate> {
+  const stored = await lockRow(work, rates, id, 'Rate');
+  const terms = validated(rateTermsSchema, { ...stored, ...applyEdit(stored, edit) });
+  return saveRate(work, id, terms);
 }
 
 export async function removeRate(work: Work, id: string): Promise<void> {

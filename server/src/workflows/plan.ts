@@ -1,3 +1,4 @@
+import { applyEdit, type Edit } from '@lorrybook/domain/api/edits';
 import { brokenRule, invalidField } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { Crew, Loading, NewTrip } from '@lorrybook/domain/trips/input';
@@ -49,10 +50,11 @@ export async function addToTrip(
 export async function changeTrip(
   work: MemberWork,
   id: string,
-  changes: Partial<Crew>
+  edit: Edit<Crew>
 ): Promise<void> {
   const trip = await lockTrip(work, id);
   assertOpen(trip);
+  const changes = applyEdit(trip, edit);
   if (changes.hiredDriverName === null) changes.hiredDriverPhone = null;
   const crew = { ...trip, ...changes };
   if (trip.status === 'running' && crew.vehicleNo !== trip.vehicleNo) {

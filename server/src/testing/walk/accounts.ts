@@ -40,6 +40,7 @@ export const ACCOUNTS: Record<string, Specimen> = {
     'admin',
     () => ({ body: { id: id(), name: 'Nashik', code: 'NSK' } }),
   ],
+  'GET /branches/misplaced': ['admin'],
   'GET /branches/{id}': ['staff', (ids) => ({ at: [ids.branch] })],
   'PATCH /branches/{id}': [
     'admin',

@@ -48,6 +48,10 @@ export const BOOKINGS: Record<string, Specimen> = {
     'admin',
     () => ({ at: [id()], body: { ...RATE, toCity: 'Satara' } }),
   ],
+  'PATCH /rates/{id}': [
+    'admin',
+    (ids) => ({ at: [ids.rate], body: { ratePaise: 900, was: {} } }),
+  ],
   'DELETE /rates/{id}': ['admin', (ids) => ({ at: [ids.rate] })],
   'GET /partners': ['staff'],
   'POST /partners': [
