@@ -2,6 +2,7 @@ import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import type { Coded } from '@lorrybook/domain/messages/wording';
 import { serverNowIso } from '@/api/clock';
 import { primeCall } from '@/api/queries';
 import type { Named } from '@/features/bookings/form-values';
@@ -29,13 +30,22 @@ export function updateBooking(
   return write(bookingCalls.update, { params: { id }, body }).then(showBooking);
 }
 
+export const BOOKING_JOBS = {
+  booking: ({ consignor, city }: { consignor?: string; city: string }) =>
+    `Booking for ${consignor} to ${city}`,
+};
+
 /** Books now, or queues the booking. It waits for any party that is queued. */
 export async function submitBooking(body: NewBooking, named: Named): Promise<void> {
   const outcome = await submitJob({
     id: body.id,
     call: bookingCalls.create,
     input: { body },
-    label: `Booking for ${named.consignor?.name} to ${body.destCity}`,
+    label: {
+      code: 'booking',
+      consignor: named.consignor?.name,
+      city: body.destCity,
+    } satisfies Coded<typeof BOOKING_JOBS>,
     line: 'bookings',
     needs: [body.consignorId, body.consigneeId, body.payerId].flatMap((id) => id ?? []),
     fix: { screen: 'BookingForm', params: { queuedId: body.id } },

@@ -1,5 +1,6 @@
 import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
+import type { Coded } from '@lorrybook/domain/messages/wording';
 import { type NewParty, type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { submitJob } from './queue';
 import { write } from './write';
@@ -15,6 +16,8 @@ export function updateParty(
   return write(partyCalls.update, { params: { id }, body });
 }
 
+export const PARTY_JOBS = { party: ({ name }: { name: string }) => `New party ${name}` };
+
 /** Adds a party now, or queues it ahead of the bookings that will name it. */
 export async function addParty(companyId: string, body: NewParty): Promise<Party> {
   const { gstin = null, stateCode = null, taxTreatment = null } = body;
@@ -29,7 +32,7 @@ export async function addParty(companyId: string, body: NewParty): Promise<Party
     id: body.id,
     call: partyCalls.create,
     input: { body },
-    label: `New party ${body.name}`,
+    label: { code: 'party', name: body.name } satisfies Coded<typeof PARTY_JOBS>,
     line: 'bookings',
     fix: { screen: 'Parties', params: { queuedId: body.id } },
     display: party,

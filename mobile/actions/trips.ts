@@ -1,11 +1,13 @@
 import type { CallAnswer, CallBody, CallInput } from '@lorrybook/domain/api/call';
 import type { Place } from '@lorrybook/domain/bookings/route';
 import { idsOf } from '@lorrybook/domain/lists';
+import type { Coded } from '@lorrybook/domain/messages/wording';
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
 import {
+  type Cargo,
   cargoOf,
   describeCargo,
   type Stop,
@@ -57,6 +59,22 @@ export function flagBooking(
 
 const LINE = 'trips';
 
+type Truck = { vehicleNo: string };
+
+export const TRIP_JOBS = {
+  start: ({ vehicleNo }: Truck) => `${vehicleNo}: Start Trip`,
+  arrive: ({ vehicleNo, city }: Truck & { city: string }) =>
+    `${vehicleNo}: arrived at ${city}`,
+  attempt: ({ vehicleNo, number }: Truck & { number: string }) =>
+    `${vehicleNo}: could not deliver ${number}`,
+  unload: ({ vehicleNo, ...cargo }: Truck & Cargo) =>
+    `${vehicleNo}: took off ${describeCargo(cargo)}`,
+  end: ({ vehicleNo }: Truck) => `${vehicleNo}: End Trip`,
+  proof: ({ number }: { number: string }) => `Proof of delivery for ${number}`,
+  check_in: ({ city }: { city: string }) => `Now at ${city}`,
+};
+type Label = Coded<typeof TRIP_JOBS>;
+
 type StepName = 'start' | 'arrive' | 'attempt' | 'unload' | 'end';
 type StepCall = (typeof tripCalls)[StepName];
 
@@ -73,7 +91,7 @@ function queuedStart(tripId: string | undefined): string[] {
 async function takeStep<Name extends StepName>(
   name: Name,
   trip: TripName,
-  label: string,
+  shown: Omit<Parameters<(typeof TRIP_JOBS)[Name]>[0], 'vehicleNo'>,
   details: Omit<CallInput<(typeof tripCalls)[Name]>['body'], 'id' | 'at'>
 ): Promise<void> {
   const needs = queuedStart(trip.id);
@@ -84,7 +102,7 @@ async function takeStep<Name extends StepName>(
     id,
     call: tripCalls[name],
     input: { params, body: { ...details, id, at: serverNowIso() } },
-    label: `${trip.vehicleNo}: ${label}`,
+    label: { code: name, vehicleNo: trip.vehicleNo, ...shown },
     line: LINE,
     needs: name === 'start' ? [] : needs,
     // Ending before its proofs are in would leave delivered goods aboard.
@@ -99,22 +117,37 @@ function showTrip(trip: TripDetail): TripDetail {
 }
 
 export function saveStart(trip: TripDetail): Promise<void> {
-  return takeStep('start', trip, 'Start Trip', {
-    consignmentIds: idsOf(stillAboard(trip)),
-  });
+  return takeStep(
+    'start',
+    trip,
+    {},
+    {
+      consignmentIds: idsOf(stillAboard(trip)),
+    }
+  );
 }
 
 export function saveArrival(trip: Trip, { city, consignments }: Stop): Promise<void> {
-  return takeStep('arrive', trip, `arrived at ${city}`, {
-    consignmentIds: idsOf(consignments),
-  });
+  return takeStep(
+    'arrive',
+    trip,
+    { city },
+    {
+      consignmentIds: idsOf(consignments),
+    }
+  );
 }
 
 export function saveAttempt(trip: Trip, leg: Leg, reason: string): Promise<void> {
-  return takeStep('attempt', trip, `could not deliver ${leg.number}`, {
-    consignmentId: leg.id,
-    reason,
-  });
+  return takeStep(
+    'attempt',
+    trip,
+    { number: leg.number },
+    {
+      consignmentId: leg.id,
+      reason,
+    }
+  );
 }
 
 export function saveUnloading(
@@ -122,17 +155,22 @@ export function saveUnloading(
   legs: readonly Goods[],
   reason: string
 ): Promise<void> {
-  return takeStep('unload', trip, `took off ${describeCargo(cargoOf(legs))}`, {
+  return takeStep('unload', trip, cargoOf(legs), {
     consignmentIds: idsOf(legs),
     reason,
   });
 }
 
 export function saveEnd(trip: TripDetail, reason?: string): Promise<void> {
-  return takeStep('end', trip, 'End Trip', {
-    consignmentIds: idsOf(stillAboard(trip)),
-    reason,
-  });
+  return takeStep(
+    'end',
+    trip,
+    {},
+    {
+      consignmentIds: idsOf(stillAboard(trip)),
+      reason,
+    }
+  );
 }
 
 export type ProofBody = CallInput<typeof podCalls.create>['body'];
@@ -150,7 +188,7 @@ export function saveProof(
     input: { params: { id: consignmentId }, body },
     files,
     display: goods,
-    label: `Proof of delivery for ${goods.number}`,
+    label: { code: 'proof', number: goods.number } satisfies Label,
     line: LINE,
     needs: queuedStart(tripId),
     fix: { screen: 'Deliver', params: { consignmentId, queuedId: body.id } },
@@ -170,7 +208,7 @@ export async function checkIn(
       params: { id: tripId },
       body: { id, city: name, stateCode, at: serverNowIso() },
     },
-    label: `Now at ${name}`,
+    label: { code: 'check_in', city: name } satisfies Label,
     line: LINE,
   });
   return sent;

@@ -2,14 +2,16 @@ import type { Call, CallInput } from '@lorrybook/domain/api/call';
 import type { FieldError } from '@lorrybook/domain/api/problem';
 import type { RequestParts } from '../api/exchange';
 
+export type CodedLabel = { code: string; [value: string]: unknown };
+
 /** A write that can wait for a connection, as a screen describes it. */
 export interface JobDraft<C extends Call = Call, Display = unknown> {
   /** The write's own client id. Saving it again replaces the job, in its place in line. */
   id: string;
   call: C;
   input: Call extends C ? RequestParts : CallInput<C>;
-  /** What the Sync screen calls it. */
-  label: string;
+  /** What the Sync screen calls it: a code with its values, or an earlier release's sentence. */
+  label: CodedLabel | string;
   /** Jobs of one line are sent in the order of saving. A refused job holds nobody up. */
   line: string;
   /** Other jobs pass an upload in their line. This one waits for it. */

@@ -1,5 +1,6 @@
 import { formatInstant } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
+import { labelOf } from '@/actions/job-labels';
 import { discardJob, retryJob, setJobAside } from '@/actions/sync';
 import { clockOffset } from '@/api/clock';
 import type { ScreenName } from '@/navigation/params';
@@ -25,7 +26,7 @@ function reasonOf({ job, heldBy }: JobCardProps): string | undefined {
     return `${job.faults?.detail}\nIt is safe here and is tried every minute. Later work waits for it, unless you set it aside.`;
   }
   if (state === 'aside') return 'Kept on this device, and not sent until you tap Retry.';
-  if (!job.refusal) return heldBy && `Waits for: ${heldBy.label}`;
+  if (!job.refusal) return heldBy && `Waits for: ${labelOf(heldBy)}`;
   const { detail, errors = [] } = job.refusal;
   const messages = new Set(errors.map(({ message }) => message));
   return [detail, ...[...messages].filter((text) => !detail.includes(text))].join('\n');
@@ -36,7 +37,7 @@ export function JobCard({ job, heldBy }: JobCardProps): ReactNode {
   const { id, fix } = job;
   return (
     <QueueCard
-      title={job.label}
+      title={labelOf(job)}
       detail={`Saved ${formatInstant(job.position + clockOffset())}`}
       state={stateOf({ job, heldBy })}
       reason={reasonOf({ job, heldBy })}

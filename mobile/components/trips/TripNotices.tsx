@@ -2,6 +2,7 @@ import { TriangleAlert } from '@icons/TriangleAlert';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
+import { labelOf } from '@/actions/job-labels';
 import { clearAlerts } from '@/actions/trips';
 import { useMe } from '@/api/session';
 import { Banner, useAction } from '@/components/kit';
@@ -35,7 +36,7 @@ export function TripNotices({ trip }: { trip: TripDetail }): ReactNode {
         <Banner
           tone="fault"
           icon={TriangleAlert}
-          title={`Not accepted: ${refused.label}`}
+          title={`Not accepted: ${labelOf(refused)}`}
           message={refused.refusal?.detail}
           action={{ label: 'Review', onPress: () => nav.go('Sync') }}
         />
