@@ -3,7 +3,6 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, test } from 'vitest';
 import { partyBody } from '../testing/firm';
 import { ServerProcess } from '../testing/server-process';
@@ -71,7 +70,13 @@ test('a stop lets the request in hand finish, and exits cleanly', async () => {
   });
   await once(upload, 'continue');
   const stopped = server.stop('SIGTERM');
-  await sleep(300);
+  // It has begun to stop once it no longer serves a new request.
+  const serves = () =>
+    fetch(`${server.url}/health`).then(
+      ({ ok }) => ok,
+      () => false
+    );
+  await expect.poll(serves).toBe(false);
   const [response] = await once(upload.end(JSON.stringify(partyBody())), 'response');
   expect(response.resume().statusCode).toBe(201);
   expect(await stopped).toBe(0);

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { partnerCalls, type SavedPartner } from '@lorrybook/domain/partners/calls';
 import { eq } from 'drizzle-orm';
@@ -7,6 +6,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { notifications } from '../db/schema/notifications';
 import { partners } from '../db/schema/partners';
 import { Firm } from '../testing/firm';
+import { raceInTurn } from '../testing/in-turn';
 import { addPartner, bookWithPartner, sendPartnerEvent } from '../testing/partner';
 import { testServer } from '../testing/test-server';
 import { deliver } from '../testing/trips';
@@ -97,14 +97,14 @@ test('deliveries sent at once make one delivered event', async () => {
 });
 
 test('a delivery that races a manual POD makes one delivered event, and keeps the POD', async () => {
-  for (let round = 0; round < 6; round++) {
-    const docket = `RACE${round}`;
+  for (const podFirst of [true, false]) {
+    const docket = `RACE${+podFirst}`;
     id = await bookWithPartner(firm, partner.id, docket);
-    const [pod] = await Promise.all([
-      deliver(firm.admin, { id }),
-      setTimeout(round * 4).then(() => send({ docket })),
-    ]);
-    expect(pod.consignmentId).toBe(id);
+    const calls = [
+      async () => expect((await deliver(firm.admin, { id })).consignmentId).toBe(id),
+      () => send({ docket }),
+    ];
+    await raceInTurn(server, id, podFirst ? calls : calls.reverse());
     const { events } = await read();
     const moves = events.filter(({ kind }) => kind === 'move');
     expect(moves.filter(({ status }) => status === 'delivered')).toHaveLength(1);

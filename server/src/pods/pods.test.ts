@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { MAX_POD_FILE_BYTES, podCalls } from '@lorrybook/domain/pods/calls';
 import { MAX_PODS } from '@lorrybook/domain/pods/rules';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import type { BookingBody } from '../testing/firm';
+import { raceInTurn } from '../testing/in-turn';
 import { addPartner, bookWithPartner, sendPartnerEvent } from '../testing/partner';
 import { PHOTO, SIGNATURE } from '../testing/pictures';
 import { PANVEL, pingAt, sendPings } from '../testing/pings';
@@ -250,13 +250,24 @@ test('a photo of the signed paper is enough for a hired truck or a partner, and 
 test('a partner’s delivered before, during or after a manual proof makes one delivered event', async () => {
   const { firm, admin, moves } = await openYard(server);
   const partner = await addPartner(firm);
-  for (const delayMs of [-1, 0, 10, 20, 40, 80, 400]) {
-    const docket = `D${delayMs + 1}`;
+  const inSequence = async (calls) => {
+    for (const call of calls) await call();
+  };
+  for (const [round, [racing, proofFirst]] of [
+    [false, false],
+    [true, false],
+    [true, true],
+    [false, true],
+  ].entries()) {
+    const docket = `D${round}`;
     const goods = { id: await bookWithPartner(firm, partner.id, docket) };
-    const report = () => sendPartnerEvent(firm, partner, { docket });
-    const reported = delayMs < 0 ? await report() : setTimeout(delayMs).then(report);
-    await deliver(admin, goods, { signature: null });
-    expect((await reported).ok).toBe(true);
+    const calls = [
+      async () =>
+        expect((await sendPartnerEvent(firm, partner, { docket })).ok).toBe(true),
+      () => deliver(admin, goods, { signature: null }),
+    ];
+    if (proofFirst) calls.reverse();
+    await (racing ? raceInTurn(server, goods.id, calls) : inSequence(calls));
     expect(await moves(goods)).toEqual(['booked', 'handed_to_partner', 'delivered']);
     expect((await admin.send(podCalls.list, { params: goods })).items).toHaveLength(1);
   }

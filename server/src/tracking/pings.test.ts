@@ -10,6 +10,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { TOKEN_LIFE_MS } from '../auth/sessions';
 import { Client } from '../testing/client';
 import { Firm } from '../testing/firm';
+import { raceInTurn } from '../testing/in-turn';
 import {
   DELHI,
   LONAVLA,
@@ -266,14 +267,13 @@ describe('pings that come at an odd time', () => {
   );
 
   test('still place a parcel when they race its POD', async () => {
-    for (let round = 0; round < 5; round++) {
+    for (const podFirst of [true, false]) {
       const { booking, send } = await setOff();
-      await Promise.all([
-        deliver(admin, booking, { at: minute(65) }),
-        new Promise((go) => setTimeout(go, round * 10)).then(() =>
-          send(pingAt(LONAVLA, minute(60)))
-        ),
-      ]);
+      const calls = [
+        () => deliver(admin, booking, { at: minute(65) }),
+        () => send(pingAt(LONAVLA, minute(60))),
+      ];
+      await raceInTurn(server, booking.id, podFirst ? calls : calls.reverse());
       expect((await read(booking)).lastCity).toBe('Lonavla');
     }
   });
