@@ -2,15 +2,14 @@ import type { CallAnswer, CallBody, CallInput } from '@lorrybook/domain/api/call
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { invoiceCalls, type NewInvoice } from '@lorrybook/domain/invoices/calls';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
-import { send } from '@/api/client';
 import { primeCall } from '@/api/queries';
-import { write } from './write';
+import { REPEATABLE, sendWrite, write } from './write';
 
 export function adjustCharges(
   id: string,
   body: CallBody<typeof billingCalls.adjust>
 ): Promise<CallAnswer<typeof billingCalls.adjust>> {
-  return write(billingCalls.adjust, { params: { id }, body });
+  return write(billingCalls.adjust, { params: { id }, body }, REPEATABLE);
 }
 
 export function discardDraft(
@@ -33,27 +32,31 @@ async function shown(writing: Promise<InvoiceDetail>): Promise<InvoiceDetail> {
 }
 
 export function createInvoice(body: NewInvoice): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.create, { body }));
+  return shown(write(invoiceCalls.create, { body }, REPEATABLE));
 }
 
 /** The server refuses if the draft's total is no longer the one on screen. */
 export function issueDraft({ id, totalPaise }: InvoiceDetail): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.issue, { params: { id }, body: { totalPaise } }));
+  return shown(
+    write(invoiceCalls.issue, { params: { id }, body: { totalPaise } }, REPEATABLE)
+  );
 }
 
 export function voidInvoice(id: string, reason: string): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.void, { params: { id }, body: { reason } }));
+  return shown(
+    write(invoiceCalls.void, { params: { id }, body: { reason } }, REPEATABLE)
+  );
 }
 
 export function creditInvoice(
   input: CallInput<typeof invoiceCalls.credit>
 ): Promise<InvoiceDetail> {
-  return shown(write(invoiceCalls.credit, input));
+  return shown(write(invoiceCalls.credit, input, REPEATABLE));
 }
 
 /** One step of a long run, which refreshes the screens itself when it stops. */
 export function billNext(
   body: CallBody<typeof billingCalls.billNext>
 ): Promise<CallAnswer<typeof billingCalls.billNext>> {
-  return send(billingCalls.billNext, { body });
+  return sendWrite(billingCalls.billNext, { body }, REPEATABLE);
 }

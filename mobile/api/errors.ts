@@ -14,6 +14,13 @@ export class Unreachable extends Error {
   }
 }
 
+/** A write left, and no answer came back. */
+export class Unanswered extends Unreachable {
+  constructor() {
+    super('offline', 'No answer came, so this may have been saved. Retry to make sure.');
+  }
+}
+
 /** Our own server answered with a 5xx. */
 export class ServerFault extends Unreachable {
   constructor(detail?: string) {

@@ -74,7 +74,7 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
     );
   }
 
-  const { recipient, issuedAt, partyId, consignmentIds } = invoice;
+  const { recipient, issuedAt, partyId, consignmentIds, treatment } = invoice;
   const isDraft = invoice.status === 'draft';
   const nextStep = (): ReactNode => {
     if (isDraft) return <DraftActions invoice={invoice} />;
@@ -83,7 +83,7 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
         <Button
           kind="secondary"
           label="Invoice these again"
-          onPress={() => nav.go('InvoiceForm', { consignmentIds })}
+          onPress={() => nav.go('InvoiceForm', { consignmentIds, partyId, treatment })}
         />
       );
     }
@@ -135,6 +135,7 @@ export function InvoiceDetailScreen({ id }: { id: string }): ReactNode {
         <PaymentSheet
           title="Record Payment"
           duePaise={invoice.balancePaise}
+          payments={invoice.payments}
           taxablePaise={uncreditedSubtotal(invoice)}
           onClose={() => setPaying(false)}
           onSave={async (body) => {

@@ -16,6 +16,7 @@ import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useCall } from '@/api/queries';
 import { MoneyLine } from '@/components/invoices/amounts';
+import { UnbilledNotes } from '@/components/invoices/UnbilledNotes';
 import {
   Banner,
   Button,
@@ -103,13 +104,18 @@ function StillUnbilled({ month }: { month: Month }): ReactNode {
   const nav = useNav();
   const upTo = monthPeriod(month).to;
   const unbilled = useCall(billingCalls.total, { query: { upTo } }).data;
-  if (!unbilled?.consignmentCount) return null;
+  if (!unbilled) return null;
   return (
-    <Banner
-      title={`${countOf(unbilled.consignmentCount, 'consignment')} still unbilled`}
-      message={`${formatRupees(unbilled.subtotalPaise)} before GST. An invoice counts in the month of its issue.`}
-      action={{ label: 'Bill', onPress: () => nav.go('Unbilled', { upTo }) }}
-    />
+    <>
+      {unbilled.consignmentCount > 0 && (
+        <Banner
+          title={`${countOf(unbilled.consignmentCount, 'consignment')} still unbilled`}
+          message={`${formatRupees(unbilled.subtotalPaise)} before GST. An invoice counts in the month of its issue.`}
+          action={{ label: 'Bill', onPress: () => nav.go('Unbilled', { upTo }) }}
+        />
+      )}
+      <UnbilledNotes total={unbilled} />
+    </>
   );
 }
 

@@ -151,7 +151,10 @@ export function TaxSettingsScreen(): ReactNode {
                 options={ON_DELIVERY_OPTIONS}
               />
             </Group>
-            <Group title="Getting paid" note="These are printed on each new invoice.">
+            <Group
+              title="Getting paid"
+              note="These are printed on each new invoice. Every payment link follows them at once."
+            >
               <TextField
                 control={control}
                 stacked

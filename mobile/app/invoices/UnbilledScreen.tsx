@@ -7,7 +7,7 @@ import {
 } from '@lorrybook/domain/invoices/billing-calls';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatDay } from '@lorrybook/domain/time';
-import { countOf } from '@lorrybook/domain/words';
+import { countOf, formatCount } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useCall, usePages } from '@/api/queries';
 import { refreshEverything } from '@/api/refresh';
@@ -17,6 +17,7 @@ import {
   describeUnbilled,
   UnbilledFilterSheet,
 } from '@/components/invoices/UnbilledFilterSheet';
+import { UnbilledNotes } from '@/components/invoices/UnbilledNotes';
 import {
   Button,
   Caption,
@@ -44,6 +45,12 @@ function PayerCard({
         {countOf(payer.consignmentCount, 'consignment')} since{' '}
         {formatDay(payer.oldestPickupDate)}
       </Caption>
+      {payer.unpricedCount > 0 && (
+        <Caption color="$waiting">
+          {formatCount(payer.unpricedCount)} unpriced: add the freight on the booking
+        </Caption>
+      )}
+      {payer.obstacle ? <Caption color="$fault">{payer.obstacle}</Caption> : null}
     </Card>
   );
 }
@@ -85,7 +92,9 @@ export function UnbilledScreen({ upTo }: Pick<UnbilledFilter, 'upTo'>): ReactNod
         <SearchBox label="Search payers" value={search.text} onChange={search.setText} />
       }
       footer={
-        everyone && <Button label="Bill everyone" onPress={() => setSheet('bill')} />
+        everyone?.billableCount ? (
+          <Button label="Bill everyone" onPress={() => setSheet('bill')} />
+        ) : null
       }
     >
       <PagedList
@@ -99,17 +108,20 @@ export function UnbilledScreen({ upTo }: Pick<UnbilledFilter, 'upTo'>): ReactNod
           />
         )}
         header={
-          everyone && (
-            <SummaryCards
-              items={[
-                {
-                  label: 'To bill, before GST',
-                  value: formatRupees(everyone.subtotalPaise),
-                  detail: `${countOf(everyone.consignmentCount, 'consignment')} for ${countOf(everyone.payerCount, 'payer')}`,
-                },
-              ]}
-            />
-          )
+          <>
+            {everyone && (
+              <SummaryCards
+                items={[
+                  {
+                    label: 'To bill, before GST',
+                    value: formatRupees(everyone.subtotalPaise),
+                    detail: `${countOf(everyone.consignmentCount, 'consignment')} for ${countOf(everyone.payerCount, 'payer')}`,
+                  },
+                ]}
+              />
+            )}
+            {total && !search.q && <UnbilledNotes total={total} />}
+          </>
         }
         empty={{
           icon: PackageCheck,

@@ -8,6 +8,7 @@ import { formatDay } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
+import { Unanswered } from '@/api/errors';
 import {
   Banner,
   Body,
@@ -24,6 +25,12 @@ import { useBillingRun } from '@/features/invoices/useBillingRun';
 import { messageOf } from '@/lib/errors';
 import { BigAmount } from './amounts';
 import { OfflineNote } from './OfflineNote';
+
+const IN_DOUBT = {
+  title: 'No answer came',
+  message:
+    'The last step may have issued its invoices. Go on to find out: nothing is billed twice.',
+};
 
 interface BillEveryoneSheetProps {
   filter: UnbilledFilter;
@@ -44,8 +51,10 @@ export function BillEveryoneSheet({
   const print = useAction(() =>
     printInvoices({ from: serverToday(), to: serverToday() })
   );
-  const all = countOf(atStart.consignmentCount, 'consignment');
+  const all = countOf(atStart.billableCount, 'consignment');
   const invoices = countOf(billed.invoiceCount, 'invoice');
+  const isInDoubt = error instanceof Unanswered;
+  const leftOut = atStart.consignmentCount - atStart.billableCount;
   const isBusy = state === 'running' || state === 'stopping';
   return (
     <Sheet title="Bill everyone" onClose={onClose}>
@@ -54,9 +63,9 @@ export function BillEveryoneSheet({
           <OfflineNote />
           <Card gap="$tight" padding="$margin">
             <Caption>Before GST</Caption>
-            <BigAmount paise={atStart.subtotalPaise} />
+            <BigAmount paise={atStart.billablePaise} />
             <Caption>
-              {all} for {countOf(atStart.payerCount, 'payer')}
+              {all} for {countOf(atStart.billablePayerCount, 'payer')}
             </Caption>
           </Card>
           <Body color="$inkSoft">
@@ -64,29 +73,38 @@ export function BillEveryoneSheet({
             place of supply. An issued invoice cannot be changed, so add any detention or
             deductions first. Drafts that you saved are left alone.
           </Body>
+          {leftOut > 0 && (
+            <Banner
+              title={`${countOf(leftOut, 'consignment')} will stay unbilled`}
+              message="Goods with no charge, or whose payer cannot be invoiced, are left out. The list marks them."
+            />
+          )}
           <Button label="Issue invoices" onPress={start} />
         </>
       ) : (
         <>
-          <Card gap="$near" padding="$margin">
-            <Caption>{invoices}, with GST</Caption>
-            <BigAmount paise={billed.totalPaise} />
-            <ProgressBar
-              label="Billed"
-              tone={state === 'done' ? 'good' : 'marigold'}
-              share={
-                state === 'done' ? 1 : billed.consignmentCount / atStart.consignmentCount
-              }
-            />
-            <Caption role="status">
-              {groupDigits(String(billed.consignmentCount))} of {all} billed
-            </Caption>
-          </Card>
+          {!isInDoubt && (
+            <Card gap="$near" padding="$margin">
+              <Caption>{invoices}, with GST</Caption>
+              <BigAmount paise={billed.totalPaise} />
+              <ProgressBar
+                label="Billed"
+                tone={state === 'done' ? 'good' : 'marigold'}
+                share={
+                  state === 'done' ? 1 : billed.consignmentCount / atStart.billableCount
+                }
+              />
+              <Caption role="status">
+                {groupDigits(String(billed.consignmentCount))} of {all} billed
+              </Caption>
+            </Card>
+          )}
           {state === 'stopped' && (
             <Banner
               tone={error ? 'fault' : 'waiting'}
               title={error ? messageOf(error) : 'Stopped'}
               message="What is billed stays billed. Going on bills only the rest."
+              {...(isInDoubt && IN_DOUBT)}
             />
           )}
           {isBusy && (

@@ -37,7 +37,9 @@ export function CandidateCard({ candidate, choice }: CandidateCardProps): ReactN
           <Spread>
             <Strong color={fits ? '$ink' : '$inkSoft'}>{candidate.number}</Strong>
             <Body color={isChosen ? '$ink' : '$inkSoft'}>
-              {formatRupees(candidate.subtotalPaise)}
+              {candidate.subtotalPaise > 0
+                ? formatRupees(candidate.subtotalPaise)
+                : 'Unpriced'}
             </Body>
           </Spread>
           <Caption>

@@ -2,15 +2,18 @@ import { FileText } from '@icons/FileText';
 import { Link } from '@icons/Link';
 import { Share2 } from '@icons/Share2';
 import { invoicePaper } from '@lorrybook/domain/documents/invoice';
+import { accountHasChanged } from '@lorrybook/domain/invoices/pay-to';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
-import { Button, Column, chooseAction, Row, useAction } from '@/components/kit';
+import { useMe } from '@/api/session';
+import { Banner, Button, Column, chooseAction, Row, useAction } from '@/components/kit';
 import { printPaper, sharePaper } from '@/platform/print';
 import { PaymentLinkSheet } from './PaymentLinkSheet';
 
 export function InvoiceSending({ invoice }: { invoice: InvoiceDetail }): ReactNode {
+  const { company } = useMe();
   const [linking, setLinking] = useState(false);
   const print = useAction(() => printPaper(invoicePaper(invoice)));
   const share = useAction(() => sharePaper(invoicePaper(invoice)));
@@ -28,7 +31,13 @@ export function InvoiceSending({ invoice }: { invoice: InvoiceDetail }): ReactNo
   };
   const look = { kind: 'secondary', size: 'small', grow: true } as const;
   return (
-    <Column>
+    <Column gap="$near">
+      {invoice.balancePaise > 0 && accountHasChanged(invoice.supplier, company) && (
+        <Banner
+          title="Your payment details have changed"
+          message="The PDF reprints with those that it was issued with. Send the payment link, which gives today’s."
+        />
+      )}
       <Row gap="$near" flexWrap="wrap">
         <Button
           {...look}

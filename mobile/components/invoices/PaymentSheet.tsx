@@ -1,10 +1,16 @@
 import { CalendarDays } from '@icons/CalendarDays';
 import { Hash } from '@icons/Hash';
 import { Percent } from '@icons/Percent';
+import { USUAL_TDS_RATES } from '@lorrybook/domain/doubts';
 import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
-import { METHOD_LABELS, type PaymentMethod } from '@lorrybook/domain/invoices/record';
+import {
+  METHOD_LABELS,
+  type Payment,
+  type PaymentMethod,
+} from '@lorrybook/domain/invoices/record';
+import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { v4 } from 'uuid';
 import { serverToday } from '@/api/clock';
 import {
@@ -19,13 +25,15 @@ import {
   RupeesField,
   SegmentedField,
   TextField,
+  toastDone,
   useSchemaForm,
+  withdrawRetryOffer,
 } from '@/components/kit';
 import {
+  paymentDoubts,
   paymentEffect,
   paymentEntrySchema,
   paymentOf,
-  USUAL_TDS_RATES,
   withTds,
 } from '@/features/invoices/payment-entry';
 import { OfflineNote } from './OfflineNote';
@@ -44,6 +52,8 @@ interface PaymentSheetProps {
   duePaise: number;
   /** What TDS is worked out on. Left out, no rates are offered. */
   taxablePaise?: number;
+  /** Those already on the invoice or the consignment. */
+  payments?: readonly Payment[];
   method?: PaymentMethod;
   onSave: (payment: NewPayment) => Promise<void>;
   onClose: () => void;
@@ -54,12 +64,13 @@ export function PaymentSheet({
   note,
   duePaise,
   taxablePaise,
+  payments = [],
   method = 'bank',
   onSave,
   ...sheet
 }: PaymentSheetProps): ReactNode {
   const today = serverToday();
-  const form = useSchemaForm(paymentEntrySchema, {
+  const form = useSchemaForm(paymentEntrySchema(today), {
     id: v4(),
     amountPaise: duePaise,
     tdsPaise: 0,
@@ -68,8 +79,22 @@ export function PaymentSheet({
     day: today,
   });
   const { control } = form;
-  const { amountPaise, tdsPaise = 0, method: chosenMethod } = form.watch();
+  const { id, amountPaise, tdsPaise = 0, method: chosenMethod } = form.watch();
   const typed = { amountPaise, tdsPaise };
+  const earlierTdsPaise = sumOf(payments, (each) =>
+    each.reversedAt ? 0 : each.tdsPaise
+  );
+
+  // Its reply was lost, but the payment has now turned up among the others.
+  const hasTurnedUp =
+    payments.some((each) => each.id === id) && !form.formState.isSubmitting;
+  const { onClose } = sheet;
+  useEffect(() => {
+    if (!hasTurnedUp) return;
+    withdrawRetryOffer();
+    toastDone('Payment recorded');
+    onClose();
+  }, [hasTurnedUp, onClose]);
 
   const deduct = (ratePct: number, taxable: number): void => {
     const next = withTds(typed, ratePct, { duePaise, taxablePaise: taxable });
@@ -82,6 +107,9 @@ export function PaymentSheet({
       {...sheet}
       form={form}
       action="Save payment"
+      doubtsOf={(entry) =>
+        paymentDoubts(entry, { duePaise, taxablePaise, earlierTdsPaise }, today)
+      }
       onSave={(entry) => onSave(paymentOf(entry, today))}
     >
       <OfflineNote />
@@ -119,6 +147,11 @@ export function PaymentSheet({
           name="tdsPaise"
           label="TDS deducted"
           icon={Percent}
+          hint={
+            earlierTdsPaise > 0
+              ? `${formatRupees(earlierTdsPaise)} was deducted earlier.`
+              : undefined
+          }
           emptyAs={0}
         />
       </Group>

@@ -46,5 +46,5 @@ export { ReasonSheet } from './sheet/ReasonSheet';
 export { Sheet } from './sheet/Sheet';
 export { EmptyState, Loaded, Loading, Unavailable } from './states';
 export { Amount, Body, Caption, Heading, Strong, Title } from './text';
-export { toastDone, toastFailure } from './toast';
+export { toastDone, toastFailure, withdrawRetryOffer } from './toast';
 export { useAction } from './useAction';

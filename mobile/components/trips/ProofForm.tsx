@@ -4,6 +4,7 @@ import { PackageMinus } from '@icons/PackageMinus';
 import { PackageX } from '@icons/PackageX';
 import { Phone } from '@icons/Phone';
 import { UserRound } from '@icons/UserRound';
+import { collectionDoubt } from '@lorrybook/domain/doubts';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -30,6 +31,7 @@ import { useTracking } from '@/features/sync/tracking';
 import {
   emptyProof,
   type Handover,
+  hasTakenMoney,
   type Moment,
   momentOf,
   type ProofValues,
@@ -75,16 +77,22 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
   const { errors, isDirty } = form.formState;
   useLeaveGuard(isDirty);
 
-  const { submit, busy } = useSubmit(form, async (proof) => {
-    const tracked = useTracking.getState().trip;
-    const fix = tracked?.tripId === goods.tripId ? tracked?.lastPing : undefined;
-    await saveProof(
-      goods,
-      ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix))
-    );
-    toastDone(`Proof saved for ${goods.number}`);
-    nav.finish();
-  });
+  const { submit, busy } = useSubmit(
+    form,
+    async (proof) => {
+      const tracked = useTracking.getState().trip;
+      const fix = tracked?.tripId === goods.tripId ? tracked?.lastPing : undefined;
+      await saveProof(
+        goods,
+        ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix))
+      );
+      toastDone(`Proof saved for ${goods.number}`);
+      nav.finish();
+    },
+    (proof) => [
+      hasTakenMoney(proof) && collectionDoubt(proof.collectedPaise, goods.collectPaise),
+    ]
+  );
   if (delivered && !isDirty) return <AlreadyDelivered goods={goods} />;
 
   // These three have no row of their own, and may be scrolled out of sight.

@@ -27,13 +27,15 @@ export function candidatesOf(
   return [...first, ...unbilled.filter(({ id }) => !listed.has(id))];
 }
 
-/** As many as one invoice can hold: it has one place of supply, and a limit on lines. */
+/** As many priced ones as one invoice can hold: it has one place of supply, and a limit on lines. */
 export function mostForOneInvoice(
   candidates: readonly Candidate[],
-  placeOfSupply = candidates[0]?.placeOfSupply
+  placeOfSupply?: string
 ): string[] {
-  return candidates
-    .filter((candidate) => candidate.placeOfSupply === placeOfSupply)
+  const priced = candidates.filter(({ subtotalPaise }) => subtotalPaise > 0);
+  const place = placeOfSupply ?? priced[0]?.placeOfSupply;
+  return priced
+    .filter((candidate) => candidate.placeOfSupply === place)
     .slice(0, MAX_INVOICE_LINES)
     .map(({ id }) => id);
 }

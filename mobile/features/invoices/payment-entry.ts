@@ -1,17 +1,42 @@
 import { dayField } from '@lorrybook/domain/api/fields';
+import { type Doubt, dayDoubt, excessDoubt, tdsDoubt } from '@lorrybook/domain/doubts';
 import {
   type NewPayment,
   newPaymentSchema,
+  postDatedFault,
 } from '@lorrybook/domain/invoices/payment-calls';
 import { fractionOf } from '@lorrybook/domain/invoices/tax';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { Day } from '@lorrybook/domain/time';
 import type { z } from 'zod';
 
-export const paymentEntrySchema = newPaymentSchema.safeExtend({ day: dayField });
-type PaymentEntry = z.output<typeof paymentEntrySchema>;
+const entryFields = newPaymentSchema.safeExtend({ day: dayField });
+type PaymentEntry = z.output<typeof entryFields>;
 
-export const USUAL_TDS_RATES = [1, 2] as const;
+export function paymentEntrySchema(today: Day): typeof entryFields {
+  return entryFields.superRefine(({ day }, context) => {
+    const message = postDatedFault(day, today);
+    if (message) context.addIssue({ code: 'custom', path: ['day'], message });
+  });
+}
+
+interface Bill {
+  duePaise: number;
+  /** Unknown for a party's whole account, where what is due stands in. */
+  taxablePaise: number | undefined;
+  earlierTdsPaise: number;
+}
+
+export function paymentDoubts(
+  { amountPaise, tdsPaise, day }: PaymentEntry,
+  bill: Bill,
+  today: Day
+): (Doubt | null)[] {
+  const taxablePaise = bill.taxablePaise ?? Math.max(bill.duePaise, amountPaise);
+  const ofTds = tdsDoubt(tdsPaise, taxablePaise, bill.earlierTdsPaise);
+  const duePaise = ofTds ? bill.duePaise : Math.max(bill.duePaise - tdsPaise, 0);
+  return [ofTds, excessDoubt(amountPaise, duePaise), dayDoubt('Received on', day, today)];
+}
 
 /** Today's payment takes the server's time. An earlier one is put at noon in India. */
 export function paymentOf({ day, ...payment }: PaymentEntry, today: Day): NewPayment {

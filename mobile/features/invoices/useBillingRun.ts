@@ -1,5 +1,6 @@
 import type { BillingRun, BillingStep } from '@lorrybook/domain/invoices/billing-calls';
 import { useEffect, useRef, useState } from 'react';
+import { v4 } from 'uuid';
 import { billNext } from '@/actions/invoices';
 import { refreshEverything } from '@/api/refresh';
 
@@ -26,6 +27,8 @@ export function useBillingRun(body: BillingRun): BillingProgress {
   const [state, setState] = useState<BillingProgress['state']>('ready');
   const [error, setError] = useState<unknown>(null);
   const wanted = useRef(false);
+  // Kept until its step is answered, so that going on learns what an unanswered one billed.
+  const stepId = useRef(v4());
   useEffect(
     () => () => {
       wanted.current = false;
@@ -41,7 +44,8 @@ export function useBillingRun(body: BillingRun): BillingProgress {
     let done = false;
     try {
       while (wanted.current && !done) {
-        const step = await billNext(body);
+        const step = await billNext({ ...body, id: stepId.current });
+        stepId.current = v4();
         done = step.done;
         setBilled((before) => ({
           invoiceCount: before.invoiceCount + step.invoiceCount,

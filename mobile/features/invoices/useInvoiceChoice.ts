@@ -16,6 +16,7 @@ import { type Candidate, candidatesOf, mostForOneInvoice } from './invoice-choic
 export type InvoiceStart = {
   consignmentIds?: string[];
   partyId?: string;
+  treatment?: TaxTreatment;
   upTo?: UnbilledFilter['upTo'];
   status?: UnbilledFilter['status'];
 };
@@ -40,7 +41,7 @@ export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
   const [openedIds, setOpenedIds] = useState(start.consignmentIds ?? []);
   const [pickedPartyId, setPartyId] = useState(start.partyId);
   const [pickedIds, choose] = useState<string[] | null>(null);
-  const [treatment, chooseTreatment] = useState<TaxTreatment>();
+  const [treatment, chooseTreatment] = useState(start.treatment);
 
   const opened = useCall(
     invoiceCalls.preview,

@@ -58,6 +58,10 @@ export function emptyProof({ collectPaise, takesPaper }: Handover): ProofValues 
   };
 }
 
+export function hasTakenMoney({ payment }: Proof): boolean {
+  return payment !== null && payment !== 'none';
+}
+
 /** A queued proof as its form, to be put right. */
 export function reopenedProof(
   body: ProofBody,

@@ -1,7 +1,9 @@
 import { ewayBillSchema } from '@lorrybook/domain/bookings/input';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { dayDoubt } from '@lorrybook/domain/doubts';
 import type { ReactNode } from 'react';
 import { saveEwayBill } from '@/actions/bookings';
+import { serverToday } from '@/api/clock';
 import { FormSheet, useSchemaForm } from '@/components/kit';
 import { EwayBillFields } from '../EwayBillFields';
 
@@ -17,6 +19,7 @@ export function EwayBillSheet({ booking, onClose }: EwayBillSheetProps): ReactNo
     <FormSheet
       title="E-way bill"
       form={form}
+      doubtsOf={(body) => [dayDoubt('Valid until', body.ewayBillExpiry, serverToday())]}
       onSave={(body) => saveEwayBill(id, body)}
       onClose={onClose}
     >
