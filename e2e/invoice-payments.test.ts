@@ -98,7 +98,7 @@ test('what was overpaid on one invoice is used on the next, and can be put back'
   expect((await stored()).status).toBe('issued');
 });
 
-test('a payment whose answer is lost is counted once when it is sent again', async () => {
+test('a payment whose answer is lost is asked for again, and counted once', async () => {
   const page = await open();
   await page.route(
     '**/payments',
@@ -109,9 +109,8 @@ test('a payment whose answer is lost is counted once when it is sent again', asy
     { times: 1 }
   );
   const payment = await startPayment(page, '575');
-  await button(payment, 'Save payment').click();
-  await button(page, 'Retry').click();
-  await payment.waitFor({ state: 'hidden' });
+  await finish(payment, 'Save payment');
+  await reads(group(page, 'Standing'), '₹1,000.00');
   expect((await stored()).payments).toHaveLength(1);
 });
 

@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { DAY_MS } from '@lorrybook/domain/time';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { Books } from '../server/src/testing/books';
+import { layoutFaults } from './support/inspect';
 import { openStage, snap } from './support/stage';
 
 const stage = await openStage();
@@ -50,6 +52,22 @@ test('a customer sees the balance and how to pay, opens the invoice, and later s
   const paid = await openLink(books, id);
   await paid.getByText('Nothing is due').waitFor();
   await snap(paid, 'pay-paid');
+});
+
+test('no amount breaks or sticks out in a font as wide as DejaVu Sans Bold', async () => {
+  const books = await Books.open(stage.server, SETTINGS);
+  const { id } = await books.bill(1_963_550_938);
+  const page = await openLink(books, id, { viewport: { width: 320, height: 1400 } });
+  const bytes = [...readFileSync('mobile/public/fonts/Inter_700Bold.woff2')];
+  await page.evaluate(async (font) => {
+    const wide = new FontFace('Inter', new Uint8Array(font), {
+      sizeAdjust: '115%',
+      weight: '100 900',
+    });
+    document.fonts.add(await wide.load());
+  }, bytes);
+  expect(await layoutFaults(page)).toEqual([]);
+  await snap(page, 'pay-wide-font');
 });
 
 test('long names and crores fit a small phone, and a void invoice says that its link has ended', async () => {

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { type Browser, chromium } from 'playwright-core';
 import { findProgram } from '../../server/src/testing/find-program';
 
@@ -11,6 +12,10 @@ export function findChromium(): string | undefined {
 export function launchChromium(extraArgs: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
+    env: {
+      ...process.env,
+      FONTCONFIG_FILE: fileURLToPath(new URL('fonts.conf', import.meta.url)),
+    },
     args: [
       '--disable-gpu',
       '--disable-quic',

@@ -33,6 +33,8 @@ export const meSchema = z.object({
   invites: z.array(inviteSchema),
   /** The base of tracking and payment links. */
   publicUrl: z.string(),
+  /** Who can open it: the server's own computer, its network, or anyone. */
+  publicReach: z.enum(['loopback', 'private', 'public']),
 });
 export type Me = z.infer<typeof meSchema>;
 

@@ -95,7 +95,7 @@ const unbilledTotalSchema = z.object({
   draftCount: z.int(),
   draftPaise: z.int(),
   /** The first few. */
-  draftPartyNames: z.array(z.string()),
+  drafts: z.array(z.object({ id: z.string(), partyName: z.string() })),
 });
 export type UnbilledTotal = z.infer<typeof unbilledTotalSchema>;
 

@@ -11,6 +11,7 @@ import {
   companySettingsSchema,
 } from '@lorrybook/domain/company/settings';
 import { forwardChargeDeclaration } from '@lorrybook/domain/documents/invoice';
+import { taxRateDoubt } from '@lorrybook/domain/doubts';
 import type { ReactNode } from 'react';
 import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
@@ -65,11 +66,17 @@ const ON_DELIVERY_OPTIONS: Option<CompanySettings['autoInvoice']>[] = [
 export function TaxSettingsScreen(): ReactNode {
   const nav = useNav();
   const form = useSchemaForm(taxSettingsSchema, useMe().company);
-  const { submit, busy } = useSubmit(form, async (body) => {
-    await saveSettings(body);
-    toastDone('Settings saved');
-    nav.finish();
-  });
+  const { submit, busy } = useSubmit(
+    form,
+    async (body) => {
+      await saveSettings(body);
+      toastDone('Settings saved');
+      nav.finish();
+    },
+    ({ taxRatePct }) => [
+      taxRatePct !== form.formState.defaultValues?.taxRatePct && taxRateDoubt(taxRatePct),
+    ]
+  );
   useLeaveGuard(form.formState.isDirty);
 
   const { control } = form;

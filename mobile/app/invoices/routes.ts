@@ -10,7 +10,7 @@ import { TaxSettingsScreen } from './TaxSettingsScreen';
 import { UnbilledScreen } from './UnbilledScreen';
 
 export type InvoiceParams = {
-  Invoices: { status?: 'draft' } | undefined;
+  Invoices: undefined;
   InvoiceDetail: { id: string };
   InvoiceForm: InvoiceStart;
   Unbilled: { upTo?: string } | undefined;

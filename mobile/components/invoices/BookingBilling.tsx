@@ -7,6 +7,8 @@ import {
   CHARGE_HEAD_LABELS,
   type ConsignmentBilling,
 } from '@lorrybook/domain/invoices/billing-calls';
+import { excessReceived } from '@lorrybook/domain/invoices/excess';
+import { waitsForDelivery } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
@@ -31,11 +33,6 @@ import { EntryRow } from './EntryRow';
 import { PaymentRow, whenAndWho } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
 
-/** As when a mistyped freight is put right after its receipt was made out. */
-function excessOf({ receivedPaise, totalPaise }: ConsignmentBilling): number {
-  return receivedPaise - totalPaise;
-}
-
 function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
   const { treatment, leftToCollectPaise } = billing;
   return (
@@ -52,11 +49,11 @@ function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
       {billing.receivedPaise > 0 && (
         <MoneyLine label="Received" paise={-billing.receivedPaise} />
       )}
-      {excessOf(billing) > 0 ? (
+      {excessReceived(billing) > 0 ? (
         <MoneyLine
           strong
           label="Received in excess"
-          paise={excessOf(billing)}
+          paise={excessReceived(billing)}
           tone="waiting"
         />
       ) : (
@@ -91,7 +88,7 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
           message="Once it is paid back, an admin reverses the receipt."
         />
       )}
-      {isLive && excessOf(billing) > 0 && (
+      {isLive && excessReceived(billing) > 0 && (
         <Banner
           title="More was received than is due"
           message="If a receipt is wrong, an admin reverses it. Otherwise the rest stays in the payer’s credit."
@@ -124,6 +121,18 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
         ))}
         {isLive && <Sum billing={billing} />}
       </Group>
+      {waitsForDelivery(booking.status) && !invoice && !booking.flag && (
+        <Banner
+          title="Waits for delivery"
+          message="Goods that have arrived can be invoiced once they are delivered."
+        />
+      )}
+      {billing.canInvoice && billing.subtotalPaise === 0 && (
+        <Banner
+          title="Unpriced"
+          message="It stays unbilled until you add its freight, with Charge or deduct."
+        />
+      )}
       {billing.canInvoice && (
         <Button
           icon={ReceiptIndianRupee}
@@ -153,6 +162,7 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
           note={`Money taken on ${booking.number} counts towards its invoice.`}
           method="cash"
           duePaise={billing.leftToCollectPaise}
+          payments={billing.receipts}
           taxablePaise={billing.subtotalPaise}
           onClose={close}
           onSave={async (body) => {

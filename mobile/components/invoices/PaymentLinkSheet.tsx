@@ -8,6 +8,7 @@ import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import type { ReactNode } from 'react';
 import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
+import { AddressNote } from '@/components/account/AddressNote';
 import {
   Banner,
   Body,
@@ -40,6 +41,7 @@ export function PaymentLinkSheet({ invoice, onClose }: PaymentLinkSheetProps): R
   const { phone } = invoice.recipient;
   return (
     <Sheet title="Send payment link" onClose={onClose}>
+      <AddressNote title="No customer can open this link" />
       {!company.upiId && !company.bankDetails && (
         <Banner
           title="The page has no way to pay yet"

@@ -9,6 +9,7 @@ import { useNav } from '@/navigation/useNav';
 export function UnbilledNotes({ total }: { total: UnbilledTotal }): ReactNode {
   const nav = useNav();
   const { arrivedCount, draftCount } = total;
+  const oldestDraft = draftCount > 0 && total.drafts[0];
   return (
     <>
       {arrivedCount > 0 && (
@@ -17,13 +18,16 @@ export function UnbilledNotes({ total }: { total: UnbilledTotal }): ReactNode {
           message={`${someOf(total.arrivedNumbers, arrivedCount)}: ${formatRupees(total.arrivedPaise)} before GST. Goods that have arrived can be invoiced once they are delivered.`}
         />
       )}
-      {draftCount > 0 && (
+      {oldestDraft && (
         <Banner
           title={`${countOf(draftCount, 'saved draft')} not yet issued`}
-          message={`${someOf(total.draftPartyNames, draftCount)}: ${formatRupees(total.draftPaise)} before GST. A draft is in no return.`}
+          message={`${someOf(
+            total.drafts.map(({ partyName }) => partyName),
+            draftCount
+          )}: ${formatRupees(total.draftPaise)} before GST. A draft is in no return.`}
           action={{
-            label: 'See',
-            onPress: () => nav.go('Invoices', { status: 'draft' }),
+            label: 'Open',
+            onPress: () => nav.go('InvoiceDetail', { id: oldestDraft.id }),
           }}
         />
       )}

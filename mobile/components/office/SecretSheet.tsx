@@ -4,6 +4,7 @@ import { callUrl } from '@lorrybook/domain/api/url';
 import { partnerCalls, type SavedPartner } from '@lorrybook/domain/partners/calls';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
+import { AddressNote } from '@/components/account/AddressNote';
 import {
   Banner,
   Button,
@@ -32,6 +33,7 @@ export function SecretSheet({ partner, onClose }: SecretSheetProps): ReactNode {
         title="The secret is shown only this once"
         message={`Give both of these to ${partner.name}. If the secret is lost, replace it.`}
       />
+      <AddressNote title="No partner can reach this address" />
       <Group>
         {Object.entries(details).map(([label, text]) => (
           <ValueRow

@@ -10,6 +10,7 @@ import { ROLE_LABELS, type Role } from '@lorrybook/domain/company/roles';
 import type { ReactNode } from 'react';
 import { v4 as newId } from 'uuid';
 import { inviteMember, updateMember } from '@/actions/company';
+import { AddressNote } from '@/components/account/AddressNote';
 import {
   Button,
   confirm,
@@ -68,6 +69,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       onClose={onClose}
       footer={member && <AccessButton member={member} onDone={onClose} />}
     >
+      {!member && <AddressNote title="The invite’s link will not open from outside" />}
       <Section note={ROLE_POWERS[role]}>
         <SegmentedField
           control={control}

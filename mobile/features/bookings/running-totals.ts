@@ -4,11 +4,12 @@ import {
   type LoadTotals,
   loadTotals,
 } from '@lorrybook/domain/bookings/totals';
+import type { Company } from '@lorrybook/domain/company/settings';
 import { totalWithTax } from '@lorrybook/domain/invoices/tax';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { useWatch } from 'react-hook-form';
 import { useMe } from '@/api/session';
-import type { BookingFormState } from './form-values';
+import type { BookingFormState, BookingValues } from './form-values';
 
 /** A field that is empty, unreadable or below zero adds nothing while it is being typed. */
 const typed = (value: number | null | undefined): number =>
@@ -35,27 +36,26 @@ interface MoneyTotals {
   payer: Party | undefined;
 }
 
+export function moneyTotals(company: Company, values: BookingValues): MoneyTotals {
+  const { consignor, consignee, payer: thirdParty, originBranch } = values.named;
+  const payer =
+    [consignor, consignee, thirdParty].find(
+      (party) => party?.id === payingPartyId(values)
+    ) ?? undefined;
+  const subtotalPaise = chargesTotal({
+    freightPaise: typed(values.freightPaise),
+    loadingPaise: typed(values.loadingPaise),
+    otherPaise: typed(values.otherPaise),
+  });
+  const totalPaise = totalWithTax(subtotalPaise, {
+    company,
+    payer: payer ?? { gstin: null, taxTreatment: null },
+    pickupStateCode: values.pickupStateCode ?? originBranch.stateCode,
+  });
+  return { subtotalPaise, totalPaise, payer };
+}
+
 export function useMoneyTotals({ control }: BookingFormState): MoneyTotals {
   const { company } = useMe();
-  return useWatch({
-    control,
-    compute: (values) => {
-      const { consignor, consignee, payer: thirdParty, originBranch } = values.named;
-      const payer =
-        [consignor, consignee, thirdParty].find(
-          (party) => party?.id === payingPartyId(values)
-        ) ?? undefined;
-      const subtotalPaise = chargesTotal({
-        freightPaise: typed(values.freightPaise),
-        loadingPaise: typed(values.loadingPaise),
-        otherPaise: typed(values.otherPaise),
-      });
-      const totalPaise = totalWithTax(subtotalPaise, {
-        company,
-        payer: payer ?? { gstin: null, taxTreatment: null },
-        pickupStateCode: values.pickupStateCode ?? originBranch.stateCode,
-      });
-      return { subtotalPaise, totalPaise, payer };
-    },
-  });
+  return useWatch({ control, compute: (values) => moneyTotals(company, values) });
 }

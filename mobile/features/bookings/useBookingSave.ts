@@ -10,6 +10,7 @@ import { discardJob } from '@/actions/sync';
 import { useMe } from '@/api/session';
 import { toastDone, useSubmit } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
+import { bookingDoubts } from './booking-doubts';
 import { type BookingFormState, valuesOf } from './form-values';
 import { mergeEdits } from './stale-edit';
 
@@ -76,13 +77,17 @@ export function useBookingSave(
     });
   }
 
-  const { submit, busy } = useSubmit(form, async (body) => {
-    try {
-      await (edited ? update(body, edited.version) : create(body));
-    } catch (error) {
-      if (!(error instanceof Refusal && error.extras.stored)) throw error;
-      await catchUp(consignmentDetailSchema.parse(error.extras.stored));
-    }
-  });
+  const { submit, busy } = useSubmit(
+    form,
+    async (body) => {
+      try {
+        await (edited ? update(body, edited.version) : create(body));
+      } catch (error) {
+        if (!(error instanceof Refusal && error.extras.stored)) throw error;
+        await catchUp(consignmentDetailSchema.parse(error.extras.stored));
+      }
+    },
+    () => bookingDoubts(company, form.getValues(), edited)
+  );
   return { submit, busy, edited, conflict };
 }

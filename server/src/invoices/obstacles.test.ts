@@ -160,7 +160,7 @@ test('the total names arrived goods and saved drafts, up to the day asked for', 
     arrivedNumbers: [expect.stringMatching(/^PUN-..-000001$/)],
     draftCount: 1,
     draftPaise: 70_000,
-    draftPartyNames: ['Deccan Auto Parts'],
+    drafts: [{ partyName: 'Deccan Auto Parts' }],
   });
   expect(await total({ upTo: '2020-01-31' })).toMatchObject({
     arrivedCount: 0,

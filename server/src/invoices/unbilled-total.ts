@@ -34,8 +34,8 @@ type Part<Prefix extends string> = Pick<
 const sumWhere = (value: SQLWrapper, where: SQL = sql`true`): SQL<number> =>
   sql`coalesce(sum(${value}) filter (where ${where}), 0)`.mapWith(Number);
 
-const firstFew = (name: SQLWrapper, order: SQLWrapper): SQL<string[]> =>
-  sql`coalesce(to_jsonb((array_agg(${name} order by ${order}))[1:${MOST_NAMED}]), '[]')`;
+const firstFew = <T>(value: SQLWrapper, order: SQLWrapper): SQL<T[]> =>
+  sql`coalesce(to_jsonb((array_agg(${value} order by ${order}))[1:${MOST_NAMED}]), '[]')`;
 
 async function countArrived(
   { tx }: Work,
@@ -45,7 +45,7 @@ async function countArrived(
     .select({
       arrivedCount: count(),
       arrivedPaise: SUM_OF_SUBTOTALS,
-      arrivedNumbers: firstFew(consignments.number, consignments.ordinal),
+      arrivedNumbers: firstFew<string>(consignments.number, consignments.ordinal),
     })
     .from(consignments)
     .where(
@@ -70,7 +70,10 @@ async function countSavedDrafts(
     .select({
       draftCount: count(),
       draftPaise: sumWhere(invoices.subtotalPaise),
-      draftPartyNames: firstFew(invoices.partyName, invoices.ordinal),
+      drafts: firstFew<UnbilledTotal['drafts'][number]>(
+        sql`jsonb_build_object('id', ${invoices.id}, 'partyName', ${invoices.partyName})`,
+        invoices.ordinal
+      ),
     })
     .from(invoices)
     .where(

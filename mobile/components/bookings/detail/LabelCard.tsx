@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import QRCode from 'react-native-qrcode-svg';
 import { useMe } from '@/api/session';
 import { Body, Caption, Card, Column, Row, Strong } from '@/components/kit';
+import { addressLimit } from '@/features/account/address-limit';
 import { SIZE } from '@/theme/scale';
 
 interface LabelCardProps {
@@ -23,7 +24,7 @@ function outlook({ status, flag, deliveredAt, expectedDate }: ConsignmentDetail)
 
 /** The booking at a glance, beside the same code that its labels carry. */
 export function LabelCard({ booking, badge, children }: LabelCardProps): ReactNode {
-  const { publicUrl } = useMe();
+  const me = useMe();
   const route = describeRoute(booking);
   const headline = (
     <Strong fontSize="$figure" lineHeight="$figure">
@@ -52,12 +53,18 @@ export function LabelCard({ booking, badge, children }: LabelCardProps): ReactNo
           borderRadius="$inner"
           backgroundColor="#FFFFFF"
         >
-          <QRCode value={trackingLink(publicUrl, booking.id)} size={SIZE.qr} />
+          <QRCode value={trackingLink(me.publicUrl, booking.id)} size={SIZE.qr} />
         </Column>
       </Row>
       <Row gap="$near" alignItems="stretch">
         {children}
       </Row>
+      {addressLimit(me) && (
+        <Caption>
+          No customer can open this link or a printed QR, since the server has no public
+          address. Your own scanners still read it.
+        </Caption>
+      )}
     </Card>
   );
 }
