@@ -6,6 +6,7 @@ import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { Ground } from '../bench/drills/ground';
 import { Firm } from '../server/src/testing/firm';
+import { bookingRegister, importFile } from '../server/src/testing/imports';
 import { runCommand, ServerProcess } from '../server/src/testing/server-process';
 import { bookDelivered } from '../server/src/testing/trips';
 import { run } from './run';
@@ -39,6 +40,10 @@ await Ground.use(async (ground) => {
   const invoice = await firm.admin.send(invoiceCalls.create, { body });
   assert.equal(invoice.totalPaise, 105_000);
   const pdf = await firm.admin.send(podCalls.pdf, { params: { id } });
+  assert.equal(
+    (await importFile(firm.admin, 'bookings', bookingRegister(1))).addedCount,
+    1
+  );
 
   assert.match((await runCommand(['backup', 'saved'], {}, program)).output, /^Saved/);
   await server.stop();
@@ -50,6 +55,6 @@ await Ground.use(async (ground) => {
   await server.start();
   assert.deepEqual(await firm.admin.send(podCalls.pdf, { params: { id } }), pdf);
   console.log(
-    `The installed package served the app, issued ${invoice.number}, backed up and restored.`
+    `The installed package served the app, issued ${invoice.number}, imported, backed up and restored.`
   );
 });

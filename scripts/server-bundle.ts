@@ -9,7 +9,10 @@ export function buildServer(): void {
   const outdir = join(ROOT, 'server/dist');
   rmSync(outdir, { recursive: true, force: true });
   buildSync({
-    entryPoints: [join(ROOT, 'server/src/cli.ts')],
+    entryPoints: {
+      cli: join(ROOT, 'server/src/cli.ts'),
+      'file-worker': join(ROOT, 'server/src/transfer/reading/read-file.ts'),
+    },
     external: Object.keys(dependencies),
     outdir,
     bundle: true,

@@ -6,3 +6,4 @@ const inProject = (path: string): string =>
 
 export const DB_FOLDER = inProject('server/src/db');
 export const WEB_APP_FOLDER = inProject('mobile/dist');
+export const FILE_WORKER = new URL('file-worker.js', import.meta.url).href;

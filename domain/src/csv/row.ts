@@ -20,6 +20,9 @@ export interface Placement {
   heading: string;
 }
 
+/** Longer than any field, and short enough that no pattern takes long over it. */
+export const MAX_CELL_LENGTH = 1000;
+
 const NOTHING = /^(?:[-–—]+|n\.?\/?a\.?|nil|null|none)$/i;
 /** `9.88E+09` has lost digits for good. */
 const SHORTENED = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
@@ -43,12 +46,11 @@ export function tidyCell(cell: string): string {
 
 /** A row's cells by column, which gathers its faults as they are read. */
 export class CsvRow<Key extends string> {
-  readonly faults: RowFault[] = [];
-
   constructor(
     readonly number: number,
-    private readonly cells: readonly string[],
-    private readonly placements: ReadonlyMap<Key, Placement>
+    readonly cells: readonly string[],
+    private readonly placements: ReadonlyMap<Key, Placement>,
+    readonly faults: RowFault[] = []
   ) {}
 
   private cell(key: Key): string {
@@ -81,6 +83,14 @@ export class CsvRow<Key extends string> {
     return value ?? undefined;
   }
 
+  refuseUnreadableCells(): void {
+    for (const key of this.placements.keys()) {
+      const cell = this.cell(key);
+      if (cell.length > MAX_CELL_LENGTH) this.refuse(key, 'Shorten this');
+      if (cell.includes('\0')) this.refuse(key, 'Remove the unreadable character');
+    }
+  }
+
   /** Only a column's first fault is kept, since the others follow from it. */
   refuse(key: Key | undefined, message: string): undefined {
     const column = (key && this.placements.get(key)?.heading) ?? '';
@@ -91,7 +101,7 @@ export class CsvRow<Key extends string> {
     this.faults.push({
       row: this.number,
       column,
-      value: key ? this.cell(key) : '',
+      value: key ? this.cell(key).replaceAll('\0', '\uFFFD') : '',
       message,
     });
   }

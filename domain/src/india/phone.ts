@@ -4,5 +4,5 @@ export function tidyPhone(typed: string): string {
 }
 
 export function formatPhone(phone: string): string {
-  return `${phone.slice(0, 5)} ${phone.slice(5)}`;
+  return `${phone.slice(0, 5)} ${phone.slice(5)}`.trim();
 }

@@ -6,10 +6,10 @@ const CONSIGNEE = ['Consignee', 'Receiver', 'Recipient'];
 const PAYER = ['Payer', 'Bill to', 'Billing party'];
 
 export const BOOKING_COLUMNS = {
-  formerNumber: {
+  paperNumber: {
     heading: 'LR number',
     also: combine(
-      ['Consignment', 'GR', 'CN', 'Bilty', 'Docket', 'Booking', 'LR'],
+      ['Consignment', 'GR', 'CN', 'Bilty', 'Docket', 'Booking', 'LR', 'Paper LR'],
       ['no', '']
     ),
     example: '',
@@ -23,6 +23,8 @@ export const BOOKING_COLUMNS = {
     required: true,
     example: '25/01/2027',
   },
+  status: { heading: 'Status', also: ['LR status', 'Delivery status', 'Booking status'] },
+  deliveredOn: { heading: 'Delivered on', also: ['Delivered date', 'POD date'] },
   type: { heading: 'Type', also: ['Booking type', 'Load type'], example: 'Parcel' },
   branch: {
     heading: 'Branch',
@@ -172,6 +174,17 @@ export const BOOKING_COLUMNS = {
     also: combine(['Other', 'Others', 'Misc'], ['charges', 'charge', '']),
     example: '',
   },
+  receivedPaise: {
+    heading: 'Received',
+    also: [
+      'Amount received',
+      'Received amount',
+      'Paid amount',
+      'Advance',
+      'Advance received',
+    ],
+  },
+  receivedBy: { heading: 'Payment method', also: ['Payment mode', 'Mode of payment'] },
   ewayBillNo: {
     heading: 'E-way bill',
     also: ['E-way bill no', 'E-way no', 'EWB no', 'EWB'],
@@ -191,12 +204,15 @@ export const BOOKING_COLUMNS = {
 export type CustomColumn = `custom.${string}`;
 export type BookingColumn = keyof typeof BOOKING_COLUMNS | CustomColumn;
 
+/** A custom field's heading in an export that has a column of that name already. */
+export const qualifiedHeading = (label: string): string => `${label} (custom)`;
+
 export function bookingColumns(
   customFields: readonly CustomField[]
 ): Record<BookingColumn, Column> {
   const custom = customFields.map(({ key, label }) => [
     `custom.${key}`,
-    { heading: label, example: '' },
+    { heading: label, qualified: qualifiedHeading(label), example: '' },
   ]);
   return { ...BOOKING_COLUMNS, ...Object.fromEntries(custom) };
 }

@@ -9,9 +9,31 @@ export const EXPORT_KINDS = [...IMPORT_KINDS, 'invoices', 'payments'] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];
 
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+/** What a workbook may hold once it is unzipped. */
+export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50_000;
-/** The rows at fault that a preview lists. The rest are only counted. */
+/** The rows at fault, and the likely twins, that a preview lists. The rest are only counted. */
 export const MAX_LISTED_FAULTS = 1000;
+
+const columnChoicesField = z
+  .string()
+  .transform((text, context) => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      context.addIssue({ code: 'custom', message: 'Write this as JSON' });
+    }
+  })
+  .pipe(z.record(z.string(), z.string().nullable()));
+
+const importQuerySchema = z.object({
+  kind: z.enum(IMPORT_KINDS),
+  /** With `skip`, a row that is likely to be here already counts as here. */
+  twins: z.enum(['add', 'skip']).default('add'),
+  /** JSON: for a heading of the file, the template's heading, or null to leave it unread. */
+  columns: columnChoicesField.optional(),
+});
+export type ImportQuery = z.output<typeof importQuerySchema>;
 
 const importPreviewSchema = z.object({
   id: z.string(),
@@ -24,6 +46,13 @@ const importPreviewSchema = z.object({
   /** The ready rows' charges, or their opening balances. */
   totalPaise: z.int(),
   columns: z.array(z.object({ heading: z.string(), readAs: z.string().nullable() })),
+  /** Required columns that are still to be chosen. Without `columns`, these are a refusal. */
+  missingColumns: z.array(z.string()),
+  /** A workbook's sheets that hold something. Only the first named is read. */
+  sheets: z.array(z.string()),
+  /** Rows that look like a record which is already here, whether added or skipped. */
+  twinCount: z.int(),
+  twins: z.array(z.object({ row: z.int(), title: z.string(), likeness: z.string() })),
   /** The numbers of the rows that hold totals, which are left out. */
   totalRows: z.array(z.int()),
   /** The first ready rows, as they were understood. */
@@ -63,9 +92,10 @@ export const transferCalls = {
   preview: defineCall({
     method: 'POST',
     path: '/imports',
-    summary: 'Read a CSV file, sent as the multipart field `file`, and add nothing yet',
+    summary:
+      'Read a CSV or .xlsx file, sent as the multipart field `file`, and add nothing yet',
     access: 'admin',
-    query: z.object({ kind: z.enum(IMPORT_KINDS) }),
+    query: importQuerySchema,
     answer: importPreviewSchema,
   }),
   addNext: defineCall({

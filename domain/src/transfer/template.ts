@@ -5,15 +5,23 @@ import type { ImportKind } from './calls';
 import type { Column } from './columns';
 import { PARTY_COLUMNS } from './party-columns';
 
+export function importColumns(
+  kind: ImportKind,
+  customFields: readonly CustomField[]
+): Column[] {
+  return Object.values<Column>(
+    kind === 'parties' ? PARTY_COLUMNS : bookingColumns(customFields)
+  );
+}
+
 /** The usual headings over one row to write over. */
 export function importTemplate(
   kind: ImportKind,
   customFields: readonly CustomField[]
 ): string {
-  const all = Object.values<Column>(
-    kind === 'parties' ? PARTY_COLUMNS : bookingColumns(customFields)
+  const usual = importColumns(kind, customFields).filter(
+    ({ example }) => example !== undefined
   );
-  const usual = all.filter(({ example }) => example !== undefined);
   return csvFile(
     usual.map(({ heading, example }) => [heading, () => example]),
     [null]

@@ -1,4 +1,5 @@
 import type { CallInput } from '@lorrybook/domain/api/call';
+import { describeFault } from '@lorrybook/domain/csv/row';
 import {
   type ExportKind,
   type ImportKind,
@@ -31,10 +32,15 @@ export async function finishImport(
 export async function importFile(
   admin: Client,
   kind: ImportKind,
-  content: string
+  content: string | Uint8Array<ArrayBuffer>
 ): Promise<ImportPreview & ImportTally> {
   const preview = await admin.send(transferCalls.preview, fileInput(kind, content));
   return { ...preview, ...(await finishImport(admin, preview)) };
+}
+
+/** Each fault as the app words it, after its row. */
+export function said({ faults }: ImportPreview): string[] {
+  return faults.map((fault) => `${fault.row} ${describeFault(fault)}`);
 }
 
 export async function exportFile(admin: Client, kind: ExportKind): Promise<string> {

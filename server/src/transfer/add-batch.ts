@@ -8,8 +8,10 @@ import type { MemberWork } from '../db/work';
 import { setOpeningBalances } from '../invoices/opening';
 import { addParties } from '../parties/actions';
 import { addBookings } from '../workflows/book';
+import { nextExpiry } from './expiry';
 import { storedIds } from './importer';
 import { storedOpenings } from './party-importer';
+import { addImportedReceipts } from './receipts';
 
 /** Adds what is still missing, and gives the number of rows that added something. */
 async function addEntries(work: MemberWork, entries: ImportEntry[]): Promise<number> {
@@ -36,6 +38,10 @@ async function addEntries(work: MemberWork, entries: ImportEntry[]): Promise<num
   const openings = allOpenings.filter(({ partyId }) => !opened.has(partyId));
   if (newParties.length > 0) await addParties(work, newParties);
   if (bookings.length > 0) await addBookings(work, bookings);
+  await addImportedReceipts(
+    work,
+    entries.filter(({ booking }) => booking && !bookingIds.has(booking.id))
+  );
   await setOpeningBalances(work, openings);
 
   const added = new Set<unknown>([...newParties, ...bookings, ...openings]);
@@ -59,7 +65,7 @@ export async function addNextBatch(work: MemberWork, id: string): Promise<Import
     sql`select pg_advisory_xact_lock(hashtext(${`import ${work.companyId}`}))`
   );
   const [stored] = await tx.select().from(imports).where(eq(imports.id, id));
-  if (!stored)
+  if (!stored || stored.expiresAt <= work.now)
     throw new Refusal(404, 'not_found', 'This preview is gone. Choose the file again.');
   const ofImport = eq(importBatches.importId, id);
   const [batch] = await tx
@@ -82,6 +88,9 @@ export async function addNextBatch(work: MemberWork, id: string): Promise<Import
   await tx
     .delete(importBatches)
     .where(and(ofImport, eq(importBatches.position, batch.position)));
-  await tx.update(imports).set(counts).where(eq(imports.id, id));
+  await tx
+    .update(imports)
+    .set({ ...counts, expiresAt: nextExpiry(work) })
+    .where(eq(imports.id, id));
   return { ...stored, ...counts };
 }

@@ -27,14 +27,15 @@ export function resolveParties(
   named: RowParties,
   cities: Record<Role, string>,
   book: PartyBook
-): { ids: Record<`${Role}Id`, string | null>; added: NewParty[] } {
+): { ids: Record<`${Role}Id`, string | null>; added: NewParty[]; likeness?: string } {
   const added = new Map<string, NewParty>();
+  let likeness: string | undefined;
 
   function resolve(role: Role): string | undefined {
     const party = named[role];
     if (!party.name) return row.refuse(role, `Enter the ${role}`);
     const [match, another] = book.matches(party);
-    if (another && !party.phone) {
+    if (another && !party.phone && !party.gstin) {
       return row.refuse(role, `Several parties have this name. Give the ${role}'s phone`);
     }
     if (match) return match.id;
@@ -49,6 +50,7 @@ export function resolveParties(
       city: role === 'consignee' ? 'destCity' : 'pickupCity',
     };
     const record = { ...party, address: '', city: cities[role] };
+    likeness = book.likenessOf(record, row, `${role}Phone`) ?? likeness;
     const checked = row.check(newPartySchema, record, (field) => columns[field]);
     if (checked && !added.has(checked.id)) added.set(checked.id, checked);
     return checked?.id;
@@ -61,5 +63,5 @@ export function resolveParties(
     consigneeId: idOf('consignee'),
     payerId: named.payer.name ? idOf('payer') : null,
   };
-  return { ids, added: [...added.values()] };
+  return { ids, added: [...added.values()], likeness };
 }

@@ -10,7 +10,7 @@ export interface BranchBook {
   home: Branch;
 }
 
-type Places = { origin: Branch } & Pick<
+export type Places = { origin: Branch } & Pick<
   BookingFields,
   'pickupCity' | 'pickupStateCode' | 'destBranchId'
 >;

@@ -1,4 +1,6 @@
+import { paiseField, textField } from '@lorrybook/domain/api/fields';
 import type { BookingFields, PackageLine } from '@lorrybook/domain/bookings/input';
+import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import type { CustomField, CustomValues } from '@lorrybook/domain/company/custom-fields';
 import {
   COUNT,
@@ -16,6 +18,7 @@ import {
   BOOKING_COLUMNS,
   type BookingColumn,
 } from '@lorrybook/domain/transfer/booking-columns';
+import type { ImportEntry } from '../db/schema/imports';
 
 export type BookingRow = CsvRow<BookingColumn>;
 type Line = Omit<PackageLine, 'id'>;
@@ -35,6 +38,18 @@ const TYPE = oneOf(
 const TERMS = oneOf(
   { to_be_billed: ['TBB', 'Billed', 'Credit'], paid: ['Prepaid'], to_pay: [] },
   'Write Paid, To Pay or To Be Billed'
+);
+const STILL_TO_SEND = oneOf(
+  { booked: [STATUS_LABELS.assigned, 'New', 'Open', 'Pending', 'Active', 'In stock'] },
+  'Left out, since only goods that are still to be sent are imported. Write Booked if these are'
+);
+const METHOD = oneOf(
+  {
+    cash: [],
+    upi: ['GPay', 'PhonePe', 'Paytm'],
+    bank: ['Cheque', 'NEFT', 'RTGS', 'IMPS'],
+  },
+  'Write Cash, UPI or Bank'
 );
 
 /** A register gives the total weight. A second line takes the grams that do not divide. */
@@ -87,9 +102,7 @@ export function readStatedBooking(
   const vehicleType = row.text('vehicleType') || undefined;
   const type = row.read('type', TYPE) ?? (capacityT || vehicleType ? 'ftl' : 'parcel');
   const packages = readPackages(row, type === 'ftl');
-  const formerNumber = row.text('formerNumber');
   const remarks = [
-    formerNumber && `Earlier LR ${formerNumber}`,
     // Goods with no weight make no package line.
     packages.length === 0 && row.text('description'),
     row.text('remark'),
@@ -115,6 +128,31 @@ export function readStatedBooking(
     remark: remarks.filter(Boolean).join('. '),
     custom: readCustom(row, customFields),
   };
+}
+
+export function readPaperNumber(row: BookingRow): string {
+  const number = row.text('paperNumber');
+  row.check(textField(60), number, () => 'paperNumber');
+  return number;
+}
+
+/** A load that has left, or was called off, must not come in as one that waits for a truck. */
+export function refuseIfSent(row: BookingRow): boolean {
+  if (row.peek('status')) return !row.read('status', STILL_TO_SEND);
+  if (!row.peek('deliveredOn')) return false;
+  row.refuse('deliveredOn', 'Left out, since these goods are delivered');
+  return true;
+}
+
+/** A Paid row that names no amount was paid in full. */
+export function readReceipt(
+  row: BookingRow,
+  { freightTerms }: StatedBooking
+): ImportEntry['receipt'] {
+  const amountPaise = row.read('receivedPaise', RUPEES);
+  if (amountPaise === undefined ? freightTerms !== 'paid' : amountPaise === 0) return;
+  row.check(paiseField.optional(), amountPaise, () => 'receivedPaise');
+  return { amountPaise, method: row.read('receivedBy', METHOD) };
 }
 
 /** The column from which a field of the booking's schema came. */

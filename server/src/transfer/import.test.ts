@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
-import { describeFault } from '@lorrybook/domain/csv/row';
 import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
 import { MAX_IMPORT_BYTES, transferCalls } from '@lorrybook/domain/transfer/calls';
@@ -16,6 +15,7 @@ import {
   fileInput,
   finishImport,
   importFile,
+  said,
 } from '../testing/imports';
 import { testServer } from '../testing/test-server';
 
@@ -38,8 +38,6 @@ const partiesNamed = async (q) =>
 const openingOf = async (q) =>
   (await firm.admin.send(accountCalls.read, { params: (await partiesNamed(q))[0] }))
     .opening;
-const said = ({ faults }) =>
-  faults.map((fault) => `${fault.row} ${describeFault(fault)}`);
 
 test('parties come in with their balances, however the sheet was kept', async () => {
   const file = [
@@ -83,7 +81,10 @@ test('a party is matched by name and phone or GSTIN, and its balance is never ov
   );
   expect(result).toMatchObject({ addedCount: 4, newPartyCount: 3, knownCount: 1 });
   expect(said(result)).toEqual([
-    '3 Balance “200”: This party already has an opening balance of −₹100.00',
+    '3 Balance “200”: Row 2 gives this party’s balance too. Keep one row, with their sum',
+  ]);
+  expect(said(await load('parties', 'Name,Balance', "D'Souza Stores,200"))).toEqual([
+    '2 Balance “200”: This party already has an opening balance of −₹100.00',
   ]);
   expect(await partiesNamed('Souza')).toMatchObject([{ city: 'Pune' }]);
   expect(await openingOf('Souza')).toMatchObject({ amountPaise: -10_000 });
@@ -166,7 +167,8 @@ test('a row keeps its exact weight, its branch, its pickup state and its custom 
       packageCount: 3,
       weightKg: 100,
       freightTerms: 'to_pay',
-      remark: 'Earlier LR A/17',
+      paperNumber: 'A/17',
+      remark: '',
       custom: { po: '2027-01-02', km: 1200 },
     },
     { number: 'NSK-26-000002', type: 'ftl', capacityT: 9, pickupCity: null },
@@ -199,8 +201,8 @@ test('a preview adds nothing, and an import that stopped is finished by the same
   expect(
     (await firm.admin.refusal(transferCalls.addNext, { params: { id } })).status
   ).toBe(404);
-  const remarks = (await bookings()).map(({ remark }) => remark);
-  expect(remarks).toEqual(Array.from({ length: 600 }, (_, n) => `Earlier LR ${n + 1}`));
+  const papers = (await bookings()).map(({ paperNumber }) => paperNumber);
+  expect(papers).toEqual(Array.from({ length: 600 }, (_, n) => String(n + 1)));
 });
 
 test('two admins who import one file at once add it once', async () => {
@@ -239,9 +241,10 @@ test('an export adds nothing to its own company, and moves whole to another', as
     const file = await exportFile(firm.admin, kind);
     expect(await load(kind, file)).toMatchObject({ readyCount: 0, faults: [] });
     await importFile(other.admin, kind, file);
-    const withoutRemarks = (text) => csvRows(text).map(({ Remark: _, ...row }) => row);
-    expect(withoutRemarks(await exportFile(other.admin, kind))).toEqual(
-      withoutRemarks(file)
+    const withoutPapers = (text) =>
+      csvRows(text).map(({ 'Paper LR number': _, ...row }) => row);
+    expect(withoutPapers(await exportFile(other.admin, kind))).toEqual(
+      withoutPapers(file)
     );
   }
 });

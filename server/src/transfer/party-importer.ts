@@ -1,3 +1,4 @@
+import { phoneField, textField } from '@lorrybook/domain/api/fields';
 import { BALANCE, oneOf, STATE } from '@lorrybook/domain/csv/cells';
 import { DAY } from '@lorrybook/domain/csv/days';
 import type { CsvRow } from '@lorrybook/domain/csv/row';
@@ -7,6 +8,7 @@ import {
   openingBalanceSchema,
 } from '@lorrybook/domain/invoices/account-calls';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
+import { idsOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type NewParty, newPartySchema } from '@lorrybook/domain/parties/calls';
 import { indianDay } from '@lorrybook/domain/time';
@@ -15,14 +17,22 @@ import {
   type PartyColumn,
 } from '@lorrybook/domain/transfer/party-columns';
 import { and } from 'drizzle-orm';
+import { z } from 'zod';
 import { isOneOf } from '../db/matching';
 import { IS_OPENING, invoices } from '../db/schema/invoices';
-import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
-import { type Importer, type ReadyRow, storedIds } from './importer';
-import { PartyBook, readNamedParty } from './party-book';
+import type { Importer, ReadyRow } from './importer';
+import { type PartyBook, readNamedParty } from './party-book';
+import type { Twins } from './twins';
 
 type Row = CsvRow<PartyColumn>;
+type Openings = Map<string, OpeningBalance>;
+
+interface SoundRow {
+  row: Row;
+  party: NewParty;
+  opening: OpeningBalance | undefined;
+}
 
 const TREATMENT = oneOf(
   {
@@ -33,6 +43,12 @@ const TREATMENT = oneOf(
   'Write Forward charge, Reverse charge or Exempt'
 );
 const SIDE = oneOf({ dr: ['Debit'], cr: ['Credit'] }, 'Write Dr or Cr');
+
+/** An accounting package's list lacks some of these. The party's first booking asks for them. */
+const listedPartySchema = newPartySchema.extend({
+  phone: z.literal('').or(phoneField),
+  city: textField(80),
+});
 
 // The columns are named after the schemas' fields.
 const blame = (field: string): PartyColumn => field as PartyColumn;
@@ -45,11 +61,24 @@ function readParty(work: Work, row: Row): NewParty | undefined {
     stateCode: row.read('stateCode', STATE),
     taxTreatment: row.read('taxTreatment', TREATMENT),
   };
-  return row.check(newPartySchema, party, blame);
+  return row.check(listedPartySchema, party, blame);
+}
+
+function balanceColumn(row: Row): PartyColumn {
+  const columns = ['amountPaise', 'debitPaise'] as const;
+  return columns.find((column) => row.peek(column)) ?? 'creditPaise';
+}
+
+/** From one column, or from one for each side. */
+function readBalance(row: Row): number {
+  const [debit = 0, credit = 0] = (['debitPaise', 'creditPaise'] as const).map((column) =>
+    row.read(column, BALANCE)
+  );
+  return row.read('amountPaise', BALANCE) ?? debit - Math.abs(credit);
 }
 
 function readOpening(work: Work, row: Row): OpeningBalance | undefined {
-  const amount = row.read('amountPaise', BALANCE);
+  const amount = readBalance(row);
   if (!amount) return;
   const today = indianDay(work.now);
   const asOf = row.read('asOf', DAY) ?? today;
@@ -72,57 +101,74 @@ export async function storedOpenings(
 }
 
 /** A party that is already here is never changed, but gets an opening balance if it has none. */
-export function partyImporter(): Importer<PartyColumn> {
-  const book = new PartyBook();
-  const openings = new Map<string, OpeningBalance>();
+export function partyImporter(book: PartyBook, twins: Twins): Importer<PartyColumn> {
+  /** The row that gave each party's balance. */
+  const balanceRows = new Map<string, number>();
+
+  /** Of stored parties that nothing tells apart, the one that has this balance or else any. */
+  function matchOf({ party, opening }: SoundRow, stored: Openings): string | undefined {
+    const ids = idsOf(book.matches(party));
+    const free = ids.filter((id) => !balanceRows.has(id));
+    const same = free.find((id) => stored.get(id)?.amountPaise === opening?.amountPaise);
+    return same ?? free[0] ?? ids[0];
+  }
+
+  /** Whether the row's balance is still to be added. One that cannot be is a fault. */
+  function claimBalance(
+    { row, opening }: SoundRow,
+    id: string,
+    stored: Openings
+  ): boolean {
+    if (!opening) return false;
+    const [earlierRow, earlier] = [balanceRows.get(id), stored.get(id)];
+    if (earlierRow) {
+      const advice = `Row ${earlierRow} gives this party’s balance too. Keep one row, with their sum`;
+      row.refuse(balanceColumn(row), advice);
+    } else if (earlier && earlier.amountPaise !== opening.amountPaise) {
+      const advice = `This party already has an opening balance of ${formatRupees(earlier.amountPaise)}`;
+      row.refuse(balanceColumn(row), advice);
+    } else balanceRows.set(id, row.number);
+    return !earlierRow && !earlier;
+  }
+
+  function makeReady(sound: SoundRow, stored: Openings): ReadyRow[] {
+    const { row, party, opening } = sound;
+    const match = matchOf(sound, stored);
+    if (!match) {
+      const likeness = book.likenessOf(party, row, 'phone');
+      if (row.faults.length > 0 || twins.leavesOut(row.number, party.name, likeness))
+        return [];
+      book.add(party);
+    }
+    const partyId = match ?? party.id;
+    if (!claimBalance(sound, partyId, stored) && match) return [];
+    const details = [
+      formatPhone(party.phone) || 'No phone',
+      party.city || 'No city',
+      party.gstin,
+    ];
+    return [
+      {
+        row: row.number,
+        title: party.name,
+        detail: match ? 'Opening balance only' : details.filter(Boolean).join(' · '),
+        amountPaise: opening?.amountPaise ?? 0,
+        entry: {
+          parties: match ? [] : [party],
+          opening: opening && { ...opening, partyId },
+        },
+      },
+    ];
+  }
 
   async function plan(work: Work, rows: Row[]): Promise<ReadyRow[]> {
     const sound = rows.flatMap((row) => {
       const [party, opening] = [readParty(work, row), readOpening(work, row)];
       return party && row.faults.length === 0 ? [{ row, party, opening }] : [];
     });
-    const named = sound.map(({ party }) => party);
-    await book.lookUp(
-      work,
-      named.map(({ name }) => name)
-    );
-    // One that was imported before and has been edited since is still found by its id.
-    const importedBefore = await storedIds(
-      work,
-      parties,
-      named.map(({ id }) => id)
-    );
-    const idOf = (party: NewParty): string => book.matches(party)[0]?.id ?? party.id;
-    for (const [id, stored] of await storedOpenings(work, named.map(idOf))) {
-      openings.set(id, stored);
-    }
-
-    return sound.flatMap(({ row, party, opening }) => {
-      const partyId = idOf(party);
-      const isNew = book.matches(party).length === 0 && !importedBefore.has(party.id);
-      const earlier = openings.get(partyId);
-      if (opening && earlier && earlier.amountPaise !== opening.amountPaise) {
-        const amount = formatRupees(earlier.amountPaise);
-        row.refuse(
-          'amountPaise',
-          `This party already has an opening balance of ${amount}`
-        );
-      }
-      if (!isNew && (!opening || earlier)) return [];
-      if (isNew) book.add(party);
-      if (opening) openings.set(partyId, opening);
-      const details = [formatPhone(party.phone), party.city, party.gstin];
-      return {
-        row: row.number,
-        title: party.name,
-        detail: isNew ? details.filter(Boolean).join(' · ') : 'Opening balance only',
-        amountPaise: opening?.amountPaise ?? 0,
-        entry: {
-          parties: isNew ? [party] : [],
-          opening: opening && { ...opening, partyId },
-        },
-      };
-    });
+    const matches = new Set(sound.flatMap(({ party }) => idsOf(book.matches(party))));
+    const stored = await storedOpenings(work, [...matches]);
+    return sound.flatMap((each) => makeReady(each, stored));
   }
   return { rules: PARTY_COLUMNS, dayColumns: ['asOf'], plan };
 }

@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Member } from '@lorrybook/domain/company/members';
-import { refuseMonthFirst } from '@lorrybook/domain/csv/days';
-import { unreadableFile } from '@lorrybook/domain/csv/header';
-import { readTable, type Table } from '@lorrybook/domain/csv/table';
+import type { RowFault } from '@lorrybook/domain/csv/row';
 import { chunksOf, sumOf } from '@lorrybook/domain/lists';
 import {
-  type ImportKind,
   type ImportPreview,
-  MAX_IMPORT_ROWS,
+  type ImportQuery,
   MAX_LISTED_FAULTS,
 } from '@lorrybook/domain/transfer/calls';
 import { eq, sql } from 'drizzle-orm';
@@ -16,44 +13,42 @@ import { importBatches, imports } from '../db/schema/imports';
 import { asMember, type MemberWork } from '../db/work';
 import type { Services } from '../services';
 import { bookingImporter } from './booking-importer';
+import { nextExpiry } from './expiry';
 import type { Importer, ReadyRow } from './importer';
+import { PartyBook } from './party-book';
 import { partyImporter } from './party-importer';
+import { type FileReader, unpackRows } from './reading/file-reader';
+import { Twins } from './twins';
 
+/** Small enough that no other call waits long for the embedded database. */
 const BATCH_ROWS = 250;
+/** Each receipt takes statements of its own. */
+const BATCH_ROWS_WITH_RECEIPTS = 25;
 const SAMPLE_ROWS = 5;
 
-function textOf(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw unreadableFile(
-      'This is not a UTF-8 text file. In your spreadsheet, choose Save As and then “CSV UTF-8”.'
-    );
-  }
+/** A member has one import at a time. */
+async function openImport(work: MemberWork, id: string): Promise<void> {
+  const memberId = work.member.id;
+  await work.tx.delete(imports).where(eq(imports.memberId, memberId));
+  await work.tx.insert(imports).values({ id, memberId, expiresAt: nextExpiry(work) });
 }
 
-function readFile(bytes: Uint8Array, importer: Importer<string>): Table<string> {
-  const table = readTable(textOf(bytes), importer.rules, MAX_IMPORT_ROWS);
-  if (table.rows.length === 0)
-    throw unreadableFile('There are no rows under the headings.');
-  refuseMonthFirst(table.rows, importer.dayColumns);
-  return table;
-}
-
-/** A member has one import at a time, so abandoned previews never pile up. */
-async function openImport({ tx, member }: MemberWork, id: string): Promise<void> {
-  await tx.delete(imports).where(eq(imports.memberId, member.id));
-  await tx.insert(imports).values({ id, memberId: member.id });
-}
-
+/** A batch's position is the number of ready rows before it. */
 async function stage(
   { tx }: MemberWork,
   importId: string,
-  position: number,
+  before: number,
   ready: ReadyRow[]
 ): Promise<void> {
-  const entries = ready.map(({ entry }) => entry);
-  await tx.insert(importBatches).values({ importId, position, entries });
+  const all = ready.map(({ entry }) => entry);
+  const size = all.some(({ receipt }) => receipt) ? BATCH_ROWS_WITH_RECEIPTS : BATCH_ROWS;
+  await tx.insert(importBatches).values(
+    chunksOf(all, size).map((entries, index) => ({
+      importId,
+      position: before + index * size,
+      entries,
+    }))
+  );
   await tx
     .update(imports)
     .set({ readyCount: sql`${imports.readyCount} + ${ready.length}` })
@@ -63,45 +58,54 @@ async function stage(
 /** Checks every row and sets the good ones aside. Other calls are served between batches. */
 export async function previewImport(
   services: Services,
+  reader: FileReader,
   member: Member,
-  kind: ImportKind,
+  { kind, twins: twinChoice, columns: choices }: ImportQuery,
   bytes: Uint8Array
 ): Promise<ImportPreview> {
+  const twins = new Twins(twinChoice);
+  const partyBook = await PartyBook.open(services, member);
   const importer: Importer<string> =
     kind === 'parties'
-      ? partyImporter()
-      : await asMember(services, member, bookingImporter);
-  const { rows, columns, totalRows } = readFile(bytes, importer);
+      ? partyImporter(partyBook, twins)
+      : await asMember(services, member, (work) =>
+          bookingImporter(work, partyBook, twins)
+        );
+  const { rules, dayColumns } = importer;
+  const job = { bytes, rules, dayColumns, choices, batchRows: BATCH_ROWS };
+  const table = await reader.read(job);
   const id = randomUUID();
   await asMember(services, member, (work) => openImport(work, id));
 
-  const totals = { readyCount: 0, newPartyCount: 0, totalPaise: 0 };
+  const counts = { readyCount: 0, knownCount: 0, faultyCount: 0, newPartyCount: 0 };
   const sample: ReadyRow[] = [];
-  // The values of a row that is already at fault are under the wrong headings.
-  const whole = rows.filter(({ faults }) => faults.length === 0);
-  for (const [position, batch] of chunksOf(whole, BATCH_ROWS).entries()) {
+  const faults: RowFault[] = [];
+  let totalPaise = 0;
+  for (const batch of table.batches) {
     await nextTurn();
+    const rows = unpackRows(table, batch);
+    // The values of a row that is already at fault are under the wrong headings.
+    const whole = rows.filter((row) => row.faults.length === 0);
     const ready = await asMember(services, member, async (work) => {
-      const planned = await importer.plan(work, batch);
-      if (planned.length > 0) await stage(work, id, position, planned);
+      const planned = await importer.plan(work, whole);
+      if (planned.length > 0) await stage(work, id, counts.readyCount, planned);
       return planned;
     });
-    totals.readyCount += ready.length;
-    totals.newPartyCount += sumOf(ready, ({ entry }) => entry.parties.length);
-    totals.totalPaise += sumOf(ready, ({ amountPaise }) => amountPaise);
+    const faulty = rows.filter((row) => row.faults.length > 0);
+    for (const row of faulty)
+      if (++counts.faultyCount <= MAX_LISTED_FAULTS) faults.push(...row.faults);
+    counts.readyCount += ready.length;
+    counts.knownCount += rows.length - ready.length - faulty.length;
+    counts.newPartyCount += sumOf(ready, ({ entry }) => entry.parties.length);
+    totalPaise += sumOf(ready, ({ amountPaise }) => amountPaise);
     sample.push(...ready.slice(0, SAMPLE_ROWS - sample.length));
   }
 
-  const faulty = rows.filter(({ faults }) => faults.length > 0);
+  const { columns, missingColumns, totalRows, sheets } = table;
   return {
-    ...totals,
-    id,
-    kind,
-    columns,
-    totalRows,
-    sample,
-    knownCount: rows.length - totals.readyCount - faulty.length,
-    faultyCount: faulty.length,
-    faults: faulty.slice(0, MAX_LISTED_FAULTS).flatMap(({ faults }) => faults),
+    ...{ id, kind, columns, missingColumns, totalRows, sheets },
+    ...{ ...counts, totalPaise, sample, faults },
+    twinCount: twins.count,
+    twins: twins.listed,
   };
 }

@@ -1,4 +1,4 @@
-import { indianDay } from '@lorrybook/domain/time';
+import { indianDay, MINUTE_MS } from '@lorrybook/domain/time';
 import {
   type ExportKind,
   MAX_IMPORT_BYTES,
@@ -7,16 +7,19 @@ import {
 import { z } from 'zod';
 import { readCompany } from '../company/company';
 import { asMember, type Work } from '../db/work';
+import { repeatChore } from '../http/chores';
 import { sendCsv } from '../http/csv';
 import { acceptUploads, fileField } from '../http/multipart';
 import type { Router } from '../http/router';
 import { addNextBatch } from './add-batch';
+import { dropExpiredPreviews } from './expiry';
 import { bookingSheet } from './exports/bookings';
 import { INVOICE_SHEET, PAYMENT_SHEET } from './exports/money';
 import { PARTY_SHEET } from './exports/parties';
 import type { ExportSheet } from './exports/sheet';
 import { raiseNextNumber, readNextNumber } from './numbering';
 import { previewImport } from './preview';
+import { FileReader } from './reading/file-reader';
 
 async function sheetOf(work: Work, kind: ExportKind): Promise<ExportSheet<unknown>> {
   const sheets = {
@@ -30,13 +33,16 @@ async function sheetOf(work: Work, kind: ExportKind): Promise<ExportSheet<unknow
 
 export async function transferRoutes(router: Router): Promise<void> {
   const { services } = router;
+  const reader = new FileReader();
+  router.app.addHook('onClose', () => reader.close());
+  repeatChore(router, 10 * MINUTE_MS, () => dropExpiredPreviews(services));
   router.direct(
     {
       ...transferCalls.preview,
-      body: z.object({ file: fileField('a CSV that is not empty') }),
+      body: z.object({ file: fileField('a CSV or .xlsx that is not empty') }),
     },
     async ({ query, body }, { caller }) =>
-      previewImport(services, caller.member, query.kind, await body.file.read()),
+      previewImport(services, reader, caller.member, query, await body.file.read()),
     {
       ...(await acceptUploads(router, { files: ['file'], maxBytes: MAX_IMPORT_BYTES })),
       heavy: 'imports',

@@ -170,6 +170,12 @@ export const consignments = pgTable(
       table.consigneeId,
       table.ordinal
     ),
+    index('consignments_by_pickup').on(
+      table.companyId,
+      table.pickupDate,
+      table.consignorId,
+      table.consigneeId
+    ),
     index('consignments_by_payer')
       .on(table.companyId, table.payerId)
       .where(sql`payer_id is not null`),

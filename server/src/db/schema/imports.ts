@@ -15,7 +15,9 @@ import {
 /** All that one row adds. */
 export interface ImportEntry {
   parties: NewParty[];
-  booking?: NewBooking;
+  booking?: NewBooking & { paperNumber: string | null };
+  /** Money that came with the booking. With no amount, all that it owes. */
+  receipt?: { amountPaise?: number; method?: 'cash' | 'upi' | 'bank' };
   opening?: OpeningBalance & { partyId: string };
 }
 

@@ -5,10 +5,14 @@ import { FLAG_LABELS, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import type { CustomField } from '@lorrybook/domain/company/custom-fields';
+import { headingKey } from '@lorrybook/domain/csv/header';
 import type { CsvCell, CsvColumn } from '@lorrybook/domain/csv/write';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
-import { BOOKING_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/booking-columns';
+import {
+  qualifiedHeading,
+  BOOKING_COLUMNS as READ_AS,
+} from '@lorrybook/domain/transfer/booking-columns';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';
 import { keyset } from '../../db/paging';
@@ -22,6 +26,7 @@ import { invoices } from '../../db/schema/invoices';
 import { partners } from '../../db/schema/partners';
 import { trips } from '../../db/schema/trips';
 import type { Work } from '../../db/work';
+import { duesReader } from '../../invoices/collection';
 import { partiesById } from '../../parties/queries';
 import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
 
@@ -31,6 +36,7 @@ type Exported = ConsignmentRow &
   Record<'origin' | 'destination', Branch | undefined> &
   Record<'invoiceNumber' | 'partnerName' | 'vehicleNo', string | null> & {
     goods: string;
+    receivedPaise: number;
   };
 
 async function readPage(work: Work, query: PageQuery): Promise<Page<Exported>> {
@@ -65,6 +71,7 @@ async function readPage(work: Work, query: PageQuery): Promise<Page<Exported>> {
     .where(isOneOf(packageLines.consignmentId, idsOf(items)))
     .orderBy(packageLines.position);
   const linesOf = groupBy(lines, ({ of }) => of);
+  const duesOf = await duesReader(work, items);
   return {
     nextCursor,
     items: items.map((row) => {
@@ -75,6 +82,7 @@ async function readPage(work: Work, query: PageQuery): Promise<Page<Exported>> {
         payer: named.get(row.payerId ?? ''),
         origin: branchById.get(row.originBranchId),
         destination: branchById.get(row.destBranchId ?? ''),
+        receivedPaise: duesOf(row).receivedPaise,
         goods: [...goods].filter(Boolean).join('; '),
       });
     }),
@@ -88,9 +96,13 @@ const partyColumns = (role: Role): CsvColumn<Exported>[] => [
 ];
 
 const COLUMNS: CsvColumn<Exported>[] = [
-  [READ_AS.formerNumber.heading, (row) => row.number],
+  [READ_AS.paperNumber.heading, (row) => row.number],
+  ['Paper LR number', (row) => row.paperNumber],
   ['Booked on', (row) => row.bookedOn],
-  ['Status', ({ status, flag }) => (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status])],
+  [
+    READ_AS.status.heading,
+    ({ status, flag }) => (flag ? FLAG_LABELS[flag] : STATUS_LABELS[status]),
+  ],
   [READ_AS.type.heading, (row) => TYPE_LABELS[row.type]],
   [READ_AS.branch.heading, (row) => row.origin?.code],
   ...(['consignor', 'consignee', 'payer'] as const).flatMap(partyColumns),
@@ -101,7 +113,7 @@ const COLUMNS: CsvColumn<Exported>[] = [
   [READ_AS.destBranch.heading, (row) => row.destination?.code],
   [READ_AS.pickupDate.heading, (row) => row.pickupDate],
   [READ_AS.expectedDate.heading, (row) => row.expectedDate],
-  ['Delivered on', (row) => row.deliveredOn],
+  [READ_AS.deliveredOn.heading, (row) => row.deliveredOn],
   [READ_AS.count.heading, (row) => row.packageCount || null],
   [READ_AS.description.heading, (row) => row.goods],
   [READ_AS.totalKg.heading, (row) => row.weightKg || null],
@@ -118,6 +130,7 @@ const COLUMNS: CsvColumn<Exported>[] = [
     (row) => row.loadingPaise + row.addedLoadingPaise
   ),
   rupeesColumn(READ_AS.otherPaise.heading, (row) => row.otherPaise + row.addedOtherPaise),
+  rupeesColumn(READ_AS.receivedPaise.heading, (row) => row.receivedPaise),
   // In groups, or a spreadsheet would round its twelve digits.
   [READ_AS.ewayBillNo.heading, (row) => formatEwayBill(row.ewayBillNo ?? '')],
   [READ_AS.ewayBillExpiry.heading, (row) => row.ewayBillExpiry],
@@ -127,6 +140,13 @@ const COLUMNS: CsvColumn<Exported>[] = [
   ['Invoice', (row) => row.invoiceNumber],
   [READ_AS.remark.heading, (row) => row.remark],
 ];
+
+const REMOVED_FIELDS = 'Removed fields';
+const OWN_HEADINGS = new Set(
+  [...COLUMNS.map(([heading]) => heading), REMOVED_FIELDS].map(headingKey)
+);
+const customHeading = (label: string): string =>
+  OWN_HEADINGS.has(headingKey(label)) ? qualifiedHeading(label) : label;
 
 export function bookingSheet(fields: readonly CustomField[]): ExportSheet<Exported> {
   const customValue = ({ custom }: Exported, key: string): CsvCell =>
@@ -143,9 +163,12 @@ export function bookingSheet(fields: readonly CustomField[]): ExportSheet<Export
     columns: [
       ...COLUMNS,
       ...fields.map(
-        ({ key, label }): CsvColumn<Exported> => [label, (row) => customValue(row, key)]
+        ({ key, label }): CsvColumn<Exported> => [
+          customHeading(label),
+          (row) => customValue(row, key),
+        ]
       ),
-      ['Removed fields', removedValues],
+      [REMOVED_FIELDS, removedValues],
     ],
   };
 }
