@@ -256,7 +256,7 @@ test('an FTL booking takes a new party, a third-party payer and every rare field
     freightTerms: 'to_pay',
     freightPaise: 12_500_000,
     originCity: 'Chakan MIDC',
-    destCity: 'Nagpur',
+    destCity: 'Nashik',
     destBranchId: body.id,
     expectedDate: '2027-01-15',
     remark: 'Call before unloading',

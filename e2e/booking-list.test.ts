@@ -267,7 +267,7 @@ test('the rate card fills in the freight, which stays editable', async () => {
 
   await page.getByRole('tab', { name: 'Bookings' }).click();
   await openNewBooking(page);
-  await fillParcel(page);
+  await fillParcel(page, { freight: '' });
   const freight = page.getByRole('textbox', { name: /freight$/i });
   await expect.poll(() => freight.inputValue()).toBe('₹300');
   await field(page, 'Count').fill('5');

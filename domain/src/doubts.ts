@@ -36,6 +36,17 @@ export function collectionDoubt(amountPaise: number, duePaise: number): Doubt | 
   };
 }
 
+/** `storedPaise` is what a booking that is being edited was charged. */
+export function noChargeDoubt(chargesPaise: number, storedPaise?: number): Doubt | null {
+  if (chargesPaise > 0 || storedPaise === 0) return null;
+  return {
+    question: 'Save at ₹0?',
+    reason: storedPaise
+      ? `It was booked at ${rupees(storedPaise)}.`
+      : 'This booking has no freight or other charge.',
+  };
+}
+
 export function tdsDoubt(
   tdsPaise: number,
   taxablePaise: number,

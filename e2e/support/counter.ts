@@ -40,12 +40,13 @@ export async function pick(
   await sheet.waitFor({ state: 'hidden' });
 }
 
-/** Three packages of 10 kg between the two parties that a test firm starts with. */
-export async function fillParcel(page: Page): Promise<void> {
+/** Three packages of 10 kg between the two parties that a test firm starts with. An empty `freight` leaves it to the rate card. */
+export async function fillParcel(page: Page, { freight = '1000' } = {}): Promise<void> {
   await pick(page, 'Consignor', 'Deccan Auto Parts');
   await pick(page, 'Consignee', 'Konkan Hardware');
   await field(page, 'Count').fill('3');
   await field(page, 'Weight of each').fill('10');
+  if (freight) await field(page, 'Freight').fill(freight);
 }
 
 /** The document that the app last sent to the printer. */

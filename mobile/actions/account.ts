@@ -1,4 +1,5 @@
 import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
+import type { EditBody } from '@lorrybook/domain/api/edits';
 import { meCalls } from '@lorrybook/domain/auth/calls';
 import { write } from './write';
 
@@ -9,7 +10,7 @@ export function joinCompany(
 }
 
 export function saveOwnDetails(
-  body: CallBody<typeof meCalls.update>
+  body: EditBody<typeof meCalls.update>
 ): Promise<CallAnswer<typeof meCalls.update>> {
   return write(meCalls.update, { body });
 }

@@ -1,7 +1,9 @@
 import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
+import type { EditBody } from '@lorrybook/domain/api/edits';
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
 import { memberCalls } from '@lorrybook/domain/company/members';
+import type { NotificationEvent } from '@lorrybook/domain/notifications/events';
 import { write } from './write';
 
 export function createCompany(
@@ -12,7 +14,7 @@ export function createCompany(
 
 export function updateBranch(
   id: string,
-  body: CallBody<typeof branchCalls.update>
+  body: EditBody<typeof branchCalls.update>
 ): Promise<CallAnswer<typeof branchCalls.update>> {
   return write(branchCalls.update, { params: { id }, body });
 }
@@ -25,7 +27,7 @@ export function addBranch(
 
 export function updateMember(
   id: string,
-  body: CallBody<typeof memberCalls.update>
+  body: EditBody<typeof memberCalls.update>
 ): Promise<CallAnswer<typeof memberCalls.update>> {
   return write(memberCalls.update, { params: { id }, body });
 }
@@ -38,7 +40,14 @@ export function inviteMember(
 
 /** Changes only the settings that are given. `useMe` has them once this resolves. */
 export async function saveSettings(
-  body: CallBody<typeof companyCalls.update>
+  body: EditBody<typeof companyCalls.update>
 ): Promise<void> {
   await write(companyCalls.update, { body });
+}
+
+export function switchNotification(event: NotificationEvent, on: boolean): Promise<void> {
+  return saveSettings({
+    mutedNotifications: on ? [] : [event],
+    was: { mutedNotifications: on ? [event] : [] },
+  });
 }

@@ -1,5 +1,5 @@
-import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
-import { gstinStateCode } from '@lorrybook/domain/india/gstin';
+import type { CallAnswer } from '@lorrybook/domain/api/call';
+import type { EditBody } from '@lorrybook/domain/api/edits';
 import type { Coded } from '@lorrybook/domain/messages/wording';
 import { type NewParty, type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { submitJob } from './queue';
@@ -11,7 +11,7 @@ export function removeParty(id: string): Promise<CallAnswer<typeof partyCalls.re
 
 export function updateParty(
   id: string,
-  body: CallBody<typeof partyCalls.update>
+  body: EditBody<typeof partyCalls.update>
 ): Promise<CallAnswer<typeof partyCalls.update>> {
   return write(partyCalls.update, { params: { id }, body });
 }
@@ -26,7 +26,7 @@ export async function addParty(companyId: string, body: NewParty): Promise<Party
     companyId,
     gstin,
     taxTreatment,
-    stateCode: gstin ? gstinStateCode(gstin) : stateCode,
+    stateCode,
   };
   const outcome = await submitJob({
     id: body.id,

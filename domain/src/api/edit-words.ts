@@ -29,12 +29,14 @@ function labelOf(name: string): string {
 /** A value as its user would say it, going by how fields are named. */
 function wordsFor(name: string, value: unknown): string {
   if (value === null || value === undefined || value === '') return 'none';
-  if (Array.isArray(value)) return value.map((item) => wordsFor(name, item)).join(', ');
+  if (Array.isArray(value))
+    return value.map((item) => wordsFor(name, item)).join(', ') || 'none';
   if (isPlainObject(value)) return String(value.label);
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
   if (name.endsWith('Paise')) return formatRupees(Number(value), { short: true });
   const text = String(value);
   if (/stateCode$/i.test(name)) return stateName(text);
+  if (/^[a-z]+(_[a-z]+)+$/.test(text)) return lowerCase(text);
   return dayField.safeParse(text).success ? formatDay(text) : text;
 }
 

@@ -1,5 +1,6 @@
 import { isEqual, isPlainObject, pick, union } from 'es-toolkit';
 import { z } from 'zod';
+import type { Call, CallBody } from './call';
 import { Refusal } from './problem';
 
 export type Values = Record<string, unknown>;
@@ -9,6 +10,9 @@ export type Edit<Fields> = Partial<Fields> & { was?: Values };
 
 /** An edit as the app makes one: never without `was`. */
 export type CheckedEdit<Fields> = Partial<Fields> & { was: Values };
+
+/** That, as the body of a call. */
+export type EditBody<C extends Call> = CheckedEdit<CallBody<C>>;
 
 const wasField = z
   .record(z.string(), z.unknown())

@@ -1,3 +1,4 @@
+import { filledDetails } from '../bookings/details';
 import { formatEwayBill } from '../bookings/eway-bill';
 import { describeLoad } from '../bookings/load';
 import type { ConsignmentDetail } from '../bookings/record';
@@ -155,7 +156,7 @@ function copyOf(receipt: Receipt, copy: Copy): Html {
     <div class="spread body">
       <div class="goods">
         ${goods(booking)}
-        ${booking.remark && html`<p class="lines"><b>Remark:</b> ${booking.remark}</p>`}
+        ${filledDetails(booking).map(({ label, text }) => html`<p class="lines"><b>${label}:</b> ${text}</p>`)}
         <div class="cells signs">
           <div class="caption">Consignor’s signature</div>
           <div class="caption">Receiver’s signature, date</div>

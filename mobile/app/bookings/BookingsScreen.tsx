@@ -13,6 +13,7 @@ import {
 } from '@/components/bookings/BookingFilterSheet';
 import { BookingList } from '@/components/bookings/BookingList';
 import { Column, Pill, Row, Screen, SearchBox } from '@/components/kit';
+import { MisplacedBranches } from '@/components/settings/MisplacedBranches';
 import { useReadyForOffline } from '@/features/bookings/useReadyForOffline';
 import { useSearch } from '@/hooks/useSearch';
 import { useNav } from '@/navigation/useNav';
@@ -59,17 +60,20 @@ export function BookingsScreen(): ReactNode {
         </>
       }
       toolbar={
-        <Row gap="$near">
-          <Column flex={1}>
-            <SearchBox
-              label="Search bookings"
-              placeholder="Number, party or phone"
-              value={search.text}
-              onChange={search.setText}
-            />
-          </Column>
-          <Pill icon={ScanLine} label="Scan a label" onPress={() => nav.go('Scan')} />
-        </Row>
+        <Column>
+          <Row gap="$near">
+            <Column flex={1}>
+              <SearchBox
+                label="Search bookings"
+                placeholder="Number, party or phone"
+                value={search.text}
+                onChange={search.setText}
+              />
+            </Column>
+            <Pill icon={ScanLine} label="Scan a label" onPress={() => nav.go('Scan')} />
+          </Row>
+          <MisplacedBranches />
+        </Column>
       }
     >
       <BookingList

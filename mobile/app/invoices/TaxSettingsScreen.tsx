@@ -68,8 +68,8 @@ export function TaxSettingsScreen(): ReactNode {
   const form = useSchemaForm(taxSettingsSchema, useMe().company);
   const { submit, busy } = useSubmit(
     form,
-    async (body) => {
-      await saveSettings(body);
+    async (_, edit) => {
+      await saveSettings(edit);
       toastDone('Settings saved');
       nav.finish();
     },

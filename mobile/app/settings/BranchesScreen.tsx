@@ -16,6 +16,7 @@ import {
   Strong,
 } from '@/components/kit';
 import { BranchFormSheet } from '@/components/settings/BranchFormSheet';
+import { MisplacedBranches } from '@/components/settings/MisplacedBranches';
 import { useSearch } from '@/hooks/useSearch';
 
 export function BranchesScreen(): ReactNode {
@@ -40,11 +41,14 @@ export function BranchesScreen(): ReactNode {
         />
       }
       toolbar={
-        <SearchBox
-          label="Search by name, code or city"
-          value={search.text}
-          onChange={search.setText}
-        />
+        <Column>
+          <SearchBox
+            label="Search by name, code or city"
+            value={search.text}
+            onChange={search.setText}
+          />
+          <MisplacedBranches />
+        </Column>
       }
     >
       <PagedList

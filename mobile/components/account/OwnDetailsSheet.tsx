@@ -1,19 +1,19 @@
 import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
-import { meCalls } from '@lorrybook/domain/auth/calls';
+import { ownDetailsSchema } from '@lorrybook/domain/auth/calls';
 import type { ReactNode } from 'react';
 import { saveOwnDetails } from '@/actions/account';
 import { useMe } from '@/api/session';
 import { FormSheet, Group, PhoneField, TextField, useSchemaForm } from '@/components/kit';
 
 export function OwnDetailsSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const form = useSchemaForm(meCalls.update.body, useMe().member);
+  const form = useSchemaForm(ownDetailsSchema, useMe().member);
   const { control } = form;
   return (
     <FormSheet
       title="Your details"
       form={form}
-      onSave={(body) => saveOwnDetails(body)}
+      onSave={(_, edit) => saveOwnDetails(edit)}
       onClose={onClose}
     >
       <Group>

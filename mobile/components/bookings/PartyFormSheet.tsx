@@ -4,6 +4,7 @@ import { MapPinHouse } from '@icons/MapPinHouse';
 import { Percent } from '@icons/Percent';
 import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
+import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import {
   type NewParty,
@@ -63,10 +64,11 @@ export function PartyFormSheet({
   const [start] = useState(() => party ?? blankParty(typed));
   const form = useSchemaForm(newPartySchema, start);
   const { control } = form;
-  const save = async (values: NewParty): Promise<void> => {
-    const { id, ...body } = values;
+  const save = async (values: NewParty, edit: CheckedEdit<NewParty>): Promise<void> => {
     const saved =
-      party && !queued ? await updateParty(id, body) : await addParty(company.id, values);
+      party && !queued
+        ? await updateParty(party.id, edit)
+        : await addParty(company.id, values);
     onSaved?.(saved);
   };
   const treatments = [

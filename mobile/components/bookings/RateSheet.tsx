@@ -6,7 +6,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
-import { removeRate, saveRate } from '@/actions/rates';
+import { removeRate, saveRate, updateRate } from '@/actions/rates';
 import { useMe } from '@/api/session';
 import {
   Button,
@@ -59,7 +59,9 @@ export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
       title={rate ? 'Edit rate' : 'New rate'}
       action="Save rate"
       form={form}
-      onSave={(body) => saveRate(params.id, body)}
+      onSave={(terms, edit) =>
+        rate ? updateRate(rate.id, edit) : saveRate(params.id, terms)
+      }
       onClose={onClose}
       footer={
         rate && (

@@ -15,6 +15,7 @@ import {
   TextField,
   toastDone,
   useSchemaForm,
+  useTypedIn,
 } from '@/components/kit';
 import { OfflineNote } from './OfflineNote';
 
@@ -37,6 +38,7 @@ export function AdjustmentSheet({
     reason: '',
   });
   const { control } = form;
+  const choseHead = useTypedIn(form, 'head');
   const kind = form.watch('kind');
   return (
     <FormSheet
@@ -57,7 +59,8 @@ export function AdjustmentSheet({
         onChange={(chosen) => {
           form.setValue('kind', chosen);
           // Few bookings have other charges to take a deduction from.
-          form.setValue('head', chosen === 'deduction' ? 'freight' : 'other');
+          if (!choseHead())
+            form.setValue('head', chosen === 'deduction' ? 'freight' : 'other');
         }}
       />
       <AmountField

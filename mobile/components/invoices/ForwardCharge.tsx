@@ -54,7 +54,7 @@ function ConfirmationSheet({ onClose }: { onClose: () => void }): ReactNode {
         />
       }
       onSave={async (body) => {
-        await saveSettings(body);
+        await saveSettings({ ...body, was: { forwardChargeSince: null } });
         toastDone('New invoices will carry the declaration');
       }}
     >

@@ -28,6 +28,7 @@ export { SubmitContext } from './form/submit-context';
 export { EmailField, GstinField, PhoneField, TextField } from './form/text-fields';
 export { useSchemaForm } from './form/useSchemaForm';
 export { showFieldErrors, useSubmit } from './form/useSubmit';
+export { useTypedIn } from './form/useTypedIn';
 export { Group, Section } from './Group';
 export type { Icon } from './icon';
 export { Column, Divider, Row, Spread } from './layout';

@@ -1,6 +1,7 @@
 import { Handshake } from '@icons/Handshake';
 import { KeyRound } from '@icons/KeyRound';
 import { Tag } from '@icons/Tag';
+import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import {
   type NewPartner,
   newPartnerSchema,
@@ -54,8 +55,8 @@ export function PartnerSheet({
   const mode = form.watch('mode');
   const hasSecret = partner?.mode === 'api';
 
-  const save = async (body: NewPartner): Promise<void> => {
-    if (partner) return onSaved(await updatePartner(id, body));
+  const save = async (body: NewPartner, edit: CheckedEdit<NewPartner>): Promise<void> => {
+    if (partner) return onSaved(await updatePartner(id, edit));
     const saved = await addPartner(body);
     // The secret went with a reply that was lost, so nobody has it.
     const secretLost = saved.mode === 'api' && !saved.secret;

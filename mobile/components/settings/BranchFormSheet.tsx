@@ -2,16 +2,16 @@ import { Hash } from '@icons/Hash';
 import { Landmark } from '@icons/Landmark';
 import { MapPin } from '@icons/MapPin';
 import { Warehouse } from '@icons/Warehouse';
+import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import {
   type Branch,
   type NewBranch,
   newBranchSchema,
 } from '@lorrybook/domain/company/branches';
-import { gstinStateCode } from '@lorrybook/domain/india/gstin';
 import type { ReactNode } from 'react';
 import { v4 as newId } from 'uuid';
 import { addBranch, updateBranch } from '@/actions/company';
-import { useMe } from '@/api/session';
+import { CityField } from '@/components/bookings/CityField';
 import {
   FormSheet,
   Group,
@@ -28,16 +28,13 @@ interface BranchFormSheetProps {
 }
 
 export function BranchFormSheet({ branch, onClose }: BranchFormSheetProps): ReactNode {
-  const stateCode = gstinStateCode(useMe().company.gstin);
   const form = useSchemaForm(
     newBranchSchema,
-    branch ?? { id: newId(), name: '', code: '', city: '', stateCode }
+    branch ?? { id: newId(), name: '', code: '', city: '', stateCode: null }
   );
   const { control } = form;
-  const save = async ({ id, ...typed }: NewBranch): Promise<void> => {
-    const body = { ...typed, city: typed.city || typed.name };
-    if (branch) await updateBranch(id, body);
-    else await addBranch({ id, ...body });
+  const save = async (typed: NewBranch, edit: CheckedEdit<NewBranch>): Promise<void> => {
+    await (branch ? updateBranch(branch.id, edit) : addBranch(typed));
     toastDone('Branch saved');
   };
   return (
@@ -65,15 +62,21 @@ export function BranchFormSheet({ branch, onClose }: BranchFormSheetProps): Reac
           icon={Hash}
           autoCapitalize="characters"
         />
-        <TextField
+        <CityField
           control={control}
           name="city"
+          stateName="stateCode"
           label="City"
           placeholder="Same as its name"
           icon={MapPin}
-          autoCapitalize="words"
         />
-        <StateField control={control} name="stateCode" label="State" icon={Landmark} />
+        <StateField
+          control={control}
+          name="stateCode"
+          label="State"
+          placeholder="Follows the city"
+          icon={Landmark}
+        />
       </Group>
     </FormSheet>
   );

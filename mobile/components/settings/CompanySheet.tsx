@@ -20,7 +20,7 @@ export function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
     <FormSheet
       title="Company details"
       form={form}
-      onSave={saveSettings}
+      onSave={(_, edit) => saveSettings(edit)}
       onClose={onClose}
     >
       <CompanyFields

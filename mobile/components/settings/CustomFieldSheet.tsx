@@ -39,16 +39,14 @@ export function CustomFieldSheet({ field, onClose }: CustomFieldSheetProps): Rea
     field ?? { key: newId(), label: '', type: 'text' }
   );
   const others = customFields.filter(({ key }) => key !== form.getValues('key'));
+  // Only this field is named, so the others stay as they are by now.
+  const was = { customFields: field ? [field] : [] };
 
   const save = (typed: CustomField): Promise<void> => {
     if (others.some(({ label }) => label.toLowerCase() === typed.label.toLowerCase())) {
       throw invalidField('label', 'Another field has this label');
     }
-    return saveSettings({
-      customFields: field
-        ? customFields.map((old) => (old.key === typed.key ? typed : old))
-        : [...others, typed],
-    });
+    return saveSettings({ customFields: [typed], was });
   };
   const remove = useAction(async () => {
     const sure = await confirm({
@@ -59,7 +57,7 @@ export function CustomFieldSheet({ field, onClose }: CustomFieldSheetProps): Rea
       danger: true,
     });
     if (!sure) return;
-    await saveSettings({ customFields: others });
+    await saveSettings({ customFields: [], was });
     onClose();
   });
   return (

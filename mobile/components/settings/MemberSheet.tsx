@@ -1,6 +1,7 @@
 import { Mail } from '@icons/Mail';
 import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
+import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import {
   type Member,
   type NewMember,
@@ -55,9 +56,8 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
   );
   const { control } = form;
   const [role, branchId] = form.watch(['role', 'branchId']);
-  const save = async ({ id, email, ...body }: NewMember): Promise<void> => {
-    if (member) await updateMember(id, body);
-    else await inviteMember({ id, email, ...body });
+  const save = async (typed: NewMember, edit: CheckedEdit<NewMember>): Promise<void> => {
+    await (member ? updateMember(member.id, edit) : inviteMember(typed));
     toastDone(member ? 'Saved' : 'Invite sent');
   };
   return (
@@ -137,7 +137,7 @@ function AccessButton({
         danger: true,
       }));
     if (!sure) return;
-    await updateMember(id, { active: !active });
+    await updateMember(id, { active: !active, was: { active } });
     toastDone(active ? 'Deactivated' : 'They can sign in again');
     onDone();
   });

@@ -9,7 +9,12 @@ const schema = companySettingsSchema.pick({ transitDays: true });
 export function TransitSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useSchemaForm(schema, useMe().company);
   return (
-    <FormSheet title="Transit time" form={form} onSave={saveSettings} onClose={onClose}>
+    <FormSheet
+      title="Transit time"
+      form={form}
+      onSave={(_, edit) => saveSettings(edit)}
+      onClose={onClose}
+    >
       <Group note="A new booking is expected this long after its pickup, and Reports counts it as on time until then. Any booking can have its own date.">
         <NumberField
           control={form.control}

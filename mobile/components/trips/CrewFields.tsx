@@ -16,6 +16,7 @@ import {
   PhoneField,
   SwitchRow,
   TextField,
+  useTypedIn,
 } from '@/components/kit';
 import { DriverPicker, type Named } from './DriverPicker';
 import { RecentTrucks } from './RecentTrucks';
@@ -42,6 +43,8 @@ export function CrewFields({
   const vehicleNo = useWatch({ control, name: 'vehicleNo' });
   const hasCapacity = useWatch({ control, name: 'capacityKg' }) !== null;
 
+  const typedCapacity = useTypedIn(form, 'capacityKg');
+
   const choose = (chosen: Named | undefined): void => {
     setDriver(chosen);
     field.onChange(chosen?.id ?? '');
@@ -49,7 +52,7 @@ export function CrewFields({
   const repeat = (last: Trip): void => {
     const byHand = { shouldDirty: true, shouldValidate: true };
     form.setValue('vehicleNo', last.vehicleNo, byHand);
-    form.setValue('capacityKg', last.capacityKg, byHand);
+    if (!typedCapacity()) form.setValue('capacityKg', last.capacityKg, byHand);
     if (!driver) choose({ id: last.driverMemberId, name: last.driverName });
   };
   const setHired = (on: boolean): void => {

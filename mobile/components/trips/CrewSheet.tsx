@@ -1,3 +1,4 @@
+import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import { type Crew, crewFields } from '@lorrybook/domain/trips/input';
 import type { Trip } from '@lorrybook/domain/trips/record';
 import type { ReactNode } from 'react';
@@ -22,14 +23,8 @@ export function CrewSheet({
     hiredDriverPhone,
   };
   const form = useSchemaForm(crewFields, before);
-  async function save(crew: Crew): Promise<void> {
-    // Only what was changed here, so that another clerk's change is not undone.
-    const opened = form.formState.defaultValues as Crew;
-    const changed = Object.entries(crew).filter(
-      ([name, value]) => value !== opened[name as keyof Crew]
-    );
-    const body = Object.fromEntries(changed);
-    await updateTrip(trip.id, body);
+  async function save(_: Crew, edit: CheckedEdit<Crew>): Promise<void> {
+    await updateTrip(trip.id, edit);
     toastDone('Trip updated');
   }
   return (

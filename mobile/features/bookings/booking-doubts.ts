@@ -1,6 +1,12 @@
 import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import type { Company } from '@lorrybook/domain/company/settings';
-import { type Doubt, dayDoubt, excessDoubt } from '@lorrybook/domain/doubts';
+import {
+  type Doubt,
+  dayDoubt,
+  excessDoubt,
+  noChargeDoubt,
+} from '@lorrybook/domain/doubts';
 import { serverToday } from '@/api/clock';
 import type { BookingValues } from './form-values';
 import { moneyTotals } from './running-totals';
@@ -18,6 +24,7 @@ export function bookingDoubts(
   stored: Consignment | undefined
 ): (Doubt | null)[] {
   return [
+    noChargeDoubt(chargesTotal(values), stored && chargesTotal(stored)),
     excessDoubt(values.advance.amountPaise, moneyTotals(company, values).totalPaise),
     ...DAYS.filter(([name]) => values[name] !== stored?.[name]).map(([name, label]) =>
       dayDoubt(label, values[name], serverToday())

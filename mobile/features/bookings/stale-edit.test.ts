@@ -1,5 +1,5 @@
 import { blankValues } from './form-values';
-import { mergeEdits } from './stale-edit';
+import { mergeBookings } from './stale-edit';
 
 const branch = { id: 'branch', name: 'Pune', city: 'Pune', stateCode: '27' };
 const base = {
@@ -9,7 +9,7 @@ const base = {
   freightPaise: 100_000,
 };
 const merge = (mine, theirs) =>
-  mergeEdits({ base, mine: { ...base, ...mine }, theirs: { ...base, ...theirs } }, []);
+  mergeBookings({ base, mine: { ...base, ...mine }, theirs: { ...base, ...theirs } }, []);
 
 test('changes to different things are both kept', () => {
   const { values, changes } = merge({ remark: 'Fragile' }, { freightPaise: 120_000 });
@@ -24,7 +24,8 @@ test('where both changed a thing, the form keeps its own whole, and says so', ()
   );
   expect(values).toMatchObject({ destCity: 'Nashik', destStateCode: '27' });
   expect(changes).toEqual([
-    'Destination: Mumbai, Maharashtra → Surat, Gujarat (yours: Nashik, Maharashtra)',
+    'Destination: Mumbai → Surat (yours: Nashik)',
+    'Destination state: Maharashtra → Gujarat (yours: Maharashtra)',
   ]);
 });
 
@@ -35,4 +36,10 @@ test('a changed party comes with its name', () => {
     { consigneeId: 'other', named: { ...base.named, consignee } }
   );
   expect(values).toMatchObject({ consigneeId: 'other', named: { consignee } });
+});
+
+test('a field that this file never heard of is taken in, and named', () => {
+  const { values, changes } = merge({ privateMark: null }, { privateMark: 'KH/12' });
+  expect(values.privateMark).toBe('KH/12');
+  expect(changes).toEqual(['Private mark: none → KH/12']);
 });

@@ -12,7 +12,7 @@ import { toastDone, useSubmit } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
 import { bookingDoubts } from './booking-doubts';
 import { type BookingFormState, valuesOf } from './form-values';
-import { mergeEdits } from './stale-edit';
+import { mergeBookings } from './stale-edit';
 
 interface Conflict {
   title: string;
@@ -66,7 +66,7 @@ export function useBookingSave(
       return;
     }
     const [base, theirs] = [valuesOf(company, edited), valuesOf(company, stored)];
-    const { values, changes } = mergeEdits(
+    const { values, changes } = mergeBookings(
       { base, mine: form.getValues(), theirs },
       company.customFields
     );

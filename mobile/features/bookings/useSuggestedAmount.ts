@@ -1,23 +1,23 @@
 import { useEffect, useRef } from 'react';
+import { useTypedIn } from '@/components/kit';
 import type { BookingFormState } from './form-values';
 
-/**
- * Keeps an amount equal to its suggestion until the user types another. An empty amount takes
- * the suggestion only if `fillsEmpty`, since on a saved booking a zero was meant.
- */
+/** Keeps an amount equal to its suggestion, unless it was saved earlier or the user has typed in it. */
 export function useSuggestedAmount(
-  { getValues, setValue }: BookingFormState,
+  form: BookingFormState,
   name: 'freightPaise' | 'advance.amountPaise',
   suggestedPaise: number,
-  fillsEmpty: boolean
+  wasSaved: boolean
 ): void {
-  const last = useRef({ suggestedPaise: 0, fillsEmpty });
+  const { getValues, setValue } = form;
+  const wasTyped = useTypedIn(form, name);
+  const lastSuggested = useRef(0);
   useEffect(() => {
     const paise = getValues(name);
     const follows =
-      paise === 0 ? last.current.fillsEmpty : paise === last.current.suggestedPaise;
+      !wasSaved && !wasTyped() && [0, lastSuggested.current].includes(paise);
     if (follows && paise !== suggestedPaise)
       setValue(name, suggestedPaise, { shouldDirty: true });
-    last.current = { suggestedPaise, fillsEmpty: last.current.fillsEmpty || follows };
-  }, [getValues, setValue, name, suggestedPaise]);
+    lastSuggested.current = suggestedPaise;
+  }, [getValues, setValue, name, suggestedPaise, wasSaved, wasTyped]);
 }

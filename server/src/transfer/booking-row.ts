@@ -2,6 +2,7 @@ import { paiseField, textField } from '@lorrybook/domain/api/fields';
 import type { BookingFields, PackageLine } from '@lorrybook/domain/bookings/input';
 import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import type { CustomField, CustomValues } from '@lorrybook/domain/company/custom-fields';
+import { customNumber } from '@lorrybook/domain/company/custom-fields';
 import {
   COUNT,
   KILOGRAMS,
@@ -89,7 +90,10 @@ function readCustom(row: BookingRow, fields: readonly CustomField[]): CustomValu
   const values = fields.map(({ key, type }) => {
     const column = `custom.${key}` as const;
     if (type === 'text') return [key, row.text(column) || undefined];
-    return [key, type === 'date' ? row.read(column, DAY) : row.read(column, NUMBER)];
+    if (type === 'date') return [key, row.read(column, DAY)];
+    const text = row.text(column);
+    // Digits alone may be a serial, whose leading zeros and length a number would lose.
+    return [key, /^\d+$/.test(text) ? customNumber(text) : row.read(column, NUMBER)];
   });
   return Object.fromEntries(values.filter(([, value]) => value !== undefined));
 }

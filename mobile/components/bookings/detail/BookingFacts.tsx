@@ -1,4 +1,5 @@
 import { Phone } from '@icons/Phone';
+import { filledDetails } from '@lorrybook/domain/bookings/details';
 import { formatEwayBill } from '@lorrybook/domain/bookings/eway-bill';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import { describePlace } from '@lorrybook/domain/bookings/route';
@@ -153,7 +154,9 @@ export function BookingDetails({
       {shownCustomValues(customFields, booking.custom).map(({ key, label, text }) => (
         <ValueRow key={key} label={label} value={text} />
       ))}
-      {booking.remark && <ValueRow label="Remark" detail={booking.remark} />}
+      {filledDetails(booking).map(({ name, label, text }) => (
+        <ValueRow key={name} label={label} detail={text} />
+      ))}
     </Group>
   );
 }

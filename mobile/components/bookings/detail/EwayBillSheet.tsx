@@ -20,7 +20,7 @@ export function EwayBillSheet({ booking, onClose }: EwayBillSheetProps): ReactNo
       title="E-way bill"
       form={form}
       doubtsOf={(body) => [dayDoubt('Valid until', body.ewayBillExpiry, serverToday())]}
-      onSave={(body) => saveEwayBill(id, body)}
+      onSave={(_, edit) => saveEwayBill(id, edit)}
       onClose={onClose}
     >
       <EwayBillFields control={form.control} />

@@ -89,8 +89,8 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
         <Columns>
           <Pane>
             <TypeChoice form={form} />
-            <RouteFields form={form} numbered={edited !== undefined} />
-            <LoadFields form={form} />
+            <RouteFields form={form} isNew={isNew} numbered={edited !== undefined} />
+            <LoadFields form={form} isNew={isNew} />
           </Pane>
           <Pane>
             <ChargeFields form={form} isNew={isNew} />

@@ -23,7 +23,7 @@ export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): Re
   const load = useLoadTotals(form);
   const rate = rateFor(useLaneRates(form), { type, vehicleType });
   const quotedPaise = rate ? freightAt(rate, load) : 0;
-  useSuggestedAmount(form, 'freightPaise', quotedPaise, isNew);
+  useSuggestedAmount(form, 'freightPaise', quotedPaise, !isNew);
   const overridden = quotedPaise > 0 && quotedPaise !== freightPaise;
   return (
     <Group title="Charges">

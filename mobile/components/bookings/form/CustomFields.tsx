@@ -1,7 +1,38 @@
+import { customNumber } from '@lorrybook/domain/company/custom-fields';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useMe } from '@/api/session';
-import { DateField, Group, NumberField, TextField } from '@/components/kit';
-import type { FormPart } from '@/features/bookings/form-values';
+import {
+  type Bound,
+  DateField,
+  type FieldLook,
+  Group,
+  InputRow,
+  TextField,
+} from '@/components/kit';
+import type { BookingValues, FormPart } from '@/features/bookings/form-values';
+
+/** Such a number is often a serial, so it keeps its leading zeros and every digit. */
+function TypedNumber<Output>({
+  control,
+  name,
+  ...row
+}: Bound<BookingValues, Output> & FieldLook): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <InputRow
+      {...row}
+      inputMode="decimal"
+      ref={field.ref}
+      value={String(field.value ?? '')}
+      error={fieldState.error?.message}
+      onBlur={field.onBlur}
+      onChangeText={(text) =>
+        field.onChange(text.trim() ? customNumber(text.trim()) : null)
+      }
+    />
+  );
+}
 
 export function CustomFields({ form: { control } }: FormPart): ReactNode {
   const { customFields } = useMe().company;
@@ -15,7 +46,7 @@ export function CustomFields({ form: { control } }: FormPart): ReactNode {
           name: `custom.${key}` as const,
           placeholder: 'Optional',
         };
-        if (type === 'number') return <NumberField key={key} {...field} />;
+        if (type === 'number') return <TypedNumber key={key} {...field} />;
         if (type === 'date') return <DateField key={key} {...field} optional />;
         return <TextField key={key} {...field} optional />;
       })}

@@ -29,7 +29,7 @@ export function TypeChoice({ form }: FormPart): ReactNode {
   );
 }
 
-export function LoadFields({ form }: FormPart): ReactNode {
+export function LoadFields({ form, isNew }: FormPart & { isNew: boolean }): ReactNode {
   const { control } = form;
   const isParcel = useWatch({ control, name: 'type' }) === 'parcel';
   const { fields, append, remove } = useFieldArray({
@@ -40,7 +40,7 @@ export function LoadFields({ form }: FormPart): ReactNode {
   const name = isParcel ? 'Packages' : 'Goods';
   return (
     <>
-      {!isParcel && <TruckFields form={form} />}
+      {!isParcel && <TruckFields form={form} isNew={isNew} />}
       {fields.map(({ key }, index) => (
         <PackageFields
           key={key}

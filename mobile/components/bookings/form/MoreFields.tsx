@@ -5,6 +5,7 @@ import { MapPinned } from '@icons/MapPinned';
 import { StickyNote } from '@icons/StickyNote';
 import { Wallet } from '@icons/Wallet';
 import { Warehouse } from '@icons/Warehouse';
+import { BOOKING_DETAILS } from '@lorrybook/domain/bookings/details';
 import { ewayReminder } from '@lorrybook/domain/bookings/eway-bill';
 import { stateName } from '@lorrybook/domain/india/states';
 import { addDays, formatDay } from '@lorrybook/domain/time';
@@ -34,7 +35,7 @@ const RARE_FIELDS = [
   'destBranchId',
   'expectedDate',
   'payerId',
-  'remark',
+  ...BOOKING_DETAILS.map(({ name }) => name),
 ] as const;
 
 /** True from the first time that `shown` is, so that a field never vanishes under the cursor. */
@@ -95,7 +96,7 @@ export function MoreFields({ form }: FormPart): ReactNode {
 }
 
 function RareFields({ form }: FormPart): ReactNode {
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
   const { transitDays } = useMe().company;
   const { field: destBranch, fieldState } = useController({
     control,
@@ -139,6 +140,7 @@ function RareFields({ form }: FormPart): ReactNode {
         onChange={({ id, name, city, stateCode }) => {
           destBranch.onChange(id);
           setValue('named.destBranchName', name);
+          if (getValues('destCity')) return;
           setValue('destStateCode', stateCode);
           setValue('destCity', city, { shouldValidate: true });
         }}
@@ -159,14 +161,14 @@ function RareFields({ form }: FormPart): ReactNode {
         placeholder="No third party"
         icon={Wallet}
       />
-      <TextField
-        control={control}
-        name="remark"
-        label="Remark"
-        placeholder="Prints on the lorry receipt"
-        icon={StickyNote}
-        multiline
-      />
+      {BOOKING_DETAILS.map(({ name, label, placeholder, multiline }) => (
+        <TextField
+          key={name}
+          control={control}
+          icon={StickyNote}
+          {...{ name, label, placeholder, multiline }}
+        />
+      ))}
     </Group>
   );
 }

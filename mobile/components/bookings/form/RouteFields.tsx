@@ -5,9 +5,9 @@ import { UserRoundCheck } from '@icons/UserRoundCheck';
 import { Warehouse } from '@icons/Warehouse';
 import { isSamePlace, type Place } from '@lorrybook/domain/bookings/route';
 import type { Party } from '@lorrybook/domain/parties/calls';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { DateField, Group } from '@/components/kit';
+import { DateField, Group, LinkRow, useTypedIn } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 import { BranchPicker } from '../BranchPicker';
 import { CityField } from '../CityField';
@@ -18,8 +18,9 @@ const placeOf = ({ city, stateCode }: Party): Place => ({ name: city, stateCode 
 /** `numbered` fixes the branch, since a consignment's number belongs to it. */
 export function RouteFields({
   form,
+  isNew,
   numbered,
-}: FormPart & { numbered: boolean }): ReactNode {
+}: FormPart & Record<'isNew' | 'numbered', boolean>): ReactNode {
   const { control, setValue } = form;
   const { field: origin, fieldState } = useController({
     control,
@@ -37,22 +38,25 @@ export function RouteFields({
         'destStateCode',
       ],
     });
+  const destination = { name: destCity, stateCode: destStateCode };
   const local = isSamePlace(
     { name: pickupCity ?? branch.city, stateCode: pickupStateCode ?? branch.stateCode },
-    { name: destCity, stateCode: destStateCode }
+    destination
   );
 
-  const dropDestBranch = (): void => {
-    setValue('destBranchId', null);
-    setValue('named.destBranchName', null);
+  const choseDestination = useTypedIn(form, 'destCity');
+  const [offered, setOffered] = useState<Place | null>(null);
+  const sendTo = ({ name, stateCode }: Place): void => {
+    setValue('destStateCode', stateCode, { shouldDirty: true });
+    setValue('destCity', name, { shouldDirty: true, shouldValidate: true });
+    setOffered(null);
   };
-  // A destination that the clerk chose stays. One that came with the last consignee goes.
+  // A destination that only came with the last consignee goes. Any other stays.
   const followConsignee = (consignee: Party, before: Party | null): void => {
-    const current = { name: destCity, stateCode: destStateCode };
-    if (destCity && !(before && isSamePlace(placeOf(before), current))) return;
-    if (!isSamePlace(placeOf(consignee), current)) dropDestBranch();
-    setValue('destStateCode', consignee.stateCode);
-    setValue('destCity', consignee.city, { shouldValidate: true });
+    const cameWithLast =
+      isNew && !choseDestination() && before && isSamePlace(placeOf(before), destination);
+    if (!destCity || cameWithLast) sendTo(placeOf(consignee));
+    else setOffered(placeOf(consignee));
   };
   return (
     <Group>
@@ -95,8 +99,16 @@ export function RouteFields({
         label="Destination"
         icon={MapPin}
         hint={local ? `A local delivery, within ${destCity}.` : undefined}
-        onPicked={dropDestBranch}
+        onPicked={() => setOffered(null)}
       />
+      {offered && !isSamePlace(offered, destination) && (
+        <LinkRow
+          label={`Send to ${offered.name}, the consignee’s city`}
+          tone="marigold"
+          trailing={null}
+          onPress={() => sendTo(offered)}
+        />
+      )}
       <DateField
         control={control}
         name="pickupDate"

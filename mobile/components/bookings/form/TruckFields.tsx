@@ -4,7 +4,15 @@ import { nameKey } from '@lorrybook/domain/bookings/route';
 import { uniqueBy } from '@lorrybook/domain/lists';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Chip, Column, Group, NumberField, Row, TextField } from '@/components/kit';
+import {
+  Chip,
+  Column,
+  Group,
+  NumberField,
+  Row,
+  TextField,
+  useTypedIn,
+} from '@/components/kit';
 import { COMMON_TRUCKS, type TruckKind } from '@/data/trucks';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useLaneRates } from '@/features/bookings/useLaneRates';
@@ -12,8 +20,9 @@ import { thenGoTo } from './next-field';
 
 const MOST_SUGGESTED = 5;
 
-export function TruckFields({ form }: FormPart): ReactNode {
-  const { control, setValue } = form;
+export function TruckFields({ form, isNew }: FormPart & { isNew: boolean }): ReactNode {
+  const { control, getValues, setValue } = form;
+  const typedCapacity = useTypedIn(form, 'capacityT');
   const typed = nameKey(useWatch({ control, name: 'vehicleType' }) ?? '');
   const rated = useLaneRates(form).flatMap(({ vehicleType: name }) =>
     name
@@ -28,7 +37,8 @@ export function TruckFields({ form }: FormPart): ReactNode {
   const choose = ({ name, capacityT }: TruckKind): void => {
     const typedByHand = { shouldDirty: true, shouldValidate: true };
     setValue('vehicleType', name, typedByHand);
-    if (capacityT) setValue('capacityT', capacityT, typedByHand);
+    if (capacityT && (!getValues('capacityT') || (isNew && !typedCapacity())))
+      setValue('capacityT', capacityT, typedByHand);
   };
   return (
     <Group title="Truck">

@@ -1,3 +1,8 @@
+import {
+  type Values as AnyValues,
+  type CheckedEdit,
+  editBetween,
+} from '@lorrybook/domain/api/edits';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { Doubt } from '@lorrybook/domain/doubts';
 import { useRef } from 'react';
@@ -6,6 +11,7 @@ import { Platform } from 'react-native';
 import { confirm } from '../sheet/action-sheet';
 import { toastFailure } from '../toast';
 import { useAction } from '../useAction';
+import { askWhoseStands, clashOf } from './clashes';
 import { isFieldMounted } from './mounted-fields';
 import { hasUnreadable } from './unreadable-fields';
 
@@ -52,13 +58,31 @@ async function standsBy(doubts: ReturnType<DoubtsOf<unknown>>): Promise<boolean>
   return true;
 }
 
+/** A new record is made from `values`. A stored one is sent only `edit`, which is what the user changed. */
+export type Save<Output> = (values: Output, edit: CheckedEdit<Output>) => unknown;
+
+async function saveThroughClashes<Output>(
+  save: Save<Output>,
+  values: Output,
+  edit: CheckedEdit<Output>
+): Promise<void> {
+  try {
+    await save(values, edit);
+  } catch (error) {
+    const theirs = clashOf(error, edit);
+    if (!theirs) throw error;
+    const agreed = await askWhoseStands(edit, theirs);
+    if (agreed) await saveThroughClashes(save, values, agreed);
+  }
+}
+
 /**
  * Checks the form, asks about each doubt, then saves. A refusal lands on its field, and any other failure in a
  * toast with Retry. Either way the form stays filled.
  */
 export function useSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  save: (values: Output) => unknown,
+  save: Save<Output>,
   doubtsOf?: DoubtsOf<Output>
 ): { submit: () => Promise<void>; busy: boolean } {
   // A retry is not questioned again, though its own first try may have changed what is due.
@@ -71,7 +95,8 @@ export function useSubmit<Values extends FieldValues, Output>(
         settled.current = JSON.stringify(values);
       }
       try {
-        await save(values);
+        const edit = editBetween(form.formState.defaultValues ?? {}, values as AnyValues);
+        await saveThroughClashes(save, values, edit as CheckedEdit<Output>);
       } catch (error) {
         if (!showFieldErrors(form, error)) throw error;
       }

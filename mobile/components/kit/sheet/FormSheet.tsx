@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
 import { SubmitContext } from '../form/submit-context';
-import { type DoubtsOf, useSubmit } from '../form/useSubmit';
+import { type DoubtsOf, type Save, useSubmit } from '../form/useSubmit';
 import { confirmDiscard } from './action-sheet';
 import { Sheet } from './Sheet';
 
@@ -10,7 +10,7 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   /** The sheet closes once this resolves. If it throws, the form stays filled. */
-  onSave: (values: Output) => unknown;
+  onSave: Save<Output>;
   doubtsOf?: DoubtsOf<Output>;
   onClose: () => void;
   action?: string;
@@ -34,8 +34,8 @@ export function FormSheet<Values extends FieldValues, Output>({
 }: FormSheetProps<Values, Output>): ReactNode {
   const { submit, busy } = useSubmit(
     form,
-    async (values) => {
-      await onSave(values);
+    async (values, edit) => {
+      await onSave(values, edit);
       onClose();
     },
     doubtsOf
