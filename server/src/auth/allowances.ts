@@ -12,27 +12,40 @@ export interface Allowance {
   message: string;
 }
 
-/** Counts a use by `who`, and refuses with a 429 past the limit. Call it outside a transaction. */
-export async function spendAllowance(
+/** Counts a use by `who`, unless it is past the limit. Call it outside a transaction. */
+export async function isAllowed(
   { database, now }: Services,
-  { name, limit, perMs, message }: Allowance,
+  { name, limit, perMs }: Omit<Allowance, 'message'>,
   who: string,
   uses = 1
-): Promise<void> {
+): Promise<boolean> {
   const resetsAt = new Date(now().getTime() + perMs).toISOString();
   const lapsed = lte(allowances.resetsAt, now().toISOString());
+  const before = sql`case when ${lapsed} then 0 else ${allowances.spent} end`;
   const [row] = await database.db
     .insert(allowances)
     .values({ key: hashSecret(`${name} ${who}`), spent: uses, resetsAt })
     .onConflictDoUpdate({
       target: allowances.key,
       set: {
-        spent: sql`case when ${lapsed} then 0 else ${allowances.spent} end + excluded.spent`,
+        spent: sql`${before} + excluded.spent`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${allowances.resetsAt} end`,
       },
+      setWhere: sql`${before} < ${limit}`,
     })
     .returning({ spent: allowances.spent });
-  if (row && row.spent > limit) throw new Refusal(429, 'rate_limited', message);
+  return row !== undefined && row.spent <= limit;
+}
+
+/** Refuses with a 429 past the limit. */
+export async function spendAllowance(
+  services: Services,
+  allowance: Allowance,
+  who: string,
+  uses = 1
+): Promise<void> {
+  if (!(await isAllowed(services, allowance, who, uses)))
+    throw new Refusal(429, 'rate_limited', allowance.message);
 }
 
 export async function dropLapsedAllowances({ database, now }: Services): Promise<void> {

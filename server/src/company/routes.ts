@@ -1,8 +1,6 @@
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
 import { memberCalls } from '@lorrybook/domain/company/members';
-import { DAY_MS } from '@lorrybook/domain/time';
-import { type Allowance, spendAllowance } from '../auth/allowances';
 import type { Router } from '../http/router';
 import {
   addBranch,
@@ -12,16 +10,9 @@ import {
   updateBranch,
 } from './branches';
 import { updateCompany } from './company';
-import { inviteMember, listMembers, readMember, updateMember } from './members';
+import { inviteMember } from './invite';
+import { listMembers, updateMember } from './members';
 import { setUpCompany } from './set-up';
-
-/** Each invite is a mail, and anyone can set up a company. */
-const INVITES: Allowance = {
-  name: 'invites',
-  limit: 3000,
-  perMs: DAY_MS,
-  message: 'You have sent 3,000 invites today. Send the rest tomorrow.',
-};
 
 export function companyRoutes(router: Router): void {
   router.direct(companyCalls.create, ({ body }, { caller }) =>
@@ -43,16 +34,8 @@ export function companyRoutes(router: Router): void {
   );
 
   router.scoped(memberCalls.list, (work, { query }) => listMembers(work, query));
-  router.once(
-    memberCalls.invite,
-    {
-      write: (work, { body }) => inviteMember(work, body),
-      read: (work, { body }) => readMember(work, body.id),
-    },
-    {
-      preHandler: ({ caller }) =>
-        spendAllowance(router.services, INVITES, caller?.user.id ?? ''),
-    }
+  router.direct(memberCalls.invite, ({ body }, { caller }) =>
+    inviteMember(router.services, caller.member, body)
   );
   router.scoped(memberCalls.update, (work, { params, body }) =>
     updateMember(work, params.id, body)

@@ -20,10 +20,10 @@ const newInvite = () => ({
 test("an invite goes over SMTP, with the company's name as plain text", async () => {
   const invite = newInvite();
   await firm.admin.send(memberCalls.invite, invite);
-  const [headers, body] = smtp.mails.get(invite.body.email).split('\r\n\r\n');
+  const [headers, ...body] = smtp.mails.get(invite.body.email).split('\r\n\r\n');
   expect(headers).toContain('Content-Type: text/plain');
   expect(headers).not.toContain('Bcc');
-  expect(body).toContain('<img src');
+  expect(body.join()).toContain('<img src');
 });
 
 test('a dead mail server gives a retryable error and leaves no invite behind', async () => {
