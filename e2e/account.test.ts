@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { authCalls, meCalls } from '@lorrybook/domain/auth/calls';
 import { memberCalls } from '@lorrybook/domain/company/members';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { Client } from '../server/src/testing/client';
 import { Firm, newEmail } from '../server/src/testing/firm';
 import { buttonWith, field, heading } from './support/counter';
 import { openStage, snap } from './support/stage';
@@ -175,4 +177,36 @@ test('a form asks before Back, a tab or the browser loses what was typed, and re
   await page.getByRole('tab', { name: 'Bookings' }).click();
   await buttonWith(page, 'New Booking').first().click();
   expect(await freight.inputValue()).toBe('');
+});
+
+test('a sign-out with no signal ends the session on the server once there is one', async () => {
+  const driver = await (await Firm.open(server)).hire('driver');
+  const page = await signIn(driver.email);
+  await page.goto('/app/profile');
+  const credentials = () =>
+    page.evaluate("localStorage.getItem('lorrybook.credentials')");
+  const phone = new Client(server.url, JSON.parse(await credentials()));
+  const status = async () => (await phone.fetch(meCalls.read, {})).status;
+  await buttonWith(page, 'Sign out').waitFor();
+  await page.context().setOffline(true);
+  await buttonWith(page, 'Sign out').click();
+  await field(page, 'E-mail').waitFor();
+  expect([await credentials(), await status()]).toEqual([null, 200]);
+  await page.context().setOffline(false);
+  await expect.poll(status, { timeout: 30_000 }).toBe(401);
+});
+
+test('someone whose codes a stranger has used up signs in with the long code', async () => {
+  const email = newEmail();
+  const mails = vi.spyOn(server.services.mailer, 'send');
+  for (let asked = 0; asked < 20; asked++)
+    await new Client(server.url).send(authCalls.start, { body: { email } });
+  const [long] = /\d{5}( \d{5}){3}/.exec(mails.mock.lastCall[0].text);
+  const page = await visit();
+  await field(page, 'E-mail').fill(email);
+  await buttonWith(page, 'Send code').click();
+  await page.getByText('Use the long code').waitFor();
+  await snap(page, 'welcome-long-code');
+  await field(page, 'Code').pressSequentially(long);
+  await heading(page, 'Your company').waitFor();
 });

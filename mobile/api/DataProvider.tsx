@@ -14,8 +14,10 @@ import {
   restoreSession,
   useSession,
 } from './session';
+import { sendSignOuts } from './sign-outs';
 
 function refreshSession(): void {
+  void sendSignOuts();
   restoreSession()
     .then(refreshMe, () => useSession.setState({ status: 'signedOut' }))
     .catch(() => {});

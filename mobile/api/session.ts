@@ -8,6 +8,7 @@ import { exchangeAs, send } from './client';
 import { restoreClock } from './clock';
 import { credentialStore } from './credentials';
 import { forgetMe, ME_KEY, rememberMe, useSession } from './session-store';
+import { noteSignOut, sendSignOuts } from './sign-outs';
 
 export { useSession };
 
@@ -16,7 +17,6 @@ export type Membership = Me & {
   [K in 'member' | 'company' | 'branch']: NonNullable<Me[K]>;
 };
 
-const SIGN_OUT_PATIENCE_MS = 3_000;
 let restoring: Promise<void> | undefined;
 /** A code works once, so a retry after it was accepted must not spend it again. */
 let acceptedCode: string | undefined;
@@ -89,7 +89,9 @@ export async function refreshMe(): Promise<Me> {
 
 /** Works offline too. What waits in the outbox stays there for this member's next sign-in. */
 export async function signOut(): Promise<void> {
-  await send(authCalls.signOut, {}, { timeoutMs: SIGN_OUT_PATIENCE_MS }).catch(() => {});
+  const credentials = await credentialStore.read();
+  if (credentials) await noteSignOut(credentials.refreshToken);
   await credentialStore.write(null);
   await forgetMe({ expired: false });
+  void sendSignOuts();
 }

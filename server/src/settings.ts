@@ -32,6 +32,14 @@ const environmentSchema = z.object({
     'https://key:secret@s3.example.com/bucket?region=ap-south-1'
   ).optional(),
   MAIL_FROM: z.string().optional(),
+  SIGN_UP_EMAILS: z
+    .string()
+    .transform((list) => list.split(',').map((each) => each.trim().toLowerCase()))
+    .refine(
+      (list) => list.every((each) => z.email().safeParse(`x${each}`).success),
+      'List addresses or domains, like owner@example.com,@example.in'
+    )
+    .optional(),
   TRUST_PROXY: z
     .string()
     .refine(

@@ -10,11 +10,15 @@ import { companySchema } from '../company/settings';
 const tokensSchema = z.object({ token: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
+export const CODE_DIGITS = { short: 6, long: 20 };
+
 export const signInCodeField = z
   .string()
-  .max(20)
+  .max(40)
   .overwrite((code) => code.replace(/\s/g, ''))
-  .regex(/^\d{6}$/, 'Enter the 6-digit code');
+  .regex(/^(\d{6}|\d{20})$/, 'Enter the whole code from the mail');
+
+const refreshTokenBody = z.object({ refreshToken: z.string().max(200) });
 
 const inviteSchema = z.object({
   memberId: z.string(),
@@ -68,8 +72,16 @@ export const authCalls = {
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for new tokens',
     access: 'public',
-    body: z.object({ refreshToken: z.string().max(200) }),
+    body: refreshTokenBody,
     answer: tokensSchema,
+  }),
+  revoke: defineCall({
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: "End a refresh token's session, also after its token has expired",
+    access: 'public',
+    body: refreshTokenBody,
+    status: 204,
   }),
   signOut: defineCall({
     method: 'POST',

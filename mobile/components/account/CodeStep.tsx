@@ -1,8 +1,8 @@
 import { KeyRound } from '@icons/KeyRound';
 import { invalidField, Refusal } from '@lorrybook/domain/api/problem';
-import { authCalls, signInCodeField } from '@lorrybook/domain/auth/calls';
-import type { ReactNode } from 'react';
-import { startSignIn, verifyCode } from '@/api/session';
+import { authCalls, CODE_DIGITS, signInCodeField } from '@lorrybook/domain/auth/calls';
+import { type ReactNode, useState } from 'react';
+import { verifyCode } from '@/api/session';
 import {
   Banner,
   Body,
@@ -16,37 +16,49 @@ import {
   useSchemaForm,
   useSubmit,
 } from '@/components/kit';
-import type { SentCode } from './EmailStep';
+import { askForCode, type SentCode } from './EmailStep';
 
 interface CodeStepProps extends SentCode {
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, sentTo, onChangeEmail }: CodeStepProps): ReactNode {
+function Whereabouts({ email, sentTo, refusal }: SentCode): ReactNode {
+  if (refusal) return <Banner title="Use the long code" message={refusal} />;
+  return sentTo === 'outbox' ? (
+    <Banner
+      tone="moving"
+      title="Your code is in the server's terminal"
+      message={`This server has no mail set up, so the code for ${email} is printed where it was started.`}
+    />
+  ) : (
+    <Body color="$inkSoft">
+      We sent a 6-digit code to <Strong>{email}</Strong>
+    </Body>
+  );
+}
+
+export function CodeStep({ onChangeEmail, ...sent }: CodeStepProps): ReactNode {
+  const { email } = sent;
+  const [refusal, setRefusal] = useState(sent.refusal);
+  const digits = refusal ? CODE_DIGITS.long : CODE_DIGITS.short;
   const form = useSchemaForm(authCalls.verify.body, { email, code: '' });
   const { submit, busy } = useSubmit(form, ({ code }) =>
     verifyCode(email, code).catch((error: unknown) => {
-      throw error instanceof Refusal ? invalidField('code', error.message) : error;
+      if (!(error instanceof Refusal)) throw error;
+      if (error.code !== 'long_code_needed') throw invalidField('code', error.message);
+      setRefusal(error.message);
+      form.reset();
     })
   );
   const resend = useAction(async () => {
-    await startSignIn(email);
+    const again = await askForCode(email);
+    setRefusal(again.refusal);
     form.reset();
-    toastDone('A new code is on its way');
+    if (!again.refusal) toastDone('A new code is on its way');
   });
   return (
     <>
-      {sentTo === 'outbox' ? (
-        <Banner
-          tone="moving"
-          title="Your code is in the server's terminal"
-          message={`This server has no mail set up, so the code for ${email} is printed where it was started.`}
-        />
-      ) : (
-        <Body color="$inkSoft">
-          We sent a 6-digit code to <Strong>{email}</Strong>
-        </Body>
-      )}
+      <Whereabouts {...sent} refusal={refusal} />
       <Group>
         <TextField
           control={form.control}
@@ -54,12 +66,14 @@ export function CodeStep({ email, sentTo, onChangeEmail }: CodeStepProps): React
           label="Code"
           icon={KeyRound}
           stacked
-          placeholder="6 digits"
+          placeholder={`${digits} digits`}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
           onSubmitEditing={submit}
-          onChangeText={(text) => signInCodeField.safeParse(text).success && submit()}
+          onChangeText={(text) =>
+            signInCodeField.safeParse(text).data?.length === digits && submit()
+          }
         />
       </Group>
       <Button label="Sign in" busy={busy} onPress={submit} />

@@ -7,10 +7,12 @@ import { acceptInvite, memberAtSignIn } from '../auth/invites';
 import {
   closeSession,
   dropExpiredSessions,
+  findGrant,
   findOrAddUser,
   openSession,
   refreshSession,
 } from '../auth/sessions';
+import { assertMaySignIn } from '../auth/sign-up';
 import { updateMember } from '../company/members';
 import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
@@ -28,6 +30,7 @@ export function authRoutes(router: Router): void {
   });
   router.direct(authCalls.verify, async ({ body }) => {
     await redeemCode(services, body.email, body.code);
+    await assertMaySignIn(services, body.email);
     const user = await findOrAddUser(db, body.email);
     const { member, joined } = await memberAtSignIn(db, user);
     if (member)
@@ -37,9 +40,14 @@ export function authRoutes(router: Router): void {
   router.direct(authCalls.refresh, ({ body }) =>
     refreshSession(services, body.refreshToken)
   );
-  router.direct(authCalls.signOut, async (_, { caller }) => {
-    await forgetDevice(db, caller.sessionId);
-    await closeSession(services, caller.sessionId);
+  const signOut = async (sessionId: string): Promise<void> => {
+    await closeSession(services, sessionId);
+    await forgetDevice(db, sessionId);
+  };
+  router.direct(authCalls.signOut, (_, { caller }) => signOut(caller.sessionId));
+  router.direct(authCalls.revoke, async ({ body }) => {
+    const grant = await findGrant(services, body.refreshToken);
+    if (grant) await signOut(grant.sessionId);
   });
 
   router.direct(meCalls.read, (_, { caller }) => describeCaller(services, caller));

@@ -1,14 +1,18 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { CODE_DIGITS } from '@lorrybook/domain/auth/calls';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { signInCodes } from '../db/schema/auth';
+import { longCodes, signInCodes } from '../db/schema/auth';
 import type { Services } from '../services';
-import { type Allowance, spendAllowance } from './allowances';
+import { type Allowance, isAllowed, spendAllowance } from './allowances';
 import { hashSecret } from './secrets';
 
+// A short code must die after a few guesses, so a stranger can kill it. Each mail therefore holds
+// a long one too, which cannot be guessed, and outlives any limit that a stranger can use up.
 const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
+const LONG_LIFE_MS = DAY_MS;
 
 const PER_NETWORK: Allowance = {
   name: 'codes by network',
@@ -17,24 +21,34 @@ const PER_NETWORK: Allowance = {
   message:
     'Too many sign-in codes were asked for from this network. Try again in an hour.',
 };
+const message =
+  'Too many codes were sent to this address. Enter the long code from the latest mail.';
 const PER_EMAIL: Allowance[] = [
-  {
-    name: 'codes by the hour',
-    limit: 10,
-    perMs: HOUR_MS,
-    message:
-      'Too many codes were sent to this address. Use the last one, or try again in an hour.',
-  },
-  {
-    name: 'codes by the day',
-    limit: 30,
-    perMs: DAY_MS,
-    message:
-      'Too many codes were sent to this address. Use the last one, or try again tomorrow.',
-  },
+  { name: 'codes by the hour', limit: 20, perMs: HOUR_MS, message },
+  { name: 'codes by the day', limit: 40, perMs: DAY_MS, message },
+];
+const GUESSES = [
+  { name: 'guesses by the hour', limit: 50, perMs: HOUR_MS },
+  { name: 'guesses by the day', limit: 120, perMs: DAY_MS },
 ];
 
+const FAULTS = {
+  wrong_code: 'That code is not right. Check it and try again.',
+  expired_code:
+    'That code has expired or been used up. Ask for a new one, or paste the long code from the same mail.',
+  long_code_needed:
+    'Too many codes were tried for this address. Enter the long code from the same mail.',
+};
+
+function refuse(reason: keyof typeof FAULTS): never {
+  const errors = [{ path: 'code', message: FAULTS[reason] }];
+  throw new Refusal(422, reason, FAULTS[reason], { errors });
+}
+
 const hashCode = (email: string, code: string): string => hashSecret(`${email} ${code}`);
+
+const newCode = (digits: number): string =>
+  Array.from({ length: digits }, () => randomInt(10)).join('');
 
 /** Does the same for every address, so that it reveals nothing about who has an account. */
 export async function sendCode(
@@ -44,33 +58,44 @@ export async function sendCode(
 ): Promise<void> {
   await spendAllowance(services, PER_NETWORK, network);
   for (const allowance of PER_EMAIL) await spendAllowance(services, allowance, email);
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const { db } = services.database;
+  const after = (ms: number): string =>
+    new Date(services.now().getTime() + ms).toISOString();
+  const [short, long] = [newCode(CODE_DIGITS.short), newCode(CODE_DIGITS.long)];
   const fresh = {
-    codeHash: hashCode(email, code),
+    codeHash: hashCode(email, short),
     tries: 0,
-    expiresAt: new Date(
-      services.now().getTime() + CODE_MINUTES * MINUTE_MS
-    ).toISOString(),
+    expiresAt: after(CODE_MINUTES * MINUTE_MS),
   };
-  await services.database.db
+  await db
     .insert(signInCodes)
     .values({ email, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
+  await db.insert(longCodes).values({
+    codeHash: hashCode(email, long),
+    shortHash: fresh.codeHash,
+    expiresAt: after(LONG_LIFE_MS),
+  });
   await services.mailer.send({
     to: email,
-    subject: `${code} is your Lorrybook sign-in code`,
-    text: `Enter ${code} in Lorrybook within ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this mail.`,
+    subject: `${short} is your Lorrybook sign-in code`,
+    text: [
+      `Enter ${short} in Lorrybook within ${CODE_MINUTES} minutes.`,
+      `If Lorrybook asks for the long code, which lasts a day, it is:\n${long.match(/\d{5}/g)?.join(' ')}`,
+      'If you did not ask for this mail, ignore it. Tell nobody either code.',
+    ].join('\n\n'),
   });
 }
 
 /** One statement counts the try and uses the code up, so parallel guesses gain nothing. */
-export async function redeemCode(
-  { database, now }: Services,
+async function redeemShort(
+  services: Services,
   email: string,
-  code: string
+  hash: string
 ): Promise<void> {
-  const isRight = sql<boolean>`${signInCodes.codeHash} = ${hashCode(email, code)}`;
-  const [attempt] = await database.db
+  const { db } = services.database;
+  const isRight = sql<boolean>`${signInCodes.codeHash} = ${hash}`;
+  const [attempt] = await db
     .update(signInCodes)
     .set({
       tries: sql`case when ${isRight} then ${MAX_TRIES}::int else ${signInCodes.tries} + 1 end`,
@@ -79,19 +104,45 @@ export async function redeemCode(
       and(
         eq(signInCodes.email, email),
         lt(signInCodes.tries, MAX_TRIES),
-        gt(signInCodes.expiresAt, now().toISOString())
+        gt(signInCodes.expiresAt, services.now().toISOString())
       )
     )
     .returning({ isRight });
-  if (attempt?.isRight) return;
-  const [reason, message] = attempt
-    ? ['wrong_code', 'That code is not right. Check it and try again.']
-    : ['expired_code', 'That code has expired or been used up. Ask for a new one.'];
-  throw new Refusal(422, reason, message, { errors: [{ path: 'code', message }] });
+  if (!attempt) refuse('expired_code');
+  for (const allowance of GUESSES)
+    if (!(await isAllowed(services, allowance, email))) refuse('long_code_needed');
+  if (!attempt.isRight) refuse('wrong_code');
+  await db.delete(longCodes).where(eq(longCodes.shortHash, hash));
+}
+
+async function redeemLong(
+  { database: { db }, now }: Services,
+  email: string,
+  hash: string
+): Promise<void> {
+  const [used] = await db
+    .delete(longCodes)
+    .where(
+      and(eq(longCodes.codeHash, hash), gt(longCodes.expiresAt, now().toISOString()))
+    )
+    .returning();
+  if (!used) refuse('wrong_code');
+  await db
+    .delete(signInCodes)
+    .where(and(eq(signInCodes.email, email), eq(signInCodes.codeHash, used.shortHash)));
+}
+
+/** Either code of a mail uses up both. */
+export function redeemCode(
+  services: Services,
+  email: string,
+  code: string
+): Promise<void> {
+  const redeem = code.length === CODE_DIGITS.long ? redeemLong : redeemShort;
+  return redeem(services, email, hashCode(email, code));
 }
 
 export async function dropExpiredCodes({ database, now }: Services): Promise<void> {
-  await database.db
-    .delete(signInCodes)
-    .where(lt(signInCodes.expiresAt, now().toISOString()));
+  for (const codes of [signInCodes, longCodes])
+    await database.db.delete(codes).where(lt(codes.expiresAt, now().toISOString()));
 }

@@ -13,6 +13,8 @@ import { hashSecret, newSecret } from './secrets';
 
 export const TOKEN_LIFE_MS = 15 * MINUTE_MS;
 const REFRESH_LIFE_MS = 90 * DAY_MS;
+/** Each use after the first is a reply that was lost. */
+const MAX_REFRESH_USES = 50;
 
 export interface User {
   id: string;
@@ -66,39 +68,77 @@ export function openSession(
   return issue(database.db, now(), { userId, sessionId: randomUUID(), generation: 0 });
 }
 
+/** Changes to one session go one at a time, so that a sign-out misses nothing that is being added. */
+function changeSession<T>(
+  { database }: Services,
+  sessionId: string,
+  change: (tx: Db) => Promise<T>
+): Promise<T> {
+  return database.transaction(async (tx) => {
+    await tx.execute(
+      sql`select pg_advisory_xact_lock(hashtext(${`session ${sessionId}`}))`
+    );
+    return change(tx);
+  });
+}
+
+/** Adds something to a session, unless that has ended meanwhile. */
+export function whileSignedIn<T>(
+  services: Services,
+  { sessionId, tokenHash }: Pick<Caller, 'sessionId' | 'tokenHash'>,
+  add: (tx: Db) => Promise<T>
+): Promise<T> {
+  return changeSession(services, sessionId, async (tx) => {
+    if (!(await tx.$count(grants, eq(grants.tokenHash, tokenHash)))) throw signedOut();
+    return add(tx);
+  });
+}
+
+export async function findGrant(
+  services: Services,
+  refreshToken: string
+): Promise<typeof grants.$inferSelect | undefined> {
+  const [grant] = await services.database.db
+    .select()
+    .from(grants)
+    .where(
+      and(
+        eq(grants.refreshHash, hashSecret(refreshToken)),
+        gt(grants.issuedAt, ago(services, REFRESH_LIFE_MS))
+      )
+    );
+  return grant;
+}
+
 /**
  * A refresh token dies when its successor is used, not before. So a reply lost on the road,
  * or two tabs that refresh at once, sign nobody out.
  */
-export function refreshSession(
+export async function refreshSession(
   services: Services,
   refreshToken: string
 ): Promise<Tokens> {
-  return services.database.transaction(async (tx) => {
-    const [used] = await tx
-      .select()
-      .from(grants)
-      .where(
-        and(
-          eq(grants.refreshHash, hashSecret(refreshToken)),
-          gt(grants.issuedAt, ago(services, REFRESH_LIFE_MS))
-        )
-      );
-    if (!used) throw signedOut();
-    const { userId, sessionId, generation } = used;
-    await tx
-      .delete(grants)
-      .where(and(eq(grants.sessionId, sessionId), lt(grants.generation, generation)));
-    return issue(tx, services.now(), { userId, sessionId, generation: generation + 1 });
+  const used = await findGrant(services, refreshToken);
+  if (!used) throw signedOut();
+  const { userId, sessionId } = used;
+  const generation = used.generation + 1;
+  const ofSession = eq(grants.sessionId, sessionId);
+  return whileSignedIn(services, used, async (tx) => {
+    const uses = await tx.$count(
+      grants,
+      and(ofSession, eq(grants.generation, generation))
+    );
+    if (uses >= MAX_REFRESH_USES) throw signedOut();
+    await tx.delete(grants).where(and(ofSession, lt(grants.generation, used.generation)));
+    return issue(tx, services.now(), { userId, sessionId, generation });
   });
 }
 
-export async function closeSession(
-  { database, changes }: Services,
-  sessionId: string
-): Promise<void> {
-  await database.db.delete(grants).where(eq(grants.sessionId, sessionId));
-  changes.send({ kind: 'signOut', sessionId });
+export async function closeSession(services: Services, sessionId: string): Promise<void> {
+  await changeSession(services, sessionId, (tx) =>
+    tx.delete(grants).where(eq(grants.sessionId, sessionId))
+  );
+  services.changes.send({ kind: 'signOut', sessionId });
 }
 
 export async function dropExpiredSessions(services: Services): Promise<void> {

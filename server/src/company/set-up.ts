@@ -4,6 +4,7 @@ import { companyCalls, type NewCompany } from '@lorrybook/domain/company/calls';
 import type { Company } from '@lorrybook/domain/company/settings';
 import { eq } from 'drizzle-orm';
 import type { Caller, User } from '../auth/sessions';
+import { assertMaySetUp } from '../auth/sign-up';
 import { refuseBreach } from '../db/faults';
 import { companies, members } from '../db/schema/company';
 import { inCompany, type Work } from '../db/work';
@@ -13,6 +14,7 @@ import { addBranch } from './branches';
 import { readCompany } from './company';
 
 async function addCompany(work: Work, user: User, input: NewCompany): Promise<void> {
+  assertMaySetUp(work.services, user.email);
   const { branch, adminName, ...details } = input;
   await work.tx.insert(companies).values({ ...details, createdAt: work.now });
   await addBranch(work, branch);

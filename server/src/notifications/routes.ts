@@ -1,5 +1,6 @@
 import { notificationCalls } from '@lorrybook/domain/notifications/calls';
 import { HOUR_MS } from '@lorrybook/domain/time';
+import { whileSignedIn } from '../auth/sessions';
 import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import { dropAbandonedDevices, registerDevice } from './devices';
@@ -16,7 +17,7 @@ export function notificationRoutes(router: Router): void {
     markAllRead(work, body.throughId)
   );
   router.direct(notificationCalls.registerDevice, ({ body }, { caller }) =>
-    registerDevice(db, caller, body)
+    whileSignedIn(router.services, caller, (tx) => registerDevice(tx, caller, body))
   );
 
   repeatChore(router, 6 * HOUR_MS, () => dropOldNotifications(router.services));

@@ -13,6 +13,17 @@ export const signInCodes = pgTable('sign_in_codes', {
   expiresAt: instant().notNull(),
 });
 
+/** The code that is mailed beside each short one. Its hash covers the address. */
+export const longCodes = pgTable(
+  'long_codes',
+  {
+    codeHash: text().primaryKey(),
+    shortHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('long_codes_by_short').on(table.shortHash)]
+);
+
 /** A token and its refresh token. Each refresh adds the session's next generation. */
 export const grants = pgTable(
   'grants',

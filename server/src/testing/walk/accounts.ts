@@ -12,6 +12,7 @@ export const ACCOUNTS: Record<string, Specimen> = {
     () => ({ body: { email: newEmail(), code: '123456' } }),
   ],
   'POST /auth/refresh': ['public', () => ({ body: { refreshToken: 'unknown' } })],
+  'POST /auth/revoke': ['public', () => ({ body: { refreshToken: 'unknown' } })],
   'POST /auth/sign-out': ['user'],
   'GET /me': ['user'],
   'PATCH /me': ['member', () => ({ body: { name: 'Asha' } })],
