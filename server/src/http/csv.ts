@@ -43,7 +43,8 @@ export async function sendCsv<T>(
       yield csvRecords(columns, page.items);
     }
   }
-  reply.raw.setTimeout(STALLED_MS);
+  // Node gives a write that has partly gone a second period.
+  reply.raw.setTimeout(STALLED_MS / 2);
   return reply
     .type(`${CSV_MIME_TYPE}; charset=utf-8`)
     .header('content-disposition', `attachment; filename="${name}"`)
