@@ -10,7 +10,7 @@ import { useCall } from '@/api/queries';
 import { EmptyState, Loading, Screen, Unavailable } from '@/components/kit';
 import { ProofForm, type QueuedProof } from '@/components/trips/ProofForm';
 import { type Handover, reopenedProof } from '@/features/trips/proof-form';
-import { isProofFor } from '@/features/trips/queued-steps';
+import { isProofFor } from '@/features/trips/trip-jobs';
 import { useIsStaff, useTrip } from '@/features/trips/useTrip';
 import { unsentJobs, useJobs } from '@/outbox/jobs';
 import { parkedJobs } from '@/outbox/order';

@@ -11,7 +11,7 @@ import { NextStepButton } from '@/components/trips/NextStepButton';
 import { TripMenu } from '@/components/trips/TripMenu';
 import { TripOverview } from '@/components/trips/TripOverview';
 import { type TripSheet, TripSheets } from '@/components/trips/TripSheets';
-import { stepsOf } from '@/features/trips/queued-steps';
+import { stepsOf } from '@/features/trips/trip-jobs';
 import { useTrip } from '@/features/trips/useTrip';
 import { useJobs } from '@/outbox/jobs';
 

@@ -12,7 +12,7 @@ import { PagedList, Pill, Screen, SearchBox } from '@/components/kit';
 import { OnTheRoadCard } from '@/components/trips/OnTheRoadCard';
 import { TripCard } from '@/components/trips/TripCard';
 import { TripFilterSheet, type TripFilters } from '@/components/trips/TripFilterSheet';
-import { withQueuedStatus } from '@/features/trips/queued-steps';
+import { withQueuedStatus } from '@/features/trips/trip-jobs';
 import { useIsStaff, useOwnTrips } from '@/features/trips/useTrip';
 import { useSearch } from '@/hooks/useSearch';
 import { useNav } from '@/navigation/useNav';

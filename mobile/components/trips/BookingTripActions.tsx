@@ -10,7 +10,7 @@ import { takesPod } from '@lorrybook/domain/pods/rules';
 import { canFlag, canTravel } from '@lorrybook/domain/trips/load';
 import { type ReactNode, useState } from 'react';
 import { Banner, Button, Group, LinkRow } from '@/components/kit';
-import { isProofFor } from '@/features/trips/queued-steps';
+import { isProofFor } from '@/features/trips/trip-jobs';
 import { useNav } from '@/navigation/useNav';
 import { useJobs } from '@/outbox/jobs';
 import { BookingProofs } from './BookingProofs';

@@ -16,7 +16,7 @@ import {
   Row,
   Strong,
 } from '@/components/kit';
-import { isProofFor } from '@/features/trips/queued-steps';
+import { isProofFor } from '@/features/trips/trip-jobs';
 import { useIsStaff } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 import { useJobs } from '@/outbox/jobs';

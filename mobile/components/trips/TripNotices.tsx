@@ -6,7 +6,7 @@ import { labelOf } from '@/actions/job-labels';
 import { clearAlerts } from '@/actions/trips';
 import { useMe } from '@/api/session';
 import { Banner, useAction } from '@/components/kit';
-import { stepsOf } from '@/features/trips/queued-steps';
+import { stepsOf } from '@/features/trips/trip-jobs';
 import { useNav } from '@/navigation/useNav';
 import { useJobs } from '@/outbox/jobs';
 import { VehicleOnRoad } from './VehicleOnRoad';

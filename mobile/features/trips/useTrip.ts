@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { useJobs } from '@/outbox/jobs';
-import { withQueuedStatus, withQueuedSteps } from './queued-steps';
+import { withQueuedStatus, withQueuedSteps } from './trip-jobs';
 
 /** A trip with this device's queued steps shown as done. */
 export function useTrip(id: string): {

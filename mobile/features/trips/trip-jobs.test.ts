@@ -3,7 +3,7 @@ import { podCalls } from '@lorrybook/domain/pods/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
 import type { StoredJob } from '@/outbox/job';
-import { withQueuedStatus, withQueuedSteps } from './queued-steps';
+import { withQueuedStatus, withQueuedSteps } from './trip-jobs';
 
 const at = '2027-01-06T04:30:00.000Z';
 const leg = (id: string) => ({
@@ -80,7 +80,9 @@ test('goods that the office added meanwhile do not leave with a queued Start', (
     ...planned,
     consignments: [...planned.consignments, leg('late')],
   } as TripDetail;
-  expect(withQueuedSteps(fetched, [start]).consignments[2]?.status).toBe('assigned');
+  expect(withQueuedSteps(fetched, [start]).takenOff).toMatchObject([
+    { id: 'late', status: 'assigned', outcome: 'removed' },
+  ]);
 });
 
 test('a list’s row takes its own trip’s steps, and no other’s', () => {

@@ -1,0 +1,105 @@
+import { type CodedNote, wordNote } from '../messages/notes';
+import type { Condition } from '../pods/condition';
+import { type Leg, splitLegs, type Trip, type TripDetail } from './record';
+import { summariseLegs } from './summary';
+
+/** What a driver does on the road, with the body of its call. */
+export type RoadStep = { at: string } & (
+  | { kind: 'start' | 'arrive'; consignmentIds?: string[] }
+  | { kind: 'attempt'; consignmentId: string; reason: string }
+  | { kind: 'unload'; consignmentIds: string[]; reason: string }
+  | ({
+      kind: 'deliver';
+      consignmentId: string;
+      collectedPaise?: number;
+    } & Partial<Condition>)
+  | { kind: 'end'; reason?: string }
+);
+
+function names(step: RoadStep, { id }: Leg): boolean {
+  if ('consignmentId' in step) return step.consignmentId === id;
+  return step.kind === 'end' || (step.consignmentIds?.includes(id) ?? true);
+}
+
+function noted(leg: Leg, coded: CodedNote): Leg {
+  return { ...leg, coded, note: wordNote(coded) };
+}
+
+function takenOff(leg: Leg, at: string, why: CodedNote): Leg {
+  const outcome = leg.loadedAt ? 'unloaded' : 'removed';
+  return { ...noted(leg, why), outcome, leftAt: at, collectPaise: 0 };
+}
+
+function legAfter(leg: Leg, { vehicleNo, status, startedAt }: Trip, step: RoadStep): Leg {
+  const { at } = step;
+  if (leg.outcome !== null || (step.kind === 'start' && startedAt !== null)) return leg;
+  if (!names(step, leg)) {
+    return step.kind === 'start'
+      ? takenOff(leg, at, { code: 'left_behind', vehicleNo })
+      : leg;
+  }
+  switch (step.kind) {
+    case 'start':
+      return {
+        ...leg,
+        status: leg.status === 'assigned' ? 'in_transit' : leg.status,
+        loadedAt: leg.loadedAt ?? at,
+      };
+    case 'arrive':
+      return { ...leg, status: 'arrived' };
+    case 'attempt':
+      return {
+        ...noted(leg, { code: 'not_delivered', reason: step.reason }),
+        status: 'arrived',
+      };
+    case 'unload': {
+      const code = status === 'planned' ? 'held_off' : 'unloaded';
+      return takenOff(leg, at, { code, vehicleNo, reason: step.reason });
+    }
+    case 'deliver': {
+      const { shortCount = 0, damagedCount = 0, collectedPaise = 0 } = step;
+      return {
+        ...takenOff(leg, at, { code: 'loss', shortCount, damagedCount }),
+        status: 'delivered',
+        outcome: 'delivered',
+        collectedPaise,
+      };
+    }
+    case 'end':
+      return takenOff(leg, at, {
+        code: 'trip_ended',
+        vehicleNo,
+        reason: step.reason ?? '',
+      });
+  }
+}
+
+/** The part of `tripAfter` that a list's row can show. */
+export function statusAfter<T extends Trip>(trip: T, step: RoadStep): T {
+  const { at } = step;
+  if (step.kind === 'start' && trip.startedAt === null) {
+    return { ...trip, status: 'running', startedAt: at, endedAt: null, endReason: '' };
+  }
+  if (step.kind === 'end' && trip.status === 'running') {
+    return { ...trip, status: 'completed', endedAt: at, endReason: step.reason ?? '' };
+  }
+  return trip;
+}
+
+/**
+ * The trip after a step that the server accepts. The phone shows its queue with this, and the
+ * server's answers are tested against it. A step that the trip already shows changes nothing.
+ */
+export function tripAfter(trip: TripDetail, step: RoadStep): TripDetail {
+  const legs = [...trip.consignments, ...trip.takenOff].map((leg) =>
+    legAfter(leg, trip, step)
+  );
+  const { deliveredCount, ...load } = summariseLegs(legs);
+  return {
+    ...statusAfter(trip, step),
+    ...splitLegs(legs),
+    deliveredCount,
+    // Goods that are unloaded on the road still count, in their order of loading.
+    ...(trip.startedAt === null && load),
+  };
+}

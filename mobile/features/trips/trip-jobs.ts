@@ -1,0 +1,43 @@
+import { podCalls } from '@lorrybook/domain/pods/calls';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
+import type { Trip, TripDetail } from '@lorrybook/domain/trips/record';
+import { type RoadStep, statusAfter, tripAfter } from '@lorrybook/domain/trips/steps';
+import { isStepOf, type StoredJob } from '@/outbox/job';
+import { parkedJobs } from '@/outbox/order';
+
+type Load = Pick<TripDetail, 'id' | 'consignments'>;
+
+const TRIP_STEPS = ['start', 'arrive', 'attempt', 'unload', 'end'] as const;
+
+export function isProofFor(job: StoredJob, consignmentId: string): boolean {
+  return isStepOf(job, podCalls.create, consignmentId);
+}
+
+function asStep(trip: Load, job: StoredJob): RoadStep | undefined {
+  const body = job.input.body as object;
+  const kind = TRIP_STEPS.find((name) => isStepOf(job, tripCalls[name], trip.id));
+  if (kind) return { ...body, kind } as RoadStep;
+  const goods = trip.consignments.find(({ id }) => isProofFor(job, id));
+  return goods && ({ ...body, kind: 'deliver', consignmentId: goods.id } as RoadStep);
+}
+
+/** The jobs that belong to this trip, its deliveries among them. */
+export function stepsOf(trip: Load, jobs: readonly StoredJob[]): StoredJob[] {
+  return jobs.filter((job) => asStep(trip, job));
+}
+
+/** A refused step did not happen, and neither did those that wait for it. */
+function stepsTaken(trip: Load, jobs: StoredJob[]): RoadStep[] {
+  const parked = parkedJobs(jobs);
+  return jobs.flatMap((job) => (parked.has(job.id) ? [] : (asStep(trip, job) ?? [])));
+}
+
+/** A list's row, with a queued Start or End applied. */
+export function withQueuedStatus(trip: Trip, jobs: StoredJob[]): Trip {
+  return stepsTaken({ id: trip.id, consignments: [] }, jobs).reduce(statusAfter, trip);
+}
+
+/** The trip as it will be once the server has these jobs. */
+export function withQueuedSteps(trip: TripDetail, jobs: StoredJob[]): TripDetail {
+  return stepsTaken(trip, jobs).reduce(tripAfter, trip);
+}
