@@ -59,7 +59,7 @@ export function AdjustmentSheet({
         onChange={(chosen) => {
           form.setValue('kind', chosen);
           // Few bookings have other charges to take a deduction from.
-          if (!choseHead())
+          if (!choseHead.current)
             form.setValue('head', chosen === 'deduction' ? 'freight' : 'other');
         }}
       />

@@ -52,7 +52,7 @@ export function CrewFields({
   const repeat = (last: Trip): void => {
     const byHand = { shouldDirty: true, shouldValidate: true };
     form.setValue('vehicleNo', last.vehicleNo, byHand);
-    if (!typedCapacity()) form.setValue('capacityKg', last.capacityKg, byHand);
+    if (!typedCapacity.current) form.setValue('capacityKg', last.capacityKg, byHand);
     if (!driver) choose({ id: last.driverMemberId, name: last.driverName });
   };
   const setHired = (on: boolean): void => {

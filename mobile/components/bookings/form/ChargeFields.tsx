@@ -15,7 +15,7 @@ import { useSuggestedAmount } from '@/features/bookings/useSuggestedAmount';
 const Charge = memo(RupeesField) as typeof RupeesField;
 
 export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): ReactNode {
-  const { control, setValue } = form;
+  const { control } = form;
   const [type, vehicleType, freightPaise] = useWatch({
     control,
     name: ['type', 'vehicleType', 'freightPaise'],
@@ -23,7 +23,7 @@ export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): Re
   const load = useLoadTotals(form);
   const rate = rateFor(useLaneRates(form), { type, vehicleType });
   const quotedPaise = rate ? freightAt(rate, load) : 0;
-  useSuggestedAmount(form, 'freightPaise', quotedPaise, !isNew);
+  const takeQuote = useSuggestedAmount(form, 'freightPaise', quotedPaise, !isNew);
   const overridden = quotedPaise > 0 && quotedPaise !== freightPaise;
   return (
     <Group title="Charges">
@@ -40,12 +40,7 @@ export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): Re
           label={`Use the rate card’s ${formatRupees(quotedPaise, { short: true })}`}
           tone="marigold"
           trailing={null}
-          onPress={() =>
-            setValue('freightPaise', quotedPaise, {
-              shouldDirty: true,
-              shouldValidate: true,
-            })
-          }
+          onPress={takeQuote}
         />
       )}
       <Charge

@@ -54,7 +54,10 @@ export function RouteFields({
   // A destination that only came with the last consignee goes. Any other stays.
   const followConsignee = (consignee: Party, before: Party | null): void => {
     const cameWithLast =
-      isNew && !choseDestination() && before && isSamePlace(placeOf(before), destination);
+      isNew &&
+      !choseDestination.current &&
+      before &&
+      isSamePlace(placeOf(before), destination);
     if (!destCity || cameWithLast) sendTo(placeOf(consignee));
     else setOffered(placeOf(consignee));
   };

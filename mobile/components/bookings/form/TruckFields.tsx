@@ -37,7 +37,7 @@ export function TruckFields({ form, isNew }: FormPart & { isNew: boolean }): Rea
   const choose = ({ name, capacityT }: TruckKind): void => {
     const typedByHand = { shouldDirty: true, shouldValidate: true };
     setValue('vehicleType', name, typedByHand);
-    if (capacityT && (!getValues('capacityT') || (isNew && !typedCapacity())))
+    if (capacityT && (!getValues('capacityT') || (isNew && !typedCapacity.current)))
       setValue('capacityT', capacityT, typedByHand);
   };
   return (

@@ -1,11 +1,11 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-/** Tells whether the user has typed in a field, or chosen for it. If so, the form must leave it alone. */
+/** Whether the user has typed in a field, or chosen for it. If so, the form must leave it alone. */
 export function useTypedIn<Values extends FieldValues, Output>(
   { subscribe }: UseFormReturn<Values, unknown, Output>,
   name: FieldPath<Values>
-): () => boolean {
+): RefObject<boolean> {
   const typed = useRef(false);
   useEffect(
     () =>
@@ -19,5 +19,5 @@ export function useTypedIn<Values extends FieldValues, Output>(
       }),
     [subscribe, name]
   );
-  return useCallback(() => typed.current, []);
+  return typed;
 }
