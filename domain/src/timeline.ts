@@ -1,5 +1,12 @@
 import type { StatusEvent } from './bookings/record';
-import { addDays, type Day, formatInstant, MINUTE_MS, startOfDay } from './time';
+import {
+  addDays,
+  type Day,
+  formatInstant,
+  indianDay,
+  MINUTE_MS,
+  startOfDay,
+} from './time';
 
 /** Two clocks differ by this much, and a typed time has no seconds. */
 const SLACK_MS = 2 * MINUTE_MS;
@@ -8,12 +15,30 @@ const MAX_DAYS_BEFORE_PICKUP = 30;
 /** A step cannot have happened before this. */
 export interface Bound {
   at: string;
-  by: 'pickup' | 'step';
+  by: 'step' | 'pickup' | 'long_before_pickup';
 }
 
 /** Paperwork can be entered late, so the first step on the road is held only to the pickup date. */
 export function pickupBound(pickupDate: Day): Bound {
-  return { at: startOfDay(addDays(pickupDate, -MAX_DAYS_BEFORE_PICKUP)), by: 'pickup' };
+  return {
+    at: startOfDay(addDays(pickupDate, -MAX_DAYS_BEFORE_PICKUP)),
+    by: 'long_before_pickup',
+  };
+}
+
+/** Goods can be booked long before their pickup, so a pickup still to come counts as today's. */
+export function bookingBound(pickupDate: Day, now: string): Bound {
+  return pickupBound(startOfDay(pickupDate) < now ? pickupDate : indianDay(now));
+}
+
+/** A hand-over that was entered with no time says only that the partner had the goods by then. */
+export function handOverBound(
+  { at, enteredAt }: { at: string; enteredAt: string | null },
+  pickupDate: Day
+): Bound {
+  const pickup = startOfDay(pickupDate);
+  const isTimed = enteredAt !== null && at < enteredAt;
+  return isTimed || at < pickup ? { at, by: 'step' } : { at: pickup, by: 'pickup' };
 }
 
 export function stepBounds(times: readonly (string | null | undefined)[]): Bound[] {
@@ -24,10 +49,12 @@ export function isWellBefore(at: string, other: string): boolean {
   return Date.parse(other) - Date.parse(at) > SLACK_MS;
 }
 
+/** A time that was given and cannot be true, and what rules it out. */
+export type Misdating = { claimedAt: string; bound: Bound };
+
 export interface Dating {
   at: string;
-  /** The time that was given and cannot be true, and what rules it out. */
-  fault?: { claimedAt: string; bound: Bound };
+  fault?: Misdating;
 }
 
 /** When a step is recorded as having happened: as claimed if that can be true, and otherwise now. */
@@ -49,9 +76,14 @@ export function dateStep(
 
 /** Follows "is", as in "That is before the step that it follows, on …". */
 export function describeBound({ at, by }: Bound): string {
-  return by === 'pickup'
+  if (by === 'pickup') return 'before the pickup date';
+  return by === 'long_before_pickup'
     ? `more than ${MAX_DAYS_BEFORE_PICKUP} days before the pickup date`
     : `before the step that it follows, on ${formatInstant(at)}`;
+}
+
+export function describeMisdating({ claimedAt, bound }: Misdating): string {
+  return `Dated when it arrived: it said ${formatInstant(claimedAt)}, which is ${describeBound(bound)}`;
 }
 
 /** Sorts events, given as they were written, by when they happened. Moves never change places. */

@@ -6,6 +6,8 @@ import type { Coded } from '@lorrybook/domain/messages/wording';
 import { serverNowIso } from '@/api/clock';
 import { primeCall } from '@/api/queries';
 import type { Named } from '@/features/bookings/form-values';
+import { useOutbox } from '@/outbox/current';
+import { isJobOf } from '@/outbox/job';
 import { submitJob } from './queue';
 import { write } from './write';
 
@@ -37,10 +39,11 @@ export const BOOKING_JOBS = {
 
 /** Books now, or queues the booking. It waits for any party that is queued. */
 export async function submitBooking(body: NewBooking, named: Named): Promise<void> {
+  const at = firstSavedAt(body.id);
   const outcome = await submitJob({
     id: body.id,
     call: bookingCalls.create,
-    input: { body },
+    input: { body: { ...body, at } },
     label: {
       code: 'booking',
       consignor: named.consignor?.name,
@@ -49,9 +52,15 @@ export async function submitBooking(body: NewBooking, named: Named): Promise<voi
     line: 'bookings',
     needs: [body.consignorId, body.consigneeId, body.payerId].flatMap((id) => id ?? []),
     fix: { screen: 'BookingForm', params: { queuedId: body.id } },
-    display: { ...named, savedAt: serverNowIso() },
+    display: { ...named, savedAt: at ?? serverNowIso() },
   });
   if (outcome.sent) showBooking(outcome.answer);
+}
+
+/** A booking that is saved again keeps its time, or the server would take it for another. */
+function firstSavedAt(id: string): string | undefined {
+  const job = useOutbox.getState().jobs.find((each) => each.id === id);
+  return job && isJobOf(job, bookingCalls.create) ? job.input.body.at : serverNowIso();
 }
 
 function showBooking(booking: ConsignmentDetail): ConsignmentDetail {

@@ -1,5 +1,5 @@
 import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
-import { partnerCalls } from '@lorrybook/domain/partners/calls';
+import { partnerCalls, type UnmatchedEvent } from '@lorrybook/domain/partners/calls';
 import { write } from './write';
 
 export function updatePartner(
@@ -33,4 +33,11 @@ export function correctDocket(
   body: CallBody<typeof partnerCalls.correctDocket>
 ): Promise<CallAnswer<typeof partnerCalls.correctDocket>> {
   return write(partnerCalls.correctDocket, { params: { id }, body });
+}
+
+export function dismissDocket({ partnerId, docket }: UnmatchedEvent): Promise<unknown> {
+  return write(partnerCalls.dismissDocket, {
+    params: { id: partnerId },
+    body: { docket },
+  });
 }

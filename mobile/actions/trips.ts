@@ -5,6 +5,7 @@ import type { Coded } from '@lorrybook/domain/messages/wording';
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
+import type { Verdict } from '@lorrybook/domain/trips/held-steps';
 import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
 import {
   type Cargo,
@@ -41,6 +42,15 @@ export function updateTrip(
 
 export function clearAlerts(id: string): Promise<TripDetail> {
   return write(tripCalls.clearAlerts, { params: { id } }).then(showTrip);
+}
+
+export function decideHeldStep(
+  id: string,
+  stepId: string,
+  verdict: Verdict
+): Promise<TripDetail> {
+  const input = { params: { id, stepId }, body: { verdict } };
+  return write(tripCalls.decideHeldStep, input).then(showTrip);
 }
 
 export function callOffTrip(
@@ -101,7 +111,7 @@ async function takeStep<Name extends StepName>(
   const outcome = await submitJob<StepCall>({
     id,
     call: tripCalls[name],
-    input: { params, body: { ...details, id, at: serverNowIso() } },
+    input: { params, body: { ...details, id, at: serverNowIso(), queued: true } },
     label: { code: name, vehicleNo: trip.vehicleNo, ...shown },
     line: LINE,
     needs: name === 'start' ? [] : needs,
@@ -185,7 +195,7 @@ export function saveProof(
   return queueJob({
     id: body.id,
     call: podCalls.create,
-    input: { params: { id: consignmentId }, body },
+    input: { params: { id: consignmentId }, body: { ...body, queued: 'true' } },
     files,
     display: goods,
     label: { code: 'proof', number: goods.number } satisfies Label,

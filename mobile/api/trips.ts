@@ -6,7 +6,7 @@ import { send } from './client';
 import { download } from './download';
 import type { CallKey } from './query-client';
 
-export function downloadPod(pod: Pod, number: string): Promise<void> {
+export function downloadPod(pod: Pick<Pod, 'id'>, number: string): Promise<void> {
   return download(
     podCalls.file,
     { params: { id: pod.id, part: 'pdf' } },

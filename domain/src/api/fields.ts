@@ -50,6 +50,15 @@ export const instantField = zonedTimeField.overwrite(
   (text) => new Date(text).toJSON() ?? text
 );
 
+/** When a step happened. The rule for it is `dateStep`. */
+export const timingFields = z.object({
+  /** It may be days before the step is sent. */
+  at: instantField.optional(),
+  /** It comes from a phone's queue, where nobody can correct `at`, so that is never refused. */
+  queued: z.boolean().optional(),
+});
+export type Timing = z.output<typeof timingFields>;
+
 export const emailField = z
   .string()
   .trim()

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   dayField,
   idField,
+  instantField,
   paiseField,
   requiredText,
   stateCodeField,
@@ -119,7 +120,11 @@ function checkBooking(
 }
 
 export const newBookingSchema = bookingFields
-  .extend({ id: idField() })
+  .extend({
+    id: idField(),
+    /** When it was booked, which also dates its advance. */
+    at: instantField.optional(),
+  })
   .superRefine(checkBooking);
 export type NewBooking = z.output<typeof newBookingSchema>;
 

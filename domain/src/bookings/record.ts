@@ -23,6 +23,8 @@ export const statusEventSchema = z.object({
   source: z.enum(EVENT_SOURCES),
   byName: optionalText,
   at: z.string(),
+  /** When it reached the server. Null on events from before that was kept. */
+  enteredAt: optionalText,
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;
 

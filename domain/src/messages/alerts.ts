@@ -1,6 +1,7 @@
 import type { Flag } from '../bookings/status';
 import { type Condition, describeLoss } from '../pods/condition';
 import { formatInstant } from '../time';
+import { describeMisdating, type Misdating } from '../timeline';
 import { whyAboard } from './notes';
 import { type Coded, inWords, listNumbers } from './wording';
 
@@ -55,6 +56,12 @@ const ALERTS = {
     `${did(`delivered ${step.number}`, step)}, but it had a proof already. Both are kept.`,
   delivered_with_loss: (loss: Condition & { number: string }) =>
     `${loss.number} was delivered with ${describeLoss(loss)}.`,
+  partner_delivered_flagged: (goods: { partner: string; number: string; flag: Flag }) =>
+    `${goods.partner} says that ${goods.number} is delivered, but it is ${goods.flag}. It has not been marked delivered.`,
+  misdated: ({ by, numbers, ...fault }: Misdating & Goods & { by: string | null }) =>
+    `Check the time of a step from ${by ?? 'the partner'}${numbers.length > 0 ? ` for ${listNumbers(numbers)}` : ''}. ${describeMisdating(fault)}.`,
+  step_held: ({ by }: { by: string }) =>
+    `${by} sent a step for a time when the trip or the goods were not theirs. Accept or reject it.`,
   ended_replaced: (end: Step & { reason: string }) =>
     `${did('ended this trip', end)}, but it is with another driver now.${end.reason && ` Their reason: ${end.reason}`}`,
   ended_with_goods: ({ numbers, reason }: Goods & { reason: string }) =>

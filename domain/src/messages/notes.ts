@@ -4,6 +4,7 @@ import { formatRupees } from '../money';
 import { stepLabel } from '../partners/kinds';
 import { type Condition, describeLoss } from '../pods/condition';
 import { type Day, formatDay } from '../time';
+import { describeMisdating } from '../timeline';
 import { type Coded, inWords } from './wording';
 
 type Vehicle = { vehicleNo: string };
@@ -44,6 +45,9 @@ const NOTES = {
     `${proof.isAnother ? 'Another proof' : 'Proof'} of delivery attached. ${receivedBy(proof)}`,
   docket_changed: ({ from, to }: { from: string; to: string }) =>
     `Docket changed from ${from} to ${to}`,
+  partner_changed: ({ from, to, docket }: { from: string; to: string; docket: string }) =>
+    `Partner changed from ${from} to ${to}, docket ${docket}`,
+  misdated: describeMisdating,
   partner_step: ({ status, note }: { status: string; note: string }) =>
     [stepLabel(status), note].filter(Boolean).join(': '),
 };

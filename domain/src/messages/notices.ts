@@ -2,6 +2,7 @@ import { ewayLapse } from '../bookings/eway-bill';
 import { METHOD_LABELS, type PaymentMethod } from '../invoices/record';
 import { formatRupees } from '../money';
 import type { Day } from '../time';
+import { HELD_STEP_LABELS, type HeldStepKind } from '../trips/held-steps';
 import { type Cargo, describeCargo } from '../trips/stops';
 import { type Alert, wordAlert } from './alerts';
 import { type Note, wordNote } from './notes';
@@ -48,6 +49,10 @@ const NOTICES = {
   trip_called_off: ({ vehicleNo, reason }: Vehicle & { reason: string }) => ({
     title: `Your trip on ${vehicleNo} is called off`,
     body: reason,
+  }),
+  step_rejected: (step: Vehicle & { kind: HeldStepKind; by: string }) => ({
+    title: `${step.vehicleNo}: ${HELD_STEP_LABELS[step.kind]} rejected`,
+    body: `${step.by} did not accept it. Please ring the office.`,
   }),
   trip_left: (trip: Laden) => withCargo(`${trip.vehicleNo} has left`, trip),
   delivered: ({ number, city }: Goods & { city: string }) => ({

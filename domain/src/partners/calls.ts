@@ -36,7 +36,12 @@ export type NewPartner = z.output<typeof newPartnerSchema>;
 export type PartnerEdit = Edit<z.output<typeof partnerFields>>;
 
 const docketField = statusChangeSchema.shape.partnerDocket.unwrap();
-export const docketSchema = z.object({ partnerDocket: docketField });
+export const docketSchema = z.object({
+  /** Given where the goods were entered under the wrong partner. */
+  partnerId: statusChangeSchema.shape.partnerId,
+  partnerDocket: docketField,
+});
+export type DocketCorrection = z.output<typeof docketSchema>;
 
 /** The status change that hands goods over, with the two fields that it cannot do without. */
 export const handOverSchema = statusChangeSchema.extend({
@@ -128,6 +133,15 @@ export const partnerCalls = {
     query: pageQuery,
     answer: pageOf(unmatchedEventSchema),
   }),
+  dismissDocket: defineCall({
+    method: 'POST',
+    path: '/partners/:id/dismissals',
+    summary: 'Take an unknown docket’s events off that list',
+    access: 'admin',
+    params: idParams,
+    body: z.object({ docket: docketField }),
+    answer: z.object({ dismissedCount: z.int() }),
+  }),
   addUpdate: defineCall({
     method: 'POST',
     path: '/consignments/:id/partner-updates',
@@ -141,7 +155,7 @@ export const partnerCalls = {
   correctDocket: defineCall({
     method: 'PUT',
     path: '/consignments/:id/docket',
-    summary: 'Correct the docket number of goods that a partner holds',
+    summary: 'Correct the docket number, or the partner, of goods that a partner holds',
     access: 'staff',
     params: idParams,
     body: docketSchema,

@@ -42,6 +42,8 @@ const fromText = <T extends z.ZodType<number | undefined, number | undefined>>(
 export const newPodSchema = podFields.extend({
   id: idField(),
   at: instantField.optional(),
+  /** As in `timingFields`. */
+  queued: z.stringbool().optional(),
   shortCount: fromText(podFields.shape.shortCount),
   damagedCount: fromText(podFields.shape.damagedCount),
   collectedPaise: fromText(podFields.shape.collectedPaise),
@@ -69,6 +71,8 @@ export const podSchema = z.object({
   lng: z.number().nullable(),
   byName: z.string(),
   at: z.string(),
+  /** Staff have not accepted it, so it has delivered nothing. */
+  held: z.boolean().optional(),
 });
 export type Pod = z.infer<typeof podSchema>;
 

@@ -1,8 +1,9 @@
 import { defineCall } from '../api/call';
 import { editOf } from '../api/edits';
-import { idParams } from '../api/fields';
+import { idField, idParams } from '../api/fields';
 import { pageOf } from '../api/paging';
 import { consignmentDetailSchema } from '../bookings/record';
+import { verdictSchema } from './held-steps';
 import {
   attemptSchema,
   callOffSchema,
@@ -110,6 +111,14 @@ export const tripCalls = {
     path: '/trips/:id/alerts',
     summary: 'Mark the trip’s alerts as seen',
     access: 'staff',
+  }),
+  decideHeldStep: defineCall({
+    ...onTrip,
+    path: '/trips/:id/held-steps/:stepId',
+    summary: 'Accept or reject what a driver sent for a time when the trip was not his',
+    access: 'staff',
+    params: idParams.extend({ stepId: idField() }),
+    body: verdictSchema,
   }),
   flag: defineCall({
     method: 'POST',

@@ -11,6 +11,16 @@ export const HELD_STEP_KINDS = [
 ] as const;
 export type HeldStepKind = (typeof HELD_STEP_KINDS)[number];
 
+export const HELD_STEP_LABELS: Record<HeldStepKind, string> = {
+  start: 'Start Trip',
+  arrive: 'Arrival',
+  attempt: 'Failed attempt',
+  unload: 'Unloading',
+  town: 'Location',
+  pod: 'Delivery',
+  end: 'End Trip',
+};
+
 export const VERDICTS = ['accepted', 'rejected'] as const;
 export const verdictSchema = z.object({ verdict: z.enum(VERDICTS) });
 export type Verdict = (typeof VERDICTS)[number];

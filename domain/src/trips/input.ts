@@ -6,6 +6,7 @@ import {
   reasonField,
   requiredText,
   textField,
+  timingFields,
 } from '../api/fields';
 import { searchQuery } from '../api/paging';
 import { FLAGS } from '../bookings/status';
@@ -50,11 +51,7 @@ export const newTripSchema = crewFields.extend({
 });
 export type NewTrip = z.output<typeof newTripSchema>;
 
-const stepSchema = z.object({
-  id: idField(),
-  /** When it happened, which may be days before it is sent. */
-  at: instantField.optional(),
-});
+const stepSchema = z.object({ id: idField(), ...timingFields.shape });
 
 export const loadStepSchema = stepSchema.extend({
   consignmentIds: consignmentIdsField.optional(),

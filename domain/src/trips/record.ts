@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { consignmentSchema } from '../bookings/record';
 import { codedSchema } from '../messages/wording';
+import { heldStepSchema } from './held-steps';
 
 export const TRIP_STATUSES = ['planned', 'running', 'completed'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
@@ -84,6 +85,8 @@ export const tripSchema = z.object({
   deliveredCount: z.int(),
   weightKg: z.number(),
   needsAttention: z.boolean(),
+  /** For a driver who was replaced: when. To him the trip is over, and holds only what he did. */
+  replacedAt: z.string().optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 
@@ -104,6 +107,17 @@ export const tripDetailSchema = tripSchema.extend({
   takenOff: z.array(legSchema),
   /** Empty for a driver. */
   alerts: z.array(tripAlertSchema),
+  /** Who had it before its present driver. Empty for a driver. */
+  formerDrivers: z.array(
+    z.object({
+      memberId: z.string(),
+      name: z.string(),
+      since: z.string(),
+      until: z.string(),
+    })
+  ),
+  /** A driver gets his own. */
+  heldSteps: z.array(heldStepSchema),
 });
 export type TripDetail = z.infer<typeof tripDetailSchema>;
 

@@ -25,11 +25,12 @@ export function BookingPartner({ booking }: { booking: ConsignmentDetail }): Rea
       )}
       {booking.partnerName ? (
         <Group title="Partner">
-          <ValueRow icon={Handshake} label={booking.partnerName} />
-          {withPartner ? (
-            <LinkRow {...docket} onPress={() => setOpen('docket')} />
-          ) : (
-            <ValueRow {...docket} />
+          {[{ icon: Handshake, label: booking.partnerName }, docket].map((row) =>
+            withPartner ? (
+              <LinkRow key={row.label} {...row} onPress={() => setOpen('docket')} />
+            ) : (
+              <ValueRow key={row.label} {...row} />
+            )
           )}
           {withPartner && (
             <LinkRow

@@ -36,7 +36,8 @@ const MEASURE_LABELS: Record<Measure, string> = {
 const rupees = (paise: number): string => formatRupees(paise, { short: true });
 
 function summaries(report: Report): Summary[] {
-  const { onTimePct, onTimeCount, deliveryCount, creditedPaise, tdsPaise } = report;
+  const { onTimePct, onTimeCount, deliveryCount, overdueCount, creditedPaise, tdsPaise } =
+    report;
   return [
     {
       label: 'Bookings',
@@ -46,9 +47,15 @@ function summaries(report: Report): Summary[] {
     {
       label: 'On time',
       value: onTimePct === null ? '–' : `${onTimePct}%`,
-      detail: deliveryCount
-        ? `${formatCount(onTimeCount)} of ${countOf(deliveryCount, 'delivery', 'deliveries')}`
-        : 'No deliveries',
+      detail: [
+        deliveryCount
+          ? `${formatCount(onTimeCount)} of ${countOf(deliveryCount, 'delivery', 'deliveries')}`
+          : 'No deliveries',
+        overdueCount > 0 && `${formatCount(overdueCount)} overdue, undelivered`,
+      ]
+        .filter(Boolean)
+        .join('\n'),
+      tone: overdueCount > 0 ? 'waiting' : undefined,
     },
     {
       label: 'Invoiced',

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { addPartnerUpdate, correctDocket } from '@/actions/partners';
 import { Chip, FormSheet, Group, Row, TextField, useSchemaForm } from '@/components/kit';
+import { PartnerField } from './PartnerField';
 
 export interface BookingSheetProps {
   booking: ConsignmentDetail;
@@ -67,22 +68,23 @@ export function ManualUpdateSheet({ booking, onClose }: BookingSheetProps): Reac
 
 export function DocketSheet({ booking, onClose }: BookingSheetProps): ReactNode {
   const form = useSchemaForm(docketSchema, {
+    partnerId: booking.partnerId ?? undefined,
     partnerDocket: booking.partnerDocket ?? '',
   });
   return (
     <FormSheet
-      title="Correct the docket"
+      title="Correct the hand-over"
       form={form}
       onClose={onClose}
       onSave={(body) => correctDocket(booking.id, body)}
     >
       <Group>
-        <TextField
+        <PartnerField
           control={form.control}
-          name="partnerDocket"
-          autoFocus
-          {...DOCKET_LOOK}
+          name="partnerId"
+          initialName={booking.partnerName}
         />
+        <TextField control={form.control} name="partnerDocket" {...DOCKET_LOOK} />
       </Group>
     </FormSheet>
   );

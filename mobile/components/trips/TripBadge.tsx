@@ -14,6 +14,7 @@ const TONES: Record<TripStatus, Tone> = {
 };
 
 export function TripBadge({ trip }: { trip: Trip }): ReactNode {
+  if (trip.replacedAt) return <Badge label="Handed over" />;
   return wasCalledOff(trip) ? (
     <Badge label="Called off" />
   ) : (

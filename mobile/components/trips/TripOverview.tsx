@@ -5,6 +5,7 @@ import { formatPhone } from '@lorrybook/domain/india/phone';
 import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
+import type { TripDetail } from '@lorrybook/domain/trips/record';
 import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
@@ -27,11 +28,12 @@ import { TripTracking } from '@/components/tracking/TripTracking';
 import { isDrivenBy, useIsStaff } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 import { callPhone } from '@/platform/links';
+import { HeldSteps } from './HeldSteps';
 import { LoadMeter } from './LoadMeter';
 import { TripBadge } from './TripBadge';
 import { TripNotices } from './TripNotices';
 import type { OnTrip } from './TripSheets';
-import { progressLabel } from './wording';
+import { endLabel, progressLabel } from './wording';
 
 function DriverRow({ trip }: { trip: Trip }): ReactNode {
   const { name, phone } = driverOf(trip);
@@ -47,6 +49,19 @@ function DriverRow({ trip }: { trip: Trip }): ReactNode {
       )}
     </Row>
   );
+}
+
+/** A trip that was saved on the device by an earlier release has no such list. */
+function FormerDrivers({
+  trip: { formerDrivers = [] },
+}: {
+  trip: TripDetail;
+}): ReactNode {
+  return formerDrivers.map(({ name, until }) => (
+    <Caption key={until}>
+      {name} had it until {formatInstant(until)}
+    </Caption>
+  ));
 }
 
 function MoneyRow({
@@ -83,6 +98,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
   return (
     <>
       <TripNotices trip={trip} />
+      <HeldSteps trip={trip} />
       {atTheWheel && trip.status === 'running' && <LocationStatus tripId={trip.id} />}
       <Card gap="$easy">
         <Column gap="$hair">
@@ -99,7 +115,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
           )}
           {endedAt && (
             <Caption>
-              {startedAt ? 'Ended' : 'Called off'} {formatInstant(endedAt)}
+              {endLabel(trip)} {formatInstant(endedAt)}
               {endReason && ` · ${endReason}`}
             </Caption>
           )}
@@ -111,8 +127,9 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         <MoneyRow label="Collected on delivery" paise={collectedPaise} tone="good" />
         {!atTheWheel && <Divider />}
         {!atTheWheel && <DriverRow trip={trip} />}
+        <FormerDrivers trip={trip} />
       </Card>
-      {startedAt && !atTheWheel && <TripTracking tripId={trip.id} />}
+      {startedAt && staff && !atTheWheel && <TripTracking tripId={trip.id} />}
       {staff && isOpen && (
         <Row gap="$near">
           <Button

@@ -30,3 +30,8 @@ export function stepDetail(step: NextStep): string | undefined {
   if (step.kind !== 'deliver') return undefined;
   return `${step.consignment.number} to ${step.consignment.consignee.name}`;
 }
+
+export function endLabel({ replacedAt, startedAt }: Trip): string {
+  if (replacedAt) return 'Given to another driver';
+  return startedAt ? 'Ended' : 'Called off';
+}

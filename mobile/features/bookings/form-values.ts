@@ -30,7 +30,7 @@ type Line = Omit<PackageLine, 'count' | 'weightKg'> & {
 
 /** The call's body under the same names, so that each error finds its field. */
 export type BookingValues = {
-  [Name in Exclude<keyof NewBooking, 'packages' | 'advance'>]-?: Exclude<
+  [Name in Exclude<keyof NewBooking, 'packages' | 'advance' | 'at'>]-?: Exclude<
     NewBooking[Name],
     undefined
   >;

@@ -108,3 +108,39 @@ describe.each(withRule('member', 'staff', 'admin'))('%s', (route) => {
     }
   });
 });
+
+describe.each([
+  ['a replaced driver', 'replacedDriver', 'runningTrip'],
+  ['the driver of a trip that was called off', 'calledOffDriver', 'calledOffTrip'],
+])('%s', (_, who, hisTrip) => {
+  test('reads nothing of what followed, and moves no goods, money or location', async () => {
+    const world = await buildWorld(server);
+    const { ids, admin } = world;
+    const his = {
+      ...ids,
+      runningTrip: ids[hisTrip],
+      plannedTrip: ids[hisTrip],
+      assigned: ids.aboard,
+    };
+    const officeSees = async () => {
+      const goods = await send('GET /consignments/{id}', { booked: ids.aboard }, admin);
+      const trip = JSON.parse((await send('GET /trips/{id}', ids, admin)).text);
+      return [goods.text, { ...trip, heldSteps: undefined }];
+    };
+    const before = await officeSees();
+    for (const route of withRule('member').filter(
+      (each) => recordsNamedBy(each).length > 0
+    )) {
+      for (const named of [his, ids]) {
+        const { status, text } = await send(route, named, world[who]);
+        expect(status, route).toBeLessThan(500);
+        if (route.startsWith('GET /pods') || route.endsWith('.pdf'))
+          expect(status).toBe(404);
+        expect(text, route).not.toContain(ids.pod);
+        expect(text, route).not.toMatch(/freightPaise|Sunil Naik/);
+        if (route.startsWith('GET')) expect(text, route).not.toMatch(/"lat":\d/);
+        expect(await officeSees(), route).toEqual(before);
+      }
+    }
+  });
+});

@@ -3,6 +3,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { Work } from '../db/work';
+import { drawBackMoves } from '../timeline/dating';
 import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
 
 /** The only way that a status changes. The rows must be locked; they come back as changed. */
@@ -28,6 +29,7 @@ export async function moveConsignments(
     })
     .where(isOneOf(consignments.id, ids))
     .returning();
+  await drawBackMoves(work, moved, at);
   await addEvents(work, 'move', moved, details);
   return moved;
 }

@@ -14,10 +14,11 @@ export interface Numbered {
 /** Each branch's row stays locked until the commit, so its numbers have no gap or twin. */
 export async function takeNumbers(
   work: Work,
-  bookings: readonly NewBooking[]
+  bookings: readonly NewBooking[],
+  at: string
 ): Promise<Map<string, Numbered>> {
   const numbers = new Map<string, Numbered>();
-  const today = indianDay(work.now);
+  const day = indianDay(at);
   for (const branchId of [
     ...new Set(bookings.map((each) => each.originBranchId)),
   ].sort()) {
@@ -30,7 +31,7 @@ export async function takeNumbers(
     const { code, lastSequence } = found(branch, 'Branch');
     own.forEach(({ id }, index) => {
       const sequence = lastSequence - own.length + 1 + index;
-      numbers.set(id, { sequence, number: consignmentNumber(code, today, sequence) });
+      numbers.set(id, { sequence, number: consignmentNumber(code, day, sequence) });
     });
   }
   return numbers;

@@ -2,6 +2,7 @@ import type { Page } from '@lorrybook/domain/api/paging';
 import { found } from '@lorrybook/domain/api/problem';
 import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
 import type { Consignment, ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { inOrderOfTime } from '@lorrybook/domain/timeline';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { isAmong, lookUp } from '../db/matching';
 import { keyset } from '../db/paging';
@@ -106,12 +107,11 @@ export async function readConsignment(
       .from(packageLines)
       .where(eq(packageLines.consignmentId, id))
       .orderBy(packageLines.position),
-    // In the order written: a phone's step can be dated before the office entered its trip.
     events: await tx
       .select()
       .from(statusEvents)
       .where(eq(statusEvents.consignmentId, id))
       .orderBy(statusEvents.ordinal)
-      .then((rows) => rows.map(withNoteWorded)),
+      .then((rows) => inOrderOfTime(rows.map(withNoteWorded))),
   };
 }

@@ -1,14 +1,20 @@
 import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
 import type { PartnerEvent, UnmatchedEvent } from '@lorrybook/domain/partners/calls';
 import type { EventOutcome } from '@lorrybook/domain/partners/kinds';
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import { keyset } from '../db/paging';
-import { type ConsignmentRow, statusEvents } from '../db/schema/bookings';
+import { type ConsignmentRow, docketKeyOf, statusEvents } from '../db/schema/bookings';
 import { partnerEvents, partners } from '../db/schema/partners';
 import type { Work } from '../db/work';
 import { happenedAt } from '../timeline/events';
+import { readPartner } from './partners';
 
 const UNMATCHED = sql`${partnerEvents.outcome} = 'unknown_docket'`;
+const UNSETTLED = and(UNMATCHED, isNull(partnerEvents.dismissedAt));
+
+export function claimsDelivery({ status }: PartnerEvent): boolean {
+  return status.toLowerCase() === 'delivered';
+}
 
 export async function judgeEvent(
   work: Work,
@@ -17,7 +23,7 @@ export async function judgeEvent(
 ): Promise<EventOutcome> {
   if (!consignment) return 'unknown_docket';
   if (consignment.status === 'delivered') return 'late';
-  if (event.status.toLowerCase() === 'delivered') return 'delivered';
+  if (claimsDelivery(event)) return consignment.flag ? 'noted' : 'delivered';
   const newerSteps = await work.tx.$count(
     statusEvents,
     and(
@@ -57,8 +63,30 @@ export async function listUnmatchedEvents(
     .select({ ...getTableColumns(partnerEvents), partnerName: partners.name })
     .from(partnerEvents)
     .innerJoin(partners, eq(partners.id, partnerEvents.partnerId))
-    .where(and(UNMATCHED, keys.after))
+    .where(and(UNSETTLED, keys.after))
     .orderBy(...keys.order)
     .limit(keys.limit);
   return keys.page(rows);
+}
+
+/** The events stay in the log, and still count if they are sent again for a known docket. */
+export async function dismissDocket(
+  work: Work,
+  partnerId: string,
+  docket: string
+): Promise<number> {
+  await readPartner(work, partnerId);
+  const dismissed = await work.tx
+    .update(partnerEvents)
+    .set({ dismissedAt: work.now })
+    .where(
+      and(
+        UNSETTLED,
+        eq(partnerEvents.partnerId, partnerId),
+        eq(docketKeyOf(sql`${partnerEvents.docket}`), docketKeyOf(sql`${docket}`))
+      )
+    )
+    .returning({ eventId: partnerEvents.eventId });
+  work.announce({ topic: 'partner', id: partnerId });
+  return dismissed.length;
 }

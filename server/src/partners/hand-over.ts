@@ -1,6 +1,10 @@
 import { brokenRule, invalidField, Refusal } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
-import type { ManualUpdate, Partner } from '@lorrybook/domain/partners/calls';
+import type {
+  DocketCorrection,
+  ManualUpdate,
+  Partner,
+} from '@lorrybook/domain/partners/calls';
 import { eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
@@ -8,6 +12,7 @@ import { placeGoods } from '../bookings/place';
 import { refuseBreach } from '../db/faults';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
+import { boundsOfGoods, dateTypedStep } from '../timeline/dating';
 import { addEvents, happenedAt } from '../timeline/events';
 import { readPartner } from './partners';
 import { noteStep } from './steps';
@@ -24,11 +29,12 @@ function refuseTakenDocket({ name }: Partner, docket: string): (error: unknown) 
 export async function handToPartner(
   work: MemberWork,
   consignment: ConsignmentRow,
-  { partnerId, partnerDocket, note, at }: StatusChange
+  { partnerId, partnerDocket, note, at: claimedAt }: StatusChange
 ): Promise<void> {
   if (!partnerId) throw invalidField('partnerId', 'Choose a partner');
   if (!partnerDocket) throw invalidField('partnerDocket', 'Enter the docket number');
   const partner = await readPartner(work, partnerId);
+  const at = dateTypedStep(work, claimedAt, await boundsOfGoods(work, [consignment]));
   await moveConsignments(
     work,
     [consignment],
@@ -59,29 +65,47 @@ async function lockHandedOver(
 export async function addManualUpdate(
   work: MemberWork,
   id: string,
-  { note, city, at }: ManualUpdate
+  { note, city, at: claimedAt }: ManualUpdate
 ): Promise<void> {
   const [consignment, partner] = await lockHandedOver(work, id);
+  const at = dateTypedStep(work, claimedAt, await boundsOfGoods(work, [consignment]));
   await noteStep(work, consignment, partner, { note, city, at });
 }
+
+/** Where the wrong partner said that the goods were is no longer believed. */
+const UNSEEN = { lastCity: null, lastSeenAt: null };
 
 export async function correctDocket(
   work: MemberWork,
   id: string,
-  partnerDocket: string
+  { partnerId, partnerDocket }: DocketCorrection
 ): Promise<void> {
-  const [consignment, partner] = await lockHandedOver(work, id);
-  if (consignment.partnerDocket === partnerDocket) return;
+  const [consignment, entered] = await lockHandedOver(work, id);
+  const partner = partnerId ? await readPartner(work, partnerId) : entered;
+  const isOther = partner.id !== entered.id;
+  if (!isOther && consignment.partnerDocket === partnerDocket) return;
   await work.tx
     .update(consignments)
-    .set({ partnerDocket, updatedAt: work.now })
+    .set({
+      partnerId: partner.id,
+      partnerDocket,
+      updatedAt: work.now,
+      ...(isOther && UNSEEN),
+    })
     .where(eq(consignments.id, id))
     .catch(refuseTakenDocket(partner, partnerDocket));
   await addEvents(work, 'note', [consignment], {
-    note: {
-      code: 'docket_changed',
-      from: consignment.partnerDocket ?? '',
-      to: partnerDocket,
-    },
+    note: isOther
+      ? {
+          code: 'partner_changed',
+          from: entered.name,
+          to: partner.name,
+          docket: partnerDocket,
+        }
+      : {
+          code: 'docket_changed',
+          from: consignment.partnerDocket ?? '',
+          to: partnerDocket,
+        },
   });
 }

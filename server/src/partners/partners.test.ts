@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { partnerCalls, type SavedPartner } from '@lorrybook/domain/partners/calls';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { notifications } from '../db/schema/notifications';
@@ -9,7 +10,8 @@ import { Firm } from '../testing/firm';
 import { raceInTurn } from '../testing/in-turn';
 import { addPartner, bookWithPartner, sendPartnerEvent } from '../testing/partner';
 import { testServer } from '../testing/test-server';
-import { deliver } from '../testing/trips';
+import { deliver, on } from '../testing/trips';
+import { inboxTitles } from '../testing/yard';
 
 const server = await testServer();
 const { db } = server.services.database;
@@ -20,7 +22,7 @@ beforeEach(async () => {
   server.setClock('2027-01-06T12:00:00Z');
   firm = await Firm.open(server);
   partner = await addPartner(firm);
-  id = await bookWithPartner(firm, partner.id, 'mx 1001');
+  id = await bookWithPartner(firm, partner.id, 'mx 1001', { pickupDate: '2027-01-06' });
 });
 
 const at = (time) => `2027-01-06T${time}:00.000Z`;
@@ -196,4 +198,52 @@ test('an operator enters updates while a partner has the goods, and manages no p
   expect((await operator.refusal(partnerCalls.replaceSecret, { params })).status).toBe(
     403
   );
+});
+
+test('a delivery dated before the pickup is dated on arrival, and flagged', async () => {
+  expect(await send({ at: '2027-01-04T10:00:00Z' })).toBe('200 delivered');
+  const { number, deliveredAt, events } = await read();
+  expect(deliveredAt).toContain('2027-01-06T12:0');
+  expect(events.at(-2)?.note).toContain('before the pickup date');
+  expect(await inboxTitles(firm.admin)).toContain(`${number} needs attention`);
+});
+
+test.each(['withdrawn', 'returned'])(
+  'delivered for %s goods is a note and an alert',
+  async (flag) => {
+    await firm.admin.send(tripCalls.flag, on({ id }, { flag, reason: 'Asked' }));
+    expect(await send({ at: at('12:30') })).toBe('200 noted');
+    const { number, events, ...booking } = await read();
+    expect(booking).toMatchObject({ status: 'handed_to_partner', flag, invoiceId: null });
+    expect(events.at(-1)).toMatchObject({ kind: 'note', note: 'Delivered' });
+    expect(await inboxTitles(firm.admin)).toContain(`${number} needs attention`);
+  }
+);
+
+test('a dismissed docket leaves the list, and its event counts when it is sent again', async () => {
+  const event = { docket: 'ZZ 9', eventId: 'one' };
+  for (const each of [event, { docket: 'zz9' }, { docket: 'ZZ8' }]) await send(each);
+  await firm.admin.send(partnerCalls.dismissDocket, {
+    params: partner,
+    body: { docket: 'ZZ9' },
+  });
+  expect(await unmatched()).toMatchObject([{ docket: 'ZZ8' }]);
+  await bookWithPartner(firm, partner.id, 'ZZ9');
+  expect(await send(event)).toBe('200 delivered');
+});
+
+test('a booking under the wrong partner goes to the right one', async () => {
+  await send({ status: 'picked', city: 'Goa' });
+  const right = await addPartner(firm, { name: 'Konkan Couriers' });
+  const body = { partnerId: right.id, partnerDocket: 'K1' };
+  const booking = await firm.admin.send(partnerCalls.correctDocket, {
+    params: { id },
+    body,
+  });
+  expect(booking).toMatchObject({ ...body, lastCity: null });
+  expect(booking.events.at(-1)?.note).toContain(
+    'from Malabar Express to Konkan Couriers'
+  );
+  expect(await send()).toBe('202 unknown_docket');
+  expect(await send({ docket: 'K1' }, right)).toBe('200 delivered');
 });

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { Work } from '../db/work';
 import { notify } from '../notifications/notify';
+import { drawBackMoves } from '../timeline/dating';
 import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
 
 /** What a step changes of the last location: nothing, unless it names a city and is the newest. */
@@ -27,6 +28,7 @@ export async function noteStep(
     .update(consignments)
     .set({ ...sighting(work, consignment, step), updatedAt: work.now })
     .where(eq(consignments.id, consignment.id));
+  await drawBackMoves(work, [consignment], happenedAt(work, step.at));
   await addEvents(work, 'note', [consignment], { ...step, city: step.city || null });
   await notify(work, {
     event: 'partner_update',

@@ -4,18 +4,28 @@ import { assertCanMove } from '@lorrybook/domain/bookings/status';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { lossFault } from '@lorrybook/domain/pods/condition';
 import { MAX_PODS, takesPod } from '@lorrybook/domain/pods/rules';
+import { type Dating, pickupBound } from '@lorrybook/domain/timeline';
 import { isHired } from '@lorrybook/domain/trips/record';
-import { eq } from 'drizzle-orm';
+import { and, eq, not, or } from 'drizzle-orm';
 import { pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { happenedAt } from '../timeline/events';
 import { assertOpen, handlingTrip, hasDriven, isReplaced } from '../trips/access';
+import { isOutOfTurn } from '../trips/held-steps';
+import { boundsOnRoad, judgeTime } from '../trips/timing';
 import type { PodUpload } from './upload';
 
 export type Goods = Pick<
   Consignment,
-  'id' | 'number' | 'status' | 'flag' | 'tripId' | 'partnerId' | 'packageCount'
+  | 'id'
+  | 'number'
+  | 'status'
+  | 'flag'
+  | 'tripId'
+  | 'partnerId'
+  | 'packageCount'
+  | 'pickupDate'
 >;
 
 /** The driver had these goods on the road, and the office has changed that since. */
@@ -36,7 +46,9 @@ function wasOvertaken(
 interface Circumstances {
   trip: TripRow | undefined;
   overtaken: boolean;
-  earlierPods: number;
+  /** It waits for staff, and changes nothing yet. */
+  held: boolean;
+  dating: Dating;
 }
 
 /** Refuses a proof that these goods cannot take from this member. */
@@ -46,7 +58,9 @@ export async function checkDelivery(
   upload: PodUpload
 ): Promise<Circumstances> {
   const trip = await handlingTrip(work, goods.id);
-  const overtaken = wasOvertaken(work, goods, trip);
+  const step = { id: upload.id, at: upload.at, consignmentId: goods.id };
+  const held = trip !== undefined && (await isOutOfTurn(work, trip, 'pod', step));
+  const overtaken = held || wasOvertaken(work, goods, trip);
   // A driver who ended the trip themselves knew that the goods had left their hands.
   const endedByThem = trip?.endedBy === work.member.id && trip.endedAt;
   const isAfterEnd = endedByThem && happenedAt(work, upload.at) > endedByThem;
@@ -64,12 +78,17 @@ export async function checkDelivery(
   }
   const tooMany = lossFault(upload, goods.packageCount);
   if (tooMany) throw invalidField('shortCount', tooMany);
-  const earlierPods = await work.tx.$count(pods, eq(pods.consignmentId, goods.id));
-  if (earlierPods >= MAX_PODS) {
+  // One driver's held proofs must not use up the room of whoever has the goods.
+  const takesRoom = or(not(pods.held), eq(pods.byMemberId, work.member.id));
+  const isEarlier = and(eq(pods.consignmentId, goods.id), takesRoom);
+  if ((await work.tx.$count(pods, isEarlier)) >= MAX_PODS) {
     throw brokenRule(
       'too_many_pods',
       `${goods.number} has ${MAX_PODS} proofs of delivery already.`
     );
   }
-  return { trip, overtaken, earlierPods };
+  const bounds = held
+    ? [pickupBound(goods.pickupDate)]
+    : await boundsOnRoad(work, trip, [goods]);
+  return { trip, overtaken, held, dating: judgeTime(work, trip, upload, bounds) };
 }

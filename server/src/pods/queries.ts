@@ -1,12 +1,21 @@
 import { found } from '@lorrybook/domain/api/problem';
+import { isStaff } from '@lorrybook/domain/company/roles';
 import type { Pod } from '@lorrybook/domain/pods/calls';
-import { eq } from 'drizzle-orm';
+import { and, eq, not, or, type SQL, sql } from 'drizzle-orm';
 import { consignments } from '../db/schema/bookings';
 import { pods } from '../db/schema/deliveries';
+import { trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { handlingTrip } from '../trips/access';
 
 export type NumberedPod = Pod & { number: string };
+
+/** A driver reads the proofs that he took, and those of goods that his own trip delivered. */
+function mayRead({ member }: MemberWork): SQL | undefined {
+  if (isStaff(member.role)) return undefined;
+  const isHisTrip = sql`exists (select from ${trips} where ${trips.id} = ${consignments.tripId} and ${trips.driverMemberId} = ${member.id})`;
+  return or(eq(pods.byMemberId, member.id), and(not(pods.held), isHisTrip));
+}
 
 export async function listPods(
   work: MemberWork,
@@ -16,7 +25,10 @@ export async function listPods(
   const rows = await work.tx
     .select({ number: consignments.number, pod: pods })
     .from(consignments)
-    .leftJoin(pods, eq(pods.consignmentId, consignments.id))
+    .leftJoin(
+      pods,
+      and(eq(pods.consignmentId, consignments.id), not(pods.held), mayRead(work))
+    )
     .where(eq(consignments.id, consignmentId))
     .orderBy(pods.ordinal);
   found(rows[0], 'Consignment');
@@ -28,8 +40,7 @@ export async function readPod(work: MemberWork, id: string): Promise<NumberedPod
     .select({ number: consignments.number, pod: pods })
     .from(pods)
     .innerJoin(consignments, eq(consignments.id, pods.consignmentId))
-    .where(eq(pods.id, id));
+    .where(and(eq(pods.id, id), mayRead(work)));
   const { number, pod } = found(row, 'Proof of delivery');
-  await handlingTrip(work, pod.consignmentId);
   return { ...pod, number };
 }

@@ -31,7 +31,7 @@ export function withNoteWorded<Row extends StoredNote>(row: Row): Row {
   return { ...row, note: wordNote(row.coded ?? row.note) };
 }
 
-function sourceOf({ member }: Work): EventSource {
+export function sourceOf({ member }: Work): EventSource {
   if (!member) return 'partner';
   return member.role === 'driver' ? 'driver' : 'staff';
 }
@@ -51,6 +51,7 @@ export async function addEvents(
     source: details.source ?? sourceOf(work),
     byName: work.member?.name,
     at: happenedAt(work, details.at),
+    enteredAt: work.now,
   };
   await work.tx
     .insert(statusEvents)

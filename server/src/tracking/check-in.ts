@@ -6,6 +6,7 @@ import type { MemberWork } from '../db/work';
 import { happenedAt } from '../timeline/events';
 import { townNamed } from '../towns/towns';
 import { hasDriven, lockTrip } from '../trips/access';
+import { holdIfOutOfTurn } from '../trips/held-steps';
 import { correctDeliveredPlaces } from './last-location';
 
 /** The list's spelling where the town is known, and otherwise the words as they were typed. */
@@ -23,6 +24,7 @@ export async function checkIn(
   tripId: string,
   input: CheckIn
 ): Promise<void> {
+  if (await holdIfOutOfTurn(work, tripId, 'town', input)) return;
   const trip = await lockTrip(work, tripId);
   const at = happenedAt(work, input.at);
   const isAfterEnd = trip.endedAt !== null && at > trip.endedAt;

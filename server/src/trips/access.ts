@@ -32,6 +32,16 @@ export function isReplaced(
   return !isStaff(member.role) && trip.driverMemberId !== member.id;
 }
 
+export interface StepWork extends MemberWork {
+  /** Staff have accepted this step of the member's, so it counts whoever has the trip. */
+  isAccepted?: boolean;
+}
+
+/** What a replaced driver does to a trip that another now runs is only reported. */
+export function isOnlyReported(work: StepWork, trip: TripRow): boolean {
+  return isReplaced(work, trip) && !work.isAccepted;
+}
+
 /** Its driver, now or earlier: someone who may have acted on the road with no signal. */
 export function hasDriven({ member }: MemberWork, trip: TripRow): boolean {
   return trip.driverMemberId === member.id || trip.formerDriverIds.includes(member.id);
@@ -63,7 +73,7 @@ export function assertOpen(trip: TripRow): void {
 
 /** A step on the road needs a running trip, unless the office changed it behind its driver. */
 export function assertOnRoad(work: MemberWork, trip: TripRow): void {
-  if (trip.status === 'running' || isReplaced(work, trip)) return;
+  if (trip.status === 'running' || isOnlyReported(work, trip)) return;
   if (trip.status === 'planned') {
     throw brokenRule('trip_not_started', `${trip.vehicleNo} has not left yet.`);
   }

@@ -28,6 +28,22 @@ export async function alertStaff(work: Work, trip: TripRow, alert: Alert): Promi
   announceTrip(work, trip);
 }
 
+/** About one consignment, which may be on no trip. */
+export async function alertAbout(
+  work: Work,
+  goods: { id: string; number: string },
+  trip: TripRow | undefined,
+  alert: Alert
+): Promise<void> {
+  if (trip) return alertStaff(work, trip, alert);
+  await notify(work, {
+    event: 'needs_attention',
+    coded: { code: 'alert', about: goods.number, alert },
+    subject: 'consignment',
+    subjectId: goods.id,
+  });
+}
+
 export async function readAlerts(
   { tx }: Work,
   tripId: string

@@ -23,6 +23,7 @@ const goods = sql<string>`(
 const collectedPaise = sql`(
   select coalesce(sum(${pods.collectedPaise}), 0) from ${pods}
   where ${pods.consignmentId} = ${consignments.id} and ${legs.outcome} = 'delivered'
+    and not ${pods.held}
 )`.mapWith(Number);
 
 export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {

@@ -18,17 +18,21 @@ import {
   type SQL,
   sql,
 } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
 import { isAmong } from '../db/matching';
 import { keyset } from '../db/paging';
 import { consignments } from '../db/schema/bookings';
 import { members } from '../db/schema/company';
 import { legs } from '../db/schema/deliveries';
-import { tripAlerts, trips } from '../db/schema/trips';
+import { heldSteps, tripAlerts, trips } from '../db/schema/trips';
 import { searchRecords } from '../db/search';
 import type { MemberWork, Work } from '../db/work';
 import { isReplaced, withinReach } from './access';
 import { readAlerts } from './alerts';
+import { readFormerDrivers } from './drivers';
+import { readHeldSteps } from './held-steps';
 import { readLegs, summariseTrips } from './leg-queries';
+import { asHeLeftIt, leftHisMark } from './past-trip';
 
 function selectTrips({ tx }: Work, where: SQL | undefined) {
   return tx
@@ -36,7 +40,8 @@ function selectTrips({ tx }: Work, where: SQL | undefined) {
       ...getTableColumns(trips),
       driverName: members.name,
       driverPhone: members.phone,
-      needsAttention: sql<boolean>`exists (select from ${tripAlerts} where ${tripAlerts.tripId} = ${trips.id} and ${tripAlerts.clearedBy} is null)`,
+      needsAttention: sql<boolean>`exists (select from ${tripAlerts} where ${tripAlerts.tripId} = ${trips.id} and ${tripAlerts.clearedBy} is null)
+        or exists (select from ${heldSteps} where ${heldSteps.tripId} = ${trips.id} and ${heldSteps.verdict} is null)`,
     })
     .from(trips)
     .innerJoin(members, eq(members.id, trips.driverMemberId))
@@ -75,13 +80,22 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
   const { tx, member } = work;
   const staff = isStaff(member.role);
   const keys = keyset(query, { ordinal: trips.ordinal }, 'desc');
-  const alerted = tx
-    .select({ id: tripAlerts.tripId })
-    .from(tripAlerts)
-    .where(isNull(tripAlerts.clearedBy));
+  const alerted = union(
+    tx
+      .select({ id: tripAlerts.tripId })
+      .from(tripAlerts)
+      .where(isNull(tripAlerts.clearedBy)),
+    tx.select({ id: heldSteps.tripId }).from(heldSteps).where(isNull(heldSteps.verdict))
+  );
+  const wantsOpen = query.open || (query.status ?? 'completed') !== 'completed';
   const filter = and(
     keys.after,
-    staff ? undefined : eq(trips.driverMemberId, member.id),
+    staff
+      ? undefined
+      : or(
+          eq(trips.driverMemberId, member.id),
+          wantsOpen ? undefined : leftHisMark(work)
+        ),
     query.driverMemberId ? eq(trips.driverMemberId, query.driverMemberId) : undefined,
     query.vehicleNo ? eq(trips.vehicleNo, query.vehicleNo) : undefined,
     query.status && eq(trips.status, query.status),
@@ -96,34 +110,46 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
       .limit(keys.limit)
   );
   const summaries = await summariseTrips(work, idsOf(items));
-  return {
-    items: items.map((trip) => ({
-      ...trip,
-      ...(summaries.get(trip.id) ?? summariseLegs([])),
-      needsAttention: staff && trip.needsAttention,
-    })),
-    nextCursor,
-  };
+  const listed: Trip[] = [];
+  for (const trip of items) {
+    listed.push(
+      isReplaced(work, trip)
+        ? await tripAnswer(work, trip.id)
+        : {
+            ...trip,
+            ...(summaries.get(trip.id) ?? summariseLegs([])),
+            needsAttention: staff && trip.needsAttention,
+          }
+    );
+  }
+  return { items: listed, nextCursor };
 }
 
-/** The answer to a write. A driver whom the office has replaced gets it without its load. */
+/** The answer to a write. A driver whom the office has replaced gets only what he did. */
 export async function tripAnswer(work: MemberWork, id: string): Promise<TripDetail> {
   const [row] = await selectTrips(work, and(eq(trips.id, id), withinReach(work)));
   const trip = found(row, 'Trip');
   const staff = isStaff(work.member.role);
-  const all = isReplaced(work, trip) ? [] : await readLegs(work, id);
-
+  const load = await readLegs(work, id);
+  const left = isReplaced(work, trip) ? await asHeLeftIt(work, trip, load) : undefined;
+  const shown = left?.own ?? load;
   return {
     ...trip,
-    ...summariseLegs(all),
+    ...left?.past,
+    ...summariseLegs(shown),
     needsAttention: staff && trip.needsAttention,
-    ...splitLegs(all),
+    ...splitLegs(shown),
     alerts: staff ? await readAlerts(work, id) : [],
+    formerDrivers: staff ? await readFormerDrivers(work, id) : [],
+    heldSteps: await readHeldSteps(work, id, load),
   };
 }
 
 export async function readTrip(work: MemberWork, id: string): Promise<TripDetail> {
   const trip = await tripAnswer(work, id);
-  if (isReplaced(work, trip)) throw notFound('Trip');
+  const isNothingToHim =
+    isReplaced(work, trip) &&
+    (await work.tx.$count(trips, and(eq(trips.id, id), leftHisMark(work)))) === 0;
+  if (isNothingToHim) throw notFound('Trip');
   return trip;
 }

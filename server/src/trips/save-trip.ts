@@ -10,6 +10,7 @@ import { type TripRow, trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { announceTrip } from './alerts';
+import { endTurn } from './drivers';
 
 /** The refusal, if this member is at the wheel of some other running trip. */
 export async function busyElsewhere(
@@ -69,7 +70,10 @@ export async function saveTrip(
     const busy = await busyElsewhere(work, next);
     if (busy) throw busy;
   }
-  if (next.driverMemberId !== trip.driverMemberId) {
+  const isOtherMember = next.driverMemberId !== trip.driverMemberId;
+  if (isOtherMember || next.hiredDriverName !== trip.hiredDriverName)
+    await endTurn(work, trip);
+  if (isOtherMember) {
     next.formerDriverIds = [...new Set([...trip.formerDriverIds, trip.driverMemberId])];
     await tellDriver(work, trip, { code: 'trip_taken', vehicleNo: trip.vehicleNo });
     announceTrip(work, trip);

@@ -4,25 +4,29 @@ import { destinationOf } from '@lorrybook/domain/bookings/place';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
 import { conditionOf } from '@lorrybook/domain/trips/load';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
 import { placeGoods } from '../bookings/place';
 import type { ConsignmentRow } from '../db/schema/bookings';
+import { statusEvents } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { lockLoad } from '../goods/legs';
 import { notify } from '../notifications/notify';
+import { retakeEvents } from '../timeline/dating';
 import { addEvents, type EventDetails, happenedAt, storedNote } from '../timeline/events';
 import {
   assertOnRoad,
   handlingTrip,
   hasDriven,
-  isReplaced,
+  isOnlyReported,
   lockTrip,
 } from '../trips/access';
 import { alertStaff, announceTrip, numbersOf } from '../trips/alerts';
+import { holdIfOutOfTurn } from '../trips/held-steps';
+import { isAtTheWheel, timeStep } from '../trips/timing';
 
 /** Flags a step that a driver took with goods which the office has since put elsewhere. */
 async function flagIfOvertaken(
@@ -30,9 +34,11 @@ async function flagIfOvertaken(
   trip: TripRow,
   rows: readonly ConsignmentRow[],
   code: 'arrived_unaware' | 'attempted_unaware',
-  at: string | undefined
+  at: string
 ): Promise<void> {
-  const strays = rows.filter((row) => row.tripId !== trip.id || isReplaced(work, trip));
+  const strays = rows.filter(
+    (row) => row.tripId !== trip.id || isOnlyReported(work, trip)
+  );
   if (strays.length === 0) return;
   const numbers = numbersOf(strays);
   if (!hasDriven(work, trip)) {
@@ -42,7 +48,7 @@ async function flagIfOvertaken(
     code,
     by: work.member.name,
     numbers,
-    at: happenedAt(work, at),
+    at,
   });
 }
 
@@ -64,11 +70,17 @@ function canArriveWith(trip: TripRow, row: ConsignmentRow): boolean {
   return row.status === 'in_transit' && !row.flag && (row.tripId ?? trip.id) === trip.id;
 }
 
+function arrivedAfter(at: string): SQL | undefined {
+  const { kind, status } = statusEvents;
+  return and(eq(kind, 'move'), eq(status, 'arrived'), gt(statusEvents.at, at));
+}
+
 export async function arriveTrip(
   work: MemberWork,
   id: string,
-  { consignmentIds, at }: LoadStep
+  step: LoadStep
 ): Promise<void> {
+  const { consignmentIds } = step;
   const trip = await lockTrip(work, id);
   assertOnRoad(work, trip);
   const { aboard, named } = await lockLoad(work, trip, consignmentIds);
@@ -77,7 +89,12 @@ export async function arriveTrip(
   if (!consignmentIds && arriving.length === 0) {
     throw brokenRule('invalid_transition', 'Nothing on this trip is in transit.');
   }
+  const at = await timeStep(work, trip, rows, step);
   await flagIfOvertaken(work, trip, rows, 'arrived_unaware', at);
+  if (isAtTheWheel(work, trip)) {
+    const carried = rows.filter(({ tripId }) => tripId === trip.id);
+    await retakeEvents(work, carried, arrivedAfter(at), at);
+  }
   await markArrived(work, arriving, { at });
   announceTrip(work, trip);
 }
@@ -86,24 +103,28 @@ export async function arriveTrip(
 export async function arriveOne(
   work: MemberWork,
   id: string,
-  { note, at }: StatusChange
+  change: StatusChange
 ): Promise<void> {
   const trip = await handlingTrip(work, id);
+  const step = { id: change.id, at: change.at, consignmentIds: [id] };
+  if (trip && (await holdIfOutOfTurn(work, trip.id, 'arrive', step))) return;
   const row = await lockConsignment(work, id);
   if (row.flag) {
     throw brokenRule('flagged', `${row.number} is ${conditionOf(row)}.`);
   }
+  const at = await timeStep(work, trip, [row], change);
   if (trip && hasDriven(work, trip)) {
     await flagIfOvertaken(work, trip, [row], 'arrived_unaware', at);
   }
-  await markArrived(work, [row], { note, at });
+  const isOnOtherTruck = trip && row.tripId !== null && row.tripId !== trip.id;
+  if (!isOnOtherTruck) await markArrived(work, [row], { note: change.note, at });
   if (trip) announceTrip(work, trip);
 }
 
 export async function recordAttempt(
   work: MemberWork,
   id: string,
-  { consignmentId, reason, at }: FailedAttempt
+  { consignmentId, reason, ...timing }: FailedAttempt
 ): Promise<void> {
   const trip = await lockTrip(work, id);
   assertOnRoad(work, trip);
@@ -112,6 +133,7 @@ export async function recordAttempt(
   if (row.status === 'delivered' && !hasDriven(work, trip)) {
     throw brokenRule('invalid_transition', `${row.number} is already delivered.`);
   }
+  const at = await timeStep(work, trip, named, timing);
   await flagIfOvertaken(work, trip, named, 'attempted_unaware', at);
   const arrives = canArriveWith(trip, row);
   if (arrives) await markArrived(work, named, { at });

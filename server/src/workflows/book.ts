@@ -1,5 +1,6 @@
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import { originOf } from '@lorrybook/domain/bookings/place';
+import { bookingBound, dateStep } from '@lorrybook/domain/timeline';
 import { type Numbered, takeNumbers } from '../bookings/numbers';
 import { placeGoods } from '../bookings/place';
 import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
@@ -8,40 +9,48 @@ import type { MemberWork } from '../db/work';
 import { takeAdvance, tellOfReceipt } from '../invoices/receipts';
 import { notify } from '../notifications/notify';
 import { addEvents } from '../timeline/events';
+import { flagMisdating } from '../trips/timing';
 
 type NewRow = typeof consignments.$inferInsert;
 
 /** Books up to a few hundred consignments in a fixed number of statements, and tells nobody. */
 export async function addBookings(
   work: MemberWork,
-  bookings: readonly NewBooking[]
+  bookings: readonly NewBooking[],
+  at: string = work.now
 ): Promise<NewRow[]> {
   const known = await readReferences(work, bookings);
   const checked = bookings.map(({ id, advance: _, ...booking }) => ({
     id,
     ...bookedColumns(booking, known),
   }));
-  const numbers = await takeNumbers(work, bookings);
+  const numbers = await takeNumbers(work, bookings, at);
   const rows = checked.map((columns) => ({
     ...columns,
     ...(numbers.get(columns.id) as Numbered),
     status: 'booked' as const,
     createdBy: work.member.id,
-    createdAt: work.now,
+    createdAt: at,
     updatedAt: work.now,
   }));
   await work.tx.insert(consignments).values(rows);
   const lines = bookings.flatMap((booking) => packageRows(booking.id, booking));
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
-  await addEvents(work, 'move', rows, {});
+  await addEvents(work, 'move', rows, { at });
   await placeGoods(work, rows, originOf, work.now);
   for (const { id, advance } of bookings)
-    if (advance) await takeAdvance(work, id, advance);
+    if (advance) await takeAdvance(work, id, { ...advance, at });
   return rows;
 }
 
-export async function book(work: MemberWork, booking: NewBooking): Promise<void> {
-  const [row] = (await addBookings(work, [booking])) as [NewRow];
+export async function book(
+  work: MemberWork,
+  { at: claimedAt, ...booking }: NewBooking
+): Promise<void> {
+  const bound = bookingBound(booking.pickupDate, work.now);
+  const { at, fault } = dateStep(claimedAt, work.now, [bound]);
+  const [row] = (await addBookings(work, [booking], at)) as [NewRow];
+  await flagMisdating(work, undefined, [row], fault);
   await notify(work, {
     event: 'booking_created',
     coded: {

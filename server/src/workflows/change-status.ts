@@ -2,12 +2,14 @@ import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
 import { assertCanMove } from '@lorrybook/domain/bookings/status';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import { stepBounds } from '@lorrybook/domain/timeline';
 import { forbidden } from '../auth/access';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
 import { placeGoods } from '../bookings/place';
 import type { MemberWork } from '../db/work';
 import { handToPartner } from '../partners/hand-over';
+import { dateTypedStep } from '../timeline/dating';
 import { happenedAt } from '../timeline/events';
 import { arriveOne } from './arrive';
 
@@ -16,7 +18,7 @@ export async function changeStatus(
   id: string,
   change: StatusChange
 ): Promise<void> {
-  const { status, note, at } = change;
+  const { status, note } = change;
   if (status === 'arrived') return arriveOne(work, id, change);
   if (!isStaff(work.member.role)) throw forbidden('staff');
   const consignment = await lockConsignment(work, id);
@@ -29,6 +31,7 @@ export async function changeStatus(
       `${consignment.number} takes this step through ${way}.`
     );
   }
+  const at = dateTypedStep(work, change.at, stepBounds([consignment.createdAt]));
   await moveConsignments(work, [consignment], status, { note, at });
   await placeGoods(work, [consignment], { kind: 'handed_over' }, happenedAt(work, at));
 }

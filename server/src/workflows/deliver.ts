@@ -1,7 +1,7 @@
-import type { Alert } from '@lorrybook/domain/messages/alerts';
+import { found } from '@lorrybook/domain/api/problem';
 import type { Pod } from '@lorrybook/domain/pods/calls';
 import { stepsToDelivery } from '@lorrybook/domain/pods/rules';
-import { eq } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
 import { placeGoods } from '../bookings/place';
@@ -13,26 +13,14 @@ import { assign, closeLegs } from '../goods/legs';
 import { billOnDelivery } from '../invoices/automatic';
 import { recordCollection } from '../invoices/collection';
 import { notify } from '../notifications/notify';
-import { checkDelivery, type Goods } from '../pods/check-delivery';
+import { checkDelivery } from '../pods/check-delivery';
 import type { PodUpload } from '../pods/upload';
 import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
 import { keepLastLocation } from '../tracking/last-location';
-import { alertStaff } from '../trips/alerts';
-
-async function raise(
-  work: MemberWork,
-  goods: Goods,
-  trip: TripRow | undefined,
-  alert: Alert
-): Promise<void> {
-  if (trip) return alertStaff(work, trip, alert);
-  await notify(work, {
-    event: 'needs_attention',
-    coded: { code: 'alert', about: goods.number, alert },
-    subject: 'consignment',
-    subjectId: goods.id,
-  });
-}
+import { lockTrip } from '../trips/access';
+import { alertAbout, alertStaff } from '../trips/alerts';
+import { holdStep } from '../trips/held-steps';
+import { flagMisdating } from '../trips/timing';
 
 /** The receiver has signed, so the goods were on this truck, whatever the office had entered. */
 async function takeBack(
@@ -91,35 +79,30 @@ async function markDelivered(
   }
 }
 
-/** Saves a proof whose files are stored. It delivers the goods, unless someone got there first. */
-export async function deliver(
+type Collection = Pick<PodUpload, 'collectedBy'>;
+
+/** What a stored proof does. It delivers the goods, unless someone got there first. */
+async function applyProof(
   work: MemberWork,
-  pod: Pod,
-  upload: PodUpload
+  goods: ConsignmentRow,
+  { trip, overtaken }: { trip: TripRow | undefined; overtaken: boolean },
+  pod: Pod & Collection
 ): Promise<void> {
-  const goods = await lockConsignment(work, pod.consignmentId);
-  const { trip, overtaken, earlierPods } = await checkDelivery(work, goods, upload);
-  await work.tx.insert(pods).values(pod);
   const { at, city, lat, lng, receiverName, shortCount, damagedCount } = pod;
   const condition = { shortCount, damagedCount };
   const handover = { receiverName, ...condition };
   const step = { by: pod.byName, number: goods.number, at };
   if (goods.status === 'delivered') {
-    const isAnother = earlierPods > 0;
+    const proofs = and(eq(pods.consignmentId, goods.id), not(pods.held));
+    const isAnother = (await work.tx.$count(pods, proofs)) > 1;
     await addEvents(work, 'note', [goods], {
       note: { code: 'proof_attached', isAnother, ...handover },
       at,
     });
-    if (isAnother) await raise(work, goods, trip, { code: 'delivered_twice', ...step });
+    if (isAnother)
+      await alertAbout(work, goods, trip, { code: 'delivered_twice', ...step });
   } else {
-    if (overtaken && trip) {
-      await takeBack(work, goods, trip, at);
-      await raise(work, goods, trip, {
-        code: 'delivered_unaware',
-        ...step,
-        flag: goods.flag,
-      });
-    }
+    if (overtaken && trip) await takeBack(work, goods, trip, at);
     await closeLegs(work, [goods.id], {
       at,
       note: { code: 'loss', ...condition },
@@ -137,15 +120,63 @@ export async function deliver(
     await recordCollection(work, goods, {
       id: pod.id,
       amountPaise: pod.collectedPaise,
-      method: upload.collectedBy,
+      method: pod.collectedBy,
       at,
     });
   }
   if (shortCount + damagedCount > 0) {
-    await raise(work, goods, trip, {
+    await alertAbout(work, goods, trip, {
       code: 'delivered_with_loss',
       number: goods.number,
       ...condition,
     });
   }
+}
+
+/** Saves a proof whose files are stored. */
+export async function deliver(
+  work: MemberWork,
+  pod: Pod,
+  upload: PodUpload
+): Promise<Pod> {
+  const goods = await lockConsignment(work, pod.consignmentId);
+  const { trip, overtaken, held, dating } = await checkDelivery(work, goods, upload);
+  await work.tx.insert(pods).values({ ...pod, held, byMemberId: work.member.id });
+  const { id, consignmentId, receiverName, collectedPaise, at } = pod;
+  const { collectedBy } = upload;
+  if (held && trip) {
+    const step = { id, consignmentId, receiverName, collectedPaise, collectedBy, at };
+    await holdStep(work, trip, 'pod', step);
+    return { ...pod, held };
+  }
+  await applyProof(work, goods, { trip, overtaken }, { ...pod, collectedBy });
+  if (overtaken && trip && goods.status !== 'delivered') {
+    const { number, flag } = goods;
+    await alertStaff(work, trip, {
+      code: 'delivered_unaware',
+      by: pod.byName,
+      number,
+      at,
+      flag,
+    });
+  }
+  await flagMisdating(work, trip, [{ ...goods, status: 'delivered' }], dating.fault);
+  return { ...pod, held };
+}
+
+/** A held proof comes after any that was saved while it waited. */
+export async function acceptProof(
+  work: MemberWork,
+  tripId: string,
+  { id, collectedBy }: Collection & { id: string }
+): Promise<void> {
+  const trip = await lockTrip(work, tripId);
+  const [stored] = await work.tx
+    .update(pods)
+    .set({ held: false, ordinal: sql`default` })
+    .where(eq(pods.id, id))
+    .returning();
+  const pod = found(stored, 'Proof of delivery');
+  const goods = await lockConsignment(work, pod.consignmentId);
+  await applyProof(work, goods, { trip, overtaken: true }, { ...pod, collectedBy });
 }

@@ -1,13 +1,19 @@
+import type { Timing } from '@lorrybook/domain/api/fields';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
+import { stepBounds } from '@lorrybook/domain/timeline';
 import type { TripEnd } from '@lorrybook/domain/trips/input';
+import { and, eq, max } from 'drizzle-orm';
 import type { ConsignmentRow } from '../db/schema/bookings';
+import { legs, pods } from '../db/schema/deliveries';
+import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { lockLoad, takeOff } from '../goods/legs';
 import { happenedAt } from '../timeline/events';
-import { assertOnRoad, isReplaced, lockTrip } from '../trips/access';
+import { assertOnRoad, isOnlyReported, lockTrip } from '../trips/access';
 import { alertStaff, numbersOf } from '../trips/alerts';
 import { saveTrip } from '../trips/save-trip';
+import { boundsOnRoad, isAtTheWheel, timeStep } from '../trips/timing';
 
 function reasonNeeded(aboard: readonly ConsignmentRow[]): Refusal {
   return new Refusal(
@@ -18,25 +24,52 @@ function reasonNeeded(aboard: readonly ConsignmentRow[]): Refusal {
   );
 }
 
+/** A trip ends after all that was done on it, but a driver answers only for his own proofs. */
+async function timeEnd(
+  work: MemberWork,
+  trip: TripRow,
+  aboard: readonly ConsignmentRow[],
+  timing: Timing
+): Promise<string> {
+  if (!timing.at) return work.now;
+  const isOwn = isAtTheWheel(work, trip)
+    ? eq(pods.byMemberId, work.member.id)
+    : undefined;
+  const [last] = await work.tx
+    .select({ at: max(legs.leftAt) })
+    .from(legs)
+    .innerJoin(pods, eq(pods.consignmentId, legs.consignmentId))
+    .where(
+      and(
+        eq(legs.tripId, trip.id),
+        eq(legs.outcome, 'delivered'),
+        eq(pods.at, legs.leftAt),
+        isOwn
+      )
+    );
+  const bounds = [...(await boundsOnRoad(work, trip, aboard)), ...stepBounds([last?.at])];
+  return timeStep(work, trip, aboard, timing, bounds);
+}
+
 export async function endTrip(
   work: MemberWork,
   id: string,
-  { reason = '', at: claimedAt, consignmentIds: seenIds }: TripEnd
+  { reason = '', consignmentIds: seenIds, ...timing }: TripEnd
 ): Promise<void> {
   const trip = await lockTrip(work, id);
   assertOnRoad(work, trip);
   const { member } = work;
-  const at = happenedAt(work, claimedAt);
-  if (isReplaced(work, trip)) {
+  if (isOnlyReported(work, trip)) {
     return alertStaff(work, trip, {
       code: 'ended_replaced',
       by: member.name,
-      at,
+      at: happenedAt(work, timing.at),
       reason,
     });
   }
   if (trip.status === 'completed') {
     await saveTrip(work, trip, {
+      ...(timing.at && { endedAt: await timeEnd(work, trip, [], timing) }),
       endedBy: member.id,
       endReason: trip.endReason || reason,
     });
@@ -45,13 +78,14 @@ export async function endTrip(
   const { aboard } = await lockLoad(work, trip);
   const known = aboard.filter((row) => seenIds?.includes(row.id) ?? true);
   if (known.length > 0 && !reason) throw reasonNeeded(known);
+  const at = await timeEnd(work, trip, known, timing);
   await takeOff(work, aboard, {
     at,
     note: { code: 'trip_ended', vehicleNo: trip.vehicleNo, reason },
   });
   const ended = await saveTrip(work, trip, {
     status: 'completed',
-    endedAt: trip.startedAt && at < trip.startedAt ? trip.startedAt : at,
+    endedAt: at,
     endedBy: member.id,
     endReason: reason,
   });

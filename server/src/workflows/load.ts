@@ -1,6 +1,7 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
+import { stepBounds } from '@lorrybook/domain/timeline';
 import type { FlagChange, Loading, Unloading } from '@lorrybook/domain/trips/input';
 import {
   assertCanTravel,
@@ -15,10 +16,12 @@ import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
 import { assign, board, isAboard, lockLoad, takeOff } from '../goods/legs';
-import { addEvents, happenedAt } from '../timeline/events';
-import { assertOpen, hasDriven, isReplaced, lockTrip } from '../trips/access';
+import { boundsOfGoods, dateTypedStep } from '../timeline/dating';
+import { addEvents } from '../timeline/events';
+import { assertOpen, hasDriven, isOnlyReported, lockTrip } from '../trips/access';
 import { alertStaff, numbersOf } from '../trips/alerts';
 import { readCrew } from '../trips/queries';
+import { timeStep } from '../trips/timing';
 
 export function readLoad({ tx }: Work, trip: TripRow): Promise<ConsignmentRow[]> {
   return tx.select().from(consignments).where(eq(consignments.tripId, trip.id));
@@ -42,7 +45,7 @@ async function assertFree(
 export async function loadTrip(
   work: Work,
   trip: TripRow,
-  { consignmentIds, fromTripId, at }: Loading
+  { consignmentIds, fromTripId, at: claimedAt }: Loading
 ): Promise<ConsignmentRow[]> {
   assertOpen(trip);
   const coming = (await lockConsignments(work, consignmentIds))
@@ -51,18 +54,20 @@ export async function loadTrip(
   if (coming.length === 0) return [];
   for (const row of coming) await assertFree(work, row, fromTripId);
   assertLoadFits([...(await readLoad(work, trip)), ...coming], trip.capacityKg);
+  const bounds = claimedAt ? await boundsOfGoods(work, coming) : [];
+  const at = dateTypedStep(work, claimedAt, [...bounds, ...stepBounds([trip.startedAt])]);
   const assigned = await assign(work, trip, coming, at);
-  if (trip.status === 'running') await board(work, trip, assigned, happenedAt(work, at));
+  if (trip.status === 'running') await board(work, trip, assigned, at);
   return assigned;
 }
 
 export async function unloadTrip(
   work: MemberWork,
   tripId: string,
-  { consignmentIds, reason, at }: Unloading
+  { consignmentIds, reason, ...timing }: Unloading
 ): Promise<void> {
   const trip = await lockTrip(work, tripId);
-  const replaced = isReplaced(work, trip);
+  const replaced = isOnlyReported(work, trip);
   const isPlanned = trip.status === 'planned';
   if (isPlanned && !replaced && !isStaff(work.member.role)) throw forbidden('staff');
   const { named } = await lockLoad(work, trip, consignmentIds);
@@ -82,6 +87,7 @@ export async function unloadTrip(
       reason,
     });
   }
+  const at = await timeStep(work, trip, leaving, timing);
   const code = isPlanned ? 'held_off' : 'unloaded';
   await takeOff(work, leaving, { at, note: { code, vehicleNo: trip.vehicleNo, reason } });
 }

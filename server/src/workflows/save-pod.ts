@@ -14,7 +14,6 @@ import { placeOf } from '../pods/place';
 import { readPod } from '../pods/queries';
 import type { PodUpload } from '../pods/upload';
 import type { Services } from '../services';
-import { happenedAt } from '../timeline/events';
 import { deliver } from './deliver';
 
 /** What the PDF will say, or nothing if this proof is stored already. */
@@ -25,9 +24,9 @@ async function gatherFacts(
 ): Promise<PodSheet | undefined> {
   if (await work.tx.$count(pods, eq(pods.id, upload.id))) return undefined;
   const consignment = await readConsignment(work, consignmentId);
-  const { trip } = await checkDelivery(work, consignment, upload);
+  const { trip, dating } = await checkDelivery(work, consignment, upload);
   const { id, receiverName, remark, shortCount, damagedCount, collectedPaise } = upload;
-  const at = happenedAt(work, upload.at);
+  const { at } = dating;
   return {
     company: await readCompany(work),
     consignment,
@@ -99,8 +98,7 @@ export async function savePod(
       work,
       { id: upload.id, kind: 'pod', content },
       async () => {
-        if (pod) await deliver(work, pod, upload);
-        saved = pod;
+        saved = pod && (await deliver(work, pod, upload));
       },
       async () => saved ?? readPod(work, upload.id)
     );

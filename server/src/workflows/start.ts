@@ -4,20 +4,29 @@ import type { LoadDifferences } from '@lorrybook/domain/messages/alerts';
 import type { LoadStep } from '@lorrybook/domain/trips/input';
 import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
 import { wasCalledOff } from '@lorrybook/domain/trips/record';
-import { and, eq, ne } from 'drizzle-orm';
-import { placeGoods } from '../bookings/place';
+import { and, eq, gt, lt, ne, or, sql } from 'drizzle-orm';
+import { lockConsignments } from '../bookings/locks';
 import { isOneOf } from '../db/matching';
-import { type ConsignmentRow, consignments } from '../db/schema/bookings';
+import { type ConsignmentRow, consignments, statusEvents } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { assign, board, lockLoad, takeOff } from '../goods/legs';
 import { notify } from '../notifications/notify';
-import { happenedAt } from '../timeline/events';
-import { assertOpen, hasDriven, isReplaced, lockTrip } from '../trips/access';
+import { boundsOfGoods, retakeEvents } from '../timeline/dating';
+import {
+  assertOpen,
+  hasDriven,
+  isOnlyReported,
+  isReplaced,
+  lockTrip,
+  type StepWork,
+} from '../trips/access';
 import { alertStaff, numbersOf } from '../trips/alerts';
+import { resumeTurn } from '../trips/drivers';
 import { readCrew } from '../trips/queries';
 import { busyElsewhere, laden, saveTrip } from '../trips/save-trip';
+import { timeStep } from '../trips/timing';
 
 /**
  * Makes the trip's load what left the yard, which is what the driver saw. Whatever the office
@@ -54,27 +63,61 @@ async function reconcileLoad(
   };
 }
 
-/** The driver left before the office marked the start, so their earlier fixes count too. */
-async function backdateStart(work: MemberWork, trip: TripRow, at: string): Promise<void> {
-  const { startedAt } = trip;
-  const isEarlier = startedAt !== null && at < startedAt;
-  await saveTrip(work, trip, {
-    startedBy: work.member.id,
-    ...(isEarlier && { startedAt: at }),
-  });
-  if (!isEarlier) return;
-  const { aboard } = await lockLoad(work, trip);
-  const fromStart = aboard.filter(({ loadedAt }) => loadedAt === startedAt);
-  const ids = idsOf(fromStart);
-  await placeGoods(work, fromStart, { kind: 'trip', tripId: trip.id }, at);
-  await work.tx
-    .update(consignments)
-    .set({ loadedAt: at })
-    .where(isOneOf(consignments.id, ids));
-  await work.tx
+/** Only an earlier leg of the goods aboard, or their pickup date, can rule out a start. */
+async function timeStart(
+  work: MemberWork,
+  trip: TripRow,
+  step: LoadStep
+): Promise<string> {
+  if (!step.at) return work.now;
+  const { aboard, named } = await lockLoad(work, trip, step.consignmentIds);
+  const rows = [...new Set([...aboard, ...named])];
+  const earlierLegs = and(
+    isOneOf(statusEvents.consignmentId, idsOf(aboard)),
+    lt(statusEvents.at, trip.startedAt ?? work.now)
+  );
+  return timeStep(work, trip, rows, step, await boundsOfGoods(work, rows, earlierLegs));
+}
+
+/** The office marked the start in the driver's stead. His time wins, if it still comes first. */
+async function retakeStart(
+  work: MemberWork,
+  trip: TripRow,
+  startedAt: string,
+  at: string
+): Promise<void> {
+  const { tx, member, now } = work;
+  const onTrip = eq(legs.tripId, trip.id);
+  const everOn = await tx.select({ id: legs.consignmentId }).from(legs).where(onTrip);
+  await lockConsignments(work, idsOf(everOn));
+  const stepsSince = await tx.$count(
+    statusEvents,
+    and(
+      isOneOf(statusEvents.consignmentId, idsOf(everOn)),
+      gt(statusEvents.at, startedAt),
+      lt(statusEvents.at, at)
+    )
+  );
+  const wins = at < (trip.endedAt ?? now) && stepsSince === 0;
+  await saveTrip(work, trip, { startedBy: member.id, ...(wins && { startedAt: at }) });
+  if (!wins) return;
+  const left = await tx
     .update(legs)
     .set({ loadedAt: at })
-    .where(and(eq(legs.tripId, trip.id), isOneOf(legs.consignmentId, ids)));
+    .where(and(onTrip, eq(legs.loadedAt, startedAt)))
+    .returning({ id: legs.consignmentId });
+  await tx
+    .update(consignments)
+    .set({ loadedAt: at })
+    .where(
+      and(isOneOf(consignments.id, idsOf(left)), eq(consignments.loadedAt, startedAt))
+    );
+  const isLeaving = sql`${statusEvents.coded}->>'code' = 'left'`;
+  const ofStart = and(
+    eq(statusEvents.at, startedAt),
+    or(isLeaving, eq(statusEvents.status, 'in_transit'))
+  );
+  await retakeEvents(work, left, ofStart, at);
 }
 
 async function compareLateStart(
@@ -116,17 +159,17 @@ async function reportSharedVehicle(work: MemberWork, trip: TripRow): Promise<voi
 }
 
 export async function startTrip(
-  work: MemberWork,
+  work: StepWork,
   id: string,
   step: LoadStep
 ): Promise<void> {
   const trip = await lockTrip(work, id);
   const { member } = work;
-  const at = happenedAt(work, step.at);
+  const at = await timeStart(work, trip, step);
   const replaced = isReplaced(work, trip);
   const started = { by: member.name, at };
   if (
-    replaced &&
+    isOnlyReported(work, trip) &&
     (trip.startedAt || (await busyElsewhere(work, { id, driverMemberId: member.id })))
   ) {
     return alertStaff(work, trip, { code: 'started_replaced', ...started });
@@ -136,7 +179,7 @@ export async function startTrip(
       assertOpen(trip);
       throw brokenRule('trip_started', `${trip.vehicleNo} has already left.`);
     }
-    await backdateStart(work, trip, at);
+    await retakeStart(work, trip, trip.startedAt, at);
     if (step.consignmentIds) await compareLateStart(work, trip, step.consignmentIds);
     return;
   }
@@ -155,6 +198,7 @@ export async function startTrip(
       hiredDriverPhone: null,
     }),
   });
+  if (replaced) await resumeTurn(work, trip);
   const { load, differences } = await reconcileLoad(
     work,
     running,

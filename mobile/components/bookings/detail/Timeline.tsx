@@ -1,6 +1,7 @@
 import type { StatusEvent } from '@lorrybook/domain/bookings/record';
 import { type EventSource, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import { formatInstant } from '@lorrybook/domain/time';
+import { isWellBefore } from '@lorrybook/domain/timeline';
 import type { ReactNode } from 'react';
 import { Body, Caption, Card, Column, Row, Section, Strong } from '@/components/kit';
 import { STATUS_TONES } from '../StatusBadge';
@@ -15,12 +16,14 @@ const SOURCE_LABELS: Record<EventSource, string> = {
 type ShownEvent = Pick<StatusEvent, 'id' | 'kind' | 'status' | 'at'> &
   Partial<StatusEvent>;
 
-function byline({ at, city, source, byName }: ShownEvent): string {
+function byline({ at, enteredAt, city, source, byName }: ShownEvent): string {
   const who =
     byName && source === 'driver'
       ? `${byName} (driver)`
       : (byName ?? (source && SOURCE_LABELS[source]));
-  return [formatInstant(at), city, who].filter(Boolean).join(' · ');
+  const entered =
+    enteredAt && isWellBefore(at, enteredAt) && `entered ${formatInstant(enteredAt)}`;
+  return [formatInstant(at), city, who, entered].filter(Boolean).join(' · ');
 }
 
 /** Newest first. A move has a filled dot in its status's colour, and a note a hollow one. */

@@ -64,6 +64,10 @@ export const BOOKINGS: Record<string, Specimen> = {
   ],
   'POST /partners/{id}/secret': ['admin', (ids) => ({ at: [ids.partner] })],
   'GET /partners/unmatched-events': ['admin'],
+  'POST /partners/{id}/dismissals': [
+    'admin',
+    (ids) => ({ at: [ids.partner], body: { docket: 'D-9' } }),
+  ],
   'POST /partners/{id}/events': [
     'public',
     (ids) => ({

@@ -62,6 +62,10 @@ export const TRIPS: Record<string, Specimen> = {
     'staff',
     (ids) => ({ at: [ids.plannedTrip], body: { id: id(), reason: 'No truck' } }),
   ],
+  'POST /trips/{id}/held-steps/{stepId}': [
+    'staff',
+    (ids) => ({ at: [ids.runningTrip, ids.heldStep], body: { verdict: 'rejected' } }),
+  ],
   'POST /consignments/{id}/flag': [
     'staff',
     (ids) => ({

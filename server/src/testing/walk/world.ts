@@ -3,7 +3,9 @@ import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { notificationCalls } from '@lorrybook/domain/notifications/calls';
 import { rateCalls } from '@lorrybook/domain/rates/calls';
+import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { transferCalls } from '@lorrybook/domain/transfer/calls';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { Firm, type Person, type Site } from '../firm';
 import { addPartner, bookWithPartner } from '../partner';
 import { PUNE, pingAt, sendPings } from '../pings';
@@ -34,6 +36,8 @@ type RecordName =
   | 'handedOver'
   | 'plannedTrip'
   | 'runningTrip'
+  | 'calledOffTrip'
+  | 'heldStep'
   | 'pod'
   | 'invoice'
   | 'unpaidInvoice'
@@ -53,6 +57,10 @@ export interface World {
   driver: Person;
   /** Has the planned trip. */
   nextDriver: Person;
+  /** Had the running trip until just before it left. */
+  replacedDriver: Person;
+  /** Had its goods on a trip that was called off. */
+  calledOffDriver: Person;
   partnerSecret: string;
   ids: Ids;
   firm: Firm;
@@ -64,23 +72,36 @@ export async function buildWorld(site: Site): Promise<World> {
 
 export async function stockWorld(firm: Firm): Promise<World> {
   const { admin } = firm;
-  const [operator, driver, nextDriver] = await Promise.all([
-    firm.hire('operator'),
-    firm.hire('driver'),
-    firm.hire('driver'),
-  ]);
+  const [operator, driver, nextDriver, replacedDriver, calledOffDriver] =
+    await Promise.all([
+      firm.hire('operator'),
+      firm.hire('driver'),
+      firm.hire('driver'),
+      firm.hire('driver'),
+      firm.hire('driver'),
+    ]);
   const book = async (): Promise<{ id: string }> => ({ id: (await firm.book()).id });
   const [booked, assigned, aboard, delivered, billed, unpaid, overpaid, drafted] =
     await Promise.all([book(), book(), book(), book(), book(), book(), book(), book()]);
   const plannedTrip = await planTrip(firm, [assigned], {
     driverMemberId: nextDriver.member.id,
   });
+  const calledOffTrip = await planTrip(firm, [aboard, delivered], {
+    driverMemberId: calledOffDriver.member.id,
+  });
+  await admin.send(tripCalls.callOff, on(calledOffTrip, { reason: 'No truck' }));
   const runningTrip = await planTrip(
     firm,
     [aboard, delivered, billed, unpaid, overpaid, drafted],
-    {
-      driverMemberId: driver.member.id,
-    }
+    { driverMemberId: replacedDriver.member.id }
+  );
+  await admin.send(tripCalls.update, {
+    params: runningTrip,
+    body: { driverMemberId: driver.member.id },
+  });
+  const heldStep = await replacedDriver.send(
+    trackingCalls.checkIn,
+    on(runningTrip, { city: 'Satara' })
   );
   await startTrip(driver, runningTrip);
   await sendPings(driver, runningTrip, pingAt(PUNE, Date.now()));
@@ -121,6 +142,8 @@ export async function stockWorld(firm: Firm): Promise<World> {
     handedOver: await bookWithPartner(firm, partner.id, 'D-1'),
     plannedTrip: plannedTrip.id,
     runningTrip: runningTrip.id,
+    calledOffTrip: calledOffTrip.id,
+    heldStep: heldStep.id,
     pod: pod.id,
     invoice: invoice.id,
     unpaidInvoice: (await bill(unpaid)).id,
@@ -137,6 +160,8 @@ export async function stockWorld(firm: Firm): Promise<World> {
     operator,
     driver,
     nextDriver,
+    replacedDriver,
+    calledOffDriver,
     partnerSecret: partner.secret ?? '',
     ids,
     firm,
