@@ -77,12 +77,14 @@ test('offline, a booking for a new party waits with a printable label, then gets
   await snap(page, 'bookings-pending');
   await pendingCard.click();
 
+  const reconnectedAt = Date.now();
   await page.context().setOffline(false);
   await page.getByRole('heading', { name: NUMBER }).waitFor();
   expect(await bookings()).toMatchObject([
     { consigneeName: 'Godavari Seeds', freightPaise: 24_000, freightTerms: 'paid' },
     {},
   ]);
+  expect(Date.parse((await bookings())[0].createdAt)).toBeLessThan(reconnectedAt);
   expect(await (await openPrinted(page, 'Labels')).locator('#qr').innerHTML()).toBe(
     printedCode
   );

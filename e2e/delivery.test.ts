@@ -12,7 +12,7 @@ import {
   sendPartnerEvent,
 } from '../server/src/testing/partner';
 import { drawPicture, PHOTO } from '../server/src/testing/pictures';
-import { on, planTrip, startTrip } from '../server/src/testing/trips';
+import { deliver, on, planTrip, startTrip } from '../server/src/testing/trips';
 import { numbersNeedingTrip, openYard } from '../server/src/testing/yard';
 import { button, field, shown } from './support/counter';
 import { savedForOffline } from './support/offline';
@@ -160,8 +160,28 @@ test('a whole trip is driven with no signal from a cold start, though the office
   expect((await readTrip()).status).toBe('planned');
 
   await phone.context().setOffline(false);
-  await expect.poll(async () => (await readTrip()).status, SOON).toBe('completed');
+  await expect.poll(async () => (await readTrip()).heldSteps.length, SOON).toBe(6);
+  await shown(phone, 'Handed over').waitFor();
+  await shown(phone, 'Sent to the office').waitFor();
+  await snap(phone, 'drive-held');
+  expect((await read(far)).status).toBe('assigned');
+
+  const desk = await stage.signIn(admin.email);
+  await desk.goto(`/app/trips/${trip.id}`);
+  await button(desk, 'See POD').waitFor();
+  await snap(desk, 'held-steps');
+  await button(desk, 'See POD').scrollIntoViewIfNeeded();
+  await snap(desk, 'held-proof');
+  const waiting = desk.getByRole('button', { name: /^Accept ./ });
+  for (let left = 6; left > 0; left--) {
+    await waiting.first().click();
+    await answer(desk, 'Accept this step?', 'Accept');
+    await expect.poll(() => waiting.count(), SOON).toBe(left - 1);
+  }
+  await snap(desk, 'held-accepted');
+  await shown(phone, /^Completed$/).waitFor();
   expect(await readTrip()).toMatchObject({
+    status: 'completed',
     driverName: 'Ravi Pawar',
     needsAttention: true,
   });
@@ -198,6 +218,35 @@ test('a driver who is looking at a trip sees it go to someone else', async () =>
   await admin.send(tripCalls.update, on(trip, { driverMemberId: admin.member.id }));
   await shown(phone, 'This trip is not yours').waitFor();
   expect(await button(phone, 'Start Trip').count()).toBe(0);
+});
+
+test('a driver replaced on the road keeps sight of what he did, and the office sees both', async () => {
+  const { firm, admin, driver, trip, near, far } = await openYard(server);
+  await startTrip(driver, trip, { at: new Date(Date.now() - 3_600_000).toISOString() });
+  await deliver(driver, near, { collectedPaise: 50_000 });
+  const relief = await firm.hire('driver', { name: 'Suresh More' });
+  await admin.send(tripCalls.update, on(trip, { driverMemberId: relief.member.id }));
+  await deliver(driver, far, { collectedPaise: 70_000 });
+
+  const desk = await stage.signIn(admin.email);
+  await desk.goto(`/app/trips/${trip.id}`);
+  await shown(desk, /^Ravi Pawar had it until/).waitFor();
+  await button(desk, 'Reject Delivery').click();
+  await snap(desk, 'held-reject');
+  await answer(desk, 'Reject this step?', 'Reject');
+  await shown(desk, /^Rejected$/).waitFor();
+  await snap(desk, 'held-rejected');
+  await desk.goto(`/app/bookings/${near.id}`);
+  await shown(desk, /\(driver\) · entered/).scrollIntoViewIfNeeded();
+  await snap(desk, 'timeline-entered');
+
+  const phone = await stage.signIn(driver.email);
+  await button(phone, /^MH12AB1234/).click();
+  await shown(phone, /^Given to another driver/).waitFor();
+  await shown(phone, 'Collected ₹500.00').waitFor();
+  await shown(phone, /^Rejected$/).waitFor();
+  await snap(phone, 'drive-replaced');
+  expect(await button(phone, /Deliver|Mark Arrived|End Trip/).count()).toBe(0);
 });
 
 test('with the camera refused, a driver can still deliver with a photo from the device', async () => {

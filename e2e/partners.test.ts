@@ -79,6 +79,13 @@ test('an operator hands over, corrects the docket and enters an update by hand',
   await field(page, 'Docket').fill('MX1010');
   await button(page, 'Save').click();
   await shown(page, 'Docket changed from MX101 to MX1010').waitFor();
+  await addPartner(firm, { name: 'Konkan Couriers', mode: 'manual' });
+  await button(page, /^Malabar Express/).click();
+  await button(sheet(page, 'Correct the hand-over'), /^Partner/).click();
+  await page.getByText('Konkan Couriers').click();
+  await snap(page, 'partner-corrected');
+  await button(page, 'Save').click();
+  await shown(page, /^Partner changed from Malabar Express to Konkan Couriers/).waitFor();
   await button(page, 'Add an update').click();
   await button(page, 'At their hub').click();
   await field(page, 'Now at').fill('Mangaluru');
@@ -118,4 +125,6 @@ test('an admin replaces a secret, and reads the log of unknown dockets', async (
   await shown(page, 'ZZ2').waitFor();
   await snap(page, 'partners-unknown');
   expect(await page.getByText('ZZ1').count()).toBe(0);
+  await button(page, 'Dismiss ZZ2').click();
+  await shown(page, 'No unknown dockets').waitFor();
 });

@@ -33,7 +33,11 @@ async function busyWeek() {
   }
   await books.pay((await books.invoice([prompt])).id, 57_550, { tdsPaise: 3000 });
   for (let count = 0; count < 3; count++)
-    await books.firm.book({ originBranchId: nashik.id });
+    await books.firm.book({
+      originBranchId: nashik.id,
+      pickupDate: '2027-01-04',
+      expectedDate: `2027-01-0${5 + count}`,
+    });
   server.setClock('2027-01-06T06:00:00Z');
   return books;
 }
@@ -44,6 +48,7 @@ test('the report shows the period’s figures and chart, narrows, and exports', 
   await button(page, 'Reports').click();
   await shown(page, '1 of 2 deliveries').waitFor();
   expect(await cardOf(page, 'On time').innerText()).toContain('50%');
+  expect(await cardOf(page, 'On time').innerText()).toContain('1 overdue, undelivered');
   expect(await cardOf(page, 'Invoiced').innerText()).toContain('₹1,29,62,961.90');
   expect(await cardOf(page, 'Collected').innerText()).toContain('₹575.50');
   const share = page.getByRole('progressbar', { name: 'Booked' });

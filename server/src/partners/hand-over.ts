@@ -13,7 +13,7 @@ import { refuseBreach } from '../db/faults';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { boundsOfGoods, dateTypedStep } from '../timeline/dating';
-import { addEvents, happenedAt } from '../timeline/events';
+import { addEvents } from '../timeline/events';
 import { readPartner } from './partners';
 import { noteStep } from './steps';
 
@@ -42,12 +42,7 @@ export async function handToPartner(
     { note, at },
     { partnerId, partnerDocket }
   ).catch(refuseTakenDocket(partner, partnerDocket));
-  await placeGoods(
-    work,
-    [consignment],
-    { kind: 'partner', partnerId },
-    happenedAt(work, at)
-  );
+  await placeGoods(work, [consignment], { kind: 'partner', partnerId }, at);
 }
 
 async function lockHandedOver(
@@ -94,6 +89,12 @@ export async function correctDocket(
     })
     .where(eq(consignments.id, id))
     .catch(refuseTakenDocket(partner, partnerDocket));
+  await placeGoods(
+    work,
+    [consignment],
+    { kind: 'partner', partnerId: partner.id },
+    work.now
+  );
   await addEvents(work, 'note', [consignment], {
     note: isOther
       ? {

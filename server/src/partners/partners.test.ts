@@ -240,7 +240,11 @@ test('a booking under the wrong partner goes to the right one', async () => {
     params: { id },
     body,
   });
-  expect(booking).toMatchObject({ ...body, lastCity: null });
+  expect(booking).toMatchObject({
+    ...body,
+    lastCity: null,
+    place: { partnerId: right.id },
+  });
   expect(booking.events.at(-1)?.note).toContain(
     'from Malabar Express to Konkan Couriers'
   );

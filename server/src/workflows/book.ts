@@ -37,7 +37,7 @@ export async function addBookings(
   const lines = bookings.flatMap((booking) => packageRows(booking.id, booking));
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
   await addEvents(work, 'move', rows, { at });
-  await placeGoods(work, rows, originOf, work.now);
+  await placeGoods(work, rows, originOf, at);
   for (const { id, advance } of bookings)
     if (advance) await takeAdvance(work, id, { ...advance, at });
   return rows;

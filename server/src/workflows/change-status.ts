@@ -10,7 +10,6 @@ import { placeGoods } from '../bookings/place';
 import type { MemberWork } from '../db/work';
 import { handToPartner } from '../partners/hand-over';
 import { dateTypedStep } from '../timeline/dating';
-import { happenedAt } from '../timeline/events';
 import { arriveOne } from './arrive';
 
 export async function changeStatus(
@@ -33,5 +32,5 @@ export async function changeStatus(
   }
   const at = dateTypedStep(work, change.at, stepBounds([consignment.createdAt]));
   await moveConsignments(work, [consignment], status, { note, at });
-  await placeGoods(work, [consignment], { kind: 'handed_over' }, happenedAt(work, at));
+  await placeGoods(work, [consignment], { kind: 'handed_over' }, at);
 }

@@ -6,12 +6,13 @@ import { assertLoadFits, canTravel } from '@lorrybook/domain/trips/load';
 import { wasCalledOff } from '@lorrybook/domain/trips/record';
 import { and, eq, gt, lt, ne, or, sql } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/locks';
+import { placeGoods } from '../bookings/place';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments, statusEvents } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
-import { assign, board, lockLoad, takeOff } from '../goods/legs';
+import { assign, board, isAboard, lockLoad, takeOff } from '../goods/legs';
 import { notify } from '../notifications/notify';
 import { boundsOfGoods, retakeEvents } from '../timeline/dating';
 import {
@@ -106,12 +107,15 @@ async function retakeStart(
     .set({ loadedAt: at })
     .where(and(onTrip, eq(legs.loadedAt, startedAt)))
     .returning({ id: legs.consignmentId });
-  await tx
+  const aboard = await tx
     .update(consignments)
     .set({ loadedAt: at })
     .where(
       and(isOneOf(consignments.id, idsOf(left)), eq(consignments.loadedAt, startedAt))
-    );
+    )
+    .returning();
+  const undelivered = aboard.filter((row) => isAboard(row, trip));
+  await placeGoods(work, undelivered, { kind: 'trip', tripId: trip.id }, at);
   const isLeaving = sql`${statusEvents.coded}->>'code' = 'left'`;
   const ofStart = and(
     eq(statusEvents.at, startedAt),
