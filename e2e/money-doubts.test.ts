@@ -114,7 +114,10 @@ test('tax settings ask about a half rate', async () => {
   expect((await books.bill(100_00)).taxRatePct).toBe(5);
 });
 
-test('a payment whose reply never comes is in doubt, until it turns up', async () => {
+test.each([
+  ['Retry is pressed', (page) => button(page, 'Retry').click()],
+  ['the invoice is read again', (_, id) => books.credit(id, 100)],
+])('a payment whose reply never comes is in doubt until %s', async (_, findOut) => {
   const { id } = await books.bill(1_000_00);
   const page = await open(`invoices/${id}`);
   await button(page, 'Record Payment').click();
@@ -124,10 +127,11 @@ test('a payment whose reply never comes is in doubt, until it turns up', async (
   await button(payment, 'Save payment').click();
   await shown(page, 'this may have been saved').waitFor();
   await snap(page, 'payment-in-doubt');
+  await page.unroute('**/payments');
   await page.unroute(`**/invoices/${id}`);
-  await button(page, 'Retry').click();
+  await findOut(page, id);
   await payment.waitFor({ state: 'hidden' });
-  await reads(group(page, 'Standing'), 'Total Paid');
+  await reads(group(page, 'Standing'), 'Paid');
   expect((await books.read(id)).payments).toHaveLength(1);
 });
 

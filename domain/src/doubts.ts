@@ -10,7 +10,7 @@ export interface Doubt {
 }
 
 /** People round to a convenient note. */
-const ROUNDING_PAISE = 1000;
+const ROUNDING_PAISE = 5000;
 const USUAL_DAYS_AWAY = 180;
 export const USUAL_TDS_RATES = [1, 2] as const;
 /** The higher usual rate, with room for a payer who works it out on the total with GST. */
