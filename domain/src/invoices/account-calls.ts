@@ -5,18 +5,7 @@ import { pageOf, pageQuery, searchQuery } from '../api/paging';
 import { partySchema } from '../parties/calls';
 import { PAYMENT_METHODS } from './record';
 
-const ENTRY_KINDS = [
-  'opening',
-  'invoice',
-  'payment',
-  'advance',
-  'tds',
-  'credit_note',
-  'reversal',
-] as const;
-type EntryKind = (typeof ENTRY_KINDS)[number];
-
-export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
+export const ENTRY_KIND_LABELS = {
   opening: 'Opening balance',
   invoice: 'Invoice',
   payment: 'Payment',
@@ -24,12 +13,14 @@ export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
   tds: 'TDS deducted',
   credit_note: 'Credit note',
   reversal: 'Payment reversed',
+  transfer: 'Moved between parties',
 };
+export type StatementKind = keyof typeof ENTRY_KIND_LABELS;
 
 const statementEntrySchema = z.object({
   /** Unique in the statement. */
   key: z.string(),
-  kind: z.enum(ENTRY_KINDS),
+  kind: z.enum(Object.keys(ENTRY_KIND_LABELS) as StatementKind[]),
   date: z.string(),
   /** The invoice's, the credit note's or, for an advance, the consignment's. */
   number: z.string().nullable(),
@@ -71,6 +62,10 @@ const ageingSchema = z.object({
   outstandingPaise: z.int(),
   /** Paid beyond invoices' totals. It is not taken off the bands. */
   excessPaise: z.int(),
+  /** Receipts on consignments that have no invoice yet. */
+  advancesPaise: z.int(),
+  /** Outstanding, less excess and advances: where the statement ends. */
+  balancePaise: z.int(),
 });
 export type Ageing = z.infer<typeof ageingSchema>;
 
@@ -94,10 +89,6 @@ export type OpeningBalance = z.output<typeof openingBalanceSchema>;
 const partyAccountSchema = ageingSchema.extend({
   party: partySchema,
   opening: z.object({ amountPaise: z.int(), asOf: z.string() }).nullable(),
-  /** Receipts on consignments that have no invoice yet. */
-  advancesPaise: z.int(),
-  /** Outstanding, less excess and advances: where the statement ends. */
-  balancePaise: z.int(),
 });
 export type PartyAccount = z.infer<typeof partyAccountSchema>;
 

@@ -47,11 +47,11 @@ const consignmentBillingSchema = z.object({
   subtotalPaise: z.int(),
   taxPaise: z.int(),
   totalPaise: z.int(),
-  /** Its receipts that stand, with their TDS. */
+  /** Its receipts that stand, with their TDS, but for those of a party who no longer pays. */
   receivedPaise: z.int(),
-  /** With GST, and never more than its invoice's balance. */
+  /** With GST, and never more than its share of its invoice's balance. */
   leftToCollectPaise: z.int(),
-  /** Money held for a booking that was cancelled. Reversing its receipts records the refund. */
+  /** Money held for a cancelled booking, or from a party who no longer pays it. Reversing its receipts records the refund. */
   refundDuePaise: z.int(),
 });
 export type ConsignmentBilling = z.infer<typeof consignmentBillingSchema>;

@@ -96,6 +96,15 @@ export const paymentCalls = {
     answer: paymentSchema,
     status: 201,
   }),
+  receipt: defineCall({
+    method: 'GET',
+    path: '/payments/:id/receipt',
+    staleOn: ['consignment', 'invoice'],
+    summary: 'Read all the parts of the receipt that a payment belongs to',
+    access: 'staff',
+    params: idParams,
+    answer: spreadSchema,
+  }),
   reverse: defineCall({
     method: 'POST',
     path: '/payments/:id/reverse',

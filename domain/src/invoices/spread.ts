@@ -30,3 +30,21 @@ export function spreadReceipt(
   }
   return parts;
 }
+
+/**
+ * Shares an invoice's balance among what its consignments, in booking order, would each still owe
+ * alone. Money paid on the invoice as a whole thus counts for the oldest first.
+ */
+export function shareBalance(
+  balancePaise: number,
+  unpaid: readonly { id: string; paise: number }[]
+): Map<string, number> {
+  const shares = new Map<string, number>();
+  let left = balancePaise;
+  for (const { id, paise } of [...unpaid].reverse()) {
+    const share = Math.min(Math.max(paise, 0), left);
+    shares.set(id, share);
+    left -= share;
+  }
+  return shares;
+}

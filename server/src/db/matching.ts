@@ -26,7 +26,7 @@ export function isAmong(column: PgColumn, few: SQLWrapper): SQL {
 }
 
 /** A value of the record that `id` names. Unlike a join, it gives the planner nothing to weigh. */
-export function lookUp<T>(value: PgColumn | SQL, table: PgTable, id: PgColumn): SQL<T> {
+export function lookUp<T>(value: PgColumn | SQL, table: PgTable, id: SQLWrapper): SQL<T> {
   return sql`(select ${value} from ${table} where ${table}.id = ${id})`;
 }
 

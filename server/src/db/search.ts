@@ -8,7 +8,7 @@ import type { Work } from './work';
 export const FEW_MATCHES = 500;
 
 /** The condition that a column holds the id of a record which was found. */
-export type Matcher = (column: PgColumn) => SQL;
+export type Matcher = (column: PgColumn | SQL) => SQL;
 
 /** Under row-level security a plain `false` is planned as a parallel scan, which is slow to start. */
 export const matchesNothing: Matcher = (column) => isOneOf(column, []);

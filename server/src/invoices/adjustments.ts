@@ -8,10 +8,11 @@ import { canBeInvoiced } from '@lorrybook/domain/invoices/status';
 import { formatRupees } from '@lorrybook/domain/money';
 import { eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
+import { adjustments } from '../db/schema/adjustments';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
-import { adjustments, payments } from '../db/schema/payments';
 import type { MemberWork, Work } from '../db/work';
+import { paymentsOnConsignment } from '../ledger/payments';
 import { billedCharges } from './charges';
 import { duesReader } from './collection';
 import { lockInvoice } from './locks';
@@ -36,11 +37,7 @@ export async function readBilling(work: Work, id: string): Promise<ConsignmentBi
       .from(adjustments)
       .where(eq(adjustments.consignmentId, id))
       .orderBy(adjustments.ordinal),
-    receipts: await tx
-      .select()
-      .from(payments)
-      .where(eq(payments.consignmentId, id))
-      .orderBy(payments.ordinal),
+    receipts: await paymentsOnConsignment(work, id),
   };
 }
 

@@ -1,27 +1,32 @@
 import { found } from '@lorrybook/domain/api/problem';
 import { isPaidAtDoor } from '@lorrybook/domain/bookings/terms';
 import type { ConsignmentBilling } from '@lorrybook/domain/invoices/billing-calls';
-import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
-import { settledBy } from '@lorrybook/domain/invoices/spread';
+import type { Invoice } from '@lorrybook/domain/invoices/record';
+import { settledBy, shareBalance } from '@lorrybook/domain/invoices/spread';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { taxAmounts, taxBasis } from '@lorrybook/domain/invoices/tax';
-import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
+import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
-import type { MemberWork, Work } from '../db/work';
+import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-import { subtotalOf } from './charges';
+import { readCharges, subtotalOf } from './charges';
 import { asInvoices } from './queries';
-import { receiveOnConsignment, standingReceipts } from './receipts';
+import { receiptsReader } from './receipts';
 
 type Dues = Omit<
   ConsignmentBilling,
   'canInvoice' | 'canAdjust' | 'adjustments' | 'receipts'
 >;
 
-/** Gives a way to tell what is owed on each of these consignments, after at most five queries. */
+/** Where money has come on an invoice as a whole, its consignments share what is left of it. */
+function isShared({ status, consignmentIds }: Invoice): boolean {
+  return status === 'part_paid' && consignmentIds.length > 1;
+}
+
+/** Gives a way to tell what is owed on each of these consignments, after a few queries. */
 export async function duesReader(
   work: Work,
   rows: readonly ConsignmentRow[]
@@ -40,12 +45,22 @@ export async function duesReader(
         rows.flatMap((row) => row.invoiceId ?? [])
       )
     );
-  const invoiceOf = new Map(
-    (await asInvoices(work, stored)).map((each) => [each.id, each])
-  );
-  const receiptsOf = groupBy(
-    await standingReceipts(work, idsOf(rows)),
-    (each) => each.consignmentId
+  const listed = await asInvoices(work, stored);
+  const invoiceOf = new Map(listed.map((each) => [each.id, each]));
+  const sharingIds = listed.filter(isShared).flatMap((each) => each.consignmentIds);
+  const sharing = sharingIds.length > 0 ? await readCharges(work, sharingIds) : [];
+  const receiptsOf = await receiptsReader(work, [...rows, ...sharing]);
+  const shares = new Map(
+    [...groupBy(sharing, (row) => row.invoiceId)].flatMap(([id, own]) => {
+      const invoice = found(invoiceOf.get(id ?? ''), 'Invoice');
+      const unpaid = own.map((row) => ({
+        id: row.id,
+        paise:
+          taxAmounts(subtotalOf([row]), invoice).totalPaise -
+          sumOf(receiptsOf(row, invoice.partyId).counted, settledBy),
+      }));
+      return [...shareBalance(invoice.balancePaise, unpaid)];
+    })
   );
   return (row) => {
     const invoice = invoiceOf.get(row.invoiceId ?? '') ?? null;
@@ -53,7 +68,8 @@ export async function duesReader(
     const basis =
       invoice ?? taxBasis({ company, payer, pickupStateCode: row.pickupStateCode });
     const { subtotalPaise, taxPaise, totalPaise } = taxAmounts(subtotalOf([row]), basis);
-    const receivedPaise = sumOf(receiptsOf.get(row.id) ?? [], settledBy);
+    const { counted, leftBehind } = receiptsOf(row, invoice?.partyId ?? payer.id);
+    const receivedPaise = sumOf(counted, settledBy);
     const isCancelled = row.status === 'cancelled';
     const unpaid = isCancelled ? 0 : Math.max(totalPaise - receivedPaise, 0);
     return {
@@ -66,9 +82,9 @@ export async function duesReader(
       receivedPaise,
       leftToCollectPaise:
         invoice && isInForce(invoice.status)
-          ? Math.min(unpaid, invoice.balancePaise)
+          ? Math.min(unpaid, shares.get(row.id) ?? invoice.balancePaise)
           : unpaid,
-      refundDuePaise: isCancelled ? receivedPaise : 0,
+      refundDuePaise: sumOf(leftBehind, settledBy) + (isCancelled ? receivedPaise : 0),
     };
   };
 }
@@ -87,27 +103,4 @@ export async function amountsToCollect(
     if (isPaidAtDoor(row, invoice)) amounts.set(row.id, leftToCollectPaise);
   }
   return amounts;
-}
-
-/** Records what was taken with a POD, once for its id, whether or not there is an invoice yet. */
-export async function recordCollection(
-  work: MemberWork,
-  consignment: Pick<ConsignmentRow, 'id'>,
-  {
-    id,
-    amountPaise,
-    method,
-    at,
-  }: Pick<NewPayment, 'id' | 'amountPaise' | 'method' | 'at'>
-): Promise<void> {
-  if (amountPaise === 0) return;
-  const receipt = {
-    id,
-    amountPaise,
-    method,
-    at,
-    tdsPaise: 0,
-    reference: 'Collected on delivery',
-  };
-  await receiveOnConsignment(work, consignment.id, receipt);
 }

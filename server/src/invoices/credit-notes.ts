@@ -11,7 +11,9 @@ import { indianDay } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
 import { creditNotes } from '../db/schema/invoices';
 import type { MemberWork, Work } from '../db/work';
-import { assertInForce, lockInvoice, settle } from './locks';
+import { creditNoteEntry } from '../ledger/kinds/credit-note';
+import { post } from '../ledger/post';
+import { assertInForce, lockInvoice } from './locks';
 import { takeNumbers } from './series';
 
 export function creditNotesOf({ tx }: Work, invoiceId: string): Promise<CreditNote[]> {
@@ -38,9 +40,8 @@ export async function issueCreditNote(
     });
   }
   const amounts = creditAmounts(subtotalPaise, creditedSubtotal(earlier), invoice);
-  await settle(work, [invoice], () => amounts.totalPaise);
   const numberAt = await takeNumbers(work, 'credit_note', 1);
-  await work.tx.insert(creditNotes).values({
+  const note = {
     id,
     invoiceId,
     partyId: invoice.partyId,
@@ -49,5 +50,7 @@ export async function issueCreditNote(
     reason,
     byName: work.member.name,
     ...amounts,
-  });
+  };
+  await work.tx.insert(creditNotes).values(note);
+  await post(work, [creditNoteEntry(note, invoice)]);
 }

@@ -5,20 +5,20 @@ import type { InvoiceDetail, InvoicePreview } from '@lorrybook/domain/invoices/r
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { balanceOf } from '@lorrybook/domain/invoices/status';
 import { taxReason } from '@lorrybook/domain/invoices/tax-wording';
-import { idsOf, sumOf } from '@lorrybook/domain/lists';
+import { sumOf } from '@lorrybook/domain/lists';
 import { addDays, indianDay } from '@lorrybook/domain/time';
 import { eq } from 'drizzle-orm';
 import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { type InvoiceRow, invoiceSnapshots } from '../db/schema/invoices';
-import { payments } from '../db/schema/payments';
 import type { Work } from '../db/work';
+import { paymentsOnBill } from '../ledger/payments';
 import { partiesById, readParty } from '../parties/queries';
 import { creditNotesOf } from './credit-notes';
 import { readInvoiceRow } from './locks';
 import { issueObstacle, type Plan, plannedColumns, planObstacle } from './plan';
-import { standingReceipts } from './receipts';
+import { receiptsReader } from './receipts';
 import { snapshotWriter } from './snapshot';
 
 function readConsignments(
@@ -41,12 +41,16 @@ async function review(
   const { payer, rows } = plan;
   const columns = plannedColumns(await readCompany(work), plan);
   const snapshotOf = await snapshotWriter(work, rows);
+  const receiptsOf = await receiptsReader(work, rows);
   return {
     ...columns,
     ...snapshotOf(payer, rows, columns.treatment),
     taxReason: taxReason(columns, payer),
     obstacle: obstacle?.message ?? null,
-    advancesPaise: sumOf(await standingReceipts(work, idsOf(rows)), settledBy),
+    advancesPaise: sumOf(
+      rows.flatMap((row) => receiptsOf(row, payer.id).counted),
+      settledBy
+    ),
   };
 }
 
@@ -104,11 +108,7 @@ export async function readInvoice(work: Work, id: string): Promise<InvoiceDetail
     taxReason: taxReason(invoice, content.recipient),
     obstacle: null,
     advancesPaise: 0,
-    payments: await tx
-      .select()
-      .from(payments)
-      .where(eq(payments.invoiceId, id))
-      .orderBy(payments.ordinal),
+    payments: await paymentsOnBill(work, id),
     creditNotes: await creditNotesOf(work, id),
   };
 }

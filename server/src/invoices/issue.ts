@@ -1,23 +1,18 @@
-import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { settledStatus } from '@lorrybook/domain/invoices/status';
-import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
+import { groupBy } from '@lorrybook/domain/lists';
 import { addDays, indianDay } from '@lorrybook/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
-import { isOneOf, valueFor } from '../db/matching';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { type BranchShares, invoiceSnapshots, invoices } from '../db/schema/invoices';
-import { payments } from '../db/schema/payments';
 import type { Work } from '../db/work';
+import { applyAdvances } from '../ledger/advances';
+import { invoiceEntry } from '../ledger/kinds/invoice';
+import { post } from '../ledger/post';
 import { subtotalOf } from './charges';
 import { leavingAutomaticDrafts } from './drafts';
-import {
-  attachConsignments,
-  invoiceIdByConsignment,
-  type Plan,
-  plannedColumns,
-} from './plan';
-import { standingReceipts } from './receipts';
+import { attachConsignments, type Plan, plannedColumns } from './plan';
+import { receiptsReader } from './receipts';
 import { takeNumbers } from './series';
 import { snapshotWriter } from './snapshot';
 
@@ -43,19 +38,14 @@ async function issue(
   const company = await readCompany(work);
   const rows = plans.flatMap((plan) => plan.rows);
   const snapshotOf = await snapshotWriter(work, rows);
-  const invoiceIds = invoiceIdByConsignment(plans);
-  const receipts = await standingReceipts(work, idsOf(rows));
-  const receiptsOf = groupBy(receipts, (each) =>
-    invoiceIds.get(each.consignmentId ?? '')
-  );
+  const receiptsOf = await receiptsReader(work, rows);
   const issuedAt = indianDay(work.now);
   const dueAt = addDays(issuedAt, company.dueDays);
   const prepared = plans.map((plan) => {
     const columns = plannedColumns(company, plan);
-    const paidPaise = sumOf(receiptsOf.get(plan.id) ?? [], settledBy);
-    const status = settledStatus(columns.totalPaise, paidPaise);
+    const status = settledStatus(columns.totalPaise, 0);
     return {
-      invoice: { ...columns, paidPaise, status, branchShares: branchShares(plan.rows) },
+      invoice: { ...columns, status, branchShares: branchShares(plan.rows) },
       snapshot: {
         id: plan.id,
         content: snapshotOf(plan.payer, plan.rows, columns.treatment),
@@ -75,18 +65,16 @@ async function issue(
   await save(issued);
   await work.tx.insert(invoiceSnapshots).values(prepared.map(({ snapshot }) => snapshot));
   await attachConsignments(work, plans, { billed: true });
-  if (receipts.length > 0) {
-    const partyIds = plans.flatMap(({ payer, rows: own }) =>
-      own.map(({ id }) => [id, payer.id] as const)
-    );
-    await work.tx
-      .update(payments)
-      .set({
-        invoiceId: sql`${valueFor(payments.consignmentId, invoiceIds)}::uuid`,
-        partyId: sql`${valueFor(payments.consignmentId, partyIds)}::uuid`,
-      })
-      .where(isOneOf(payments.id, idsOf(receipts)));
-  }
+  await post(work, issued.map(invoiceEntry));
+  await applyAdvances(
+    work,
+    issued.flatMap((each, index) => {
+      const invoice = { ...each, paidPaise: 0 };
+      return (plans[index]?.rows ?? [])
+        .flatMap((row) => receiptsOf(row, invoice.partyId).counted)
+        .map((receipt) => ({ receipt, invoice }));
+    })
+  );
   return issued;
 }
 

@@ -3,13 +3,15 @@ import type { NewInvoice } from '@lorrybook/domain/invoices/calls';
 import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
 import { idsOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/locks';
 import { readCompany } from '../company/company';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { type InvoiceRow, invoices } from '../db/schema/invoices';
-import { payments } from '../db/schema/payments';
+import { entries } from '../db/schema/ledger';
 import type { MemberWork, Work } from '../db/work';
+import { releaseReceipts } from '../ledger/advances';
+import { reverse } from '../ledger/reverse';
 import { readParty } from '../parties/queries';
 import { readInvoice } from './detail';
 import { leavingAutomaticDrafts, saveDraft } from './drafts';
@@ -22,7 +24,6 @@ import {
   plannedColumns,
   planObstacle,
 } from './plan';
-import { passReceiptsToPayer } from './receipts';
 
 export async function createInvoice(work: Work, request: NewInvoice): Promise<void> {
   const rows = inBookingOrder(await lockConsignments(work, request.consignmentIds));
@@ -105,17 +106,14 @@ export async function voidInvoice(
   }
   const obstacle = voidObstacle(await readInvoice(work, id));
   if (obstacle) throw obstacle;
-  await work.tx
-    .update(payments)
-    .set({ invoiceId: null })
-    .where(and(eq(payments.invoiceId, id), isNull(payments.reversedAt)));
-  await passReceiptsToPayer(work, invoice.consignmentIds);
+  await releaseReceipts(work, invoice);
+  const posting = and(eq(entries.invoiceId, id), eq(entries.kind, 'invoice'));
+  await reverse(work, posting, { kind: 'void', note: reason });
   await freeConsignments(work, invoice);
   await work.tx
     .update(invoices)
     .set({
       status: 'void',
-      paidPaise: 0,
       paymentLinkId: null,
       voidedAt: work.now,
       voidedByName: work.member.name,

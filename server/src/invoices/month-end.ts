@@ -2,7 +2,7 @@ import { BYTE_ORDER_MARK, csvLines } from '@lorrybook/domain/csv/write';
 import type { BookEntry } from '@lorrybook/domain/invoices/month-book';
 import { monthSheet } from '@lorrybook/domain/invoices/month-end';
 import type { MonthFile } from '@lorrybook/domain/invoices/month-end-calls';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { readCompany } from '../company/company';
 import { creditNotes, invoices } from '../db/schema/invoices';
@@ -47,7 +47,7 @@ export async function readMonth(work: Work, month: string): Promise<BookEntry[]>
   const issued = await tx
     .select(entryColumns(invoices))
     .from(invoices)
-    .where(and(isInMonth(invoices.issuedAt, month), eq(invoices.kind, 'invoice')))
+    .where(isInMonth(invoices.issuedAt, month))
     .orderBy(invoices.sequence);
   const credited = await tx
     .select(entryColumns(creditNotes))

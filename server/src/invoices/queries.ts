@@ -82,7 +82,6 @@ export async function listInvoices(
     .where(
       and(
         keys.after,
-        eq(invoices.kind, 'invoice'),
         q
           ? or(numberMatches(q), (await partyMatcher(work, q))(invoices.partyId))
           : undefined,

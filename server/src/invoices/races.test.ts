@@ -2,8 +2,9 @@ import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { sumOf } from '@lorrybook/domain/lists';
-import { beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { Books, paymentBody } from '../testing/books';
+import { ledgerFaults } from '../testing/ledger-audit';
 import { seedDeliveries } from '../testing/seed-deliveries';
 import { testServer } from '../testing/test-server';
 import { on } from '../testing/trips';
@@ -13,6 +14,10 @@ let books: Books;
 beforeEach(async () => {
   books = await Books.open(server);
 });
+
+afterEach(async () =>
+  expect(await ledgerFaults(server.services.database.db)).toEqual([])
+);
 
 const atOnce = <T>(count: number, run: (index: number) => Promise<T>) =>
   Promise.all(Array.from({ length: count }, (_, index) => run(index)));

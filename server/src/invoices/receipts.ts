@@ -1,68 +1,80 @@
 import { randomUUID } from 'node:crypto';
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
-import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { isInForce } from '@lorrybook/domain/invoices/status';
-import { and, isNull, sql } from 'drizzle-orm';
+import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { lockConsignment } from '../bookings/locks';
-import { isOneOf } from '../db/matching';
-import { type ConsignmentRow, consignments } from '../db/schema/bookings';
-import { type PaymentRow, payments } from '../db/schema/payments';
+import type { ConsignmentRow } from '../db/schema/bookings';
+import type { EntryRow } from '../db/schema/ledger';
 import type { MemberWork, Work } from '../db/work';
-import { lockInvoice, settle } from './locks';
-import { paymentColumns, tellOfPayment } from './payments';
+import { postAdvance } from '../ledger/advances';
+import { atCounter, atDoor, type Handler } from '../ledger/holders';
+import { paymentEntry } from '../ledger/kinds/payment';
+import { standingReceipts } from '../ledger/payments';
+import { post } from '../ledger/post';
+import { lockInvoice } from './locks';
+import { dated, tellOfPayment } from './payments';
 
-export function standingReceipts(
-  { tx }: Work,
-  consignmentIds: readonly string[]
-): Promise<PaymentRow[]> {
-  return tx
-    .select()
-    .from(payments)
-    .where(
-      and(isOneOf(payments.consignmentId, consignmentIds), isNull(payments.reversedAt))
-    );
+/** A consignment's standing receipts, by whether they count when `billedId` is invoiced for it. */
+type Receipts = (
+  row: Pick<ConsignmentRow, 'id' | 'payingPartyId'>,
+  billedId: string
+) => Record<'counted' | 'leftBehind', EntryRow[]>;
+
+/** Money stays with whoever paid it, so an edit of who pays leaves their advance behind. */
+export async function receiptsReader(
+  work: Work,
+  rows: readonly Pick<ConsignmentRow, 'id'>[]
+): Promise<Receipts> {
+  const standing = await standingReceipts(work, idsOf(rows));
+  const receiptsOf = groupBy(standing, (each) => each.consignmentId);
+  return (row, billedId) => {
+    const own = receiptsOf.get(row.id) ?? [];
+    // One that was taken on an invoice came after the last edit.
+    const counts = ({ partyId, invoiceId }: EntryRow): boolean =>
+      partyId === row.payingPartyId || partyId === billedId || invoiceId !== null;
+    return {
+      counted: own.filter(counts),
+      leftBehind: own.filter((each) => !counts(each)),
+    };
+  };
 }
 
-/** A receipt that has no invoice belongs in the account of whoever owes the freight now. */
-export async function passReceiptsToPayer(
-  { tx }: Work,
-  consignmentIds: readonly string[]
-): Promise<void> {
-  await tx
-    .update(payments)
-    .set({
-      partyId: sql`(select paying_party_id from ${consignments} where consignments.id = payments.consignment_id)`,
-    })
-    .where(
-      and(isOneOf(payments.consignmentId, consignmentIds), isNull(payments.invoiceId))
-    );
-}
-
-/** Stores a receipt on a locked consignment, and on its invoice if it has one. False for a repeat. */
+/** Posts a receipt on a locked consignment, and on its invoice if it has one. */
 async function addReceipt(
   work: MemberWork,
   row: ConsignmentRow,
-  receipt: NewPayment
-): Promise<boolean> {
-  const held =
+  receipt: NewPayment,
+  handler: Handler
+): Promise<void> {
+  if (row.status === 'cancelled') {
+    throw brokenRule(
+      'consignment_cancelled',
+      `${row.number} is cancelled, so nothing is owed on it.`
+    );
+  }
+  const invoice =
     row.billed && row.invoiceId ? await lockInvoice(work, row.invoiceId) : null;
-  const invoice = held && isInForce(held.status) ? held : null;
-  const added = await work.tx
-    .insert(payments)
-    .values({
-      ...paymentColumns(work, receipt),
-      consignmentId: row.id,
-      branchId: row.originBranchId,
-      invoiceId: invoice?.id,
-      partyId: invoice?.partyId ?? row.payingPartyId,
-    })
-    .onConflictDoNothing()
-    .returning({ id: payments.id });
-  if (added.length === 0) return false;
-  if (invoice) await settle(work, [invoice], () => settledBy(receipt));
+  const received = {
+    ...dated(work, receipt),
+    ...handler,
+    consignmentId: row.id,
+    originBranchId: row.originBranchId,
+  };
+  if (invoice && isInForce(invoice.status))
+    await post(work, [paymentEntry({ ...received, partyId: invoice.partyId }, invoice)]);
+  else await postAdvance(work, { ...received, partyId: row.payingPartyId });
   work.announce({ topic: 'consignment', id: row.id });
-  return true;
+}
+
+type Taken = Pick<NewPayment, 'amountPaise' | 'method' | 'at'>;
+
+export function tellOfReceipt(
+  work: MemberWork,
+  { id, number }: Pick<ConsignmentRow, 'id' | 'number'>,
+  taken: Taken
+): Promise<void> {
+  return tellOfPayment(work, taken, { on: number }, 'consignment', id);
 }
 
 export async function receiveOnConsignment(
@@ -71,37 +83,30 @@ export async function receiveOnConsignment(
   receipt: NewPayment
 ): Promise<void> {
   const row = await lockConsignment(work, consignmentId);
-  if (row.status === 'cancelled') {
-    throw brokenRule(
-      'consignment_cancelled',
-      `${row.number} is cancelled, so nothing is owed on it.`
-    );
-  }
-  if (await addReceipt(work, row, receipt)) {
-    await tellOfReceipt(work, row, receipt);
-  }
+  await addReceipt(work, row, receipt, await atCounter(work, row.originBranchId));
+  await tellOfReceipt(work, row, receipt);
 }
-
-type Advance = Pick<NewPayment, 'amountPaise' | 'method' | 'at'>;
 
 /** Records money taken with a booking, and tells nobody. */
 export async function takeAdvance(
   work: MemberWork,
   consignmentId: string,
-  advance: Advance
+  advance: Taken
 ): Promise<void> {
-  await addReceipt(work, await lockConsignment(work, consignmentId), {
-    ...advance,
-    id: randomUUID(),
-    tdsPaise: 0,
-    reference: 'Taken with the booking',
-  });
+  const row = await lockConsignment(work, consignmentId);
+  const reference = 'Taken with the booking';
+  const receipt = { ...advance, id: randomUUID(), tdsPaise: 0, reference };
+  await addReceipt(work, row, receipt, await atCounter(work, row.originBranchId));
 }
 
-export function tellOfReceipt(
+/** Records what was taken with a POD, whether or not there is an invoice yet. */
+export async function recordCollection(
   work: MemberWork,
-  { id, number }: Pick<ConsignmentRow, 'id' | 'number'>,
-  advance: Advance
+  { id }: Pick<ConsignmentRow, 'id'>,
+  collection: Taken & Pick<NewPayment, 'id'>
 ): Promise<void> {
-  return tellOfPayment(work, advance, `on ${number}`, 'consignment', id);
+  const row = await lockConsignment(work, id);
+  const receipt = { ...collection, tdsPaise: 0, reference: 'Collected on delivery' };
+  await addReceipt(work, row, receipt, await atDoor(work, row));
+  await tellOfReceipt(work, row, receipt);
 }

@@ -1,16 +1,11 @@
 import type { Reversal } from '@lorrybook/domain/invoices/payment-calls';
-import { settledBy } from '@lorrybook/domain/invoices/spread';
-import { groupBy, sumOf } from '@lorrybook/domain/lists';
-import { indianDay } from '@lorrybook/domain/time';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
-import { isOneOf } from '../db/matching';
-import { invoices } from '../db/schema/invoices';
-import { payments } from '../db/schema/payments';
+import { entries } from '../db/schema/ledger';
 import type { MemberWork } from '../db/work';
-import { type Balance, lockBalances, settle } from './locks';
-import { assertCreditStands } from './party-credit';
-import { readPayment } from './payments';
+import { undoTransfers } from '../ledger/advances';
+import { IS_PAYMENT, readPayment } from '../ledger/payments';
+import { reverse } from '../ledger/reverse';
 
 /** Asked again, it leaves the first reversal as it is. */
 export async function reversePayment(
@@ -18,39 +13,16 @@ export async function reversePayment(
   id: string,
   { reason, wholeReceipt }: Reversal
 ): Promise<void> {
-  const { consignmentId, spreadId, method } = await readPayment(work, id);
+  const { entryId, consignmentId, spreadId, method } = await readPayment(work, id);
   // While its consignment is locked, a receipt can neither join an invoice nor leave one.
   if (consignmentId) {
     await lockConsignment(work, consignmentId);
     work.announce({ topic: 'consignment', id: consignmentId });
+    await undoTransfers(work, [id]);
   }
-  const isWhole = wholeReceipt || method === 'credit';
-  const isChosen = and(
-    isWhole && spreadId ? eq(payments.spreadId, spreadId) : eq(payments.id, id),
-    isNull(payments.reversedAt)
-  );
-  const chosen = await work.tx.select().from(payments).where(isChosen);
-  const settled = await lockBalances(
-    work,
-    isOneOf(
-      invoices.id,
-      chosen.flatMap(({ invoiceId }) => invoiceId ?? [])
-    )
-  );
-  const reversed = await work.tx
-    .update(payments)
-    .set({
-      reversedAt: work.now,
-      reversedOn: indianDay(work.now),
-      reversedByName: work.member.name,
-      reversalReason: reason,
-    })
-    .where(isChosen)
-    .returning();
-  const reversedOn = groupBy(reversed, ({ invoiceId }) => invoiceId);
-  const changed = settled.filter((invoice) => reversedOn.has(invoice.id));
-  const changeFor = ({ id }: Balance): number =>
-    -sumOf(reversedOn.get(id) ?? [], settledBy);
-  await assertCreditStands(work, changed, changeFor);
-  await settle(work, changed, changeFor);
+  const chosen =
+    wholeReceipt && spreadId && method !== 'credit'
+      ? and(eq(entries.receiptId, spreadId), IS_PAYMENT)
+      : eq(entries.id, entryId);
+  await reverse(work, chosen, { kind: 'reversal', note: reason });
 }

@@ -4,21 +4,22 @@ import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { answerOnce } from '../db/write-once';
 import type { Router } from '../http/router';
+import { listAgeing, readAccount, readAgeing, readSummary } from '../ledger/ageing';
+import { setOpeningBalances } from '../ledger/opening';
+import { readPayment } from '../ledger/payments';
+import { readStatement } from '../ledger/statement';
 import { adjustCharges, readBilling } from './adjustments';
-import { listAgeing, readAccount, readAgeing, readSummary } from './ageing';
 import { issueCreditNote } from './credit-notes';
 import { previewInvoice, readInvoice } from './detail';
 import { serveMonthEnd, servePaymentPage } from './document-routes';
 import { createInvoice, discardDraft, issueInvoice, voidInvoice } from './lifecycle';
-import { setOpeningBalances } from './opening';
 import { applyCredit } from './party-credit';
 import { paymentLink } from './payment-link';
-import { readPayment, readSpread, recordPayment, spreadPayment } from './payments';
+import { readReceiptOf, readSpread, recordPayment, spreadPayment } from './payments';
 import { listInvoices } from './queries';
 import { receiveOnConsignment } from './receipts';
 import { reversePayment } from './reversal';
 import { raiseSeries, readSeries } from './series';
-import { readStatement } from './statement';
 import { billNext, listUnbilled, listUnbilledPayers } from './unbilled';
 import { countUnbilled } from './unbilled-total';
 
@@ -72,6 +73,9 @@ function servePayments(router: Router): void {
     write: (work, { params, body }) => applyCredit(work, params.id, body),
     read: (work, { body }) => readPayment(work, body.id),
   });
+  router.scoped(paymentCalls.receipt, (work, { params }) =>
+    readReceiptOf(work, params.id)
+  );
   router.scoped(paymentCalls.reverse, async (work, { params, body }) => {
     await reversePayment(work, params.id, body);
     return readPayment(work, params.id);
@@ -93,28 +97,35 @@ function serveBilling(router: Router): void {
   router.scoped(billingCalls.consignments, (work, { params, query }) =>
     listUnbilled(work, params.id, query)
   );
-  router.scoped(billingCalls.billNext, (work, { body }) =>
-    body.id
-      ? answerOnce(
-          work,
-          { id: body.id, kind: billingCalls.billNext.path, content: body },
-          () => billNext(work, body)
-        )
-      : billNext(work, body)
+  router.scoped(
+    billingCalls.billNext,
+    (work, { body }) =>
+      body.id
+        ? answerOnce(
+            work,
+            { id: body.id, kind: billingCalls.billNext.path, content: body },
+            () => billNext(work, body)
+          )
+        : billNext(work, body),
+    { heavy: 'rows' }
   );
 }
 
 function serveAccounts(router: Router): void {
   router.scoped(accountCalls.read, (work, { params }) => readAccount(work, params.id));
-  router.scoped(accountCalls.statement, (work, { params, query }) =>
-    readStatement(work, params.id, query)
+  router.scoped(
+    accountCalls.statement,
+    (work, { params, query }) => readStatement(work, params.id, query),
+    { heavy: 'rows' }
   );
   router.scoped(accountCalls.setOpening, async (work, { params, body }) => {
     await setOpeningBalances(work, [{ ...body, partyId: params.id }]);
     return readAccount(work, params.id);
   });
-  router.scoped(accountCalls.ageing, (work, { query }) => listAgeing(work, query));
-  router.scoped(accountCalls.ageingTotal, (work) => readAgeing(work));
+  router.scoped(accountCalls.ageing, (work, { query }) => listAgeing(work, query), {
+    heavy: 'rows',
+  });
+  router.scoped(accountCalls.ageingTotal, (work) => readAgeing(work), { heavy: 'rows' });
 }
 
 export function invoiceRoutes(router: Router): void {

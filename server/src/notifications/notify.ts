@@ -16,9 +16,7 @@ interface Dispatch {
   event: NotificationEvent;
   /** The one member to tell. Left out, all staff are told. */
   memberId?: string;
-  coded?: Notice;
-  title?: string;
-  body?: string;
+  coded: Notice;
   subject: NotificationSubject;
   subjectId: string;
 }

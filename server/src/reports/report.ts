@@ -8,7 +8,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { readBranch } from '../company/branches';
 import { consignments } from '../db/schema/bookings';
 import { asMember, type Work } from '../db/work';
-import { moneyByDay } from '../invoices/revenue';
+import { moneyByDay } from '../ledger/revenue';
 import type { Services } from '../services';
 
 const { bookedOn, deliveredOn, onTime, status, flag, originBranchId } = consignments;

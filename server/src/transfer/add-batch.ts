@@ -5,12 +5,11 @@ import { consignments } from '../db/schema/bookings';
 import { type ImportEntry, importBatches, imports } from '../db/schema/imports';
 import { parties } from '../db/schema/parties';
 import type { MemberWork } from '../db/work';
-import { setOpeningBalances } from '../invoices/opening';
+import { setOpeningBalances, storedOpenings } from '../ledger/opening';
 import { addParties } from '../parties/actions';
 import { addBookings } from '../workflows/book';
 import { nextExpiry } from './expiry';
 import { storedIds } from './importer';
-import { storedOpenings } from './party-importer';
 import { addImportedReceipts } from './receipts';
 
 /** Adds what is still missing, and gives the number of rows that added something. */

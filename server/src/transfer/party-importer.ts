@@ -16,11 +16,9 @@ import {
   PARTY_COLUMNS,
   type PartyColumn,
 } from '@lorrybook/domain/transfer/party-columns';
-import { and } from 'drizzle-orm';
 import { z } from 'zod';
-import { isOneOf } from '../db/matching';
-import { IS_OPENING, invoices } from '../db/schema/invoices';
 import type { Work } from '../db/work';
+import { storedOpenings } from '../ledger/opening';
 import type { Importer, ReadyRow } from './importer';
 import { type PartyBook, readNamedParty } from './party-book';
 import type { Twins } from './twins';
@@ -85,19 +83,6 @@ function readOpening(work: Work, row: Row): OpeningBalance | undefined {
   if (asOf > today) row.refuse('asOf', 'Enter today or an earlier day');
   const amountPaise = row.read('side', SIDE) === 'cr' ? -Math.abs(amount) : amount;
   return row.check(openingBalanceSchema, { amountPaise, asOf }, blame);
-}
-
-export async function storedOpenings(
-  { tx }: Work,
-  partyIds: readonly string[]
-): Promise<Map<string, OpeningBalance>> {
-  const rows = await tx
-    .select({ id: invoices.partyId, total: invoices.totalPaise, day: invoices.issuedAt })
-    .from(invoices)
-    .where(and(IS_OPENING, isOneOf(invoices.partyId, partyIds)));
-  return new Map(
-    rows.map(({ id, total, day }) => [id, { amountPaise: total, asOf: day ?? '' }])
-  );
 }
 
 /** A party that is already here is never changed, but gets an opening balance if it has none. */

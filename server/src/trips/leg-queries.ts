@@ -5,10 +5,11 @@ import { alias } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../db/matching';
 import { consignments, packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
-import { legs, pods } from '../db/schema/deliveries';
+import { legs } from '../db/schema/deliveries';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { amountsToCollect } from '../invoices/collection';
+import { collectedOn } from '../ledger/payments';
 import { withNoteWorded } from '../timeline/events';
 
 const consignor = alias(parties, 'consignor');
@@ -20,11 +21,6 @@ const goods = sql<string>`(
   from ${packageLines}
   where ${packageLines.consignmentId} = ${consignments.id} and ${packageLines.description} <> ''
 )`;
-const collectedPaise = sql`(
-  select coalesce(sum(${pods.collectedPaise}), 0) from ${pods}
-  where ${pods.consignmentId} = ${consignments.id} and ${legs.outcome} = 'delivered'
-    and not ${pods.held}
-)`.mapWith(Number);
 
 export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
   const rows = await work.tx
@@ -32,7 +28,7 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
       ...getTableColumns(consignments),
       originCity,
       goods,
-      collectedPaise,
+      collectedPaise: collectedOn(tripId),
       consignor,
       consignee,
       loadedAt: legs.loadedAt,

@@ -11,7 +11,7 @@ import type { TripRow } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
 import { assign, closeLegs } from '../goods/legs';
 import { billOnDelivery } from '../invoices/automatic';
-import { recordCollection } from '../invoices/collection';
+import { recordCollection } from '../invoices/receipts';
 import { notify } from '../notifications/notify';
 import { checkDelivery } from '../pods/check-delivery';
 import type { PodUpload } from '../pods/upload';

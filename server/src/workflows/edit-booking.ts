@@ -1,18 +1,15 @@
 import { brokenRule, invalidField, Refusal } from '@lorrybook/domain/api/problem';
 import type { BookingEdit } from '@lorrybook/domain/bookings/input';
-import { originOf } from '@lorrybook/domain/bookings/place';
 import { canEdit, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { eq } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import { lockConsignment } from '../bookings/locks';
-import { placeGoods } from '../bookings/place';
 import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
 import { readConsignment } from '../bookings/queries';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { claimWrite } from '../db/write-once';
-import { passReceiptsToPayer } from '../invoices/receipts';
 import { addEvents } from '../timeline/events';
 
 export async function editBooking(
@@ -62,9 +59,6 @@ export async function editBooking(
       updatedAt: work.now,
     })
     .where(eq(consignments.id, id));
-  if (columns.payingPartyId !== stored.payingPartyId)
-    await passReceiptsToPayer(work, [id]);
-  await placeGoods(work, [stored], originOf(columns), work.now);
   await work.tx.delete(packageLines).where(eq(packageLines.consignmentId, id));
   const lines = packageRows(id, booking);
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);

@@ -32,7 +32,6 @@ import { parties } from './parties';
 // Written without parameters, so that a query and its partial index match.
 export const IS_UNPAID = sql`(status in ('issued', 'part_paid'))`;
 export const IS_UNSETTLED = sql`(status in ('issued', 'part_paid') or paid_paise > total_paise)`;
-export const IS_OPENING = sql`(kind = 'opening')`;
 export const IS_AUTOMATIC_DRAFT = sql`(status = 'draft' and automatic)`;
 
 const amountColumns = () => ({
@@ -48,18 +47,12 @@ const amountColumns = () => ({
 /** Each origin branch's stretch of the subtotal, as `[from, to]` in paise. */
 export type BranchShares = Record<string, [number, number]>;
 
-/**
- * Invoices, drafts and parties' opening balances, which are settled and aged as invoices are.
- * A draft's party details and tax are worked out again whenever it is read.
- */
+/** Invoices and drafts. A draft's party details and tax are worked out again whenever it is read. */
 export const invoices = pgTable(
   'invoices',
   {
     ...companyKey(),
     ordinal: ordinal(),
-    kind: text({ enum: ['invoice', 'opening'] })
-      .notNull()
-      .default('invoice'),
     status: text({ enum: INVOICE_STATUSES }).notNull(),
     automatic: boolean().notNull().default(false),
     number: text(),
@@ -77,6 +70,7 @@ export const invoices = pgTable(
     taxKind: text({ enum: TAX_KINDS }).notNull(),
     sac: text().notNull(),
     ...amountColumns(),
+    /** The sum of its allocations in the ledger. */
     paidPaise: paise().notNull().default(0),
     branchShares: jsonb().$type<BranchShares>().notNull().default({}),
     issuedAt: date(),
@@ -91,15 +85,11 @@ export const invoices = pgTable(
   (table) => [
     ...companyRules(table),
     belongsTo('invoice_party', table, table.partyId, parties),
-    // Using an opening credit takes what settles it below 0, as its total is.
-    check('invoice_paid', sql`paid_paise >= 0 or kind = 'opening'`),
+    check('invoice_paid', sql`paid_paise >= 0`),
     uniqueIndex('invoice_number').on(table.companyId, table.number),
     uniqueIndex('invoice_payment_link')
       .on(table.paymentLinkId)
       .where(sql`payment_link_id is not null`),
-    uniqueIndex('party_opening_balance')
-      .on(table.companyId, table.partyId)
-      .where(IS_OPENING),
     index('invoices_newest').on(table.companyId, table.ordinal),
     index('invoices_by_status').on(table.companyId, table.status, table.ordinal),
     index('invoices_by_party').on(table.companyId, table.partyId, table.ordinal),

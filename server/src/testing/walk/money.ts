@@ -53,6 +53,7 @@ export const MONEY: Record<string, Specimen> = {
     'staff',
     (ids) => ({ at: [ids.invoice], body: { id: id(), amountPaise: 100 } }),
   ],
+  'GET /payments/{id}/receipt': ['staff', (ids) => ({ at: [ids.payment] })],
   'POST /payments/{id}/reverse': [
     'admin',
     (ids) => ({ at: [ids.payment], body: { reason: 'Bounced' } }),

@@ -2,13 +2,14 @@ import { METHOD_LABELS, type PaymentMethod } from '@lorrybook/domain/invoices/re
 import { balanceOf, INVOICE_STATUS_LABELS } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
-import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, ne } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';
 import { keyset } from '../../db/paging';
 import { consignments } from '../../db/schema/bookings';
 import { creditNotes, type InvoiceRow, invoices } from '../../db/schema/invoices';
-import { parties } from '../../db/schema/parties';
-import { IS_MONEY, type PaymentRow, payments } from '../../db/schema/payments';
+import { entries } from '../../db/schema/ledger';
+import { IS_PAYMENT, type PostedPayment, readPayments } from '../../ledger/payments';
+import { partiesById } from '../../parties/queries';
 import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
 
 type Credit = { number: string; totalPaise: number };
@@ -44,9 +45,7 @@ export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
       await tx
         .select()
         .from(invoices)
-        .where(
-          and(keys.after, eq(invoices.kind, 'invoice'), ne(invoices.status, 'draft'))
-        )
+        .where(and(keys.after, ne(invoices.status, 'draft')))
         .orderBy(...keys.order)
         .limit(keys.limit)
     );
@@ -63,13 +62,13 @@ export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
   },
 };
 
-type NamedPayment = PaymentRow &
-  Record<'partyName' | 'invoiceNumber' | 'consignmentNumber', string | null>;
+type NamedPayment = PostedPayment &
+  Record<'partyName' | 'consignmentNumber', string | undefined>;
 
 /** All money received, with advances that have no invoice yet and payments since reversed. */
 export const PAYMENT_SHEET: ExportSheet<NamedPayment> = {
   columns: [
-    ['Date', (row) => row.receivedOn],
+    ['Date', (row) => row.day],
     ['Party', (row) => row.partyName],
     ['Invoice', (row) => row.invoiceNumber ?? (row.invoiceId && 'Opening balance')],
     ['LR number', (row) => row.consignmentNumber],
@@ -82,22 +81,32 @@ export const PAYMENT_SHEET: ExportSheet<NamedPayment> = {
     ['Reversed on', (row) => row.reversedOn],
     ['Reversal reason', (row) => row.reversalReason],
   ],
-  async readPage({ tx }, query) {
-    const keys = keyset(query, { ordinal: payments.ordinal }, 'asc');
-    const rows = await tx
-      .select({
-        ...getTableColumns(payments),
-        partyName: parties.name,
-        invoiceNumber: invoices.number,
-        consignmentNumber: consignments.number,
-      })
-      .from(payments)
-      .leftJoin(parties, eq(parties.id, payments.partyId))
-      .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
-      .leftJoin(consignments, eq(consignments.id, payments.consignmentId))
-      .where(and(keys.after, IS_MONEY))
-      .orderBy(...keys.order)
-      .limit(keys.limit);
-    return keys.page(rows);
+  async readPage(work, query) {
+    const keys = keyset(query, { ordinal: entries.ordinal }, 'asc');
+    const { items, nextCursor } = keys.page(
+      await readPayments(work, and(keys.after, IS_PAYMENT), keys.limit)
+    );
+    const payers = await partiesById(
+      work,
+      items.map(({ partyId }) => partyId)
+    );
+    const goods = await work.tx
+      .select({ id: consignments.id, number: consignments.number })
+      .from(consignments)
+      .where(
+        isOneOf(
+          consignments.id,
+          items.flatMap((row) => row.consignmentId ?? [])
+        )
+      );
+    const numbers = new Map(goods.map(({ id, number }) => [id, number]));
+    return {
+      items: items.map((row) => ({
+        ...row,
+        partyName: payers.get(row.partyId)?.name,
+        consignmentNumber: numbers.get(row.consignmentId ?? ''),
+      })),
+      nextCursor,
+    };
   },
 };

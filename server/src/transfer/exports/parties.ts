@@ -4,8 +4,8 @@ import { idsOf } from '@lorrybook/domain/lists';
 import { plainRupees } from '@lorrybook/domain/money';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { PARTY_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/party-columns';
+import { storedOpenings } from '../../ledger/opening';
 import { listParties } from '../../parties/queries';
-import { storedOpenings } from '../party-importer';
 import { type ExportSheet, stateColumn } from './sheet';
 
 export const PARTY_SHEET: ExportSheet<Party & { opening?: OpeningBalance }> = {

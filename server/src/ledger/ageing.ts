@@ -9,23 +9,33 @@ import type { InvoiceSummary } from '@lorrybook/domain/invoices/calls';
 import { AGEING_BANDS, type AgeingBand } from '@lorrybook/domain/invoices/status';
 import { sumOf } from '@lorrybook/domain/lists';
 import { addDays, type Day, indianDay } from '@lorrybook/domain/time';
-import { and, eq, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import { keyset } from '../db/paging';
-import { IS_OPENING, IS_UNSETTLED, invoices } from '../db/schema/invoices';
-import { payments } from '../db/schema/payments';
+import { IS_UNSETTLED } from '../db/schema/invoices';
 import type { Work } from '../db/work';
 import { partiesById, partyMatcher, readParty } from '../parties/queries';
+import { storedOpenings } from './opening';
 import { moneyByDay } from './revenue';
 
-const OWED = sql`greatest(total_paise - paid_paise, 0)`;
+/** Every bill with a balance, and every advance: the ledger's kept totals. */
+const OPEN_ITEMS = sql`(
+  select party_id, due_at, total_paise - paid_paise as owed, 0 as advance from invoices where ${IS_UNSETTLED}
+  union all
+  select party_id, due_at, total_paise - paid_paise, 0 from other_bills where total_paise <> paid_paise
+  union all
+  select party_id, null, 0, amount_paise from advances
+) as open_items`;
+const PARTY_ID = sql<string>`party_id`;
+const DUE_AT = sql`due_at`;
+const OWED = sql`greatest(owed, 0)`;
 
 const added = (amount: SQL, only: SQL = sql`true`): SQL<number> =>
   sql`coalesce(sum(${amount}) filter (where ${only}), 0)`.mapWith(Number);
 
 function isInBand({ from, to }: AgeingBand, today: Day): SQL | undefined {
   return and(
-    from === null ? undefined : lte(invoices.dueAt, addDays(today, -from)),
-    to === null ? undefined : gte(invoices.dueAt, addDays(today, -to))
+    from === null ? undefined : lte(DUE_AT, addDays(today, -from)),
+    to === null ? undefined : gte(DUE_AT, addDays(today, -to))
   );
 }
 
@@ -37,7 +47,9 @@ function ageingColumns({ now }: Work): Record<keyof Ageing, SQL<number>> {
   return {
     ...(Object.fromEntries(bands) as Record<AgeingBand['key'], SQL<number>>),
     outstandingPaise: added(OWED),
-    excessPaise: added(sql`greatest(paid_paise - total_paise, 0)`),
+    excessPaise: added(sql`greatest(-owed, 0)`),
+    advancesPaise: added(sql`advance`),
+    balancePaise: added(sql`owed - advance`),
   };
 }
 
@@ -45,8 +57,8 @@ function ageingColumns({ now }: Work): Record<keyof Ageing, SQL<number>> {
 export async function readAgeing(work: Work, partyId?: string): Promise<Ageing> {
   const [ageing] = await work.tx
     .select(ageingColumns(work))
-    .from(invoices)
-    .where(and(IS_UNSETTLED, partyId ? eq(invoices.partyId, partyId) : undefined));
+    .from(OPEN_ITEMS)
+    .where(partyId ? eq(PARTY_ID, partyId) : undefined);
   return found(ageing, 'Total');
 }
 
@@ -54,15 +66,15 @@ export async function listAgeing(
   work: Work,
   query: SearchQuery
 ): Promise<Page<PartyAgeing>> {
-  const columns = { partyId: invoices.partyId, ...ageingColumns(work) };
+  const columns = { partyId: PARTY_ID, ...ageingColumns(work) };
   const { outstandingPaise, partyId } = columns;
   const keys = keyset(query, { outstandingPaise, partyId }, 'desc');
   const matches = query.q ? await partyMatcher(work, query.q) : undefined;
   const { items, nextCursor } = keys.page(
     await work.tx
       .select(columns)
-      .from(invoices)
-      .where(and(IS_UNSETTLED, matches?.(partyId)))
+      .from(OPEN_ITEMS)
+      .where(matches?.(partyId))
       .groupBy(partyId)
       .having(keys.after)
       .orderBy(...keys.order)
@@ -83,29 +95,8 @@ export async function listAgeing(
 
 export async function readAccount(work: Work, partyId: string): Promise<PartyAccount> {
   const party = await readParty(work, partyId);
-  const ageing = await readAgeing(work, partyId);
-  const [opening] = await work.tx
-    .select({ amountPaise: invoices.totalPaise, asOf: sql<Day>`issued_at::text` })
-    .from(invoices)
-    .where(and(IS_OPENING, eq(invoices.partyId, partyId)));
-  const [advances] = await work.tx
-    .select({ paise: added(sql`amount_paise + tds_paise`) })
-    .from(payments)
-    .where(
-      and(
-        eq(payments.partyId, partyId),
-        isNull(payments.invoiceId),
-        isNull(payments.reversedAt)
-      )
-    );
-  const advancesPaise = advances?.paise ?? 0;
-  return {
-    ...ageing,
-    party,
-    opening: opening ?? null,
-    advancesPaise,
-    balancePaise: ageing.outstandingPaise - ageing.excessPaise - advancesPaise,
-  };
+  const opening = (await storedOpenings(work, [partyId])).get(party.id) ?? null;
+  return { ...(await readAgeing(work, partyId)), party, opening };
 }
 
 export async function readSummary(work: Work): Promise<InvoiceSummary> {

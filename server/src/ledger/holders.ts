@@ -1,0 +1,54 @@
+import type { PaymentMethod } from '@lorrybook/domain/invoices/record';
+import { and, eq } from 'drizzle-orm';
+import { branches } from '../db/schema/company';
+import { legs } from '../db/schema/deliveries';
+import { trips } from '../db/schema/trips';
+import type { MemberWork } from '../db/work';
+import { debit, type Line } from './entry';
+
+/** Who handled money: a branch, or a driver on a trip. */
+export interface Handler {
+  branchId?: string;
+  driverId?: string;
+  tripId?: string;
+}
+
+/** Money coming in, or going out if below 0. Cash stays with its handler. */
+export function moneyLine(
+  { method, branchId, driverId }: Handler & { method: PaymentMethod },
+  paise: number
+): Line {
+  if (method !== 'cash') return debit('bank', paise);
+  return driverId
+    ? debit('driver_cash', paise, driverId)
+    : debit('branch_cash', paise, branchId);
+}
+
+/** The member's own branch. For one who has none it is `otherwise`, or the company's first. */
+export async function atCounter(
+  { tx, member }: MemberWork,
+  otherwise?: string | null
+): Promise<Handler> {
+  const branchId = member.branchId ?? otherwise;
+  if (branchId) return { branchId };
+  const [first] = await tx
+    .select({ branchId: branches.id })
+    .from(branches)
+    .orderBy(branches.ordinal)
+    .limit(1);
+  return first ?? {};
+}
+
+/** The driver of the trip that delivered the goods, for whom staff may be entering it. */
+export async function atDoor(
+  work: MemberWork,
+  goods: { id: string; destBranchId: string | null }
+): Promise<Handler> {
+  const [trip] = await work.tx
+    .select({ tripId: trips.id, driverId: trips.driverMemberId })
+    .from(legs)
+    .innerJoin(trips, eq(trips.id, legs.tripId))
+    .where(and(eq(legs.consignmentId, goods.id), eq(legs.outcome, 'delivered')));
+  if (!trip) return atCounter(work, goods.destBranchId);
+  return work.member.role === 'driver' ? { ...trip, driverId: work.member.id } : trip;
+}

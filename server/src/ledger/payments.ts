@@ -1,0 +1,97 @@
+import { found } from '@lorrybook/domain/api/problem';
+import type { Payment } from '@lorrybook/domain/invoices/record';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { selectRows } from '../db/database';
+import { isOneOf } from '../db/matching';
+import { consignments } from '../db/schema/bookings';
+import { allocations, type EntryRow, entries } from '../db/schema/ledger';
+import type { Work } from '../db/work';
+import { IS_IN_PLACE } from './allocations';
+import { STANDS, standingEntries } from './reverse';
+
+// Written without a parameter, so that a query and its partial index match.
+export const IS_PAYMENT = sql`(${entries.kind} = 'payment')`;
+
+export interface PostedPayment extends Payment {
+  entryId: string;
+  ordinal: number;
+  partyId: string;
+  day: string;
+  reversedOn: string | null;
+  invoiceNumber: string | null;
+}
+
+const iso = (instant: SQL): SQL =>
+  sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const numberOf = (invoiceId: SQL): SQL =>
+  sql`(select number from invoices where invoices.id = ${invoiceId})`;
+
+/** Payments as the API gives them, oldest first. A use of credit gives one for each of its bills. */
+export function readPayments(
+  { tx }: Work,
+  where: SQL | undefined,
+  limit?: number
+): Promise<PostedPayment[]> {
+  const { id, ordinal, kind, note, at } = entries;
+  const ifMoney = (money: SQL, credit: SQL): SQL =>
+    sql`case when ${IS_PAYMENT} then ${money} else ${credit} end`;
+  return selectRows(
+    tx,
+    sql`
+      select paid.*, ${numberOf(sql`"invoiceId"`)} as "invoiceNumber",
+        ${iso(sql`undone.at`)} as "reversedAt", undone.day::text as "reversedOn",
+        undone.by_name as "reversedByName", undone.note as "reversalReason"
+      from (
+        select ${ifMoney(sql`${id}`, sql`${allocations.id}`)} as id, ${id} as "entryId", ${ordinal},
+          ${allocations.billId} as "invoiceId", consignment_id as "consignmentId",
+          ${ifMoney(sql`receipt_id`, sql`${id}`)} as "spreadId",
+          ${ifMoney(sql`${entries.amountPaise}`, sql`${allocations.amountPaise}`)} as "amountPaise",
+          tds_paise as "tdsPaise", coalesce(method, 'credit') as method,
+          case when ${allocations.amountPaise} < 0 then ${numberOf(sql`${entries.invoiceId}`)}
+            else ${note} end as reference,
+          ${iso(sql`${at}`)} as at, day::text, by_name as "byName", party_id as "partyId"
+        from ${entries} left join ${allocations} on ${allocations.entryId} = ${id} and ${IS_IN_PLACE}
+        where ${kind} in ('payment', 'credit_use') and ${where}
+        order by ${ordinal} limit ${limit ?? null}
+      ) as paid
+      left join lateral (
+        select * from ${entries} where reverses_id = "entryId" limit 1
+      ) as undone on true
+      order by paid.ordinal`
+  );
+}
+
+/** `id` may be that of either end of a use of credit. */
+export async function readPayment(work: Work, id: string): Promise<PostedPayment> {
+  const [own] = (await readPayments(work, eq(entries.id, id))).filter(
+    (each) => each.id === id
+  );
+  return found(own ?? (await readPayments(work, eq(allocations.id, id)))[0], 'Payment');
+}
+
+export function paymentsOnBill(work: Work, id: string): Promise<Payment[]> {
+  return readPayments(work, eq(allocations.billId, id));
+}
+
+export function paymentsOnConsignment(work: Work, id: string): Promise<Payment[]> {
+  return readPayments(work, eq(entries.consignmentId, id));
+}
+
+export function standingReceipts(
+  work: Work,
+  consignmentIds: readonly string[]
+): Promise<EntryRow[]> {
+  return standingEntries(
+    work,
+    and(isOneOf(entries.consignmentId, consignmentIds), IS_PAYMENT)
+  );
+}
+
+/** For a query of consignments: the money that stands of what a trip took for each. */
+export function collectedOn(tripId: string): SQL<number> {
+  return sql`(
+    select coalesce(sum(${entries.amountPaise}), 0) from ${entries}
+    where ${entries.consignmentId} = ${consignments.id} and ${entries.tripId} = ${tripId}
+      and ${IS_PAYMENT} and ${STANDS}
+  )`.mapWith(Number);
+}
