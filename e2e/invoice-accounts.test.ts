@@ -71,7 +71,7 @@ test('ageing leads to a statement, where one receipt settles the oldest invoices
   await snap(page, 'ageing');
   const csv = await downloadFrom(button(page, 'Export as CSV'));
   expect(String(csv.bytes)).toContain(
-    `${LONG_NAME},12600000.00,21000.00,10500.00,0.00,0.00,12631500.00,0.00`
+    `${LONG_NAME},12600000.00,21000.00,10500.00,0.00,0.00,12631500.00,0.00,0.00,12631500.00`
   );
 
   await button(page, /^Kaveri/).click();
@@ -86,11 +86,32 @@ test('ageing leads to a statement, where one receipt settles the oldest invoices
 
   await button(page, /^Invoice.*00001/).click();
   await button(page, 'Reverse the payment of ₹10,500.00').click();
+  const whole = page.getByRole('switch', { name: /Reverse the whole receipt/ });
+  await whole.click();
+  await reads(sheet(page, 'Reverse payment'), '₹10,500.00 will no longer count');
+  await whole.click();
+  await reads(
+    sheet(page, 'Reverse payment'),
+    '₹15,000.00 on 2 bills will no longer count'
+  );
   await field(page, 'Reason').fill('Cheque bounced');
   await snap(page, 'reversal');
   await finish(sheet(page, 'Reverse payment'), 'Reverse payment');
   await button(page, 'Back').click();
   await reads(group(page, 'Balance'), '₹1,26,31,500.00');
+});
+
+test('ageing and Record receipt explain an advance that has no invoice yet', async () => {
+  await books.firm.book({ advance: { amountPaise: 400_00, method: 'cash' } });
+  const page = await open('ageing');
+  await reads(button(page, /^Deccan/), 'Advances, not yet invoiced');
+  await reads(button(page, /^Deccan/), 'Balance ₹600.00');
+  await snap(page, 'ageing-advance');
+  await button(page, /^Deccan/).click();
+  await reads(group(page, 'Balance'), '₹600.00');
+  await button(page, 'Record receipt').click();
+  await reads(sheet(page, 'Record receipt'), 'Their advances of ₹400.00');
+  await snap(page, 'receipt-advance');
 });
 
 test('a statement starts from the opening balance, and goes out as PDF and CSV', async () => {

@@ -7,7 +7,8 @@ import { serverToday } from '@/api/clock';
 import { useCall, usePages } from '@/api/queries';
 import { refreshEverything } from '@/api/refresh';
 import { AgeingBands } from '@/components/invoices/AgeingBands';
-import { BigAmount, MoneyLine, NamedAmount } from '@/components/invoices/amounts';
+import { BigAmount, NamedAmount } from '@/components/invoices/amounts';
+import { MoneyHeld } from '@/components/invoices/MoneyHeld';
 import {
   Caption,
   Card,
@@ -32,9 +33,7 @@ function DebtorCard({
     <Card onPress={onPress}>
       <NamedAmount name={party.partyName} paise={party.outstandingPaise} />
       <AgeingBands brief ageing={party} />
-      {party.excessPaise > 0 && (
-        <MoneyLine minor label="Paid in excess" paise={-party.excessPaise} />
-      )}
+      <MoneyHeld withBalance ageing={party} />
     </Card>
   );
 }
@@ -86,6 +85,7 @@ export function AgeingScreen(): ReactNode {
               <Caption>Outstanding</Caption>
               <BigAmount paise={total.outstandingPaise} />
               <AgeingBands ageing={total} />
+              <MoneyHeld withBalance ageing={total} />
             </Card>
           )
         }

@@ -5,9 +5,11 @@ import { Share2 } from '@icons/Share2';
 import { formatBalance } from '@lorrybook/domain/documents/statement';
 import {
   accountCalls,
+  type PartyAccount,
   type Statement,
   type StatementEntry,
 } from '@lorrybook/domain/invoices/account-calls';
+import { formatRupees } from '@lorrybook/domain/money';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { spreadReceipt } from '@/actions/payments';
@@ -19,7 +21,7 @@ import { AccountSummary } from '@/components/invoices/AccountSummary';
 import { OpeningBalanceSheet } from '@/components/invoices/OpeningBalanceSheet';
 import { PaymentSheet } from '@/components/invoices/PaymentSheet';
 import { PeriodChoice } from '@/components/invoices/PeriodChoice';
-import { ReversalSheet, type Reversible } from '@/components/invoices/ReversalSheet';
+import { ReversalSheet } from '@/components/invoices/ReversalSheet';
 import { StatementEntryCard } from '@/components/invoices/StatementEntryCard';
 import { StatementExportSheet } from '@/components/invoices/StatementExportSheet';
 import {
@@ -36,6 +38,13 @@ import {
 import { type Period, periodLabel } from '@/features/invoices/periods';
 import { useNav } from '@/navigation/useNav';
 
+function receiptNote({ party, advancesPaise }: PartyAccount): string {
+  const order = `It settles the oldest invoices of ${party.name} first.`;
+  return advancesPaise > 0
+    ? `${order} Their advances of ${formatRupees(advancesPaise)} are not taken off here: each counts when its booking is invoiced.`
+    : order;
+}
+
 export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
   const nav = useNav();
   const isAdmin = useMe().member.role === 'admin';
@@ -43,7 +52,7 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
   const [sheet, setSheet] = useState<'period' | 'export' | 'receipt' | 'opening' | null>(
     null
   );
-  const [reversing, setReversing] = useState<Reversible | null>(null);
+  const [reversing, setReversing] = useState<string | null>(null);
   const params = { id: partyId };
   const account = useCall(accountCalls.read, { params }).data;
   const entries = usePages(accountCalls.statement, { params, query: period });
@@ -56,8 +65,7 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
     if (consignmentId) return () => nav.go('BookingDetail', { id: consignmentId });
     // A payment on the opening balance has no invoice on which to reverse it.
     if (!paymentId || !isAdmin) return undefined;
-    return () =>
-      setReversing({ id: paymentId, amountPaise: -entry.amountPaise, isPart: true });
+    return () => setReversing(paymentId);
   };
   return (
     <Screen
@@ -156,7 +164,7 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
       {account && sheet === 'receipt' && (
         <PaymentSheet
           title="Record receipt"
-          note={`It settles the oldest invoices of ${account.party.name} first.`}
+          note={receiptNote(account)}
           duePaise={account.outstandingPaise}
           onClose={close}
           onSave={async (body) => {
@@ -166,7 +174,7 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
         />
       )}
       {reversing && (
-        <ReversalSheet payment={reversing} onClose={() => setReversing(null)} />
+        <ReversalSheet paymentId={reversing} onClose={() => setReversing(null)} />
       )}
     </Screen>
   );

@@ -85,7 +85,11 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
       {refundDuePaise > 0 && (
         <Banner
           title={`${formatRupees(refundDuePaise)} to refund`}
-          message="Once it is paid back, an admin reverses the receipt."
+          message={
+            isLive
+              ? 'It came from a party who no longer pays this freight, and stays in their account. An admin reverses the receipt once it is paid back, or so that it can be recorded for the new payer.'
+              : 'Once it is paid back, an admin reverses the receipt.'
+          }
         />
       )}
       {isLive && excessReceived(billing) > 0 && (

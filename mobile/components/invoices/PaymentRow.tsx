@@ -66,11 +66,8 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
       />
       {reversing && (
         <ReversalSheet
-          payment={{
-            ...payment,
-            isCredit,
-            isPart: !isCredit && payment.spreadId !== null,
-          }}
+          paymentId={payment.id}
+          isCredit={isCredit}
           onClose={() => setReversing(false)}
         />
       )}

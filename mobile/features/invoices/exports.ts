@@ -46,6 +46,8 @@ const AGEING_COLUMNS: CsvColumn<PartyAgeing>[] = [
   ),
   ['Outstanding', (row) => plainRupees(row.outstandingPaise)],
   ['Credit', (row) => plainRupees(row.excessPaise)],
+  ['Advances', (row) => plainRupees(row.advancesPaise)],
+  ['Balance', (row) => plainRupees(row.balancePaise)],
 ];
 
 function lastDay({ to }: Period): string {
