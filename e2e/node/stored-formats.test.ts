@@ -16,6 +16,7 @@ import { Device } from '../../bench/simulation/device';
 import { restore } from '../../server/src/backup/restore';
 import { startServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
+import { ledgerFaults } from '../../server/src/testing/ledger-audit';
 import { findPostgres } from '../../server/src/testing/postgres';
 import { testDatabaseUrl } from '../../server/src/testing/test-server';
 import { FIXES } from '../support/fixes-since';
@@ -63,6 +64,7 @@ describe.each(readdirSync(FIXTURES))('what %s holds', (name) => {
   async function serve(settings) {
     const server = await startServer(settings, { now: () => takenAt });
     onTestFinished(server.close);
+    expect(await ledgerFaults(server.services.database.db)).toEqual([]);
     return server.url;
   }
 
