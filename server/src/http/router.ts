@@ -28,8 +28,6 @@ interface Exchange<C extends Call> {
 }
 
 interface RouteOptions extends RouteShorthandOptions {
-  /** In place of `admit`, for a call that checks access again as it writes. */
-  identify?(authorization: string | undefined): Caller | Promise<Caller>;
   /** Left out of `CALLS_PER_MINUTE`. */
   uncounted?: boolean;
   /** The handler waits for its company's turn in this lane. */
@@ -64,7 +62,7 @@ export class Router {
   direct<C extends Call>(
     call: C,
     handle: (input: CallArguments<C>, exchange: Exchange<C>) => Promise<CallAnswer<C>>,
-    { schema, identify, uncounted, heavy, ...options }: RouteOptions = {}
+    { schema, uncounted, heavy, ...options }: RouteOptions = {}
   ): void {
     const status = call.status ?? 200;
     this.app.route({
@@ -84,8 +82,7 @@ export class Router {
       },
       onRequest: async (request, reply) => {
         const { authorization } = request.headers;
-        request.caller = await (identify?.(authorization) ??
-          admit(this.services, call.access, authorization));
+        request.caller = await admit(this.services, call.access, authorization);
         if (request.caller && !uncounted)
           await this.countCall(request.caller.user.id, reply);
       },

@@ -3,7 +3,7 @@ import { metresBetween } from '@lorrybook/domain/tracking/distance';
 import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import { FRESH_FOR_MS } from '@lorrybook/domain/tracking/position';
 
-const CLOCK_SLACK_MS = 2 * MINUTE_MS;
+export const CLOCK_SLACK_MS = 2 * MINUTE_MS;
 const VAGUE_M = 500;
 const TOP_SPEED_KMH = 150;
 /** Phones overstate their accuracy, most of all among buildings. */
@@ -11,13 +11,14 @@ const DRIFT_M = 2_000;
 
 export interface Circumstances {
   now: number;
+  startedAt: number | null;
   endedAt: number | null;
   /** The time of the trip's last location, which a person may have given. */
   seenAt: number | null;
   /** The last fix that passed. */
   last: Fix | undefined;
-  /** The sender no longer drives this trip, and its present driver is reporting. */
-  isSuperseded: boolean;
+  /** Whether the sender was with the truck at a time. */
+  hadTripAt(at: number): boolean;
 }
 
 export function couldTravel(from: Fix, to: Fix): boolean {
@@ -34,7 +35,8 @@ const CHECKS = [
   ],
   // A receiver that has no fix yet can report 0, 0.
   ['nowhere', (fix) => fix.lat === 0 && fix.lng === 0],
-  ['formerDriver', (_, { isSuperseded }) => isSuperseded],
+  ['calledOff', (_, { startedAt, endedAt }) => startedAt === null && endedAt !== null],
+  ['formerDriver', (fix, { hadTripAt }) => !hadTripAt(fix.at)],
   ['late', (fix, { seenAt }) => seenAt !== null && fix.at <= seenAt],
   [
     'vague',

@@ -12,7 +12,7 @@ const degrees = customType<{ data: number; driverData: number }>({
   fromDriver: (steps) => steps / STEPS_PER_DEGREE,
 });
 
-/** For queries only: drizzle cannot declare partitions, so db/sql/routines/pings.sql makes it. */
+/** For queries only: drizzle cannot declare partitions, so db/migrations/0008_pings.sql makes it. */
 export const pings = pgTable('pings', {
   tripOrdinal: bigint({ mode: 'number' }).notNull(),
   at: instant().notNull(),

@@ -6,8 +6,10 @@ import { DAY_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { journeyCalls } from '@lorrybook/domain/tracking/journey';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
+import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { TOKEN_LIFE_MS } from '../auth/sessions';
+import { tripPositions } from '../db/schema/tracking';
 import { Client } from '../testing/client';
 import { Firm } from '../testing/firm';
 import { raceInTurn } from '../testing/in-turn';
@@ -22,6 +24,7 @@ import {
 } from '../testing/pings';
 import { testServer } from '../testing/test-server';
 import { deliver, endTrip, HIRED, on, planTrip, startTrip } from '../testing/trips';
+import { MAX_TRIP_PINGS } from './judge-upload';
 
 const server = await testServer();
 const firm = await Firm.open(server);
@@ -115,6 +118,43 @@ describe('an upload', () => {
     expect([...first.items, ...second.items].map(({ at }) => at)).toEqual(
       pings.slice(1).map(({ at }) => at)
     );
+  });
+
+  test('rejects fixes dated over 30 days from their trip, and stores the rest', async () => {
+    const { trip, send } = await setOff();
+    await endTrip(admin, trip, { at: minute(100), reason: 'Breakdown' });
+    const days = (count) => minute(count * 24 * 60);
+    const far = ['2090-01-01T00:00:00Z', days(31), days(-31)].map((at) =>
+      pingAt(PUNE, at)
+    );
+    const close = [days(-29), minute(50), days(29)].map((at) => pingAt(PUNE, at));
+    expect(await send(...far, ...close)).toMatchObject({
+      accepted: 3,
+      duplicates: 0,
+      rejected: far.map(({ id }) => ({ id, reason: expect.stringContaining('30 days') })),
+    });
+    expect((await stored(trip)).map(({ id }) => id)).toEqual(close.map(({ id }) => id));
+  });
+
+  test('rejects what would take its trip past the most that one holds', async () => {
+    const { trip, send } = await setOff();
+    const [first, second, third, fourth] = [1, 2, 3, 4].map((at) =>
+      pingAt(PUNE, minute(at))
+    );
+    await send(first);
+    await server.services.database.db
+      .update(tripPositions)
+      .set({ pingCount: MAX_TRIP_PINGS - 1, version: 99 })
+      .where(eq(tripPositions.tripId, trip.id));
+    expect(await send(second, third)).toMatchObject({
+      accepted: 1,
+      rejected: [{ id: third.id }],
+    });
+    expect(await send(fourth)).toMatchObject({
+      accepted: 0,
+      rejected: [{ id: fourth.id }],
+    });
+    expect(await stored(trip)).toHaveLength(2);
   });
 
   test('is counted for its own sender when many arrive at once', async () => {
@@ -238,6 +278,38 @@ describe('pings that come at an odd time', () => {
     expect(await before.refusal(journeyCalls.ofTrip, { params })).toMatchObject({
       status: 404,
     });
+  });
+
+  test('count for a replaced driver only while he had the trip', async () => {
+    const [before, after] = [await firm.hire('driver'), await firm.hire('driver')];
+    const booking = await firm.book();
+    const leftAt = Date.now();
+    const later = (minutes) => leftAt + minutes * MINUTE_MS;
+    onTestFinished(() => server.setClock(Date.now()));
+    const trip = await planTrip(firm, [booking], { driverMemberId: before.member.id });
+    await startTrip(before, trip);
+    server.setClock(later(5));
+    await admin.send(tripCalls.update, {
+      params: { id: trip.id },
+      body: { driverMemberId: after.member.id },
+    });
+    server.setClock(later(10));
+    const [during, since] = [pingAt(PUNE, later(2)), pingAt(near(PUNE, 9), later(8))];
+    expect(await sendPings(before, trip, during, since)).toMatchObject({
+      accepted: 2,
+      running: false,
+    });
+    expect((await read(booking)).lastSeenAt).toBe(during.at);
+  });
+
+  test('move nothing on a trip that was called off', async () => {
+    const trip = await planTrip(firm, [await firm.book()], HIRED);
+    await admin.send(tripCalls.callOff, on(trip, { reason: 'No truck' }));
+    expect(await sendPings(admin, trip, pingAt(PUNE, Date.now()))).toMatchObject({
+      accepted: 1,
+      running: false,
+    });
+    expect(await townsOf(journeyCalls.ofTrip, trip)).toEqual([]);
   });
 
   test.each(['before', 'after'])(

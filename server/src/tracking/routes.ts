@@ -13,11 +13,12 @@ import { publicTrackRoutes } from './public/routes';
 import { listPings, readPositions } from './queries';
 import { receivePings } from './receive-pings';
 import { tendPings } from './retention';
+import { fixTaker } from './take-fixes';
 
 export async function trackingRoutes(router: Router): Promise<void> {
   const { services } = router;
 
-  receivePings(router);
+  receivePings(router, fixTaker(services));
   router.scoped(trackingCalls.listPings, (work, { params, query }) =>
     listPings(work, params.id, query)
   );

@@ -1,32 +1,27 @@
 import type { Member } from '@lorrybook/domain/company/members';
-import { FifoMap } from 'toad-cache';
-import { admit } from '../auth/access';
-import { type Caller, TOKEN_LIFE_MS } from '../auth/sessions';
-import type { Services } from '../services';
+import { isStaff } from '@lorrybook/domain/company/roles';
+import { CLOCK_SLACK_MS } from './fix-checks';
+import type { Sender, TripState, Turn } from './upload';
 
-/** How many senders, and how many trips, one server remembers between uploads. */
-export const REMEMBERED = 30_000;
+const WHOLE_TRIP: Turn = { isOver: false, covers: () => true };
 
-export type Sender = Caller & { member: Member };
+/** A driver who was taken off a trip while out of signal still has its pings to hand in. */
+function formerTurn(id: string, { formerTurns }: TripState): Turn {
+  const own = formerTurns.filter(({ memberId }) => memberId === id);
+  return {
+    isOver: true,
+    covers: (at) =>
+      own.some(({ since, until }) => at >= since - CLOCK_SLACK_MS && at < until),
+  };
+}
 
-/**
- * Those who have sent pings lately, which saves looking each one up again. Being remembered
- * grants nothing: the statement that stores an upload checks its token and role itself.
- */
-export class Senders {
-  private readonly known = new FifoMap<Sender>(REMEMBERED, TOKEN_LIFE_MS);
-
-  constructor(private readonly services: Services) {}
-
-  recall(authorization: string | undefined): Sender | Promise<Sender> {
-    return this.known.get(authorization) ?? this.admit(authorization);
-  }
-
-  /** Checks the sender's access afresh, and throws if it has ended. */
-  async admit(authorization: string | undefined): Promise<Sender> {
-    this.known.delete(authorization);
-    const sender = (await admit(this.services, 'member', authorization)) as Sender;
-    this.known.set(authorization, sender);
-    return sender;
-  }
+export function memberAsSender({ id, companyId, role }: Member): Sender {
+  return {
+    companyId,
+    turnOn(trip) {
+      if (trip.driverId === id) return WHOLE_TRIP;
+      if (trip.formerDriverIds.includes(id)) return formerTurn(id, trip);
+      return isStaff(role) ? WHOLE_TRIP : undefined;
+    },
+  };
 }

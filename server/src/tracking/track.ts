@@ -24,7 +24,6 @@ export interface Track extends Run {
   passed: string | null;
   /** Fixes that the track cannot have reached, in case it is the track that is wrong. */
   rival?: Run;
-  senderId?: string;
 }
 
 export interface TownPass {
@@ -96,8 +95,8 @@ function walk(track: Track | null, fixes: Fix[], known: Known, late: Fix[]): Jud
     passes: [],
     withdrawnAt: null,
   };
-  const { now, endedAt, seenAt, isSuperseded } = known;
-  const circumstances = { now, endedAt, seenAt, isSuperseded, last: track?.last };
+  const { now, startedAt, endedAt, seenAt, hadTripAt } = known;
+  const circumstances = { now, startedAt, endedAt, seenAt, hadTripAt, last: track?.last };
   for (const fix of fixes) {
     const fault = faultOf(fix, circumstances);
     if (fault === 'late') late.push(fix);

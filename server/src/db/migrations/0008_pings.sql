@@ -24,3 +24,6 @@ begin
   create policy own_company on pings
     using (exists (select from trips where trips.ordinal = trip_ordinal));
 end $$;
+--> statement-breakpoint
+DROP FUNCTION IF EXISTS store_pings, find_tracks;--> statement-breakpoint
+ALTER TABLE "trip_positions" ADD COLUMN "ping_count" integer DEFAULT 0 NOT NULL;

@@ -20,6 +20,8 @@ export const tripPositions = pgTable(
     tripId: uuid().notNull(),
     /** Goes up with every write, so that two servers never both build on the same one. */
     version: integer().notNull().default(1),
+    /** How many pings were taken for the trip, repeats included. There is a limit. */
+    pingCount: integer().notNull().default(0),
     lat: doublePrecision(),
     lng: doublePrecision(),
     city: text(),

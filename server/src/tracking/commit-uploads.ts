@@ -1,57 +1,24 @@
-import type { Member } from '@lorrybook/domain/company/members';
-import { isStaff } from '@lorrybook/domain/company/roles';
+import type { PingReceipt } from '@lorrybook/domain/tracking/calls';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
 import { FifoMap } from 'toad-cache';
-import { tokenCutoff } from '../auth/sessions';
 import type { Db } from '../db/database';
 import type { Services } from '../services';
-import {
-  type Judged,
-  lockTrack,
-  readTracks,
-  savePings,
-  type TripState,
-  tripKey,
-  type Upload,
-} from './ping-store';
-import { REMEMBERED } from './senders';
-import { judgeFixes, type Track } from './track';
+import { type Judged, judgeUpload } from './judge-upload';
+import { lockTrack, readTracks, savePings } from './ping-statements';
+import type { Track } from './track';
+import { type SentFix, type TripState, tripKey, type Upload } from './upload';
+
+/** How many trips one server remembers between uploads. */
+const REMEMBERED = 30_000;
 
 interface Saved {
-  stored: number;
-  running: boolean;
-  /** Some of the fixes date from before goods left the trip. */
-  predatesUnloading: boolean;
+  receipt: PingReceipt;
+  /** The fixes from before goods left the trip, which may correct where those were left. */
+  beforeUnloading: SentFix[];
 }
 
-/** `stale`: the sender, the trip or its track changed between the reading and the writing. */
+/** `stale`: the trip or its track changed between the reading and the writing. */
 type Outcome = Saved | 'notFound' | 'stale';
-
-function isFormerDriver({ id }: Member, trip: TripState): boolean {
-  return trip.driverId !== id && (trip.formerDriverIds?.includes(id) ?? false);
-}
-
-/** A driver who was taken off a trip while out of signal still has its pings to hand in. */
-function maySend(member: Member, trip: TripState): boolean {
-  return (
-    isStaff(member.role) || trip.driverId === member.id || isFormerDriver(member, trip)
-  );
-}
-
-function judge(upload: Upload, trip: TripState, now: number): Judged {
-  const { member } = upload.sender;
-  const { track, endedAt, seenAt } = trip;
-  const isSuperseded = isFormerDriver(member, trip) && track?.senderId === trip.driverId;
-  const judgement = judgeFixes(track, upload.fixes, {
-    now,
-    endedAt,
-    seenAt,
-    isSuperseded,
-  });
-  const moved = judgement.moved ? judgement.track : null;
-  if (moved) moved.senderId = member.id;
-  return { upload, trip, judgement, moved };
-}
 
 function positionOf(tripId: string, { last, city, spot }: Track): TripPosition {
   const at = new Date(last.at).toISOString();
@@ -87,20 +54,22 @@ export function uploadCommitter(services: Services): Committer {
     },
   });
 
-  function settle({ upload, trip, judgement, moved }: Judged, stored: number): Saved {
-    const { sender, tripId, key, fixes } = upload;
-    const { companyId } = sender.member;
+  function settle(judged: Judged, stored: number): Saved {
+    const { upload, trip, turn, kept, rejected, judgement, moved } = judged;
+    const { tripId, key } = upload;
+    const { companyId } = upload.sender;
     trip.version += 1;
+    trip.pingCount += kept.length;
     trip.track = judgement.track;
     trips.set(key, trip);
     if (moved) {
       trip.seenAt = moved.last.at;
       changes.send({ kind: 'position', companyId, position: positionOf(tripId, moved) });
     }
+    const running = trip.endedAt === null && !turn.isOver;
     return {
-      stored,
-      running: trip.status !== 'completed' && !isFormerDriver(sender.member, trip),
-      predatesUnloading: fixes.some(({ at }) => at <= (trip.unloadedAt ?? 0)),
+      receipt: { accepted: stored, duplicates: kept.length - stored, rejected, running },
+      beforeUnloading: kept.filter(({ at }) => at <= (trip.unloadedAt ?? 0)),
     };
   }
 
@@ -108,18 +77,16 @@ export function uploadCommitter(services: Services): Committer {
     const states = new Map(uploads.map((upload) => [upload, trips.get(upload.key)]));
     const unknown = uploads.filter((upload) => !states.get(upload));
     if (unknown.length > 0) {
-      for (const trip of await readTracks(db, unknown))
-        states.set(unknown[trip.place] as Upload, trip);
+      for (const { place, trip } of await readTracks(db, unknown))
+        states.set(unknown[place] as Upload, trip);
     }
     const time = now().getTime();
     const all = uploads.map((upload) => {
       const trip = states.get(upload);
-      return trip && maySend(upload.sender.member, trip)
-        ? judge(upload, trip, time)
-        : undefined;
+      return trip && judgeUpload(upload, trip, time);
     });
     const allowed = all.filter((judged) => judged !== undefined);
-    const counts = await savePings(db, allowed, tokenCutoff(services));
+    const counts = await savePings(db, allowed);
     return all.map(
       (judged) => judged && { judged, stored: counts.get(judged.trip.ordinal) }
     );
