@@ -5,13 +5,15 @@ import { countOf } from '@lorrybook/domain/words';
 import { backUp } from './backup/back-up';
 import type { Manifest } from './backup/manifest';
 import { restore } from './backup/restore';
+import { sweepFiles } from './backup/sweep-files';
 import { explainingFaults, serveUntilStopped } from './main';
 import { superviseProcesses } from './processes';
 import { readSettings, SetupError } from './settings';
 
 const USAGE = `lorrybook                  Serve the API and the web app
 lorrybook backup FOLDER    Save the database and files in a new folder
-lorrybook restore FOLDER   Fill an empty installation from a backup`;
+lorrybook restore FOLDER   Fill an empty installation from a backup
+lorrybook sweep            Remove stored POD files that no proof names`;
 
 function contents({ rows, files }: Manifest): string {
   const records = Object.values(rows).reduce((sum, count) => sum + count, 0);
@@ -41,6 +43,8 @@ await explainingFaults(async () => {
     const manifest = await restore(settings, resolve(folder));
     console.log(`Restored ${contents(manifest)}, as they were at ${manifest.takenAt}.`);
     nameMissingFiles(manifest);
+  } else if (command === 'sweep') {
+    console.log(`Removed ${countOf(await sweepFiles(settings), 'file')}.`);
   } else {
     throw new SetupError(USAGE);
   }

@@ -17,9 +17,25 @@ const shipmentSchema = z.object({
 export type Shipment = z.infer<typeof shipmentSchema>;
 
 const matchesSchema = z.object({
-  matches: z.array(z.object({ company: z.string(), name: z.string() })),
+  matches: z.array(
+    z.object({
+      company: z.string(),
+      name: z.string(),
+      /** Only for a company whose name another match shares. Its lorry receipts print both. */
+      address: z.string().optional(),
+      gstin: z.string().optional(),
+    })
+  ),
 });
 export type Matches = z.infer<typeof matchesSchema>;
+
+/** What tells a company from its namesake, if it has one. */
+export function describeMatch({
+  address,
+  gstin,
+}: Matches['matches'][number]): string | undefined {
+  return gstin && `GSTIN ${gstin} · ${address}`;
+}
 
 export const publicCalls = {
   track: defineCall({

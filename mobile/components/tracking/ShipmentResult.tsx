@@ -2,6 +2,7 @@ import { Hourglass } from '@icons/Hourglass';
 import { SearchX } from '@icons/SearchX';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import {
+  describeMatch,
   NOT_FOUND_ADVICE,
   NOT_SYNCED_ADVICE,
   WHICH_TRANSPORTER_ADVICE,
@@ -24,6 +25,7 @@ export function ShipmentResult({ text }: { text: string }): ReactNode {
           <LinkRow
             key={match.company}
             label={match.name}
+            detail={describeMatch(match)}
             onPress={() => setCompany(match.company)}
           />
         ))}

@@ -35,7 +35,7 @@ const ago = ({ now }: Services, ms: number): string =>
   new Date(now().getTime() - ms).toISOString();
 
 /** A token holds only if it was issued after this. */
-export const tokenCutoff = (services: Services): string => ago(services, TOKEN_LIFE_MS);
+const tokenCutoff = (services: Services): string => ago(services, TOKEN_LIFE_MS);
 
 async function issue(
   db: Db,

@@ -1,7 +1,11 @@
 import { cpSync, mkdtempSync, rmSync, truncateSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { withDatabase } from '../db/database';
+import { pods } from '../db/schema/deliveries';
+import { parties } from '../db/schema/parties';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { testDatabaseUrl, testServer } from '../testing/test-server';
@@ -47,3 +51,38 @@ test('a damaged backup restores nothing, and a whole one gives the same answers 
   const answers = await readEverything(copy.url, world).finally(copy.close);
   expect(answers).toEqual(expected);
 });
+
+const emptyInstallation = async (name) =>
+  readSettings({ DATA_DIR: join(scratch, name), DATABASE_URL: await testDatabaseUrl() });
+
+test('a missing file is named, and the rest is saved and restored', async () => {
+  const { database, files, settings } = server.services;
+  const [{ photoPath }] = await database.db.select().from(pods);
+  await files.remove(photoPath);
+  const outcome = { files: 2, missingFiles: [photoPath] };
+  const folder = join(scratch, 'lacking');
+  expect(await backUp(settings, folder)).toMatchObject(outcome);
+  expect(await restore(await emptyInstallation('from-lacking'), folder)).toMatchObject(
+    outcome
+  );
+});
+
+// One jsonb array holds 256 MB, which is too much to try on the embedded database.
+test.runIf(server.services.settings.DATABASE_URL)(
+  'rows that are too large to load together are restored',
+  async () => {
+    const { database, settings } = server.services;
+    await database.db.execute(sql`
+    insert into parties (company_id, id, name, phone, city, address)
+    select ${world.ids.company}, gen_random_uuid(), 'Long', '9822012345', 'Pune', repeat('x', 10000000)
+    from generate_series(1, 28)`);
+    const folder = join(scratch, 'large');
+    await backUp(settings, folder);
+    const copy = await emptyInstallation('from-large');
+    await restore(copy, folder);
+    const whole = sql`octet_length(address) = 10000000`;
+    expect(await withDatabase(copy, async ({ db }) => db.$count(parties, whole))).toBe(
+      28
+    );
+  }
+);

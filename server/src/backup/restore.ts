@@ -6,6 +6,7 @@ import {
   storedFormat,
   undoMigrations,
 } from '../db/migrate';
+import { looseFiles } from '../db/schema/files';
 import { openDiskStore } from '../files/disk-store';
 import { openFileStore } from '../files/file-store';
 import { type Settings, SetupError } from '../settings';
@@ -54,6 +55,8 @@ export async function restore(settings: Settings, backup: string): Promise<Manif
       manifest,
       await copyFiles(tx, openDiskStore(backup), openFileStore(settings))
     );
+    // These were on their way to the original's store, and may be its proofs' files by now.
+    await tx.delete(looseFiles);
     await tx.execute(sql`analyze`);
   });
   await database.close();

@@ -7,6 +7,9 @@ import { migrate, type Upgrade } from './migrate';
 
 const MIGRATION_LOCK = 7_202_601;
 const RELISTEN_MS = 1000;
+/** A listening connection sends nothing by itself, so only a question shows that it is dead. */
+const PROBE_EVERY_MS = 5000;
+const PROBE_PATIENCE_MS = 10_000;
 
 // Paise and counts stay far below 2^53, and the embedded database reads them as numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -43,11 +46,16 @@ async function keepListening(
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
   const connect = async (): Promise<void> => {
-    client = new pg.Client(config);
+    const opened = new pg.Client({ ...config, query_timeout: PROBE_PATIENCE_MS });
+    client = opened;
+    const probing = setInterval(() => {
+      opened.query('select').catch(() => opened.connection.stream.destroy());
+    }, PROBE_EVERY_MS).unref();
     client.on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
     // `end` follows every error, and a failed attempt too.
     client.on('error', () => {});
     client.once('end', () => {
+      clearInterval(probing);
       if (stopped) return;
       retry = setTimeout(
         () => connect().then(listener.onGap, () => client.end()),
@@ -73,6 +81,7 @@ export async function openPostgres(
   const config = {
     connectionString: url,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 15_000,
   };
   await migrateUnderLock(config, upgrade);

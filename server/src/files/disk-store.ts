@@ -1,6 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { existsSync } from 'node:fs';
+import {
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
+import { dirname, join, sep } from 'node:path';
 import type { FileStore } from './file-store';
 
 /** A file's name is only as safe as the folders that lead to it. */
@@ -12,12 +21,14 @@ async function syncFolders(deepest: string, highest: string): Promise<void> {
   if (deepest !== highest) await syncFolders(dirname(deepest), highest);
 }
 
+const partialOf = (file: string): string => `${file}.partial`;
+
 export function openDiskStore(dataDir: string): FileStore {
   const locate = (path: string): string => join(dataDir, 'files', path);
   return {
     async put(path, bytes) {
       const file = locate(path);
-      const partial = `${file}.${randomUUID()}.partial`;
+      const partial = partialOf(file);
       const firstMade = await mkdir(dirname(file), { recursive: true, mode: 0o700 });
       try {
         await writeFile(partial, bytes, { flush: true });
@@ -29,5 +40,18 @@ export function openDiskStore(dataDir: string): FileStore {
       await syncFolders(dirname(file), dirname(firstMade ?? file));
     },
     get: (path) => readFile(locate(path)),
+    async remove(path) {
+      for (const file of [locate(path), partialOf(locate(path))])
+        await rm(file, { force: true });
+    },
+    async *list(folder) {
+      if (!existsSync(locate(folder))) return;
+      for (const name of await readdir(locate(folder), { recursive: true })) {
+        const path = `${folder}/${name.replaceAll(sep, '/')}`;
+        // An upload may have renamed it since.
+        const entry = await stat(locate(path)).catch(() => undefined);
+        if (entry?.isFile()) yield { path, storedAt: entry.mtimeMs };
+      }
+    },
   };
 }

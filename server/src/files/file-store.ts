@@ -8,6 +8,10 @@ export interface FileStore {
   /** Resolves once the bytes would survive a power cut. */
   put(path: string, bytes: Uint8Array): Promise<void>;
   get(path: string): Promise<Buffer>;
+  /** A file that is not there is no fault. */
+  remove(path: string): Promise<void>;
+  /** Every file under a folder, with its time in epoch milliseconds. */
+  list(folder: string): AsyncIterable<{ path: string; storedAt: number }>;
 }
 
 function refuse(cause: NodeJS.ErrnoException): never {
@@ -25,5 +29,7 @@ export function openFileStore({ S3_URL, DATA_DIR }: Settings): FileStore {
   return {
     put: (path, bytes) => store.put(path, bytes).catch(refuse),
     get: (path) => store.get(path).catch(refuse),
+    remove: (path) => store.remove(path).catch(refuse),
+    list: store.list,
   };
 }

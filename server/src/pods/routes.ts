@@ -2,7 +2,9 @@ import { found } from '@lorrybook/domain/api/problem';
 import { type PodPart, podCalls } from '@lorrybook/domain/pods/calls';
 import type { FastifyReply } from 'fastify';
 import { asMember } from '../db/work';
+import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
+import { LOOSE_FOR_MS, removeLooseFiles } from './loose-files';
 import { listPods, type NumberedPod, readPod } from './queries';
 
 const FILES = {
@@ -41,4 +43,6 @@ export function podRoutes(router: Router): void {
     );
     return download(reply, pod, params.part);
   });
+
+  repeatChore(router, LOOSE_FOR_MS, () => removeLooseFiles(services));
 }

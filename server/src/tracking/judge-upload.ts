@@ -4,7 +4,7 @@ import { type Judgement, judgeFixes, type Track } from './track';
 import type { SentFix, TripState, Turn, Upload } from './upload';
 
 /** Room for a wrong clock, or a phone that hears late of the end. */
-const DAYS_AROUND_TRIP = 30;
+const DAYS_PAST_TRIP = 30;
 /** Ten weeks of driving without a halt. */
 export const MAX_TRIP_PINGS = 500_000;
 
@@ -26,14 +26,12 @@ function sortByLimits(
   trip: TripState,
   now: number
 ): Pick<Judged, 'kept' | 'rejected'> {
-  const margin = DAYS_AROUND_TRIP * DAY_MS;
-  const earliest = Math.min(trip.plannedAt, trip.startedAt ?? now) - margin;
-  const latest = (trip.endedAt ?? now) + margin;
+  const latest = (trip.endedAt ?? now) + DAYS_PAST_TRIP * DAY_MS;
   const kept: SentFix[] = [];
   const rejected: Judged['rejected'] = [];
   for (const fix of fixes) {
-    if (fix.at < earliest || fix.at > latest) {
-      const reason = `Its time is more than ${DAYS_AROUND_TRIP} days from the trip. Check the device’s date`;
+    if (fix.at > latest) {
+      const reason = `Its time is more than ${DAYS_PAST_TRIP} days after the trip. Check the device’s date`;
       rejected.push({ id: fix.id, reason });
     } else if (trip.pingCount + kept.length >= MAX_TRIP_PINGS) {
       rejected.push({

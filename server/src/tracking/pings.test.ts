@@ -120,13 +120,11 @@ describe('an upload', () => {
     );
   });
 
-  test('rejects fixes dated over 30 days from their trip, and stores the rest', async () => {
+  test('rejects fixes dated over 30 days after their trip, and stores the rest', async () => {
     const { trip, send } = await setOff();
     await endTrip(admin, trip, { at: minute(100), reason: 'Breakdown' });
     const days = (count) => minute(count * 24 * 60);
-    const far = ['2090-01-01T00:00:00Z', days(31), days(-31)].map((at) =>
-      pingAt(PUNE, at)
-    );
+    const far = ['2090-01-01T00:00:00Z', days(31)].map((at) => pingAt(PUNE, at));
     const close = [days(-29), minute(50), days(29)].map((at) => pingAt(PUNE, at));
     expect(await send(...far, ...close)).toMatchObject({
       accepted: 3,

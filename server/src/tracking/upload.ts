@@ -11,7 +11,6 @@ export interface TripState {
   driverId: string;
   formerDriverIds: string[];
   formerTurns: { memberId: string; since: number; until: number }[];
-  plannedAt: number;
   startedAt: number | null;
   endedAt: number | null;
   seenAt: number | null;

@@ -9,6 +9,7 @@ import { asMember, type MemberWork } from '../db/work';
 import { writeOnce } from '../db/write-once';
 import { checkDelivery } from '../pods/check-delivery';
 import { preparePhoto, prepareSignature } from '../pods/images';
+import { keepFiles, putLooseFiles } from '../pods/loose-files';
 import { drawPod, type Pictures, type PodSheet } from '../pods/pdf';
 import { placeOf } from '../pods/place';
 import { readPod } from '../pods/queries';
@@ -50,11 +51,11 @@ async function preparePictures({ photo, signature }: PodUpload): Promise<Picture
 }
 
 async function storeFiles(
-  { files, heavy }: Services,
+  services: Services,
   facts: PodSheet,
   upload: PodUpload
 ): Promise<Pod> {
-  const [{ photo, signature }, pdf] = await heavy.run(
+  const [{ photo, signature }, pdf] = await services.heavy.run(
     'pictures',
     facts.company.id,
     () => {
@@ -64,21 +65,21 @@ async function storeFiles(
   );
   // Not named by the proof's id, or a clashing upload could overwrite a saved proof's files.
   const stem = `${facts.company.id}/pods/${facts.pod.at.slice(0, 10)}/${randomUUID()}`;
-  const put = async (extension: string, bytes: Buffer): Promise<string> => {
-    await files.put(stem + extension, bytes);
+  const contents = new Map<string, Buffer>();
+  const add = (extension: string, bytes: Buffer): string => {
+    contents.set(stem + extension, bytes);
     return stem + extension;
   };
-  const [photoPath, signaturePath, pdfPath] = await Promise.all([
-    put('.jpg', photo.bytes),
-    signature ? put('.png', signature.bytes) : null,
-    put('.pdf', pdf),
-  ]);
+  const photoPath = add('.jpg', photo.bytes);
+  const signaturePath = signature ? add('.png', signature.bytes) : null;
+  const pdfPath = add('.pdf', pdf);
+  await putLooseFiles(services, facts.company.id, contents);
   return { ...facts.pod, photoPath, signaturePath, pdfPath };
 }
 
 /**
  * Checks, then draws and stores the files with no transaction open, then commits. A crash can
- * leave files without a proof, but never a proof without its files.
+ * leave files without a proof for an hour, but never a proof without its files.
  */
 export async function savePod(
   services: Services,
@@ -98,7 +99,9 @@ export async function savePod(
       work,
       { id: upload.id, kind: 'pod', content },
       async () => {
-        saved = pod && (await deliver(work, pod, upload));
+        if (!pod) return;
+        await keepFiles(work, [pod.photoPath, pod.signaturePath, pod.pdfPath]);
+        saved = await deliver(work, pod, upload);
       },
       async () => saved ?? readPod(work, upload.id)
     );

@@ -27,3 +27,14 @@ end $$;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS store_pings, find_tracks;--> statement-breakpoint
 ALTER TABLE "trip_positions" ADD COLUMN "ping_count" integer DEFAULT 0 NOT NULL;
+--> statement-breakpoint
+CREATE TABLE "loose_files" (
+	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
+	"path" text NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"given_up" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "loose_files_company_id_path_pk" PRIMARY KEY("company_id","path")
+);
+--> statement-breakpoint
+ALTER TABLE "loose_files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE POLICY "own_company" ON "loose_files" AS PERMISSIVE FOR ALL TO public USING (company_id = (current_setting('app.company_id'))::uuid);

@@ -17,6 +17,8 @@ interface Candidate {
   id: string;
   company: string;
   name: string;
+  address: string;
+  gstin: string;
 }
 
 /** The one query here that looks across companies. */
@@ -25,7 +27,13 @@ function candidates(
   where: SQL | undefined
 ): Promise<Candidate[]> {
   return database.db
-    .select({ id: consignments.id, company: companies.id, name: companies.name })
+    .select({
+      id: consignments.id,
+      company: companies.id,
+      name: companies.name,
+      address: companies.address,
+      gstin: companies.gstin,
+    })
     .from(consignments)
     .innerJoin(companies, eq(companies.id, consignments.companyId))
     .where(where)
@@ -67,6 +75,17 @@ async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Ship
   };
 }
 
+const plainName = ({ name }: Candidate): string =>
+  name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+function tellApart(all: Candidate[]): Matches['matches'] {
+  const names = all.map(plainName);
+  return all.map(({ company, name, address, gstin }, index) => {
+    const isAlone = names.filter((each) => each === names[index]).length === 1;
+    return isAlone ? { company, name } : { company, name, address, gstin };
+  });
+}
+
 export interface Enquiry {
   /** A consignment's number as it was typed, its id, or its tracking link. */
   text: string;
@@ -97,8 +116,7 @@ export function publicTracker(services: Services): Tracker {
     const all = await search(enquiry);
     const [only] = all;
     if (!only) return undefined;
-    if (all.length > 1)
-      return { matches: all.map(({ company, name }) => ({ company, name })) };
+    if (all.length > 1) return { matches: tellApart(all) };
     return inCompany(services, { companyId: only.company, member: null }, (work) =>
       readShipment(work, only)
     );

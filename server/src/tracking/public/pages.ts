@@ -4,6 +4,7 @@ import { type Html, html } from '@lorrybook/domain/documents/html';
 import { formatInstant } from '@lorrybook/domain/time';
 import { lastSeenLabel, placeName } from '@lorrybook/domain/tracking/position';
 import {
+  describeMatch,
   describeShipment,
   isUnderWay,
   type Matches,
@@ -101,9 +102,11 @@ export function notSyncedPage(id: string): string {
 }
 
 export function choicePage(number: string, { matches }: Matches): string {
-  const links = matches.map(({ company, name }) => {
+  const links = matches.map((match) => {
+    const { company, name } = match;
+    const detail = describeMatch(match);
     const href = callUrl(publicCalls.searchPage, { query: { number, company } });
-    return html`<a class="card" href="${href}">${name}</a>`;
+    return html`<a class="card" href="${href}">${name}${detail && html`<div class="soft">${detail}</div>`}</a>`;
   });
   return page(
     'Which transporter?',

@@ -62,6 +62,28 @@ describe('the call', () => {
     expect((await track(first.number, { company: rival.company.id })).id).toBe(twin.id);
   });
 
+  test('tells two transporters of one name apart by their GSTIN and address', async () => {
+    const branch = () => ({ id: randomUUID(), name: 'Hubli', code: 'HUB' });
+    const one = { name: 'Om Roadways', gstin: '27ZZZCR1001A1ZL', address: 'Nigdi, Pune' };
+    const other = {
+      name: 'OM ROADWAYS.',
+      gstin: '29ZZZCK3003C1ZE',
+      address: '<b>Peenya',
+    };
+    let number = '';
+    for (const details of [one, other, { name: 'Zuari Carriers' }])
+      ({ number } = await (
+        await Firm.open(server, { ...details, branch: branch() })
+      ).book());
+
+    const listed = (await track(number)).matches.map(({ company: _, ...shown }) => shown);
+    expect(listed).toEqual(
+      expect.arrayContaining([one, other, { name: 'Zuari Carriers' }])
+    );
+    const page = await (await fetch(`${server.url}/t/${number}`)).text();
+    expect(page).toContain('GSTIN 29ZZZCK3003C1ZE · &#60;b&#62;Peenya');
+  });
+
   test.each(['PUN-26-999999', randomUUID(), "' or 1=1", '%'])(
     'does not find %s',
     async (text) => {

@@ -28,7 +28,6 @@ begin
         select coalesce(json_agg(json_build_object(
           'memberId', f.member_id, 'since', epoch_ms(f.since), 'until', epoch_ms(f.until))), '[]')
         from former_drivers f where f.company_id = w.company and f.trip_id = w.trip),
-      'plannedAt', epoch_ms(t.created_at),
       'startedAt', epoch_ms(t.started_at),
       'endedAt', epoch_ms(t.ended_at),
       'seenAt', epoch_ms(p.at),
