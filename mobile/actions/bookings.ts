@@ -1,4 +1,5 @@
 import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
+import type { EditBody } from '@lorrybook/domain/api/edits';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
@@ -20,7 +21,7 @@ export function changeBookingStatus(
 
 export function saveEwayBill(
   id: string,
-  body: CallBody<typeof bookingCalls.setEwayBill>
+  body: EditBody<typeof bookingCalls.setEwayBill>
 ): Promise<CallAnswer<typeof bookingCalls.setEwayBill>> {
   return write(bookingCalls.setEwayBill, { params: { id }, body });
 }

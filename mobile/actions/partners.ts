@@ -1,10 +1,11 @@
 import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
+import type { EditBody } from '@lorrybook/domain/api/edits';
 import { partnerCalls, type UnmatchedEvent } from '@lorrybook/domain/partners/calls';
 import { write } from './write';
 
 export function updatePartner(
   id: string,
-  body: CallBody<typeof partnerCalls.update>
+  body: EditBody<typeof partnerCalls.update>
 ): Promise<CallAnswer<typeof partnerCalls.update>> {
   return write(partnerCalls.update, { params: { id }, body });
 }

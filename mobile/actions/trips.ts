@@ -1,4 +1,5 @@
 import type { CallAnswer, CallBody, CallInput } from '@lorrybook/domain/api/call';
+import type { EditBody } from '@lorrybook/domain/api/edits';
 import type { Place } from '@lorrybook/domain/bookings/route';
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Coded } from '@lorrybook/domain/messages/wording';
@@ -35,7 +36,7 @@ export function loadTrip(
 
 export function updateTrip(
   id: string,
-  body: CallBody<typeof tripCalls.update>
+  body: EditBody<typeof tripCalls.update>
 ): Promise<TripDetail> {
   return write(tripCalls.update, { params: { id }, body }).then(showTrip);
 }

@@ -81,9 +81,16 @@ export async function verifyCode(typedEmail: string, code: string): Promise<Me> 
   return me;
 }
 
+/** Reads of `/me` are counted, so that a slow answer never replaces a later one. */
+const reads = { asked: 0, shown: 0 };
+
 export async function refreshMe(): Promise<Me> {
+  const turn = ++reads.asked;
   const me = await send(meCalls.read, {});
-  if (useSession.getState().me?.user.id === me.user.id) await rememberMe(me);
+  if (turn > reads.shown && useSession.getState().me?.user.id === me.user.id) {
+    reads.shown = turn;
+    await rememberMe(me);
+  }
   return me;
 }
 

@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import type { Branch } from '../company/branches';
 import type { Company } from '../company/settings';
 import { addDays } from '../time';
-import type { BookingFields } from './input';
+import { type BookingFields, LEFT_OUT } from './input';
 import type { Consignment } from './record';
 import { nameKey } from './route';
 import { type LoadTotals, loadTotals } from './totals';
@@ -26,18 +27,14 @@ export function bookedFacts(
   const endsAtBranch =
     destBranch && nameKey(destBranch.city) === nameKey(booking.destCity);
   return {
-    ...booking,
+    ...(mapValues(LEFT_OUT, (blank, name) => booking[name] ?? blank) as typeof LEFT_OUT),
     ...loadTotals(packages),
-    payerId: booking.payerId ?? null,
     pickupCity: booking.pickupCity || null,
     pickupStateCode: booking.pickupStateCode ?? originBranch.stateCode,
     destStateCode: booking.destStateCode ?? (endsAtBranch ? destBranch.stateCode : null),
-    destBranchId: booking.destBranchId ?? null,
     expectedDate:
       booking.expectedDate ?? addDays(booking.pickupDate, company.transitDays),
     vehicleType: (isFtl && booking.vehicleType) || null,
     capacityT: (isFtl && booking.capacityT) || null,
-    ewayBillNo: booking.ewayBillNo ?? null,
-    ewayBillExpiry: booking.ewayBillExpiry ?? null,
   };
 }

@@ -1,3 +1,4 @@
+import { mapValues, omit } from 'es-toolkit';
 import { z } from 'zod';
 import {
   dayField,
@@ -9,6 +10,7 @@ import {
   textField,
 } from '../api/fields';
 import { customValuesSchema } from '../company/custom-fields';
+import { detailFields } from './details';
 import { FREIGHT_TERMS } from './terms';
 import { loadTotals } from './totals';
 
@@ -89,10 +91,21 @@ const bookingFields = z.object({
     })
     .nullish(),
   ...ewayBillSchema.shape,
-  remark: textField(400).default(''),
+  ...detailFields,
   custom: customValuesSchema.default({}),
 });
 export type BookingFields = z.output<typeof bookingFields>;
+
+/** What each field holds when it is left out: its default, or else null. */
+export const LEFT_OUT = mapValues(
+  omit(bookingFields.shape, ['advance', 'packages']),
+  (field) => field.safeParse(undefined).data ?? null
+) as {
+  [Name in Exclude<keyof BookingFields, 'advance' | 'packages'>]-?: Exclude<
+    BookingFields[Name],
+    undefined
+  >;
+};
 
 function checkBooking(
   booking: Omit<BookingFields, 'advance'>,
@@ -133,6 +146,8 @@ export const bookingEditSchema = bookingFields
   .extend({
     /** The version that the editor saw. If it is no longer the newest, the save is refused. */
     version: z.int(),
+    /** Money taken with this edit, as when its terms become Paid. */
+    received: bookingFields.shape.advance,
   })
   .superRefine(checkBooking);
 export type BookingEdit = z.output<typeof bookingEditSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { branchSchema } from '../company/branches';
 import { codedSchema } from '../messages/wording';
 import { partySchema } from '../parties/calls';
+import { storedDetails } from './details';
 import { CONSIGNMENT_TYPES } from './input';
 import { placeSchema } from './place';
 import { EVENT_SOURCES, FLAGS, STATUSES } from './status';
@@ -66,7 +67,7 @@ export const consignmentSchema = z.object({
   otherPaise: z.int(),
   ewayBillNo: optionalText,
   ewayBillExpiry: optionalText,
-  remark: z.string(),
+  ...storedDetails,
   custom: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
   partnerId: optionalText,
   partnerDocket: optionalText,

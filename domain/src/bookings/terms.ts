@@ -20,6 +20,11 @@ export function payingPartyId(booking: Payers): string {
   return booking.freightTerms === 'to_pay' ? booking.consigneeId : booking.consignorId;
 }
 
+/** An edit takes money only when it makes a booking Paid. Any other is a receipt of its own. */
+export function becomesPaid(stored: FreightTerms, edited: FreightTerms): boolean {
+  return stored !== 'paid' && edited === 'paid';
+}
+
 /** Whether the driver collects from the consignee. An invoice to someone else ends that. */
 export function isPaidAtDoor(
   booking: Payers,

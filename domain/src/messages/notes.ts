@@ -1,5 +1,6 @@
 import { formatEwayBill } from '../bookings/eway-bill';
 import { FLAG_LABELS, type Flag } from '../bookings/status';
+import { FREIGHT_TERMS_LABELS, type FreightTerms } from '../bookings/terms';
 import { formatRupees } from '../money';
 import { stepLabel } from '../partners/kinds';
 import { type Condition, describeLoss } from '../pods/condition';
@@ -16,12 +17,28 @@ const receivedBy = (handover: Handover): string =>
     .filter(Boolean)
     .join(', ');
 
+type Change<T> = [before: T, after: T];
+type BookingChanges = {
+  chargesPaise: Change<number>;
+  terms: Change<FreightTerms>;
+  payerNames: Change<string> | null;
+};
+
+function describeEdit({ chargesPaise, terms, payerNames }: BookingChanges): string {
+  const changes = Object.entries({
+    charges: chargesPaise.map((paise) => formatRupees(paise)),
+    terms: terms.map((each) => FREIGHT_TERMS_LABELS[each]),
+  }).filter(([, [before, after]]) => before !== after);
+  if (payerNames) changes.push(['payer', payerNames]);
+  const words = changes.map(
+    ([what, [before, after]]) => `${what} changed from ${before} to ${after}`
+  );
+  return words.length > 0 ? `Booking edited: ${words.join('; ')}` : 'Booking edited';
+}
+
 /** What a consignment's timeline, and its leg of a trip, can say. */
 const NOTES = {
-  edited: ({ beforePaise, afterPaise }: { beforePaise: number; afterPaise: number }) =>
-    beforePaise === afterPaise
-      ? 'Booking edited'
-      : `Booking edited: charges changed from ${formatRupees(beforePaise)} to ${formatRupees(afterPaise)}`,
+  edited: describeEdit,
   eway_bill_set: ({ number, expiry }: { number: string | null; expiry: Day | null }) =>
     `E-way bill ${number ? formatEwayBill(number) : 'number removed'}${expiry ? `, valid until ${formatDay(expiry)}` : ''}`,
   assigned: ({ vehicleNo }: Vehicle) => `Assigned to ${vehicleNo}`,

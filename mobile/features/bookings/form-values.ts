@@ -1,5 +1,7 @@
+import { BOOKING_DETAILS } from '@lorrybook/domain/bookings/details';
 import {
   type BookingFields,
+  LEFT_OUT,
   type NewBooking,
   newBookingSchema,
   type PackageLine,
@@ -76,11 +78,12 @@ export function blankLine(): Line {
 }
 
 export function isBlankLine({
+  count,
   weightKg,
   description,
   declaredValuePaise,
 }: Line): boolean {
-  return weightKg === null && !description && !declaredValuePaise;
+  return (count ?? 1) === 1 && weightKg === null && !description && !declaredValuePaise;
 }
 
 function customOf(
@@ -97,30 +100,17 @@ function customOf(
 
 export function blankValues(company: Company, branch: Branch, today: Day): BookingValues {
   return {
+    ...LEFT_OUT,
     id: newId(),
     type: 'parcel',
     consignorId: '',
     consigneeId: '',
-    payerId: null,
-    freightTerms: 'to_be_billed',
     originBranchId: branch.id,
-    pickupCity: null,
-    pickupStateCode: null,
     destCity: '',
-    destStateCode: null,
-    destBranchId: null,
     pickupDate: today,
-    expectedDate: null,
     packages: [blankLine()],
-    vehicleType: null,
-    capacityT: null,
     freightPaise: 0,
-    loadingPaise: 0,
-    otherPaise: 0,
     advance: { amountPaise: 0, method: 'cash' },
-    ewayBillNo: null,
-    ewayBillExpiry: null,
-    remark: '',
     custom: customOf(company, {}),
     named: {
       consignor: null,
@@ -166,7 +156,9 @@ export function copyOf(
     expectedDate: null,
     ewayBillNo: null,
     ewayBillExpiry: null,
-    remark: '',
+    ...Object.fromEntries(
+      BOOKING_DETAILS.filter(({ repeats }) => !repeats).map(({ name }) => [name, ''])
+    ),
     custom: customOf(company, {}),
   };
 }

@@ -4,6 +4,7 @@ import {
   type ConsignmentDetail,
   consignmentDetailSchema,
 } from '@lorrybook/domain/bookings/record';
+import { becomesPaid } from '@lorrybook/domain/bookings/terms';
 import { useState } from 'react';
 import { submitBooking, updateBooking } from '@/actions/bookings';
 import { discardJob } from '@/actions/sync';
@@ -46,10 +47,11 @@ export function useBookingSave(
   }
 
   async function update(
-    { id, advance: _, ...body }: NewBooking,
-    version: number
+    { id, advance, ...body }: NewBooking,
+    { version, freightTerms }: ConsignmentDetail
   ): Promise<void> {
-    await updateBooking(id, { ...body, version });
+    const received = becomesPaid(freightTerms, body.freightTerms) ? advance : null;
+    await updateBooking(id, { ...body, version, received });
     toastDone('Changes saved');
     nav.finish();
   }
@@ -81,7 +83,7 @@ export function useBookingSave(
     form,
     async (body) => {
       try {
-        await (edited ? update(body, edited.version) : create(body));
+        await (edited ? update(body, edited) : create(body));
       } catch (error) {
         if (!(error instanceof Refusal && error.extras.stored)) throw error;
         await catchUp(consignmentDetailSchema.parse(error.extras.stored));

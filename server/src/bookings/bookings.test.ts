@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
+import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
 import { beforeEach, expect, test } from 'vitest';
 import { Firm } from '../testing/firm';
@@ -105,6 +106,24 @@ test('the later of two edits is refused with the stored booking; a retried edit 
     code: 'stale_edit',
     stored: { freightPaise: 200 },
   });
+});
+
+test('an edit to Paid takes its money once, and the timeline names the terms and the payer', async () => {
+  const body = firm.bookingBody({ freightTerms: 'to_pay' });
+  const { id, version } = await firm.admin.send(bookingCalls.create, { body });
+  const received = { amountPaise: 100_000, method: 'cash' };
+  const edit = {
+    params: { id },
+    body: { ...body, version, freightTerms: 'paid', received },
+  };
+  await firm.admin.send(bookingCalls.update, edit);
+  const { events } = await firm.admin.send(bookingCalls.update, edit);
+  expect(events.at(-1).note).toBe(
+    'Booking edited: terms changed from To Pay to Paid; payer changed from Konkan Hardware to Deccan Auto Parts'
+  );
+  expect(
+    await firm.admin.send(billingCalls.ofConsignment, { params: { id } })
+  ).toMatchObject({ receivedPaise: 100_000, leftToCollectPaise: 5_000 });
 });
 
 test('a cancelled booking cannot be edited or cancelled again', async () => {

@@ -10,6 +10,8 @@ import { readConsignment } from '../bookings/queries';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { claimWrite } from '../db/write-once';
+import { takeAdvance, tellOfReceipt } from '../invoices/receipts';
+import { readParty } from '../parties/queries';
 import { addEvents } from '../timeline/events';
 
 export async function editBooking(
@@ -17,7 +19,7 @@ export async function editBooking(
   id: string,
   edit: BookingEdit
 ): Promise<void> {
-  const { version, ...booking } = edit;
+  const { version, received, ...booking } = edit;
   const stored = await lockConsignment(work, id);
   // An edit whose reply was lost comes again with the old version, and is no conflict.
   const write = {
@@ -62,11 +64,21 @@ export async function editBooking(
   await work.tx.delete(packageLines).where(eq(packageLines.consignmentId, id));
   const lines = packageRows(id, booking);
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
+  const nameOf = async (partyId: string): Promise<string> =>
+    (await readParty(work, partyId)).name;
   await addEvents(work, 'note', [stored], {
     note: {
       code: 'edited',
-      beforePaise: chargesTotal(stored),
-      afterPaise: chargesTotal(booking),
+      chargesPaise: [chargesTotal(stored), chargesTotal(booking)],
+      terms: [stored.freightTerms, booking.freightTerms],
+      payerNames:
+        columns.payingPartyId === stored.payingPartyId
+          ? null
+          : [await nameOf(stored.payingPartyId), await nameOf(columns.payingPartyId)],
     },
   });
+  if (received) {
+    await takeAdvance(work, id, received);
+    await tellOfReceipt(work, stored, received);
+  }
 }

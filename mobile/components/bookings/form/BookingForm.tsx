@@ -94,7 +94,7 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
           </Pane>
           <Pane>
             <ChargeFields form={form} isNew={isNew} />
-            <PaymentFields form={form} isNew={isNew} takesMoney={!edited} />
+            <PaymentFields form={form} isNew={isNew} edited={edited} />
             <CustomFields form={form} />
             <MoreFields form={form} />
           </Pane>

@@ -1,11 +1,16 @@
 import { HandCoins } from '@icons/HandCoins';
+import type { Consignment } from '@lorrybook/domain/bookings/record';
 import {
+  becomesPaid,
   FREIGHT_TERMS_LABELS,
   type FreightTerms,
+  payingPartyId,
 } from '@lorrybook/domain/bookings/terms';
+import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useCall } from '@/api/queries';
 import {
   Column,
   Group,
@@ -28,26 +33,35 @@ const WHO_PAYS: Record<FreightTerms, (payer?: string) => string> = {
 
 interface PaymentFieldsProps extends FormPart {
   isNew: boolean;
-  /** Money comes only with the booking. Later it is a receipt on Booking Detail. */
-  takesMoney: boolean;
+  /** The stored booking, for an edit. */
+  edited: Consignment | undefined;
 }
 
-export function PaymentFields({
-  form,
-  isNew,
-  takesMoney,
-}: PaymentFieldsProps): ReactNode {
+export function PaymentFields({ form, isNew, edited }: PaymentFieldsProps): ReactNode {
   const { control } = form;
   const [terms, receivedPaise] = useWatch({
     control,
     name: ['freightTerms', 'advance.amountPaise'],
   });
   const { totalPaise, payer } = useMoneyTotals(form);
+  const takesMoney = !edited || becomesPaid(edited.freightTerms, terms);
+  const billing = useCall(
+    billingCalls.ofConsignment,
+    { params: { id: edited?.id ?? '' } },
+    { enabled: Boolean(edited) }
+  );
+  // What another party paid stays with that party.
+  const hasSamePayer = edited && payingPartyId(edited) === payer?.id;
+  const duePaise = Math.max(
+    totalPaise - ((hasSamePayer && billing.data?.receivedPaise) || 0),
+    0
+  );
+  const opened = form.formState.defaultValues;
   useSuggestedAmount(
     form,
     'advance.amountPaise',
-    takesMoney && terms === 'paid' ? totalPaise : 0,
-    isNew
+    takesMoney && terms === 'paid' ? duePaise : 0,
+    !isNew && (opened?.freightTerms === 'paid' || Boolean(opened?.advance?.amountPaise))
   );
   return (
     <Section title="Payment" note={WHO_PAYS[terms](payer?.name)}>
@@ -66,7 +80,9 @@ export function PaymentFields({
             icon={HandCoins}
             emptyAs={0}
             hint={
-              receivedPaise > 0 ? describeBalance(totalPaise - receivedPaise) : undefined
+              receivedPaise > 0 || (terms === 'paid' && duePaise > 0)
+                ? describeBalance(duePaise - receivedPaise)
+                : undefined
             }
           />
           {receivedPaise > 0 && (
