@@ -35,6 +35,8 @@ export const meSchema = z.object({
   branch: branchSchema.nullable(),
   /** Open invites, for someone who has no company. */
   invites: z.array(inviteSchema),
+  /** For someone who has no company, the names of those that deactivated them. */
+  deactivatedBy: z.array(z.string()).optional(),
   /** The base of tracking and payment links. */
   publicUrl: z.string(),
   /** Who can open it: the server's own computer, its network, or anyone. */

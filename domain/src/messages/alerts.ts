@@ -42,6 +42,10 @@ const ALERTS = {
     `${did('started this trip', start)}, but it is with another driver now.`,
   left_with_other_list: ({ by, numbers }: { by: string } & Goods) =>
     `${by} left with a different list from the office’s. Check ${listNumbers(numbers)}.`,
+  driver_gone: ({ name, isRunning }: { name: string; isRunning: boolean }) =>
+    isRunning
+      ? `${name} is no longer on your staff, but has this running trip, and can send nothing more for it. Change its driver.`
+      : `${name} is no longer on your staff. Give this trip another driver.`,
   vehicle_shared: ({ vehicleNo, driver }: { vehicleNo: string; driver: string }) =>
     `The same vehicle is on another running trip: ${vehicleNo} with ${driver}. End that one if it is over.`,
   arrived_unaware: (step: Step & Goods) =>

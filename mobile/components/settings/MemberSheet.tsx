@@ -27,6 +27,7 @@ import {
   useAction,
   useSchemaForm,
 } from '@/components/kit';
+import { openTripsWarning } from '@/features/account/deactivation';
 import { HomeBranchRow } from './HomeBranchRow';
 
 const ROLE_POWERS: Record<Role, string> = {
@@ -132,7 +133,7 @@ function AccessButton({
       !active ||
       (await confirm({
         title: `Deactivate ${name}?`,
-        message: 'They lose access at once. Their bookings and trips stay on record.',
+        message: `${await openTripsWarning(member)}They lose access at once. Their bookings and trips stay on record.`,
         action: 'Deactivate',
         danger: true,
       }));

@@ -1,5 +1,5 @@
 import type { Me } from '@lorrybook/domain/auth/calls';
-import { listInvites } from '../auth/invites';
+import { listDeactivators, listInvites } from '../auth/invites';
 import type { Caller } from '../auth/sessions';
 import { homeBranch } from '../company/branches';
 import { readCompany } from '../company/company';
@@ -20,7 +20,8 @@ export async function describeCaller(
   };
   if (!member) {
     const invites = await listInvites(services.database.db, user);
-    return { ...known, company: null, branch: null, invites };
+    const deactivatedBy = await listDeactivators(services.database.db, user);
+    return { ...known, company: null, branch: null, invites, deactivatedBy };
   }
   return asMember(services, member, async (work) => ({
     ...known,

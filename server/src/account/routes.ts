@@ -1,5 +1,6 @@
 import { brokenRule, found } from '@lorrybook/domain/api/problem';
 import { authCalls, meCalls } from '@lorrybook/domain/auth/calls';
+import type { Member } from '@lorrybook/domain/company/members';
 import { HOUR_MS } from '@lorrybook/domain/time';
 import { dropLapsedAllowances } from '../auth/allowances';
 import { dropExpiredCodes, redeemCode, sendCode } from '../auth/codes';
@@ -14,15 +15,19 @@ import {
 } from '../auth/sessions';
 import { assertMaySignIn } from '../auth/sign-up';
 import { updateMember } from '../company/members';
+import { asMember } from '../db/work';
 import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import { subscriberOf } from '../network';
 import { forgetDevice } from '../notifications/devices';
+import { startInbox } from '../notifications/inbox';
 import { describeCaller } from './me';
 
 export function authRoutes(router: Router): void {
   const { services } = router;
   const { db } = services.database;
+  const welcome = (member: Member): Promise<void> =>
+    asMember(services, member, (work) => startInbox(work, member.id));
 
   router.direct(authCalls.start, async ({ body }, { request }) => {
     await sendCode(services, body.email, subscriberOf(request.ip));
@@ -33,6 +38,7 @@ export function authRoutes(router: Router): void {
     await assertMaySignIn(services, body.email);
     const user = await findOrAddUser(db, body.email);
     const { member, joined } = await memberAtSignIn(db, user);
+    if (member && joined) await welcome(member);
     if (member)
       services.changes.publish(member.companyId, [{ topic: 'member', id: member.id }]);
     return { ...(await openSession(services, user.id)), member, joined };
@@ -59,10 +65,8 @@ export function authRoutes(router: Router): void {
       throw brokenRule('already_member', 'Leave your company before you join another.');
     }
     const member = caller.member ?? (await acceptInvite(db, caller.user, body.memberId));
+    if (member && !caller.member) await welcome(member);
     return describeCaller(services, { ...caller, member: found(member, 'Invite') });
-  });
-  router.scoped(meCalls.leave, async (work) => {
-    await updateMember(work, work.member.id, { active: false });
   });
 
   for (const drop of [dropExpiredCodes, dropExpiredSessions, dropLapsedAllowances]) {

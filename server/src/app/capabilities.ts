@@ -16,6 +16,7 @@ import { transferRoutes } from '../transfer/routes';
 import { tripRoutes } from '../trips/routes';
 import { bookingStepRoutes } from '../workflows/booking-routes';
 import { deliveryRoutes } from '../workflows/delivery-routes';
+import { memberStepRoutes } from '../workflows/member-routes';
 import { tripStepRoutes } from '../workflows/trip-routes';
 
 export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
@@ -31,6 +32,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   liveRoutes,
   invoiceRoutes,
   partnerRoutes,
+  memberStepRoutes,
   bookingStepRoutes,
   tripStepRoutes,
   deliveryRoutes,

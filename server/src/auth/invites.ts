@@ -18,6 +18,23 @@ export function listInvites(db: Db, user: User): Promise<Invite[]> {
     .limit(50);
 }
 
+export async function listDeactivators(db: Db, { email }: User): Promise<string[]> {
+  const rows = await db
+    .select({ name: companies.name })
+    .from(members)
+    .innerJoin(companies, eq(companies.id, members.companyId))
+    .where(
+      and(
+        eq(members.email, email),
+        eq(members.active, false),
+        eq(members.leftByChoice, false)
+      )
+    )
+    .orderBy(companies.name)
+    .limit(50);
+  return rows.map(({ name }) => name);
+}
+
 export async function acceptInvite(
   db: Db,
   user: User,

@@ -11,7 +11,7 @@ import {
 } from './branches';
 import { updateCompany } from './company';
 import { inviteMember } from './invite';
-import { listMembers, updateMember } from './members';
+import { listMembers } from './members';
 import { setUpCompany } from './set-up';
 
 export function companyRoutes(router: Router): void {
@@ -36,8 +36,5 @@ export function companyRoutes(router: Router): void {
   router.scoped(memberCalls.list, (work, { query }) => listMembers(work, query));
   router.direct(memberCalls.invite, ({ body }, { caller }) =>
     inviteMember(router.services, caller.member, body)
-  );
-  router.scoped(memberCalls.update, (work, { params, body }) =>
-    updateMember(work, params.id, body)
   );
 }

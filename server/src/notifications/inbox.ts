@@ -18,7 +18,7 @@ import {
 } from 'drizzle-orm';
 import { keyset } from '../db/paging';
 import { inboxMarks, notifications } from '../db/schema/notifications';
-import type { MemberWork } from '../db/work';
+import type { MemberWork, Work } from '../db/work';
 import type { Services } from '../services';
 import { withNoticeWorded } from './notify';
 
@@ -54,6 +54,7 @@ export async function listInbox(
         ...withNoticeWorded(row),
         read:
           row.ordinal <= (mark?.readThrough ?? 0) ||
+          (row.memberId === null && row.ordinal <= (mark?.joinedAfter ?? 0)) ||
           row.causedBy === member.id ||
           row.readBy.includes(member.id),
       }))
@@ -86,6 +87,25 @@ export async function markAllRead(work: MemberWork, throughId: string): Promise<
     .onConflictDoUpdate({
       target: [inboxMarks.companyId, inboxMarks.id],
       set: { readThrough: sql`greatest(${inboxMarks.readThrough}, ${readThrough})` },
+    });
+}
+
+/** What the staff were told before is no news to a newcomer. What was addressed to them still is. */
+export async function startInbox({ tx }: Work, memberId: string): Promise<void> {
+  const [newest] = await tx
+    .select({ ordinal: notifications.ordinal })
+    .from(notifications)
+    .where(isNull(notifications.memberId))
+    .orderBy(desc(notifications.memberId), desc(notifications.ordinal))
+    .limit(1);
+  if (!newest) return;
+  const joinedAfter = newest.ordinal;
+  await tx
+    .insert(inboxMarks)
+    .values({ id: memberId, readThrough: 0, joinedAfter })
+    .onConflictDoUpdate({
+      target: [inboxMarks.companyId, inboxMarks.id],
+      set: { joinedAfter },
     });
 }
 

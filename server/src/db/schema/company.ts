@@ -86,6 +86,8 @@ export const members = pgTable(
     role: text({ enum: ROLES }).notNull(),
     branchId: uuid(),
     active: boolean().notNull().default(true),
+    /** They deactivated themselves, so they need not be told of it. */
+    leftByChoice: boolean().notNull().default(false),
   },
   (table) => [
     ...companyRules(table),

@@ -46,7 +46,12 @@ export const notifications = pgTable(
 /** How far each member has marked their inbox as read. `id` is the member's. */
 export const inboxMarks = pgTable(
   'inbox_marks',
-  { ...companyKey(), readThrough: bigint({ mode: 'number' }).notNull() },
+  {
+    ...companyKey(),
+    readThrough: bigint({ mode: 'number' }).notNull(),
+    /** The newest notification for all staff when they joined the staff. */
+    joinedAfter: bigint({ mode: 'number' }).notNull().default(0),
+  },
   (table) => [
     ...companyRules(table),
     belongsTo('inbox_mark_member', table, table.id, members),
