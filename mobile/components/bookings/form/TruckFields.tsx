@@ -29,8 +29,9 @@ export function TruckFields({ form, isNew }: FormPart & { isNew: boolean }): Rea
       ? (COMMON_TRUCKS.find((truck) => nameKey(truck.name) === nameKey(name)) ?? { name })
       : []
   );
-  const suggested = uniqueBy<TruckKind>([...rated, ...COMMON_TRUCKS], ({ name }) =>
-    nameKey(name)
+  const suggested = uniqueBy<TruckKind, string>(
+    [...rated, ...COMMON_TRUCKS],
+    ({ name }) => nameKey(name)
   )
     .filter(({ name }) => nameKey(name).includes(typed) && nameKey(name) !== typed)
     .slice(0, MOST_SUGGESTED);
