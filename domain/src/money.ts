@@ -28,7 +28,7 @@ export function plainRupees(paise: number): string {
 
 /** Lakh and crore commas on a whole number. */
 export function groupDigits(digits: string): string {
-  return digits.replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+  return digits.replace(/(\d)(?=(?:\d\d){0,9}\d{3}$)/g, '$1,');
 }
 
 /** `₹1,23,456.50`. With `short`, whole rupees drop their `.00`. */

@@ -17,7 +17,8 @@ export function reachOf(host: string): Reach {
 
 export function isAddressList(list: string): boolean {
   return list
-    .split(/\s*,\s*/)
+    .split(',')
+    .map((each) => each.trim())
     .every((each) => ipaddr.isValid(each) || ipaddr.isValidCIDR(each));
 }
 

@@ -16,7 +16,7 @@ const environmentSchema = z.object({
     .max(65_535, PORT_RANGE)
     .default(4000),
   PUBLIC_URL: url(/^https?$/, 'https://cargo.example.com')
-    .overwrite((address) => address.replace(/\/+$/, ''))
+    .overwrite((address) => address.replace(/(?<!\/)\/+$/, ''))
     .optional(),
   DATA_DIR: z
     .string()

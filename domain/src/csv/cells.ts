@@ -7,7 +7,7 @@ const POINT_OR_GROUP = /^\D*[1-9]\d{0,2}\.\d{3}$/;
 
 function readRupees(text: string): number | null {
   // Excel's plain CSV saves ₹ as a question mark.
-  const amount = text.replace(/^(-?)\?|\s*(?:₹|rs\.?|inr)$/i, '$1').replace('−', '-');
+  const amount = text.replace(/^(-?)\?| ?(?:₹|rs\.?|inr)$/i, '$1').replace('−', '-');
   if (/^(?:₹\s*)?-$/.test(amount.trim())) return 0;
   if (POINT_OR_GROUP.test(amount)) return null;
   return parseRupees(amount.replace(/^(₹?\s*)\((.*)\)$|^(.*\d)-$/, '-$1$2$3'));
@@ -21,7 +21,7 @@ export const RUPEES: CellReader<number> = {
 /** An account's balance. `Dr` is owed to us, and `Cr` is the party's credit. */
 export const BALANCE: CellReader<number> = {
   read(text) {
-    const [, amount = '', side] = /^(.*?)\s*(?:(dr|cr)\.?)?$/i.exec(text) ?? [];
+    const [amount = '', side] = text.split(/ ?(dr|cr)\.?$/i);
     const paise = readRupees(amount);
     if (paise === null || !side) return paise;
     if (paise < 0) return null;
@@ -64,7 +64,7 @@ export const LONG_NUMBER: CellReader<string> = {
   read: (text) =>
     /\d/.test(text)
       ? text
-          .replace(/(\d{10}|\d{5}[ -]\d{5}) ?[/,;].*$/, '$1')
+          .replace(/(\d{10}|\d{5}[ -]\d{5}) ?[/,;].*/, '$1')
           .replaceAll(',', '')
           .replace(/^(\d{10,})\.0+$/, '$1')
       : null,

@@ -115,7 +115,7 @@ function numberRuns(entries: readonly BookEntry[]): Iterable<BookEntry[]> {
     offset: entry.sequence - index,
   }));
   const runs = groupBy(placed, ({ entry, offset }) =>
-    [entry.kind, entry.number.replace(/\d+$/, ''), offset].join(' ')
+    [entry.kind, entry.number.replace(/\d{1,16}$/, ''), offset].join(' ')
   );
   return [...runs.values()].map((run) => run.map(({ entry }) => entry));
 }

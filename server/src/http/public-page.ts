@@ -33,8 +33,9 @@ const hashOf = (source: string): string =>
 
 /** Sends a page that may use its own one style sheet and script, and can load nothing. */
 export function sendPublicPage(reply: FastifyReply, markup: string): FastifyReply {
-  const [, style = ''] = /<style>(.*?)<\/style>/s.exec(markup) ?? [];
-  const [, script] = /<script>(.*?)<\/script>/s.exec(markup) ?? [];
+  const inside = (tag: string): string =>
+    markup.split(`<${tag}>`)[1]?.split(`</${tag}>`)[0] ?? '';
+  const [style, script] = [inside('style'), inside('script')];
   const policy = [
     "default-src 'none'",
     `style-src ${hashOf(style)}`,

@@ -20,7 +20,7 @@ const SCRIPTS = [
 export type Script = (typeof SCRIPTS)[number] | 'Latin';
 
 // A run goes on through the joiners, dandas and marks that its script shares with others.
-const RUN = new RegExp(
+export const SCRIPT_RUN = new RegExp(
   `${SCRIPTS.map(
     (name) =>
       `(?<${name}>\\p{scx=${name}}(?<![\\u02bc\\p{sc=Inherited}])[\\p{scx=${name}}\\u200c\\u200d]*)`
@@ -36,7 +36,7 @@ export interface Run {
 /** Cuts text wherever it needs another font. */
 export function scriptRuns(text: string): Run[] {
   const runs: Run[] = [];
-  for (const match of text.matchAll(RUN)) {
+  for (const match of text.matchAll(SCRIPT_RUN)) {
     const script = SCRIPTS.find((name) => match.groups?.[name]) ?? 'Latin';
     const last = runs.at(-1);
     if (last?.script === script) last.text += match[0];
