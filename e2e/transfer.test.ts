@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { Books } from '../server/src/testing/books';
 import { Firm } from '../server/src/testing/firm';
 import { bookingRegister, csvRows, exportFile } from '../server/src/testing/imports';
-import { button, field, shown } from './support/counter';
+import { button, field, openNewBooking, pick, shown } from './support/counter';
 import { chooseCsv, downloadedText } from './support/files';
 import { openStage, snap } from './support/stage';
 
@@ -30,8 +30,8 @@ test('parties are previewed with their faults, imported, mended and never double
   const template = await downloadedText(button(page, 'Download the template'));
   expect(csvRows(template)[0]).toHaveProperty('Opening balance');
 
-  await chooseCsv(page, 'Name,City\nGanesh,Pune');
-  await shown(page, /Row 1 has no heading for “Phone”/).waitFor();
+  await chooseCsv(page, 'Name,City\n"Ganesh,Pune');
+  await shown(page, /Row 2 has a quote/).waitFor();
   await snap(page, 'import-refused');
 
   await chooseCsv(page, PARTIES);
@@ -75,6 +75,74 @@ test('a bookings import shows its progress, and resumes after a lost reply', asy
   await button(page, 'See bookings').click();
   await shown(page, /PUN-\d\d-000700/).waitFor();
   expect(csvRows(await exportFile(firm.admin, 'bookings'))).toHaveLength(700);
+});
+
+test('an unknown heading is chosen, and a missing phone is asked for at the first booking', async () => {
+  const firm = await Firm.open(server);
+  const page = await openTransfer(firm, /^Import parties/);
+  await chooseCsv(page, 'Khata,Gaon,Baki\nGanesh Traders,Nashik,500');
+  await shown(page, 'Still to choose: Name.').waitFor();
+  await snap(page, 'import-columns');
+  for (const [theirs, ours] of [
+    ['Khata', 'Name'],
+    ['Gaon', 'City'],
+    ['Baki', 'Opening balance'],
+  ]) {
+    await pick(page, theirs, ours);
+    await button(page, new RegExp(`^${theirs}.*${ours}`)).waitFor();
+  }
+  await snap(page, 'import-chosen');
+  await button(page, 'Import 1 party').click();
+  await shown(page, '1 party imported').waitFor();
+
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await openNewBooking(page);
+  await pick(page, 'Consignee', 'Ganesh Traders', 'Ganesh');
+  await field(page, 'Phone').waitFor();
+  await snap(page, 'import-lacking');
+  await field(page, 'Phone').fill('9822012345');
+  await button(page, 'Save party').click();
+  await shown(page, 'Nashik · 98220 12345').waitFor();
+});
+
+test('a likely twin is left out, and a booking is found by its paper number', async () => {
+  const firm = await Firm.open(server);
+  const { pickupDate } = await firm.book();
+  const page = await openTransfer(firm, /^Import bookings/);
+  const row = `${pickupDate},Deccan Auto Parts,Konkan Hardware,Mumbai,30,1200,Paid`;
+  await chooseCsv(
+    page,
+    `LR,Date,Consignor,Consignee,To,Weight,Freight,Terms\n900,${row}\n901,${row}`
+  );
+  await shown(page, /000001 has the same day and parties/).waitFor();
+  await snap(page, 'import-twins');
+  await page.getByRole('switch', { name: 'Leave out this row' }).click();
+  await button(page, 'Import 1 booking').click();
+  await button(page, 'See bookings').click();
+  await page.getByRole('searchbox').fill('901');
+  await page
+    .getByText(/PUN-\d\d-000001/)
+    .filter({ visible: true })
+    .waitFor({ state: 'hidden' });
+  await shown(page, /PUN-\d\d-000002/).click();
+  await shown(page, 'Paper LR number').scrollIntoViewIfNeeded();
+  await snap(page, 'import-paper-number');
+});
+
+test('a rate card is imported, and a later one shows what it changes', async () => {
+  const page = await openTransfer(await Firm.open(server), /^Import rates/);
+  for (const rate of [4, 5]) {
+    await chooseCsv(page, `From,To,Per,Rate\nPune,Nagpur,kg,${rate}`);
+    await shown(
+      page,
+      rate === 4 ? '₹4.00 per kg' : 'From ₹4.00 per kg to ₹5.00'
+    ).waitFor();
+    await snap(page, 'import-rates');
+    await button(page, 'Import 1 rate').click();
+    await shown(page, '1 rate imported').waitFor();
+  }
+  await button(page, 'See rates').click();
+  await shown(page, /Nagpur/).waitFor();
 });
 
 test('the next consignment number goes up and not down', async () => {

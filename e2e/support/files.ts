@@ -22,7 +22,7 @@ export async function downloadedText(trigger: Locator): Promise<string> {
 export async function chooseCsv(page: Page, text: string): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: /^Choose (a CSV|another) file$/ }).click(),
+    page.getByRole('button', { name: /^Choose (a|another) file$/ }).click(),
   ]);
   const buffer = Buffer.from(text);
   await chooser.setFiles({ name: 'register.csv', mimeType: 'text/csv', buffer });

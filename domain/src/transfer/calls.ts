@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { idParams } from '../api/fields';
 
-export const IMPORT_KINDS = ['parties', 'bookings'] as const;
+export const IMPORT_KINDS = ['parties', 'bookings', 'rates'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const EXPORT_KINDS = [...IMPORT_KINDS, 'invoices', 'payments'] as const;
@@ -109,7 +109,7 @@ export const transferCalls = {
   export: defineCall({
     method: 'GET',
     path: '/exports/:kind',
-    summary: 'Download all parties, bookings, invoices or payments as CSV',
+    summary: 'Download all parties, bookings, rates, invoices or payments as CSV',
     access: 'admin',
     params: z.object({ kind: z.enum(EXPORT_KINDS) }),
   }),

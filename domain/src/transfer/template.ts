@@ -4,13 +4,15 @@ import { bookingColumns } from './booking-columns';
 import type { ImportKind } from './calls';
 import type { Column } from './columns';
 import { PARTY_COLUMNS } from './party-columns';
+import { RATE_COLUMNS } from './rate-columns';
 
 export function importColumns(
   kind: ImportKind,
   customFields: readonly CustomField[]
 ): Column[] {
+  const bookings = bookingColumns(customFields);
   return Object.values<Column>(
-    kind === 'parties' ? PARTY_COLUMNS : bookingColumns(customFields)
+    { parties: PARTY_COLUMNS, bookings, rates: RATE_COLUMNS }[kind]
   );
 }
 

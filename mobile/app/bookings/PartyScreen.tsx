@@ -89,13 +89,14 @@ function PartyFacts({
       {party.name.length > LONGEST_TITLE && <ValueRow strong label={party.name} />}
       <ValueRow
         icon={MapPin}
-        label={addressOf(party)}
+        label={addressOf(party) || 'No address'}
         detail={party.stateCode ? stateName(party.stateCode) : undefined}
       />
       <LinkRow
         icon={Phone}
         label="Phone"
-        value={formatPhone(party.phone)}
+        value={formatPhone(party.phone) || 'Not given'}
+        disabled={!party.phone}
         trailing={null}
         onPress={() => callPhone(party.phone).catch(toastFailure)}
       />

@@ -20,6 +20,8 @@ import { countOfKind } from '@/features/office/import-words';
 import { type Importing, useImport } from '@/features/office/useImport';
 import { useNav } from '@/navigation/useNav';
 
+const LISTS = { parties: 'Parties', bookings: 'Bookings', rates: 'RateCard' } as const;
+
 function Progress({
   kind,
   progress,
@@ -64,11 +66,11 @@ function NextStep({
   const choosing = useAction(importing.chooseFile);
   if (busy === 'importing')
     return <Button kind="secondary" label="Pause" onPress={pause} />;
-  if (!preview?.readyCount) {
+  if (busy || !preview?.readyCount) {
     return (
       <Button
         icon={FileUp}
-        label={busy ? 'Checking every row…' : 'Choose a CSV file'}
+        label={busy ? 'Checking every row…' : 'Choose a file'}
         busy={Boolean(busy)}
         onPress={choosing.run}
       />
@@ -80,7 +82,7 @@ function NextStep({
       ? { label: 'Resume', onPress: start }
       : {
           label: `See ${kind}`,
-          onPress: () => nav.go(kind === 'parties' ? 'Parties' : 'Bookings'),
+          onPress: () => nav.go(LISTS[kind]),
         };
   return (
     <>
@@ -113,7 +115,7 @@ function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
         />
       ) : null}
       {!preview && <ImportGuide kind={kind} />}
-      {preview && !progress && <ImportReview preview={preview} />}
+      {preview && !progress && <ImportReview preview={preview} importing={importing} />}
       {progress && <Progress kind={kind} progress={progress} />}
       {progress && preview && <ImportFaults preview={preview} />}
     </Screen>
@@ -121,4 +123,5 @@ function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
 }
 
 export const ImportPartiesScreen = (): ReactNode => <ImportScreen kind="parties" />;
+export const ImportRatesScreen = (): ReactNode => <ImportScreen kind="rates" />;
 export const ImportBookingsScreen = (): ReactNode => <ImportScreen kind="bookings" />;

@@ -4,6 +4,7 @@ import { Hash } from '@icons/Hash';
 import { IndianRupee } from '@icons/IndianRupee';
 import { Package } from '@icons/Package';
 import { ReceiptText } from '@icons/ReceiptText';
+import { Tags } from '@icons/Tags';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import { type ExportKind, transferCalls } from '@lorrybook/domain/transfer/calls';
 import { type ReactNode, useState } from 'react';
@@ -84,6 +85,12 @@ export function TransferScreen(): ReactNode {
               detail="Goods that are still to be sent"
               onPress={() => nav.go('ImportBookings')}
             />
+            <LinkRow
+              icon={Tags}
+              label="Import rates"
+              detail="The rate card, lane by lane"
+              onPress={() => nav.go('ImportRates')}
+            />
           </Group>
         </Pane>
         <Pane>
@@ -93,6 +100,7 @@ export function TransferScreen(): ReactNode {
           >
             <ExportRow kind="parties" icon={Contact} />
             <ExportRow kind="bookings" icon={Package} />
+            <ExportRow kind="rates" icon={Tags} />
             <ExportRow kind="invoices" icon={ReceiptText} />
             <ExportRow kind="payments" icon={IndianRupee} />
           </Group>

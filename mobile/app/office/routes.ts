@@ -1,5 +1,9 @@
 import type { Routes } from '@/navigation/route';
-import { ImportBookingsScreen, ImportPartiesScreen } from './ImportScreen';
+import {
+  ImportBookingsScreen,
+  ImportPartiesScreen,
+  ImportRatesScreen,
+} from './ImportScreen';
 import { PartnersScreen } from './PartnersScreen';
 import { ReportsScreen } from './ReportsScreen';
 import { TransferScreen } from './TransferScreen';
@@ -12,6 +16,7 @@ export type OfficeParams = {
   Transfer: undefined;
   ImportParties: undefined;
   ImportBookings: undefined;
+  ImportRates: undefined;
 };
 
 const forStaff = { tab: 'More', access: 'staff' } as const;
@@ -34,6 +39,11 @@ export const officeRoutes: Routes<OfficeParams> = {
   ImportBookings: {
     getScreen: () => ImportBookingsScreen,
     path: 'transfer/bookings',
+    ...forAdmins,
+  },
+  ImportRates: {
+    getScreen: () => ImportRatesScreen,
+    path: 'transfer/rates',
     ...forAdmins,
   },
 };

@@ -10,7 +10,7 @@ import { PartyFormSheet } from './PartyFormSheet';
 import { PickerRow, type PickerRowProps } from './picker-row';
 
 export function partyLine({ city, phone }: Party): string {
-  return `${city} · ${formatPhone(phone)}`;
+  return `${city || 'No city'} · ${formatPhone(phone) || 'No phone'}`;
 }
 
 interface PartySheetProps {

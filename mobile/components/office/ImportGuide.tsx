@@ -8,8 +8,8 @@ import { shareCsv } from '@/features/office/share-csv';
 
 const POINTS: Record<ImportKind, Record<string, string>> = {
   parties: {
-    'Name, phone and city':
-      'Every row needs these. GSTIN, address and state are optional.',
+    'Only the name is needed':
+      'A missing phone or city is asked for at the party’s first booking.',
     'Opening balance': 'What they owe you. Write Cr or a minus sign for a credit.',
     'Nothing is added twice': 'A party that is already here keeps its details.',
   },
@@ -18,8 +18,14 @@ const POINTS: Record<ImportKind, Record<string, string>> = {
       'Every row needs these, and a parcel needs its weight. Dates are read day first.',
     'New parties are added': 'Give the phone of any that is not here yet.',
     'Each comes in as Booked':
-      'It gets the next number of its branch, and keeps any earlier LR number as a remark.',
+      'It gets the next number of its branch, and keeps its paper LR number.',
+    'A Paid row comes in paid': 'In full, unless a Received column gives the amount.',
     'Nothing is added twice': 'Fix the rows at fault, then choose the same file again.',
+  },
+  rates: {
+    'From, To and Rate': 'Every row needs these.',
+    'A basis or a vehicle type': 'Write Per kg or Per package, or name the vehicle type.',
+    'A new rate replaces the old': 'The preview lists each rate that changes.',
   },
 };
 
@@ -35,7 +41,7 @@ export function ImportGuide({ kind }: { kind: ImportKind }): ReactNode {
           <ValueRow key={label} label={label} detail={detail} />
         ))}
       </Group>
-      <Group note="Your own sheet works too. Save it as “CSV UTF-8”. You see a preview before anything is added.">
+      <Group note="Your own sheet works too, as .xlsx or “CSV UTF-8”. You see a preview before anything is added.">
         <LinkRow
           icon={Download}
           label="Download the template"

@@ -4,7 +4,10 @@ import { formatCount } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { Banner, Group, type Summary, SummaryCards, ValueRow } from '@/components/kit';
 import { countOfKind } from '@/features/office/import-words';
+import type { Importing } from '@/features/office/useImport';
+import { ImportColumns } from './ImportColumns';
 import { ImportFaults } from './ImportFaults';
+import { ImportTwins } from './ImportTwins';
 
 const rupees = (paise: number): string => formatRupees(paise, { short: true });
 
@@ -23,21 +26,40 @@ function summaries(preview: ImportPreview): Summary[] {
       value: formatCount(faultyCount),
       tone: faultyCount > 0 ? 'fault' : undefined,
     },
-    {
-      label: kind === 'parties' ? 'Balances to add' : 'Charges to add',
-      value: rupees(preview.totalPaise),
-    },
+    kind === 'rates'
+      ? { label: 'Changed', value: formatCount(preview.twinCount) }
+      : {
+          label: kind === 'parties' ? 'Balances to add' : 'Charges to add',
+          value: rupees(preview.totalPaise),
+        },
     { label: 'Already here', value: formatCount(preview.knownCount) },
   ];
 }
 
 /** How a file was understood, so that a misreading is seen before anything is added. */
-export function ImportReview({ preview }: { preview: ImportPreview }): ReactNode {
-  const { columns, sample, totalRows } = preview;
+export function ImportReview({
+  preview,
+  importing,
+}: {
+  preview: ImportPreview;
+  importing: Importing;
+}): ReactNode {
+  const { columns, missingColumns, sample, sheets, totalRows } = preview;
   const unread = columns.filter(({ readAs }) => !readAs).map(({ heading }) => heading);
-  const renamed = columns.filter(
-    ({ heading, readAs }) => readAs && readAs.toLowerCase() !== heading.toLowerCase()
+  const columnChooser = (
+    <ImportColumns preview={preview} onChoose={importing.chooseColumn} />
   );
+  if (missingColumns.length > 0) {
+    return (
+      <>
+        <Banner
+          title="Say which column is which"
+          message={`Still to choose: ${missingColumns.join(', ')}.`}
+        />
+        {columnChooser}
+      </>
+    );
+  }
   const totalsNote = `Left out as totals: row ${totalRows.slice(0, 10).join(', ')}${totalRows.length > 10 ? '…' : '.'}`;
   return (
     <>
@@ -45,9 +67,20 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactNode
       {unread.length > 0 && (
         <Banner
           title="Some columns are not imported"
-          message={`${unread.join(', ')}. To bring one in, give it the template's heading.`}
+          message={`${unread.join(', ')}. To bring one in, choose what it is below.`}
         />
       )}
+      {sheets.length > 1 && (
+        <Banner
+          title={`Only the sheet “${sheets[0]}” is read`}
+          message={`To import ${sheets.slice(1).join(', ')}, save each as a file of its own.`}
+        />
+      )}
+      <ImportTwins
+        preview={preview}
+        leftOut={importing.reading?.leavesOutTwins ?? false}
+        onLeaveOut={importing.leaveOutTwins}
+      />
       <ImportFaults preview={preview} />
       {sample.length > 0 && (
         <Group title="First rows" note={totalRows.length > 0 ? totalsNote : undefined}>
@@ -61,13 +94,7 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactNode
           ))}
         </Group>
       )}
-      {renamed.length > 0 && (
-        <Group title="Your headings are read as">
-          {renamed.map(({ heading, readAs }) => (
-            <ValueRow key={heading + readAs} label={heading} value={readAs ?? ''} />
-          ))}
-        </Group>
-      )}
+      {columnChooser}
     </>
   );
 }

@@ -101,7 +101,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
         label: running ? 'Unload' : 'Hold off this trip',
         run: () => onOpen({ name: 'takeOff', legs: [leg] }),
       },
-      { label: `Call ${far.name}`, run: () => callPhone(far.phone) },
+      far.phone !== '' && { label: `Call ${far.name}`, run: () => callPhone(far.phone) },
     ]);
   const nearRole = near === consignor ? 'Consignor' : 'Consignee';
   return (
@@ -123,12 +123,14 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
       )}
       {leg.note ? <Caption color="$fault">{leg.note}</Caption> : null}
       <Row gap="$near" paddingTop="$close">
-        <Pill
-          icon={Phone}
-          label={`Call ${nearRole}, ${near.name}`}
-          text={nearRole}
-          onPress={() => callPhone(near.phone)}
-        />
+        {near.phone ? (
+          <Pill
+            icon={Phone}
+            label={`Call ${nearRole}, ${near.name}`}
+            text={nearRole}
+            onPress={() => callPhone(near.phone)}
+          />
+        ) : null}
         <Column flex={1}>
           {canDeliver && (
             <Button

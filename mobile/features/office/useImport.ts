@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import type { ColumnChoices } from '@lorrybook/domain/csv/header';
 import {
   type ImportKind,
   type ImportPreview,
@@ -12,10 +13,21 @@ import { messageOf } from '@/lib/errors';
 import { pickDocument } from '@/platform/pick-document';
 
 // Phones and browsers disagree about what type a CSV file has.
-const CSV_TYPES = ['text/*', 'application/csv', 'application/vnd.ms-excel', '.csv'];
+const FILE_TYPES = [
+  ...['text/*', 'application/csv', 'application/vnd.ms-excel', '.csv'],
+  ...['application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', '.xlsx'],
+];
+
+/** A file, and how the admin wants it read. */
+interface Reading {
+  file: Blob;
+  columns: ColumnChoices;
+  leavesOutTwins: boolean;
+}
 
 interface ImportState {
   fileName?: string;
+  reading?: Reading;
   preview?: ImportPreview;
   /** Set from the moment that the import starts. */
   progress?: ImportTally;
@@ -25,6 +37,8 @@ interface ImportState {
 
 export interface Importing extends ImportState {
   chooseFile: () => Promise<void>;
+  chooseColumn: (heading: string, readAs: string | null) => void;
+  leaveOutTwins: (leavesOutTwins: boolean) => void;
   /** Starts, or goes on from where it stopped. */
   start: () => Promise<void>;
   pause: () => void;
@@ -44,7 +58,7 @@ export function useImport(kind: ImportKind): Importing {
   );
 
   async function chooseFile(): Promise<void> {
-    const file = await pickDocument(CSV_TYPES);
+    const file = await pickDocument(FILE_TYPES);
     if (!file) return;
     const fileName = file.name;
     if ((file.size ?? 0) > MAX_IMPORT_BYTES) {
@@ -54,14 +68,35 @@ export function useImport(kind: ImportKind): Importing {
         failure: `A file can be at most ${megabytes} MB. Split it.`,
       });
     }
-    setState({ fileName, busy: 'reading' });
+    setState({ fileName });
+    await read({ file: file.blob, columns: {}, leavesOutTwins: false });
+  }
+
+  /** The last preview stays if this fails, with the choices that it was read by. */
+  async function read(reading: Reading): Promise<void> {
+    update({ busy: 'reading', failure: undefined });
     try {
-      const files = { file: file.blob };
-      const preview = await previewImport({ kind }, files);
-      setState({ fileName, preview });
+      const columns = JSON.stringify(reading.columns);
+      const twins = reading.leavesOutTwins ? 'skip' : 'add';
+      const preview = await previewImport(
+        { kind, columns, twins },
+        { file: reading.file }
+      );
+      update({ reading, preview, busy: undefined });
     } catch (error) {
-      setState({ fileName, failure: messageOf(error) });
+      update({ failure: messageOf(error), busy: undefined });
     }
+  }
+
+  function readAgain(changes: Partial<Reading>): void {
+    if (state.reading && !state.busy) void read({ ...state.reading, ...changes });
+  }
+
+  function chooseColumn(heading: string, readAs: string | null): void {
+    const others = Object.entries(state.reading?.columns ?? {}).filter(
+      ([, chosen]) => !chosen || chosen !== readAs
+    );
+    readAgain({ columns: { ...Object.fromEntries(others), [heading]: readAs } });
   }
 
   async function start(): Promise<void> {
@@ -93,5 +128,6 @@ export function useImport(kind: ImportKind): Importing {
   const pause = (): void => {
     wanted.current = false;
   };
-  return { ...state, chooseFile, start, pause };
+  const leaveOutTwins = (leavesOutTwins: boolean): void => readAgain({ leavesOutTwins });
+  return { ...state, chooseFile, chooseColumn, leaveOutTwins, start, pause };
 }

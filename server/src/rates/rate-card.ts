@@ -38,9 +38,11 @@ export async function listRates(
   return keys.page(rows);
 }
 
-export async function saveRate(work: Work, id: string, terms: RateTerms): Promise<Rate> {
+export type RateColumns = Omit<typeof rates.$inferSelect, 'companyId' | 'id'>;
+
+export function rateColumns(terms: RateTerms): RateColumns {
   const vehicleType = (terms.basis === 'per_vehicle' && terms.vehicleType) || null;
-  const columns = {
+  return {
     ...terms,
     vehicleType,
     toStateCode: terms.toStateCode ?? null,
@@ -49,9 +51,13 @@ export async function saveRate(work: Work, id: string, terms: RateTerms): Promis
     toKey: nameKey(terms.toCity),
     vehicleKey: nameKey(vehicleType ?? ''),
   };
+}
+
+export async function saveRate(work: Work, id: string, terms: RateTerms): Promise<Rate> {
+  const columns = rateColumns(terms);
   const taken = invalidField(
     'toCity',
-    `This lane already has a rate for ${vehicleType ?? 'parcels'}`
+    `This lane already has a rate for ${columns.vehicleType ?? 'parcels'}`
   );
   await work.tx
     .insert(rates)

@@ -10,6 +10,7 @@ import { addParties } from '../parties/actions';
 import { addBookings } from '../workflows/book';
 import { nextExpiry } from './expiry';
 import { storedIds } from './importer';
+import { addRates } from './rate-importer';
 import { addImportedReceipts } from './receipts';
 
 /** Adds what is still missing, and gives the number of rows that added something. */
@@ -42,10 +43,16 @@ async function addEntries(work: MemberWork, entries: ImportEntry[]): Promise<num
     entries.filter(({ booking }) => booking && !bookingIds.has(booking.id))
   );
   await setOpeningBalances(work, openings);
+  const rates = await addRates(
+    work,
+    entries.flatMap(({ rate }) => rate ?? [])
+  );
 
-  const added = new Set<unknown>([...newParties, ...bookings, ...openings]);
+  const added = new Set<unknown>([...newParties, ...bookings, ...openings, ...rates]);
   return entries.filter((entry) =>
-    [...entry.parties, entry.booking, entry.opening].some((part) => added.has(part))
+    [...entry.parties, entry.booking, entry.opening, entry.rate].some((part) =>
+      added.has(part)
+    )
   ).length;
 }
 

@@ -176,7 +176,7 @@ test('a row keeps its exact weight, its branch, its pickup state and its custom 
   ]);
 });
 
-test.each(['parties', 'bookings'] as const)(
+test.each(['parties', 'bookings', 'rates'] as const)(
   'the %s template imports as it is',
   async (kind) => {
     const result = await load(kind, importTemplate(kind, []));

@@ -4,6 +4,7 @@ import type { Member } from '@lorrybook/domain/company/members';
 import type { RowFault } from '@lorrybook/domain/csv/row';
 import { chunksOf, sumOf } from '@lorrybook/domain/lists';
 import {
+  type ImportKind,
   type ImportPreview,
   type ImportQuery,
   MAX_LISTED_FAULTS,
@@ -17,14 +18,27 @@ import { nextExpiry } from './expiry';
 import type { Importer, ReadyRow } from './importer';
 import { PartyBook } from './party-book';
 import { partyImporter } from './party-importer';
+import { rateImporter } from './rate-importer';
 import { type FileReader, unpackRows } from './reading/file-reader';
 import { Twins } from './twins';
 
 /** Small enough that no other call waits long for the embedded database. */
 const BATCH_ROWS = 250;
-/** Each receipt takes statements of its own. */
-const BATCH_ROWS_WITH_RECEIPTS = 25;
+/** A receipt or a rate takes statements of its own. */
+const BATCH_ROWS_ONE_BY_ONE = 25;
 const SAMPLE_ROWS = 5;
+
+async function openImporter(
+  services: Services,
+  member: Member,
+  kind: ImportKind,
+  twins: Twins
+): Promise<Importer<string>> {
+  if (kind === 'rates') return rateImporter(twins);
+  const book = await PartyBook.open(services, member);
+  if (kind === 'parties') return partyImporter(book, twins);
+  return asMember(services, member, (work) => bookingImporter(work, book, twins));
+}
 
 /** A member has one import at a time. */
 async function openImport(work: MemberWork, id: string): Promise<void> {
@@ -41,7 +55,9 @@ async function stage(
   ready: ReadyRow[]
 ): Promise<void> {
   const all = ready.map(({ entry }) => entry);
-  const size = all.some(({ receipt }) => receipt) ? BATCH_ROWS_WITH_RECEIPTS : BATCH_ROWS;
+  const size = all.some(({ receipt, rate }) => receipt ?? rate)
+    ? BATCH_ROWS_ONE_BY_ONE
+    : BATCH_ROWS;
   await tx.insert(importBatches).values(
     chunksOf(all, size).map((entries, index) => ({
       importId,
@@ -64,13 +80,7 @@ export async function previewImport(
   bytes: Uint8Array
 ): Promise<ImportPreview> {
   const twins = new Twins(twinChoice);
-  const partyBook = await PartyBook.open(services, member);
-  const importer: Importer<string> =
-    kind === 'parties'
-      ? partyImporter(partyBook, twins)
-      : await asMember(services, member, (work) =>
-          bookingImporter(work, partyBook, twins)
-        );
+  const importer = await openImporter(services, member, kind, twins);
   const { rules, dayColumns } = importer;
   const job = { bytes, rules, dayColumns, choices, batchRows: BATCH_ROWS };
   const table = await reader.read(job);

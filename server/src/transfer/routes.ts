@@ -16,6 +16,7 @@ import { dropExpiredPreviews } from './expiry';
 import { bookingSheet } from './exports/bookings';
 import { INVOICE_SHEET, PAYMENT_SHEET } from './exports/money';
 import { PARTY_SHEET } from './exports/parties';
+import { RATE_SHEET } from './exports/rates';
 import type { ExportSheet } from './exports/sheet';
 import { raiseNextNumber, readNextNumber } from './numbering';
 import { previewImport } from './preview';
@@ -25,6 +26,7 @@ async function sheetOf(work: Work, kind: ExportKind): Promise<ExportSheet<unknow
   const sheets = {
     parties: PARTY_SHEET,
     bookings: bookingSheet((await readCompany(work)).customFields),
+    rates: RATE_SHEET,
     invoices: INVOICE_SHEET,
     payments: PAYMENT_SHEET,
   };

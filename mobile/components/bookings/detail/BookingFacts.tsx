@@ -49,11 +49,13 @@ function PartyRow({ part, party }: { part: string; party: Party }): ReactNode {
           </Column>
         </PressableRow>
       </Column>
-      <Pill
-        icon={Phone}
-        label={`Call ${party.name}`}
-        onPress={() => callPhone(party.phone).catch(toastFailure)}
-      />
+      {party.phone ? (
+        <Pill
+          icon={Phone}
+          label={`Call ${party.name}`}
+          onPress={() => callPhone(party.phone).catch(toastFailure)}
+        />
+      ) : null}
     </Row>
   );
 }

@@ -1,9 +1,11 @@
 import type { Party } from '@lorrybook/domain/parties/calls';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import type { RecentParties } from '@/api/parties';
 import type { FieldLook } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
+import { afterTopModal } from '@/platform/modal-turns';
+import { PartyFormSheet } from '../PartyFormSheet';
 import { PartyPicker } from '../PartyPicker';
 
 interface PartyFieldProps extends FormPart, FieldLook {
@@ -21,14 +23,29 @@ export function PartyField({ form, part, onPicked, ...row }: PartyFieldProps): R
     field.onChange(picked?.id ?? null);
     if (picked) onPicked?.(picked, party);
   };
+  // An imported party may lack these. It can be booked without them too.
+  const [lacking, setLacking] = useState<Party>();
+  const pick = (picked: Party): void => {
+    set(picked);
+    if (!picked.phone || !picked.city) afterTopModal(() => setLacking(picked));
+  };
   return (
-    <PartyPicker
-      {...row}
-      ref={field.ref}
-      value={party}
-      error={fieldState.error?.message}
-      onChange={set}
-      onClear={part === 'payer' ? () => set(null) : undefined}
-    />
+    <>
+      <PartyPicker
+        {...row}
+        ref={field.ref}
+        value={party}
+        error={fieldState.error?.message}
+        onChange={pick}
+        onClear={part === 'payer' ? () => set(null) : undefined}
+      />
+      {lacking && (
+        <PartyFormSheet
+          party={lacking}
+          onSaved={set}
+          onClose={() => setLacking(undefined)}
+        />
+      )}
+    </>
   );
 }

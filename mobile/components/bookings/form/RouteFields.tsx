@@ -59,7 +59,7 @@ export function RouteFields({
       before &&
       isSamePlace(placeOf(before), destination);
     if (!destCity || cameWithLast) sendTo(placeOf(consignee));
-    else setOffered(placeOf(consignee));
+    else if (consignee.city) setOffered(placeOf(consignee));
   };
   return (
     <Group>

@@ -1,6 +1,7 @@
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
 import type { NewParty } from '@lorrybook/domain/parties/calls';
+import type { RateTerms } from '@lorrybook/domain/rates/calls';
 import { sql } from 'drizzle-orm';
 import { integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import {
@@ -15,6 +16,7 @@ import {
 /** All that one row adds. */
 export interface ImportEntry {
   parties: NewParty[];
+  rate?: RateTerms;
   booking?: NewBooking & { paperNumber: string | null };
   /** Money that came with the booking. With no amount, all that it owes. */
   receipt?: { amountPaise?: number; method?: 'cash' | 'upi' | 'bank' };
