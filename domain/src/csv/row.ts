@@ -23,6 +23,7 @@ export interface Placement {
 /** Longer than any field, and short enough that no pattern takes long over it. */
 export const MAX_CELL_LENGTH = 1000;
 
+const CONTROL = /\p{Cc}/gu;
 const NOTHING = /^(?:[-–—]+|n\.?\/?a\.?|nil|null|none)$/i;
 /** `9.88E+09` has lost digits for good. */
 const SHORTENED = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
@@ -87,7 +88,7 @@ export class CsvRow<Key extends string> {
     for (const key of this.placements.keys()) {
       const cell = this.cell(key);
       if (cell.length > MAX_CELL_LENGTH) this.refuse(key, 'Shorten this');
-      if (cell.includes('\0')) this.refuse(key, 'Remove the unreadable character');
+      if (cell.search(CONTROL) >= 0) this.refuse(key, 'Remove the unreadable character');
     }
   }
 
@@ -101,7 +102,7 @@ export class CsvRow<Key extends string> {
     this.faults.push({
       row: this.number,
       column,
-      value: key ? this.cell(key).replaceAll('\0', '\uFFFD') : '',
+      value: key ? this.cell(key).replace(CONTROL, '\uFFFD') : '',
       message,
     });
   }

@@ -22,6 +22,8 @@ const SAVED_AS = {
     'Freight,,\nJanuary; 2027\n\nParty,Freight\r\n"Shah, Sons",125000\n,\n \nTotal Cargo,5',
   totals:
     'Party,Freight\n"Shah, Sons",125000\nSub Total:,125000\nTotal Cargo,5\n,"₹1,25,005"',
+  footer:
+    'Party,Freight\n"Shah, Sons",125000\nPage 1 of 2\nTotal Cargo,5\nPrinted on 5/1/27',
   pages: 'Party,Freight\n"Shah, Sons",125000,\nParty,Freight\nTotal Cargo,5,',
   'the likelier heading': 'Amount,Party,Freight\n1,"Shah, Sons",125000\n2,Total Cargo,5',
 };

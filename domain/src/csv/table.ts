@@ -24,6 +24,9 @@ export interface Table<Key extends string> {
 }
 
 const TOTAL_LABEL = /^(?:(?:grand|sub|page)[ -]?)?(?:totals?|sum)\W*$/i;
+/** What a printed list ends with. */
+const FOOTER =
+  /^(?:(?:printed|generated|exported) (?:on|by|at|from)\b|page \d|end of report|`{3})/i;
 const FIGURE = /^(?:rs|inr|[₹?\d\s,.()/-])+(?:kgs?|dr|cr)?$/i;
 
 interface Line {
@@ -85,9 +88,10 @@ function commonestWidth(lines: readonly Line[]): number {
   return [...counts].sort((one, other) => other[1] - one[1])[0]?.[0] ?? 0;
 }
 
-/** Figures with a "Total" beside them or, in the last row, with nothing else. */
+/** A footer, or figures with a "Total" beside them or, in the last row, with nothing else. */
 function isTotal(cells: readonly string[], isLast: boolean): boolean {
   const words = cells.filter((cell) => cell && !FIGURE.test(cell));
+  if (words.length === 1 && FOOTER.test(words[0] ?? '')) return true;
   return words.length > 0 ? words.every((word) => TOTAL_LABEL.test(word)) : isLast;
 }
 

@@ -31,6 +31,7 @@ import { CityField } from './CityField';
 interface PartyFormSheetProps {
   /** The party to change. Left out, one is added. */
   party?: Party;
+  title?: string;
   /** The party still waits in the outbox. */
   queued?: boolean;
   /** What was typed in a search, which starts a new party's name or phone. */
@@ -55,6 +56,7 @@ function blankParty(typed: string): NewParty {
 
 export function PartyFormSheet({
   party,
+  title = party ? 'Edit party' : 'New party',
   queued = false,
   typed = '',
   onSaved,
@@ -81,7 +83,7 @@ export function PartyFormSheet({
   ];
   return (
     <FormSheet
-      title={party ? 'Edit party' : 'New party'}
+      title={title}
       action="Save party"
       form={form}
       onSave={save}

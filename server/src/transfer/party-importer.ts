@@ -91,10 +91,15 @@ export function partyImporter(book: PartyBook, twins: Twins): Importer<PartyColu
   const balanceRows = new Map<string, number>();
 
   /** Of stored parties that nothing tells apart, the one that has this balance or else any. */
-  function matchOf({ party, opening }: SoundRow, stored: Openings): string | undefined {
+  function matchOf(
+    { row, party, opening }: SoundRow,
+    stored: Openings
+  ): string | undefined {
     const ids = idsOf(book.matches(party));
     const free = ids.filter((id) => !balanceRows.has(id));
     const same = free.find((id) => stored.get(id)?.amountPaise === opening?.amountPaise);
+    if (opening && !same && ids.length > 1 && !party.phone && !party.gstin)
+      row.refuse('name', 'Several parties have this name. Give the phone');
     return same ?? free[0] ?? ids[0];
   }
 
@@ -104,7 +109,7 @@ export function partyImporter(book: PartyBook, twins: Twins): Importer<PartyColu
     id: string,
     stored: Openings
   ): boolean {
-    if (!opening) return false;
+    if (!opening || row.faults.length > 0) return false;
     const [earlierRow, earlier] = [balanceRows.get(id), stored.get(id)];
     if (earlierRow) {
       const advice = `Row ${earlierRow} gives this party’s balance too. Keep one row, with their sum`;

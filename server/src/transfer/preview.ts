@@ -13,6 +13,7 @@ import { eq, sql } from 'drizzle-orm';
 import { importBatches, imports } from '../db/schema/imports';
 import { asMember, type MemberWork } from '../db/work';
 import type { Services } from '../services';
+import { BATCH_ROWS, batchSizeFor } from './batches';
 import { bookingImporter } from './booking-importer';
 import { nextExpiry } from './expiry';
 import type { Importer, ReadyRow } from './importer';
@@ -22,10 +23,6 @@ import { rateImporter } from './rate-importer';
 import { type FileReader, unpackRows } from './reading/file-reader';
 import { Twins } from './twins';
 
-/** Small enough that no other call waits long for the embedded database. */
-const BATCH_ROWS = 250;
-/** A receipt or a rate takes statements of its own. */
-const BATCH_ROWS_ONE_BY_ONE = 25;
 const SAMPLE_ROWS = 5;
 
 async function openImporter(
@@ -55,9 +52,7 @@ async function stage(
   ready: ReadyRow[]
 ): Promise<void> {
   const all = ready.map(({ entry }) => entry);
-  const size = all.some(({ receipt, rate }) => receipt ?? rate)
-    ? BATCH_ROWS_ONE_BY_ONE
-    : BATCH_ROWS;
+  const size = batchSizeFor(all);
   await tx.insert(importBatches).values(
     chunksOf(all, size).map((entries, index) => ({
       importId,

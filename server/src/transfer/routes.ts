@@ -1,6 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { indianDay, MINUTE_MS } from '@lorrybook/domain/time';
 import {
   type ExportKind,
+  type ImportTally,
   MAX_IMPORT_BYTES,
   transferCalls,
 } from '@lorrybook/domain/transfer/calls';
@@ -50,9 +52,16 @@ export async function transferRoutes(router: Router): Promise<void> {
       heavy: 'imports',
     }
   );
-  router.scoped(
+  router.direct(
     transferCalls.addNext,
-    (work, { params }) => addNextBatch(work, params.id),
+    async ({ params }, { caller }) => {
+      const addBatch = (): Promise<ImportTally> =>
+        asMember(services, caller.member, (work) => addNextBatch(work, params.id));
+      // Two to a call, with other calls served between them.
+      await addBatch();
+      await nextTurn();
+      return addBatch();
+    },
     { heavy: 'rows' }
   );
 

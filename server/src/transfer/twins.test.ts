@@ -72,6 +72,16 @@ test('a known party with another phone is a fault in its own city, and a likely 
   });
 });
 
+test('a balance is never given to one of two namesakes by chance', async () => {
+  for (const phone of ['9000000001', '9000000002'])
+    await firm.addParty({ name: 'Shah', phone });
+  const result = await load('parties', 'Name,Balance', 'Shah,500');
+  expect(result.readyCount).toBe(0);
+  expect(said(result)).toEqual([
+    '2 Name “Shah”: Several parties have this name. Give the phone',
+  ]);
+});
+
 test('a paper LR number identifies its row, and finds its booking', async () => {
   await load(
     'bookings',

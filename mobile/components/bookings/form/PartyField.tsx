@@ -42,6 +42,7 @@ export function PartyField({ form, part, onPicked, ...row }: PartyFieldProps): R
       {lacking && (
         <PartyFormSheet
           party={lacking}
+          title={lacking.phone ? 'Add their city' : 'Add their phone'}
           onSaved={set}
           onClose={() => setLacking(undefined)}
         />
