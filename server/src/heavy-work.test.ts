@@ -10,7 +10,7 @@ function gate() {
 }
 
 test("one company's backlog leaves room for another, and is itself bounded", async () => {
-  const heavy = new HeavyWork();
+  const heavy = new HeavyWork(1);
   const { open, opened } = gate();
   const backlog = Array.from({ length: 11 }, () =>
     heavy.run('imports', 'loud', () => opened)
@@ -25,7 +25,7 @@ test("one company's backlog leaves room for another, and is itself bounded", asy
 });
 
 test('companies take turns in a full lane', async () => {
-  const heavy = new HeavyWork();
+  const heavy = new HeavyWork(1);
   const started = [];
   await Promise.all(
     [...'aaabbbccc'].map((company) =>
@@ -36,9 +36,25 @@ test('companies take turns in a full lane', async () => {
 });
 
 test('a job that fails gives up its turn', async () => {
-  const heavy = new HeavyWork();
+  const heavy = new HeavyWork(1);
   const failing = heavy.run('rows', 'a', () => Promise.reject(new Error('broken')));
   const next = heavy.run('rows', 'a', async () => 'done');
   await expect(failing).rejects.toThrow('broken');
   expect(await next).toBe('done');
+});
+
+test("one company's transactions leave connections for another's", async () => {
+  const heavy = new HeavyWork(2);
+  const { open, opened } = gate();
+  const begun = [];
+  const all = [...'aaaab'].map((company) =>
+    heavy.transact(company, () => {
+      begun.push(company);
+      return opened;
+    })
+  );
+  expect(begun.join('')).toBe('aab');
+  open();
+  await Promise.all(all);
+  expect(begun).toHaveLength(5);
 });

@@ -20,6 +20,12 @@ export const busy = (): Refusal =>
     'Your company has a lot under way just now. Try again in a minute.'
   );
 
+/** The embedded database never yields, so other calls are let in before each job. */
+const afterOthers =
+  <T>(job: () => Promise<T>) =>
+  (): Promise<T> =>
+    nextTurn().then(job);
+
 /**
  * A job waits behind its own company's jobs first, and only then in the line that all share. So
  * companies take turns, and no one of them can fill a lane.
@@ -27,18 +33,21 @@ export const busy = (): Refusal =>
 export class HeavyWork {
   private readonly queues = new Map<string, PQueue>();
 
+  constructor(private readonly connectionsPerCompany: number) {}
+
+  /** Keeps one company's burst, or its calls that wait on one lock, from taking every connection. */
+  transact<T>(companyId: string, transaction: () => Promise<T>): Promise<T> {
+    const own = this.queue(`connections ${companyId}`, this.connectionsPerCompany);
+    const mustWait = own.pending >= own.concurrency;
+    return own.add(mustWait ? afterOthers(transaction) : transaction);
+  }
+
   /** Call it outside any transaction, and never from another job of the same lane. */
   async run<T>(lane: Lane, companyId: string, job: () => Promise<T>): Promise<T> {
     const { inAll, perCompany, waiting } = LANES[lane];
     const own = this.queue(`${lane} ${companyId}`, perCompany);
     if (own.size >= waiting) throw busy();
-    return own.add(() =>
-      this.queue(lane, inAll).add(async () => {
-        // The embedded database never yields, so other calls are let in between jobs.
-        await nextTurn();
-        return job();
-      })
-    );
+    return own.add(() => this.queue(lane, inAll).add(afterOthers(job)));
   }
 
   private queue(key: string, concurrency: number): PQueue {

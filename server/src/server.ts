@@ -46,7 +46,8 @@ export async function startServer(
       files: openFileStore(settings),
       mailer: openMailer(settings, onOutboxMail),
       changes: await openChangeFeed(database, app.log),
-      heavy: new HeavyWork(),
+      // PostgreSQL's pool has 16 connections, and the embedded database one.
+      heavy: new HeavyWork(settings.DATABASE_URL ? 12 : 1),
       publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
     };
     if (pushSender) relayPushes(services, pushSender);

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { type Db, selectRows } from './database';
 
@@ -12,6 +13,8 @@ export async function tidyEmbedded(db: Db): Promise<void> {
   );
   for (const { name } of worn) {
     await db.execute(sql`vacuum (analyze) ${sql.identifier(name)}`);
+    // Calls are served between tables.
+    await nextTurn();
   }
   await db.execute(sql`checkpoint`);
 }

@@ -29,7 +29,7 @@ export async function inCompany<T, M extends Member | null>(
   config?: PgTransactionConfig
 ): Promise<T> {
   const changes: Change[] = [];
-  const result = await services.database.transaction(async (tx) => {
+  const scoped = async (tx: Db): Promise<T> => {
     // The planner's defaults suit spinning disks, little memory and very long queries.
     await tx.execute(
       sql`select set_config('role', 'lorrybook_company', true),
@@ -47,7 +47,10 @@ export async function inCompany<T, M extends Member | null>(
       services,
       announce: (change) => changes.push(change),
     });
-  }, config);
+  };
+  const result = await services.heavy.transact(companyId, () =>
+    services.database.transaction(scoped, config)
+  );
   services.changes.publish(companyId, changes);
   return result;
 }

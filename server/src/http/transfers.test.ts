@@ -64,8 +64,9 @@ test('no picture is decoded for goods that the sender cannot deliver', async () 
 test('a picture that would fill the memory is refused by its header', async () => {
   const goods = await bookInTransit(firm);
   for (const [picture, fault] of [
-    [blank(4200, 3200).jpeg({ progressive: true }), 'over 13 megapixels'],
-    [blank(4200, 3200).png({ progressive: true }), 'over 13 megapixels'],
+    [blank(4200, 3200).jpeg({ progressive: true }), 'over 40 MB'],
+    [blank(4200, 3200).png({ progressive: true }), 'over 40 MB'],
+    [blank(2600, 2600).toColourspace('rgb16').png(), 'over 40 MB'],
     [blank(20_000, 10).png(), 'a side of over 16384 pixels'],
   ]) {
     const photo = await picture.toBuffer();

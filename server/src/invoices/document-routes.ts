@@ -12,8 +12,10 @@ import { type LinkedInvoice, readLinkedInvoice } from './payment-link';
 import { endedLinkPage, paymentPage } from './payment-page';
 
 export function serveMonthEnd(router: Router): void {
-  router.scoped(monthEndCalls.summary, async (work, { params }) =>
-    summariseMonth(await readMonth(work, params.month))
+  router.scoped(
+    monthEndCalls.summary,
+    async (work, { params }) => summariseMonth(await readMonth(work, params.month)),
+    { heavy: 'rows' }
   );
   router.direct(
     monthEndCalls.file,
@@ -28,7 +30,8 @@ export function serveMonthEnd(router: Router): void {
           `attachment; filename="${monthFileName(month, file)}"`
         )
         .send(monthCsv(entries, file));
-    }
+    },
+    { heavy: 'rows' }
   );
 }
 

@@ -8,17 +8,25 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuff
 // No upload is read twice.
 sharp.cache(false);
 
-/** Such a picture is held whole while it is decoded, at up to 8 bytes a pixel. */
-const MAX_PROGRESSIVE_PIXELS = 13_000_000;
-/** Any other is held a strip at a time, and a strip is as wide as the picture. */
+/** Each decoding thread keeps what it has once needed, so this is paid several times over. */
+const MAX_UNPACKED_MB = 40;
 const MAX_SIDE = 16_384;
 
+/** A plain JPEG shrinks as it is read. Any other picture may be held whole. */
+function bytesHeldPerPixel(picture: Metadata): number {
+  const { format, isProgressive, channels, depth, chromaSubsampling } = picture;
+  if (format === 'png') return channels * (depth === 'ushort' ? 2 : 1);
+  if (!isProgressive) return 0;
+  return chromaSubsampling === '4:2:0' ? 3 : 2 * channels;
+}
+
 /** Reads only the header. */
-function sizeFault({ width, height, isProgressive }: Metadata): string | undefined {
+function sizeFault(picture: Metadata): string | undefined {
+  const { width, height } = picture;
   if (width * height > MAX_POD_PIXELS)
     return `has over ${MAX_POD_PIXELS / 1e6} megapixels`;
-  if (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS)
-    return `is progressive or interlaced, and has over ${MAX_PROGRESSIVE_PIXELS / 1e6} megapixels`;
+  if (width * height * bytesHeldPerPixel(picture) > MAX_UNPACKED_MB * 1e6)
+    return `unpacks to over ${MAX_UNPACKED_MB} MB. Make it smaller, or save it as a plain JPEG`;
   if (Math.max(width, height) > MAX_SIDE) return `has a side of over ${MAX_SIDE} pixels`;
   return undefined;
 }
