@@ -1,4 +1,5 @@
 import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 import { freePort } from './free-port';
 
@@ -13,7 +14,7 @@ interface MailServer {
 }
 
 /** A real SMTP server on loopback, which asks for a password. */
-export async function startMailServer(): Promise<MailServer> {
+export async function startMailServer(msPerMail = 0): Promise<MailServer> {
   const port = await freePort();
   const mails = new Map<string, string>();
   let smtp: SMTPServer;
@@ -29,6 +30,7 @@ export async function startMailServer(): Promise<MailServer> {
       async onData(stream, { envelope }, done) {
         const mail = await text(stream);
         for (const { address } of envelope.rcptTo) mails.set(address, mail);
+        await sleep(msPerMail);
         done();
       },
     });
