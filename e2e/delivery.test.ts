@@ -161,7 +161,7 @@ test('a whole trip is driven with no signal from a cold start, though the office
 
   await phone.context().setOffline(false);
   await expect.poll(async () => (await readTrip()).heldSteps.length, SOON).toBe(6);
-  await shown(phone, 'Handed over').waitFor();
+  await shown(phone, 'Reassigned').waitFor();
   await shown(phone, 'Sent to the office').waitFor();
   await snap(phone, 'drive-held');
   expect((await read(far)).status).toBe('assigned');

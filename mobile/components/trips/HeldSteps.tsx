@@ -86,7 +86,9 @@ function HeldStepCard({ tripId, step }: { tripId: string; step: HeldStep }): Rea
       </Spread>
       {about ? <Caption color="$ink">{about}</Caption> : null}
       {collectedPaise > 0 && (
-        <Strong color="$waiting">Collected {formatRupees(collectedPaise)}</Strong>
+        <Strong color={verdict ? '$ink' : '$waiting'}>
+          Collected {formatRupees(collectedPaise)}
+        </Strong>
       )}
       <Caption>
         {step.byName} · {formatInstant(step.at)}
@@ -106,11 +108,11 @@ export function HeldSteps({ trip }: { trip: TripDetail }): ReactNode {
   const note = staff
     ? 'The trip or the goods were not this driver’s at the time. Nothing counts until you accept it; go from the top.'
     : 'The trip or the goods were not yours at the time, so the office decides. Any cash is still with you.';
+  const isWaiting = heldSteps.some(({ verdict }) => !verdict);
+  const officeTitle = isWaiting ? 'To accept or reject' : 'Accepted or rejected';
   return (
-    <Section
-      title={staff ? 'To accept or reject' : 'Sent to the office'}
-      note={heldSteps.some(({ verdict }) => !verdict) ? note : undefined}
-    >
+    <Section title={staff ? officeTitle : 'Sent to the office'}>
+      {isWaiting && <Caption>{note}</Caption>}
       {heldSteps.map((step) => (
         <HeldStepCard key={step.id} tripId={trip.id} step={step} />
       ))}

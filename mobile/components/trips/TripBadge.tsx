@@ -14,7 +14,7 @@ const TONES: Record<TripStatus, Tone> = {
 };
 
 export function TripBadge({ trip }: { trip: Trip }): ReactNode {
-  if (trip.replacedAt) return <Badge label="Handed over" />;
+  if (trip.replacedAt) return <Badge label="Reassigned" />;
   return wasCalledOff(trip) ? (
     <Badge label="Called off" />
   ) : (

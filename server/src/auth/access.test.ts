@@ -128,9 +128,11 @@ describe.each([
       return [goods.text, { ...trip, heldSteps: undefined }];
     };
     const before = await officeSees();
-    for (const route of withRule('member').filter(
+    // Sorted so that he reads before he has sent any location of his own.
+    const hisRoutes = withRule('member').filter(
       (each) => recordsNamedBy(each).length > 0
-    )) {
+    );
+    for (const route of hisRoutes.sort()) {
       for (const named of [his, ids]) {
         const { status, text } = await send(route, named, world[who]);
         expect(status, route).toBeLessThan(500);
