@@ -1,12 +1,13 @@
 import type { TownMatch } from '@lorrybook/domain/tracking/calls';
 import { metresBetween, type Point } from '@lorrybook/domain/tracking/distance';
+import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { loadTowns, type Town, withoutAccents } from './town-list';
 
 export type { Town };
 
-/** Searched in turn. Beyond the last, a place is at sea or abroad, and has no name. */
-const SEARCH_RADII_M = [12_000, 30_000, 100_000];
+/** Any further from a town, a place is at sea or abroad, and has no name. */
+const NAMED_WITHIN_KM = 100;
 /** A little short, so that a square of degrees always covers its circle. */
 const METRES_PER_DEGREE = 110_000;
 
@@ -36,26 +37,10 @@ for (const town of TOWNS) {
 INDEX.finish();
 for (const { key, town } of NAMES) addTo(TOWNS_BY_NAME, key, town);
 
-function closestWithin(point: Point, radiusM: number): Town | undefined {
-  const { lat, lng } = point;
-  const north = radiusM / METRES_PER_DEGREE;
-  const east = north / Math.cos((lat * Math.PI) / 180);
-  let closest: Town | undefined;
-  let least = radiusM;
-  for (const index of INDEX.range(lng - east, lat - north, lng + east, lat + north)) {
-    const town = TOWNS[index] as Town;
-    const metres = metresBetween(point, town);
-    if (metres >= least) continue;
-    closest = town;
-    least = metres;
-  }
-  return closest;
-}
-
 /** The town that a person at this point would name: the city, and not its suburb. */
 export function nearestTown(point: Point): Town | undefined {
-  let nearest: Town | undefined;
-  for (const radiusM of SEARCH_RADII_M) nearest ??= closestWithin(point, radiusM);
+  const [index = -1] = around(INDEX, point.lng, point.lat, 1, NAMED_WITHIN_KM);
+  const nearest = TOWNS[index];
   if (!nearest) return undefined;
   let named = nearest;
   let depth = 1;
