@@ -16,12 +16,13 @@ type NewRow = typeof consignments.$inferInsert;
 /** Books up to a few hundred consignments in a fixed number of statements, and tells nobody. */
 export async function addBookings(
   work: MemberWork,
-  bookings: readonly NewBooking[],
+  bookings: readonly (NewBooking & { paperNumber?: string | null })[],
   at: string = work.now
 ): Promise<NewRow[]> {
   const known = await readReferences(work, bookings);
-  const checked = bookings.map(({ id, advance: _, ...booking }) => ({
+  const checked = bookings.map(({ id, advance: _, paperNumber, ...booking }) => ({
     id,
+    paperNumber,
     ...bookedColumns(booking, known),
   }));
   const numbers = await takeNumbers(work, bookings, at);

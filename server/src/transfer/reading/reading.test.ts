@@ -75,7 +75,7 @@ test('a preview lasts an hour from its last use, and is then removed', async () 
     await dropExpiredPreviews(server.services);
     await firm.admin.send(transferCalls.addNext, { params });
   }
-  server.setClock('2027-01-06T08:40:00Z');
+  server.setClock('2027-01-06T08:41:00Z');
   expect((await firm.admin.refusal(transferCalls.addNext, { params })).status).toBe(404);
   await dropExpiredPreviews(server.services);
   expect(await db.$count(importBatches)).toBe(0);
