@@ -3,7 +3,11 @@ import { type Candidate, mostForOneInvoice } from './invoice-choice';
 const candidates = Array.from(
   { length: 700 },
   (_, index) =>
-    ({ id: String(index), placeOfSupply: index % 100 === 1 ? '24' : '27' }) as Candidate
+    ({
+      id: String(index),
+      subtotalPaise: 100,
+      placeOfSupply: index % 100 === 1 ? '24' : '27',
+    }) as Candidate
 );
 
 test('an invoice takes the oldest 500 with the first one’s place of supply', () => {
@@ -22,4 +26,9 @@ test('or those with the place that is already chosen', () => {
     '501',
     '601',
   ]);
+});
+
+test('and none that is unpriced', () => {
+  const unpriced = { id: 'free', subtotalPaise: 0, placeOfSupply: '29' } as Candidate;
+  expect(mostForOneInvoice([unpriced, ...candidates.slice(0, 1)])).toEqual(['0']);
 });
