@@ -20,8 +20,13 @@ export function readFormerDrivers({ tx }: Work, tripId: string): Promise<FormerD
     .orderBy(formerDrivers.ordinal);
 }
 
-function presentSince(trip: TripRow, former: readonly Turn[]): string {
-  return former.at(-1)?.until ?? trip.createdAt;
+/** The first driver has had the trip from its start, which can be before it was entered. */
+function presentSince(
+  { createdAt, startedAt }: TripRow,
+  former: readonly Turn[]
+): string {
+  const leftFirst = startedAt !== null && startedAt < createdAt;
+  return former.at(-1)?.until ?? (leftFirst ? startedAt : createdAt);
 }
 
 /** The member's turns that are over, because he was replaced or the trip was called off. */
