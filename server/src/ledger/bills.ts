@@ -1,4 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { selectRows } from '../db/database';
 import { isOneOf } from '../db/matching';
 import { IS_UNPAID, invoices } from '../db/schema/invoices';
 import { otherBills } from '../db/schema/ledger';
@@ -24,27 +25,21 @@ export const nameOf = ({ number }: Pick<Bill, 'number'>): string =>
 type BillTable = typeof invoices | typeof otherBills;
 
 /** Oldest first. It reads only what settling needs, since a large party has a thousand open. */
-async function lockBills(
+function lockBills(
   { tx }: Work,
   where: (table: BillTable) => SQL | undefined
 ): Promise<Bill[]> {
-  const lock = (table: BillTable, number: SQL, ordinal: SQL) =>
-    tx
-      .select({
-        id: table.id,
-        number: sql<string | null>`${number}`,
-        ordinal: sql`${ordinal}`.mapWith(Number),
-        totalPaise: table.totalPaise,
-        paidPaise: table.paidPaise,
-      })
-      .from(table)
-      .where(where(table))
-      .orderBy(table.id)
-      .for('no key update');
-  return [
-    ...(await lock(otherBills, sql`null`, sql`0`)),
-    ...(await lock(invoices, sql`number`, sql`ordinal`)),
-  ].sort((a, b) => a.ordinal - b.ordinal);
+  const locked = (table: BillTable, columns: SQL): SQL => sql`
+    select * from (
+      select id, total_paise as "totalPaise", paid_paise as "paidPaise", ${columns}
+      from ${table} where ${where(table)} order by id for no key update
+    ) as bills`;
+  return selectRows<Bill>(
+    tx,
+    sql`${locked(otherBills, sql`null::text as number, 0::bigint as ordinal`)}
+      union all ${locked(invoices, sql`number, ordinal`)}
+      order by ordinal`
+  );
 }
 
 export function lockBillsById(work: Work, ids: readonly string[]): Promise<Bill[]> {

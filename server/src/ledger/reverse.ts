@@ -143,5 +143,6 @@ export async function reverse(
   const takenBack = reversals.flatMap(({ settles }) => settles);
   await assertCreditStands(work, takenBack, ids);
   await post(work, reversals);
-  await tx.delete(advances).where(isOneOf(advances.id, ids));
+  if (standing.some((each) => each.kind === 'payment' && !settledBy.has(each.id)))
+    await tx.delete(advances).where(isOneOf(advances.id, ids));
 }

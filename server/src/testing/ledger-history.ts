@@ -32,7 +32,24 @@ export interface History {
   invoices: Invoice[];
 }
 
-const choose = <T>(items: readonly T[], pick: number): T =>
+export function newHistory(
+  server: ScratchServer,
+  books: Books,
+  parties: Party[]
+): History {
+  return {
+    server,
+    books,
+    parties,
+    rateBasisPoints: 500,
+    consignments: new Map(),
+    payments: new Map(),
+    creditUses: new Set(),
+    invoices: [],
+  };
+}
+
+export const choose = <T>(items: readonly T[], pick: number): T =>
   items[pick % items.length] as T;
 const NO_SUCH_ID = '00000000-0000-4000-8000-000000000000';
 const chooseId = (ids: Iterable<string>, pick: number): { id: string } => ({
@@ -47,7 +64,7 @@ const drafts = (history: History): string[] =>
   withStatus(history, (status) => status === 'draft');
 
 /** Null where the step broke a rule, which random steps often do. Any other failure is a fault. */
-async function attempt<T>(request: Promise<Response>): Promise<T | null> {
+export async function attempt<T>(request: Promise<Response>): Promise<T | null> {
   const response = await request;
   const text = await response.text();
   if (response.ok) return JSON.parse(text || '{}');
