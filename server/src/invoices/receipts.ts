@@ -7,7 +7,6 @@ import { lockConsignment } from '../bookings/locks';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import type { EntryRow } from '../db/schema/ledger';
 import type { MemberWork, Work } from '../db/work';
-import { postAdvance } from '../ledger/advances';
 import { atCounter, atDoor, type Handler } from '../ledger/holders';
 import { paymentEntry } from '../ledger/kinds/payment';
 import { standingReceipts } from '../ledger/payments';
@@ -53,17 +52,17 @@ async function addReceipt(
       `${row.number} is cancelled, so nothing is owed on it.`
     );
   }
-  const invoice =
+  const held =
     row.billed && row.invoiceId ? await lockInvoice(work, row.invoiceId) : null;
+  const invoice = held && isInForce(held.status) ? held : undefined;
   const received = {
     ...dated(work, receipt),
     ...handler,
     consignmentId: row.id,
     originBranchId: row.originBranchId,
   };
-  if (invoice && isInForce(invoice.status))
-    await post(work, [paymentEntry({ ...received, partyId: invoice.partyId }, invoice)]);
-  else await postAdvance(work, { ...received, partyId: row.payingPartyId });
+  const partyId = invoice?.partyId ?? row.payingPartyId;
+  await post(work, [paymentEntry({ ...received, partyId }, invoice)]);
   work.announce({ topic: 'consignment', id: row.id });
 }
 

@@ -4,7 +4,7 @@ import { lockConsignment } from '../bookings/locks';
 import { entries } from '../db/schema/ledger';
 import type { MemberWork } from '../db/work';
 import { undoTransfers } from '../ledger/advances';
-import { IS_PAYMENT, readPayment } from '../ledger/payments';
+import { IS_PAYMENT, readEntryOf } from '../ledger/payments';
 import { reverse } from '../ledger/reverse';
 
 /** Asked again, it leaves the first reversal as it is. */
@@ -13,7 +13,7 @@ export async function reversePayment(
   id: string,
   { reason, wholeReceipt }: Reversal
 ): Promise<void> {
-  const { entryId, consignmentId, spreadId, method } = await readPayment(work, id);
+  const { id: entryId, consignmentId, receiptId } = await readEntryOf(work, id);
   // While its consignment is locked, a receipt can neither join an invoice nor leave one.
   if (consignmentId) {
     await lockConsignment(work, consignmentId);
@@ -21,8 +21,8 @@ export async function reversePayment(
     await undoTransfers(work, [id]);
   }
   const chosen =
-    wholeReceipt && spreadId && method !== 'credit'
-      ? and(eq(entries.receiptId, spreadId), IS_PAYMENT)
+    wholeReceipt && receiptId
+      ? and(eq(entries.receiptId, receiptId), IS_PAYMENT)
       : eq(entries.id, entryId);
   await reverse(work, chosen, { kind: 'reversal', note: reason });
 }

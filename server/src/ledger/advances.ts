@@ -6,27 +6,9 @@ import { advances, allocations, type EntryRow, entries } from '../db/schema/ledg
 import type { Work } from '../db/work';
 import { allocate, IS_IN_PLACE } from './allocations';
 import type { Bill } from './bills';
-import { paymentEntry, type Received } from './kinds/payment';
 import { transferEntry } from './kinds/transfer';
 import { post } from './post';
 import { reverse, STANDS } from './reverse';
-
-type Waiting = Pick<EntryRow, 'id' | 'partyId' | 'amountPaise' | 'tdsPaise'>;
-
-async function listAsAdvances({ tx }: Work, receipts: readonly Waiting[]): Promise<void> {
-  await tx.insert(advances).values(
-    receipts.map((each) => ({
-      id: each.id,
-      partyId: each.partyId as string,
-      amountPaise: settledBy(each),
-    }))
-  );
-}
-
-export async function postAdvance(work: Work, received: Received): Promise<void> {
-  await post(work, [paymentEntry(received)]);
-  await listAsAdvances(work, [received]);
-}
 
 /** Sets each advance against a new invoice. */
 export async function applyAdvances(
@@ -60,6 +42,7 @@ export function undoTransfers(work: Work, receiptIds: readonly string[]): Promis
 
 /** Makes advances again of the receipts that settle a locked invoice. */
 export async function releaseReceipts(work: Work, invoice: Bill): Promise<void> {
+  if (invoice.paidPaise === 0) return;
   const held = await work.tx
     .select({ receipt: entries, releasesId: allocations.id })
     .from(allocations)
@@ -83,6 +66,12 @@ export async function releaseReceipts(work: Work, invoice: Bill): Promise<void> 
     }))
   );
   const receipts = held.map(({ receipt }) => receipt);
-  await listAsAdvances(work, receipts);
+  await work.tx.insert(advances).values(
+    receipts.map((each) => ({
+      id: each.id,
+      partyId: each.partyId as string,
+      amountPaise: settledBy(each),
+    }))
+  );
   await undoTransfers(work, idsOf(receipts));
 }

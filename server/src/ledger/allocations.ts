@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { settledStatus } from '@lorrybook/domain/invoices/status';
-import { groupBy, sumOf } from '@lorrybook/domain/lists';
-import { sql } from 'drizzle-orm';
+import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
+import { type SQL, sql } from 'drizzle-orm';
 import { isOneOf, valueFor } from '../db/matching';
 import { invoices } from '../db/schema/invoices';
 import { allocations, otherBills } from '../db/schema/ledger';
 import type { Work } from '../db/work';
-import type { Bill } from './bills';
+import { type Bill, type BillTable, isInvoice } from './bills';
 import type { Allocation } from './entry';
 
 interface Allotted extends Allocation {
@@ -29,31 +29,49 @@ export function billsAfter(batch: readonly Allocation[]): Bill[] {
   });
 }
 
-/** The only writer of allocations, of a bill's `paidPaise` and of the status that follows from it. */
-export async function allocate(work: Work, batch: readonly Allotted[]): Promise<void> {
-  if (batch.length === 0) return;
+/**
+ * The only SQL that writes allocations, a bill's `paidPaise` and the status that follows from it.
+ * Each step is a part of a `with`.
+ */
+export function allocationSteps(work: Work, batch: readonly Allotted[]): SQL[] {
+  if (batch.length === 0) return [];
   const rows = batch.map(({ id = randomUUID(), bill, ...rest }) => ({
     ...rest,
     id,
     billId: bill.id,
   }));
   const bills = billsAfter(batch);
-  const each = (value: (bill: Bill) => string | number): [string, string | number][] =>
-    bills.map((bill) => [bill.id, value(bill)]);
-  const ids = bills.map(({ id }) => id);
-  const paid = each((bill) => bill.paidPaise);
-  const statuses = each((bill) => settledStatus(bill.totalPaise, bill.paidPaise));
-  await work.tx.execute(sql`
-    with added as (
+  for (const { id } of bills) work.announce({ topic: 'invoice', id });
+  const kept = (name: string, table: BillTable, own: Bill[]): SQL[] => {
+    const each = (value: (bill: Bill) => string | number): SQL =>
+      valueFor(
+        table.id,
+        own.map((bill) => [bill.id, value(bill)])
+      );
+    const status = sql`, status = ${each((bill) => settledStatus(bill.totalPaise, bill.paidPaise))}`;
+    const step = sql`${sql.identifier(name)} as (
+      update ${table} set paid_paise = ${each((bill) => bill.paidPaise)}::bigint
+        ${table === invoices ? status : undefined}
+      where ${isOneOf(table.id, idsOf(own))})`;
+    return own.length > 0 ? [step] : [];
+  };
+  return [
+    sql`allocated as (
       insert into ${allocations} (id, entry_id, bill_id, amount_paise, releases_id)
       select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
-        as given (id uuid, "entryId" uuid, "billId" uuid, "amountPaise" bigint, "releasesId" uuid)
-    ), others as (
-      update ${otherBills} set paid_paise = ${valueFor(otherBills.id, paid)}::bigint
-      where ${isOneOf(otherBills.id, ids)}
-    )
-    update ${invoices}
-    set paid_paise = ${valueFor(invoices.id, paid)}::bigint, status = ${valueFor(invoices.id, statuses)}
-    where ${isOneOf(invoices.id, ids)}`);
-  for (const id of ids) work.announce({ topic: 'invoice', id });
+        as given (id uuid, "entryId" uuid, "billId" uuid, "amountPaise" bigint, "releasesId" uuid))`,
+    ...kept('kept_invoices', invoices, bills.filter(isInvoice)),
+    ...kept(
+      'kept_others',
+      otherBills,
+      bills.filter((bill) => !isInvoice(bill))
+    ),
+  ];
+}
+
+/** For entries that were posted earlier. `batch` is not empty. */
+export async function allocate(work: Work, batch: readonly Allotted[]): Promise<void> {
+  await work.tx.execute(
+    sql`with ${sql.join(allocationSteps(work, batch), sql`, `)} select`
+  );
 }

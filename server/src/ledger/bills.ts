@@ -22,7 +22,9 @@ export const excessOf = ({ paidPaise, totalPaise }: Bill): number =>
 export const nameOf = ({ number }: Pick<Bill, 'number'>): string =>
   number ?? 'the opening balance';
 
-type BillTable = typeof invoices | typeof otherBills;
+export const isInvoice = ({ number }: Bill): boolean => number !== null;
+
+export type BillTable = typeof invoices | typeof otherBills;
 
 /** Oldest first. It reads only what settling needs, since a large party has a thousand open. */
 function lockBills(

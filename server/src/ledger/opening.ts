@@ -36,10 +36,29 @@ async function takeBackCredit(work: Work, changed: readonly OpeningRow[]): Promi
     unfunded.push(use.id);
     short.set(use.billId, shortPaise + use.amountPaise);
   }
+  if (unfunded.length === 0) return;
   await reverse(work, isOneOf(entries.id, unfunded), {
     kind: 'reversal',
     note: 'The opening balance was changed',
   });
+}
+
+/** Gives the parties whose balance is now 0 with nothing ever set against it, and so is no bill. */
+async function dropCleared(
+  { tx }: Work,
+  saved: readonly OpeningRow[]
+): Promise<Set<string>> {
+  const cleared = saved.filter(({ totalPaise }) => totalPaise === 0);
+  if (cleared.length === 0) return new Set();
+  const settling = tx
+    .select()
+    .from(allocations)
+    .where(eq(allocations.billId, otherBills.id));
+  const dropped = await tx
+    .delete(otherBills)
+    .where(and(isOneOf(otherBills.id, idsOf(cleared)), notExists(settling)))
+    .returning({ partyId: otherBills.partyId });
+  return new Set(dropped.map(({ partyId }) => partyId));
 }
 
 /** Sets or replaces up to 1,000 parties' opening balances. What was paid against one still counts. */
@@ -84,21 +103,7 @@ export async function setOpeningBalances(
       .set({ entryId: sql`${valueFor(otherBills.partyId, entryIds)}::uuid` })
       .where(isOneOf(otherBills.id, idsOf(replaced)));
   }
-  const settling = tx
-    .select()
-    .from(allocations)
-    .where(eq(allocations.billId, otherBills.id));
-  const cleared = await tx
-    .delete(otherBills)
-    .where(
-      and(
-        isOneOf(otherBills.id, idsOf(saved)),
-        eq(otherBills.totalPaise, 0),
-        notExists(settling)
-      )
-    )
-    .returning({ partyId: otherBills.partyId });
-  const gone = new Set(cleared.map(({ partyId }) => partyId));
+  const gone = await dropCleared(work, saved);
   await post(work, wanted.filter(({ partyId }) => !gone.has(partyId)).map(openingEntry));
   for (const { id } of saved) work.announce({ topic: 'invoice', id });
 }

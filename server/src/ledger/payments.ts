@@ -12,12 +12,8 @@ import { STANDS, standingEntries } from './reverse';
 // Written without a parameter, so that a query and its partial index match.
 export const IS_PAYMENT = sql`(${entries.kind} = 'payment')`;
 
-export interface PostedPayment extends Payment {
+interface PostedPayment extends Payment {
   entryId: string;
-  ordinal: number;
-  partyId: string;
-  day: string;
-  reversedOn: string | null;
   invoiceNumber: string | null;
 }
 
@@ -27,11 +23,7 @@ const numberOf = (invoiceId: SQL): SQL =>
   sql`(select number from invoices where invoices.id = ${invoiceId})`;
 
 /** Payments as the API gives them, oldest first. A use of credit gives one for each of its bills. */
-export function readPayments(
-  { tx }: Work,
-  where: SQL | undefined,
-  limit?: number
-): Promise<PostedPayment[]> {
+export function readPayments({ tx }: Work, where: SQL): Promise<PostedPayment[]> {
   const { id, ordinal, kind, note, at } = entries;
   const ifMoney = (money: SQL, credit: SQL): SQL =>
     sql`case when ${IS_PAYMENT} then ${money} else ${credit} end`;
@@ -39,7 +31,7 @@ export function readPayments(
     tx,
     sql`
       select paid.*, ${numberOf(sql`"invoiceId"`)} as "invoiceNumber",
-        ${iso(sql`undone.at`)} as "reversedAt", undone.day::text as "reversedOn",
+        ${iso(sql`undone.at`)} as "reversedAt",
         undone.by_name as "reversedByName", undone.note as "reversalReason"
       from (
         select ${ifMoney(sql`${id}`, sql`${allocations.id}`)} as id, ${id} as "entryId", ${ordinal},
@@ -49,10 +41,9 @@ export function readPayments(
           tds_paise as "tdsPaise", coalesce(method, 'credit') as method,
           case when ${allocations.amountPaise} < 0 then ${numberOf(sql`${entries.invoiceId}`)}
             else ${note} end as reference,
-          ${iso(sql`${at}`)} as at, day::text, by_name as "byName", party_id as "partyId"
+          ${iso(sql`${at}`)} as at, by_name as "byName"
         from ${entries} left join ${allocations} on ${allocations.entryId} = ${id} and ${IS_IN_PLACE}
         where ${kind} in ('payment', 'credit_use') and ${where}
-        order by ${ordinal} limit ${limit ?? null}
       ) as paid
       left join lateral (
         select * from ${entries} where reverses_id = "entryId" limit 1
@@ -67,6 +58,25 @@ export async function readPayment(work: Work, id: string): Promise<PostedPayment
     (each) => each.id === id
   );
   return found(own ?? (await readPayments(work, eq(allocations.id, id)))[0], 'Payment');
+}
+
+/** The entry behind a payment, or behind either end of a use of credit. */
+export async function readEntryOf(
+  work: Work,
+  id: string
+): Promise<Pick<EntryRow, 'id' | 'consignmentId' | 'receiptId'>> {
+  const { consignmentId, receiptId } = entries;
+  const [own] = await work.tx
+    .select({ id: entries.id, consignmentId, receiptId })
+    .from(entries)
+    .where(and(eq(entries.id, id), IS_PAYMENT));
+  return (
+    own ?? {
+      id: (await readPayment(work, id)).entryId,
+      consignmentId: null,
+      receiptId: null,
+    }
+  );
 }
 
 export function paymentsOnBill(work: Work, id: string): Promise<Payment[]> {

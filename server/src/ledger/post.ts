@@ -1,12 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { sumOf } from '@lorrybook/domain/lists';
+import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { indianDay } from '@lorrybook/domain/time';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import { isOneOf } from '../db/matching';
 import type { Work } from '../db/work';
-import { allocate } from './allocations';
+import { allocationSteps } from './allocations';
 import type { Entry } from './entry';
 
-/** The only writer of entries. Any number take one statement, and one more for what they settle. */
+/** Money from a party that settles no bill is listed as an advance, until it is reversed. */
+function advanceSteps(batch: readonly (Entry & { id: string })[]): SQL[] {
+  const loose = batch.filter(({ settles = [] }) => settles.length === 0);
+  const taken = loose.filter(({ kind }) => kind === 'payment');
+  const undone = loose.flatMap(
+    ({ kind, reversesId }) => (kind === 'reversal' && reversesId) || []
+  );
+  return [
+    taken.length > 0 &&
+      sql`listed as (
+      insert into advances (id, party_id, amount_paise)
+      select id, party_id, amount_paise + tds_paise from posted where ${isOneOf(sql`id`, idsOf(taken))})`,
+    undone.length > 0 &&
+      sql`unlisted as (delete from advances where ${isOneOf(sql`id`, undone)})`,
+  ].filter((step) => step !== false);
+}
+
+/** The only writer of entries. Any number take one statement, with all that they settle. */
 export async function post(work: Work, batch: readonly Entry[]): Promise<void> {
   if (batch.length === 0) return;
   const dated = batch.map(({ id = randomUUID(), at = work.now, ...entry }) => {
@@ -23,6 +41,15 @@ export async function post(work: Work, batch: readonly Entry[]): Promise<void> {
       position: (follows?.position ?? 0) + index + 1,
     }))
   );
+  const steps = [
+    ...allocationSteps(
+      work,
+      dated.flatMap(({ id, settles = [] }) =>
+        settles.map((each) => ({ ...each, entryId: id }))
+      )
+    ),
+    ...advanceSteps(dated),
+  ];
   await work.tx.execute(sql`
     with posted as (
       insert into ledger_entries (entered_at, by_name, id, kind, day, at, number, note,
@@ -37,18 +64,12 @@ export async function post(work: Work, batch: readonly Entry[]): Promise<void> {
         method text, "partyId" uuid, "invoiceId" uuid, "consignmentId" uuid,
         "originBranchId" uuid, "branchId" uuid, "driverId" uuid, "tripId" uuid, "receiptId" uuid,
         "reversesId" uuid)
-      returning id, ordinal, kind, day
-    )
+      returning id, ordinal, kind, day, party_id, amount_paise, tds_paise
+    )${sql.join(steps.map((step) => sql`, ${step}`))}
     insert into ledger_lines (entry_id, position, account, holder_id, amount_paise, day, kind, ordinal)
     select id, position, account, "holderId", "amountPaise", day,
       coalesce(line.kind, posted.kind), coalesce(line.ordinal, posted.ordinal)
     from posted join json_to_recordset(${JSON.stringify(lines)}::text::json) as line (id uuid,
       position smallint, account text, "holderId" uuid, "amountPaise" bigint, kind text,
       ordinal bigint) using (id)`);
-  await allocate(
-    work,
-    dated.flatMap(({ id, settles = [] }) =>
-      settles.map((each) => ({ ...each, entryId: id }))
-    )
-  );
 }

@@ -1,10 +1,9 @@
 import { brokenRule, found } from '@lorrybook/domain/api/problem';
 import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
-import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
 import { isOneOf, lookUp } from '../db/matching';
 import { invoices } from '../db/schema/invoices';
 import {
-  advances,
   allocations,
   type EntryKind,
   type EntryRow,
@@ -88,61 +87,76 @@ function oppositeOf(posted: readonly Line[]): Line[] {
   });
 }
 
+interface Posted extends EntryRow {
+  posted: (Line & { position: number })[];
+  settled: { billId: string; paise: number }[];
+}
+
+function readPosted({ tx }: Work, chosen: SQL | undefined): Promise<Posted[]> {
+  return tx
+    .select({
+      ...getTableColumns(entries),
+      posted: sql<Posted['posted']>`(
+        select coalesce(json_agg(json_build_object('position', position, 'account', account,
+          'holderId', holder_id, 'amountPaise', amount_paise) order by position), '[]')
+        from ${lines} where entry_id = ledger_entries.id)`,
+      settled: sql<Posted['settled']>`(
+        select coalesce(json_agg(json_build_object('billId', bill_id, 'paise', amount_paise)), '[]')
+        from ${allocations} where entry_id = ledger_entries.id and ${IS_IN_PLACE})`,
+    })
+    .from(entries)
+    .where(and(chosen, STANDS))
+    .orderBy(entries.ordinal);
+}
+
 interface Undoing {
   /** A `void` is dated as the entry that it undoes, and statements show neither. */
   kind: EntryKind;
   note?: string;
 }
 
-/** Posts the opposite of each chosen entry that still stands, and takes back what it settled. */
+/**
+ * Posts the opposite of each chosen entry that still stands, and takes back what it settled.
+ * The caller locks whatever guards an entry that settles no bill.
+ */
 export async function reverse(
   work: Work,
   chosen: SQL | undefined,
   { kind, note }: Undoing
 ): Promise<void> {
-  const { tx } = work;
-  const settled = await tx
-    .select({
-      entryId: entries.id,
-      billId: allocations.billId,
-      paise: allocations.amountPaise,
-    })
-    .from(entries)
-    .innerJoin(allocations, eq(allocations.entryId, entries.id))
-    .where(and(chosen, IS_IN_PLACE));
-  const billIds = settled.map(({ billId }) => billId);
+  const standing = await readPosted(work, chosen);
+  const billIds = standing.flatMap(({ settled }) => settled.map(({ billId }) => billId));
   const bills = billIds.length > 0 ? await lockBillsById(work, billIds) : [];
-  // Read under the locks, so that the second of two reversals at once finds nothing to do.
-  const standing = await standingEntries(work, chosen);
-  if (standing.length === 0) return;
+  // Of two reversals at once, the second has waited for those locks, and leaves the first as it is.
   const ids = idsOf(standing);
-  const posted = await tx
-    .select()
-    .from(lines)
-    .where(isOneOf(lines.entryId, ids))
-    .orderBy(lines.position);
-  const linesOf = groupBy(posted, ({ entryId }) => entryId);
-  const settledBy = groupBy(settled, ({ entryId }) => entryId);
+  const late =
+    billIds.length > 0
+      ? await work.tx
+          .select({ id: entries.reversesId })
+          .from(entries)
+          .where(isOneOf(entries.reversesId, ids))
+      : [];
+  const done = new Set(late.map(({ id }) => id));
   const billOf = new Map(bills.map((bill) => [bill.id, bill]));
-  const reversals = standing.map(({ id, ordinal, day, at, ...entry }) => {
-    const own = linesOf.get(id) ?? [];
-    return {
+  const reversals = standing
+    .filter(({ id }) => !done.has(id))
+    .map(({ id, ordinal, day, at, posted, settled, ...entry }) => ({
       ...entry,
       ...(kind === 'void' && { day }),
       kind,
       note,
       reversesId: id,
-      follows: { ordinal, position: own.length },
-      lines: oppositeOf(own),
-      settles: (settledBy.get(id) ?? []).map(({ billId, paise }) => ({
+      follows: { ordinal, position: Math.max(0, ...posted.map((line) => line.position)) },
+      lines: oppositeOf(posted),
+      settles: settled.map(({ billId, paise }) => ({
         bill: found(billOf.get(billId), 'Bill'),
         amountPaise: -paise,
       })),
-    };
-  });
-  const takenBack = reversals.flatMap(({ settles }) => settles);
-  await assertCreditStands(work, takenBack, ids);
+    }));
+  await assertCreditStands(
+    work,
+    reversals.flatMap(({ settles }) => settles),
+    ids
+  );
   await post(work, reversals);
-  if (standing.some((each) => each.kind === 'payment' && !settledBy.has(each.id)))
-    await tx.delete(advances).where(isOneOf(advances.id, ids));
 }

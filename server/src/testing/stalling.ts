@@ -19,10 +19,10 @@ function open(by: Client, method: string, path: string, headers = {}): ClientReq
 }
 
 const watch = (call: ClientRequest): Stalled => ({
-  status: new Promise((settle) =>
+  status: new Promise((resolve) =>
     call
-      .on('response', (answer) => settle(answer.on('error', () => {}).statusCode))
-      .on('error', () => settle(undefined))
+      .on('response', (answer) => resolve(answer.on('error', () => {}).statusCode))
+      .on('error', () => resolve(undefined))
   ),
   hangUp: () => call.destroy(),
 });

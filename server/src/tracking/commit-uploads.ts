@@ -54,7 +54,7 @@ export function uploadCommitter(services: Services): Committer {
     },
   });
 
-  function settle(judged: Judged, stored: number): Saved {
+  function asSaved(judged: Judged, stored: number): Saved {
     const { upload, trip, turn, kept, rejected, judgement, moved } = judged;
     const { tripId, key } = upload;
     const { companyId } = upload.sender;
@@ -94,7 +94,7 @@ export function uploadCommitter(services: Services): Committer {
 
   /** Only after the commit, since it remembers and announces what was written. */
   function conclude({ key }: Upload, written: Written): Outcome {
-    if (written?.stored !== undefined) return settle(written.judged, written.stored);
+    if (written?.stored !== undefined) return asSaved(written.judged, written.stored);
     trips.delete(key);
     return written ? 'stale' : 'notFound';
   }

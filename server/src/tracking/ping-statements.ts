@@ -53,7 +53,7 @@ const fixRows = ({ trip, kept, judgement }: Judged): object[] =>
       lng: packDegrees(fix.lng),
       accuracy: Math.round(fix.accuracyM * 100) / 100,
       trusted,
-      advances: trusted && fix.at > (trip.seenAt ?? 0),
+      newer: trusted && fix.at > (trip.seenAt ?? 0),
     };
   });
 

@@ -1,15 +1,12 @@
-import { METHOD_LABELS, type PaymentMethod } from '@lorrybook/domain/invoices/record';
+import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
 import { balanceOf, INVOICE_STATUS_LABELS } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, ne } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';
 import { keyset } from '../../db/paging';
-import { consignments } from '../../db/schema/bookings';
 import { creditNotes, type InvoiceRow, invoices } from '../../db/schema/invoices';
-import { entries } from '../../db/schema/ledger';
-import { IS_PAYMENT, type PostedPayment, readPayments } from '../../ledger/payments';
-import { partiesById } from '../../parties/queries';
+import { listPayments, type RegisteredPayment } from '../../ledger/payment-register';
 import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
 
 type Credit = { number: string; totalPaise: number };
@@ -62,51 +59,21 @@ export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
   },
 };
 
-type NamedPayment = PostedPayment &
-  Record<'partyName' | 'consignmentNumber', string | undefined>;
-
 /** All money received, with advances that have no invoice yet and payments since reversed. */
-export const PAYMENT_SHEET: ExportSheet<NamedPayment> = {
+export const PAYMENT_SHEET: ExportSheet<RegisteredPayment> = {
   columns: [
     ['Date', (row) => row.day],
     ['Party', (row) => row.partyName],
-    ['Invoice', (row) => row.invoiceNumber ?? (row.invoiceId && 'Opening balance')],
+    ['Invoice', (row) => row.billName],
     ['LR number', (row) => row.consignmentNumber],
-    ['Method', (row) => METHOD_LABELS[row.method as PaymentMethod]],
-    ['Reference', (row) => row.reference],
+    ['Method', (row) => METHOD_LABELS[row.method]],
+    ['Reference', (row) => row.note],
     rupeesColumn('Amount', (row) => row.amountPaise),
     rupeesColumn('TDS', (row) => row.tdsPaise),
-    rupeesColumn('Collected', (row) => (row.reversedAt ? 0 : row.amountPaise)),
+    rupeesColumn('Collected', (row) => (row.reversedOn ? 0 : row.amountPaise)),
     ['Recorded by', (row) => row.byName],
     ['Reversed on', (row) => row.reversedOn],
     ['Reversal reason', (row) => row.reversalReason],
   ],
-  async readPage(work, query) {
-    const keys = keyset(query, { ordinal: entries.ordinal }, 'asc');
-    const { items, nextCursor } = keys.page(
-      await readPayments(work, and(keys.after, IS_PAYMENT), keys.limit)
-    );
-    const payers = await partiesById(
-      work,
-      items.map(({ partyId }) => partyId)
-    );
-    const goods = await work.tx
-      .select({ id: consignments.id, number: consignments.number })
-      .from(consignments)
-      .where(
-        isOneOf(
-          consignments.id,
-          items.flatMap((row) => row.consignmentId ?? [])
-        )
-      );
-    const numbers = new Map(goods.map(({ id, number }) => [id, number]));
-    return {
-      items: items.map((row) => ({
-        ...row,
-        partyName: payers.get(row.partyId)?.name,
-        consignmentNumber: numbers.get(row.consignmentId ?? ''),
-      })),
-      nextCursor,
-    };
-  },
+  readPage: listPayments,
 };

@@ -89,10 +89,10 @@ begin
       where ((company, trip) in (select company_id, trip_id from placed)) is true
     ), ping as (
       select ordinal, from_epoch_ms(at) as at, id, lat, lng, accuracy, trusted,
-        hopeful and advances as unchecked
+        hopeful and newer as unchecked
       from json_to_recordset(fixes) as fix (
         ordinal bigint, at bigint, id uuid, lat integer, lng integer, accuracy real,
-        trusted boolean, advances boolean)
+        trusted boolean, newer boolean)
       where (ordinal in (select ordinal from saved)) is true
     ), stored_unchecked as (
       insert into pings
