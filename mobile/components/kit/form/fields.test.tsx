@@ -60,12 +60,15 @@ test('amounts, weights and phones are read as people type them', async () => {
   await type('Phone', '+91 98765-43210');
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('1,250.');
   await press('Save');
-  expect(save).toHaveBeenCalledWith({
-    id: '1',
-    freightPaise: 12_500_050,
-    weightKg: 1250,
-    phone: '9876543210',
-  });
+  expect(save).toHaveBeenCalledWith(
+    {
+      id: '1',
+      freightPaise: 12_500_050,
+      weightKg: 1250,
+      phone: '9876543210',
+    },
+    expect.objectContaining({ was: expect.not.objectContaining({ id: '1' }) })
+  );
 });
 
 test('a decimal comma is refused and left as typed, never read as a thousand', async () => {
@@ -126,6 +129,7 @@ test('Retry saves the form as it is by then, and a double tap saves once', async
   await type('Freight', '700');
   await press('Retry');
   expect(save).toHaveBeenLastCalledWith(
+    expect.objectContaining({ freightPaise: 70_000 }),
     expect.objectContaining({ freightPaise: 70_000 })
   );
   expect(screen.queryByText('This needs a connection')).toBeNull();
