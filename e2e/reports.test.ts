@@ -118,6 +118,6 @@ test('an open report, its CSV and month end follow a colleague’s work', async 
   await button(page, 'Earlier month').click();
   await shown(page, 'Nothing issued this month').waitFor();
   server.setClock('2026-12-31T06:00:00Z');
-  await books.invoice([await books.dispatch({ pickupDate: '2026-12-31' })]);
+  await books.invoice([await books.deliver({ pickupDate: '2026-12-31' })]);
   await shown(page, 'Export all as zip').waitFor();
 });
