@@ -166,8 +166,9 @@ test('bill everyone goes on after a failure, within its filter, and bills nothin
   const run = sheet(page, 'Bill everyone');
   await reads(run, '₹2,000.00 2 consignments for 2 payers');
   await snap(page, 'bill-everyone');
+  // The app itself sends an unanswered step once more.
   await page.route('**/unbilled/bill', (route) => route.fulfill({ status: 503 }), {
-    times: 1,
+    times: 2,
   });
   await button(run, 'Issue invoices').click();
   await button(run, 'Go on').click();
