@@ -5,7 +5,7 @@ import PQueue from 'p-queue';
 /** How many jobs of each kind run at once, and how many of one company's may wait. */
 const LANES = {
   /** Decoding a POD's pictures and drawing its PDF. */
-  pictures: { inAll: 3, perCompany: 2, waiting: 200 },
+  pictures: { inAll: 2, perCompany: 1, waiting: 200 },
   /** Reading and checking an uploaded file. */
   imports: { inAll: 2, perCompany: 1, waiting: 10 },
   /** Many rows at once: a page of an export, a report, a month's file, a billing run. */

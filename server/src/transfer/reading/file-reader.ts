@@ -12,7 +12,7 @@ export class FileReader {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 5000,
-    resourceLimits: { maxOldGenerationSizeMb: 320 },
+    resourceLimits: { maxOldGenerationSizeMb: 320, maxYoungGenerationSizeMb: 16 },
   });
 
   async read(job: FileJob): Promise<PackedTable> {
