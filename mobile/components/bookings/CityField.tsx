@@ -33,6 +33,7 @@ export function CityField<Values extends FieldValues, Output>({
     <CityPicker
       {...row}
       ref={city.ref}
+      required={!optional}
       value={city.value ? { name: city.value, stateCode: state.value ?? null } : null}
       error={fieldState.error?.message}
       onChange={set}

@@ -1,13 +1,17 @@
 import { CircleOff } from '@icons/CircleOff';
-import { type ReactNode, type Ref, useState } from 'react';
-import type { View } from 'react-native';
-import { type FieldLook, LinkRow, PickRow } from '@/components/kit';
+import type { ReactNode } from 'react';
+import {
+  type FieldLook,
+  LinkRow,
+  type PickingOptions,
+  PickRow,
+  usePicking,
+} from '@/components/kit';
 
-interface RowLook extends FieldLook {
+interface RowLook extends FieldLook, Omit<PickingOptions, 'disabled'> {
   /** Given where the value is optional. The sheet then offers the placeholder as a choice. */
   onClear?: () => void;
   error?: string;
-  ref?: Ref<View>;
 }
 
 /** What the party, city and branch pickers share. */
@@ -19,20 +23,27 @@ export interface PickerRowProps<Picked, Shown = Picked> extends RowLook {
 interface OpeningRowProps extends RowLook {
   value: string | undefined;
   detail?: string;
-  sheet: (frame: { title: string; header: ReactNode; onClose: () => void }) => ReactNode;
+  sheet: (
+    frame: { title: string; header: ReactNode; onClose: () => void },
+    leadOn: () => void
+  ) => ReactNode;
 }
 
 /** A row that opens a sheet to pick its value from. */
 export function PickerRow({ sheet, onClear, ...row }: OpeningRowProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  const onClose = (): void => setOpen(false);
+  const {
+    isOpen,
+    close: onClose,
+    leadOn,
+    row: opening,
+  } = usePicking(row.value !== undefined, row);
   const header = row.value !== undefined && (
     <ClearRow label={row.placeholder} onClear={onClear} onClose={onClose} />
   );
   return (
     <>
-      <PickRow {...row} onPress={() => setOpen(true)} />
-      {open && sheet({ title: row.label, header, onClose })}
+      <PickRow {...row} {...opening} />
+      {isOpen && sheet({ title: row.label, header, onClose }, leadOn)}
     </>
   );
 }

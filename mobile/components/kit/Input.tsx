@@ -3,11 +3,16 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { FONTS } from '@/theme/fonts';
 import { SIZE, TEXT } from '@/theme/scale';
+import { useEnterStop, useHasKeyboard } from './form/enter-order';
 
-export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+export type InputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  /** A finger picks its value, so a phone's Next goes past it. */
+  picked?: boolean;
+};
 
 /** A bare text input in the app's type and colours. */
-export function Input({ style, ref, ...props }: InputProps): ReactNode {
+export function Input({ style, ref, picked, ...props }: InputProps): ReactNode {
   const palette = usePalette();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
@@ -29,6 +34,22 @@ export function Input({ style, ref, ...props }: InputProps): ReactNode {
         props.onFocus?.(event);
       },
     };
+  const hasKeyboard = useHasKeyboard();
+  const moveOn = useEnterStop({
+    node: input,
+    passed: props.readOnly || (picked && !hasKeyboard),
+  });
+  // In a long text, a phone's Return starts a new line. At a desk, Shift and Enter does.
+  const keepsReturn = !hasKeyboard && props.multiline;
+  const movesOn: InputProps | undefined =
+    moveOn && !keepsReturn
+      ? {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          blurOnSubmit: Boolean(props.multiline),
+          onSubmitEditing: moveOn,
+        }
+      : undefined;
   return (
     <TextInput
       ref={input}
@@ -38,6 +59,7 @@ export function Input({ style, ref, ...props }: InputProps): ReactNode {
       keyboardAppearance={useScheme()}
       {...props}
       {...selectsAtOnce}
+      {...movesOn}
       style={[
         {
           minWidth: 0,

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { Pressable, type View } from 'react-native';
 import { usePalette } from '@/theme/appearance';
 import { RADIUS, SIZE, SPACE } from '@/theme/scale';
+import { useEnterStop, useHasKeyboard } from './form/enter-order';
 import { Row } from './layout';
-import { pressOrSpace } from './press';
+import { type KeyPress, pressOrSpace } from './press';
 import { Strong } from './text';
 
 export interface Option<T> {
@@ -75,7 +76,9 @@ export function Chips<T>({ label, options, value, onChange }: ChoiceProps<T>): R
   );
 }
 
-/** One of two to four options, side by side. */
+const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+/** One of two to four options, side by side. The arrow keys move among them. */
 export function Segmented<T>({
   label,
   options,
@@ -83,6 +86,28 @@ export function Segmented<T>({
   onChange,
 }: ChoiceProps<T>): ReactNode {
   const palette = usePalette();
+  const chosen = options.findIndex((option) => option.value === value);
+  const nodes = useRef<(View | null)[]>([]);
+  const first = useRef<View>(null);
+  const moveOn = useEnterStop({
+    node: first,
+    passed: !useHasKeyboard(),
+    onArrive: () => nodes.current[chosen]?.focus(),
+  });
+  const onKey = (event: KeyPress, index: number): void => {
+    const step = ARROW_STEPS[event.key] ?? 0;
+    const target = (index + step + options.length) % options.length;
+    const option = options[target] as Option<T>;
+    if (step !== 0) {
+      onChange(option.value);
+      nodes.current[target]?.focus();
+    } else if (event.key === 'Enter' && moveOn) {
+      event.preventDefault();
+      // A question that has no default is not answered by passing through it.
+      if (chosen >= 0 && chosen !== index) onChange(option.value);
+      moveOn();
+    }
+  };
   return (
     <Row
       role="radiogroup"
@@ -93,14 +118,21 @@ export function Segmented<T>({
       borderRadius="$block"
       backgroundColor="$raised"
     >
-      {options.map((option) => {
-        const selected = option.value === value;
+      {options.map((option, index) => {
+        const selected = index === chosen;
         return (
           <Pressable
             key={option.label}
             role="radio"
             aria-checked={selected}
-            {...pressOrSpace(() => onChange(option.value))}
+            ref={(node) => {
+              nodes.current[index] = node;
+              if (index === 0) first.current = node;
+            }}
+            {...pressOrSpace(
+              () => onChange(option.value),
+              (event) => onKey(event, index)
+            )}
             style={({ pressed }) => ({
               flexGrow: 1,
               justifyContent: 'center',

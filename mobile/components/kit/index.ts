@@ -16,16 +16,17 @@ export {
   SwitchField,
 } from './form/choice-fields';
 export { DateRow } from './form/DateRow';
+export { EnterOrder, useHasKeyboard } from './form/enter-order';
 export {
   type Bound,
   type FieldLook,
   PickRow,
 } from './form/FieldRow';
 export { InputRow } from './form/InputRow';
-export { focusFieldNow } from './form/mounted-fields';
 export { AmountField, NumberField, RupeesField } from './form/number-fields';
 export { SubmitContext } from './form/submit-context';
 export { EmailField, GstinField, PhoneField, TextField } from './form/text-fields';
+export { type PickingOptions, usePicking } from './form/usePicking';
 export { useSchemaForm } from './form/useSchemaForm';
 export { showFieldErrors, useSubmit } from './form/useSubmit';
 export { useTypedIn } from './form/useTypedIn';

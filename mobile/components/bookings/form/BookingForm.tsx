@@ -3,15 +3,16 @@ import { Refusal } from '@lorrybook/domain/api/problem';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { useMe } from '@/api/session';
 import {
   Banner,
   Columns,
+  EnterOrder,
   Pane,
   Screen,
   SubmitContext,
   showFieldErrors,
+  useHasKeyboard,
   useSchemaForm,
 } from '@/components/kit';
 import {
@@ -67,6 +68,7 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
     job !== undefined
   );
 
+  const hasKeyboard = useHasKeyboard();
   const refusal = job?.refusal;
   const isNew = !edited && !job;
   const held =
@@ -84,21 +86,23 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
       }
     >
       <LeaveGuard form={form} />
-      {/* On a phone the keypad's Done key only puts the keypad away. */}
-      <SubmitContext value={Platform.OS === 'web' ? submit : undefined}>
-        <Columns>
-          <Pane>
-            <TypeChoice form={form} />
-            <RouteFields form={form} isNew={isNew} numbered={edited !== undefined} />
-            <LoadFields form={form} isNew={isNew} />
-          </Pane>
-          <Pane>
-            <ChargeFields form={form} isNew={isNew} />
-            <PaymentFields form={form} isNew={isNew} edited={edited} />
-            <CustomFields form={form} />
-            <MoreFields form={form} />
-          </Pane>
-        </Columns>
+      {/* On a phone the last field's Next only puts the keypad away. */}
+      <SubmitContext value={hasKeyboard ? submit : undefined}>
+        <EnterOrder>
+          <Columns>
+            <Pane>
+              <TypeChoice form={form} />
+              <RouteFields form={form} isNew={isNew} numbered={edited !== undefined} />
+              <LoadFields form={form} isNew={isNew} />
+            </Pane>
+            <Pane>
+              <ChargeFields form={form} isNew={isNew} />
+              <PaymentFields form={form} isNew={isNew} edited={edited} />
+              <CustomFields form={form} />
+              <MoreFields form={form} />
+            </Pane>
+          </Columns>
+        </EnterOrder>
       </SubmitContext>
       <RefusedFields form={form} refusal={refusal} />
     </Screen>

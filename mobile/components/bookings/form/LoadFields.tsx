@@ -47,7 +47,6 @@ export function LoadFields({ form, isNew }: FormPart & { isNew: boolean }): Reac
           form={form}
           index={index}
           title={fields.length > 1 ? `${name}, line ${index + 1}` : name}
-          isLast={index === fields.length - 1}
           onRemove={isParcel && fields.length === 1 ? undefined : () => remove(index)}
         />
       ))}

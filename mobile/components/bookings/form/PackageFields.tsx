@@ -5,12 +5,10 @@ import { Weight } from '@icons/Weight';
 import type { ReactNode } from 'react';
 import { Button, Group, NumberField, RupeesField, TextField } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
-import { thenGoTo } from './next-field';
 
 interface PackageFieldsProps extends FormPart {
   index: number;
   title: string;
-  isLast: boolean;
   onRemove?: () => void;
 }
 
@@ -18,7 +16,6 @@ export function PackageFields({
   form,
   index,
   title,
-  isLast,
   onRemove,
 }: PackageFieldsProps): ReactNode {
   const { control } = form;
@@ -48,7 +45,6 @@ export function PackageFields({
         icon={Boxes}
         whole
         {...named('Count')}
-        {...thenGoTo(form, `${line}.weightKg`)}
       />
       <NumberField
         control={control}
@@ -56,7 +52,6 @@ export function PackageFields({
         icon={Weight}
         unit="kg"
         {...named('Weight of each')}
-        {...thenGoTo(form, `${line}.description`)}
       />
       <TextField
         control={control}
@@ -64,7 +59,6 @@ export function PackageFields({
         icon={Tag}
         placeholder="What is inside"
         {...named('Description')}
-        {...thenGoTo(form, `${line}.declaredValuePaise`)}
       />
       <RupeesField
         control={control}
@@ -72,7 +66,6 @@ export function PackageFields({
         icon={ShieldCheck}
         emptyAs={0}
         {...named('Declared value')}
-        {...thenGoTo(form, isLast ? 'freightPaise' : `packages.${index + 1}.count`)}
       />
     </Group>
   );

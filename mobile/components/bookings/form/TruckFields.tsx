@@ -16,7 +16,6 @@ import {
 import { COMMON_TRUCKS, type TruckKind } from '@/data/trucks';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useLaneRates } from '@/features/bookings/useLaneRates';
-import { thenGoTo } from './next-field';
 
 const MOST_SUGGESTED = 5;
 
@@ -50,7 +49,6 @@ export function TruckFields({ form, isNew }: FormPart & { isNew: boolean }): Rea
           label="Vehicle type"
           placeholder="Type or choose"
           icon={Truck}
-          {...thenGoTo(form, 'capacityT')}
         />
         {suggested.length > 0 && (
           <Row
@@ -71,7 +69,6 @@ export function TruckFields({ form, isNew }: FormPart & { isNew: boolean }): Rea
         label="Capacity"
         unit="tonnes"
         icon={Weight}
-        {...thenGoTo(form, 'freightPaise')}
       />
     </Group>
   );

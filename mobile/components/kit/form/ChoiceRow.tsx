@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useSearch } from '@/hooks/useSearch';
 import type { Option } from '../choices';
 import { Group } from '../Group';
@@ -7,6 +7,7 @@ import { OptionRow } from '../sheet/OptionRow';
 import { PickerSheet } from '../sheet/PickerSheet';
 import { Sheet } from '../sheet/Sheet';
 import { PickRow, type PickRowProps } from './FieldRow';
+import { usePicking } from './usePicking';
 
 const MOST_WITHOUT_SEARCH = 12;
 
@@ -72,21 +73,18 @@ export function ChoiceRow<T>({
   onChange,
   ...row
 }: ChoiceRowProps<T>): ReactNode {
-  const [open, setOpen] = useState(false);
+  const shown = options.find((option) => option.value === value)?.label;
+  const picking = usePicking(shown !== undefined, row);
   return (
     <>
-      <PickRow
-        {...row}
-        value={options.find((option) => option.value === value)?.label}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
+      <PickRow {...row} {...picking.row} value={shown} />
+      {picking.isOpen && (
         <ChoiceSheet
           title={row.label}
           options={options}
           value={value}
           onChange={onChange}
-          onClose={() => setOpen(false)}
+          onClose={picking.close}
         />
       )}
     </>

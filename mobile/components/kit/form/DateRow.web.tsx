@@ -47,6 +47,7 @@ export function DateRow({
           placeholder={focused ? 'dd/mm/yyyy' : placeholder}
           maxLength={30}
           selectTextOnFocus
+          picked
           onChangeText={(text) => {
             const day = readTypedDay(text, serverToday());
             setDraft({ text, day });

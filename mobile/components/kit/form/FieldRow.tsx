@@ -6,6 +6,7 @@ import { useIsDesk } from '@/theme/desk';
 import { SPACE } from '@/theme/scale';
 import type { Icon } from '../icon';
 import { Column, Row } from '../layout';
+import type { KeyPress } from '../press';
 import { PressableRow } from '../rows';
 import { Body, Caption } from '../text';
 
@@ -111,6 +112,7 @@ export interface PickRowProps extends FieldLook {
   detail?: string;
   error?: string;
   onPress: () => void;
+  onKeyDown?: (event: KeyPress) => void;
   /** Pass a form field's `ref`, and a failed save brings the row into view. */
   ref?: Ref<View>;
 }
@@ -121,6 +123,7 @@ export function PickRow({
   detail,
   placeholder = 'Choose',
   onPress,
+  onKeyDown,
   ref,
   ...row
 }: PickRowProps): ReactNode {
@@ -146,7 +149,7 @@ export function PickRow({
     </Column>
   );
   return (
-    <PressableRow ref={ref} disabled={row.disabled} onPress={onPress}>
+    <PressableRow ref={ref} disabled={row.disabled} onPress={onPress} {...{ onKeyDown }}>
       <FieldRow {...row} stacked={stacked} trailing={chevron}>
         {chosen}
       </FieldRow>

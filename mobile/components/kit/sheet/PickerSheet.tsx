@@ -24,6 +24,8 @@ interface PickerSheetProps<T> {
   selectedKey?: string | null;
   /** The sheet closes after this. */
   onPick: (item: T) => void;
+  /** Enter on a text that nothing matches. */
+  onNoMatch?: (() => void) | undefined;
   onClose: () => void;
   /** Above the list, such as an "Add" row, and any sheet that it opens. */
   header?: ReactNode;
@@ -40,6 +42,7 @@ export function PickerSheet<T>({
   describe,
   selectedKey,
   onPick,
+  onNoMatch,
   onClose,
   header,
   emptyMessage,
@@ -56,7 +59,9 @@ export function PickerSheet<T>({
       return;
     setEnteredOn(null);
     const [first] = source.items;
-    if (first !== undefined && enteredOn === search.text) pick(first);
+    if (enteredOn !== search.text) return;
+    if (first === undefined) onNoMatch?.();
+    else pick(first);
   });
   const list = useRef<FlashListRef<T>>(null);
   const type = (text: string): void => {

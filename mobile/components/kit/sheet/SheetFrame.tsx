@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { useModalTurn } from '@/platform/modal-turns';
 import { useIsDesk } from '@/theme/desk';
+import { StopsContext } from '../form/enter-order';
 import { SubmitContext } from '../form/submit-context';
 import { FocusedContext } from '../frame';
 import { Column } from '../layout';
@@ -107,8 +108,10 @@ export function SheetFrame({
                     mayClose ? undefined : () => mounted.current && onClose()
                   }
                 >
-                  {/* Enter in a sheet must not submit the form behind it. */}
-                  <SubmitContext value={undefined}>{children}</SubmitContext>
+                  {/* Enter in a sheet must not submit, or move through, the form behind it. */}
+                  <SubmitContext value={undefined}>
+                    <StopsContext value={undefined}>{children}</StopsContext>
+                  </SubmitContext>
                 </Panel>
               )}
             </SheetContext>
