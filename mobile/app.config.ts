@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     ...(firebaseFiles ? FIREBASE_PLUGINS : []),
     'expo-background-task',
     'expo-font',
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     [

@@ -1,8 +1,10 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText, translateFault } from '@lorrybook/domain/language/translate';
 
 export function messageOf(error: unknown): string {
-  if (typeof error === 'string') return error;
-  return (error instanceof Error && error.message) || 'Something went wrong.';
+  const text =
+    typeof error === 'string' ? error : error instanceof Error && error.message;
+  return translateFault(text || faultText('Something went wrong.'));
 }
 
 /** A request that the server turned down would only be turned down again. */

@@ -8,6 +8,7 @@ import {
 import { type ComponentType, memo, type ReactNode, useCallback, useState } from 'react';
 import { usePalette } from '@/theme/appearance';
 import { useIsDesk } from '@/theme/desk';
+import { useLanguage } from '@/theme/language';
 import { SIZE } from '@/theme/scale';
 import { createTabs } from './create-tabs';
 import { linking, takeOpeningLink } from './linking';
@@ -45,7 +46,7 @@ const TabChoice = memo(function TabChoice({
     [navigation]
   );
   const Bar = hasRail ? SideRail : TabBar;
-  return <Bar {...choice} onOpen={open} />;
+  return <Bar key={useLanguage()} {...choice} onOpen={open} />;
 });
 
 interface NavigatorProps {

@@ -13,6 +13,7 @@ import { WatchingContext } from '@/api/watching';
 import { CrashBoundary } from '@/components/account/CrashBoundary';
 import { FocusedContext, type Frame, FrameContext } from '@/components/kit/frame';
 import { withdrawRetryOffer } from '@/components/kit/toast';
+import { useLanguage } from '@/theme/language';
 import { useNav } from './useNav';
 
 interface SceneProps extends Pick<Frame, 'tabBarHeight' | 'railWidth' | 'banner'> {
@@ -59,6 +60,7 @@ export const Scene = memo(function Scene({
     }),
     [isRoot, back, tabBarHeight, railWidth, opening, banner]
   );
+  const language = useLanguage();
   const content = useMemo(() => <Content {...params} />, [Content, params]);
 
   return (
@@ -66,7 +68,7 @@ export const Scene = memo(function Scene({
       <FrameContext value={frame}>
         <FocusedContext value={focused}>
           <WatchingContext value={watching}>
-            <CrashBoundary>{content}</CrashBoundary>
+            <CrashBoundary key={language}>{content}</CrashBoundary>
           </WatchingContext>
         </FocusedContext>
       </FrameContext>

@@ -4,6 +4,7 @@ import { Pencil } from '@icons/Pencil';
 import { Phone } from '@icons/Phone';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { formatPhone } from '@lorrybook/domain/india/phone';
+import { LANGUAGE_NAMES, t } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useState } from 'react';
 import { useMe } from '@/api/session';
 import { DeviceLinks } from '@/components/account/DeviceLinks';
@@ -22,6 +23,7 @@ import {
 } from '@/components/kit';
 import { askToLeave, askToSignOut } from '@/features/account/leaving';
 import { type Appearance, chooseAppearance, useAppearance } from '@/theme/appearance';
+import { chooseLanguage, useLanguage } from '@/theme/language';
 
 const APPEARANCES = optionsOf<Appearance>({
   dark: 'Dark',
@@ -32,6 +34,7 @@ const APPEARANCES = optionsOf<Appearance>({
 export function ProfileScreen(): ReactNode {
   const { member, company } = useMe();
   const { appearance } = useAppearance();
+  const language = useLanguage();
   const [editing, setEditing] = useState(false);
   const signOut = useAction(askToSignOut);
   const leave = useAction(() => askToLeave(company.name));
@@ -53,6 +56,14 @@ export function ProfileScreen(): ReactNode {
           detail={member.phone ? formatPhone(member.phone) : 'Not given'}
         />
       </Group>
+      <Section title={t('Language')}>
+        <Segmented
+          label={t('Language')}
+          options={optionsOf(LANGUAGE_NAMES)}
+          value={language}
+          onChange={chooseLanguage}
+        />
+      </Section>
       <Section title="Appearance">
         <Segmented
           label="Appearance"

@@ -1,4 +1,5 @@
 import { ChevronRight } from '@icons/ChevronRight';
+import { translateFault } from '@lorrybook/domain/language/translate';
 import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { PixelRatio, type View } from 'react-native';
@@ -32,7 +33,7 @@ interface FieldNoteProps {
 }
 
 export function FieldNote({ error, warning, hint }: FieldNoteProps): ReactNode {
-  const note = error ?? warning ?? hint;
+  const note = error ? translateFault(error) : (warning ?? hint);
   if (!note) return null;
   return (
     <Caption
