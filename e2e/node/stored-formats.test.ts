@@ -10,13 +10,16 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { sql } from 'drizzle-orm';
 import { extract } from 'tar';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { Device } from '../../bench/simulation/device';
 import { restore } from '../../server/src/backup/restore';
+import { selectRows } from '../../server/src/db/database';
 import { startServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
 import { ledgerFaults } from '../../server/src/testing/ledger-audit';
+import { MISPLACED_GOODS } from '../../server/src/testing/misplaced';
 import { findPostgres } from '../../server/src/testing/postgres';
 import { testDatabaseUrl } from '../../server/src/testing/test-server';
 import { FIXES } from '../support/fixes-since';
@@ -64,7 +67,13 @@ describe.each(readdirSync(FIXTURES))('what %s holds', (name) => {
   async function serve(settings) {
     const server = await startServer(settings, { now: () => takenAt });
     onTestFinished(server.close);
-    expect(await ledgerFaults(server.services.database.db)).toEqual([]);
+    const { db } = server.services.database;
+    expect(await ledgerFaults(db)).toEqual([]);
+    expect(await selectRows(db, sql.raw(MISPLACED_GOODS))).toEqual([]);
+    // With no statistics for a new column, a search reads every consignment.
+    expect(
+      await selectRows(db, sql`select from pg_stats where attname = 'paper_key'`)
+    ).toHaveLength(1);
     return server.url;
   }
 

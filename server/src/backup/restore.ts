@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { type Db, openDatabase, selectRows } from '../db/database';
 import {
   migrateInSteps,
+  refreshStatistics,
   refuseNewerFormat,
   storedFormat,
   undoMigrations,
@@ -57,8 +58,8 @@ export async function restore(settings: Settings, backup: string): Promise<Manif
     );
     // These were on their way to the original's store, and may be its proofs' files by now.
     await tx.delete(looseFiles);
-    await tx.execute(sql`analyze`);
   });
+  await refreshStatistics(database.db);
   await database.close();
   return manifest;
 }

@@ -62,6 +62,11 @@ async function migrateAtOnce(tx: Db): Promise<void> {
   for await (const _ of migrateInSteps(tx));
 }
 
+/** After tables are filled or rewritten, reads are planned badly until this has run. */
+export async function refreshStatistics(db: Db): Promise<void> {
+  await db.execute(sql`vacuum (analyze)`);
+}
+
 /** Tables change by numbered migrations. The role, routines and grants are restated each time. */
 export async function migrate(
   db: Db,
@@ -69,10 +74,12 @@ export async function migrate(
   upgrade: Upgrade = migrateAtOnce
 ): Promise<void> {
   await runScript(readScript('prepare.sql'));
-  refuseNewerFormat('database', await storedFormat(db));
+  const stored = await storedFormat(db);
+  refuseNewerFormat('database', stored);
   await db.transaction(upgrade);
   for (const name of readdirSync(join(DB_FOLDER, 'sql/routines')).sort()) {
     await runScript(readScript('routines', name));
   }
   await runScript(readScript('grants.sql'));
+  if (stored > 0 && stored < currentFormat()) await refreshStatistics(db);
 }
