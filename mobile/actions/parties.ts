@@ -20,12 +20,13 @@ export const PARTY_JOBS = { party: ({ name }: { name: string }) => `New party ${
 
 /** Adds a party now, or queues it ahead of the bookings that will name it. */
 export async function addParty(companyId: string, body: NewParty): Promise<Party> {
-  const { gstin = null, stateCode = null, taxTreatment = null } = body;
+  const { gstin = null, stateCode = null, taxTreatment = null, kind = 'business' } = body;
   const party: Party = {
     ...body,
     companyId,
     gstin,
     taxTreatment,
+    kind,
     stateCode,
   };
   const outcome = await submitJob({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { gstinFault, tidyGstin } from '../india/gstin';
 import { tidyPhone } from '../india/phone';
 import { isStateCode } from '../india/states';
+import { formatKg } from '../words';
 
 /** ₹100 crore: above any real charge, and far below where sums stop being exact. */
 export const MAX_PAISE = 100_000_000_000;
@@ -33,6 +34,16 @@ export const paiseField = z
   .int('Enter an amount in rupees and paise')
   .min(0, 'Enter 0 or more')
   .max(MAX_PAISE, 'Enter at most ₹100 crore');
+
+export const MAX_WEIGHT_KG = 50_000;
+
+export function kilogramsField(mostKg: number): z.ZodNumber {
+  return z
+    .number('Enter the weight')
+    .positive('Weight must be above 0')
+    .max(mostKg, `Weight must be at most ${formatKg(mostKg)}`)
+    .multipleOf(0.001, 'Use at most three decimals');
+}
 
 const inThisCentury = (text: string): boolean => text.startsWith('20');
 

@@ -16,6 +16,27 @@ interface Detail {
  * form, the offline queue, Booking Detail and the lorry receipt.
  */
 const DETAILS = {
+  partyInvoiceNo: {
+    label: 'Party’s invoice',
+    placeholder: 'Its number',
+    maxLength: 60,
+    multiline: false,
+    repeats: false,
+  },
+  privateMark: {
+    label: 'Private mark',
+    placeholder: 'As on the packages',
+    maxLength: 60,
+    multiline: false,
+    repeats: false,
+  },
+  packing: {
+    label: 'Packing',
+    placeholder: 'Bales, cartons, drums',
+    maxLength: 60,
+    multiline: false,
+    repeats: true,
+  },
   remark: {
     label: 'Remark',
     placeholder: 'Prints on the lorry receipt',
@@ -32,9 +53,11 @@ export const BOOKING_DETAILS = Object.entries(DETAILS).map(
   ([name, detail]) => ({ name, ...detail }) as NamedDetail
 );
 
-export const detailFields = mapValues(DETAILS, ({ maxLength }) =>
-  textField(maxLength).default('')
-);
+export const detailFields = {
+  ...mapValues(DETAILS, ({ maxLength }) => textField(maxLength).optional()),
+  remark: textField(DETAILS.remark.maxLength).default(''),
+};
+export const NO_DETAILS = mapValues(DETAILS, () => '');
 export const storedDetails = mapValues(DETAILS, () => z.string());
 
 export function filledDetails(

@@ -9,8 +9,7 @@ import { type LoadTotals, loadTotals } from './totals';
 
 export type Booking = Omit<BookingFields, 'advance'>;
 
-export type BookedFacts = Pick<Consignment, Exclude<keyof Booking, 'packages'>> &
-  LoadTotals;
+export type BookedFacts = Pick<Consignment, keyof typeof LEFT_OUT> & LoadTotals;
 
 interface Surroundings {
   company: Pick<Company, 'transitDays'>;
@@ -35,6 +34,7 @@ export function bookedFacts(
     expectedDate:
       booking.expectedDate ?? addDays(booking.pickupDate, company.transitDays),
     vehicleType: (isFtl && booking.vehicleType) || null,
+    rateBasis: (booking.ratePaise && booking.rateBasis) || null,
     capacityT: (isFtl && booking.capacityT) || null,
   };
 }

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { branchSchema } from '../company/branches';
+import { TAX_TREATMENTS } from '../company/settings';
 import { codedSchema } from '../messages/wording';
 import { partySchema } from '../parties/calls';
+import { UNIT_BASES } from '../rates/basis';
+import { DELIVERY_MODES, RISKS } from './carriage';
 import { storedDetails } from './details';
 import { CONSIGNMENT_TYPES } from './input';
+import { storedNamedCharges } from './named-charges';
 import { placeSchema } from './place';
 import { EVENT_SOURCES, FLAGS, STATUSES } from './status';
 import { FREIGHT_TERMS } from './terms';
@@ -65,6 +69,14 @@ export const consignmentSchema = z.object({
   freightPaise: z.int(),
   loadingPaise: z.int(),
   otherPaise: z.int(),
+  ...storedNamedCharges,
+  chargedWeightKg: z.number().nullable(),
+  rateBasis: z.enum(UNIT_BASES).nullable(),
+  ratePaise: z.int(),
+  /** Null follows the payer's, and then the company's. */
+  taxTreatment: z.enum(TAX_TREATMENTS).nullable(),
+  deliveryMode: z.enum(DELIVERY_MODES).nullable(),
+  risk: z.enum(RISKS).nullable(),
   ewayBillNo: optionalText,
   ewayBillExpiry: optionalText,
   ...storedDetails,
@@ -103,7 +115,9 @@ export const consignmentDetailSchema = consignmentSchema.extend({
       consignmentId: z.string(),
       count: z.int(),
       description: z.string(),
+      /** Of each package. It is their average where the total was given. */
       weightKg: z.number(),
+      totalWeightKg: z.number().nullable(),
       declaredValuePaise: z.int(),
     })
   ),

@@ -19,13 +19,35 @@ export function sumKg(weightsKg: readonly number[]): number {
   return weightsKg.reduce((grams, kg) => grams + Math.round(kg * 1000), 0) / 1000;
 }
 
-/** A line's weight is per package; its declared value is for the whole line. */
+/** A line gives the weight of each package, or of them all. */
+export interface Weighed {
+  count: number;
+  weightKg?: number | null | undefined;
+  totalWeightKg?: number | null | undefined;
+}
+
+export function lineKg({ count, weightKg, totalWeightKg }: Weighed): number {
+  return totalWeightKg ?? count * (weightKg ?? 0);
+}
+
+/** Both weights as they are stored. That of each is an average, to the gram, where the total is given. */
+export function lineWeights(line: Weighed): {
+  weightKg: number;
+  totalWeightKg: number | null;
+} {
+  return {
+    weightKg: sumKg([lineKg(line) / line.count]),
+    totalWeightKg: line.totalWeightKg ?? null,
+  };
+}
+
+/** A line's declared value is for the whole line. */
 export function loadTotals(
-  lines: readonly { count: number; weightKg: number; declaredValuePaise: number }[]
+  lines: readonly (Weighed & { declaredValuePaise: number })[]
 ): LoadTotals {
   return {
     packageCount: lines.reduce((sum, line) => sum + line.count, 0),
-    weightKg: sumKg(lines.map((line) => line.count * line.weightKg)),
+    weightKg: sumKg(lines.map(lineKg)),
     declaredValuePaise: lines.reduce((sum, line) => sum + line.declaredValuePaise, 0),
   };
 }

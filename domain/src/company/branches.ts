@@ -4,6 +4,7 @@ import { editOf } from '../api/edits';
 import {
   idField,
   idParams,
+  phoneField,
   requiredText,
   stateCodeField,
   textField,
@@ -17,6 +18,8 @@ export const branchSchema = z.object({
   code: z.string(),
   city: z.string(),
   stateCode: z.string(),
+  address: z.string(),
+  phone: z.string().nullable(),
 });
 export type Branch = z.infer<typeof branchSchema>;
 
@@ -32,6 +35,9 @@ export const newBranchSchema = z.object({
   city: textField(80).optional(),
   /** If left out, its city's. For a city that is in no list, the company's. */
   stateCode: stateCodeField.nullish(),
+  /** These print on the lorry receipt of goods that go to this branch. */
+  address: textField(200).optional(),
+  phone: phoneField.nullish(),
 });
 export type NewBranch = z.output<typeof newBranchSchema>;
 

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { defineCall } from '../api/call';
 import { editOf } from '../api/edits';
-import { idField, textField } from '../api/fields';
+import { idField, phoneField, textField } from '../api/fields';
 import { newBranchSchema } from './branches';
 import { companySchema, companySettingsSchema } from './settings';
 
@@ -9,6 +9,7 @@ export const newCompanySchema = companySettingsSchema
   .pick({ name: true, gstin: true, address: true })
   .extend({
     id: idField(),
+    phone: phoneField.nullish(),
     branch: newBranchSchema,
     /** The first part of their e-mail address, if left out. */
     adminName: textField(80).optional(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PENDING_NUMBER } from '../bookings/number';
 import type { ConsignmentDetail } from '../bookings/record';
 import { FREIGHT_TERMS_LABELS } from '../bookings/terms';
-import { trackingLink } from '../bookings/tracking-link';
+import { packageLink } from '../bookings/tracking-link';
 import type { Company } from '../company/settings';
 import { formatPhone } from '../india/phone';
 import { stateName } from '../india/states';
@@ -65,15 +65,28 @@ export function labelRangeSchema(count: number): z.ZodType<LabelRange, LabelRang
 /** What is in the package at this position, counting through the lines from 1. */
 function contentsAt({ packages }: Labelled, position: number): string {
   let passed = 0;
-  for (const { count, weightKg, description } of packages) {
+  for (const { count, weightKg, totalWeightKg, description } of packages) {
     passed += count;
-    if (position <= passed)
-      return [formatKg(weightKg), description].filter(Boolean).join(' · ');
+    if (position > passed) continue;
+    const weight =
+      totalWeightKg && count > 1
+        ? `${formatKg(totalWeightKg)} in ${groupDigits(String(count))}`
+        : formatKg(weightKg);
+    return [weight, description].filter(Boolean).join(' · ');
   }
   return 'Full truck load';
 }
 
-function label(booking: ConsignmentDetail, company: Company, position: number): Html {
+interface Issuer {
+  company: Company;
+  publicUrl: string;
+}
+
+function label(
+  booking: ConsignmentDetail,
+  { company, publicUrl }: Issuer,
+  position: number
+): Html {
   const { consignor, consignee, destCity, destStateCode } = booking;
   const place = `${position} of ${labelCount(booking)}`;
   return html`<section class="label">
@@ -86,7 +99,7 @@ function label(booking: ConsignmentDetail, company: Company, position: number): 
         <p class="two">${consignee.address}</p>
         <p>${formatPhone(consignee.phone)}</p>
       </div>
-      <svg class="code" role="img" aria-label="QR code"><use href="#qr"/></svg>
+      <div class="code">${qrSvg(packageLink(publicUrl, booking.id, position))}</div>
     </div>
     <div class="foot">
       <div class="spread"><b class="one">${contentsAt(booking, position)}</b> <b class="whole">${FREIGHT_TERMS_LABELS[booking.freightTerms]}</b></div>
@@ -96,21 +109,20 @@ function label(booking: ConsignmentDetail, company: Company, position: number): 
   </section>`;
 }
 
-/** One page a package. The code is drawn once and reused, which keeps 200 labels small. */
+/** One page a package, each with its own code. */
 export function labelsPaper(
   booking: ConsignmentDetail,
-  { company, publicUrl }: { company: Company; publicUrl: string },
+  issuer: Issuer,
   range: LabelRange = { first: 1, last: labelCount(booking) }
 ): Paper {
   const { first, last } = labelRangeSchema(labelCount(booking)).parse(range);
   const labels = Array.from({ length: last - first + 1 }, (_, index) =>
-    label(booking, company, first + index)
+    label(booking, issuer, first + index)
   );
-  const code = qrSvg(trackingLink(publicUrl, booking.id));
   return paper(
     `Labels ${booking.number || booking.consignee.name}`,
     STYLE,
-    html`<svg width="0" height="0" aria-hidden="true"><symbol id="qr" viewBox="0 0 100 100">${code}</symbol></svg>${labels}`,
+    html`${labels}`,
     LABEL_PAGE
   );
 }

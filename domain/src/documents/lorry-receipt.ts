@@ -4,7 +4,7 @@ import { describeLoad } from '../bookings/load';
 import type { ConsignmentDetail } from '../bookings/record';
 import { describePlace } from '../bookings/route';
 import { FREIGHT_TERMS_LABELS, isPaidAtDoor } from '../bookings/terms';
-import { chargesTotal } from '../bookings/totals';
+import { chargesTotal, lineKg } from '../bookings/totals';
 import { trackingLink } from '../bookings/tracking-link';
 import { shownCustomValues } from '../company/custom-values';
 import type { Company } from '../company/settings';
@@ -107,7 +107,7 @@ function goodsRow(
 function goods({ packages, ...total }: ConsignmentDetail): Html {
   return html`<table>
     <thead><tr><th class="figure">Packages</th><th style="width:60%">Said to contain</th><th class="figure">Weight</th><th class="figure">Declared value</th></tr></thead>
-    ${packages.map((line) => goodsRow(line.count, line.description, line.count * line.weightKg, line.declaredValuePaise))}
+    ${packages.map((line) => goodsRow(line.count, line.description, lineKg(line), line.declaredValuePaise))}
     ${packages.length === 0 && html`<tr><td colspan="4">Full truck load. The goods are not itemised.</td></tr>`}
     ${packages.length > 1 && goodsRow(total.packageCount, 'Total', total.weightKg, total.declaredValuePaise, 'total')}
   </table>`;

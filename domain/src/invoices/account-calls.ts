@@ -12,6 +12,7 @@ export const ENTRY_KIND_LABELS = {
   advance: 'Advance',
   tds: 'TDS deducted',
   credit_note: 'Credit note',
+  write_off: 'Written off',
   reversal: 'Payment reversed',
   transfer: 'Moved between parties',
 };

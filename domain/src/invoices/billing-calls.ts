@@ -108,6 +108,7 @@ const unbilledConsignmentSchema = z.object({
   destCity: z.string(),
   /** Consignments with different places of supply need separate invoices. */
   placeOfSupply: z.string(),
+  treatment: z.enum(TAX_TREATMENTS),
   subtotalPaise: z.int(),
 });
 export type UnbilledConsignment = z.infer<typeof unbilledConsignmentSchema>;

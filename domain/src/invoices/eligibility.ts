@@ -1,10 +1,12 @@
 import { brokenRule, type Refusal } from '../api/problem';
 import { STATUS_LABELS, type Status } from '../bookings/status';
+import type { TaxTreatment } from '../company/settings';
 import { unbillableForm } from '../india/gstin';
 import { stateName } from '../india/states';
 import type { Party } from '../parties/calls';
 import { canBeInvoiced } from './status';
 import { placeOfSupply } from './tax';
+import { TREATMENT_LABELS } from './tax-wording';
 
 interface Billable {
   number: string;
@@ -62,6 +64,23 @@ export function placeObstacle(
   return brokenRule(
     'mixed_places_of_supply',
     `${payer.name} has no GSTIN, and these goods were handed over in different states (${[...places].map(stateName).join(', ')}). Make one invoice for each state.`
+  );
+}
+
+/** `treatments` are the consignments' own, in their order. */
+export function treatmentObstacle(
+  consignments: readonly Billable[],
+  treatments: readonly TaxTreatment[]
+): Refusal | undefined {
+  const odd = treatments.findIndex((treatment) => treatment !== treatments[0]);
+  if (odd < 0) return undefined;
+  const [one, other] = [0, odd].map(
+    (index) =>
+      `${consignments[index]?.number} (${TREATMENT_LABELS[treatments[index] as TaxTreatment].toLowerCase()})`
+  );
+  return brokenRule(
+    'mixed_tax_treatments',
+    `${one} and ${other} are taxed differently. Make one invoice for each.`
   );
 }
 

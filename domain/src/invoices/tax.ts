@@ -27,11 +27,24 @@ export interface TaxBasis {
 
 export interface Supply {
   company: Pick<Company, 'gstin' | 'taxRatePct' | 'taxTreatment'>;
-  payer: Pick<Party, 'gstin' | 'taxTreatment'>;
+  payer: Pick<Party, 'gstin' | 'taxTreatment' | 'kind'>;
   /** Where the goods were handed over. */
   pickupStateCode: string;
-  /** Chosen for one invoice, ahead of the party's and the company's. */
+  /** The invoice's own, or else the consignment's. It is ahead of the party's and the company's. */
   treatment?: TaxTreatment | null | undefined;
+}
+
+type Treated = Omit<Supply, 'pickupStateCode'>;
+
+export function treatmentOf({ company, payer, treatment }: Treated): TaxTreatment {
+  const isPrivate = !payer.gstin && payer.kind === 'person';
+  return treatment ?? payer.taxTreatment ?? (isPrivate ? 'exempt' : company.taxTreatment);
+}
+
+/** Whether the tax hangs on the payer's kind, which nobody has given yet. */
+export function needsPayerKind(supply: Treated): boolean {
+  const asPerson = { ...supply, payer: { ...supply.payer, kind: 'person' as const } };
+  return !supply.payer.kind && treatmentOf(supply) !== treatmentOf(asPerson);
 }
 
 export function placeOfSupply(
@@ -48,7 +61,7 @@ function taxKind(supplierGstin: string, place: string): TaxKind {
 
 export function taxBasis(supply: Supply): TaxBasis {
   const { company, payer } = supply;
-  const treatment = supply.treatment ?? payer.taxTreatment ?? company.taxTreatment;
+  const treatment = treatmentOf(supply);
   const place = placeOfSupply(payer, supply.pickupStateCode);
   const rates = {
     forward: company.taxRatePct,

@@ -13,6 +13,14 @@ import {
 import { pageOf, searchQuery } from '../api/paging';
 import { TAX_TREATMENTS } from '../company/settings';
 
+export const PARTY_KINDS = ['business', 'person'] as const;
+export type PartyKind = (typeof PARTY_KINDS)[number];
+
+export const PARTY_KIND_LABELS: Record<PartyKind, string> = {
+  business: 'Business',
+  person: 'Private person',
+};
+
 export const partySchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -24,6 +32,8 @@ export const partySchema = z.object({
   stateCode: z.string().nullable(),
   /** Null follows the company's default. */
   taxTreatment: z.enum(TAX_TREATMENTS).nullable(),
+  /** It matters only without a GSTIN. Null until someone says, and taxed as a business meanwhile. */
+  kind: z.enum(PARTY_KINDS).nullable(),
 });
 export type Party = z.infer<typeof partySchema>;
 
@@ -37,6 +47,8 @@ export const newPartySchema = z.object({
   /** The address's state: its city's, if left out. The GSTIN's decides only tax. */
   stateCode: stateCodeField.nullish(),
   taxTreatment: z.enum(TAX_TREATMENTS).nullish(),
+  /** Left out, a business. With null, the app asks when the party first pays. */
+  kind: z.enum(PARTY_KINDS).nullish(),
 });
 export type NewParty = z.output<typeof newPartySchema>;
 

@@ -56,7 +56,7 @@ function Review({ choice }: { choice: InvoiceChoice }): ReactNode {
 
 function ChoiceHeading({ choice }: { choice: InvoiceChoice }): ReactNode {
   const { candidates, chosenIds } = choice;
-  const most = mostForOneInvoice(candidates.items, choice.placeOfSupply);
+  const most = mostForOneInvoice(candidates.items, choice.basis);
   const hasAll = chosenIds.length >= most.length;
   return (
     <Row justifyContent="space-between" minHeight="$touch" marginBottom="$-near">

@@ -3,16 +3,19 @@ import { MapPin } from '@icons/MapPin';
 import { MapPinHouse } from '@icons/MapPinHouse';
 import { Percent } from '@icons/Percent';
 import { Phone } from '@icons/Phone';
+import { Store } from '@icons/Store';
 import { User } from '@icons/User';
 import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import {
   type NewParty,
   newPartySchema,
+  PARTY_KIND_LABELS,
   type Party,
 } from '@lorrybook/domain/parties/calls';
 import { phoneDigitsIn } from '@lorrybook/domain/parties/matching';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
 import { addParty, updateParty } from '@/actions/parties';
 import { useMe } from '@/api/session';
@@ -51,6 +54,7 @@ function blankParty(typed: string): NewParty {
     stateCode: null,
     gstin: null,
     taxTreatment: null,
+    kind: null,
   };
 }
 
@@ -66,6 +70,8 @@ export function PartyFormSheet({
   const [start] = useState(() => party ?? blankParty(typed));
   const form = useSchemaForm(newPartySchema, start);
   const { control } = form;
+  const [gstin, kind] = useWatch({ control, name: ['gstin', 'kind'] });
+  const isPerson = !gstin && kind === 'person';
   const save = async (values: NewParty, edit: CheckedEdit<NewParty>): Promise<void> => {
     const saved =
       party && !queued
@@ -76,8 +82,8 @@ export function PartyFormSheet({
   const treatments = [
     {
       value: null,
-      label: 'Company’s default',
-      detail: TREATMENT_LABELS[company.taxTreatment],
+      label: isPerson ? 'As a private person' : 'Company’s default',
+      detail: TREATMENT_LABELS[isPerson ? 'exempt' : company.taxTreatment],
     },
     ...optionsOf(TREATMENT_LABELS),
   ];
@@ -130,6 +136,16 @@ export function PartyFormSheet({
           icon={Landmark}
           optional
         />
+        {!gstin && (
+          <ChoiceField
+            control={control}
+            name="kind"
+            label="Business or person"
+            placeholder="Asked when they pay"
+            icon={Store}
+            options={optionsOf(PARTY_KIND_LABELS)}
+          />
+        )}
         <ChoiceField
           control={control}
           name="taxTreatment"

@@ -1,23 +1,24 @@
 import { Circle } from '@icons/Circle';
 import { CircleCheck } from '@icons/CircleCheck';
-import { stateName } from '@lorrybook/domain/india/states';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
 import { Body, Caption, Card, Column, Row, Spread, Strong } from '@/components/kit';
 import type { Candidate } from '@/features/invoices/invoice-choice';
+import { misfit } from '@/features/invoices/invoice-choice';
 import type { InvoiceChoice } from '@/features/invoices/useInvoiceChoice';
 
 interface CandidateCardProps {
   candidate: Candidate;
-  choice: Pick<InvoiceChoice, 'chosenIds' | 'placeOfSupply' | 'choose'>;
+  choice: Pick<InvoiceChoice, 'chosenIds' | 'basis' | 'choose'>;
 }
 
 export function CandidateCard({ candidate, choice }: CandidateCardProps): ReactNode {
-  const { id, placeOfSupply } = candidate;
+  const { id } = candidate;
   const { chosenIds, choose } = choice;
   const isChosen = chosenIds.includes(id);
-  const fits = isChosen || (choice.placeOfSupply ?? placeOfSupply) === placeOfSupply;
+  const reason = misfit(candidate, choice.basis);
+  const fits = isChosen || !reason;
   const toggle = (): void =>
     choose(isChosen ? chosenIds.filter((other) => other !== id) : [...chosenIds, id]);
   return (
@@ -47,11 +48,7 @@ export function CandidateCard({ candidate, choice }: CandidateCardProps): ReactN
             {formatDay(candidate.pickupDate, 'D MMM')}
             {candidate.status === 'in_transit' && ' · In transit'}
           </Caption>
-          {!fits && (
-            <Caption color="$waiting">
-              Needs its own invoice: its place of supply is {stateName(placeOfSupply)}
-            </Caption>
-          )}
+          {!fits && <Caption color="$waiting">Needs its own invoice: {reason}</Caption>}
         </Column>
       </Row>
     </Card>

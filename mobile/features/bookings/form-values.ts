@@ -110,6 +110,7 @@ export function blankValues(company: Company, branch: Branch, today: Day): Booki
     pickupDate: today,
     packages: [blankLine()],
     freightPaise: 0,
+    payerKind: null,
     advance: { amountPaise: 0, method: 'cash' },
     custom: customOf(company, {}),
     named: {

@@ -4,6 +4,7 @@ import { bookedFacts } from '@lorrybook/domain/bookings/facts';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import { originOf } from '@lorrybook/domain/bookings/place';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { lineWeights } from '@lorrybook/domain/bookings/totals';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { partyMatches } from '@lorrybook/domain/parties/matching';
 import { useMemo } from 'react';
@@ -56,7 +57,11 @@ function asBooking(job: BookingJob, { company, member }: Membership): QueuedBook
     consigneeName: named.consignee.name,
     originBranchName: originBranch.name,
     originCity: body.pickupCity || originBranch.city,
-    packages: body.packages.map((line) => ({ ...line, consignmentId: id })),
+    packages: body.packages.map((line) => ({
+      ...line,
+      ...lineWeights(line),
+      consignmentId: id,
+    })),
     events: [],
     createdBy: member.id,
     createdAt: savedAt,

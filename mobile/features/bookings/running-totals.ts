@@ -49,7 +49,8 @@ export function moneyTotals(company: Company, values: BookingValues): MoneyTotal
   });
   const totalPaise = totalWithTax(subtotalPaise, {
     company,
-    payer: payer ?? { gstin: null, taxTreatment: null },
+    payer: payer ?? { gstin: null, taxTreatment: null, kind: null },
+    treatment: values.taxTreatment,
     pickupStateCode: values.pickupStateCode ?? originBranch.stateCode,
   });
   return { subtotalPaise, totalPaise, payer };

@@ -30,7 +30,7 @@ async function fetchBooking(target: LabelTarget): Promise<Consignment> {
     if (booking) return booking;
     throw new Refusal(404, 'not_found', `No booking has the number ${target.number}.`);
   }
-  const input = { params: target };
+  const input = { params: { id: target.id } };
   const booking = await read(bookingCalls.read, input).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.status === 404)) throw error;
     throw new Refusal(
@@ -61,7 +61,7 @@ export async function bookingIdFor(text: string): Promise<string> {
 
 export interface Loaded {
   booking: Consignment;
-  /** Every package of a booking has the same code, so this is common and no fault. */
+  /** Any one package loads its whole booking, so this is common and no fault. */
   wasAboard: boolean;
 }
 

@@ -17,7 +17,7 @@ test('an invoice takes the oldest 500 with the first one’s place of supply', (
 });
 
 test('or those with the place that is already chosen', () => {
-  expect(mostForOneInvoice(candidates, '24')).toEqual([
+  expect(mostForOneInvoice(candidates, candidates[1])).toEqual([
     '1',
     '101',
     '201',
@@ -26,6 +26,11 @@ test('or those with the place that is already chosen', () => {
     '501',
     '601',
   ]);
+});
+
+test('and none that is taxed otherwise', () => {
+  const wheat = { ...candidates[0], id: 'wheat', treatment: 'exempt' } as Candidate;
+  expect(mostForOneInvoice([wheat, ...candidates])).toEqual(['wheat']);
 });
 
 test('and none that is unpriced', () => {

@@ -1,6 +1,8 @@
+import { stateName } from '@lorrybook/domain/india/states';
 import type { UnbilledConsignment } from '@lorrybook/domain/invoices/billing-calls';
 import type { InvoicePreview } from '@lorrybook/domain/invoices/record';
 import { MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 
 /** A consignment that could go on the invoice being made. */
 export type Candidate = Omit<UnbilledConsignment, 'status'> &
@@ -8,7 +10,7 @@ export type Candidate = Omit<UnbilledConsignment, 'status'> &
 
 /** Those that the form was opened for, then the party's other unbilled consignments. */
 export function candidatesOf(
-  opened: Pick<InvoicePreview, 'lines' | 'placeOfSupply'> | undefined,
+  opened: Pick<InvoicePreview, 'lines' | 'placeOfSupply' | 'treatment'> | undefined,
   unbilled: readonly UnbilledConsignment[]
 ): Candidate[] {
   const first = (opened?.lines ?? []).map(
@@ -20,6 +22,7 @@ export function candidatesOf(
         originCity: line.origin,
         destCity: line.destination,
         placeOfSupply: opened?.placeOfSupply ?? '',
+        treatment: opened?.treatment ?? 'forward',
         subtotalPaise: line.amountPaise,
       }
   );
@@ -27,15 +30,25 @@ export function candidatesOf(
   return [...first, ...unbilled.filter(({ id }) => !listed.has(id))];
 }
 
-/** As many priced ones as one invoice can hold: it has one place of supply, and a limit on lines. */
+export type Basis = Pick<Candidate, 'placeOfSupply' | 'treatment'>;
+
+/** Why it cannot share an invoice with goods that are taxed on this basis. */
+export function misfit(candidate: Basis, basis: Basis = candidate): string | undefined {
+  if (candidate.placeOfSupply !== basis.placeOfSupply)
+    return `its place of supply is ${stateName(candidate.placeOfSupply)}`;
+  return candidate.treatment === basis.treatment
+    ? undefined
+    : `its GST is ${TREATMENT_LABELS[candidate.treatment].toLowerCase()}`;
+}
+
+/** As many priced ones as one invoice can hold. */
 export function mostForOneInvoice(
   candidates: readonly Candidate[],
-  placeOfSupply?: string
+  basis?: Basis
 ): string[] {
   const priced = candidates.filter(({ subtotalPaise }) => subtotalPaise > 0);
-  const place = placeOfSupply ?? priced[0]?.placeOfSupply;
   return priced
-    .filter((candidate) => candidate.placeOfSupply === place)
+    .filter((candidate) => !misfit(candidate, basis ?? priced[0]))
     .slice(0, MAX_INVOICE_LINES)
     .map(({ id }) => id);
 }

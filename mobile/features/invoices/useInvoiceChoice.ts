@@ -10,7 +10,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useCall, usePages } from '@/api/queries';
 import type { PagedSource } from '@/components/kit';
-import { type Candidate, candidatesOf, mostForOneInvoice } from './invoice-choice';
+import {
+  type Basis,
+  type Candidate,
+  candidatesOf,
+  mostForOneInvoice,
+} from './invoice-choice';
 
 /** An invoice starts from some consignments, or from all that a payer has unbilled. */
 export type InvoiceStart = {
@@ -25,7 +30,7 @@ export interface InvoiceChoice {
   candidates: PagedSource<Candidate>;
   chosenIds: string[];
   /** Of the chosen consignments. No other can join them. */
-  placeOfSupply: string | undefined;
+  basis: Basis | undefined;
   partyId: string | undefined;
   treatment: TaxTreatment | undefined;
   preview: UseQueryResult<InvoicePreview>;
@@ -82,7 +87,7 @@ export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
       onTopRow: undefined,
     },
     chosenIds,
-    placeOfSupply: chosen[0]?.placeOfSupply,
+    basis: chosen[0],
     partyId,
     treatment,
     preview,

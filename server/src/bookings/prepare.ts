@@ -5,6 +5,7 @@ import {
   bookedFacts,
 } from '@lorrybook/domain/bookings/facts';
 import { payingPartyId } from '@lorrybook/domain/bookings/terms';
+import { lineWeights } from '@lorrybook/domain/bookings/totals';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import { customValueErrors } from '@lorrybook/domain/company/custom-fields';
 import type { Company } from '@lorrybook/domain/company/settings';
@@ -14,6 +15,7 @@ import { isOneOf } from '../db/matching';
 import type { packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import type { Work } from '../db/work';
+import { learnKind } from '../parties/actions';
 import { partiesById } from '../parties/queries';
 import { stateOfCity } from '../towns/state-of-city';
 
@@ -27,6 +29,16 @@ interface References {
 const present = (ids: (string | null | undefined)[]): string[] => [
   ...new Set(ids.filter((id) => typeof id === 'string')),
 ];
+
+/** Goes before the references are read, since a payer's kind decides their tax. */
+export async function learnPayerKinds(
+  work: Work,
+  bookings: readonly Booking[]
+): Promise<void> {
+  for (const booking of bookings)
+    if (booking.payerKind)
+      await learnKind(work, payingPartyId(booking), booking.payerKind);
+}
 
 export async function readReferences(
   work: Work,
@@ -96,5 +108,10 @@ export function packageRows(
   consignmentId: string,
   { packages }: Booking
 ): (typeof packageLines.$inferInsert)[] {
-  return packages.map((line, position) => ({ ...line, consignmentId, position }));
+  return packages.map((line, position) => ({
+    ...line,
+    ...lineWeights(line),
+    consignmentId,
+    position,
+  }));
 }

@@ -66,7 +66,13 @@ export async function duesReader(
     const invoice = invoiceOf.get(row.invoiceId ?? '') ?? null;
     const payer = found(payers.get(row.payingPartyId), 'Party');
     const basis =
-      invoice ?? taxBasis({ company, payer, pickupStateCode: row.pickupStateCode });
+      invoice ??
+      taxBasis({
+        company,
+        payer,
+        pickupStateCode: row.pickupStateCode,
+        treatment: row.taxTreatment,
+      });
     const { subtotalPaise, taxPaise, totalPaise } = taxAmounts(subtotalOf([row]), basis);
     const { counted, leftBehind } = receiptsOf(row, invoice?.partyId ?? payer.id);
     const receivedPaise = sumOf(counted, settledBy);

@@ -22,7 +22,7 @@ export async function saveDraft(work: Work, plan: Plan): Promise<void> {
   await attachConsignments(work, [plan], { billed: !plan.automatic });
 }
 
-/** Adds a consignment to the automatic draft for its payer and place of supply. */
+/** Adds a consignment to the automatic draft for its payer, place of supply and treatment. */
 export async function joinAutomaticDraft(work: Work, row: ConsignmentRow): Promise<void> {
   // Locked, so that two deliveries at once do not each start a draft.
   const [locked] = await work.tx
@@ -37,7 +37,8 @@ export async function joinAutomaticDraft(work: Work, row: ConsignmentRow): Promi
     and(IS_AUTOMATIC_DRAFT, eq(invoices.partyId, payer.id))
   );
   const draft = drafts.find(
-    ({ pickupStateCode, consignmentIds }) =>
+    ({ pickupStateCode, goodsTreatment, consignmentIds }) =>
+      goodsTreatment === row.taxTreatment &&
       placeOfSupply(payer, pickupStateCode) === place &&
       consignmentIds.length < MAX_INVOICE_LINES
   );

@@ -6,12 +6,14 @@ import {
   priceObstacle,
   recipientObstacle,
   statusObstacle,
+  treatmentObstacle,
 } from '@lorrybook/domain/invoices/eligibility';
 import {
   type Amounts,
   type TaxBasis,
   taxAmounts,
   taxBasis,
+  treatmentOf,
 } from '@lorrybook/domain/invoices/tax';
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
@@ -47,14 +49,20 @@ type PlannedColumns = TaxBasis &
     | 'partyGstin'
     | 'consignmentIds'
     | 'chosenTreatment'
+    | 'goodsTreatment'
     | 'pickupStateCode'
     | 'sac'
   >;
 
 export function plannedColumns(company: Company, plan: Plan): PlannedColumns {
   const { payer, rows, treatment } = plan;
-  const { pickupStateCode } = found(rows[0], 'Consignment');
-  const basis = taxBasis({ company, payer, pickupStateCode, treatment });
+  const { pickupStateCode, taxTreatment: goodsTreatment } = found(rows[0], 'Consignment');
+  const basis = taxBasis({
+    company,
+    payer,
+    pickupStateCode,
+    treatment: treatment ?? goodsTreatment,
+  });
   return {
     id: plan.id,
     automatic: plan.automatic ?? false,
@@ -63,6 +71,7 @@ export function plannedColumns(company: Company, plan: Plan): PlannedColumns {
     partyGstin: payer.gstin,
     consignmentIds: idsOf(rows),
     chosenTreatment: treatment ?? null,
+    goodsTreatment,
     pickupStateCode,
     sac: company.sac,
     ...basis,
@@ -73,12 +82,16 @@ export function plannedColumns(company: Company, plan: Plan): PlannedColumns {
 /** Why no invoice can be issued as planned, be it new or a draft. */
 export function issueObstacle(
   company: Company,
-  { payer, rows }: Plan
+  { payer, rows, treatment }: Plan
 ): Refusal | undefined {
+  const treatments = rows.map((row) =>
+    treatmentOf({ company, payer, treatment: treatment ?? row.taxTreatment })
+  );
   return (
     statusObstacle(rows) ??
     recipientObstacle(payer, company) ??
     placeObstacle(rows, payer) ??
+    treatmentObstacle(rows, treatments) ??
     priceObstacle(subtotalOf(rows))
   );
 }

@@ -30,7 +30,8 @@ export async function asInvoices(
   return listed.map((row) => {
     if (row.status !== 'draft') return row;
     const payer = found(payers.get(row.partyId), 'Party');
-    const { pickupStateCode, chosenTreatment: treatment } = row;
+    const { pickupStateCode } = row;
+    const treatment = row.chosenTreatment ?? row.goodsTreatment;
     const basis = taxBasis({ company, payer, pickupStateCode, treatment });
     return {
       ...row,

@@ -11,7 +11,7 @@ import type {
 } from '@lorrybook/domain/invoices/billing-calls';
 import { recipientObstacle } from '@lorrybook/domain/invoices/eligibility';
 import { canBeInvoiced, MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
-import { placeOfSupply } from '@lorrybook/domain/invoices/tax';
+import { placeOfSupply, treatmentOf } from '@lorrybook/domain/invoices/tax';
 import { chunksOf, groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, count, eq, exists, sql } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/locks';
@@ -100,21 +100,24 @@ export async function listUnbilled(
       ...{ id, ordinal, number, status, pickupDate, pickupStateCode, destCity },
       originCity: sql<string>`coalesce(${consignments.pickupCity}, ${branches.city})`,
       subtotalPaise: SUBTOTAL,
+      treatment: consignments.taxTreatment,
     })
     .from(consignments)
     .innerJoin(branches, eq(branches.id, consignments.originBranchId))
     .where(and(keys.after, isUnbilled({ ...query, partyId })))
     .orderBy(...keys.order)
     .limit(keys.limit);
+  const company = await readCompany(work);
   return keys.page(
     rows.map((row) => ({
       ...row,
       placeOfSupply: placeOfSupply(payer, row.pickupStateCode),
+      treatment: treatmentOf({ company, payer, treatment: row.treatment }),
     }))
   );
 }
 
-/** One invoice for each payer and place of supply, or more where the lines do not fit. */
+/** One invoice for each payer, place of supply and treatment, or more where the lines do not fit. */
 async function planInvoices(
   work: Work,
   company: Company,
@@ -125,7 +128,12 @@ async function planInvoices(
   return [...byPayer].flatMap(([partyId, own]) => {
     const payer = found(payers.get(partyId), 'Party');
     if (recipientObstacle(payer, company)) return [];
-    return [...groupBy(own, (row) => placeOfSupply(payer, row.pickupStateCode)).values()]
+    const basisOf = ({
+      pickupStateCode,
+      taxTreatment: treatment,
+    }: ConsignmentRow): string =>
+      `${placeOfSupply(payer, pickupStateCode)} ${treatmentOf({ company, payer, treatment })}`;
+    return [...groupBy(own, basisOf).values()]
       .flatMap((alike) => chunksOf(alike, MAX_INVOICE_LINES))
       .map((lines) => ({ id: randomUUID(), payer, rows: lines }));
   });

@@ -1,8 +1,13 @@
 import { applyEdit } from '@lorrybook/domain/api/edits';
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { gstinStateCode } from '@lorrybook/domain/india/gstin';
-import type { NewParty, Party, PartyEdit } from '@lorrybook/domain/parties/calls';
-import { eq } from 'drizzle-orm';
+import type {
+  NewParty,
+  Party,
+  PartyEdit,
+  PartyKind,
+} from '@lorrybook/domain/parties/calls';
+import { and, eq, isNull } from 'drizzle-orm';
 import { driverError } from '../db/faults';
 import { lockRow } from '../db/lock-row';
 import { parties } from '../db/schema/parties';
@@ -23,7 +28,11 @@ export async function addParties(
   work: Work,
   newParties: readonly NewParty[]
 ): Promise<void> {
-  await work.tx.insert(parties).values(newParties.map(withState));
+  await work.tx
+    .insert(parties)
+    .values(
+      newParties.map(({ kind = 'business', ...party }) => withState({ ...party, kind }))
+    );
   for (const { id } of newParties) work.announce({ topic: 'party', id });
 }
 
@@ -46,6 +55,15 @@ export async function updateParty(
     .where(eq(parties.id, id));
   work.announce({ topic: 'party', id });
   return readParty(work, id);
+}
+
+/** Keeps what the counter was told, unless a colleague has said it meanwhile. */
+export async function learnKind(work: Work, id: string, kind: PartyKind): Promise<void> {
+  await work.tx
+    .update(parties)
+    .set({ kind })
+    .where(and(eq(parties.id, id), isNull(parties.kind)));
+  work.announce({ topic: 'party', id });
 }
 
 const STILL_REFERENCED = '23503';

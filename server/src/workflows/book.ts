@@ -3,7 +3,12 @@ import { originOf } from '@lorrybook/domain/bookings/place';
 import { bookingBound, dateStep } from '@lorrybook/domain/timeline';
 import { type Numbered, takeNumbers } from '../bookings/numbers';
 import { placeGoods } from '../bookings/place';
-import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
+import {
+  bookedColumns,
+  learnPayerKinds,
+  packageRows,
+  readReferences,
+} from '../bookings/prepare';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { takeAdvance, tellOfReceipt } from '../invoices/receipts';
@@ -19,6 +24,7 @@ export async function addBookings(
   bookings: readonly (NewBooking & { paperNumber?: string | null })[],
   at: string = work.now
 ): Promise<NewRow[]> {
+  await learnPayerKinds(work, bookings);
   const known = await readReferences(work, bookings);
   const checked = bookings.map(({ id, advance: _, paperNumber, ...booking }) => ({
     id,

@@ -5,7 +5,12 @@ import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { eq } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import { lockConsignment } from '../bookings/locks';
-import { bookedColumns, packageRows, readReferences } from '../bookings/prepare';
+import {
+  bookedColumns,
+  learnPayerKinds,
+  packageRows,
+  readReferences,
+} from '../bookings/prepare';
 import { readConsignment } from '../bookings/queries';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
@@ -45,6 +50,7 @@ export async function editBooking(
       }
     );
   }
+  await learnPayerKinds(work, [booking]);
   const columns = bookedColumns(booking, await readReferences(work, [booking]));
   if (booking.originBranchId !== stored.originBranchId) {
     throw invalidField(

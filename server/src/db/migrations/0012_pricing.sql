@@ -1,1 +1,18 @@
-select 1;
+ALTER TABLE "consignments" ADD COLUMN "hamali_paise" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "bilty_charge_paise" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "door_delivery_paise" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "risk_charge_paise" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "rate_paise" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "charged_weight_kg" numeric(9, 3);--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "rate_basis" text;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "tax_treatment" text;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "delivery_mode" text;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "risk" text;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "party_invoice_no" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "private_mark" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "consignments" ADD COLUMN "packing" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "package_lines" ADD COLUMN "total_weight_kg" numeric(8, 3);--> statement-breakpoint
+ALTER TABLE "parties" ADD COLUMN "kind" text;--> statement-breakpoint
+ALTER TABLE "branches" ADD COLUMN "address" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "branches" ADD COLUMN "phone" text;--> statement-breakpoint
+ALTER TABLE "invoices" ADD COLUMN "goods_treatment" text;

@@ -1,8 +1,11 @@
+import { DELIVERY_MODES, RISKS } from '@lorrybook/domain/bookings/carriage';
 import { CONSIGNMENT_TYPES } from '@lorrybook/domain/bookings/input';
 import { EVENT_SOURCES, FLAGS, STATUSES } from '@lorrybook/domain/bookings/status';
 import { FREIGHT_TERMS } from '@lorrybook/domain/bookings/terms';
 import type { CustomValues } from '@lorrybook/domain/company/custom-fields';
+import { TAX_TREATMENTS } from '@lorrybook/domain/company/settings';
 import type { CodedNote } from '@lorrybook/domain/messages/notes';
+import { UNIT_BASES } from '@lorrybook/domain/rates/basis';
 import { type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
@@ -84,6 +87,20 @@ export const consignments = pgTable(
     freightPaise: paise().notNull(),
     loadingPaise: paise().notNull(),
     otherPaise: paise().notNull(),
+    /** These four are parts of loading and other. */
+    hamaliPaise: paise().notNull().default(0),
+    biltyChargePaise: paise().notNull().default(0),
+    doorDeliveryPaise: paise().notNull().default(0),
+    riskChargePaise: paise().notNull().default(0),
+    chargedWeightKg: decimal(9, 3),
+    rateBasis: text({ enum: UNIT_BASES }),
+    ratePaise: paise().notNull().default(0),
+    taxTreatment: text({ enum: TAX_TREATMENTS }),
+    deliveryMode: text({ enum: DELIVERY_MODES }),
+    risk: text({ enum: RISKS }),
+    partyInvoiceNo: text().notNull().default(''),
+    privateMark: text().notNull().default(''),
+    packing: text().notNull().default(''),
     /** The sums of its adjustments. The charges as booked stay as they were. */
     addedFreightPaise: paise().notNull().default(0),
     addedLoadingPaise: paise().notNull().default(0),
@@ -220,6 +237,7 @@ export const packageLines = pgTable(
     count: integer().notNull(),
     description: text().notNull(),
     weightKg: decimal(8, 3).notNull(),
+    totalWeightKg: decimal(8, 3),
     declaredValuePaise: paise().notNull(),
   },
   (table) => [

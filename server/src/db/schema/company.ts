@@ -62,6 +62,8 @@ export const branches = pgTable(
     code: text().notNull(),
     city: text().notNull(),
     stateCode: text().notNull(),
+    address: text().notNull().default(''),
+    phone: text(),
     /** False where it was given the company's state, whatever its city. */
     stateChecked: boolean().notNull().default(true),
     /** The sequence of the last consignment number given. */

@@ -63,6 +63,8 @@ export const invoices = pgTable(
     consignmentIds: uuid().array().notNull(),
     /** With `pickupStateCode`, what a draft's tax is worked out from. */
     chosenTreatment: text({ enum: TAX_TREATMENTS }),
+    /** Its consignments' own, which a draft follows where none was chosen. */
+    goodsTreatment: text({ enum: TAX_TREATMENTS }),
     pickupStateCode: text().notNull(),
     treatment: text({ enum: TAX_TREATMENTS }).notNull(),
     taxRatePct: decimal(4, 2).notNull(),

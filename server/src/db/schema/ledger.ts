@@ -42,6 +42,7 @@ export type Account =
   | 'sgst'
   | 'igst'
   | 'round_off'
+  | 'written_off'
   | 'opening';
 
 // Triggers refuse any change to a row of the first three tables.

@@ -1,4 +1,5 @@
 import { TAX_TREATMENTS } from '@lorrybook/domain/company/settings';
+import { PARTY_KINDS } from '@lorrybook/domain/parties/calls';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { companyKey, companyRules, sortName } from '../columns';
 
@@ -14,6 +15,7 @@ export const parties = pgTable(
     city: text().notNull(),
     stateCode: text(),
     taxTreatment: text({ enum: TAX_TREATMENTS }),
+    kind: text({ enum: PARTY_KINDS }),
   },
   (table) => [
     ...companyRules(table),
