@@ -49,6 +49,8 @@ const consignmentBillingSchema = z.object({
   totalPaise: z.int(),
   /** Its receipts that stand, with their TDS, but for those of a party who no longer pays. */
   receivedPaise: z.int(),
+  /** The paise that its receipts were rounded by. Below 0 where they were rounded up. */
+  writtenOffPaise: z.int(),
   /** With GST, and never more than its share of its invoice's balance. */
   leftToCollectPaise: z.int(),
   /** Money held for a cancelled booking, or from a party who no longer pays it. Reversing its receipts records the refund. */

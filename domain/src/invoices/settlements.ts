@@ -21,7 +21,7 @@ export function settlements(invoice: InvoiceDetail): { label: string; paise: num
   const money = standing.filter(({ method }) => method !== 'credit');
   const moved = standing.filter(({ method }) => method === 'credit');
   const amounts = moved.map(({ amountPaise }) => amountPaise);
-  return [
+  const listed = [
     { label: 'Received', paise: sumOf(money, (each) => each.amountPaise) },
     { label: 'TDS', paise: sumOf(standing, (each) => each.tdsPaise) },
     {
@@ -30,5 +30,9 @@ export function settlements(invoice: InvoiceDetail): { label: string; paise: num
     },
     { label: 'Credit used', paise: sumOf(amounts, (paise) => Math.max(paise, 0)) },
     { label: 'Used elsewhere', paise: sumOf(amounts, (paise) => Math.min(paise, 0)) },
-  ].filter(({ paise }) => paise !== 0);
+  ];
+  const writtenOff = invoice.paidPaise - sumOf(listed, ({ paise }) => paise);
+  return [...listed, { label: 'Written off', paise: writtenOff }].filter(
+    ({ paise }) => paise !== 0
+  );
 }

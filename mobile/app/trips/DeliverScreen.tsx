@@ -2,6 +2,7 @@ import { PackageSearch } from '@icons/PackageSearch';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { payingPartyId } from '@lorrybook/domain/bookings/terms';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
+import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { isHired } from '@lorrybook/domain/trips/record';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -77,7 +78,7 @@ function FromBooking({ consignmentId: id }: Params): ReactNode {
   const goods: Handover = {
     ...booking,
     tripId: undefined,
-    collectPaise: isToPay ? (dues.data?.leftToCollectPaise ?? 0) : 0,
+    collectPaise: isToPay ? wholeRupees(dues.data?.leftToCollectPaise ?? 0) : 0,
     takesPaper: booking.partnerId !== null,
   };
   return (

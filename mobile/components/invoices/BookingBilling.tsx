@@ -10,6 +10,7 @@ import {
 import { excessReceived } from '@lorrybook/domain/invoices/excess';
 import { waitsForDelivery } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
+import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
 import { receiveForBooking } from '@/actions/payments';
@@ -34,7 +35,10 @@ import { PaymentRow, whenAndWho } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
 
 function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
-  const { treatment, leftToCollectPaise } = billing;
+  const { treatment } = billing;
+  const leftToCollectPaise = wholeRupees(billing.leftToCollectPaise);
+  const roundOffPaise =
+    leftToCollectPaise - billing.leftToCollectPaise - billing.writtenOffPaise;
   return (
     <Column role="group" aria-label="Amount to collect" gap="$close" padding="$margin">
       <MoneyLine label="Charges" paise={billing.subtotalPaise} />
@@ -46,6 +50,7 @@ function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
         }
         paise={billing.taxPaise}
       />
+      {roundOffPaise !== 0 && <MoneyLine label="Round off" paise={roundOffPaise} />}
       {billing.receivedPaise > 0 && (
         <MoneyLine label="Received" paise={-billing.receivedPaise} />
       )}
@@ -165,7 +170,7 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
           title="Record receipt"
           note={`Money taken on ${booking.number} counts towards its invoice.`}
           method="cash"
-          duePaise={billing.leftToCollectPaise}
+          duePaise={wholeRupees(billing.leftToCollectPaise) || billing.leftToCollectPaise}
           payments={billing.receipts}
           taxablePaise={billing.subtotalPaise}
           onClose={close}

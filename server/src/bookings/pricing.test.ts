@@ -21,7 +21,7 @@ const line = (weights) => ({
 const faultsOf = (details) =>
   books.firm.book(details).then(
     () => [],
-    (refusal) => refusal.extras.errors.map(({ path }) => path)
+    (refusal) => refusal.problem.errors.map(({ path }) => path)
   );
 
 describe('weight', () => {
@@ -78,7 +78,7 @@ describe('tax', () => {
     const ids = [await books.deliver(wheat), await books.deliver(machinery)];
     expect(await books.list({ status: 'draft' })).toMatchObject(apart);
     await expect(books.invoice(ids)).rejects.toMatchObject({
-      code: 'mixed_tax_treatments',
+      problem: { code: 'mixed_tax_treatments' },
     });
     await books.admin.send(billingCalls.billNext, { body: {} });
     expect(await books.list({ status: 'issued' })).toMatchObject(apart);

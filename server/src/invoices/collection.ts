@@ -5,16 +5,18 @@ import type { Invoice } from '@lorrybook/domain/invoices/record';
 import { settledBy, shareBalance } from '@lorrybook/domain/invoices/spread';
 import { isInForce } from '@lorrybook/domain/invoices/status';
 import { taxAmounts, taxBasis } from '@lorrybook/domain/invoices/tax';
+import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
+import type { EntryRow } from '../db/schema/ledger';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
 import { readCharges, subtotalOf } from './charges';
+import { receiptsReader } from './counted-receipts';
 import { asInvoices } from './queries';
-import { receiptsReader } from './receipts';
 
 type Dues = Omit<
   ConsignmentBilling,
@@ -24,6 +26,10 @@ type Dues = Omit<
 /** Where money has come on an invoice as a whole, its consignments share what is left of it. */
 function isShared({ status, consignmentIds }: Invoice): boolean {
   return status === 'part_paid' && consignmentIds.length > 1;
+}
+
+function moneyIn(receipts: readonly EntryRow[]): number {
+  return sumOf(receipts, (each) => (each.kind === 'payment' ? settledBy(each) : 0));
 }
 
 /** Gives a way to tell what is owed on each of these consignments, after a few queries. */
@@ -75,9 +81,10 @@ export async function duesReader(
       });
     const { subtotalPaise, taxPaise, totalPaise } = taxAmounts(subtotalOf([row]), basis);
     const { counted, leftBehind } = receiptsOf(row, invoice?.partyId ?? payer.id);
-    const receivedPaise = sumOf(counted, settledBy);
+    const receivedPaise = moneyIn(counted);
+    const settledPaise = sumOf(counted, settledBy);
     const isCancelled = row.status === 'cancelled';
-    const unpaid = isCancelled ? 0 : Math.max(totalPaise - receivedPaise, 0);
+    const unpaid = isCancelled ? 0 : Math.max(totalPaise - settledPaise, 0);
     return {
       invoice,
       treatment: basis.treatment,
@@ -86,16 +93,17 @@ export async function duesReader(
       taxPaise,
       totalPaise,
       receivedPaise,
+      writtenOffPaise: settledPaise - receivedPaise,
       leftToCollectPaise:
         invoice && isInForce(invoice.status)
           ? Math.min(unpaid, shares.get(row.id) ?? invoice.balancePaise)
           : unpaid,
-      refundDuePaise: sumOf(leftBehind, settledBy) + (isCancelled ? receivedPaise : 0),
+      refundDuePaise: moneyIn(leftBehind) + (isCancelled ? receivedPaise : 0),
     };
   };
 }
 
-/** What a driver must take at each door: To Pay freight that the consignee still owes, with GST. */
+/** What a driver must take at each door: To Pay freight that the consignee still owes, with GST, in whole rupees. */
 export async function amountsToCollect(
   work: Work,
   rows: readonly ConsignmentRow[]
@@ -106,7 +114,7 @@ export async function amountsToCollect(
   const duesOf = await duesReader(work, toPay);
   for (const row of toPay) {
     const { invoice, leftToCollectPaise } = duesOf(row);
-    if (isPaidAtDoor(row, invoice)) amounts.set(row.id, leftToCollectPaise);
+    if (isPaidAtDoor(row, invoice)) amounts.set(row.id, wholeRupees(leftToCollectPaise));
   }
   return amounts;
 }

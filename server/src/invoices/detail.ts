@@ -15,10 +15,10 @@ import { type InvoiceRow, invoiceSnapshots } from '../db/schema/invoices';
 import type { Work } from '../db/work';
 import { paymentsOnBill } from '../ledger/payments';
 import { partiesById, readParty } from '../parties/queries';
+import { receiptsReader } from './counted-receipts';
 import { creditNotesOf } from './credit-notes';
 import { readInvoiceRow } from './locks';
 import { issueObstacle, type Plan, plannedColumns, planObstacle } from './plan';
-import { receiptsReader } from './receipts';
 import { snapshotWriter } from './snapshot';
 
 function readConsignments(

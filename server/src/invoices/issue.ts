@@ -10,9 +10,9 @@ import { applyAdvances } from '../ledger/advances';
 import { invoiceEntry } from '../ledger/kinds/invoice';
 import { post } from '../ledger/post';
 import { subtotalOf } from './charges';
+import { receiptsReader } from './counted-receipts';
 import { leavingAutomaticDrafts } from './drafts';
 import { attachConsignments, type Plan, plannedColumns } from './plan';
-import { receiptsReader } from './receipts';
 import { takeNumbers } from './series';
 import { snapshotWriter } from './snapshot';
 

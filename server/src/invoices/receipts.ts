@@ -2,42 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
 import { isInForce } from '@lorrybook/domain/invoices/status';
-import { groupBy, idsOf } from '@lorrybook/domain/lists';
+import { roundingOf } from '@lorrybook/domain/invoices/whole-rupees';
 import { lockConsignment } from '../bookings/locks';
 import type { ConsignmentRow } from '../db/schema/bookings';
-import type { EntryRow } from '../db/schema/ledger';
-import type { MemberWork, Work } from '../db/work';
+import type { MemberWork } from '../db/work';
 import { atCounter, atDoor, type Handler } from '../ledger/holders';
 import { paymentEntry } from '../ledger/kinds/payment';
-import { standingReceipts } from '../ledger/payments';
+import { writeOffEntry } from '../ledger/kinds/write-off';
 import { post } from '../ledger/post';
+
+import { duesReader } from './collection';
 import { lockInvoice } from './locks';
 import { dated, tellOfPayment } from './payments';
-
-/** A consignment's standing receipts, by whether they count when `billedId` is invoiced for it. */
-type Receipts = (
-  row: Pick<ConsignmentRow, 'id' | 'payingPartyId'>,
-  billedId: string
-) => Record<'counted' | 'leftBehind', EntryRow[]>;
-
-/** Money stays with whoever paid it, so an edit of who pays leaves their advance behind. */
-export async function receiptsReader(
-  work: Work,
-  rows: readonly Pick<ConsignmentRow, 'id'>[]
-): Promise<Receipts> {
-  const standing = await standingReceipts(work, idsOf(rows));
-  const receiptsOf = groupBy(standing, (each) => each.consignmentId);
-  return (row, billedId) => {
-    const own = receiptsOf.get(row.id) ?? [];
-    // One that was taken on an invoice came after the last edit.
-    const counts = ({ partyId, invoiceId }: EntryRow): boolean =>
-      partyId === row.payingPartyId || partyId === billedId || invoiceId !== null;
-    return {
-      counted: own.filter(counts),
-      leftBehind: own.filter((each) => !counts(each)),
-    };
-  };
-}
 
 /** Posts a receipt on a locked consignment, and on its invoice if it has one. */
 async function addReceipt(
@@ -62,7 +38,18 @@ async function addReceipt(
     originBranchId: row.originBranchId,
   };
   const partyId = invoice?.partyId ?? row.payingPartyId;
-  await post(work, [paymentEntry({ ...received, partyId }, invoice)]);
+  const { leftToCollectPaise } = (await duesReader(work, [row]))(row);
+  const { consignmentId, originBranchId, at } = received;
+  const rounding = {
+    ...{ consignmentId, originBranchId, at, partyId },
+    amountPaise: roundingOf(receipt, leftToCollectPaise),
+    receiptId: receipt.id,
+    reason: 'Rounded to the rupee',
+  };
+  await post(work, [
+    paymentEntry({ ...received, partyId }, invoice),
+    ...(rounding.amountPaise === 0 ? [] : [writeOffEntry(rounding, invoice)]),
+  ]);
   work.announce({ topic: 'consignment', id: row.id });
 }
 

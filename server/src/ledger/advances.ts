@@ -7,6 +7,7 @@ import type { Work } from '../db/work';
 import { allocate, IS_IN_PLACE } from './allocations';
 import type { Bill } from './bills';
 import { transferEntry } from './kinds/transfer';
+import { IS_RECEIPT_OR_WRITE_OFF } from './payments';
 import { post } from './post';
 import { reverse, STANDS } from './reverse';
 
@@ -50,7 +51,7 @@ export async function releaseReceipts(work: Work, invoice: Bill): Promise<void> 
     .where(
       and(
         eq(allocations.billId, invoice.id),
-        eq(entries.kind, 'payment'),
+        IS_RECEIPT_OR_WRITE_OFF,
         IS_IN_PLACE,
         STANDS
       )

@@ -12,6 +12,8 @@ import { STANDS, standingEntries } from './reverse';
 // Written without a parameter, so that a query and its partial index match.
 export const IS_PAYMENT = sql`(${entries.kind} = 'payment')`;
 
+export const IS_RECEIPT_OR_WRITE_OFF = sql`(${entries.kind} in ('payment', 'write_off'))`;
+
 interface PostedPayment extends Payment {
   entryId: string;
   invoiceNumber: string | null;
@@ -93,7 +95,7 @@ export function standingReceipts(
 ): Promise<EntryRow[]> {
   return standingEntries(
     work,
-    and(isOneOf(entries.consignmentId, consignmentIds), IS_PAYMENT)
+    and(isOneOf(entries.consignmentId, consignmentIds), IS_RECEIPT_OR_WRITE_OFF)
   );
 }
 

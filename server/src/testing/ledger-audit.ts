@@ -27,7 +27,7 @@ const FAULTS = {
     where amount_paise is distinct from case when status not in ('draft', 'void') then total_paise end`,
   'advances that are not the receipts with no bill': `select id from advances a full join (
       select company_id, id, party_id, amount_paise + tds_paise as paise from ${STANDING} e
-      where kind = 'payment' and 0 = (select coalesce(sum(amount_paise), 0) from ledger_allocations
+      where kind in ('payment', 'write_off') and 0 = (select coalesce(sum(amount_paise), 0) from ledger_allocations
         where company_id = e.company_id and entry_id = e.id)) r using (company_id, id)
     where (a.party_id, amount_paise) is distinct from (r.party_id, paise)`,
   'parties whose kept totals are not their account': `select party_id from (

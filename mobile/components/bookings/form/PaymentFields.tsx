@@ -7,6 +7,7 @@ import {
   payingPartyId,
 } from '@lorrybook/domain/bookings/terms';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
+import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -52,10 +53,9 @@ export function PaymentFields({ form, isNew, edited }: PaymentFieldsProps): Reac
   );
   // What another party paid stays with that party.
   const hasSamePayer = edited && payingPartyId(edited) === payer?.id;
-  const duePaise = Math.max(
-    totalPaise - ((hasSamePayer && billing.data?.receivedPaise) || 0),
-    0
-  );
+  const { receivedPaise: earlierPaise = 0, writtenOffPaise = 0 } =
+    (hasSamePayer && billing.data) || {};
+  const duePaise = wholeRupees(Math.max(totalPaise - earlierPaise - writtenOffPaise, 0));
   const opened = form.formState.defaultValues;
   useSuggestedAmount(
     form,

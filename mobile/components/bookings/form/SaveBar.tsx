@@ -1,4 +1,5 @@
 import { describeLoad } from '@lorrybook/domain/bookings/load';
+import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -25,7 +26,9 @@ function Totals({ form }: FormPart): ReactNode {
           {formatRupees(subtotalPaise, { short: true })}
         </Strong>
         {totalPaise !== subtotalPaise && (
-          <Caption>{formatRupees(totalPaise, { short: true })} with GST</Caption>
+          <Caption>
+            {formatRupees(wholeRupees(totalPaise), { short: true })} with GST
+          </Caption>
         )}
       </Row>
       <Caption numberOfLines={1}>

@@ -1,4 +1,4 @@
-import type { Bill } from '../bills';
+import { type Bill, isInvoice } from '../bills';
 import { credit, debit, type Entry } from '../entry';
 
 export type WrittenOff = Pick<
@@ -16,7 +16,7 @@ export function writeOffEntry({ reason, ...writtenOff }: WrittenOff, bill?: Bill
     ...writtenOff,
     kind: 'write_off',
     note: reason,
-    invoiceId: bill?.number ? bill.id : null,
+    invoiceId: bill && isInvoice(bill) ? bill.id : null,
     lines: [credit('party', amountPaise, partyId), debit('written_off', amountPaise)],
     settles: bill && [{ bill, amountPaise }],
   };
