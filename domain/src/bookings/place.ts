@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isSamePlace } from './route';
 
 export const PLACE_KINDS = ['branch', 'town', 'trip', 'partner', 'handed_over'] as const;
 
@@ -28,4 +29,16 @@ export function destinationOf(booking: {
 }): Place {
   const { destBranchId: branchId, destCity: city } = booking;
   return branchId ? { kind: 'branch', branchId } : { kind: 'town', city };
+}
+
+/** The branch that the booking names or, where it names none, any branch in its destination town. */
+export function isDeliveryBranch(
+  goods: { destBranchId: string | null; destCity: string; destStateCode: string | null },
+  branch: { id: string; city: string; stateCode: string | null }
+): boolean {
+  if (goods.destBranchId) return goods.destBranchId === branch.id;
+  return isSamePlace(
+    { name: goods.destCity, stateCode: goods.destStateCode },
+    { name: branch.city, stateCode: branch.stateCode }
+  );
 }

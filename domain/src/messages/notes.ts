@@ -51,6 +51,8 @@ const NOTES = {
   left_behind: ({ vehicleNo }: Vehicle) => `Left behind by ${vehicleNo}`,
   unloaded: ({ vehicleNo, reason }: Vehicle & Reason) =>
     `Unloaded from ${vehicleNo}: ${reason}`,
+  unloaded_at: ({ vehicleNo, place, reason }: Vehicle & Reason & { place: string }) =>
+    `Unloaded from ${vehicleNo} at ${place}${reason && `: ${reason}`}`,
   trip_ended: ({ vehicleNo, reason }: Vehicle & Reason) =>
     `Trip of ${vehicleNo} ended: ${whyAboard(reason)}`,
   not_delivered: ({ reason }: Reason) => `Could not deliver: ${reason}`,

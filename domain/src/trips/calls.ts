@@ -66,7 +66,8 @@ export const tripCalls = {
   unload: defineCall({
     ...onTrip,
     path: '/trips/:id/unload',
-    summary: 'Take consignments off the trip. Before departure only staff can',
+    summary:
+      'Take consignments off at `branchId` or `city`. Before departure only staff can, with a `reason`',
     access: 'member',
     body: unloadingSchema,
   }),

@@ -5,6 +5,7 @@ import {
   phoneField,
   reasonField,
   requiredText,
+  stateCodeField,
   textField,
   timingFields,
 } from '../api/fields';
@@ -67,10 +68,24 @@ export type TripEnd = z.output<typeof endSchema>;
 
 export const callOffSchema = z.object({ id: idField(), reason: reasonField });
 
-export const unloadingSchema = stepSchema.extend({
-  consignmentIds: consignmentIdsField,
-  reason: reasonField,
+/** A branch, or else a town. */
+export const spotFields = z.object({
+  branchId: idField('Choose a branch').nullish(),
+  city: requiredText('a town', 80).nullish(),
+  stateCode: stateCodeField.nullish(),
 });
+export type NamedSpot = z.output<typeof spotFields>;
+
+export const unloadingSchema = stepSchema
+  .extend({
+    consignmentIds: consignmentIdsField,
+    reason: textField(400).optional(),
+    ...spotFields.shape,
+  })
+  .refine(({ reason, branchId, city }) => reason || branchId || city, {
+    path: ['reason'],
+    message: 'Enter a reason',
+  });
 export type Unloading = z.output<typeof unloadingSchema>;
 
 export const attemptSchema = stepSchema.extend({

@@ -1,4 +1,5 @@
 import { notFound } from '@lorrybook/domain/api/problem';
+import type { Place } from '@lorrybook/domain/bookings/place';
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Note } from '@lorrybook/domain/messages/notes';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
@@ -73,17 +74,17 @@ export async function closeLegs(
   }
 }
 
-/** Leaves the goods on no trip, with the status and the last location that they have. */
+/** Leaves the goods on no trip, with their status: at `place`, or else where they were last seen. */
 export async function takeOff(
   work: Work,
   rows: readonly ConsignmentRow[],
-  details: { note: Note; at?: string | undefined }
+  { place, ...details }: { note: Note; at?: string | undefined; place?: Place }
 ): Promise<void> {
   if (rows.length === 0) return;
   const ids = idsOf(rows);
   const at = happenedAt(work, details.at);
   await keepLastLocation(work, ids, at);
-  await setDown(work, ids, at);
+  await (place ? placeGoods(work, rows, place, at) : setDown(work, ids, at));
   await closeLegs(work, ids, { note: details.note, at });
   await work.tx
     .update(consignments)

@@ -11,8 +11,8 @@ import { announceTrip } from '../trips/alerts';
 import { arriveTrip, recordAttempt } from './arrive';
 import { acceptProof } from './deliver';
 import { endTrip } from './end';
-import { unloadTrip } from './load';
 import { startTrip } from './start';
+import { unloadTrip } from './unload';
 
 type Take = (work: StepWork, tripId: string, step: never) => Promise<unknown>;
 

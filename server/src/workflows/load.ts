@@ -1,8 +1,6 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
-import { isStaff } from '@lorrybook/domain/company/roles';
-import { listNumbers } from '@lorrybook/domain/messages/wording';
 import { stepBounds } from '@lorrybook/domain/timeline';
-import type { FlagChange, Loading, Unloading } from '@lorrybook/domain/trips/input';
+import type { FlagChange, Loading } from '@lorrybook/domain/trips/input';
 import {
   assertCanTravel,
   assertLoadFits,
@@ -10,18 +8,15 @@ import {
   conditionOf,
 } from '@lorrybook/domain/trips/load';
 import { eq } from 'drizzle-orm';
-import { forbidden } from '../auth/access';
 import { lockConsignment, lockConsignments } from '../bookings/locks';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { TripRow } from '../db/schema/trips';
-import type { MemberWork, Work } from '../db/work';
-import { assign, board, isAboard, lockLoad, takeOff } from '../goods/legs';
+import type { Work } from '../db/work';
+import { assign, board, isAboard, takeOff } from '../goods/legs';
 import { boundsOfGoods, dateTypedStep } from '../timeline/dating';
 import { addEvents } from '../timeline/events';
-import { assertOpen, hasDriven, isOnlyReported, lockTrip } from '../trips/access';
-import { alertStaff, numbersOf } from '../trips/alerts';
+import { assertOpen } from '../trips/access';
 import { readCrew } from '../trips/queries';
-import { timeStep } from '../trips/timing';
 
 export function readLoad({ tx }: Work, trip: TripRow): Promise<ConsignmentRow[]> {
   return tx.select().from(consignments).where(eq(consignments.tripId, trip.id));
@@ -59,37 +54,6 @@ export async function loadTrip(
   const assigned = await assign(work, trip, coming, at);
   if (trip.status === 'running') await board(work, trip, assigned, at);
   return assigned;
-}
-
-export async function unloadTrip(
-  work: MemberWork,
-  tripId: string,
-  { consignmentIds, reason, ...timing }: Unloading
-): Promise<void> {
-  const trip = await lockTrip(work, tripId);
-  const replaced = isOnlyReported(work, trip);
-  const isPlanned = trip.status === 'planned';
-  if (isPlanned && !replaced && !isStaff(work.member.role)) throw forbidden('staff');
-  const { named } = await lockLoad(work, trip, consignmentIds);
-  const leaving = replaced ? [] : named.filter((row) => isAboard(row, trip));
-  const others = named.filter((row) => !leaving.includes(row));
-  if (others.length > 0) {
-    if (!hasDriven(work, trip)) {
-      throw brokenRule(
-        'not_aboard',
-        `No longer on this trip: ${listNumbers(numbersOf(others))}.`
-      );
-    }
-    await alertStaff(work, trip, {
-      code: 'unloaded_unaware',
-      by: work.member.name,
-      numbers: numbersOf(others),
-      reason,
-    });
-  }
-  const at = await timeStep(work, trip, leaving, timing);
-  const code = isPlanned ? 'held_off' : 'unloaded';
-  await takeOff(work, leaving, { at, note: { code, vehicleNo: trip.vehicleNo, reason } });
 }
 
 export async function flagConsignment(

@@ -9,9 +9,10 @@ import { tripAnswer } from '../trips/queries';
 import { arriveTrip, recordAttempt } from './arrive';
 import { endTrip } from './end';
 import { decideHeldStep } from './held-steps';
-import { flagConsignment, unloadTrip } from './load';
+import { flagConsignment } from './load';
 import { addToTrip, callOffTrip, changeTrip, planTrip } from './plan';
 import { startTrip } from './start';
+import { unloadTrip } from './unload';
 
 type OnTrip<Body> = { params: { id: string }; body: Body };
 
