@@ -22,7 +22,7 @@ export interface SentStep {
   consignmentId?: string;
   consignmentIds?: string[] | undefined;
   reason?: string | undefined;
-  city?: string;
+  city?: string | null | undefined;
   receiverName?: string;
   collectedPaise?: number;
 }
