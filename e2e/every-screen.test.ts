@@ -114,6 +114,7 @@ const ACCOUNTS = {
 const SETTINGS = {
   more: [['more']],
   inbox: [['inbox']],
+  vehicles: [['vehicles', 'Add vehicle']],
   partners: [['partners', 'Add partner']],
   'partners/unknown-dockets': [['partners/unknown-dockets']],
   transfer: [['transfer', [/^Next consignment number/, /^Pune/]]],

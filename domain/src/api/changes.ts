@@ -6,6 +6,7 @@ export const CHANGE_TOPICS = [
   'rate',
   'consignment',
   'trip',
+  'vehicle',
   'invoice',
   'partner',
   'notification',

@@ -4,6 +4,7 @@ import { Contact } from '@icons/Contact';
 import { Handshake } from '@icons/Handshake';
 import { PackageSearch } from '@icons/PackageSearch';
 import { Settings } from '@icons/Settings';
+import { Truck } from '@icons/Truck';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { DeviceLinks } from '@/components/account/DeviceLinks';
@@ -24,6 +25,7 @@ export function MoreScreen(): ReactNode {
         <Pane>
           <Group>
             <LinkRow icon={Contact} label="Parties" onPress={() => nav.go('Parties')} />
+            <LinkRow icon={Truck} label="Vehicles" onPress={() => nav.go('Vehicles')} />
             <LinkRow
               icon={Handshake}
               label="Partners"

@@ -3,9 +3,11 @@ import { DeliverScreen } from './DeliverScreen';
 import { NewTripScreen } from './NewTripScreen';
 import { TripDetailScreen } from './TripDetailScreen';
 import { TripsScreen } from './TripsScreen';
+import { VehiclesScreen } from './VehiclesScreen';
 
 export type TripParams = {
   Trips: undefined;
+  Vehicles: undefined;
   TripForm: { consignmentIds?: string[]; fromTripId?: string } | undefined;
   TripDetail: { id: string };
   Deliver: { consignmentId: string; tripId?: string; queuedId?: string };
@@ -13,6 +15,12 @@ export type TripParams = {
 
 export const tripRoutes: Routes<TripParams> = {
   Trips: { getScreen: () => TripsScreen, path: 'trips', tab: 'Trips', access: 'member' },
+  Vehicles: {
+    getScreen: () => VehiclesScreen,
+    path: 'vehicles',
+    tab: 'More',
+    access: 'staff',
+  },
   TripForm: {
     getScreen: () => NewTripScreen,
     path: 'trips/new',

@@ -1,20 +1,11 @@
-import { Copy } from '@icons/Copy';
 import { KeyRound } from '@icons/KeyRound';
 import { callUrl } from '@lorrybook/domain/api/url';
 import { partnerCalls, type SavedPartner } from '@lorrybook/domain/partners/calls';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { AddressNote } from '@/components/account/AddressNote';
-import {
-  Banner,
-  Button,
-  Group,
-  Pill,
-  Sheet,
-  useAction,
-  ValueRow,
-} from '@/components/kit';
-import { copyText } from '@/platform/share-text';
+import { Banner, Button, Sheet } from '@/components/kit';
+import { CopyRows } from './CopyRows';
 
 interface SecretSheetProps {
   partner: SavedPartner;
@@ -23,7 +14,6 @@ interface SecretSheetProps {
 
 export function SecretSheet({ partner, onClose }: SecretSheetProps): ReactNode {
   const { publicUrl } = useMe();
-  const copy = useAction(copyText);
   const address = callUrl(partnerCalls.sendEvent, { params: { id: partner.id } });
   const details = { Address: publicUrl + address, Secret: partner.secret ?? '' };
   return (
@@ -34,22 +24,7 @@ export function SecretSheet({ partner, onClose }: SecretSheetProps): ReactNode {
         message={`Give both of these to ${partner.name}. If the secret is lost, replace it.`}
       />
       <AddressNote title="No partner can reach this address" />
-      <Group>
-        {Object.entries(details).map(([label, text]) => (
-          <ValueRow
-            key={label}
-            label={label}
-            detail={text}
-            trailing={
-              <Pill
-                icon={Copy}
-                label={`Copy ${label.toLowerCase()}`}
-                onPress={() => copy.run(text)}
-              />
-            }
-          />
-        ))}
-      </Group>
+      <CopyRows values={details} />
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );

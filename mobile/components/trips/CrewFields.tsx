@@ -4,7 +4,7 @@ import { Phone } from '@icons/Phone';
 import { Truck } from '@icons/Truck';
 import { Weight } from '@icons/Weight';
 import type { Crew, crewFields } from '@lorrybook/domain/trips/input';
-import type { Trip } from '@lorrybook/domain/trips/record';
+import { usualDriverOf, type Vehicle } from '@lorrybook/domain/vehicles/calls';
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -38,6 +38,7 @@ export function CrewFields({
   const { control } = form;
   const { member } = useMe();
   const [driver, setDriver] = useState(first.driver);
+  const [picked, setPicked] = useState<string>();
   const { field, fieldState } = useController({ control, name: 'driverMemberId' });
   const hired = typeof useWatch({ control, name: 'hiredDriverName' }) === 'string';
   const vehicleNo = useWatch({ control, name: 'vehicleNo' });
@@ -49,11 +50,12 @@ export function CrewFields({
     setDriver(chosen);
     field.onChange(chosen?.id ?? '');
   };
-  const repeat = (last: Trip): void => {
+  const repeat = (vehicle: Vehicle): void => {
+    setPicked(vehicle.vehicleNo);
     const byHand = { shouldDirty: true, shouldValidate: true };
-    form.setValue('vehicleNo', last.vehicleNo, byHand);
-    if (!typedCapacity.current) form.setValue('capacityKg', last.capacityKg, byHand);
-    if (!driver) choose({ id: last.driverMemberId, name: last.driverName });
+    form.setValue('vehicleNo', vehicle.vehicleNo, byHand);
+    if (!typedCapacity.current) form.setValue('capacityKg', vehicle.capacityKg, byHand);
+    if (!driver) choose(usualDriverOf(vehicle));
   };
   const setHired = (on: boolean): void => {
     form.setValue('hiredDriverName', on ? '' : null, { shouldDirty: true });
@@ -75,7 +77,9 @@ export function CrewFields({
             hasLeft ? 'To change vehicle, move the goods to another trip.' : undefined
           }
         />
-        {!first.driver && !hired && <RecentTrucks typed={vehicleNo} onPick={repeat} />}
+        {!first.driver && !hired && (
+          <RecentTrucks typed={vehicleNo} picked={picked} onPick={repeat} />
+        )}
       </Column>
       {(!isFullLoad || hasCapacity) && (
         <NumberField

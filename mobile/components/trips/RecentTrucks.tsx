@@ -1,6 +1,5 @@
-import { uniqueBy } from '@lorrybook/domain/lists';
-import { tripCalls } from '@lorrybook/domain/trips/calls';
-import type { Trip } from '@lorrybook/domain/trips/record';
+import { tidyPlate } from '@lorrybook/domain/india/plate';
+import { type Vehicle, vehicleCalls } from '@lorrybook/domain/vehicles/calls';
 import type { ReactNode } from 'react';
 import { useCall } from '@/api/queries';
 import { Chip, Row } from '@/components/kit';
@@ -10,24 +9,28 @@ const MOST_SUGGESTED = 3;
 interface RecentTrucksProps {
   /** The vehicle number so far, which narrows them down. */
   typed: string;
-  onPick: (lastTrip: Trip) => void;
+  /** The one that was picked already. */
+  picked?: string;
+  onPick: (vehicle: Vehicle) => void;
 }
 
-/** The company's own trucks that went out last, each with who drove it. */
-export function RecentTrucks({ typed, onPick }: RecentTrucksProps): ReactNode {
-  const { data } = useCall(tripCalls.list, { query: { hired: 'false' } });
-  const plate = typed.replace(/[\s-]/g, '').toUpperCase();
-  const trips = uniqueBy(data?.items ?? [], ({ vehicleNo }) => vehicleNo)
-    .filter(({ vehicleNo }) => vehicleNo.includes(plate) && vehicleNo !== plate)
-    .slice(0, MOST_SUGGESTED);
-  if (trips.length === 0) return null;
+/** The register's vehicles that went out last, each with its usual driver. */
+export function RecentTrucks({ typed, picked, onPick }: RecentTrucksProps): ReactNode {
+  const q = tidyPlate(typed).slice(0, 20);
+  const { data } = useCall(
+    vehicleCalls.list,
+    { query: { q, recent: 'true', limit: MOST_SUGGESTED } },
+    { keepPrevious: true, saved: !q }
+  );
+  const vehicles = (data?.items ?? []).filter(({ vehicleNo }) => vehicleNo.includes(q));
+  if (vehicles.length === 0 || q === picked) return null;
   return (
     <Row flexWrap="wrap" gap="$near" paddingHorizontal="$margin" paddingBottom="$apart">
-      {trips.map((trip) => (
+      {vehicles.map((vehicle) => (
         <Chip
-          key={trip.id}
-          label={`${trip.vehicleNo} · ${trip.driverName}`}
-          onPress={() => onPick(trip)}
+          key={vehicle.id}
+          label={[vehicle.vehicleNo, vehicle.usualDriverName].filter(Boolean).join(' · ')}
+          onPress={() => onPick(vehicle)}
         />
       ))}
     </Row>

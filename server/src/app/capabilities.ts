@@ -14,6 +14,7 @@ import { reportRoutes } from '../reports/routes';
 import { trackingRoutes } from '../tracking/routes';
 import { transferRoutes } from '../transfer/routes';
 import { tripRoutes } from '../trips/routes';
+import { vehicleRoutes } from '../vehicles/routes';
 import { bookingStepRoutes } from '../workflows/booking-routes';
 import { deliveryRoutes } from '../workflows/delivery-routes';
 import { memberStepRoutes } from '../workflows/member-routes';
@@ -26,6 +27,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   partyRoutes,
   bookingRoutes,
   rateRoutes,
+  vehicleRoutes,
   tripRoutes,
   podRoutes,
   trackingRoutes,

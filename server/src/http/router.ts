@@ -58,6 +58,13 @@ export class Router {
     private readonly countCall: CallCounter
   ) {}
 
+  /** For routes whose parsers must not reach the capability's others. */
+  async apart(addRoutes: (router: Router) => void): Promise<void> {
+    await this.app.register(async (scope) =>
+      addRoutes(new Router(scope, this.services, this.countCall))
+    );
+  }
+
   /** For a handler that opens its own transactions, or needs the request itself. */
   direct<C extends Call>(
     call: C,

@@ -7,6 +7,7 @@ import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import { searchTowns } from '../towns/towns';
 import { countBoard, listBoard } from './board';
+import { receiveBoxFixes } from './boxes/receive-fixes';
 import { checkIn, placeNamed } from './check-in';
 import { readConsignmentJourney, readTripJourney } from './journey';
 import { publicTrackRoutes } from './public/routes';
@@ -18,7 +19,9 @@ import { fixTaker } from './take-fixes';
 export async function trackingRoutes(router: Router): Promise<void> {
   const { services } = router;
 
-  receivePings(router, fixTaker(services));
+  const takeFixes = fixTaker(services);
+  receivePings(router, takeFixes);
+  await router.apart((own) => receiveBoxFixes(own, takeFixes));
   router.scoped(trackingCalls.listPings, (work, { params, query }) =>
     listPings(work, params.id, query)
   );

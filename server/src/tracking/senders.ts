@@ -25,3 +25,8 @@ export function memberAsSender({ id, companyId, role }: Member): Sender {
     },
   };
 }
+
+/** A box is fixed to its truck, whoever drives. */
+export function boxAsSender(companyId: string): Sender {
+  return { companyId, turnOn: () => WHOLE_TRIP };
+}

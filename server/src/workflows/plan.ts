@@ -9,6 +9,7 @@ import type { MemberWork, Work } from '../db/work';
 import { lockLoad, takeOff } from '../goods/legs';
 import { assertOpen, lockTrip } from '../trips/access';
 import { laden, saveTrip, tellDriver } from '../trips/save-trip';
+import { noteVehicle } from '../vehicles/register';
 import { loadTrip, readLoad } from './load';
 
 async function assertCanRun(work: Work, crew: Crew): Promise<void> {
@@ -32,6 +33,7 @@ export async function planTrip(
     .values({ ...crew, status: 'planned', createdAt: work.now })
     .returning()) as [TripRow];
   const load = await loadTrip(work, trip, { consignmentIds, fromTripId });
+  await noteVehicle(work, crew);
   await tellDriver(work, trip, { code: 'trip_given', ...laden(trip, load) });
 }
 
@@ -67,6 +69,7 @@ export async function changeTrip(
   const load = await readLoad(work, trip);
   if (crew.capacityKg !== trip.capacityKg) assertLoadFits(load, crew.capacityKg);
   const saved = await saveTrip(work, trip, changes);
+  await noteVehicle(work, saved);
   for (const { id } of load) work.announce({ topic: 'consignment', id });
 
   if (saved.driverMemberId !== trip.driverMemberId) {

@@ -49,7 +49,7 @@ export const trips = pgTable(
     index('trips_newest').on(table.companyId, table.ordinal),
     index('trips_by_status').on(table.companyId, table.status, table.ordinal),
     index('trips_by_driver').on(table.companyId, table.driverMemberId, table.ordinal),
-    index('trips_by_vehicle').on(table.companyId, table.vehicleNo),
+    index('trips_by_vehicle').on(table.companyId, table.vehicleNo, table.startedAt),
     index('trips_hired')
       .on(table.companyId, table.ordinal)
       .where(sql`hired_driver_name is not null`),

@@ -6,6 +6,7 @@ import { rateCalls } from '@lorrybook/domain/rates/calls';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { transferCalls } from '@lorrybook/domain/transfer/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
+import { vehicleCalls } from '@lorrybook/domain/vehicles/calls';
 import { Firm, type Person, type Site } from '../firm';
 import { addPartner, bookWithPartner } from '../partner';
 import { PUNE, pingAt, sendPings } from '../pings';
@@ -38,6 +39,8 @@ type RecordName =
   | 'runningTrip'
   | 'calledOffTrip'
   | 'heldStep'
+  | 'vehicle'
+  | 'deviceId'
   | 'pod'
   | 'invoice'
   | 'unpaidInvoice'
@@ -83,6 +86,10 @@ export async function stockWorld(firm: Firm): Promise<World> {
   const book = async (): Promise<{ id: string }> => ({ id: (await firm.book()).id });
   const [booked, assigned, aboard, delivered, billed, unpaid, overpaid, drafted] =
     await Promise.all([book(), book(), book(), book(), book(), book(), book(), book()]);
+  const vehicle = await admin.send(vehicleCalls.create, {
+    body: { id: randomUUID(), vehicleNo: 'MH12AB1234' },
+  });
+  const box = await admin.send(vehicleCalls.connectTracker, { params: vehicle });
   const plannedTrip = await planTrip(firm, [assigned], {
     driverMemberId: nextDriver.member.id,
   });
@@ -144,6 +151,8 @@ export async function stockWorld(firm: Firm): Promise<World> {
     runningTrip: runningTrip.id,
     calledOffTrip: calledOffTrip.id,
     heldStep: heldStep.id,
+    vehicle: vehicle.id,
+    deviceId: box.deviceId,
     pod: pod.id,
     invoice: invoice.id,
     unpaidInvoice: (await bill(unpaid)).id,
