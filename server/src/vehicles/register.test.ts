@@ -47,8 +47,7 @@ test('a number is on the register once, and can be changed or taken off', async 
   const vehicle = await add(firm, { vehicleNo: 'ka 01 c 7' });
   expect(await add(firm, { id: vehicle.id, vehicleNo: 'ka 01 c 7' })).toEqual(vehicle);
   await expect(add(firm, { vehicleNo: 'KA01C7' })).rejects.toMatchObject({
-    code: 'vehicle_exists',
-    extras: { errors: [{ path: 'vehicleNo' }], stored: vehicle },
+    problem: { code: 'vehicle_exists', errors: [{ path: 'vehicleNo' }], stored: vehicle },
   });
   const change = (body) =>
     firm.admin.send(vehicleCalls.update, { params: vehicle, body });
@@ -57,7 +56,7 @@ test('a number is on the register once, and can be changed or taken off', async 
   await expect(
     change({ capacityKg: 1, was: { capacityKg: null } })
   ).rejects.toMatchObject({
-    code: 'stale_edit',
+    problem: { code: 'stale_edit' },
   });
   await firm.admin.send(vehicleCalls.remove, { params: vehicle });
   expect(await list(firm)).toEqual([]);
