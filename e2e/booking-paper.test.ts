@@ -198,7 +198,7 @@ test('scanning loads a trip label after label, and says why one cannot go', asyn
   await scanner('pun 26 4', /PUN-26-000004 is cancelled/);
   await scanner('pun-26-99', 'No booking has the number PUN-26-000099.');
   await scanner(`${stage.server.url}/t/${stranger.id}`, /another company’s/);
-  await scanner('8901030865278', /not a label/);
+  await scanner('8901030865278', /No booking has the number or mark 8901030865278/);
   const { consignments } = await firm.admin.send(tripCalls.read, {
     params: { id: trip.id },
   });

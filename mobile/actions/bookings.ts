@@ -39,7 +39,10 @@ export const BOOKING_JOBS = {
 };
 
 /** Books now, or queues the booking. It waits for any party that is queued. */
-export async function submitBooking(body: NewBooking, named: Named): Promise<void> {
+export async function submitBooking(
+  body: NewBooking,
+  named: Named
+): Promise<ConsignmentDetail | undefined> {
   const at = firstSavedAt(body.id);
   const outcome = await submitJob({
     id: body.id,
@@ -55,7 +58,7 @@ export async function submitBooking(body: NewBooking, named: Named): Promise<voi
     fix: { screen: 'BookingForm', params: { queuedId: body.id } },
     display: { ...named, savedAt: at ?? serverNowIso() },
   });
-  if (outcome.sent) showBooking(outcome.answer);
+  return outcome.sent ? showBooking(outcome.answer) : undefined;
 }
 
 /** A booking that is saved again keeps its time, or the server would take it for another. */

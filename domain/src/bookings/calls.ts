@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { editOf } from '../api/edits';
-import { idField, idParams, instantField, requiredText, textField } from '../api/fields';
+import {
+  dayField,
+  idField,
+  idParams,
+  instantField,
+  requiredText,
+  textField,
+} from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
 import {
   bookingEditSchema,
@@ -9,11 +16,20 @@ import {
   ewayBillSchema,
   newBookingSchema,
 } from './input';
+import { listTotalsSchema } from './list-totals';
 import { consignmentDetailSchema, consignmentSchema } from './record';
+import { MAX_REFERENCE_LENGTH } from './references';
 import { STATUSES } from './status';
+import { FREIGHT_TERMS } from './terms';
 
 const bookingQuery = searchQuery.extend({
+  /** Like `q`, but it looks at no party's name or phone. */
+  reference: requiredText('a number or a mark', MAX_REFERENCE_LENGTH).optional(),
   type: z.enum(CONSIGNMENT_TYPES).optional(),
+  freightTerms: z.enum(FREIGHT_TERMS).optional(),
+  /** The first and last day of booking. */
+  from: dayField.optional(),
+  to: dayField.optional(),
   status: z.enum(STATUSES).optional(),
   /** Bookings from this branch or to it. */
   branchId: idField().optional(),
@@ -25,6 +41,9 @@ const bookingQuery = searchQuery.extend({
   needsTrip: z.enum(['true']).optional(),
 });
 export type BookingQuery = z.output<typeof bookingQuery>;
+
+const bookingFilterQuery = bookingQuery.omit({ cursor: true, limit: true });
+export type BookingFilterQuery = z.output<typeof bookingFilterQuery>;
 
 export const statusChangeSchema = z.object({
   id: idField(),
@@ -41,11 +60,20 @@ export const bookingCalls = {
     method: 'GET',
     path: '/consignments',
     summary:
-      'List consignments, newest first; `q` is a number, a paper LR number or part of a party name',
+      'List consignments, newest first; `q` is a number or its end, a paper LR, party’s invoice, private mark or e-way bill, or part of a party’s name or phone',
     access: 'staff',
     staleOn: ['consignment', 'trip', 'invoice', 'party', 'branch'],
     query: bookingQuery,
     answer: pageOf(consignmentSchema),
+  }),
+  totals: defineCall({
+    method: 'GET',
+    path: '/consignments/totals',
+    summary: 'Add up what the list gives for the same filters, by freight terms',
+    access: 'staff',
+    staleOn: ['consignment'],
+    query: bookingFilterQuery,
+    answer: listTotalsSchema,
   }),
   read: defineCall({
     method: 'GET',

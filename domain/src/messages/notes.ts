@@ -39,6 +39,8 @@ function describeEdit({ chargesPaise, terms, payerNames }: BookingChanges): stri
 /** What a consignment's timeline, and its leg of a trip, can say. */
 const NOTES = {
   edited: describeEdit,
+  party_matched: ({ typedAs, name }: Record<'typedAs' | 'name', string>) =>
+    `The party entered as ${typedAs} was already saved as ${name}`,
   eway_bill_set: ({ number, expiry }: { number: string | null; expiry: Day | null }) =>
     `E-way bill ${number ? formatEwayBill(number) : 'number removed'}${expiry ? `, valid until ${formatDay(expiry)}` : ''}`,
   assigned: ({ vehicleNo }: Vehicle) => `Assigned to ${vehicleNo}`,

@@ -52,6 +52,15 @@ export const newPartySchema = z.object({
 });
 export type NewParty = z.output<typeof newPartySchema>;
 
+const partyToAddSchema = newPartySchema.extend({
+  /**
+   * If it is surely a saved party other than these, that one is answered and none is added.
+   * A booking may still name it by this id.
+   */
+  unlessSaved: z.object({ except: z.array(idField()).max(20) }).optional(),
+});
+export type PartyToAdd = z.output<typeof partyToAddSchema>;
+
 const partyEditSchema = editOf(newPartySchema.omit({ id: true }));
 export type PartyEdit = z.output<typeof partyEditSchema>;
 
@@ -85,6 +94,19 @@ export const partyCalls = {
     query: recentPartiesQuery,
     answer: z.object({ items: z.array(partySchema) }),
   }),
+  alike: defineCall({
+    method: 'GET',
+    path: '/parties/alike',
+    summary: 'List up to 20 parties with this name, phone or GSTIN, the most alike first',
+    access: 'staff',
+    staleOn: ['party'],
+    query: z.object({
+      name: textField(120).default(''),
+      phone: textField(30).default(''),
+      gstin: textField(30).default(''),
+    }),
+    answer: z.object({ items: z.array(partySchema) }),
+  }),
   read: defineCall({
     method: 'GET',
     path: '/parties/:id',
@@ -99,7 +121,7 @@ export const partyCalls = {
     path: '/parties',
     summary: 'Add a party',
     access: 'staff',
-    body: newPartySchema,
+    body: partyToAddSchema,
     answer: partySchema,
     status: 201,
   }),

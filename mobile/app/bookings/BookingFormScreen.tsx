@@ -6,6 +6,7 @@ import { useMe } from '@/api/session';
 import { BookingForm } from '@/components/bookings/form/BookingForm';
 import { Screen, Unavailable } from '@/components/kit';
 import { blankValues, copyOf, valuesOf } from '@/features/bookings/form-values';
+import { habitsOf } from '@/features/bookings/habits';
 import { useQueuedBookings } from '@/features/bookings/queued-bookings';
 import type { BookingParams } from './routes';
 
@@ -14,7 +15,7 @@ export function BookingFormScreen({
   copyId,
   queuedId,
 }: NonNullable<BookingParams['BookingForm']>): ReactNode {
-  const { company, branch } = useMe();
+  const { company, branch, member } = useMe();
   const id = editId ?? copyId ?? queuedId;
   const queue = useQueuedBookings();
   // Taken once, so that the form stays as it is if the job is sent meanwhile.
@@ -26,7 +27,14 @@ export function BookingFormScreen({
   );
   const source = queued ?? query.data;
 
-  if (!id) return <BookingForm start={blankValues(company, branch, serverToday())} />;
+  if (!id) {
+    const { freightTerms } = habitsOf(member.id);
+    return (
+      <BookingForm
+        start={{ ...blankValues(company, branch, serverToday()), freightTerms }}
+      />
+    );
+  }
   if (!source) {
     return (
       <Screen title={copyId ? 'New Booking' : 'Edit Booking'}>

@@ -2,18 +2,18 @@ import { ListFilter } from '@icons/ListFilter';
 import { Package } from '@icons/Package';
 import { Plus } from '@icons/Plus';
 import { ScanLine } from '@icons/ScanLine';
-import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
-import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import { type ReactNode, useState } from 'react';
+import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
-import {
-  BookingFilterSheet,
-  type BookingFilters,
-  NO_FILTERS,
-} from '@/components/bookings/BookingFilterSheet';
+import { BookingFilterSheet } from '@/components/bookings/BookingFilterSheet';
 import { BookingList } from '@/components/bookings/BookingList';
 import { Column, Pill, Row, Screen, SearchBox } from '@/components/kit';
 import { MisplacedBranches } from '@/components/settings/MisplacedBranches';
+import {
+  type BookingFilters,
+  describeFilters,
+  filtersInForce,
+} from '@/features/bookings/filters';
 import { useReadyForOffline } from '@/features/bookings/useReadyForOffline';
 import { useSearch } from '@/hooks/useSearch';
 import { useNav } from '@/navigation/useNav';
@@ -24,19 +24,16 @@ export function BookingsScreen(): ReactNode {
   const search = useSearch();
   const [usual] = useState<BookingFilters>(() =>
     member.role === 'operator' && member.branchId
-      ? { ...NO_FILTERS, branch: ownBranch }
-      : NO_FILTERS
+      ? { branch: { ...ownBranch, isHome: true } }
+      : {}
   );
   const [filters, setFilters] = useState(usual);
   const [filtering, setFiltering] = useState(false);
   useReadyForOffline();
 
-  const { type, status, branch } = filters;
-  const inForce = [
-    branch?.name,
-    type && TYPE_LABELS[type],
-    status && STATUS_LABELS[status],
-  ].filter(Boolean);
+  const applied = filtersInForce(filters, search.q);
+  const { branch, ...others } = applied;
+  const inForce = describeFilters(applied, serverToday());
   const narrowed = Boolean(search.q) || (inForce.length > 0 && filters !== usual);
   const clear = (): void => {
     search.setText('');
@@ -65,7 +62,7 @@ export function BookingsScreen(): ReactNode {
             <Column flex={1}>
               <SearchBox
                 label="Search bookings"
-                placeholder="Number, party or phone"
+                placeholder="Number, party, mark or bill"
                 value={search.text}
                 onChange={search.setText}
               />
@@ -77,12 +74,8 @@ export function BookingsScreen(): ReactNode {
       }
     >
       <BookingList
-        filter={{
-          q: search.q,
-          type: type ?? undefined,
-          status: status ?? undefined,
-          branchId: branch?.id,
-        }}
+        filter={{ ...others, q: search.q, branchId: branch?.id }}
+        scope={[...inForce, ...(search.q ? [`“${search.q}”`] : [])].join(' · ')}
         onClearFilters={narrowed ? clear : undefined}
         empty={{
           icon: Package,

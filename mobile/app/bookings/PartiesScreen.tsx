@@ -3,8 +3,8 @@ import { Plus } from '@icons/Plus';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { usePartySearch, useQueuedParties } from '@/api/parties';
+import { partyLine } from '@/components/bookings/Lookalikes';
 import { PartyFormSheet } from '@/components/bookings/PartyFormSheet';
-import { partyLine } from '@/components/bookings/PartyPicker';
 import {
   Badge,
   Caption,

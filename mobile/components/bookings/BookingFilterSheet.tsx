@@ -1,7 +1,9 @@
 import { Warehouse } from '@icons/Warehouse';
-import { type ConsignmentType, TYPE_LABELS } from '@lorrybook/domain/bookings/input';
-import { STATUS_LABELS, type Status } from '@lorrybook/domain/bookings/status';
+import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
+import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
+import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import type { ReactNode } from 'react';
+import { PeriodChoice } from '@/components/invoices/PeriodChoice';
 import {
   Chips,
   type Filtering,
@@ -11,15 +13,8 @@ import {
   Section,
   Segmented,
 } from '@/components/kit';
-import { type BranchName, BranchPicker } from './BranchPicker';
-
-export interface BookingFilters {
-  type: ConsignmentType | null;
-  status: Status | null;
-  branch: BranchName | null;
-}
-
-export const NO_FILTERS: BookingFilters = { type: null, status: null, branch: null };
+import type { BookingFilters } from '@/features/bookings/filters';
+import { BranchPicker } from './BranchPicker';
 
 export function BookingFilterSheet({
   filters,
@@ -32,19 +27,19 @@ export function BookingFilterSheet({
     <FilterSheet
       title="Filter bookings"
       action="Show bookings"
-      onClear={() => onChange(NO_FILTERS)}
+      onClear={() => onChange({})}
       onClose={onClose}
     >
       <Segmented
         label="Type"
-        options={[{ value: null, label: 'All types' }, ...optionsOf(TYPE_LABELS)]}
+        options={[{ value: undefined, label: 'All types' }, ...optionsOf(TYPE_LABELS)]}
         value={filters.type}
         onChange={(type) => set({ type })}
       />
       <Section title="Status">
         <Chips
           label="Status"
-          options={[{ value: null, label: 'Any' }, ...optionsOf(STATUS_LABELS)]}
+          options={[{ value: undefined, label: 'Any' }, ...optionsOf(STATUS_LABELS)]}
           value={filters.status}
           onChange={(status) => set({ status })}
         />
@@ -56,9 +51,23 @@ export function BookingFilterSheet({
           icon={Warehouse}
           value={filters.branch}
           onChange={(branch) => set({ branch })}
-          onClear={() => set({ branch: null })}
+          onClear={() => set({ branch: undefined })}
         />
       </Group>
+      <Section title="Freight terms">
+        <Chips
+          label="Freight terms"
+          options={[
+            { value: undefined, label: 'All' },
+            ...optionsOf(FREIGHT_TERMS_LABELS),
+          ]}
+          value={filters.freightTerms}
+          onChange={(freightTerms) => set({ freightTerms })}
+        />
+      </Section>
+      <Section title="Date of booking">
+        <PeriodChoice value={filters} onChange={set} />
+      </Section>
     </FilterSheet>
   );
 }

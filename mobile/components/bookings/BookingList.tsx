@@ -3,7 +3,7 @@ import { Copy } from '@icons/Copy';
 import { Pencil } from '@icons/Pencil';
 import { Share2 } from '@icons/Share2';
 import { Wrench } from '@icons/Wrench';
-import type { BookingQuery } from '@lorrybook/domain/bookings/calls';
+import type { BookingFilterQuery } from '@lorrybook/domain/bookings/calls';
 import { canEdit } from '@lorrybook/domain/bookings/status';
 import { type Day, indianDay } from '@lorrybook/domain/time';
 import { type ComponentProps, memo, type ReactNode } from 'react';
@@ -23,19 +23,29 @@ import { useNav } from '@/navigation/useNav';
 import { useIsDesk } from '@/theme/desk';
 import { BookingCard } from './BookingCard';
 import { BookingLine } from './BookingLine';
+import { ListTotals } from './ListTotals';
 
-type BookingListProps = { filter: Partial<BookingQuery> } & Pick<
-  ComponentProps<typeof PagedList>,
-  'aside' | 'empty' | 'onClearFilters'
->;
+type BookingListProps = {
+  filter: BookingFilterQuery;
+  /** The filters in words. Given, the list is headed by its totals. */
+  scope?: string;
+} & Pick<ComponentProps<typeof PagedList>, 'aside' | 'empty' | 'onClearFilters'>;
 
-export function BookingList({ filter, ...list }: BookingListProps): ReactNode {
+export function BookingList({ filter, scope, ...list }: BookingListProps): ReactNode {
   const wide = useIsDesk() && !list.aside;
+  const source = useBookingList(filter);
+  const whole = source.hasNextPage
+    ? undefined
+    : source.items.filter((booking) => !('job' in booking));
   return (
     <PagedList
       deskColumns={1}
       {...list}
-      source={useBookingList(filter)}
+      source={source}
+      header={
+        scope !== undefined &&
+        source.items.length > 0 && <ListTotals {...{ filter, scope, whole }} />
+      }
       keyOf={({ id }) => id}
       dayOf={({ createdAt }) => indianDay(createdAt)}
       renderItem={(booking) => (

@@ -49,7 +49,7 @@ export function LabelScanner({ action, onLabel }: LabelScannerProps): ReactNode 
         <InputRow
           label="Number"
           spokenLabel="Consignment number"
-          placeholder="PUN-26-123"
+          placeholder="LR, bill or mark"
           icon={Hash}
           autoCapitalize="characters"
           autoFocus={AT_A_DESK}

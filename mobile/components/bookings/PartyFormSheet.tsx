@@ -6,7 +6,9 @@ import { Phone } from '@icons/Phone';
 import { Store } from '@icons/Store';
 import { User } from '@icons/User';
 import type { CheckedEdit } from '@lorrybook/domain/api/edits';
+import type { Place } from '@lorrybook/domain/bookings/route';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
+import { idsOf } from '@lorrybook/domain/lists';
 import {
   type NewParty,
   newPartySchema,
@@ -21,15 +23,19 @@ import { addParty, updateParty } from '@/actions/parties';
 import { useMe } from '@/api/session';
 import {
   ChoiceField,
+  EnterOrder,
   FormSheet,
   Group,
   GstinField,
   optionsOf,
   PhoneField,
+  STAYS_OPEN,
   TextField,
   useSchemaForm,
 } from '@/components/kit';
+import { findLookalikes } from '@/features/bookings/lookalikes';
 import { CityField } from './CityField';
+import { askWhichParty, Lookalikes } from './Lookalikes';
 
 interface PartyFormSheetProps {
   /** The party to change. Left out, one is added. */
@@ -39,19 +45,21 @@ interface PartyFormSheetProps {
   queued?: boolean;
   /** What was typed in a search, which starts a new party's name or phone. */
   typed?: string;
+  /** Where a new party most likely is. */
+  place?: Place | undefined;
   onSaved?: (party: Party) => void;
   onClose: () => void;
 }
 
-function blankParty(typed: string): NewParty {
+function blankParty(typed: string, place: Place | undefined): NewParty {
   const phone = phoneDigitsIn(typed);
   return {
     id: newId(),
     name: phone ? '' : typed,
     phone: phone ?? '',
     address: '',
-    city: '',
-    stateCode: null,
+    city: place?.name ?? '',
+    stateCode: place?.stateCode ?? null,
     gstin: null,
     taxTreatment: null,
     kind: null,
@@ -63,21 +71,32 @@ export function PartyFormSheet({
   title = party ? 'Edit party' : 'New party',
   queued = false,
   typed = '',
+  place,
   onSaved,
   onClose,
 }: PartyFormSheetProps): ReactNode {
   const { company } = useMe();
-  const [start] = useState(() => party ?? blankParty(typed));
+  const [start] = useState(() => party ?? blankParty(typed, place));
   const form = useSchemaForm(newPartySchema, start);
   const { control } = form;
   const [gstin, kind] = useWatch({ control, name: ['gstin', 'kind'] });
   const isPerson = !gstin && kind === 'person';
-  const save = async (values: NewParty, edit: CheckedEdit<NewParty>): Promise<void> => {
-    const saved =
-      party && !queued
-        ? await updateParty(party.id, edit)
-        : await addParty(company.id, values);
-    onSaved?.(saved);
+  const store = async (
+    values: NewParty,
+    edit: CheckedEdit<NewParty>
+  ): Promise<Party | null> => {
+    if (party) return queued ? addParty(company.id, values) : updateParty(party.id, edit);
+    const alike = await findLookalikes(values);
+    const meant = await askWhichParty(alike);
+    if (meant !== 'new') return meant;
+    return addParty(company.id, { ...values, unlessSaved: { except: idsOf(alike) } });
+  };
+  const save = async (
+    values: NewParty,
+    edit: CheckedEdit<NewParty>
+  ): Promise<unknown> => {
+    const saved = await store(values, edit);
+    return saved ? onSaved?.(saved) : STAYS_OPEN;
   };
   const treatments = [
     {
@@ -95,65 +114,76 @@ export function PartyFormSheet({
       onSave={save}
       onClose={onClose}
     >
-      <Group>
-        <TextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="Firm or person"
-          icon={User}
-          autoCapitalize="words"
-          autoFocus={!start.name}
-        />
-        <PhoneField
-          control={control}
-          name="phone"
-          label="Phone"
-          icon={Phone}
-          autoFocus={!party && Boolean(start.name)}
-        />
-        <CityField
-          control={control}
-          name="city"
-          stateName="stateCode"
-          label="City"
-          icon={MapPin}
-        />
-        <TextField
-          control={control}
-          name="address"
-          label="Address"
-          placeholder="Optional"
-          icon={MapPinHouse}
-          multiline
-        />
-      </Group>
-      <Group>
-        <GstinField
-          control={control}
-          name="gstin"
-          label="GSTIN"
-          icon={Landmark}
-          optional
-        />
-        {!gstin && (
-          <ChoiceField
+      <EnterOrder>
+        <Group>
+          <TextField
             control={control}
-            name="kind"
-            label="Business or person"
-            placeholder="Asked when they pay"
-            icon={Store}
-            options={optionsOf(PARTY_KIND_LABELS)}
+            name="name"
+            label="Name"
+            placeholder="Firm or person"
+            icon={User}
+            autoCapitalize="words"
+            autoFocus={!start.name}
+          />
+          <PhoneField
+            control={control}
+            name="phone"
+            label="Phone"
+            icon={Phone}
+            autoFocus={!party && Boolean(start.name)}
+          />
+          <CityField
+            control={control}
+            name="city"
+            stateName="stateCode"
+            label="City"
+            icon={MapPin}
+          />
+          <TextField
+            control={control}
+            name="address"
+            label="Address"
+            placeholder="Optional"
+            icon={MapPinHouse}
+            multiline
+          />
+        </Group>
+        {!party && (
+          <Lookalikes
+            control={control}
+            onUse={(saved) => {
+              onSaved?.(saved);
+              onClose();
+            }}
           />
         )}
-        <ChoiceField
-          control={control}
-          name="taxTreatment"
-          label="GST on freight"
-          icon={Percent}
-          options={treatments}
-        />
-      </Group>
+        <Group>
+          <GstinField
+            control={control}
+            name="gstin"
+            label="GSTIN"
+            icon={Landmark}
+            optional
+          />
+          {!gstin && (
+            <ChoiceField
+              control={control}
+              name="kind"
+              label="Business or person"
+              placeholder="Asked when they pay"
+              icon={Store}
+              options={optionsOf(PARTY_KIND_LABELS)}
+            />
+          )}
+          <ChoiceField
+            control={control}
+            name="taxTreatment"
+            label="GST on freight"
+            icon={Percent}
+            options={treatments}
+          />
+        </Group>
+      </EnterOrder>
     </FormSheet>
   );
 }

@@ -1,17 +1,14 @@
 import { UserPlus } from '@icons/UserPlus';
-import { formatPhone } from '@lorrybook/domain/india/phone';
+import type { Place } from '@lorrybook/domain/bookings/route';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { type ReactNode, useState } from 'react';
 import { type RecentParties, usePartySearch } from '@/api/parties';
 import { Divider, LinkRow, PickerSheet } from '@/components/kit';
 import { useSearch } from '@/hooks/useSearch';
 import { afterTopModal } from '@/platform/modal-turns';
+import { partyLine } from './Lookalikes';
 import { PartyFormSheet } from './PartyFormSheet';
 import { PickerRow, type PickerRowProps } from './picker-row';
-
-export function partyLine({ city, phone }: Party): string {
-  return `${city || 'No city'} · ${formatPhone(phone) || 'No phone'}`;
-}
 
 interface PartySheetProps {
   title: string;
@@ -20,6 +17,9 @@ interface PartySheetProps {
   recent?: RecentParties;
   /** False where only an existing party makes sense, as in a filter. */
   canAdd?: boolean;
+  /** Where a party that is added most likely is. */
+  place?: Place | undefined;
+  onAdded?: () => void;
   onPick: (party: Party) => void;
   onClose: () => void;
   header?: ReactNode;
@@ -30,6 +30,8 @@ export function PartySheet({
   selectedId,
   recent = {},
   canAdd = true,
+  place,
+  onAdded,
   header,
   ...sheet
 }: PartySheetProps): ReactNode {
@@ -50,9 +52,11 @@ export function PartySheet({
       {adding && (
         <PartyFormSheet
           typed={typed}
+          place={place}
           onClose={() => setAdding(false)}
           onSaved={(party) => {
             sheet.onPick(party);
+            onAdded?.();
             afterTopModal(sheet.onClose);
           }}
         />
@@ -68,6 +72,7 @@ export function PartySheet({
       keyOf={({ id }) => id}
       describe={(party) => ({ label: party.name, detail: partyLine(party) })}
       selectedKey={selectedId}
+      onNoMatch={canAdd ? () => setAdding(true) : undefined}
       header={
         <>
           {header}
@@ -79,13 +84,14 @@ export function PartySheet({
 }
 
 type PartyPickerProps = PickerRowProps<Party, Party | Pick<Party, 'id' | 'name'>> &
-  Pick<PartySheetProps, 'recent' | 'canAdd'>;
+  Pick<PartySheetProps, 'recent' | 'canAdd' | 'place'>;
 
 export function PartyPicker({
   value,
   onChange,
   recent,
   canAdd,
+  place,
   ...row
 }: PartyPickerProps): ReactNode {
   return (
@@ -93,12 +99,14 @@ export function PartyPicker({
       {...row}
       value={value?.name}
       detail={value && 'phone' in value ? partyLine(value) : undefined}
-      sheet={(frame) => (
+      sheet={(frame, leadOn) => (
         <PartySheet
           {...frame}
           selectedId={value?.id}
           recent={recent}
           canAdd={canAdd}
+          place={place}
+          onAdded={leadOn}
           onPick={onChange}
         />
       )}

@@ -42,7 +42,7 @@ export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { chooseAction, confirm } from './sheet/action-sheet';
 export { type Filtering, FilterSheet } from './sheet/FilterSheet';
-export { FormSheet } from './sheet/FormSheet';
+export { FormSheet, STAYS_OPEN } from './sheet/FormSheet';
 export { PickerSheet } from './sheet/PickerSheet';
 export { ReasonSheet } from './sheet/ReasonSheet';
 export { Sheet } from './sheet/Sheet';

@@ -4,9 +4,11 @@ import { bookedFacts } from '@lorrybook/domain/bookings/facts';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import { originOf } from '@lorrybook/domain/bookings/place';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { hasReference } from '@lorrybook/domain/bookings/references';
 import { lineWeights } from '@lorrybook/domain/bookings/totals';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { partyMatches } from '@lorrybook/domain/parties/matching';
+import { indianDay } from '@lorrybook/domain/time';
 import { useMemo } from 'react';
 import { type Membership, useMe } from '@/api/session';
 import type { Job } from '@/outbox/job';
@@ -91,11 +93,15 @@ export function useQueuedBooking(id: string | undefined): QueuedBooking | undefi
 /** The list's filters, applied to a booking that the server has not seen. */
 export function fitsQuery(
   booking: ConsignmentDetail,
-  { q, type, status, branchId, partyId }: Partial<BookingQuery>
+  { q, type, status, branchId, partyId, freightTerms, from, to }: Partial<BookingQuery>
 ): boolean {
   const parties = [booking.consignor, booking.consignee];
+  const day = indianDay(booking.createdAt);
   return (
-    (!q || parties.some((party) => partyMatches(party, q))) &&
+    (!freightTerms || freightTerms === booking.freightTerms) &&
+    (from ?? day) <= day &&
+    day <= (to ?? day) &&
+    (!q || hasReference(booking, q) || parties.some((party) => partyMatches(party, q))) &&
     (!type || type === booking.type) &&
     (!status || status === booking.status) &&
     (!branchId || [booking.originBranchId, booking.destBranchId].includes(branchId)) &&

@@ -1,5 +1,4 @@
-import { type BookingQuery, bookingCalls } from '@lorrybook/domain/bookings/calls';
-import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
+import { type BookingFilterQuery, bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
 import { usePages } from '@/api/queries';
 import type { PagedSource } from '@/components/kit';
@@ -8,11 +7,7 @@ import { fitsQuery, type QueuedBooking, useQueuedBookings } from './queued-booki
 export type ListedBooking = Consignment | QueuedBooking;
 
 /** The server's bookings, under those that still wait on this device. */
-export function useBookingList(
-  filter: Partial<BookingQuery>
-): PagedSource<ListedBooking> {
-  // A whole number names one booking, whichever branch or status the list is showing.
-  const query = filter.q && readConsignmentNumber(filter.q) ? { q: filter.q } : filter;
+export function useBookingList(query: BookingFilterQuery): PagedSource<ListedBooking> {
   const pages = usePages(
     bookingCalls.list,
     { query },

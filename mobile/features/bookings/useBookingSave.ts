@@ -5,14 +5,17 @@ import {
   consignmentDetailSchema,
 } from '@lorrybook/domain/bookings/record';
 import { becomesPaid } from '@lorrybook/domain/bookings/terms';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { submitBooking, updateBooking } from '@/actions/bookings';
 import { discardJob } from '@/actions/sync';
 import { useMe } from '@/api/session';
-import { toastDone, useSubmit } from '@/components/kit';
+import { toastDone, toastFailure, useSubmit } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
+import { printPaper } from '@/platform/print';
 import { bookingDoubts } from './booking-doubts';
 import { type BookingFormState, valuesOf } from './form-values';
+import { habitsOf, keepHabits } from './habits';
+import { lorryReceiptOf } from './printing';
 import { mergeBookings } from './stale-edit';
 
 interface Conflict {
@@ -21,7 +24,8 @@ interface Conflict {
 }
 
 interface BookingSave {
-  submit: () => Promise<void>;
+  /** Unless told, it prints a new booking's lorry receipt if the last one was printed. */
+  submit: (prints?: boolean) => Promise<void>;
   busy: boolean;
   /** The stored booking that Save will change, if there is one. */
   edited: ConsignmentDetail | undefined;
@@ -35,15 +39,23 @@ export function useBookingSave(
   opened: ConsignmentDetail | undefined,
   isQueued: boolean
 ): BookingSave {
-  const { company } = useMe();
+  const me = useMe();
+  const { company, member } = me;
+  const printing = useRef(false);
   const nav = useNav();
   const [edited, setEdited] = useState(opened);
   const [conflict, setConflict] = useState<Conflict | null>(null);
 
   async function create(body: NewBooking): Promise<void> {
-    await submitBooking(body, form.getValues('named'));
-    if (isQueued) nav.finish();
-    else nav.replace('BookingDetail', { id: body.id });
+    const stored = await submitBooking(body, form.getValues('named'));
+    if (isQueued) return nav.finish();
+    const prints = printing.current;
+    keepHabits(member.id, { freightTerms: body.freightTerms, prints });
+    nav.replace('BookingDetail', { id: body.id });
+    if (!prints) return;
+    // The booking stands whether or not it prints, so Retry must not save it again.
+    if (stored) lorryReceiptOf(stored, me).then(printPaper).catch(toastFailure);
+    else toastDone('Saved. Its LR waits for a number');
   }
 
   async function update(
@@ -91,5 +103,9 @@ export function useBookingSave(
     },
     () => bookingDoubts(company, form.getValues(), edited)
   );
-  return { submit, busy, edited, conflict };
+  const save = (prints = habitsOf(member.id).prints): Promise<void> => {
+    printing.current = prints;
+    return submit();
+  };
+  return { submit: save, busy, edited, conflict };
 }

@@ -101,7 +101,11 @@ export function bookedColumns(booking: Booking, known: References): BookedColumn
       destBranch: known.branches.get(booking.destBranchId ?? ''),
     }
   );
-  return { ...facts, payingPartyId: payingPartyId(booking) };
+  const destStateCode =
+    facts.destStateCode ??
+    stateOfCity(booking.destCity, known.parties.get(booking.consigneeId)?.stateCode) ??
+    null;
+  return { ...facts, destStateCode, payingPartyId: payingPartyId(booking) };
 }
 
 export function packageRows(

@@ -4,9 +4,13 @@ import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import { remindOfLapsingBills, setEwayBill } from './eway-bill';
 import { listConsignments, readConsignment } from './queries';
+import { totalBookings } from './totals';
 
 export function bookingRoutes(router: Router): void {
   router.scoped(bookingCalls.list, (work, { query }) => listConsignments(work, query));
+  router.scoped(bookingCalls.totals, (work, { query }) => totalBookings(work, query), {
+    heavy: 'rows',
+  });
   router.scoped(bookingCalls.read, (work, { params }) =>
     readConsignment(work, params.id)
   );

@@ -10,13 +10,13 @@ import type {
 import { and, eq, isNull } from 'drizzle-orm';
 import { driverError } from '../db/faults';
 import { lockRow } from '../db/lock-row';
-import { parties } from '../db/schema/parties';
+import { parties, partyAliases } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { stateOfCity } from '../towns/state-of-city';
 import { readParty } from './queries';
 
 /** An address that names no state is in its city's. A GSTIN only tells namesakes apart. */
-function withState<T extends Pick<NewParty, 'city' | 'stateCode' | 'gstin'>>(
+export function withState<T extends Pick<NewParty, 'city' | 'stateCode' | 'gstin'>>(
   party: T
 ): T {
   const { city, stateCode, gstin } = party;
@@ -70,6 +70,7 @@ const STILL_REFERENCED = '23503';
 
 export async function removeParty(work: Work, id: string): Promise<void> {
   const { name } = await readParty(work, id);
+  await work.tx.delete(partyAliases).where(eq(partyAliases.partyId, id));
   try {
     await work.tx.delete(parties).where(eq(parties.id, id));
   } catch (error) {

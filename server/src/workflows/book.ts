@@ -13,6 +13,8 @@ import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { takeAdvance, tellOfReceipt } from '../invoices/receipts';
 import { notify } from '../notifications/notify';
+import { readParty } from '../parties/queries';
+import { withSavedParties } from '../parties/twins';
 import { addEvents } from '../timeline/events';
 import { flagMisdating } from '../trips/timing';
 
@@ -52,12 +54,19 @@ export async function addBookings(
 
 export async function book(
   work: MemberWork,
-  { at: claimedAt, ...booking }: NewBooking
+  { at: claimedAt, ...sent }: NewBooking
 ): Promise<void> {
+  const { booking, aliases } = await withSavedParties(work, sent);
   const bound = bookingBound(booking.pickupDate, work.now);
   const { at, fault } = dateStep(claimedAt, work.now, [bound]);
   const [row] = (await addBookings(work, [booking], at)) as [NewRow];
   await flagMisdating(work, undefined, [row], fault);
+  for (const { typedAs, partyId } of aliases) {
+    const { name } = await readParty(work, partyId);
+    await addEvents(work, 'note', [row], {
+      note: { code: 'party_matched', typedAs, name },
+    });
+  }
   await notify(work, {
     event: 'booking_created',
     coded: {

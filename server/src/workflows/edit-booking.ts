@@ -17,6 +17,7 @@ import type { MemberWork } from '../db/work';
 import { claimWrite } from '../db/write-once';
 import { takeAdvance, tellOfReceipt } from '../invoices/receipts';
 import { readParty } from '../parties/queries';
+import { withSavedParties } from '../parties/twins';
 import { addEvents } from '../timeline/events';
 
 export async function editBooking(
@@ -24,7 +25,8 @@ export async function editBooking(
   id: string,
   edit: BookingEdit
 ): Promise<void> {
-  const { version, received, ...booking } = edit;
+  const { version, received, ...sent } = edit;
+  const { booking } = await withSavedParties(work, sent);
   const stored = await lockConsignment(work, id);
   // An edit whose reply was lost comes again with the old version, and is no conflict.
   const write = {

@@ -8,39 +8,23 @@ import {
   labelsPaper,
   MAX_LABELS_A_PRINT,
 } from '@lorrybook/domain/documents/labels';
-import { lorryReceiptPaper } from '@lorrybook/domain/documents/lorry-receipt';
-import type { Paper } from '@lorrybook/domain/documents/paper';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
-import { Platform } from 'react-native';
-import { read } from '@/api/client';
-import { isOnline } from '@/api/connection';
 import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
 import {
-  chooseAction,
   FormSheet,
   Group,
   NumberField,
   useAction,
   useSchemaForm,
 } from '@/components/kit';
-import { printPaper, sharePaper } from '@/platform/print';
+import { lorryReceiptOf, printOrShare } from '@/features/bookings/printing';
 import { Shortcut } from './Shortcut';
 
 interface PaperProps {
   booking: ConsignmentDetail;
-}
-
-/** A browser's print dialog also saves a PDF, so only a phone has to ask. */
-async function printOrShare(paper: Paper): Promise<void> {
-  if (Platform.OS === 'web') return printPaper(paper);
-  const choice = await chooseAction({
-    title: paper.title,
-    actions: [{ label: 'Print' }, { label: 'Share as PDF' }],
-  });
-  if (choice !== null) await (choice === 0 ? printPaper : sharePaper)(paper);
 }
 
 export function LabelsButton({ booking }: PaperProps): ReactNode {
@@ -109,14 +93,10 @@ function LabelRangeSheet({
 }
 
 export function LorryReceiptButton({ booking }: PaperProps): ReactNode {
-  const { company, publicUrl } = useMe();
-  const input = { params: { id: booking.id } };
-  const saved = useCall(billingCalls.ofConsignment, input).data;
-  const { run, busy } = useAction(async () => {
-    // Paper outlives the screen, so it gets the newest balance that can be had.
-    const money =
-      saved && !isOnline() ? saved : await read(billingCalls.ofConsignment, input);
-    await printOrShare(lorryReceiptPaper({ booking, money, company, publicUrl }));
-  });
+  const me = useMe();
+  const saved = useCall(billingCalls.ofConsignment, { params: { id: booking.id } }).data;
+  const { run, busy } = useAction(async () =>
+    printOrShare(await lorryReceiptOf(booking, me, saved))
+  );
   return <Shortcut icon={FileText} label="Lorry receipt" busy={busy} onPress={run} />;
 }

@@ -81,7 +81,12 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
       footer={
         <>
           {held && <Banner tone="fault" icon={TriangleAlert} {...held} />}
-          <SaveBar form={form} busy={busy} onSave={submit} />
+          <SaveBar
+            form={form}
+            busy={busy}
+            onSave={() => submit(false)}
+            onPrint={isNew ? () => submit(true) : undefined}
+          />
         </>
       }
     >

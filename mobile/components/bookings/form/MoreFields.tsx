@@ -4,13 +4,12 @@ import { Map as MapIcon } from '@icons/Map';
 import { MapPinned } from '@icons/MapPinned';
 import { StickyNote } from '@icons/StickyNote';
 import { Wallet } from '@icons/Wallet';
-import { Warehouse } from '@icons/Warehouse';
 import { BOOKING_DETAILS } from '@lorrybook/domain/bookings/details';
 import { ewayReminder } from '@lorrybook/domain/bookings/eway-bill';
 import { stateName } from '@lorrybook/domain/india/states';
 import { addDays, formatDay } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
 import {
@@ -23,7 +22,6 @@ import {
 } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useLoadTotals } from '@/features/bookings/running-totals';
-import { BranchPicker } from '../BranchPicker';
 import { CityField } from '../CityField';
 import { EwayBanner } from '../EwayBanner';
 import { EwayBillFields } from '../EwayBillFields';
@@ -32,7 +30,6 @@ import { PartyField } from './PartyField';
 const RARE_FIELDS = [
   'pickupCity',
   'pickupStateCode',
-  'destBranchId',
   'expectedDate',
   'payerId',
   ...BOOKING_DETAILS.map(({ name }) => name),
@@ -85,7 +82,7 @@ export function MoreFields({ form }: FormPart): ReactNode {
         <Group>
           <LinkRow
             label="More details"
-            detail="E-way bill, pickup city, delivery branch, third-party payer, remark"
+            detail="E-way bill, pickup city, third-party payer, remark"
             trailing={<ChevronDown size="$iconSmall" color="$inkSoft" />}
             onPress={() => setAsked(true)}
           />
@@ -96,15 +93,11 @@ export function MoreFields({ form }: FormPart): ReactNode {
 }
 
 function RareFields({ form }: FormPart): ReactNode {
-  const { control, getValues, setValue } = form;
+  const { control } = form;
   const { transitDays } = useMe().company;
-  const { field: destBranch, fieldState } = useController({
+  const [origin, pickupDate] = useWatch({
     control,
-    name: 'destBranchId',
-  });
-  const [origin, destBranchName, pickupDate] = useWatch({
-    control,
-    name: ['named.originBranch', 'named.destBranchName', 'pickupDate'],
+    name: ['named.originBranch', 'pickupDate'],
   });
   return (
     <Group title="More details">
@@ -123,27 +116,6 @@ function RareFields({ form }: FormPart): ReactNode {
         label="Pickup state"
         placeholder={stateName(origin.stateCode)}
         icon={MapIcon}
-      />
-      <BranchPicker
-        ref={destBranch.ref}
-        label="Delivery branch"
-        placeholder="None"
-        icon={Warehouse}
-        value={
-          destBranch.value ? { id: destBranch.value, name: destBranchName ?? '' } : null
-        }
-        error={fieldState.error?.message}
-        onClear={() => {
-          destBranch.onChange(null);
-          setValue('named.destBranchName', null);
-        }}
-        onChange={({ id, name, city, stateCode }) => {
-          destBranch.onChange(id);
-          setValue('named.destBranchName', name);
-          if (getValues('destCity')) return;
-          setValue('destStateCode', stateCode);
-          setValue('destCity', city, { shouldValidate: true });
-        }}
       />
       <DateField
         control={control}

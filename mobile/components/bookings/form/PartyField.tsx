@@ -1,3 +1,4 @@
+import type { Place } from '@lorrybook/domain/bookings/route';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -11,6 +12,8 @@ import { PartyPicker } from '../PartyPicker';
 interface PartyFieldProps extends FormPart, FieldLook {
   part: 'consignor' | 'consignee' | 'payer';
   recent?: RecentParties;
+  place?: Place | undefined;
+  autoFocus?: boolean;
   onPicked?: (party: Party, before: Party | null) => void;
 }
 
@@ -34,6 +37,7 @@ export function PartyField({ form, part, onPicked, ...row }: PartyFieldProps): R
       <PartyPicker
         {...row}
         ref={field.ref}
+        required={part !== 'payer'}
         value={party}
         error={fieldState.error?.message}
         onChange={pick}

@@ -7,10 +7,12 @@ import { isSamePlace, type Place } from '@lorrybook/domain/bookings/route';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { useBranches } from '@/api/branches';
 import { DateField, Group, LinkRow, useTypedIn } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 import { BranchPicker } from '../BranchPicker';
 import { CityField } from '../CityField';
+import { DeliveryBranchField } from './DeliveryBranchField';
 import { PartyField } from './PartyField';
 
 const placeOf = ({ city, stateCode }: Party): Place => ({ name: city, stateCode });
@@ -39,10 +41,14 @@ export function RouteFields({
       ],
     });
   const destination = { name: destCity, stateCode: destStateCode };
-  const local = isSamePlace(
-    { name: pickupCity ?? branch.city, stateCode: pickupStateCode ?? branch.stateCode },
-    destination
-  );
+  const pickup = {
+    name: pickupCity ?? branch.city,
+    stateCode: pickupStateCode ?? branch.stateCode,
+  };
+  const local = isSamePlace(pickup, destination);
+  const branches = useBranches();
+  const hasBranches =
+    branches.length > 1 || Boolean(form.formState.defaultValues?.destBranchId);
 
   const choseDestination = useTypedIn(form, 'destCity');
   const [offered, setOffered] = useState<Place | null>(null);
@@ -69,6 +75,8 @@ export function RouteFields({
         label="Consignor"
         placeholder="Who sends"
         icon={UserRound}
+        autoFocus={isNew}
+        place={pickup}
         recent={{ side: 'consignor', branchId: origin.value }}
       />
       <PartyField
@@ -77,6 +85,7 @@ export function RouteFields({
         label="Consignee"
         placeholder="Who receives"
         icon={UserRoundCheck}
+        place={destCity ? destination : undefined}
         recent={{
           side: 'consignee',
           ...(consignorId ? { consignorId } : { branchId: origin.value }),
@@ -111,6 +120,9 @@ export function RouteFields({
           trailing={null}
           onPress={() => sendTo(offered)}
         />
+      )}
+      {hasBranches && (
+        <DeliveryBranchField form={form} isNew={isNew} branches={branches} />
       )}
       <DateField
         control={control}

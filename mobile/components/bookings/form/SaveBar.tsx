@@ -1,15 +1,17 @@
+import { Printer } from '@icons/Printer';
 import { describeLoad } from '@lorrybook/domain/bookings/load';
 import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, Caption, Column, Row, Strong } from '@/components/kit';
+import { Button, Caption, Column, Pill, Row, Strong } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useLoadTotals, useMoneyTotals } from '@/features/bookings/running-totals';
 
 interface SaveBarProps extends FormPart {
   busy: boolean;
   onSave: () => unknown;
+  onPrint: (() => unknown) | undefined;
 }
 
 function Totals({ form }: FormPart): ReactNode {
@@ -38,10 +40,19 @@ function Totals({ form }: FormPart): ReactNode {
   );
 }
 
-export function SaveBar({ form, busy, onSave }: SaveBarProps): ReactNode {
+export function SaveBar({ form, busy, onSave, onPrint }: SaveBarProps): ReactNode {
   return (
     <Row gap="$apart">
       <Totals form={form} />
+      {onPrint && (
+        <Pill
+          icon={Printer}
+          label="Save and print"
+          text="LR"
+          disabled={busy}
+          onPress={onPrint}
+        />
+      )}
       <Column minWidth="$cellXs">
         <Button label="Save" busy={busy} onPress={onSave} />
       </Column>

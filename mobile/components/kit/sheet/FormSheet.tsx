@@ -6,6 +6,9 @@ import { type DoubtsOf, type Save, useSubmit } from '../form/useSubmit';
 import { confirmDiscard } from './action-sheet';
 import { Sheet } from './Sheet';
 
+/** What `onSave` gives where the user backed out of a question, and nothing was saved. */
+export const STAYS_OPEN = Symbol('stays open');
+
 interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
@@ -35,8 +38,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   const { submit, busy } = useSubmit(
     form,
     async (values, edit) => {
-      await onSave(values, edit);
-      onClose();
+      if ((await onSave(values, edit)) !== STAYS_OPEN) onClose();
     },
     doubtsOf
   );

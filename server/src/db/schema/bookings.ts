@@ -1,5 +1,6 @@
 import { DELIVERY_MODES, RISKS } from '@lorrybook/domain/bookings/carriage';
 import { CONSIGNMENT_TYPES } from '@lorrybook/domain/bookings/input';
+import { INVOICE_SERIAL, REFERENCE_NOISE } from '@lorrybook/domain/bookings/references';
 import { EVENT_SOURCES, FLAGS, STATUSES } from '@lorrybook/domain/bookings/status';
 import { FREIGHT_TERMS } from '@lorrybook/domain/bookings/terms';
 import type { CustomValues } from '@lorrybook/domain/company/custom-fields';
@@ -44,6 +45,9 @@ export const docketKeyOf = (docket: SQL): SQL => sql`upper(replace(${docket}, ' 
 
 /** A spreadsheet drops the zeros that a printed number starts with. */
 export const paperKeyOf = (number: SQL): SQL => sql`ltrim(${docketKeyOf(number)}, '0')`;
+
+export const referenceKeyOf = (text: SQL): SQL =>
+  sql`nullif(upper(regexp_replace(${text}, '${sql.raw(REFERENCE_NOISE)}', '', 'g')), '')`;
 
 export const IS_UNBILLED = sql`(not billed and flag is null and status in ('in_transit', 'delivered'))`;
 
@@ -100,6 +104,12 @@ export const consignments = pgTable(
     risk: text({ enum: RISKS }),
     partyInvoiceNo: text().notNull().default(''),
     privateMark: text().notNull().default(''),
+    /** These three are what a search compares. */
+    partyInvoiceKey: text().generatedAlwaysAs(referenceKeyOf(sql`party_invoice_no`)),
+    partyInvoiceSerial: text().generatedAlwaysAs(
+      sql`substring(party_invoice_no from '${sql.raw(INVOICE_SERIAL)}')`
+    ),
+    privateMarkKey: text().generatedAlwaysAs(referenceKeyOf(sql`private_mark`)),
     packing: text().notNull().default(''),
     /** The sums of its adjustments. The charges as booked stay as they were. */
     addedFreightPaise: paise().notNull().default(0),
@@ -159,6 +169,24 @@ export const consignments = pgTable(
     index('consignments_by_paper_number')
       .on(table.companyId, table.paperKey)
       .where(sql`paper_key is not null`),
+    index('consignments_by_party_invoice')
+      .on(table.companyId, table.partyInvoiceKey)
+      .where(sql`party_invoice_key is not null`),
+    index('consignments_by_invoice_serial')
+      .on(table.companyId, table.partyInvoiceSerial)
+      .where(sql`party_invoice_serial is not null`),
+    index('consignments_by_private_mark')
+      .on(table.companyId, table.privateMarkKey)
+      .where(sql`private_mark_key is not null`),
+    index('consignments_by_eway_bill')
+      .on(table.companyId, table.ewayBillNo)
+      .where(sql`eway_bill_no is not null`),
+    index('consignments_by_terms').on(
+      table.companyId,
+      table.freightTerms,
+      table.bookedOn,
+      table.ordinal
+    ),
     index('consignments_by_status').on(table.companyId, table.status, table.ordinal),
     index('full_loads')
       .on(

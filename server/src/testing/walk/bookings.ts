@@ -19,6 +19,10 @@ export const BOOKINGS: Record<string, Specimen> = {
   'GET /parties': ['staff', () => ({ query: { q: 'Deccan' } })],
   'POST /parties': ['staff', () => ({ body: partyBody() })],
   'GET /parties/recent': ['staff'],
+  'GET /parties/alike': [
+    'staff',
+    () => ({ query: { name: 'Deccan Auto Parts', phone: '9700000123' } }),
+  ],
   'GET /parties/{id}': ['staff', (ids) => ({ at: [ids.consignor] })],
   'PATCH /parties/{id}': [
     'staff',
@@ -28,6 +32,10 @@ export const BOOKINGS: Record<string, Specimen> = {
   'GET /consignments': [
     'staff',
     (ids) => ({ query: { partyId: ids.consignor, branchId: ids.branch } }),
+  ],
+  'GET /consignments/totals': [
+    'staff',
+    () => ({ query: { from: today(), to: today() } }),
   ],
   'POST /consignments': ['staff', (ids) => ({ body: { id: id(), ...booking(ids) } })],
   'GET /consignments/{id}': ['staff', (ids) => ({ at: [ids.booked] })],
