@@ -11,7 +11,7 @@ const ORDER = Object.values({
   ],
   capabilities: [
     ...['account', 'parties', 'rates', 'bookings', 'partners', 'ledger', 'invoices'],
-    ...['vehicles', 'trips', 'tracking', 'goods', 'pods', 'live', 'reports'],
+    ...['vehicles', 'trips', 'tracking', 'goods', 'godown', 'pods', 'live', 'reports'],
   ],
   workflows: ['workflows', 'transfer'],
   app: ['app', 'server', 'processes', 'main', 'cli'],

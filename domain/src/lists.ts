@@ -1,4 +1,10 @@
-export { chunk as chunksOf, sumBy as sumOf, uniqBy as uniqueBy } from 'es-toolkit';
+export {
+  chunk as chunksOf,
+  partition,
+  sortBy,
+  sumBy as sumOf,
+  uniqBy as uniqueBy,
+} from 'es-toolkit';
 
 /** Keeps the items' order, within each group and among the groups. */
 export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {

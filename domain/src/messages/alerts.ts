@@ -54,6 +54,8 @@ const ALERTS = {
     `${did(`could not deliver ${listNumbers(step.numbers)}`, step)}, ${UNAWARE}.`,
   unloaded_unaware: ({ by, numbers, reason }: { by: string; reason: string } & Goods) =>
     `${by} unloaded ${listNumbers(numbers)} ${UNAWARE}: ${reason}`,
+  tally_differs: ({ place, numbers }: { place: string } & Goods) =>
+    `The count at ${place} differs from the challan for ${listNumbers(numbers)}.`,
   delivered_unaware: (step: Step & { number: string; flag: Flag | null }) =>
     `${did(`delivered ${step.number}`, step)}, ${UNAWARE}.${step.flag ? ` It was ${step.flag}.` : ''}`,
   delivered_twice: (step: Step & { number: string }) =>

@@ -1,11 +1,13 @@
 import { formatEwayBill } from '../bookings/eway-bill';
 import { FLAG_LABELS, type Flag } from '../bookings/status';
 import { FREIGHT_TERMS_LABELS, type FreightTerms } from '../bookings/terms';
+import { type Counts, describeDifference } from '../godown/tally';
 import { formatRupees } from '../money';
 import { stepLabel } from '../partners/kinds';
 import { type Condition, describeLoss } from '../pods/condition';
 import { type Day, formatDay } from '../time';
 import { describeMisdating } from '../timeline';
+import { countOf } from '../words';
 import { type Coded, inWords } from './wording';
 
 type Vehicle = { vehicleNo: string };
@@ -55,6 +57,19 @@ const NOTES = {
     `Unloaded from ${vehicleNo}: ${reason}`,
   unloaded_at: ({ vehicleNo, place, reason }: Vehicle & Reason & { place: string }) =>
     `Unloaded from ${vehicleNo} at ${place}${reason && `: ${reason}`}`,
+  not_on_truck: ({ vehicleNo, place }: Vehicle & { place: string }) =>
+    `Not found on ${vehicleNo} at ${place}`,
+  tallied: ({ vehicleNo, place, ...counts }: Vehicle & Counts & { place: string }) =>
+    `Counted off ${vehicleNo} at ${place}: ${describeDifference(counts)}`,
+  found: ({ count, reason }: Reason & { count: number }) =>
+    `${countOf(count, 'missing package')} found${reason && `: ${reason}`}`,
+  shortage_settled: ({
+    claimPaise,
+    reason,
+    ...loss
+  }: Condition & Reason & { claimPaise: number | null }) =>
+    `${describeLoss(loss)}, now ${claimPaise === null ? 'delivered' : `settled as a claim of ${formatRupees(claimPaise)}`}${reason && `: ${reason}`}`,
+  back_at: ({ city }: { city: string }) => `Arrived at ${city} again`,
   trip_ended: ({ vehicleNo, reason }: Vehicle & Reason) =>
     `Trip of ${vehicleNo} ended: ${whyAboard(reason)}`,
   not_delivered: ({ reason }: Reason) => `Could not deliver: ${reason}`,

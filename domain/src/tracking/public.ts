@@ -3,12 +3,24 @@ import { defineCall } from '../api/call';
 import { idField, textField } from '../api/fields';
 import { FLAGS, type Flag, STATUSES, type Status } from '../bookings/status';
 
+/** What the goods' place adds to their status, where the status alone would mislead. */
+const SITUATION_NEWS = {
+  without_truck: 'It is waiting for a truck.',
+  between_trucks: 'It has been unloaded on the way, and waits for its next truck.',
+  taken_back:
+    'It could not be delivered. It has been taken back, and waits to go out again.',
+  out_again: 'It could not be delivered earlier, and is on the road again.',
+  missing: 'It has been held up on the way. Ask the transporter for details.',
+};
+export type Situation = keyof typeof SITUATION_NEWS;
+
 const shipmentSchema = z.object({
   id: z.string(),
   number: z.string(),
   transporter: z.string(),
   status: z.enum(STATUSES),
   flag: z.enum(FLAGS).nullable(),
+  situation: z.enum(Object.keys(SITUATION_NEWS) as Situation[]).optional(),
   timeline: z.array(z.object({ status: z.enum(STATUSES), at: z.string() })),
   lastCity: z.string().nullable(),
   lastSeenAt: z.string().nullable(),
@@ -81,8 +93,9 @@ const FLAG_NEWS: Record<Flag, string> = {
 };
 
 /** One sentence for someone who does not know the trade's words. */
-export function describeShipment({ status, flag }: Shipment): string {
-  return flag ? FLAG_NEWS[flag] : STATUS_NEWS[status];
+export function describeShipment({ status, flag, situation }: Shipment): string {
+  if (flag) return FLAG_NEWS[flag];
+  return situation ? SITUATION_NEWS[situation] : STATUS_NEWS[status];
 }
 
 /** Whether its place can still change, so that the age of that place matters. */
@@ -101,6 +114,8 @@ const USUAL_STEPS: Status[] = [
 export function stepsAhead(shipment: Shipment): Status[] {
   if (!isUnderWay(shipment)) return [];
   if (shipment.status === 'handed_to_partner') return ['delivered'];
+  if (shipment.status === 'arrived' && shipment.situation)
+    return ['arrived', 'delivered'];
   return USUAL_STEPS.slice(USUAL_STEPS.indexOf(shipment.status) + 1);
 }
 

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { editOf } from '../api/edits';
 import { idField, idParams } from '../api/fields';
@@ -13,6 +14,7 @@ import {
   loadingSchema,
   loadStepSchema,
   newTripSchema,
+  stopsField,
   tripQuery,
   unloadingSchema,
 } from './input';
@@ -25,7 +27,7 @@ export const tripCalls = {
     method: 'GET',
     path: '/trips',
     summary:
-      'List trips, newest first; `q` is a vehicle, a driver or a consignment number. A driver gets their own',
+      'List trips, newest first; `q` is a vehicle, a driver, a town, or a trip’s or a consignment’s number. A driver gets their own',
     access: 'member',
     staleOn: ['trip', 'consignment', 'member'],
     query: tripQuery,
@@ -62,6 +64,15 @@ export const tripCalls = {
     summary: 'Add consignments, or move them here from `fromTripId`',
     access: 'staff',
     body: loadingSchema,
+  }),
+  setStops: defineCall({
+    ...onTrip,
+    method: 'PUT',
+    path: '/trips/:id/stops',
+    summary:
+      'Set the stops in order. Goods for any other town come off at the last branch',
+    access: 'staff',
+    body: z.object({ stops: stopsField }),
   }),
   unload: defineCall({
     ...onTrip,

@@ -11,7 +11,9 @@ import {
 } from '../api/fields';
 import { searchQuery } from '../api/paging';
 import { FLAGS } from '../bookings/status';
+import { countedSchema } from '../godown/tally';
 import { tidyPlate } from '../india/plate';
+import { uniqueBy } from '../lists';
 import { MAX_TRIP_CONSIGNMENTS } from './load';
 import { TRIP_STATUSES } from './record';
 
@@ -46,8 +48,25 @@ export const loadingSchema = z.object({
 });
 export type Loading = z.output<typeof loadingSchema>;
 
+/** A branch, or else a town. */
+export const spotFields = z.object({
+  branchId: idField('Choose a branch').nullish(),
+  city: requiredText('a town', 120).nullish(),
+  stateCode: stateCodeField.nullish(),
+});
+export type NamedSpot = z.output<typeof spotFields>;
+
+export const stopsField = z
+  .array(
+    spotFields
+      .omit({ stateCode: true })
+      .refine(({ branchId, city }) => branchId || city, 'Name a branch or a town')
+  )
+  .max(MAX_TRIP_CONSIGNMENTS);
+
 export const newTripSchema = crewFields.extend({
   id: idField(),
+  stops: stopsField.optional(),
   ...loadingSchema.omit({ at: true }).shape,
 });
 export type NewTrip = z.output<typeof newTripSchema>;
@@ -68,19 +87,24 @@ export type TripEnd = z.output<typeof endSchema>;
 
 export const callOffSchema = z.object({ id: idField(), reason: reasonField });
 
-/** A branch, or else a town. */
-export const spotFields = z.object({
-  branchId: idField('Choose a branch').nullish(),
-  city: requiredText('a town', 80).nullish(),
-  stateCode: stateCodeField.nullish(),
-});
-export type NamedSpot = z.output<typeof spotFields>;
-
 export const unloadingSchema = stepSchema
   .extend({
     consignmentIds: consignmentIdsField,
     reason: textField(400).optional(),
     ...spotFields.shape,
+    /** Goods that it leaves out came as on the challan. It can name goods that were not on it. */
+    tally: z
+      .array(countedSchema)
+      .max(2 * MAX_TRIP_CONSIGNMENTS)
+      .refine(
+        (lines) => uniqueBy(lines, (line) => line.consignmentId).length === lines.length,
+        'Count each consignment once'
+      )
+      .optional(),
+  })
+  .refine(({ tally = [], branchId, city }) => tally.length === 0 || branchId || city, {
+    path: ['branchId'],
+    message: 'Name the branch or town at which the goods were counted',
   })
   .refine(({ reason, branchId, city }) => reason || branchId || city, {
     path: ['reason'],

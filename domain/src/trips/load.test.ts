@@ -13,8 +13,13 @@ test('weights add up without a binary fraction tipping the scale', () => {
   expect(loadFault([parcel(1.1), parcel(2.201)], 3.3)?.code).toBe('over_capacity');
 });
 
-test('capacity binds only parcels, and only where it is given', () => {
-  expect(loadFault([{ ...parcel(9000), type: 'ftl' }], 100)).toBeUndefined();
+test('capacity binds a full load too, and only where it is given', () => {
+  const unweighed: Cargo = { ...parcel(0), type: 'ftl', capacityT: 9 };
+  expect(loadFault([{ ...parcel(9000), type: 'ftl' }], 750)?.message).toMatch(
+    /8,250 kg over.*two bookings/
+  );
+  expect(loadFault([unweighed], 750)?.code).toBe('over_capacity');
+  expect(loadFault([{ ...unweighed, weightKg: 700 }], 750)).toBeUndefined();
   expect(loadFault([parcel(50_000)], null)).toBeUndefined();
 });
 

@@ -6,12 +6,18 @@ import { formatKg } from '../words';
 
 export const MAX_TRIP_CONSIGNMENTS = 500;
 
-export type Cargo = Pick<Consignment, 'number' | 'type' | 'status' | 'weightKg'>;
+export type Cargo = Pick<Consignment, 'number' | 'type' | 'status' | 'weightKg'> &
+  Partial<Pick<Consignment, 'capacityT'>>;
 
-/** Delivered goods have made room. */
+export const TWO_TRUCKS_ADVICE =
+  'One consignment rides one truck. For a load on two trucks, make two bookings.';
+
+/** Delivered goods have made room. A full load that was not weighed fills the truck that it booked. */
 export function weightAboard(load: readonly Cargo[]): number {
   return sumKg(
-    load.filter(({ status }) => status !== 'delivered').map(({ weightKg }) => weightKg)
+    load
+      .filter(({ status }) => status !== 'delivered')
+      .map(({ weightKg, capacityT }) => weightKg || (capacityT ?? 0) * 1000)
   );
 }
 
@@ -40,10 +46,10 @@ export function loadFault(
     );
   }
   const weightKg = weightAboard(load);
-  if (fullLoad || !capacityKg || weightKg <= capacityKg) return undefined;
+  if (!capacityKg || weightKg <= capacityKg) return undefined;
   return brokenRule(
     'over_capacity',
-    `The load would be ${formatKg(weightKg)}, which is ${formatKg(weightKg - capacityKg)} over the vehicle’s ${formatKg(capacityKg)}.`
+    `The load would be ${formatKg(weightKg)}, which is ${formatKg(weightKg - capacityKg)} over the vehicle’s ${formatKg(capacityKg)}.${fullLoad ? ` ${TWO_TRUCKS_ADVICE}` : ''}`
   );
 }
 

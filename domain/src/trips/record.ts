@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { consignmentSchema } from '../bookings/record';
+import { unloadingReportSchema } from '../godown/tally';
 import { codedSchema } from '../messages/wording';
 import { heldStepSchema } from './held-steps';
 
@@ -35,6 +36,8 @@ export const legSchema = consignmentSchema
     originCity: true,
     destCity: true,
     destStateCode: true,
+    destBranchId: true,
+    capacityT: true,
     packageCount: true,
     weightKg: true,
     vehicleType: true,
@@ -46,6 +49,14 @@ export const legSchema = consignmentSchema
     consignor: contactSchema,
     consignee: contactSchema,
     goods: z.string(),
+    /** The town in which it was loaded, which after a hub is not its booking's. */
+    fromCity: z.string(),
+    /** The town in which it was unloaded, if that was named. */
+    leftIn: optionalText,
+    /** Of `packageCount`, those that an earlier truck lost. */
+    missingCount: z.int(),
+    /** It is `arrived` from an earlier trip, came back, and has to reach its town again. */
+    outAgain: z.boolean(),
     /** What the receiver still has to pay at the door, with GST. */
     collectPaise: z.int(),
     /** What was taken at the door on this trip, by its proof of delivery. */
@@ -60,8 +71,40 @@ export const legSchema = consignmentSchema
   });
 export type Leg = z.infer<typeof legSchema>;
 
+const plannedStopSchema = z.object({
+  city: z.string(),
+  /** Makes it a stop at which goods are unloaded into this branch's godown. */
+  branchId: z.string().optional(),
+});
+export type PlannedStop = z.infer<typeof plannedStopSchema>;
+
+const challanLineSchema = z.object({
+  stop: z.string(),
+  number: z.string(),
+  consignorName: z.string(),
+  consigneeName: z.string(),
+  destCity: z.string(),
+  goods: z.string(),
+  ewayBillNo: optionalText,
+  packageCount: z.int(),
+  weightKg: z.number(),
+  collectPaise: z.int(),
+});
+export type ChallanLine = z.infer<typeof challanLineSchema>;
+
+const challanSchema = z.object({
+  driver: z.object({ name: z.string(), phone: optionalText }),
+  route: z.string(),
+  lines: z.array(challanLineSchema),
+});
+export type Challan = z.infer<typeof challanSchema>;
+
 export const tripSchema = z.object({
   id: z.string(),
+  /** Its challan's number, like `T-000012`. */
+  number: z.string(),
+  /** As staff have set them. Empty, they are the load's towns in the order of loading. */
+  stops: z.array(plannedStopSchema),
   companyId: z.string(),
   vehicleNo: z.string(),
   /** The driver or, for a hired truck, the staff member who runs it. */
@@ -77,12 +120,13 @@ export const tripSchema = z.object({
   endedAt: optionalText,
   endReason: z.string(),
   createdAt: z.string(),
-  /** These six leave out goods that were removed before they were loaded. */
+  /** These seven leave out goods that were removed before they were loaded. */
   type: consignmentSchema.shape.type.nullable(),
   originCity: optionalText,
   destCities: z.array(z.string()),
   consignmentCount: z.int(),
   deliveredCount: z.int(),
+  unloadedCount: z.int(),
   weightKg: z.number(),
   needsAttention: z.boolean(),
   /** For a driver who was replaced: when. To him the trip is over, and holds only what he did. */
@@ -116,6 +160,9 @@ export const tripDetailSchema = tripSchema.extend({
       until: z.string(),
     })
   ),
+  /** As it left. Null before then, and for a trip that left before challans were kept. */
+  challan: challanSchema.nullable(),
+  unloadings: z.array(unloadingReportSchema),
   /** A driver gets his own. */
   heldSteps: z.array(heldStepSchema),
 });

@@ -1,5 +1,8 @@
+import type { UnloadingReport } from '../godown/tally';
+import { uniqueBy } from '../lists';
 import { type CodedNote, wordNote } from '../messages/notes';
 import type { Condition } from '../pods/condition';
+import { draftChallan } from './challan';
 import { type Leg, splitLegs, type Trip, type TripDetail } from './record';
 import { summariseLegs } from './summary';
 
@@ -7,7 +10,14 @@ import { summariseLegs } from './summary';
 export type RoadStep = { at: string } & (
   | { kind: 'start' | 'arrive'; consignmentIds?: string[] }
   | { kind: 'attempt'; consignmentId: string; reason: string }
-  | { kind: 'unload'; consignmentIds: string[]; reason: string }
+  | {
+      kind: 'unload';
+      consignmentIds: string[];
+      reason?: string;
+      /** These two come with a named place. */
+      city?: string;
+      report?: UnloadingReport;
+    }
   | ({
       kind: 'deliver';
       consignmentId: string;
@@ -46,15 +56,22 @@ function legAfter(leg: Leg, { vehicleNo, status, startedAt }: Trip, step: RoadSt
         loadedAt: leg.loadedAt ?? at,
       };
     case 'arrive':
-      return { ...leg, status: 'arrived' };
+      return { ...leg, status: 'arrived', outAgain: false };
     case 'attempt':
       return {
         ...noted(leg, { code: 'not_delivered', reason: step.reason }),
         status: 'arrived',
+        outAgain: false,
       };
     case 'unload': {
+      const { reason = '', city: leftIn = null, report } = step;
       const code = status === 'planned' ? 'held_off' : 'unloaded';
-      return takenOff(leg, at, { code, vehicleNo, reason: step.reason });
+      if (!report) return takenOff(leg, at, { code, vehicleNo, reason });
+      const place = report.placeName;
+      return {
+        ...takenOff(leg, at, { code: 'unloaded_at', vehicleNo, place, reason }),
+        leftIn,
+      };
     }
     case 'deliver': {
       const { shortCount = 0, damagedCount = 0, collectedPaise = 0 } = step;
@@ -94,12 +111,20 @@ export function tripAfter(trip: TripDetail, step: RoadStep): TripDetail {
   const legs = [...trip.consignments, ...trip.takenOff].map((leg) =>
     legAfter(leg, trip, step)
   );
-  const { deliveredCount, ...load } = summariseLegs(legs);
-  return {
+  const { deliveredCount, unloadedCount, ...load } = summariseLegs(legs, trip.stops);
+  const report = step.kind === 'unload' ? step.report : undefined;
+  const after = {
     ...statusAfter(trip, step),
     ...splitLegs(legs),
     deliveredCount,
+    unloadedCount,
+    ...(report && {
+      destCities: load.destCities,
+      unloadings: uniqueBy([...(trip.unloadings ?? []), report], ({ id }) => id),
+    }),
     // Goods that are unloaded on the road still count, in their order of loading.
     ...(trip.startedAt === null && load),
   };
+  const leaves = step.kind === 'start' && trip.startedAt === null;
+  return leaves ? { ...after, challan: draftChallan(after) } : after;
 }

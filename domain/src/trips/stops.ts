@@ -1,39 +1,66 @@
 import { nameKey } from '../bookings/route';
 import { stateName } from '../india/states';
-import { groupBy } from '../lists';
+import { groupBy, uniqueBy } from '../lists';
 import { countOf } from '../words';
-import type { Leg, Trip, TripDetail } from './record';
+import type { Leg, PlannedStop, Trip, TripDetail } from './record';
 
 interface Bound {
   destCity: string;
   destStateCode?: string | null;
+  destBranchId?: string | null;
+  leftIn?: string | null;
 }
 
-export interface Stop<T extends Bound = Leg> {
-  city: string;
+export interface Stop<T extends Bound = Leg> extends PlannedStop {
   consignments: T[];
 }
 
+const withState = ({ destCity, destStateCode }: Bound): string =>
+  destStateCode ? `${destCity} (${stateName(destStateCode)})` : destCity;
+
+function stopIn(town: string, planned: readonly PlannedStop[]): PlannedStop | undefined {
+  return planned.find(({ city }) => nameKey(city) === nameKey(town));
+}
+
+/** Where goods come off: at their own branch or town, or else at the last branch on the way. */
+export function plannedStopOf(
+  goods: Bound,
+  planned: readonly PlannedStop[]
+): PlannedStop | undefined {
+  const atBranches = planned.filter(({ branchId }) => branchId);
+  return (
+    atBranches.find(({ branchId }) => branchId === goods.destBranchId) ??
+    stopIn(withState(goods), planned) ??
+    stopIn(goods.destCity, planned) ??
+    atBranches.at(-1)
+  );
+}
+
 /**
- * The load by destination town, in the order in which each town first appears. Towns of one
+ * The load by stop: the planned ones, and then other towns as they first appear. Towns of one
  * name in different states are separate stops, and only those are named with their state.
  */
-export function stopsOf<T extends Bound>(load: readonly T[]): Stop<T>[] {
+export function stopsOf<T extends Bound>(
+  load: readonly T[],
+  planned: readonly PlannedStop[] = []
+): Stop<T>[] {
   const stated = load.filter(({ destStateCode }) => destStateCode);
   const shared = new Set(
     [...groupBy(stated, ({ destCity }) => nameKey(destCity))]
       .filter(([, goods]) => new Set(goods.map((each) => each.destStateCode)).size > 1)
       .map(([name]) => name)
   );
-  const townOf = ({ destCity, destStateCode }: Bound): string =>
-    shared.has(nameKey(destCity)) && destStateCode
-      ? `${destCity} (${stateName(destStateCode)})`
-      : destCity;
-  const byTown = groupBy(load, (goods) => nameKey(townOf(goods)));
-  return [...byTown.values()].map((consignments) => ({
-    city: consignments[0] ? townOf(consignments[0]) : '',
-    consignments,
-  }));
+  const stopOf = (goods: Bound): PlannedStop => {
+    if (goods.leftIn) return stopIn(goods.leftIn, planned) ?? { city: goods.leftIn };
+    const city = shared.has(nameKey(goods.destCity)) ? withState(goods) : goods.destCity;
+    return plannedStopOf(goods, planned) ?? { city };
+  };
+  const keyOf = ({ branchId, city }: PlannedStop): string => branchId ?? nameKey(city);
+  const byStop = groupBy(load, (goods) => keyOf(stopOf(goods)));
+  return uniqueBy([...planned, ...load.map(stopOf)], keyOf).flatMap((stop) => {
+    const consignments = byStop.get(keyOf(stop));
+    return consignments ? { ...stop, consignments } : [];
+  });
 }
 
 /** `Mumbai`, `Nashik, Mumbai`, or `Nashik, Mumbai and 2 more`. */
@@ -44,8 +71,8 @@ export function nameTowns(towns: readonly string[]): string {
 
 export type Cargo = { count: number; towns: string[] };
 
-export function cargoOf(load: readonly Bound[]): Cargo {
-  return { count: load.length, towns: stopsOf(load).map(({ city }) => city) };
+export function cargoOf(load: readonly Bound[], planned?: readonly PlannedStop[]): Cargo {
+  return { count: load.length, towns: stopsOf(load, planned).map(({ city }) => city) };
 }
 
 /** `3 consignments to Nashik, Mumbai`. */
@@ -69,35 +96,52 @@ export function stillAboard(trip: Pick<TripDetail, 'consignments'>): Leg[] {
   return trip.consignments.filter(({ outcome }) => outcome === null);
 }
 
+/** The truck has brought it to its town on this trip, or loaded it there. */
+export function hasArrived({ status, outAgain }: Leg): boolean {
+  return status === 'arrived' && !outAgain;
+}
+
 const URGENCY: ((leg: Leg) => boolean)[] = [
-  ({ status, outcome, note }) => !outcome && status === 'arrived' && !note,
-  ({ status, outcome }) => !outcome && status !== 'arrived',
+  (leg) => !leg.outcome && hasArrived(leg) && !leg.note,
+  (leg) => !leg.outcome && !hasArrived(leg),
   ({ outcome }) => !outcome,
   () => true,
 ];
 
 /** The stop that the truck is at, those ahead, those with a failed attempt, and those done. */
-export function stopsByUrgency(load: readonly Leg[]): Stop[] {
+export function stopsByUrgency(
+  load: readonly Leg[],
+  planned?: readonly PlannedStop[]
+): Stop[] {
   const rank = ({ consignments }: Stop): number =>
     URGENCY.findIndex((holds) => consignments.some(holds));
-  return stopsOf(load).sort((one, other) => rank(one) - rank(other));
+  return stopsOf(load, planned).sort((one, other) => rank(one) - rank(other));
 }
 
 export type NextStep =
   | { kind: 'start' }
   | { kind: 'arrive'; stops: Stop[] }
+  | { kind: 'unload'; stop: Stop }
   | { kind: 'deliver'; consignment: Leg }
   | { kind: 'end' };
 
 /** What the driver does next. Goods that could not be delivered hold nothing up. */
 export function nextStep(
-  trip: Pick<TripDetail, 'status' | 'consignments'>
+  trip: Pick<TripDetail, 'status' | 'consignments' | 'stops'>
 ): NextStep | undefined {
   const aboard = stillAboard(trip);
   if (trip.status === 'planned') return aboard.length > 0 ? { kind: 'start' } : undefined;
   if (trip.status === 'completed') return undefined;
-  const consignment = aboard.find(({ status, note }) => status === 'arrived' && !note);
+  const atDoor = (leg: Leg): boolean =>
+    hasArrived(leg) && !plannedStopOf(leg, trip.stops ?? [])?.branchId;
+  const consignment = aboard.find((leg) => atDoor(leg) && !leg.note);
   if (consignment) return { kind: 'deliver', consignment };
-  const stops = stopsOf(aboard.filter(({ status }) => status === 'in_transit'));
-  return stops.length > 0 ? { kind: 'arrive', stops } : { kind: 'end' };
+  const ahead = stopsOf(
+    aboard.filter((leg) => !atDoor(leg)),
+    trip.stops
+  );
+  const [stop] = ahead;
+  if (!stop) return { kind: 'end' };
+  if (stop.branchId) return { kind: 'unload', stop };
+  return { kind: 'arrive', stops: ahead.filter(({ branchId }) => !branchId) };
 }

@@ -10,27 +10,39 @@ export type LoadSummary = Pick<
   | 'destCities'
   | 'consignmentCount'
   | 'deliveredCount'
+  | 'unloadedCount'
   | 'weightKg'
 >;
 
 /** Legs that share a destination and an outcome may come as one row, with their `count`. */
 type Counted = Pick<
   Leg,
-  'type' | 'originCity' | 'destCity' | 'destStateCode' | 'weightKg' | 'outcome'
+  | 'type'
+  | 'fromCity'
+  | 'leftIn'
+  | 'destBranchId'
+  | 'destCity'
+  | 'destStateCode'
+  | 'weightKg'
+  | 'outcome'
 > & {
   count?: number;
 };
 
 const total = (legs: readonly Counted[]): number => sumOf(legs, ({ count = 1 }) => count);
 
-export function summariseLegs(legs: readonly Counted[]): LoadSummary {
+export function summariseLegs(
+  legs: readonly Counted[],
+  stops?: Trip['stops']
+): LoadSummary {
   const carried = legs.filter(({ outcome }) => outcome !== 'removed');
   return {
     type: carried[0]?.type ?? null,
-    originCity: carried[0]?.originCity ?? null,
-    destCities: stopsOf(carried).map(({ city }) => city),
+    originCity: carried[0]?.fromCity ?? null,
+    destCities: [...new Set(stopsOf(carried, stops).map(({ city }) => city))],
     consignmentCount: total(carried),
     deliveredCount: total(carried.filter(({ outcome }) => outcome === 'delivered')),
+    unloadedCount: total(carried.filter(({ outcome }) => outcome === 'unloaded')),
     weightKg: sumKg(carried.map(({ weightKg }) => weightKg)),
   };
 }

@@ -2,6 +2,7 @@ import { Flag } from '@icons/Flag';
 import { MapPin } from '@icons/MapPin';
 import { PackageCheck } from '@icons/PackageCheck';
 import { Play } from '@icons/Play';
+import { Warehouse } from '@icons/Warehouse';
 import { type NextStep, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { Button, Caption, useAction } from '@/components/kit';
@@ -10,7 +11,13 @@ import { useNav } from '@/navigation/useNav';
 import type { OnTrip } from './TripSheets';
 import { STEP_LABELS, stepDetail } from './wording';
 
-const ICONS = { start: Play, arrive: MapPin, deliver: PackageCheck, end: Flag };
+const ICONS = {
+  start: Play,
+  arrive: MapPin,
+  unload: Warehouse,
+  deliver: PackageCheck,
+  end: Flag,
+};
 
 export function NextStepButton({
   trip,

@@ -20,6 +20,7 @@ export function progressLabel({ deliveredCount, consignmentCount }: Trip): strin
 export const STEP_LABELS: Record<NextStep['kind'], string> = {
   start: 'Start Trip',
   arrive: 'Mark Arrived',
+  unload: 'Unload',
   deliver: 'Deliver',
   end: 'End Trip',
 };

@@ -1,6 +1,7 @@
 import { authRoutes } from '../account/routes';
 import { bookingRoutes } from '../bookings/routes';
 import { companyRoutes } from '../company/routes';
+import { godownRoutes } from '../godown/routes';
 import type { Router } from '../http/router';
 import { serviceRoutes } from '../http/service-routes';
 import { invoiceRoutes } from '../invoices/routes';
@@ -29,6 +30,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   rateRoutes,
   vehicleRoutes,
   tripRoutes,
+  godownRoutes,
   podRoutes,
   trackingRoutes,
   liveRoutes,

@@ -1,8 +1,9 @@
 import type { Place } from '@lorrybook/domain/bookings/place';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-import { isAmong, isOneOf } from '../db/matching';
+import { isAmong, isOneOf, lookUp } from '../db/matching';
 import { consignments, statusEvents } from '../db/schema/bookings';
+import { branches } from '../db/schema/company';
 import { places } from '../db/schema/places';
 import type { Work } from '../db/work';
 
@@ -18,6 +19,16 @@ export const CURRENT_PLACE = {
   place: ofCurrent(AS_PLACE) as SQL<Place>,
   atBranchId: ofCurrent(sql`${places.branchId}`) as SQL<string | null>,
 };
+
+/** The town in which it lies, if it is at a branch or in a town. */
+export const CURRENT_TOWN = ofCurrent(
+  sql`coalesce(${places.city}, ${lookUp(branches.city, branches, places.branchId)})`
+) as SQL<string | null>;
+
+export async function liesIn({ tx }: Work, id: string, place: Place): Promise<boolean> {
+  const isThere = sql`${CURRENT_PLACE.place} = ${JSON.stringify(place)}::text::jsonb`;
+  return (await tx.$count(consignments, and(eq(consignments.id, id), isThere))) > 0;
+}
 
 export function liesAt({ tx }: Work, branchId: string): SQL {
   const here = tx

@@ -17,6 +17,7 @@ import { branches } from '../db/schema/company';
 import { matchesNothing } from '../db/search';
 import type { Work } from '../db/work';
 import { partyMatcher } from '../parties/queries';
+import { HAS_PACKAGES_LEFT } from './missing';
 import { liesAt } from './place';
 
 /** The serials that end in those digits are listed, so that each is reached by index. */
@@ -108,7 +109,7 @@ export async function bookingFilter(
     to ? lte(consignments.bookedOn, to) : undefined,
     type && eq(consignments.type, type),
     status && eq(consignments.status, status),
-    needsTrip && NEEDS_TRIP,
+    needsTrip && and(NEEDS_TRIP, HAS_PACKAGES_LEFT),
     query.atBranchId ? liesAt(work, query.atBranchId) : undefined,
     branchId
       ? or(

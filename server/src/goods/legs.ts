@@ -4,16 +4,18 @@ import { idsOf } from '@lorrybook/domain/lists';
 import type { Note } from '@lorrybook/domain/messages/notes';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/locks';
+import { HAS_PACKAGES_LEFT } from '../bookings/missing';
 import { moveConsignments } from '../bookings/moves';
-import { placeGoods, setDown } from '../bookings/place';
+import { CURRENT_PLACE, placeGoods, setDown } from '../bookings/place';
 import { isOneOf } from '../db/matching';
-import { type ConsignmentRow, consignments } from '../db/schema/bookings';
+import { type ConsignmentRow, consignments, NEEDS_TRIP } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { addEvents, happenedAt, storedNote } from '../timeline/events';
 import { keepLastLocation } from '../tracking/last-location';
 import { announceTrip } from '../trips/alerts';
+import { openLegs } from './routing';
 
 // Every function here that takes consignment rows needs them locked.
 
@@ -108,8 +110,9 @@ export async function assign(
     .values(rows.map(({ id }) => ({ tripId: trip.id, consignmentId: id })))
     .onConflictDoUpdate({
       target: [legs.companyId, legs.tripId, legs.consignmentId],
-      set: { leftAt: null, outcome: null, ...storedNote() },
+      set: { leftAt: null, leftIn: null, outcome: null, ...storedNote() },
     });
+  await openLegs(work, trip, rows);
   const placed = await work.tx
     .update(consignments)
     .set({ tripId: trip.id, updatedAt: work.now })
@@ -149,4 +152,26 @@ export async function board(
     .set({ loadedAt: at, updatedAt: work.now })
     .where(isOneOf(consignments.id, idsOf(underWay)));
   await addEvents(work, 'note', underWay, details);
+}
+
+/** Of locked goods, those that this trip last carried, and that still lie there or in no godown. */
+export async function setDownBy(
+  { tx }: Work,
+  trip: TripRow,
+  rows: readonly ConsignmentRow[],
+  branchId: string | null
+): Promise<ConsignmentRow[]> {
+  const lying = await tx
+    .select({ id: consignments.id })
+    .from(consignments)
+    .where(
+      and(
+        isOneOf(consignments.id, idsOf(rows)),
+        NEEDS_TRIP,
+        HAS_PACKAGES_LEFT,
+        sql`coalesce(${CURRENT_PLACE.atBranchId}, ${branchId}) is not distinct from ${branchId}::uuid`,
+        sql`${trip.id} = (select trip_id from legs where consignment_id = ${consignments.id} and loaded_at is not null order by left_at desc, ordinal desc limit 1)`
+      )
+    );
+  return rows.filter(({ id }) => lying.some((each) => each.id === id));
 }

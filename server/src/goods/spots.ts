@@ -1,9 +1,12 @@
 import { found } from '@lorrybook/domain/api/problem';
 import { isDeliveryBranch, type Place } from '@lorrybook/domain/bookings/place';
+import { idsOf } from '@lorrybook/domain/lists';
 import type { NamedSpot } from '@lorrybook/domain/trips/input';
 import { eq } from 'drizzle-orm';
 import { moveConsignments } from '../bookings/moves';
-import type { ConsignmentRow } from '../db/schema/bookings';
+import { placeGoods } from '../bookings/place';
+import { isOneOf } from '../db/matching';
+import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import type { Work } from '../db/work';
 import { townNamed } from '../towns/towns';
@@ -43,4 +46,30 @@ export async function receiveAt(
     (row) => row.status === 'in_transit' && !row.flag && isDeliveryBranch(row, branch)
   );
   await moveConsignments(work, home, 'arrived', { at, city: town.city });
+}
+
+/** Makes the spot the last location of goods that are on no truck. */
+export async function seeAt(
+  { tx }: Work,
+  rows: readonly ConsignmentRow[],
+  { town }: Spot,
+  at: string
+): Promise<void> {
+  await tx
+    .update(consignments)
+    .set({ lastCity: town.city, lastSeenAt: at, lastLat: null, lastLng: null })
+    .where(isOneOf(consignments.id, idsOf(rows)));
+}
+
+/** For locked goods, on no truck, that turned up where no record had them. */
+export async function turnUpAt(
+  work: Work,
+  goods: ConsignmentRow,
+  spot: Spot,
+  at: string
+): Promise<void> {
+  await placeGoods(work, [goods], spot.place, at);
+  await seeAt(work, [goods], spot, at);
+  await receiveAt(work, spot, [goods], at);
+  work.announce({ topic: 'consignment', id: goods.id });
 }

@@ -5,11 +5,13 @@ import type { InvoiceLine, Snapshot } from '@lorrybook/domain/invoices/record';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { financialYear, indianDay } from '@lorrybook/domain/time';
+import { and, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
-import { isOneOf } from '../db/matching';
+import { isOneOf, lookUp } from '../db/matching';
 import { adjustments } from '../db/schema/adjustments';
 import { type ConsignmentRow, packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
+import { legs } from '../db/schema/deliveries';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
@@ -34,9 +36,18 @@ async function lineWriter(
     .from(branches)
     .where(isOneOf(branches.id, distinct(rows.map((row) => row.originBranchId))));
   const vehicles = await tx
-    .select({ id: trips.id, vehicleNo: trips.vehicleNo })
-    .from(trips)
-    .where(isOneOf(trips.id, distinct(rows.map((row) => row.tripId))));
+    .select({
+      id: legs.consignmentId,
+      vehicleNo: lookUp<string>(trips.vehicleNo, trips, legs.tripId),
+    })
+    .from(legs)
+    .where(
+      and(
+        isOneOf(legs.consignmentId, idsOf(rows)),
+        sql`${legs.outcome} is distinct from 'removed'`
+      )
+    )
+    .orderBy(legs.ordinal);
   const packages = await tx
     .select({ id: packageLines.consignmentId, description: packageLines.description })
     .from(packageLines)
@@ -48,7 +59,7 @@ async function lineWriter(
     .where(isOneOf(adjustments.consignmentId, idsOf(rows)))
     .orderBy(adjustments.ordinal);
   const cityOf = new Map(origins.map(({ id, city }) => [id, city]));
-  const vehicleOf = new Map(vehicles.map(({ id, vehicleNo }) => [id, vehicleNo]));
+  const vehiclesOf = groupBy(vehicles, ({ id }) => id);
   const packagesOf = groupBy(packages, ({ id }) => id);
   const addedTo = groupBy(added, ({ consignmentId }) => consignmentId);
   return (row) => ({
@@ -63,7 +74,9 @@ async function lineWriter(
       ) || (row.type === 'ftl' ? `Full truck load, ${row.vehicleType}` : 'Parcels'),
     packageCount: row.packageCount,
     weightKg: row.weightKg,
-    vehicleNo: vehicleOf.get(row.tripId ?? '') ?? null,
+    vehicleNo:
+      distinct((vehiclesOf.get(row.id) ?? []).map((each) => each.vehicleNo)).join(', ') ||
+      null,
     origin: row.pickupCity ?? found(cityOf.get(row.originBranchId), 'Branch'),
     destination: row.destCity,
     ...billedCharges(row),

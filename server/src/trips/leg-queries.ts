@@ -1,4 +1,5 @@
-import type { Leg } from '@lorrybook/domain/trips/record';
+import { idsOf } from '@lorrybook/domain/lists';
+import type { Leg, Trip } from '@lorrybook/domain/trips/record';
 import { type LoadSummary, summariseLegs } from '@lorrybook/domain/trips/summary';
 import { count, eq, getTableColumns, min, sql, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -16,6 +17,7 @@ const consignor = alias(parties, 'consignor');
 const consignee = alias(parties, 'consignee');
 
 const originCity = sql<string>`coalesce(${consignments.pickupCity}, ${branches.city})`;
+const fromCity = sql<string>`coalesce(${legs.fromCity}, ${originCity})`;
 const goods = sql<string>`(
   select coalesce(string_agg(${packageLines.description}, ', ' order by ${packageLines.position}), '')
   from ${packageLines}
@@ -28,6 +30,10 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
       ...getTableColumns(consignments),
       originCity,
       goods,
+      fromCity,
+      leftIn: legs.leftIn,
+      missingCount: legs.missingCount,
+      outAgain: legs.outAgain,
       collectedPaise: collectedOn(tripId),
       consignor,
       consignee,
@@ -56,7 +62,7 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
 
 export async function summariseTrips(
   { tx }: Work,
-  tripIds: readonly string[]
+  listed: readonly Pick<Trip, 'id' | 'stops'>[]
 ): Promise<Map<string, LoadSummary>> {
   const alike = {
     tripId: legs.tripId,
@@ -64,7 +70,9 @@ export async function summariseTrips(
     type: consignments.type,
     destCity: consignments.destCity,
     destStateCode: consignments.destStateCode,
-    originCity,
+    destBranchId: consignments.destBranchId,
+    fromCity,
+    leftIn: legs.leftIn,
   };
   const groups = await tx
     .select({
@@ -75,10 +83,16 @@ export async function summariseTrips(
     .from(legs)
     .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
     .innerJoin(branches, eq(branches.id, consignments.originBranchId))
-    .where(isOneOf(legs.tripId, tripIds))
+    .where(isOneOf(legs.tripId, idsOf(listed)))
     .groupBy(...Object.values(alike))
     .orderBy(min(legs.ordinal));
   return new Map(
-    tripIds.map((id) => [id, summariseLegs(groups.filter(({ tripId }) => tripId === id))])
+    listed.map(({ id, stops }) => [
+      id,
+      summariseLegs(
+        groups.filter(({ tripId }) => tripId === id),
+        stops
+      ),
+    ])
   );
 }

@@ -1,9 +1,6 @@
 import type { Page } from '@lorrybook/domain/api/paging';
 import { found, notFound } from '@lorrybook/domain/api/problem';
-import { readConsignmentNumber } from '@lorrybook/domain/bookings/number';
 import { isStaff } from '@lorrybook/domain/company/roles';
-import { tidyPlate } from '@lorrybook/domain/india/plate';
-import { idsOf } from '@lorrybook/domain/lists';
 import type { TripQuery } from '@lorrybook/domain/trips/input';
 import { splitLegs, type Trip, type TripDetail } from '@lorrybook/domain/trips/record';
 import { summariseLegs } from '@lorrybook/domain/trips/summary';
@@ -19,20 +16,18 @@ import {
   sql,
 } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
-import { isAmong } from '../db/matching';
 import { keyset } from '../db/paging';
-import { consignments } from '../db/schema/bookings';
 import { members } from '../db/schema/company';
-import { legs } from '../db/schema/deliveries';
 import { heldSteps, tripAlerts, trips } from '../db/schema/trips';
-import { searchRecords } from '../db/search';
 import type { MemberWork, Work } from '../db/work';
 import { isReplaced, withinReach } from './access';
 import { readAlerts } from './alerts';
 import { readFormerDrivers } from './drivers';
 import { readHeldSteps } from './held-steps';
 import { readLegs, summariseTrips } from './leg-queries';
+import { NO_PAPERS, readPapers } from './papers';
 import { asHeLeftIt, leftHisMark } from './past-trip';
+import { tripMatches } from './search';
 
 function selectTrips({ tx }: Work, where: SQL | undefined) {
   return tx
@@ -55,25 +50,6 @@ export async function readCrew(
   const [row] = await selectTrips(work, eq(trips.id, id));
   const { vehicleNo, hiredDriverName, driverName } = found(row, 'Trip');
   return { vehicleNo, driver: hiredDriverName ?? driverName };
-}
-
-async function textMatches(work: Work, text: string): Promise<SQL | undefined> {
-  const number = readConsignmentNumber(text);
-  if (!number) {
-    const isTrip = await searchRecords(work, trips.id, [
-      [trips.vehicleNo, tidyPlate(text)],
-      [trips.hiredDriverName, text],
-    ]);
-    const isDriver = await searchRecords(work, members.id, [[members.name, text]]);
-    return or(isTrip(trips.id), isDriver(trips.driverMemberId));
-  }
-  const carriers = work.tx
-    .select({ id: legs.tripId })
-    .from(legs)
-    .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
-    .where(eq(consignments.number, number));
-  // `MH 12 3456`, an old plate, reads as a consignment number too.
-  return or(isAmong(trips.id, carriers), eq(trips.vehicleNo, tidyPlate(text)));
 }
 
 export async function listTrips(work: MemberWork, query: TripQuery): Promise<Page<Trip>> {
@@ -102,14 +78,14 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
     query.hired && (query.hired === 'true' ? isNotNull : isNull)(trips.hiredDriverName),
     query.open && inArray(trips.status, ['planned', 'running']),
     query.needsAttention && inArray(trips.id, alerted),
-    query.q ? await textMatches(work, query.q) : undefined
+    query.q ? await tripMatches(work, query.q) : undefined
   );
   const { items, nextCursor } = keys.page(
     await selectTrips(work, filter)
       .orderBy(...keys.order)
       .limit(keys.limit)
   );
-  const summaries = await summariseTrips(work, idsOf(items));
+  const summaries = await summariseTrips(work, items);
   const listed: Trip[] = [];
   for (const trip of items) {
     listed.push(
@@ -136,11 +112,12 @@ export async function tripAnswer(work: MemberWork, id: string): Promise<TripDeta
   return {
     ...trip,
     ...left?.past,
-    ...summariseLegs(shown),
+    ...summariseLegs(shown, trip.stops),
     needsAttention: staff && trip.needsAttention,
     ...splitLegs(shown),
     alerts: staff ? await readAlerts(work, id) : [],
     formerDrivers: staff ? await readFormerDrivers(work, id) : [],
+    ...(left ? NO_PAPERS : await readPapers(work, id)),
     heldSteps: await readHeldSteps(work, id, load),
   };
 }

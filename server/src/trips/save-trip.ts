@@ -38,10 +38,10 @@ export async function busyElsewhere(
 
 /** A truck and what it carries, for a notification. */
 export function laden(
-  { vehicleNo }: TripRow,
+  { vehicleNo, stops }: TripRow,
   load: readonly ConsignmentRow[]
 ): Cargo & { vehicleNo: string } {
-  return { vehicleNo, ...cargoOf(load) };
+  return { vehicleNo, ...cargoOf(load, stops) };
 }
 
 export async function tellDriver(

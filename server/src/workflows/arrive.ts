@@ -14,6 +14,7 @@ import { legs } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { lockLoad } from '../goods/legs';
+import { arriveAgain } from '../goods/out-again';
 import { notify } from '../notifications/notify';
 import { retakeEvents } from '../timeline/dating';
 import { addEvents, type EventDetails, happenedAt, storedNote } from '../timeline/events';
@@ -86,10 +87,11 @@ export async function arriveTrip(
   const { aboard, named } = await lockLoad(work, trip, consignmentIds);
   const rows = consignmentIds ? named : aboard;
   const arriving = rows.filter((row) => canArriveWith(trip, row));
-  if (!consignmentIds && arriving.length === 0) {
+  const at = await timeStep(work, trip, rows, step);
+  const again = await arriveAgain(work, trip, rows, at);
+  if (!consignmentIds && arriving.length + again === 0) {
     throw brokenRule('invalid_transition', 'Nothing on this trip is in transit.');
   }
-  const at = await timeStep(work, trip, rows, step);
   await flagIfOvertaken(work, trip, rows, 'arrived_unaware', at);
   if (isAtTheWheel(work, trip)) {
     const carried = rows.filter(({ tripId }) => tripId === trip.id);
@@ -135,6 +137,7 @@ export async function recordAttempt(
   }
   const at = await timeStep(work, trip, named, timing);
   await flagIfOvertaken(work, trip, named, 'attempted_unaware', at);
+  await arriveAgain(work, trip, named, at);
   const arrives = canArriveWith(trip, row);
   if (arrives) await markArrived(work, named, { at });
   const note = { code: 'not_delivered', reason } as const;

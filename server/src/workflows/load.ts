@@ -1,4 +1,5 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
+import { idsOf } from '@lorrybook/domain/lists';
 import { stepBounds } from '@lorrybook/domain/timeline';
 import type { FlagChange, Loading } from '@lorrybook/domain/trips/input';
 import {
@@ -6,9 +7,11 @@ import {
   assertLoadFits,
   canFlag,
   conditionOf,
+  TWO_TRUCKS_ADVICE,
 } from '@lorrybook/domain/trips/load';
 import { eq } from 'drizzle-orm';
 import { lockConsignment, lockConsignments } from '../bookings/locks';
+import { missingCounts } from '../bookings/missing';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { TripRow } from '../db/schema/trips';
 import type { Work } from '../db/work';
@@ -32,7 +35,7 @@ async function assertFree(
   const { vehicleNo, driver } = await readCrew(work, row.tripId);
   throw brokenRule(
     'on_another_trip',
-    `${row.number} is already on ${vehicleNo} with ${driver}.`
+    `${row.number} is already on ${vehicleNo} with ${driver}.${row.type === 'ftl' ? ` ${TWO_TRUCKS_ADVICE}` : ''}`
   );
 }
 
@@ -48,6 +51,16 @@ export async function loadTrip(
     .sort((a, b) => consignmentIds.indexOf(a.id) - consignmentIds.indexOf(b.id));
   if (coming.length === 0) return [];
   for (const row of coming) await assertFree(work, row, fromTripId);
+  const missing = await missingCounts(work, idsOf(coming));
+  const lost = coming.find(
+    (row) => row.packageCount > 0 && missing.get(row.id) === row.packageCount
+  );
+  if (lost) {
+    throw brokenRule(
+      'goods_missing',
+      `Every package of ${lost.number} is missing. Mark them found first.`
+    );
+  }
   assertLoadFits([...(await readLoad(work, trip)), ...coming], trip.capacityKg);
   const bounds = claimedAt ? await boundsOfGoods(work, coming) : [];
   const at = dateTypedStep(work, claimedAt, [...bounds, ...stepBounds([trip.startedAt])]);

@@ -1,13 +1,17 @@
 import { applyEdit, type Edit } from '@lorrybook/domain/api/edits';
 import { brokenRule, invalidField } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
-import type { Crew, Loading, NewTrip } from '@lorrybook/domain/trips/input';
+import type { Crew, Loading, NamedSpot, NewTrip } from '@lorrybook/domain/trips/input';
 import { assertLoadFits } from '@lorrybook/domain/trips/load';
+import type { PlannedStop } from '@lorrybook/domain/trips/record';
 import { readMember } from '../company/members';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
 import { lockLoad, takeOff } from '../goods/legs';
+import { addTowns, routeLegs } from '../goods/routing';
+import { readSpot } from '../goods/spots';
 import { assertOpen, lockTrip } from '../trips/access';
+import { takeTripNumber } from '../trips/papers';
 import { laden, saveTrip, tellDriver } from '../trips/save-trip';
 import { noteVehicle } from '../vehicles/register';
 import { loadTrip, readLoad } from './load';
@@ -23,14 +27,49 @@ async function assertCanRun(work: Work, crew: Crew): Promise<void> {
   }
 }
 
+async function readStops(
+  work: Work,
+  named: readonly NamedSpot[]
+): Promise<PlannedStop[]> {
+  const stops: PlannedStop[] = [];
+  for (const { branchId, city } of named) {
+    const branch = await readSpot(work, { branchId });
+    if (branchId && branch) stops.push({ city: branch.town.city, branchId });
+    else if (city) stops.push({ city });
+  }
+  return stops;
+}
+
+export async function setStops(
+  work: MemberWork,
+  id: string,
+  named: readonly NamedSpot[]
+): Promise<void> {
+  const trip = await lockTrip(work, id);
+  assertOpen(trip);
+  const saved = await saveTrip(work, trip, { stops: await readStops(work, named) });
+  await routeLegs(work, saved, (await lockLoad(work, trip)).aboard);
+  await addTowns(
+    work,
+    saved,
+    saved.stops.map(({ city }) => city)
+  );
+}
+
 export async function planTrip(
   work: MemberWork,
-  { consignmentIds, fromTripId, ...crew }: NewTrip
+  { consignmentIds, fromTripId, stops = [], ...crew }: NewTrip
 ): Promise<void> {
   await assertCanRun(work, crew);
   const [trip] = (await work.tx
     .insert(trips)
-    .values({ ...crew, status: 'planned', createdAt: work.now })
+    .values({
+      ...crew,
+      status: 'planned',
+      number: await takeTripNumber(work),
+      stops: await readStops(work, stops),
+      createdAt: work.now,
+    })
     .returning()) as [TripRow];
   const load = await loadTrip(work, trip, { consignmentIds, fromTripId });
   await noteVehicle(work, crew);

@@ -12,6 +12,7 @@ import { type ConsignmentRow, consignments, statusEvents } from '../db/schema/bo
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
+import { keepChallan } from '../godown/challan';
 import { assign, board, isAboard, lockLoad, takeOff } from '../goods/legs';
 import { notify } from '../notifications/notify';
 import { boundsOfGoods, retakeEvents } from '../timeline/dating';
@@ -213,6 +214,7 @@ export async function startTrip(
     throw brokenRule('empty_trip', 'This trip has nothing to carry. Add a consignment.');
   }
   await board(work, running, load, at);
+  await keepChallan(work, id);
   const overruled = { wasCalledOff: wasCalledOff(trip), wasReplaced: replaced };
   if (
     overruled.wasCalledOff ||

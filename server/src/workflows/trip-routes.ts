@@ -10,7 +10,7 @@ import { arriveTrip, recordAttempt } from './arrive';
 import { endTrip } from './end';
 import { decideHeldStep } from './held-steps';
 import { flagConsignment } from './load';
-import { addToTrip, callOffTrip, changeTrip, planTrip } from './plan';
+import { addToTrip, callOffTrip, changeTrip, planTrip, setStops } from './plan';
 import { startTrip } from './start';
 import { unloadTrip } from './unload';
 
@@ -48,6 +48,10 @@ export function tripStepRoutes(router: Router): void {
   });
   router.scoped(tripCalls.load, async (work, { params, body }) => {
     await addToTrip(work, params.id, body);
+    return tripAnswer(work, params.id);
+  });
+  router.scoped(tripCalls.setStops, async (work, { params, body }) => {
+    await setStops(work, params.id, body.stops);
     return tripAnswer(work, params.id);
   });
   router.once(tripCalls.unload, roadStep('unload', unloadTrip));

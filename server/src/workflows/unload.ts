@@ -1,20 +1,44 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import type { Counted } from '@lorrybook/domain/godown/tally';
+import { partition, sortBy } from '@lorrybook/domain/lists';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { Unloading } from '@lorrybook/domain/trips/input';
 import { forbidden } from '../auth/access';
+import { lockConsignments } from '../bookings/locks';
+import type { ConsignmentRow } from '../db/schema/bookings';
+import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
-import { isAboard, lockLoad, takeOff } from '../goods/legs';
-import { readSpot, receiveAt } from '../goods/spots';
-import { checkIn } from '../tracking/check-in';
+import { receiveGoods } from '../godown/receive';
+import { isAboard, lockLoad, setDownBy, takeOff } from '../goods/legs';
+import { readSpot } from '../goods/spots';
 import { hasDriven, isOnlyReported, lockTrip } from '../trips/access';
 import { alertStaff, numbersOf } from '../trips/alerts';
 import { timeStep } from '../trips/timing';
 
+/** In the order of the request. Only staff can name goods that the trip never had. */
+async function lockCounted(
+  work: MemberWork,
+  trip: TripRow,
+  consignmentIds: readonly string[],
+  tally: readonly Counted[]
+): Promise<{ named: ConsignmentRow[]; strays: ConsignmentRow[] }> {
+  const ids = [
+    ...new Set([...consignmentIds, ...tally.map((each) => each.consignmentId)]),
+  ];
+  const rows = sortBy(await lockConsignments(work, ids), [({ id }) => ids.indexOf(id)]);
+  await lockLoad(work, trip, isStaff(work.member.role) ? consignmentIds : ids);
+  const [named, strays] = partition(
+    rows,
+    (row) => consignmentIds.includes(row.id) || isAboard(row, trip)
+  );
+  return { named, strays };
+}
+
 export async function unloadTrip(
   work: MemberWork,
   tripId: string,
-  { consignmentIds, reason = '', ...step }: Unloading
+  { consignmentIds, reason = '', tally = [], ...step }: Unloading
 ): Promise<void> {
   const trip = await lockTrip(work, tripId);
   const { vehicleNo } = trip;
@@ -25,8 +49,12 @@ export async function unloadTrip(
   if (isPlanned && !replaced && spot) {
     throw brokenRule('trip_not_started', `${vehicleNo} has not left yet.`);
   }
-  const { named } = await lockLoad(work, trip, consignmentIds);
-  const leaving = replaced ? [] : named.filter((row) => isAboard(row, trip));
+  const { named, strays } = await lockCounted(work, trip, consignmentIds, tally);
+  // The driver and the branch may each enter one unloading, and either may hold the count.
+  const recounted = spot ? await setDownBy(work, trip, named, step.branchId ?? null) : [];
+  const leaving = replaced
+    ? []
+    : named.filter((row) => isAboard(row, trip) || recounted.includes(row));
   const others = named.filter((row) => !leaving.includes(row));
   if (others.length > 0) {
     if (!hasDriven(work, trip)) {
@@ -48,8 +76,10 @@ export async function unloadTrip(
     const code = isPlanned ? 'held_off' : 'unloaded';
     return takeOff(work, leaving, { at, note: { code, vehicleNo, reason } });
   }
-  await checkIn(work, trip.id, { id: step.id, ...spot.town, at });
-  const note = { code: 'unloaded_at', vehicleNo, place: spot.name, reason } as const;
-  await takeOff(work, leaving, { at, note, place: spot.place });
-  await receiveAt(work, spot, leaving, at);
+  await receiveGoods(
+    work,
+    { id: step.id, trip, spot, at, reason, tally },
+    leaving,
+    strays
+  );
 }

@@ -1,5 +1,6 @@
 import type { CodedNote } from '@lorrybook/domain/messages/notes';
 import { LEG_OUTCOMES } from '@lorrybook/domain/trips/record';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -22,6 +23,7 @@ import {
   paise,
 } from '../columns';
 import { consignments } from './bookings';
+import { branches } from './company';
 import { trips } from './trips';
 
 /** A consignment's stay on one trip. It remains after the goods have moved on. */
@@ -37,12 +39,23 @@ export const legs = pgTable(
     outcome: text({ enum: LEG_OUTCOMES }),
     note: text().notNull().default(''),
     coded: jsonb().$type<CodedNote>(),
+    /** Null on some old legs, which start at the booking's own town. */
+    fromCity: text(),
+    leftIn: text(),
+    /** The branch that is to expect the goods. */
+    toBranchId: uuid(),
+    missingCount: integer().notNull().default(0),
+    outAgain: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.tripId, table.consignmentId] }),
     companyPolicy(),
     belongsTo('leg_trip', table, table.tripId, trips),
     belongsTo('leg_consignment', table, table.consignmentId, consignments),
+    belongsTo('leg_branch', table, table.toBranchId, branches),
+    index('legs_coming')
+      .on(table.companyId, table.toBranchId)
+      .where(sql`outcome is null`),
     index('legs_by_consignment').on(table.companyId, table.consignmentId),
   ]
 );

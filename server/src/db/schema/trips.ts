@@ -1,6 +1,6 @@
 import type { Alert } from '@lorrybook/domain/messages/alerts';
 import { HELD_STEP_KINDS, VERDICTS } from '@lorrybook/domain/trips/held-steps';
-import { TRIP_STATUSES } from '@lorrybook/domain/trips/record';
+import { type PlannedStop, TRIP_STATUSES } from '@lorrybook/domain/trips/record';
 import { sql } from 'drizzle-orm';
 import {
   index,
@@ -28,6 +28,10 @@ export const trips = pgTable(
   {
     ...companyKey(),
     ordinal: ordinal(),
+    number: text().notNull(),
+    stops: jsonb().$type<PlannedStop[]>().notNull().default([]),
+    /** Every town of its goods and stops, one to a line, to search by. */
+    towns: text().notNull().default(''),
     vehicleNo: text().notNull(),
     driverMemberId: uuid().notNull(),
     /** Those it was taken from. Their phones may still hold work for it. */
@@ -46,6 +50,8 @@ export const trips = pgTable(
   (table) => [
     ...companyRules(table),
     belongsTo('trip_driver', table, table.driverMemberId, members),
+    uniqueIndex('trip_number').on(table.companyId, table.number),
+    index('trips_by_town').using('gin', table.towns.op('gin_trgm_ops')),
     index('trips_newest').on(table.companyId, table.ordinal),
     index('trips_by_status').on(table.companyId, table.status, table.ordinal),
     index('trips_by_driver').on(table.companyId, table.driverMemberId, table.ordinal),

@@ -33,6 +33,21 @@ export const TRIPS: Record<string, Specimen> = {
       body: { id: id(), consignmentIds: [ids.aboard], reason: 'Hub' },
     }),
   ],
+  'PUT /trips/{id}/stops': [
+    'staff',
+    (ids) => ({ at: [ids.plannedTrip], body: { stops: [{ branchId: ids.branch }] } }),
+  ],
+  'GET /godowns': ['member'],
+  'GET /godowns/{id}': ['staff', (ids) => ({ at: [ids.branch] })],
+  'GET /godowns/{id}/goods': [
+    'staff',
+    (ids) => ({ at: [ids.branch], query: { shelf: 'onward' } }),
+  ],
+  'GET /shortages': ['staff', (ids) => ({ query: { tripId: ids.runningTrip } })],
+  'POST /shortages/{id}/settle': [
+    'staff',
+    (ids) => ({ at: [ids.shortage], body: { id: id(), outcome: 'found' } }),
+  ],
   'POST /trips/{id}/start': [
     'member',
     (ids) => ({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { godownCalls } from '@lorrybook/domain/godown/calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { notificationCalls } from '@lorrybook/domain/notifications/calls';
@@ -39,6 +40,7 @@ type RecordName =
   | 'runningTrip'
   | 'calledOffTrip'
   | 'heldStep'
+  | 'shortage'
   | 'vehicle'
   | 'deviceId'
   | 'pod'
@@ -90,6 +92,7 @@ export async function stockWorld(firm: Firm): Promise<World> {
     body: { id: randomUUID(), vehicleNo: 'MH12AB1234' },
   });
   const box = await admin.send(vehicleCalls.connectTracker, { params: vehicle });
+  const short = await book();
   const plannedTrip = await planTrip(firm, [assigned], {
     driverMemberId: nextDriver.member.id,
   });
@@ -99,7 +102,7 @@ export async function stockWorld(firm: Firm): Promise<World> {
   await admin.send(tripCalls.callOff, on(calledOffTrip, { reason: 'No truck' }));
   const runningTrip = await planTrip(
     firm,
-    [aboard, delivered, billed, unpaid, overpaid, drafted],
+    [aboard, delivered, billed, unpaid, overpaid, drafted, short],
     { driverMemberId: replacedDriver.member.id }
   );
   await admin.send(tripCalls.update, {
@@ -111,6 +114,14 @@ export async function stockWorld(firm: Firm): Promise<World> {
     on(runningTrip, { city: 'Satara' })
   );
   await startTrip(driver, runningTrip);
+  await admin.send(
+    tripCalls.unload,
+    on(runningTrip, {
+      consignmentIds: [short.id],
+      branchId: firm.branch.id,
+      tally: [{ consignmentId: short.id, receivedCount: 2 }],
+    })
+  );
   await sendPings(driver, runningTrip, pingAt(PUNE, Date.now()));
   const pod = await deliver(driver, delivered);
   const bill = ({ id }: { id: string }, draft = false): Promise<{ id: string }> =>
@@ -151,6 +162,7 @@ export async function stockWorld(firm: Firm): Promise<World> {
     runningTrip: runningTrip.id,
     calledOffTrip: calledOffTrip.id,
     heldStep: heldStep.id,
+    shortage: (await admin.send(godownCalls.shortages, { query: {} })).items[0]?.id ?? '',
     vehicle: vehicle.id,
     deviceId: box.deviceId,
     pod: pod.id,

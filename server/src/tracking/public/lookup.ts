@@ -10,6 +10,7 @@ import { tripPositions } from '../../db/schema/tracking';
 import { inCompany, type Work } from '../../db/work';
 import type { Services } from '../../services';
 import { lookupLimiter } from './lookup-limit';
+import { SITUATION } from './situation';
 
 const MAX_MATCHES = 200;
 
@@ -52,7 +53,7 @@ async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Ship
   const { number, status, flag } = consignments;
   const { lastCity, lastSeenAt } = LAST_LOCATION;
   const [row] = await tx
-    .select({ number, status, flag, lastCity, lastSeenAt })
+    .select({ number, status, flag, lastCity, lastSeenAt, situation: SITUATION })
     .from(consignments)
     .leftJoin(tripPositions, FOLLOWS_TRIP)
     .where(eq(consignments.id, id));
@@ -61,7 +62,7 @@ async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Ship
     .from(statusEvents)
     .where(and(eq(statusEvents.consignmentId, id), eq(statusEvents.kind, 'move')))
     .orderBy(statusEvents.ordinal);
-  const shipment = found(row, 'Consignment');
+  const { situation, ...shipment } = found(row, 'Consignment');
   // With no position from near the time of its arrival, the arrival is the better news.
   const arrival = moves.find((move) => move.status === 'arrived' && move.city);
   const seenAt = shipment.lastSeenAt ? Date.parse(shipment.lastSeenAt) : 0;
@@ -70,6 +71,7 @@ async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Ship
     id,
     transporter: name,
     ...shipment,
+    ...(situation && { situation }),
     ...(isOutdated && { lastCity: arrival.city, lastSeenAt: arrival.at }),
     timeline: moves.map(({ status, at }) => ({ status, at })),
   };
