@@ -65,7 +65,7 @@ function Screens(): ReactNode {
     >
       {me?.member && <LiveUpdates />}
       {me?.member && <OwnTripsKeeper />}
-      {me?.member && <Pushes channel={livePushChannel} />}
+      {me?.member && !me.member.linkTripId && <Pushes channel={livePushChannel} />}
     </Navigator>
   );
 }

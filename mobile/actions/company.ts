@@ -38,6 +38,12 @@ export function inviteMember(
   return write(memberCalls.invite, { body });
 }
 
+export type SignInCode = CallAnswer<typeof memberCalls.signInCode>;
+
+export function makeSignInCode(id: string): Promise<SignInCode> {
+  return write(memberCalls.signInCode, { params: { id } });
+}
+
 /** Changes only the settings that are given. `useMe` has them once this resolves. */
 export async function saveSettings(
   body: EditBody<typeof companyCalls.update>

@@ -1,10 +1,16 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
-import { authCalls, type Tokens } from '@lorrybook/domain/auth/calls';
+import { authCalls, type Me, type Tokens } from '@lorrybook/domain/auth/calls';
 import { Unreachable } from './errors';
 import { type Exchange, exchange, type Network } from './exchange';
 
 export interface Credentials extends Tokens {
+  /** Whose they are, as `accountOf` gives it. Devices store it under this name. */
   email: string;
+}
+
+/** A driver who came by a code or a link has no e-mail address, so his member id stands in. */
+export function accountOf({ user, member }: Me): string {
+  return user.email ?? member?.id ?? user.id;
 }
 
 /** Read afresh for each call, since another browser tab may have written to it. */
@@ -13,7 +19,7 @@ export interface CredentialStore {
   write: (credentials: Credentials | null) => Promise<void>;
 }
 
-/** Sends a request as the person with this e-mail address, and never as anyone else. */
+/** Sends a request as this account, and never as anyone else. */
 type AuthorizedExchange = (email: string, request: Exchange) => Promise<unknown>;
 
 function isUnauthorized(error: unknown): boolean {

@@ -1,5 +1,5 @@
 import type { Call, CallAnswer, CallInput } from '@lorrybook/domain/api/call';
-import { createAuthorizedExchange } from './authorized';
+import { accountOf, createAuthorizedExchange } from './authorized';
 import { network } from './connection';
 import { credentialStore } from './credentials';
 import { Unreachable } from './errors';
@@ -16,7 +16,7 @@ async function dispatch(request: Exchange & { call: Call }): Promise<unknown> {
   if (request.call.access === 'public') return exchange(network, request);
   const { me } = useSession.getState();
   if (!me) throw new Unreachable('signedOut');
-  return exchangeAs(me.user.email, request);
+  return exchangeAs(accountOf(me), request);
 }
 
 /** Makes a call now. Throws a `Refusal` if the server says no, else an `Unreachable`. */

@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { drives } from '@lorrybook/domain/trips/record';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { CallKey } from './query-client';
@@ -16,7 +17,8 @@ interface SavedQuery {
 
 interface TripSummary {
   status?: string;
-  driverMemberId?: string;
+  driverMemberId: string;
+  linkMemberId: string | null;
 }
 
 function firstPageOnly(queryKey: CallKey, data: unknown): unknown {
@@ -31,7 +33,7 @@ function holdsOpenTripOf(memberId: string, { queryKey, data }: SavedQuery): bool
     queryKey[1] === 'pages' ? (data as InfiniteData<unknown>).pages[0] : data
   ) as TripSummary & { items?: TripSummary[] };
   return (answer.items ?? [answer]).some(
-    (trip) => trip.driverMemberId === memberId && trip.status !== 'completed'
+    (trip) => drives({ id: memberId }, trip) && trip.status !== 'completed'
   );
 }
 

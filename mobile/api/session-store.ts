@@ -9,6 +9,8 @@ interface Session {
   me: Me | null;
   /** The server ended the last session, rather than the user. */
   expired: boolean;
+  /** The last session was a hired driver's link. */
+  wasLink?: boolean;
   /** This sign-in accepted an invite, and the member has not yet seen whose. */
   justJoined?: boolean;
 }
@@ -27,6 +29,11 @@ export async function rememberMe(me: Me): Promise<void> {
 }
 
 export async function forgetMe({ expired }: Pick<Session, 'expired'>): Promise<void> {
-  useSession.setState({ status: 'signedOut', me: null, expired });
+  useSession.setState(({ me, wasLink }) => ({
+    status: 'signedOut',
+    me: null,
+    expired,
+    wasLink: me ? Boolean(me.member?.linkTripId) : wasLink,
+  }));
   await AsyncStorage.removeItem(ME_KEY);
 }

@@ -1,12 +1,16 @@
 import type { CallAnswer } from '@lorrybook/domain/api/call';
 import { emailField } from '@lorrybook/domain/api/fields';
+import { Refusal } from '@lorrybook/domain/api/problem';
 import { authCalls, type Me, meCalls } from '@lorrybook/domain/auth/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
 import { onOtherTabWrite } from '@/platform/other-tabs';
+import { accountOf, type Credentials } from './authorized';
 import { exchangeAs, send } from './client';
 import { restoreClock } from './clock';
+import { network } from './connection';
 import { credentialStore } from './credentials';
+import { exchange } from './exchange';
 import { forgetMe, ME_KEY, rememberMe, useSession } from './session-store';
 import { noteSignOut, sendSignOuts } from './sign-outs';
 
@@ -19,7 +23,7 @@ export type Membership = Me & {
 
 let restoring: Promise<void> | undefined;
 /** A code works once, so a retry after it was accepted must not spend it again. */
-let acceptedCode: string | undefined;
+let accepted: { code: string; account: string } | undefined;
 
 /** The last person known to be signed in, which outlives the screens that close at sign-out. */
 export const MeContext = createContext<Me | null>(null);
@@ -38,7 +42,7 @@ async function readSession(): Promise<void> {
     restoreClock(),
   ]);
   const me: Me | null = JSON.parse(saved ?? 'null');
-  if (me && me.user.email === credentials?.email) {
+  if (me && accountOf(me) === credentials?.email) {
     useSession.setState({ status: 'signedIn', me });
   } else {
     useSession.setState({ status: 'signedOut', me: null });
@@ -65,20 +69,68 @@ export function startSignIn(email: string): Promise<CallAnswer<typeof authCalls.
   return send(authCalls.start, { body: { email } });
 }
 
-export async function verifyCode(typedEmail: string, code: string): Promise<Me> {
-  const email = emailField.parse(typedEmail);
-  if (acceptedCode !== `${email} ${code}`) {
-    const { token, refreshToken, joined } = await send(authCalls.verify, {
-      body: { email, code },
-    });
+async function signInWith(
+  code: string,
+  spend: () => Promise<Credentials & { joined: boolean }>
+): Promise<Me> {
+  if (accepted?.code !== code) {
+    const { email, token, refreshToken, joined } = await spend();
     await credentialStore.write({ email, token, refreshToken });
-    acceptedCode = `${email} ${code}`;
+    accepted = { code, account: email };
     useSession.setState({ justJoined: joined });
   }
-  const me = (await exchangeAs(email, { call: meCalls.read, expects: 'json' })) as Me;
-  acceptedCode = undefined;
+  const me = (await exchangeAs(accepted.account, {
+    call: meCalls.read,
+    expects: 'json',
+  })) as Me;
+  accepted = undefined;
   await rememberMe(me);
   return me;
+}
+
+export function verifyCode(typedEmail: string, code: string): Promise<Me> {
+  const email = emailField.parse(typedEmail);
+  return signInWith(`${email} ${code}`, async () => ({
+    email,
+    ...(await send(authCalls.verify, { body: { email, code } })),
+  }));
+}
+
+export function redeemCode(code: string): Promise<Me> {
+  return signInWith(code, async () => {
+    const answer = await send(authCalls.redeem, { body: { code } });
+    return { ...answer, email: answer.member.id };
+  });
+}
+
+/**
+ * Makes a hired driver's link this device's session, and gives its trip. With someone else
+ * signed in, it does so only if `mayReplace` agrees.
+ */
+export async function openDriverLink(
+  token: string,
+  mayReplace: (present: Me) => Promise<boolean>
+): Promise<string | undefined> {
+  const { me: present } = useSession.getState();
+  const presentTripId = present?.member?.linkTripId;
+  if (presentTripId && (await credentialStore.read())?.token === token)
+    return presentTripId;
+  const me = (await exchange(network, {
+    call: meCalls.read,
+    token,
+    expects: 'json',
+  })) as Me;
+  if (!me.member?.linkTripId) throw new Refusal(401, 'unauthenticated', 'Not a link');
+  // An earlier link is left open, since work may still wait for it.
+  if (present && !presentTripId) {
+    if (!(await mayReplace(present))) return undefined;
+    const credentials = await credentialStore.read();
+    if (credentials) await noteSignOut(credentials.refreshToken);
+    void sendSignOuts();
+  }
+  await credentialStore.write({ email: accountOf(me), token, refreshToken: token });
+  await rememberMe(me);
+  return me.member.linkTripId;
 }
 
 /** Reads of `/me` are counted, so that a slow answer never replaces a later one. */

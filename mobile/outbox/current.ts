@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { v4 as uuid } from 'uuid';
 import { create } from 'zustand';
+import { accountOf } from '@/api/authorized';
 import { exchangeAs } from '@/api/client';
 import { onReconnect } from '@/api/connection';
 import { Unreachable } from '@/api/errors';
@@ -65,7 +66,7 @@ export function currentOutbox(): Promise<Outbox> {
   const { me } = useSession.getState();
   if (!me?.member) return Promise.reject(new Unreachable('signedOut'));
   if (!current) {
-    const opening = open(me.member.id, me.user.email);
+    const opening = open(me.member.id, accountOf(me));
     current = { memberId: me.member.id, opening };
     opening.catch(() => {
       if (current?.opening === opening) current = undefined;

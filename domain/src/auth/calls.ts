@@ -6,17 +6,35 @@ import { branchSchema } from '../company/branches';
 import { memberSchema, newMemberSchema } from '../company/members';
 import { ROLES } from '../company/roles';
 import { companySchema } from '../company/settings';
+import { faultText } from '../language/translate';
 
 const tokensSchema = z.object({ token: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const CODE_DIGITS = { short: 6, long: 20 };
+export const CODE_DIGITS = { short: 6, long: 20, driver: 16 };
 
 export const signInCodeField = z
   .string()
   .max(40)
   .overwrite((code) => code.replace(/\s/g, ''))
-  .regex(/^(\d{6}|\d{20})$/, 'Enter the whole code from the mail');
+  .regex(/^(\d{6}|\d{20})$/, faultText('Enter the whole code from the mail'));
+
+export const driverCodeField = z
+  .string()
+  .max(40)
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{16}$/, faultText('Enter all 16 digits of the code'));
+
+/** `1234 5678 9012 3456`. */
+export function groupCode(code: string): string {
+  return code.match(/.{1,4}/g)?.join(' ') ?? '';
+}
+
+const signedInSchema = tokensSchema.extend({
+  member: memberSchema.nullable(),
+  /** This sign-in accepted the person's one invite. */
+  joined: z.boolean(),
+});
 
 const refreshTokenBody = z.object({ refreshToken: z.string().max(200) });
 
@@ -28,7 +46,7 @@ const inviteSchema = z.object({
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const meSchema = z.object({
-  user: z.object({ id: z.string(), email: z.string() }),
+  user: z.object({ id: z.string(), email: z.string().nullable() }),
   member: memberSchema.nullable(),
   company: companySchema.nullable(),
   /** The member's own branch, or else the company's first. */
@@ -63,11 +81,16 @@ export const authCalls = {
     summary: 'Exchange a sign-in code for tokens',
     access: 'public',
     body: z.object({ email: emailField, code: signInCodeField }),
-    answer: tokensSchema.extend({
-      member: memberSchema.nullable(),
-      /** This sign-in accepted the person's one invite. */
-      joined: z.boolean(),
-    }),
+    answer: signedInSchema,
+  }),
+  redeem: defineCall({
+    method: 'POST',
+    path: '/auth/redeem',
+    summary:
+      'Exchange a driver’s one-time code for tokens. It signs out his earlier code’s device',
+    access: 'public',
+    body: z.object({ code: driverCodeField }),
+    answer: signedInSchema.extend({ member: memberSchema }),
   }),
   refresh: defineCall({
     method: 'POST',
@@ -80,7 +103,8 @@ export const authCalls = {
   revoke: defineCall({
     method: 'POST',
     path: '/auth/revoke',
-    summary: "End a refresh token's session, also after its token has expired",
+    summary:
+      "End a refresh token's session, also after its token has expired, or a hired driver's link",
     access: 'public',
     body: refreshTokenBody,
     status: 204,

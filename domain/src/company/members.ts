@@ -3,14 +3,19 @@ import { defineCall } from '../api/call';
 import { editOf } from '../api/edits';
 import { emailField, idField, idParams, phoneField, requiredText } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
-import { ROLES } from './roles';
+import { isStaff, ROLES } from './roles';
 
 export const memberSchema = z.object({
   id: z.string(),
   companyId: z.string(),
   /** Null until the invited person signs in. */
   userId: z.string().nullable(),
-  email: z.string(),
+  /** Set once a driver has signed in with a one-time code. */
+  codeUserId: z.string().nullable(),
+  /** Set for a hired driver who came by the link of this trip. */
+  linkTripId: z.string().nullable(),
+  /** Only a driver can be without one. */
+  email: z.string().nullable(),
   name: z.string(),
   phone: z.string().nullable(),
   role: z.enum(ROLES),
@@ -21,7 +26,7 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const newMemberSchema = z.object({
   id: idField(),
-  email: emailField,
+  email: emailField.nullish(),
   name: requiredText('a name', 80),
   phone: phoneField.nullish(),
   role: z.enum(ROLES, 'Choose a role'),
@@ -29,8 +34,27 @@ export const newMemberSchema = z.object({
 });
 export type NewMember = z.output<typeof newMemberSchema>;
 
+export const STAFF_NEED_EMAIL =
+  'Enter an e-mail address. Only a driver can do without one';
+
+export function lacksEmail({ role, email }: Pick<NewMember, 'role' | 'email'>): boolean {
+  return isStaff(role) && !email;
+}
+
+export const inviteSchema = newMemberSchema.refine((member) => !lacksEmail(member), {
+  path: ['email'],
+  error: STAFF_NEED_EMAIL,
+});
+
+export function hasSignedIn({
+  userId,
+  codeUserId,
+}: Pick<Member, 'userId' | 'codeUserId'>): boolean {
+  return Boolean(userId ?? codeUserId);
+}
+
 const memberEditSchema = editOf(
-  newMemberSchema.omit({ id: true, email: true }).extend({ active: z.boolean() })
+  newMemberSchema.omit({ id: true }).extend({ active: z.boolean() })
 );
 export type MemberEdit = z.output<typeof memberEditSchema>;
 
@@ -50,16 +74,30 @@ export const memberCalls = {
   invite: defineCall({
     method: 'POST',
     path: '/members',
-    summary: 'Invite someone by e-mail',
+    summary: 'Invite someone by e-mail, or add a driver who has none',
     access: 'admin',
-    body: newMemberSchema,
+    body: inviteSchema,
     answer: memberSchema,
     status: 201,
+  }),
+  signInCode: defineCall({
+    method: 'POST',
+    path: '/members/:id/sign-in-code',
+    summary: 'Make a one-time sign-in code for a driver. It ends any earlier one',
+    access: 'staff',
+    params: idParams,
+    answer: z.object({
+      code: z.string(),
+      /** Opens the app in a browser with the code filled in. */
+      url: z.string(),
+      expiresAt: z.string(),
+    }),
   }),
   update: defineCall({
     method: 'PATCH',
     path: '/members/:id',
-    summary: 'Change or deactivate a member',
+    summary:
+      'Change or deactivate a member. `email` can only be given to one who has none',
     access: 'admin',
     params: idParams,
     body: memberEditSchema,

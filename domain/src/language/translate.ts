@@ -57,6 +57,16 @@ export function t<Text extends Phrase>(phrase: Text, ...[values]: Values<Text>):
   return i18n.t(phrase, { replace: values ?? {} });
 }
 
+/** For a message to someone whose language is not known: a line in each. */
+export function inEveryLanguage<Text extends Phrase>(
+  phrase: Text,
+  ...[values]: Values<Text>
+): string {
+  return Object.keys(LANGUAGE_NAMES)
+    .map((lng) => i18n.t(phrase, { lng, replace: values ?? {} }))
+    .join('\n');
+}
+
 /** `tCount(3, '{n} package', '{n} packages')`. */
 export function tCount(
   count: number,

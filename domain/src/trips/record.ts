@@ -113,6 +113,8 @@ export const tripSchema = z.object({
   driverPhone: optionalText,
   hiredDriverName: optionalText,
   hiredDriverPhone: optionalText,
+  /** The member who stands for the hired driver, once he has been given a link. */
+  linkMemberId: optionalText,
   capacityKg: z.number().nullable(),
   status: z.enum(TRIP_STATUSES),
   /** Null on a completed trip means that it was called off before it left. */
@@ -189,6 +191,14 @@ export function driverOf(trip: Trip): { name: string; phone: string | null } {
   return trip.hiredDriverName === null
     ? { name: trip.driverName, phone: trip.driverPhone }
     : { name: trip.hiredDriverName, phone: trip.hiredDriverPhone };
+}
+
+/** The trip is this member's now: he drives it, runs it from the office, or has its link. */
+export function drives(
+  { id }: { id: string },
+  trip: Pick<Trip, 'driverMemberId' | 'linkMemberId'>
+): boolean {
+  return trip.driverMemberId === id || trip.linkMemberId === id;
 }
 
 export function wasCalledOff(trip: Pick<Trip, 'status' | 'startedAt'>): boolean {

@@ -33,7 +33,7 @@ export function CompanySetupScreen(): ReactNode {
   if (!me) return null;
 
   const header = {
-    subtitle: me.user.email,
+    subtitle: me.user.email ?? '',
     actions: <Pill icon={LogOut} label="Sign out" onPress={signOut} />,
   };
   const checkInvites = { label: 'Check invites', onPress: lookForInvite.run };

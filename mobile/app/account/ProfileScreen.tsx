@@ -4,10 +4,11 @@ import { Pencil } from '@icons/Pencil';
 import { Phone } from '@icons/Phone';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import { formatPhone } from '@lorrybook/domain/india/phone';
-import { LANGUAGE_NAMES, t } from '@lorrybook/domain/language/translate';
+import { t } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useState } from 'react';
 import { useMe } from '@/api/session';
 import { DeviceLinks } from '@/components/account/DeviceLinks';
+import { LanguageChoice } from '@/components/account/LanguageChoice';
 import { MemberCard } from '@/components/account/MemberCard';
 import { OwnDetailsSheet } from '@/components/account/OwnDetailsSheet';
 import {
@@ -23,18 +24,13 @@ import {
 } from '@/components/kit';
 import { askToLeave, askToSignOut } from '@/features/account/leaving';
 import { type Appearance, chooseAppearance, useAppearance } from '@/theme/appearance';
-import { chooseLanguage, useLanguage } from '@/theme/language';
-
-const APPEARANCES = optionsOf<Appearance>({
-  dark: 'Dark',
-  light: 'Light',
-  system: 'System',
-});
+import { useLanguage } from '@/theme/language';
 
 export function ProfileScreen(): ReactNode {
   const { member, company } = useMe();
   const { appearance } = useAppearance();
   const language = useLanguage();
+  const hasAccount = !member.linkTripId;
   const [editing, setEditing] = useState(false);
   const signOut = useAction(askToSignOut);
   const leave = useAction(() => askToLeave(company.name));
@@ -43,50 +39,64 @@ export function ProfileScreen(): ReactNode {
       narrow
       title="Profile"
       actions={
-        <Pill icon={Pencil} label="Edit your details" onPress={() => setEditing(true)} />
+        hasAccount && (
+          <Pill
+            icon={Pencil}
+            label="Edit your details"
+            onPress={() => setEditing(true)}
+          />
+        )
       }
     >
       <MemberCard />
       {!isStaff(member.role) && <DeviceLinks />}
       <Group>
-        <ValueRow icon={Mail} label="E-mail" detail={member.email} />
+        {member.email && <ValueRow icon={Mail} label="E-mail" detail={member.email} />}
         <ValueRow
           icon={Phone}
           label="Phone"
           detail={member.phone ? formatPhone(member.phone) : 'Not given'}
         />
       </Group>
-      <Section title={t('Language')}>
-        <Segmented
-          label={t('Language')}
-          options={optionsOf(LANGUAGE_NAMES)}
-          value={language}
-          onChange={chooseLanguage}
-        />
+      <Section
+        title={t('Language')}
+        note={
+          isStaff(member.role) && language !== 'en'
+            ? t('The office’s screens and papers stay in English.')
+            : undefined
+        }
+      >
+        <LanguageChoice />
       </Section>
       <Section title="Appearance">
         <Segmented
           label="Appearance"
-          options={APPEARANCES}
+          options={optionsOf<Appearance>({
+            dark: t('Dark'),
+            light: t('Light'),
+            system: t('System'),
+          })}
           value={appearance}
           onChange={chooseAppearance}
         />
       </Section>
-      <Section title="Account">
-        <Button
-          kind="secondary"
-          icon={LogOut}
-          label="Sign out"
-          busy={signOut.busy}
-          onPress={signOut.run}
-        />
-        <Button
-          kind="plain"
-          label="Not my company"
-          busy={leave.busy}
-          onPress={leave.run}
-        />
-      </Section>
+      {hasAccount && (
+        <Section title="Account">
+          <Button
+            kind="secondary"
+            icon={LogOut}
+            label="Sign out"
+            busy={signOut.busy}
+            onPress={signOut.run}
+          />
+          <Button
+            kind="plain"
+            label="Not my company"
+            busy={leave.busy}
+            onPress={leave.run}
+          />
+        </Section>
+      )}
       {editing && <OwnDetailsSheet onClose={() => setEditing(false)} />}
     </Screen>
   );

@@ -1,16 +1,18 @@
+import { KeyRound } from '@icons/KeyRound';
 import { PackageSearch } from '@icons/PackageSearch';
+import { t } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useState } from 'react';
-import { useSession } from '@/api/session';
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep, type SentCode } from '@/components/account/EmailStep';
+import { LanguageChoice } from '@/components/account/LanguageChoice';
 import { Mark } from '@/components/account/Mark';
-import { Amount, Banner, Body, Button, Column, Screen } from '@/components/kit';
+import { SignedOutNotice } from '@/components/account/SignedOutNotice';
+import { Amount, Body, Button, Column, Screen } from '@/components/kit';
 import { useNav } from '@/navigation/useNav';
 import { SIZE } from '@/theme/scale';
 
 export function WelcomeScreen(): ReactNode {
   const nav = useNav();
-  const { expired } = useSession();
   const [sent, setSent] = useState<SentCode | null>(null);
   const [entering, setEntering] = useState<'email' | 'code'>('email');
   return (
@@ -25,12 +27,7 @@ export function WelcomeScreen(): ReactNode {
             Book the load, follow the truck, prove the delivery and bill it with GST.
           </Body>
         </Column>
-        {expired && !sent && (
-          <Banner
-            title="You were signed out"
-            message="Sign in again to carry on. Anything waiting to be sent is still on this device."
-          />
-        )}
+        {!sent && <SignedOutNotice />}
         {sent && entering === 'code' ? (
           <CodeStep {...sent} onChangeEmail={() => setEntering('email')} />
         ) : (
@@ -43,12 +40,21 @@ export function WelcomeScreen(): ReactNode {
           />
         )}
       </Column>
-      <Button
-        kind="secondary"
-        icon={PackageSearch}
-        label="Track a shipment"
-        onPress={() => nav.go('PublicTrack')}
-      />
+      <Column gap="$near">
+        <Button
+          kind="secondary"
+          icon={KeyRound}
+          label={t('Driver with a code')}
+          onPress={() => nav.go('DriverCode')}
+        />
+        <Button
+          kind="secondary"
+          icon={PackageSearch}
+          label="Track a shipment"
+          onPress={() => nav.go('PublicTrack')}
+        />
+        <LanguageChoice />
+      </Column>
     </Screen>
   );
 }

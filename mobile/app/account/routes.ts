@@ -1,5 +1,7 @@
 import type { Routes } from '@/navigation/route';
 import { CompanySetupScreen } from './CompanySetupScreen';
+import { DriverCodeScreen } from './DriverCodeScreen';
+import { DriverLinkScreen } from './DriverLinkScreen';
 import { InboxScreen } from './InboxScreen';
 import { MoreScreen } from './MoreScreen';
 import { ProfileScreen } from './ProfileScreen';
@@ -7,6 +9,8 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 export type AccountParams = {
   Welcome: undefined;
+  DriverCode: { code?: string } | undefined;
+  DriverLink: { token: string };
   CompanySetup: undefined;
   More: undefined;
   Profile: undefined;
@@ -15,6 +19,16 @@ export type AccountParams = {
 
 export const accountRoutes: Routes<AccountParams> = {
   Welcome: { getScreen: () => WelcomeScreen, path: 'welcome', access: 'signedOut' },
+  DriverCode: {
+    getScreen: () => DriverCodeScreen,
+    path: 'code/:code?',
+    access: 'signedOut',
+  },
+  DriverLink: {
+    getScreen: () => DriverLinkScreen,
+    path: 'drive/:token',
+    access: 'public',
+  },
   CompanySetup: {
     getScreen: () => CompanySetupScreen,
     path: 'setup',

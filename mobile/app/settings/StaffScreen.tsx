@@ -2,9 +2,18 @@ import { UserPlus } from '@icons/UserPlus';
 import { UserX } from '@icons/UserX';
 import { type Member, memberCalls } from '@lorrybook/domain/company/members';
 import { type ReactNode, useState } from 'react';
+import { makeSignInCode, type SignInCode } from '@/actions/company';
 import { usePages } from '@/api/queries';
-import { PagedList, Pill, Screen, SearchBox, Segmented } from '@/components/kit';
+import {
+  PagedList,
+  Pill,
+  Screen,
+  SearchBox,
+  Segmented,
+  useAction,
+} from '@/components/kit';
 import { MemberSheet } from '@/components/settings/MemberSheet';
+import { SignInCodeSheet } from '@/components/settings/SignInCodeButton';
 import { StaffCard } from '@/components/settings/StaffCard';
 import { useSearch } from '@/hooks/useSearch';
 
@@ -22,6 +31,10 @@ export function StaffScreen(): ReactNode {
     { keepPrevious: true }
   );
   const [editing, setEditing] = useState<{ member?: Member } | null>(null);
+  const [coded, setCoded] = useState<SignInCode & { driver: Member }>();
+  const showCode = useAction(async (driver: Member) =>
+    setCoded({ ...(await makeSignInCode(driver.id)), driver })
+  );
   return (
     <Screen
       title="Staff and drivers"
@@ -59,7 +72,14 @@ export function StaffScreen(): ReactNode {
           <StaffCard member={member} onPress={() => setEditing({ member })} />
         )}
       />
-      {editing && <MemberSheet {...editing} onClose={() => setEditing(null)} />}
+      {editing && (
+        <MemberSheet
+          {...editing}
+          onNeedsCode={showCode.run}
+          onClose={() => setEditing(null)}
+        />
+      )}
+      {coded && <SignInCodeSheet {...coded} onClose={() => setCoded(undefined)} />}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { TripMenu } from '@/components/trips/TripMenu';
 import { TripOverview } from '@/components/trips/TripOverview';
 import { type TripSheet, TripSheets } from '@/components/trips/TripSheets';
 import { stepsOf } from '@/features/trips/trip-jobs';
+import { useLinkEnding } from '@/features/trips/useLinkEnding';
 import { useTrip } from '@/features/trips/useTrip';
 import { useJobs } from '@/outbox/jobs';
 
@@ -35,6 +36,7 @@ export function TripDetailScreen({ id }: { id: string }): ReactNode {
     query.error instanceof Refusal &&
     query.error.status === 404 &&
     !(trip && stepsOf(trip, unsent).length > 0);
+  useLinkEnding(id, isGone || query.data?.status === 'completed');
   if (!trip || isGone) {
     return (
       <Screen title={trip?.vehicleNo ?? 'Trip'}>

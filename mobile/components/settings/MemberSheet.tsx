@@ -3,9 +3,9 @@ import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
 import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import {
+  inviteSchema,
   type Member,
   type NewMember,
-  newMemberSchema,
 } from '@lorrybook/domain/company/members';
 import { ROLE_LABELS, type Role } from '@lorrybook/domain/company/roles';
 import type { ReactNode } from 'react';
@@ -29,6 +29,7 @@ import {
 } from '@/components/kit';
 import { openTripsWarning } from '@/features/account/deactivation';
 import { HomeBranchRow } from './HomeBranchRow';
+import { SignInCodeButton } from './SignInCodeButton';
 
 const ROLE_POWERS: Record<Role, string> = {
   admin:
@@ -40,15 +41,21 @@ const ROLE_POWERS: Record<Role, string> = {
 interface MemberSheetProps {
   /** Left out to invite someone. */
   member?: Member;
+  /** A driver was added who needs a code to get in. */
+  onNeedsCode: (driver: Member) => void;
   onClose: () => void;
 }
 
-export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
+export function MemberSheet({
+  member,
+  onNeedsCode,
+  onClose,
+}: MemberSheetProps): ReactNode {
   const form = useSchemaForm(
-    newMemberSchema,
+    inviteSchema,
     member ?? {
       id: newId(),
-      email: '',
+      email: null,
       name: '',
       phone: null,
       role: 'operator',
@@ -56,19 +63,30 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
     }
   );
   const { control } = form;
-  const [role, branchId] = form.watch(['role', 'branchId']);
+  const [role, branchId, email] = form.watch(['role', 'branchId', 'email']);
+  const byCode = role === 'driver' && !email;
   const save = async (typed: NewMember, edit: CheckedEdit<NewMember>): Promise<void> => {
-    await (member ? updateMember(member.id, edit) : inviteMember(typed));
-    toastDone(member ? 'Saved' : 'Invite sent');
+    const saved = await (member ? updateMember(member.id, edit) : inviteMember(typed));
+    if (!member && byCode) onNeedsCode(saved);
+    else toastDone(member ? 'Saved' : 'Invite sent');
   };
   return (
     <FormSheet
       title={member ? 'Edit member' : 'Invite someone'}
-      action={member ? 'Save' : 'Send invite'}
+      action={member ? 'Save' : byCode ? 'Add and show code' : 'Send invite'}
       form={form}
       onSave={save}
       onClose={onClose}
-      footer={member && <AccessButton member={member} onDone={onClose} />}
+      footer={
+        member && (
+          <>
+            {member.active && member.role === 'driver' && (
+              <SignInCodeButton driver={member} />
+            )}
+            <AccessButton member={member} onDone={onClose} />
+          </>
+        )
+      }
     >
       {!member && <AddressNote title="The invite’s link will not open from outside" />}
       <Section note={ROLE_POWERS[role]}>
@@ -82,7 +100,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       <Group
         note={
           role === 'driver'
-            ? undefined
+            ? 'A driver with no e-mail signs in with a one-time code from the office.'
             : 'Their lists and new bookings open on their branch.'
         }
       >
@@ -101,7 +119,9 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
           label="E-mail"
           icon={Mail}
           stacked
-          disabled={Boolean(member)}
+          optional
+          placeholder={role === 'driver' ? 'Optional' : 'name@example.com'}
+          disabled={Boolean(member?.email)}
         />
         <PhoneField
           control={control}

@@ -1,4 +1,4 @@
-import type { Member } from '@lorrybook/domain/company/members';
+import { hasSignedIn, type Member } from '@lorrybook/domain/company/members';
 import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/account/Avatar';
@@ -17,10 +17,10 @@ export function StaffCard({ member, onPress }: StaffCardProps): ReactNode {
       <Column flex={1}>
         <Strong numberOfLines={1}>{member.name}</Strong>
         <Caption numberOfLines={1}>
-          {ROLE_LABELS[member.role]} · {member.email}
+          {ROLE_LABELS[member.role]} · {member.email ?? 'No e-mail'}
         </Caption>
       </Column>
-      {member.active && !member.userId && <Badge tone="waiting" label="Invited" />}
+      {member.active && !hasSignedIn(member) && <Badge tone="waiting" label="Invited" />}
     </Card>
   );
 }

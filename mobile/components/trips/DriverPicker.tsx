@@ -1,5 +1,5 @@
 import { UserRound } from '@icons/UserRound';
-import { type Member, memberCalls } from '@lorrybook/domain/company/members';
+import { hasSignedIn, type Member, memberCalls } from '@lorrybook/domain/company/members';
 import { isStaff, ROLE_LABELS } from '@lorrybook/domain/company/roles';
 import { formatPhone } from '@lorrybook/domain/india/phone';
 import { type ReactNode, useState } from 'react';
@@ -38,12 +38,12 @@ function DriverSheet({
       searchLabel="Name or phone"
       source={{ ...pages, items }}
       keyOf={({ id }) => id}
-      describe={({ name, role, phone, userId }) => ({
+      describe={({ name, role, phone, ...account }) => ({
         label: name,
         detail: [
           ROLE_LABELS[role],
           phone && formatPhone(phone),
-          !userId && 'Not signed in yet',
+          !hasSignedIn(account) && 'Not signed in yet',
         ]
           .filter(Boolean)
           .join(' · '),

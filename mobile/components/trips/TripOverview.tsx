@@ -28,6 +28,7 @@ import { TripTracking } from '@/components/tracking/TripTracking';
 import { isDrivenBy, useIsStaff } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 import { callPhone } from '@/platform/links';
+import { DriverLinkButton } from './DriverLinkButton';
 import { HeldSteps } from './HeldSteps';
 import { LoadMeter } from './LoadMeter';
 import { TripBadge } from './TripBadge';
@@ -127,6 +128,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         <MoneyRow label="Collected on delivery" paise={collectedPaise} tone="good" />
         {!atTheWheel && <Divider />}
         {!atTheWheel && <DriverRow trip={trip} />}
+        {staff && isHired(trip) && <DriverLinkButton trip={trip} />}
         <FormerDrivers trip={trip} />
       </Card>
       {startedAt && staff && !atTheWheel && <TripTracking tripId={trip.id} />}

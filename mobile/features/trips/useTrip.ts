@@ -27,14 +27,14 @@ export function useIsStaff(): boolean {
 }
 
 export function isDrivenBy(trip: Trip, memberId: string): boolean {
-  return trip.driverMemberId === memberId && !isHired(trip);
+  return (isHired(trip) ? trip.linkMemberId : trip.driverMemberId) === memberId;
 }
 
 /** The trips that the member drives and the server has as open, the running one first. */
 export function useOwnTrips(): Trip[] {
-  const { id } = useMe().member;
+  const { id, linkTripId } = useMe().member;
   const { data, dataUpdatedAt } = useCall(tripCalls.list, {
-    query: { open: 'true', driverMemberId: id, hired: 'false' },
+    query: { open: 'true', ...(!linkTripId && { driverMemberId: id, hired: 'false' }) },
   });
   const jobs = useJobs(dataUpdatedAt);
   return useMemo(() => {

@@ -4,7 +4,10 @@ import type { Member } from '@lorrybook/domain/company/members';
 import { HOUR_MS } from '@lorrybook/domain/time';
 import { dropLapsedAllowances } from '../auth/allowances';
 import { dropExpiredCodes, redeemCode, sendCode } from '../auth/codes';
+import { redeemDriverCode } from '../auth/driver-codes';
 import { acceptInvite, memberAtSignIn } from '../auth/invites';
+import { closeLink, dropExpiredLinks, isLinkToken } from '../auth/links';
+import { hashSecret } from '../auth/secrets';
 import {
   closeSession,
   dropExpiredSessions,
@@ -12,6 +15,7 @@ import {
   findOrAddUser,
   openSession,
   refreshSession,
+  sessionsOf,
 } from '../auth/sessions';
 import { assertMaySignIn } from '../auth/sign-up';
 import { updateMember } from '../company/members';
@@ -28,6 +32,10 @@ export function authRoutes(router: Router): void {
   const { db } = services.database;
   const welcome = (member: Member): Promise<void> =>
     asMember(services, member, (work) => startInbox(work, member.id));
+  const signOut = async (sessionId: string): Promise<void> => {
+    await closeSession(services, sessionId);
+    await forgetDevice(db, sessionId);
+  };
 
   router.direct(authCalls.start, async ({ body }, { request }) => {
     await sendCode(services, body.email, subscriberOf(request.ip));
@@ -43,15 +51,25 @@ export function authRoutes(router: Router): void {
       services.changes.publish(member.companyId, [{ topic: 'member', id: member.id }]);
     return { ...(await openSession(services, user.id)), member, joined };
   });
+  router.direct(authCalls.redeem, async ({ body }, { request }) => {
+    const network = subscriberOf(request.ip);
+    const { member, userId } = await redeemDriverCode(services, body.code, network);
+    // A new code is how the office deals with a lost phone.
+    for (const sessionId of await sessionsOf(db, userId)) await signOut(sessionId);
+    services.changes.publish(member.companyId, [{ topic: 'member', id: member.id }]);
+    return { ...(await openSession(services, userId)), member, joined: false };
+  });
   router.direct(authCalls.refresh, ({ body }) =>
     refreshSession(services, body.refreshToken)
   );
-  const signOut = async (sessionId: string): Promise<void> => {
-    await closeSession(services, sessionId);
-    await forgetDevice(db, sessionId);
-  };
-  router.direct(authCalls.signOut, (_, { caller }) => signOut(caller.sessionId));
+  router.direct(authCalls.signOut, (_, { caller }) =>
+    caller.member?.linkTripId
+      ? closeLink(services, caller.tokenHash)
+      : signOut(caller.sessionId)
+  );
   router.direct(authCalls.revoke, async ({ body }) => {
+    if (isLinkToken(body.refreshToken))
+      return closeLink(services, hashSecret(body.refreshToken));
     const grant = await findGrant(services, body.refreshToken);
     if (grant) await signOut(grant.sessionId);
   });
@@ -69,7 +87,12 @@ export function authRoutes(router: Router): void {
     return describeCaller(services, { ...caller, member: found(member, 'Invite') });
   });
 
-  for (const drop of [dropExpiredCodes, dropExpiredSessions, dropLapsedAllowances]) {
+  for (const drop of [
+    dropExpiredCodes,
+    dropExpiredLinks,
+    dropExpiredSessions,
+    dropLapsedAllowances,
+  ]) {
     repeatChore(router, HOUR_MS, () => drop(services));
   }
 }

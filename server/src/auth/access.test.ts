@@ -1,9 +1,11 @@
 import { memberCalls } from '@lorrybook/domain/company/members';
 import { describe, expect, test } from 'vitest';
 import { testServer } from '../testing/test-server';
+import { byLink } from '../testing/trips';
 import { documentedRoutes, requestFor } from '../testing/walk/specimen';
 import { SPECIMENS } from '../testing/walk/specimens';
 import { buildWorld } from '../testing/walk/world';
+import { linkMayCall } from './links';
 
 const server = await testServer();
 const routes = [...(await documentedRoutes(server.url)).keys()];
@@ -145,4 +147,19 @@ describe.each([
       }
     }
   });
+});
+
+test('a hired driver’s link makes only a driver’s calls, and reaches no other trip', async () => {
+  const { firm, ids } = await buildWorld(server);
+  const driver = await byLink(firm, { id: ids.hiredTrip });
+  for (const route of withRule('user', 'member', 'staff', 'admin')) {
+    if (route === 'POST /auth/sign-out') continue;
+    const { status, text } = await send(route, ids, driver);
+    const [method, path] = route.replace(/\{(\w+)\}/g, ':$1').split(' ');
+    const onOwn = route.includes('{') ? 404 : 200;
+    expect(status, route).toBe(linkMayCall({ method, path }) ? onOwn : 403);
+    for (const id of [ids.runningTrip, ids.plannedTrip, ids.aboard, ids.consignor])
+      expect(text, route).not.toContain(id);
+    expect(text, route).not.toMatch(/freightPaise|declaredValuePaise|totalPaise/);
+  }
 });

@@ -47,7 +47,7 @@ function refuse(reason: keyof typeof FAULTS): never {
 
 const hashCode = (email: string, code: string): string => hashSecret(`${email} ${code}`);
 
-const newCode = (digits: number): string =>
+export const newCode = (digits: number): string =>
   Array.from({ length: digits }, () => randomInt(10)).join('');
 
 /** Does the same for every address, so that it reveals nothing about who has an account. */

@@ -1,12 +1,14 @@
 import type { Invite } from '@lorrybook/domain/auth/calls';
 import type { Member } from '@lorrybook/domain/company/members';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { companies, members } from '../db/schema/company';
 import type { User } from './sessions';
 
-const isInviteFor = ({ email }: User): SQL | undefined =>
-  and(eq(members.email, email), isNull(members.userId), eq(members.active, true));
+const isOf = ({ email }: User): SQL => (email ? eq(members.email, email) : sql`false`);
+
+const isInviteFor = (user: User): SQL | undefined =>
+  and(isOf(user), isNull(members.userId), eq(members.active, true));
 
 export function listInvites(db: Db, user: User): Promise<Invite[]> {
   return db
@@ -18,18 +20,12 @@ export function listInvites(db: Db, user: User): Promise<Invite[]> {
     .limit(50);
 }
 
-export async function listDeactivators(db: Db, { email }: User): Promise<string[]> {
+export async function listDeactivators(db: Db, user: User): Promise<string[]> {
   const rows = await db
     .select({ name: companies.name })
     .from(members)
     .innerJoin(companies, eq(companies.id, members.companyId))
-    .where(
-      and(
-        eq(members.email, email),
-        eq(members.active, false),
-        eq(members.leftByChoice, false)
-      )
-    )
+    .where(and(isOf(user), eq(members.active, false), eq(members.leftByChoice, false)))
     .orderBy(companies.name)
     .limit(50);
   return rows.map(({ name }) => name);

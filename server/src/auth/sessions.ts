@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { Tokens } from '@lorrybook/domain/auth/calls';
 import type { Member } from '@lorrybook/domain/company/members';
+import { faultText } from '@lorrybook/domain/language/translate';
+import { idsOf } from '@lorrybook/domain/lists';
 import { DAY_MS, MINUTE_MS } from '@lorrybook/domain/time';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { batched } from '../db/batcher';
 import type { Db } from '../db/database';
 import { grants, users } from '../db/schema/auth';
 import { members } from '../db/schema/company';
 import type { Services } from '../services';
+import { findLinkCaller, isLinkToken } from './links';
 import { hashSecret, newSecret } from './secrets';
 
 export const TOKEN_LIFE_MS = 15 * MINUTE_MS;
@@ -18,7 +21,8 @@ const MAX_REFRESH_USES = 50;
 
 export interface User {
   id: string;
-  email: string;
+  /** Null for a driver who came by a code or a link. */
+  email: string | null;
 }
 
 export interface Caller {
@@ -29,7 +33,7 @@ export interface Caller {
 }
 
 export const signedOut = (): Refusal =>
-  new Refusal(401, 'unauthenticated', 'Sign in to go on.');
+  new Refusal(401, 'unauthenticated', faultText('Sign in to go on.'));
 
 const ago = ({ now }: Services, ms: number): string =>
   new Date(now().getTime() - ms).toISOString();
@@ -98,16 +102,20 @@ export async function findGrant(
   services: Services,
   refreshToken: string
 ): Promise<typeof grants.$inferSelect | undefined> {
-  const [grant] = await services.database.db
-    .select()
+  const { db } = services.database;
+  const asDriver = db.select().from(members).where(eq(members.codeUserId, users.id));
+  const [row] = await db
+    .select({ grant: grants })
     .from(grants)
+    .innerJoin(users, eq(users.id, grants.userId))
     .where(
       and(
+        or(isNotNull(users.email), exists(asDriver)),
         eq(grants.refreshHash, hashSecret(refreshToken)),
         gt(grants.issuedAt, ago(services, REFRESH_LIFE_MS))
       )
     );
-  return grant;
+  return row?.grant;
 }
 
 /**
@@ -141,6 +149,14 @@ export async function closeSession(services: Services, sessionId: string): Promi
   services.changes.send({ kind: 'signOut', sessionId });
 }
 
+export async function sessionsOf(db: Db, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ id: grants.sessionId })
+    .from(grants)
+    .where(eq(grants.userId, userId));
+  return idsOf(rows);
+}
+
 export async function dropExpiredSessions(services: Services): Promise<void> {
   await services.database.db
     .delete(grants)
@@ -160,11 +176,19 @@ function callerFinder(services: Services): CallerFinder {
     })
     .from(grants)
     .innerJoin(users, eq(users.id, grants.userId))
-    .leftJoin(members, and(eq(members.userId, grants.userId), sql`${members.active}`))
+    .leftJoin(
+      members,
+      and(
+        or(eq(members.userId, grants.userId), eq(members.codeUserId, grants.userId)),
+        sql`${members.active}`
+      )
+    )
     .where(
       and(
         sql`${grants.tokenHash} = any(${sql.placeholder('hashes')}::text[])`,
-        gt(grants.issuedAt, sql.placeholder('since'))
+        gt(grants.issuedAt, sql.placeholder('since')),
+        // A code's user is nobody once he is not that company's driver.
+        or(isNotNull(users.email), isNotNull(members.id))
       )
     )
     // With no name, the SQL is built once here and still planned for the tables as they are.
@@ -187,6 +211,7 @@ export function findCaller(
   services: Services,
   token: string
 ): Promise<Caller | undefined> {
+  if (isLinkToken(token)) return findLinkCaller(services, token);
   const find = finders.get(services) ?? callerFinder(services);
   finders.set(services, find);
   return find(hashSecret(token));

@@ -22,7 +22,10 @@ export async function assertMaySignIn(
     throw closed('This server takes invited people only. Ask your admin to invite you.');
 }
 
-export function assertMaySetUp({ settings }: Services, email: string): void {
-  if (!isListed(settings, email))
+export function assertMaySetUp(
+  { settings }: Services,
+  email: string | null
+): asserts email is string {
+  if (!email || !isListed(settings, email))
     throw closed('This server takes no new companies. Ask your admin to invite you.');
 }

@@ -1,4 +1,3 @@
-import { Refusal } from '@lorrybook/domain/api/problem';
 import {
   type Member,
   memberCalls,
@@ -17,7 +16,7 @@ import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
 import { readBranch } from './branches';
 import { readCompany } from './company';
-import { readMember } from './members';
+import { alreadyInvited, readMember } from './members';
 
 const DAILY = { atFirst: 100, perColleague: 10, atMost: 3000 };
 const LONGEST_NAME = 60;
@@ -39,23 +38,18 @@ function quoted(name: string): string {
   return `"${[...words.join(' ')].slice(0, LONGEST_NAME).join('')}"`;
 }
 
-function alreadyInvited({ email }: NewMember): Refusal {
-  const message = `${email} is already on your staff list`;
-  const errors = [{ path: 'email', message }];
-  return new Refusal(409, 'already_invited', `${message}.`, { errors });
-}
-
-/** Checks the invite, and gives nothing for a retry, whose mail has gone already. */
+/** Checks the invite, and gives nothing for a driver with no e-mail, or a retry whose mail has gone. */
 async function draftMail(
   work: MemberWork,
   invite: NewMember
 ): Promise<{ mail: Mail; allowance: Allowance } | undefined> {
   const { tx } = work;
+  if (invite.branchId) await readBranch(work, invite.branchId);
+  if (!invite.email) return undefined;
   // Counted first, so that a twin which commits in between is seen as the retry that it is.
   const isListed = await tx.$count(members, eq(members.email, invite.email));
   if (await tx.$count(writes, eq(writes.id, invite.id))) return undefined;
   if (isListed) throw alreadyInvited(invite);
-  if (invite.branchId) await readBranch(work, invite.branchId);
   const company = await readCompany(work);
   return {
     allowance: dailyInvites((await tx.$count(members, isNotNull(members.userId))) - 1),

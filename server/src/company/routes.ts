@@ -1,6 +1,7 @@
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
 import { memberCalls } from '@lorrybook/domain/company/members';
+import { issueDriverCode } from '../auth/driver-codes';
 import type { Router } from '../http/router';
 import {
   addBranch,
@@ -11,7 +12,7 @@ import {
 } from './branches';
 import { updateCompany } from './company';
 import { inviteMember } from './invite';
-import { listMembers } from './members';
+import { listMembers, readMember } from './members';
 import { setUpCompany } from './set-up';
 
 export function companyRoutes(router: Router): void {
@@ -34,6 +35,9 @@ export function companyRoutes(router: Router): void {
   );
 
   router.scoped(memberCalls.list, (work, { query }) => listMembers(work, query));
+  router.scoped(memberCalls.signInCode, async (work, { params }) =>
+    issueDriverCode(work, await readMember(work, params.id))
+  );
   router.direct(memberCalls.invite, ({ body }, { caller }) =>
     inviteMember(router.services, caller.member, body)
   );

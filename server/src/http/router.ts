@@ -89,7 +89,7 @@ export class Router {
       },
       onRequest: async (request, reply) => {
         const { authorization } = request.headers;
-        request.caller = await admit(this.services, call.access, authorization);
+        request.caller = await admit(this.services, call, authorization);
         if (request.caller && !uncounted)
           await this.countCall(request.caller.user.id, reply);
       },

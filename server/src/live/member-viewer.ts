@@ -13,8 +13,9 @@ export interface MemberViewer {
   watch(tripIds: string[]): void;
 }
 
-function mayHear(member: Member, { topic, memberId, onlyMember }: Change): boolean {
+function mayHear(member: Member, { topic, id, memberId, onlyMember }: Change): boolean {
   if (memberId === member.id || topic === 'company') return true;
+  if (topic === 'trip' && id === member.linkTripId) return true;
   return isStaff(member.role) && !onlyMember;
 }
 

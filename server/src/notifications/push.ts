@@ -3,7 +3,7 @@ import {
   type PushMessage,
   pushMessageSchema,
 } from '@lorrybook/domain/notifications/calls';
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 import { members } from '../db/schema/company';
 import { deviceTokens, notifications } from '../db/schema/notifications';
 import { inCompany, type Work } from '../db/work';
@@ -55,7 +55,7 @@ async function claim(
     .innerJoin(members, eq(members.id, deviceTokens.memberId))
     .where(
       and(
-        isNotNull(members.userId),
+        or(isNotNull(members.userId), isNotNull(members.codeUserId)),
         row.memberId ? eq(members.id, row.memberId) : ne(members.role, 'driver'),
         row.causedBy ? ne(members.id, row.causedBy) : undefined
       )

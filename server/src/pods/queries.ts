@@ -6,14 +6,14 @@ import { consignments } from '../db/schema/bookings';
 import { pods } from '../db/schema/deliveries';
 import { trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
-import { handlingTrip } from '../trips/access';
+import { handlingTrip, isTripOf } from '../trips/access';
 
 export type NumberedPod = Pod & { number: string };
 
 /** A driver reads the proofs that he took, and those of goods that his own trip delivered. */
 function mayRead({ member }: MemberWork): SQL | undefined {
   if (isStaff(member.role)) return undefined;
-  const isHisTrip = sql`exists (select from ${trips} where ${trips.id} = ${consignments.tripId} and ${trips.driverMemberId} = ${member.id})`;
+  const isHisTrip = sql`exists (select from ${trips} where ${trips.id} = ${consignments.tripId} and ${isTripOf(member)})`;
   return or(eq(pods.byMemberId, member.id), and(not(pods.held), isHisTrip));
 }
 

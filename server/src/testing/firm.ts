@@ -40,7 +40,7 @@ export async function signIn(site: Site, email = newEmail()): Promise<Client> {
 
 async function asPerson(client: Client): Promise<Person> {
   const member = (await client.send(meCalls.read, {})).member as Member;
-  return Object.assign(client, { email: member.email, member });
+  return Object.assign(client, { email: member.email ?? '', member });
 }
 
 export function partyBody(details: Partial<NewParty> = {}): NewParty {
@@ -96,7 +96,13 @@ export class Firm {
 
   async hire(role: Role, details: Partial<NewMember> = {}): Promise<Person> {
     const name = role === 'driver' ? 'Ravi Pawar' : 'Anil Kulkarni';
-    const body = { id: randomUUID(), email: newEmail(), name, role, ...details };
+    const body = {
+      id: randomUUID(),
+      name,
+      role,
+      ...details,
+      email: details.email ?? newEmail(),
+    };
     await this.admin.send(memberCalls.invite, { body });
     return asPerson(await signIn(this.site, body.email));
   }

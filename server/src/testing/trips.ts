@@ -4,8 +4,9 @@ import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import { type Pod, podCalls } from '@lorrybook/domain/pods/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
+import { driverLinkCalls } from '@lorrybook/domain/trips/driver-link';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
-import type { Client } from './client';
+import { Client } from './client';
 import type { BookingBody, Firm } from './firm';
 import { PHOTO, SIGNATURE } from './pictures';
 
@@ -44,6 +45,12 @@ export function planTrip(
   details: Partial<TripBody> = {}
 ): Promise<TripDetail> {
   return firm.admin.send(tripCalls.create, { body: tripBody(firm, load, details) });
+}
+
+/** A hired driver with a new link to this trip. */
+export async function byLink(firm: Firm, { id }: Identified): Promise<Client> {
+  const { token } = await firm.admin.send(driverLinkCalls.create, { params: { id } });
+  return new Client(firm.site.url, { token, refreshToken: token });
 }
 
 /** The input of a write on one record, under a new client id. */

@@ -9,11 +9,12 @@ import { keyset } from '../db/paging';
 import { tripPositions } from '../db/schema/tracking';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
+import { isTripOf } from '../trips/access';
 import { pings } from './ping-table';
 
 /** Staff may follow every trip, and a driver those that are theirs now. */
 function mayFollow({ member }: MemberWork): SQL | undefined {
-  return isStaff(member.role) ? undefined : eq(trips.driverMemberId, member.id);
+  return isStaff(member.role) ? undefined : isTripOf(member);
 }
 
 export async function visibleTripIds(work: MemberWork, ids: string[]): Promise<string[]> {

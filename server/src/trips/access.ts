@@ -1,17 +1,24 @@
 import { brokenRule, found, notFound } from '@lorrybook/domain/api/problem';
+import type { Member } from '@lorrybook/domain/company/members';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import { faultText } from '@lorrybook/domain/language/translate';
+import { drives } from '@lorrybook/domain/trips/record';
 import { and, arrayContains, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 
+/** `drives`, as a condition on `trips`. */
+export function isTripOf({ id, linkTripId }: Member): SQL {
+  return linkTripId
+    ? sql`(${eq(trips.id, linkTripId)} and ${eq(trips.linkMemberId, id)})`
+    : eq(trips.driverMemberId, id);
+}
+
 /** Staff reach every trip. A driver reaches those that are or once were theirs. */
 export function withinReach({ member }: MemberWork): SQL | undefined {
   if (isStaff(member.role)) return undefined;
-  return or(
-    eq(trips.driverMemberId, member.id),
-    arrayContains(trips.formerDriverIds, [member.id])
-  );
+  return or(isTripOf(member), arrayContains(trips.formerDriverIds, [member.id]));
 }
 
 /** Lock a trip before its consignments, never after. */
@@ -27,9 +34,9 @@ export async function lockTrip(work: MemberWork, id: string): Promise<TripRow> {
 /** A driver whose trip has been given to someone else. */
 export function isReplaced(
   { member }: MemberWork,
-  trip: Pick<TripRow, 'driverMemberId'>
+  trip: Pick<TripRow, 'driverMemberId' | 'linkMemberId'>
 ): boolean {
-  return !isStaff(member.role) && trip.driverMemberId !== member.id;
+  return !isStaff(member.role) && !drives(member, trip);
 }
 
 export interface StepWork extends MemberWork {
@@ -44,7 +51,7 @@ export function isOnlyReported(work: StepWork, trip: TripRow): boolean {
 
 /** Its driver, now or earlier: someone who may have acted on the road with no signal. */
 export function hasDriven({ member }: MemberWork, trip: TripRow): boolean {
-  return trip.driverMemberId === member.id || trip.formerDriverIds.includes(member.id);
+  return drives(member, trip) || trip.formerDriverIds.includes(member.id);
 }
 
 /**
@@ -68,14 +75,17 @@ export async function handlingTrip(
 
 export function assertOpen(trip: TripRow): void {
   if (trip.status !== 'completed') return;
-  throw brokenRule('trip_ended', `The trip of ${trip.vehicleNo} has ended.`);
+  throw brokenRule('trip_ended', faultText('The trip of {vehicleNo} has ended.', trip));
 }
 
 /** A step on the road needs a running trip, unless the office changed it behind its driver. */
 export function assertOnRoad(work: MemberWork, trip: TripRow): void {
   if (trip.status === 'running' || isOnlyReported(work, trip)) return;
   if (trip.status === 'planned') {
-    throw brokenRule('trip_not_started', `${trip.vehicleNo} has not left yet.`);
+    throw brokenRule(
+      'trip_not_started',
+      faultText('{vehicleNo} has not left yet.', trip)
+    );
   }
   const endedByOffice = trip.startedAt !== null && trip.endedBy !== work.member.id;
   if (!endedByOffice || !hasDriven(work, trip)) assertOpen(trip);

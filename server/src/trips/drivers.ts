@@ -1,4 +1,4 @@
-import { type TripDetail, wasCalledOff } from '@lorrybook/domain/trips/record';
+import { drives, type TripDetail, wasCalledOff } from '@lorrybook/domain/trips/record';
 import type { Turn } from '@lorrybook/domain/trips/turns';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import { members } from '../db/schema/company';
@@ -34,7 +34,7 @@ export async function readPastTurns(work: MemberWork, trip: TripRow): Promise<Tu
   const { id } = work.member;
   const former = await readFormerDrivers(work, trip.id);
   const own: Turn[] = former.filter(({ memberId }) => memberId === id);
-  if (trip.driverMemberId !== id || !wasCalledOff(trip) || !trip.endedAt) return own;
+  if (!drives(work.member, trip) || !wasCalledOff(trip) || !trip.endedAt) return own;
   return [...own, { since: presentSince(trip, former), until: trip.endedAt }];
 }
 
@@ -42,7 +42,7 @@ export async function readPastTurns(work: MemberWork, trip: TripRow): Promise<Tu
 export async function endTurn(work: Work, trip: TripRow): Promise<void> {
   await work.tx.insert(formerDrivers).values({
     tripId: trip.id,
-    memberId: trip.driverMemberId,
+    memberId: trip.linkMemberId ?? trip.driverMemberId,
     hiredDriverName: trip.hiredDriverName,
     hiredDriverPhone: trip.hiredDriverPhone,
     since: presentSince(trip, await readFormerDrivers(work, trip.id)),

@@ -20,7 +20,7 @@ import { keyset } from '../db/paging';
 import { members } from '../db/schema/company';
 import { heldSteps, tripAlerts, trips } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
-import { isReplaced, withinReach } from './access';
+import { isReplaced, isTripOf, withinReach } from './access';
 import { readAlerts } from './alerts';
 import { readFormerDrivers } from './drivers';
 import { readHeldSteps } from './held-steps';
@@ -66,12 +66,7 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
   const wantsOpen = query.open || (query.status ?? 'completed') !== 'completed';
   const filter = and(
     keys.after,
-    staff
-      ? undefined
-      : or(
-          eq(trips.driverMemberId, member.id),
-          wantsOpen ? undefined : leftHisMark(work)
-        ),
+    staff ? undefined : or(isTripOf(member), wantsOpen ? undefined : leftHisMark(work)),
     query.driverMemberId ? eq(trips.driverMemberId, query.driverMemberId) : undefined,
     query.vehicleNo ? eq(trips.vehicleNo, query.vehicleNo) : undefined,
     query.status && eq(trips.status, query.status),

@@ -10,6 +10,7 @@ import { type TripRow, trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { announceTrip } from './alerts';
+import { keepLinkInStep } from './driver-link';
 import { endTurn } from './drivers';
 
 /** The refusal, if this member is at the wheel of some other running trip. */
@@ -78,10 +79,15 @@ export async function saveTrip(
     await tellDriver(work, trip, { code: 'trip_taken', vehicleNo: trip.vehicleNo });
     announceTrip(work, trip);
   }
+  Object.assign(next, await keepLinkInStep(work, trip, next));
   const raced = brokenRule('driver_busy', 'This driver has just started another trip.');
   await work.tx
     .update(trips)
-    .set({ ...changes, formerDriverIds: next.formerDriverIds })
+    .set({
+      ...changes,
+      formerDriverIds: next.formerDriverIds,
+      linkMemberId: next.linkMemberId,
+    })
     .where(eq(trips.id, trip.id))
     .catch(refuseBreach('one_running_trip', raced));
   announceTrip(work, next);

@@ -171,11 +171,14 @@ export async function startTrip(
   const trip = await lockTrip(work, id);
   const { member } = work;
   const at = await timeStart(work, trip, step);
-  const replaced = isReplaced(work, trip);
+  // A hired driver cannot win a trip back, since it would need a staff member to run it.
+  const replaced = isReplaced(work, trip) && !member.linkTripId;
   const started = { by: member.name, at };
   if (
     isOnlyReported(work, trip) &&
-    (trip.startedAt || (await busyElsewhere(work, { id, driverMemberId: member.id })))
+    (trip.startedAt ||
+      member.linkTripId ||
+      (await busyElsewhere(work, { id, driverMemberId: member.id })))
   ) {
     return alertStaff(work, trip, { code: 'started_replaced', ...started });
   }

@@ -3,7 +3,8 @@ import { instant } from '../columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
-  email: text().notNull().unique(),
+  /** Null for the user whom a driver's one-time code signs in. */
+  email: text().unique(),
 });
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -37,7 +38,10 @@ export const grants = pgTable(
       .references(() => users.id),
     issuedAt: instant().notNull(),
   },
-  (table) => [index('grants_by_session').on(table.sessionId)]
+  (table) => [
+    index('grants_by_session').on(table.sessionId),
+    index('grants_by_user').on(table.userId),
+  ]
 );
 
 /** Rate limits live here so that they hold across servers. */

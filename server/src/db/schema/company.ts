@@ -81,7 +81,11 @@ export const members = pgTable(
     ...companyKey(),
     /** Null while invited or deactivated. */
     userId: uuid().references(() => users.id),
-    email: text().notNull(),
+    /** Apart from `userId`, so that an office's code never opens the account of an e-mail address. */
+    codeUserId: uuid().references(() => users.id),
+    /** Set on one who only stands for the hired driver of this trip, and is on no staff list. */
+    linkTripId: uuid(),
+    email: text(),
     name: text().notNull(),
     sortName: sortName(),
     phone: text(),
@@ -96,6 +100,7 @@ export const members = pgTable(
     belongsTo('member_branch', table, table.branchId, branches),
     uniqueIndex('member_email').on(table.email, table.companyId),
     uniqueIndex('member_user').on(table.userId),
+    uniqueIndex('member_code_user').on(table.codeUserId),
     index('members_by_name').on(table.companyId, table.sortName, table.id),
   ]
 );

@@ -38,6 +38,8 @@ export const trips = pgTable(
     formerDriverIds: uuid().array().notNull().default([]),
     hiredDriverName: text(),
     hiredDriverPhone: text(),
+    /** Who stands for the hired driver, once he has been given a link. */
+    linkMemberId: uuid(),
     capacityKg: decimal(9, 3),
     status: text({ enum: TRIP_STATUSES }).notNull(),
     startedAt: instant(),
@@ -52,6 +54,7 @@ export const trips = pgTable(
     belongsTo('trip_driver', table, table.driverMemberId, members),
     uniqueIndex('trip_number').on(table.companyId, table.number),
     index('trips_by_town').using('gin', table.towns.op('gin_trgm_ops')),
+    belongsTo('trip_link_member', table, table.linkMemberId, members),
     index('trips_newest').on(table.companyId, table.ordinal),
     index('trips_by_status').on(table.companyId, table.status, table.ordinal),
     index('trips_by_driver').on(table.companyId, table.driverMemberId, table.ordinal),

@@ -11,6 +11,7 @@ export const ACCOUNTS: Record<string, Specimen> = {
     'public',
     () => ({ body: { email: newEmail(), code: '123456' } }),
   ],
+  'POST /auth/redeem': ['public', () => ({ body: { code: '1234567890123456' } })],
   'POST /auth/refresh': ['public', () => ({ body: { refreshToken: 'unknown' } })],
   'POST /auth/revoke': ['public', () => ({ body: { refreshToken: 'unknown' } })],
   'POST /auth/sign-out': ['user'],
@@ -69,6 +70,7 @@ export const ACCOUNTS: Record<string, Specimen> = {
     'admin',
     (ids) => ({ at: [ids.operator], body: { branchId: ids.branch } }),
   ],
+  'POST /members/{id}/sign-in-code': ['staff', (ids) => ({ at: [ids.driver] })],
   'GET /notifications': ['member'],
   'POST /notifications/{id}/read': ['member', (ids) => ({ at: [ids.notification] })],
   'POST /notifications/read': [

@@ -25,6 +25,9 @@ export const TRIPS: Record<string, Specimen> = {
     'staff',
     (ids) => ({ at: [ids.plannedTrip], body: { consignmentIds: [ids.booked] } }),
   ],
+  'GET /trips/{id}/driver-link': ['staff', (ids) => ({ at: [ids.hiredTrip] })],
+  'POST /trips/{id}/driver-link': ['staff', (ids) => ({ at: [ids.hiredTrip] })],
+  'DELETE /trips/{id}/driver-link': ['staff', (ids) => ({ at: [ids.hiredTrip] })],
   'DELETE /trips/{id}/alerts': ['staff', (ids) => ({ at: [ids.runningTrip] })],
   'POST /trips/{id}/unload': [
     'member',

@@ -11,7 +11,7 @@ import { vehicleCalls } from '@lorrybook/domain/vehicles/calls';
 import { Firm, type Person, type Site } from '../firm';
 import { addPartner, bookWithPartner } from '../partner';
 import { PUNE, pingAt, sendPings } from '../pings';
-import { deliver, on, planTrip, startTrip } from '../trips';
+import { deliver, HIRED, on, planTrip, startTrip } from '../trips';
 
 export const PARTIES_CSV = 'Name,Phone,City\nSatara Seeds,9000055555,Satara\n';
 export const RATE = {
@@ -39,6 +39,7 @@ type RecordName =
   | 'plannedTrip'
   | 'runningTrip'
   | 'calledOffTrip'
+  | 'hiredTrip'
   | 'heldStep'
   | 'shortage'
   | 'vehicle'
@@ -161,6 +162,7 @@ export async function stockWorld(firm: Firm): Promise<World> {
     plannedTrip: plannedTrip.id,
     runningTrip: runningTrip.id,
     calledOffTrip: calledOffTrip.id,
+    hiredTrip: (await planTrip(firm, [await book()], HIRED)).id,
     heldStep: heldStep.id,
     shortage: (await admin.send(godownCalls.shortages, { query: {} })).items[0]?.id ?? '',
     vehicle: vehicle.id,

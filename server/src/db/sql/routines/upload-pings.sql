@@ -22,7 +22,7 @@ begin
     select w.place, json_build_object(
       'ordinal', t.ordinal,
       'stamp', t.xmin::text,
-      'driverId', t.driver_member_id,
+      'driverId', coalesce(t.link_member_id, t.driver_member_id),
       'formerDriverIds', t.former_driver_ids,
       'formerTurns', (
         select coalesce(json_agg(json_build_object(
