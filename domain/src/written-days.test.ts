@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readTypedDay } from './written-days';
+import { readTypedDay, readTypedTime } from './written-days';
 
 test.each([
   ['5/2/2027', '2027-02-05'],
@@ -15,4 +15,11 @@ test.each([
   ['', null],
 ])('on 6 January 2027, "%s" is %s', (text, day) => {
   expect(readTypedDay(text, '2027-01-06')).toBe(day);
+});
+
+test('a time is read as people type it', () => {
+  const read = (...typed) => typed.map(readTypedTime);
+  expect(read('14:30', '1430', '2.30 pm', ' 2:30PM ')).toEqual([870, 870, 870, 870]);
+  expect(read('12 am', '12pm', '930', '9')).toEqual([0, 720, 570, 540]);
+  expect(read('', '24:00', '13 pm', '9:75', 'noon')).toEqual(Array(5).fill(null));
 });

@@ -58,3 +58,14 @@ export function readTypedDay(text: string, today: Day): Day | null {
     .sort((one, other) => distance(one) - distance(other));
   return readDay(text.trim()) ?? nearest;
 }
+
+/** Minutes since midnight, from `14:30`, `1430`, `2.30 pm` or `2pm`. */
+export function readTypedTime(text: string): number | null {
+  const [, hour, minute = '0', half] =
+    /^(\d{1,2})(?:[:. ]?([0-5]\d))? ?(?:([ap])m?)?$/.exec(text.trim().toLowerCase()) ??
+    [];
+  const hours = Number(hour);
+  if (!(half ? hours >= 1 && hours <= 12 : hours <= 23)) return null;
+  const sinceMidnight = half ? (hours % 12) + (half === 'p' ? 12 : 0) : hours;
+  return sinceMidnight * 60 + Number(minute);
+}

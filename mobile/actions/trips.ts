@@ -99,11 +99,17 @@ function queuedStart(tripId: string | undefined): string[] {
     .map(({ id }) => id);
 }
 
+/** A time that staff typed is refused if it cannot be true. The device's own is kept and flagged. */
+function timingOf(typedAt: string | undefined): { at: string; queued?: true } {
+  return typedAt ? { at: typedAt } : { at: serverNowIso(), queued: true };
+}
+
 async function takeStep<Name extends StepName>(
   name: Name,
   trip: TripName,
   shown: Omit<Parameters<(typeof TRIP_JOBS)[Name]>[0], 'vehicleNo'>,
-  details: Omit<CallInput<(typeof tripCalls)[Name]>['body'], 'id' | 'at'>
+  details: Omit<CallInput<(typeof tripCalls)[Name]>['body'], 'id' | 'at'>,
+  typedAt?: string
 ): Promise<void> {
   const needs = queuedStart(trip.id);
   // Starting again takes the place of a refused Start, and so frees the steps behind it.
@@ -112,7 +118,7 @@ async function takeStep<Name extends StepName>(
   const outcome = await submitJob<StepCall>({
     id,
     call: tripCalls[name],
-    input: { params, body: { ...details, id, at: serverNowIso(), queued: true } },
+    input: { params, body: { ...details, id, ...timingOf(typedAt) } },
     label: { code: name, vehicleNo: trip.vehicleNo, ...shown },
     line: LINE,
     needs: name === 'start' ? [] : needs,
@@ -127,29 +133,40 @@ function showTrip(trip: TripDetail): TripDetail {
   return trip;
 }
 
-export function saveStart(trip: TripDetail): Promise<void> {
+export function saveStart(trip: TripDetail, at?: string): Promise<void> {
   return takeStep(
     'start',
     trip,
     {},
     {
       consignmentIds: idsOf(stillAboard(trip)),
-    }
+    },
+    at
   );
 }
 
-export function saveArrival(trip: Trip, { city, consignments }: Stop): Promise<void> {
+export function saveArrival(
+  trip: Trip,
+  { city, consignments }: Stop,
+  at?: string
+): Promise<void> {
   return takeStep(
     'arrive',
     trip,
     { city },
     {
       consignmentIds: idsOf(consignments),
-    }
+    },
+    at
   );
 }
 
-export function saveAttempt(trip: Trip, leg: Leg, reason: string): Promise<void> {
+export function saveAttempt(
+  trip: Trip,
+  leg: Leg,
+  reason: string,
+  at?: string
+): Promise<void> {
   return takeStep(
     'attempt',
     trip,
@@ -157,7 +174,8 @@ export function saveAttempt(trip: Trip, leg: Leg, reason: string): Promise<void>
     {
       consignmentId: leg.id,
       reason,
-    }
+    },
+    at
   );
 }
 
@@ -172,7 +190,7 @@ export function saveUnloading(
   });
 }
 
-export function saveEnd(trip: TripDetail, reason?: string): Promise<void> {
+export function saveEnd(trip: TripDetail, reason?: string, at?: string): Promise<void> {
   return takeStep(
     'end',
     trip,
@@ -180,23 +198,29 @@ export function saveEnd(trip: TripDetail, reason?: string): Promise<void> {
     {
       consignmentIds: idsOf(stillAboard(trip)),
       reason,
-    }
+    },
+    at
   );
 }
 
 export type ProofBody = CallInput<typeof podCalls.create>['body'];
 
-/** Only queues it: a proof that the server refuses must stay on the phone, to be put right. */
-export function saveProof(
+/**
+ * Only queues it: a proof that the server refuses must stay on the phone, to be put right.
+ * With a typed time it waits for the answer, so that a refusal lands on that field.
+ */
+export async function saveProof(
   goods: { id: string; number: string; tripId: string | undefined },
   body: ProofBody,
-  files: Record<string, string>
+  files: Record<string, string>,
+  typedAt?: string | null
 ): Promise<void> {
   const { id: consignmentId, tripId } = goods;
-  return queueJob({
+  const timing = typedAt ? { at: typedAt } : { queued: 'true' };
+  await (typedAt ? submitJob : queueJob)({
     id: body.id,
     call: podCalls.create,
-    input: { params: { id: consignmentId }, body: { ...body, queued: 'true' } },
+    input: { params: { id: consignmentId }, body: { ...body, ...timing } },
     files,
     display: goods,
     label: { code: 'proof', number: goods.number } satisfies Label,
@@ -209,7 +233,8 @@ export function saveProof(
 /** Says which town the truck is at. False if that waits on the device. */
 export async function checkIn(
   tripId: string,
-  { name, stateCode }: Place
+  { name, stateCode }: Place,
+  at: string = serverNowIso()
 ): Promise<boolean> {
   const id = uuid();
   const { sent } = await submitJob({
@@ -217,7 +242,7 @@ export async function checkIn(
     call: trackingCalls.checkIn,
     input: {
       params: { id: tripId },
-      body: { id, city: name, stateCode, at: serverNowIso() },
+      body: { id, city: name, stateCode, at },
     },
     label: { code: 'check_in', city: name } satisfies Label,
     line: LINE,

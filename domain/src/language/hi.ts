@@ -3,6 +3,7 @@ export const hi = {
   name: 'हिन्दी',
   phrases: {
     '{digits} digits': '{digits} अंक',
+    '{number} is to be delivered after all': '{number} की डिलीवरी अब देनी है',
     '{n} consignment': '{n} बिल्टी',
     '{n} consignments': '{n} बिल्टी',
     '{n} new': '{n} नई',
@@ -10,6 +11,7 @@ export const hi = {
     '{n} package': '{n} नग',
     '{n} packages': '{n} नग',
     Account: 'खाता',
+    'Agree where to meet.': 'मिलने की जगह तय करें।',
     Back: 'वापस',
     Cancel: 'रहने दें',
     Code: 'कोड',
@@ -23,11 +25,24 @@ export const hi = {
     Inbox: 'सूचनाएँ',
     Language: 'भाषा',
     Light: 'हल्का',
+    'Cash collected': 'नकद लिया',
+    'Deliver it anyway?': 'फिर भी डिलीवरी दें?',
+    'Do not deliver {number}: it is withdrawn':
+      '{number} की डिलीवरी न दें: माल रोक लिया गया है',
+    'Do not deliver {number}: it is to go back':
+      '{number} की डिलीवरी न दें: माल वापस जाना है',
+    'Give goods to {vehicleNo}': '{vehicleNo} को माल दें',
+    'Hand over at {city}.': 'माल {city} में बदलें।',
+    'Keep it aboard until the office says where it goes.':
+      'जब तक ऑफ़िस न बताए, माल गाड़ी में रखें।',
+    'Not paid at the door': 'डिलीवरी पर नहीं मिला',
+    'Not paid: {amount}': 'नहीं मिला: {amount}',
     'Now at {city}': 'अभी {city} में',
     Offline: 'ऑफ़लाइन',
     'Open the trip': 'ट्रिप खोलें',
     Profile: 'प्रोफ़ाइल',
     Retry: 'फिर कोशिश करें',
+    'Ring {whom}.': '{whom} को फ़ोन करें।',
     Save: 'सेव करें',
     'Scan the office’s QR code': 'ऑफ़िस का QR कोड स्कैन करें',
     'Sign in': 'साइन इन करें',
@@ -54,6 +69,9 @@ export const hi = {
       '{company} की ओर से आपका Lorrybook कोड। यह एक दिन के अंदर, एक ही बार चलेगा।',
     'Your trip on {vehicleNo} for {company}. Keep this page open on the road.':
       '{company} के लिए {vehicleNo} पर आपकी ट्रिप। रास्ते में यह पेज खुला रखें।',
+    'Take goods from {vehicleNo}': '{vehicleNo} से माल लें',
+    'The office has stopped these goods.': 'ऑफ़िस ने यह माल रोका है।',
+    'UPI collected': 'UPI से लिया',
   },
   faults: {
     '{vehicleNo} has not left yet.': '{vehicleNo} अभी रवाना नहीं हुई है।',

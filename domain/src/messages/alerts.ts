@@ -1,4 +1,5 @@
 import type { Flag } from '../bookings/status';
+import { formatRupees } from '../money';
 import { type Condition, describeLoss } from '../pods/condition';
 import { formatInstant } from '../time';
 import { describeMisdating, type Misdating } from '../timeline';
@@ -60,6 +61,14 @@ const ALERTS = {
     `${did(`delivered ${step.number}`, step)}, ${UNAWARE}.${step.flag ? ` It was ${step.flag}.` : ''}`,
   delivered_twice: (step: Step & { number: string }) =>
     `${did(`delivered ${step.number}`, step)}, but it had a proof already. Both are kept.`,
+  paid_twice: (step: Step & { number: string; amountPaise: number }) =>
+    `${did(`took ${formatRupees(step.amountPaise)} for ${step.number}`, step)}, but an earlier proof had its money already. It is not counted until you say that it was paid twice.`,
+  unpaid: (due: { number: string; amountPaise: number; chargedPaise: number }) =>
+    `${due.number} was delivered with ${formatRupees(due.amountPaise)} of its To Pay unpaid. Record the money when it comes.`,
+  not_delivered: ({ number, reason }: { number: string; reason: string }) =>
+    `${number} could not be delivered (${reason}). Try again, send it out on another trip, or return it.`,
+  stranded: ({ numbers }: Goods) =>
+    `Unloaded on the way, and still in need of a trip: ${listNumbers(numbers)}.`,
   delivered_with_loss: (loss: Condition & { number: string }) =>
     `${loss.number} was delivered with ${describeLoss(loss)}.`,
   partner_delivered_flagged: (goods: { partner: string; number: string; flag: Flag }) =>

@@ -1,5 +1,8 @@
 import { ewayLapse } from '../bookings/eway-bill';
+import type { Flag } from '../bookings/status';
+import { formatPhone } from '../india/phone';
 import { METHOD_LABELS, type PaymentMethod } from '../invoices/record';
+import { t } from '../language/translate';
 import { formatRupees } from '../money';
 import type { Day } from '../time';
 import { HELD_STEP_LABELS, type HeldStepKind } from '../trips/held-steps';
@@ -32,6 +35,24 @@ const withCargo = (title: string, cargo: Cargo): NoticeWords => ({
   body: `${describeCargo(cargo)}.`,
 });
 
+export type Crewman = Vehicle & { name: string; phone: string | null };
+type Move = Laden & { city: string | null; other: Crewman };
+
+function describeMove({ city, other: { name, phone }, ...cargo }: Move): string {
+  const where = city ? t('Hand over at {city}.', { city }) : t('Agree where to meet.');
+  const whom = [name, phone && formatPhone(phone)].filter(Boolean).join(', ');
+  return `${describeCargo(cargo)}. ${where} ${t('Ring {whom}.', { whom })}`;
+}
+
+const FLAG_TITLES: Record<Flag, (number: string) => string> = {
+  withdrawn: (number) => t('Do not deliver {number}: it is withdrawn', { number }),
+  returned: (number) => t('Do not deliver {number}: it is to go back', { number }),
+};
+
+export function flagWarning(number: string, flag: Flag): string {
+  return FLAG_TITLES[flag](number);
+}
+
 /** What a notification can say. */
 const NOTICES = {
   booked: ({ number, city, by }: Goods & { city: string; by: string }) => ({
@@ -42,6 +63,24 @@ const NOTICES = {
   load_added: (trip: Laden) => withCargo(`Added to ${trip.vehicleNo}`, trip),
   vehicle_changed: (trip: Laden) =>
     withCargo(`Your trip is now on ${trip.vehicleNo}`, trip),
+  load_moved_off: (move: Move) => ({
+    title: t('Give goods to {vehicleNo}', { vehicleNo: move.other.vehicleNo }),
+    body: describeMove(move),
+  }),
+  load_moved_on: (move: Move) => ({
+    title: t('Take goods from {vehicleNo}', { vehicleNo: move.other.vehicleNo }),
+    body: describeMove(move),
+  }),
+  goods_flagged: ({
+    number,
+    flag,
+    reason,
+  }: Goods & { flag: Flag | null; reason: string }) => ({
+    title: flag
+      ? flagWarning(number, flag)
+      : t('{number} is to be delivered after all', { number }),
+    body: reason,
+  }),
   trip_taken: ({ vehicleNo }: Vehicle) => ({
     title: `${vehicleNo} is no longer your trip`,
     body: 'It has gone to another driver.',

@@ -62,7 +62,8 @@ export const podSchema = z.object({
   shortCount: z.int(),
   damagedCount: z.int(),
   collectedPaise: z.int(),
-  photoPath: z.string(),
+  /** Null where it was signed for at a counter. */
+  photoPath: z.string().nullable(),
   /** Null where the photo is of a signed paper. */
   signaturePath: z.string().nullable(),
   pdfPath: z.string(),

@@ -74,3 +74,8 @@ export function lastLocationOf({
 >): LastLocation | null {
   return at === null ? null : { lat, lng, city, at };
 }
+
+/** Whether a sighting is near enough in time to say where a step was taken. */
+export function isFresh(seenAt: string | null, at: string): boolean {
+  return seenAt !== null && Math.abs(Date.parse(at) - Date.parse(seenAt)) <= FRESH_FOR_MS;
+}

@@ -89,7 +89,8 @@ const STATUS_NEWS: Record<Status, string> = {
 
 const FLAG_NEWS: Record<Flag, string> = {
   withdrawn: 'The goods were withdrawn. Ask the transporter for details.',
-  returned: 'The goods were returned. Ask the transporter for details.',
+  returned:
+    'The goods could not be delivered, and are to go back to the sender. Ask the transporter for details.',
 };
 
 /** One sentence for someone who does not know the trade's words. */

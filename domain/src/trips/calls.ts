@@ -29,7 +29,7 @@ export const tripCalls = {
     summary:
       'List trips, newest first; `q` is a vehicle, a driver, a town, or a trip’s or a consignment’s number. A driver gets their own',
     access: 'member',
-    staleOn: ['trip', 'consignment', 'member'],
+    staleOn: ['trip', 'consignment', 'member', 'invoice'],
     query: tripQuery,
     answer: pageOf(tripSchema),
   }),

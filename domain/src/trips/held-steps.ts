@@ -7,6 +7,8 @@ export const HELD_STEP_KINDS = [
   'unload',
   'town',
   'pod',
+  /** What a second proof of one delivery says was paid. */
+  'money',
   'end',
 ] as const;
 export type HeldStepKind = (typeof HELD_STEP_KINDS)[number];
@@ -18,6 +20,7 @@ export const HELD_STEP_LABELS: Record<HeldStepKind, string> = {
   unload: 'Unloading',
   town: 'Location',
   pod: 'Delivery',
+  money: 'Second payment',
   end: 'End Trip',
 };
 

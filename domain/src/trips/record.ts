@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { consignmentSchema } from '../bookings/record';
 import { unloadingReportSchema } from '../godown/tally';
 import { codedSchema } from '../messages/wording';
+import { COLLECTION_METHODS } from '../pods/calls';
 import { heldStepSchema } from './held-steps';
 
 export const TRIP_STATUSES = ['planned', 'running', 'completed'] as const;
@@ -24,6 +25,14 @@ const contactSchema = z.object({
   address: z.string(),
   city: z.string(),
 });
+
+const takingSchema = z.object({
+  memberId: z.string(),
+  name: z.string(),
+  method: z.enum(COLLECTION_METHODS),
+  amountPaise: z.int(),
+});
+export type Taking = z.infer<typeof takingSchema>;
 
 /** A consignment as one trip knows it. Drivers see this, so it holds no charges. */
 export const legSchema = consignmentSchema
@@ -59,8 +68,12 @@ export const legSchema = consignmentSchema
     outAgain: z.boolean(),
     /** What the receiver still has to pay at the door, with GST. */
     collectPaise: z.int(),
-    /** What was taken at the door on this trip, by its proof of delivery. */
+    /** What the receiver still owes for goods that were handed over. */
+    unpaidPaise: z.int(),
+    /** What was taken at the door on this trip. A driver gets only what he took. */
     collectedPaise: z.int(),
+    /** The same, by who took it and how. */
+    takings: z.array(takingSchema),
     loadedAt: optionalText,
     leftAt: optionalText,
     /** Null while the goods are on this trip. */
@@ -142,7 +155,9 @@ const tripAlertSchema = z.object({
   message: z.string(),
   coded: codedSchema,
   at: z.string(),
-  /** Who marked it as seen. */
+  /** The goods that keep it open until they are dealt with. Null where seeing it is enough. */
+  consignmentIds: z.array(z.string()).nullable(),
+  /** Who marked it as seen. Empty once its goods are dealt with, and null while it is open. */
   clearedBy: optionalText,
 });
 

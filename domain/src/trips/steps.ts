@@ -3,7 +3,7 @@ import { uniqueBy } from '../lists';
 import { type CodedNote, wordNote } from '../messages/notes';
 import type { Condition } from '../pods/condition';
 import { draftChallan } from './challan';
-import { type Leg, splitLegs, type Trip, type TripDetail } from './record';
+import { type Leg, splitLegs, type Taking, type Trip, type TripDetail } from './record';
 import { summariseLegs } from './summary';
 
 /** What a driver does on the road, with the body of its call. */
@@ -22,6 +22,7 @@ export type RoadStep = { at: string } & (
       kind: 'deliver';
       consignmentId: string;
       collectedPaise?: number;
+      collectedBy?: Taking['method'];
     } & Partial<Condition>)
   | { kind: 'end'; reason?: string }
 );
@@ -40,7 +41,14 @@ function takenOff(leg: Leg, at: string, why: CodedNote): Leg {
   return { ...noted(leg, why), outcome, leftAt: at, collectPaise: 0 };
 }
 
-function legAfter(leg: Leg, { vehicleNo, status, startedAt }: Trip, step: RoadStep): Leg {
+function legAfter(leg: Leg, trip: Trip, step: RoadStep): Leg {
+  const {
+    vehicleNo,
+    status,
+    startedAt,
+    driverMemberId: memberId,
+    driverName: name,
+  } = trip;
   const { at } = step;
   if (leg.outcome !== null || (step.kind === 'start' && startedAt !== null)) return leg;
   if (!names(step, leg)) {
@@ -56,7 +64,7 @@ function legAfter(leg: Leg, { vehicleNo, status, startedAt }: Trip, step: RoadSt
         loadedAt: leg.loadedAt ?? at,
       };
     case 'arrive':
-      return { ...leg, status: 'arrived', outAgain: false };
+      return leg.flag ? leg : { ...leg, status: 'arrived', outAgain: false };
     case 'attempt':
       return {
         ...noted(leg, { code: 'not_delivered', reason: step.reason }),
@@ -75,11 +83,18 @@ function legAfter(leg: Leg, { vehicleNo, status, startedAt }: Trip, step: RoadSt
     }
     case 'deliver': {
       const { shortCount = 0, damagedCount = 0, collectedPaise = 0 } = step;
+      const method = step.collectedBy ?? 'cash';
       return {
         ...takenOff(leg, at, { code: 'loss', shortCount, damagedCount }),
         status: 'delivered',
         outcome: 'delivered',
+        flag: null,
         collectedPaise,
+        unpaidPaise: Math.max(leg.collectPaise - collectedPaise, 0),
+        takings:
+          collectedPaise > 0
+            ? [{ memberId, name, method, amountPaise: collectedPaise }]
+            : [],
       };
     }
     case 'end':

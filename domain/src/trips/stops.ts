@@ -132,12 +132,15 @@ export function nextStep(
   const aboard = stillAboard(trip);
   if (trip.status === 'planned') return aboard.length > 0 ? { kind: 'start' } : undefined;
   if (trip.status === 'completed') return undefined;
-  const atDoor = (leg: Leg): boolean =>
-    hasArrived(leg) && !plannedStopOf(leg, trip.stops ?? [])?.branchId;
-  const consignment = aboard.find((leg) => atDoor(leg) && !leg.note);
+  const isForBranch = (leg: Leg): boolean =>
+    Boolean(plannedStopOf(leg, trip.stops ?? [])?.branchId);
+  const atDoor = (leg: Leg): boolean => hasArrived(leg) && !isForBranch(leg);
+  // Withdrawn or returned goods go to no door.
+  const bound = aboard.filter((leg) => !leg.flag || isForBranch(leg));
+  const consignment = bound.find((leg) => atDoor(leg) && !leg.note);
   if (consignment) return { kind: 'deliver', consignment };
   const ahead = stopsOf(
-    aboard.filter((leg) => !atDoor(leg)),
+    bound.filter((leg) => !atDoor(leg)),
     trip.stops
   );
   const [stop] = ahead;

@@ -4,6 +4,7 @@ import { payingPartyId } from '@lorrybook/domain/bookings/terms';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { podCalls } from '@lorrybook/domain/pods/calls';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { isHired } from '@lorrybook/domain/trips/record';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { ProofBody } from '@/actions/trips';
@@ -12,7 +13,7 @@ import { EmptyState, Loading, Screen, Unavailable } from '@/components/kit';
 import { ProofForm, type QueuedProof } from '@/components/trips/ProofForm';
 import { type Handover, reopenedProof } from '@/features/trips/proof-form';
 import { isProofFor } from '@/features/trips/trip-jobs';
-import { useIsStaff, useTrip } from '@/features/trips/useTrip';
+import { useIsOffice, useIsStaff, useTrip } from '@/features/trips/useTrip';
 import { unsentJobs, useJobs } from '@/outbox/jobs';
 import { parkedJobs } from '@/outbox/order';
 import { queuedFileUri } from '@/platform/queued-files';
@@ -27,12 +28,13 @@ function Frame({ children }: { children: ReactNode }): ReactNode {
 function FromTrip({ consignmentId, tripId }: Params & { tripId: string }): ReactNode {
   const staff = useIsStaff();
   const { query, trip } = useTrip(tripId);
+  const isDated = useIsOffice(trip);
   const legs = trip ? [...trip.consignments, ...trip.takenOff] : [];
   const leg = legs.find(({ id }) => id === consignmentId);
   if (trip && leg) {
     return (
       <ProofForm
-        goods={{ ...leg, tripId, takesPaper: staff && isHired(trip) }}
+        goods={{ ...leg, tripId, takesPaper: staff && isHired(trip), isDated }}
         delivered={leg.outcome === 'delivered'}
       />
     );
@@ -68,6 +70,18 @@ function FromBooking({ consignmentId: id }: Params): ReactNode {
     { params: { id } },
     { enabled: isToPay }
   );
+  const carriers = useCall(
+    tripCalls.list,
+    { query: { q: booking?.number } },
+    { enabled: booking !== undefined }
+  );
+  const lastTrip = carriers.data?.items[0];
+  if (carriers.isLoading)
+    return (
+      <Frame>
+        <Loading />
+      </Frame>
+    );
   if (!booking || (isToPay && !dues.data)) {
     return (
       <Frame>
@@ -79,7 +93,9 @@ function FromBooking({ consignmentId: id }: Params): ReactNode {
     ...booking,
     tripId: undefined,
     collectPaise: isToPay ? wholeRupees(dues.data?.leftToCollectPaise ?? 0) : 0,
-    takesPaper: booking.partnerId !== null,
+    takesPaper:
+      booking.partnerId !== null || (lastTrip !== undefined && isHired(lastTrip)),
+    isDated: true,
   };
   return (
     <ProofForm goods={goods} delivered={isQueued || Boolean(proofs.data?.items.length)} />

@@ -30,6 +30,7 @@ export { type PickingOptions, usePicking } from './form/usePicking';
 export { useSchemaForm } from './form/useSchemaForm';
 export { showFieldErrors, useSubmit } from './form/useSubmit';
 export { useTypedIn } from './form/useTypedIn';
+export { WhenField } from './form/WhenField';
 export { Group, Section } from './Group';
 export type { Icon } from './icon';
 export { Column, Divider, Row, Spread } from './layout';

@@ -4,22 +4,30 @@ import { type ReactNode, useState } from 'react';
 import { checkIn } from '@/actions/trips';
 import { CitySheet } from '@/components/bookings/CityPicker';
 import { Button, toastDone, useAction } from '@/components/kit';
+import { WhenSheet } from '@/components/trips/WhenSheet';
 
 interface CheckInButtonProps {
   tripId: string;
   label?: string;
+  /** Asks when the truck was there. */
+  dated?: boolean;
 }
 
 /** Lets a driver with no tracking, or the office, say which town the truck is at. */
 export function CheckInButton({
   tripId,
   label = 'Post where you are',
+  dated,
 }: CheckInButtonProps): ReactNode {
   const [open, setOpen] = useState(false);
-  const { run, busy } = useAction(async (place: Place) => {
-    const sent = await checkIn(tripId, place);
+  const [chosen, setChosen] = useState<Place>();
+  const post = async (place: Place, at?: string): Promise<void> => {
+    const sent = await checkIn(tripId, place, at);
     toastDone(sent ? `Posted: now at ${place.name}` : `Saved: now at ${place.name}`);
-  });
+  };
+  const { run, busy } = useAction((place: Place) =>
+    dated ? setChosen(place) : post(place)
+  );
   return (
     <>
       <Button
@@ -30,6 +38,13 @@ export function CheckInButton({
         onPress={() => setOpen(true)}
       />
       {open && <CitySheet title="Now at" onPick={run} onClose={() => setOpen(false)} />}
+      {chosen && (
+        <WhenSheet
+          title={`At ${chosen.name}`}
+          actions={[{ label: 'Post', run: (at) => post(chosen, at) }]}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -20,7 +20,7 @@ export function TripTracking({ tripId }: { tripId: string }): ReactNode {
         isUnderWay={isRunning}
         waiting="Nothing has come from the truck. If you know where it is, post the town."
       />
-      {mayPost && <CheckInButton tripId={tripId} label="Post where the truck is" />}
+      {mayPost && <CheckInButton dated tripId={tripId} label="Post where the truck is" />}
     </Section>
   );
 }

@@ -95,7 +95,7 @@ export function BookingTripActions({
               onPress={() => setOpen('trip')}
             />
           )}
-          {travels && tripId && (
+          {(travels || flag) && tripId && (
             <LinkRow
               icon={CirclePause}
               label={status === 'assigned' ? 'Hold off this trip' : 'Unload'}
@@ -112,7 +112,7 @@ export function BookingTripActions({
         </Group>
       )}
       {open === 'trip' && (
-        <ChooseTripSheet consignment={booking} fromTripId={tripId} onClose={onClose} />
+        <ChooseTripSheet goods={[booking]} fromTripId={tripId} onClose={onClose} />
       )}
       {open === 'takeOff' && tripId && (
         <TakeOffSheet

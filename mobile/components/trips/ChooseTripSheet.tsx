@@ -1,7 +1,9 @@
 import { Plus } from '@icons/Plus';
+import { idsOf } from '@lorrybook/domain/lists';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { TRIP_STATUS_LABELS, type Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney } from '@lorrybook/domain/trips/stops';
+import { countOf } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { loadTrip } from '@/actions/trips';
 import { usePages } from '@/api/queries';
@@ -11,18 +13,21 @@ import { useNav } from '@/navigation/useNav';
 import { driverLabel } from './wording';
 
 interface ChooseTripSheetProps {
-  consignment: { id: string; number: string };
+  goods: readonly { id: string; number: string }[];
   fromTripId: string | null;
   onClose: () => void;
 }
 
-/** Puts a consignment on an open trip, or on a new one. */
+/** Puts consignments on an open trip, or on a new one. */
 export function ChooseTripSheet({
-  consignment: { id, number },
+  goods,
   fromTripId,
   onClose,
 }: ChooseTripSheetProps): ReactNode {
   const nav = useNav();
+  const consignmentIds = idsOf(goods);
+  const what =
+    goods.length === 1 ? goods[0]?.number : countOf(goods.length, 'consignment');
   const search = useSearch();
   const pages = usePages(
     tripCalls.list,
@@ -31,14 +36,14 @@ export function ChooseTripSheet({
   );
   const { run } = useAction(async (trip: Trip) => {
     const question = {
-      title: `Load ${number} on ${trip.vehicleNo}?`,
+      title: `Load ${what} on ${trip.vehicleNo}?`,
       message: 'That trip has left, so the goods will be in transit.',
       action: 'Load it',
     };
     if (trip.status === 'running' && !(await confirm(question))) return;
-    const body = { consignmentIds: [id], fromTripId };
+    const body = { consignmentIds, fromTripId };
     await loadTrip(trip.id, body);
-    toastDone(`${number} is on ${trip.vehicleNo}`);
+    toastDone(`${what} ${goods.length === 1 ? 'is' : 'are'} on ${trip.vehicleNo}`);
   });
   return (
     <PickerSheet
@@ -62,7 +67,7 @@ export function ChooseTripSheet({
           onPress={() => {
             onClose();
             nav.go('TripForm', {
-              consignmentIds: [id],
+              consignmentIds,
               ...(fromTripId && { fromTripId }),
             });
           }}

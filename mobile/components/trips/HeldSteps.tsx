@@ -75,7 +75,10 @@ function Decision({ tripId, step }: { tripId: string; step: HeldStep }): ReactNo
 function HeldStepCard({ tripId, step }: { tripId: string; step: HeldStep }): ReactNode {
   const staff = useIsStaff();
   const { kind, numbers, detail, collectedPaise, verdict, decidedBy } = step;
-  const about = [someOf(numbers), kind === 'pod' ? `Received by ${detail}` : detail]
+  const about = [
+    someOf(numbers),
+    ['pod', 'money'].includes(kind) ? `Received by ${detail}` : detail,
+  ]
     .filter(Boolean)
     .join(' · ');
   return (
@@ -85,6 +88,12 @@ function HeldStepCard({ tripId, step }: { tripId: string; step: HeldStep }): Rea
         <Badge {...STANDINGS[verdict ?? 'waiting']} />
       </Spread>
       {about ? <Caption color="$ink">{about}</Caption> : null}
+      {staff && kind === 'money' && !verdict && (
+        <Caption>
+          An earlier proof of this delivery had its money. Accept only if the receiver
+          paid twice.
+        </Caption>
+      )}
       {collectedPaise > 0 && (
         <Strong color={verdict ? '$ink' : '$waiting'}>
           Collected {formatRupees(collectedPaise)}
@@ -112,7 +121,9 @@ export function HeldSteps({ trip }: { trip: TripDetail }): ReactNode {
   const officeTitle = isWaiting ? 'To accept or reject' : 'Accepted or rejected';
   return (
     <Section title={staff ? officeTitle : 'Sent to the office'}>
-      {isWaiting && <Caption>{note}</Caption>}
+      {heldSteps.some(({ verdict, kind }) => !verdict && kind !== 'money') && (
+        <Caption>{note}</Caption>
+      )}
       {heldSteps.map((step) => (
         <HeldStepCard key={step.id} tripId={trip.id} step={step} />
       ))}

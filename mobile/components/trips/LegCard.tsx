@@ -1,5 +1,6 @@
 import { Ellipsis } from '@icons/Ellipsis';
 import { Phone } from '@icons/Phone';
+import { t } from '@lorrybook/domain/language/translate';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
 import type { Leg } from '@lorrybook/domain/trips/record';
@@ -62,6 +63,11 @@ function PastLeg({ leg }: { leg: Leg }): ReactNode {
       {leg.collectedPaise > 0 && (
         <Caption>Collected {formatRupees(leg.collectedPaise)}</Caption>
       )}
+      {leg.unpaidPaise > 0 && (
+        <Caption color="$fault">
+          {t('Not paid: {amount}', { amount: formatRupees(leg.unpaidPaise) })}
+        </Caption>
+      )}
       {isUnsent && (
         <Caption color="$waiting">Proof saved on this device, yet to be sent</Caption>
       )}
@@ -79,7 +85,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
   const staff = useIsStaff();
   const { consignor, consignee, number } = leg;
   const running = trip.status === 'running';
-  const canDeliver = running && leg.status !== 'assigned';
+  const canDeliver = running && leg.status !== 'assigned' && !leg.flag;
   // Before the goods are picked up, it is the consignor whom a driver has to find.
   const [near, far] =
     leg.status === 'assigned' ? [consignor, consignee] : [consignee, consignor];
@@ -93,10 +99,11 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
         label: 'Could not deliver',
         run: () => onOpen({ name: 'attempt', leg }),
       },
-      staff && {
-        label: 'Move to another trip',
-        run: () => onOpen({ name: 'move', leg }),
-      },
+      staff &&
+        !leg.flag && {
+          label: 'Move to another trip',
+          run: () => onOpen({ name: 'move', legs: [leg] }),
+        },
       (running || staff) && {
         label: running ? 'Unload' : 'Hold off this trip',
         run: () => onOpen({ name: 'takeOff', legs: [leg] }),

@@ -7,6 +7,7 @@ import { type NextStep, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { Button, Caption, useAction } from '@/components/kit';
 import { useDriving } from '@/features/trips/useDriving';
+import { useIsOffice } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 import type { OnTrip } from './TripSheets';
 import { STEP_LABELS, stepDetail } from './wording';
@@ -25,14 +26,18 @@ export function NextStepButton({
   onOpen,
 }: OnTrip & { step: NextStep }): ReactNode {
   const nav = useNav();
+  const isOffice = useIsOffice(trip);
   const driving = useDriving(trip);
   const { run, busy } = useAction(() => {
-    if (step.kind === 'start') return driving.start();
-    if (step.kind === 'arrive') return driving.arrive(step.stops);
     if (step.kind === 'deliver') {
       return nav.go('Deliver', { consignmentId: step.consignment.id, tripId: trip.id });
     }
-    return stillAboard(trip).length > 0 ? onOpen({ name: 'endEarly' }) : driving.end();
+    if (step.kind === 'end' && stillAboard(trip).length > 0)
+      return onOpen({ name: 'endEarly' });
+    if (step.kind === 'unload')
+      return onOpen({ name: 'takeOff', legs: step.stop.consignments });
+    if (isOffice) return onOpen({ name: 'officeStep', step });
+    return step.kind === 'arrive' ? driving.arrive(step.stops) : driving[step.kind]();
   });
   const detail = stepDetail(step);
   return (

@@ -92,7 +92,7 @@ export function PodCard({ pod, number, fetchedAt }: PodCardProps): ReactNode {
         {pod.remark ? <Caption color="$ink">{pod.remark}</Caption> : null}
       </Column>
       <Row gap="$near">
-        <PodPicture id={pod.id} part="photo" token={token} />
+        {pod.photoPath && <PodPicture id={pod.id} part="photo" token={token} />}
         {pod.signaturePath && <PodPicture id={pod.id} part="signature" token={token} />}
       </Row>
       <Button

@@ -5,6 +5,7 @@ import { PackageX } from '@icons/PackageX';
 import { Phone } from '@icons/Phone';
 import { UserRound } from '@icons/UserRound';
 import { collectionDoubt } from '@lorrybook/domain/doubts';
+import { t } from '@lorrybook/domain/language/translate';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -26,6 +27,7 @@ import {
   toastDone,
   useSchemaForm,
   useSubmit,
+  WhenField,
 } from '@/components/kit';
 import { useTracking } from '@/features/sync/tracking';
 import {
@@ -42,6 +44,7 @@ import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useNav } from '@/navigation/useNav';
 import { AlreadyDelivered } from './AlreadyDelivered';
 import { CollectionFields } from './CollectionFields';
+import { FlagWarning } from './FlagWarning';
 import { PhotoPicker } from './PhotoPicker';
 import { SignaturePad } from './SignaturePad';
 
@@ -66,6 +69,7 @@ interface ProofFormProps {
 export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): ReactNode {
   // The form must not change under the receiver's finger when the trip is fetched again.
   const [goods] = useState(opened.goods);
+  const { flag = null } = opened.goods;
   const nav = useNav();
   const [id] = useState(() => uuid());
   const [signing, setSigning] = useState(false);
@@ -84,12 +88,17 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
       const fix = tracked?.tripId === goods.tripId ? tracked?.lastPing : undefined;
       await saveProof(
         goods,
-        ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix))
+        ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix)),
+        proof.at
       );
       toastDone(`Proof saved for ${goods.number}`);
       nav.finish();
     },
     (proof) => [
+      flag !== null && {
+        question: t('Deliver it anyway?'),
+        reason: t('The office has stopped these goods.'),
+      },
       hasTakenMoney(proof) && collectionDoubt(proof.collectedPaise, goods.collectPaise),
     ]
   );
@@ -107,6 +116,7 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
       scrollEnabled={!signing}
       footer={
         <>
+          <FlagWarning number={goods.number} flag={flag} />
           {missing.length > 0 && (
             <Caption role="alert" color="$fault" textAlign="center">
               {missing.join(' · ')}
@@ -144,6 +154,7 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
               optional
             />
           </Group>
+          {goods.isDated && <WhenField control={control} name="at" />}
           {goods.takesPaper && (
             <SegmentedField
               control={control}

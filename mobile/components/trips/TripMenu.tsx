@@ -1,6 +1,7 @@
 import { Ellipsis } from '@icons/Ellipsis';
 import { Printer } from '@icons/Printer';
 import { manifestPaper } from '@lorrybook/domain/documents/manifest';
+import { canTravel } from '@lorrybook/domain/trips/load';
 import { stillAboard, stopsOf } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
@@ -14,6 +15,7 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
   const { company } = useMe();
   const staff = useIsStaff();
   const aboard = stillAboard(trip);
+  const movable = aboard.filter(canTravel);
   const onTheRoad = trip.status === 'running' && aboard.length > 0;
   const print = useAction(() => printPaper(manifestPaper(company, trip)));
 
@@ -36,6 +38,11 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
         trip.status !== 'completed' && {
           label: trip.status === 'planned' ? 'Change vehicle or driver' : 'Change driver',
           run: () => onOpen({ name: 'crew' }),
+        },
+      staff &&
+        movable.length > 0 && {
+          label: 'Move everything to another trip',
+          run: () => onOpen({ name: 'move', legs: movable }),
         },
       { label: 'Share manifest', run: () => sharePaper(manifestPaper(company, trip)) },
       onTheRoad && { label: 'Unload at a hub', run: unload },

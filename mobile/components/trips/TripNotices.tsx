@@ -1,6 +1,7 @@
 import { TriangleAlert } from '@icons/TriangleAlert';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
+import { stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { labelOf } from '@/actions/job-labels';
 import { clearAlerts } from '@/actions/trips';
@@ -9,6 +10,7 @@ import { Banner, useAction } from '@/components/kit';
 import { stepsOf } from '@/features/trips/trip-jobs';
 import { useNav } from '@/navigation/useNav';
 import { useJobs } from '@/outbox/jobs';
+import { FlagWarning } from './FlagWarning';
 import { VehicleOnRoad } from './VehicleOnRoad';
 
 /** What the road did that the office should know, and any step of this device’s that was refused. */
@@ -20,13 +22,21 @@ export function TripNotices({ trip }: { trip: TripDetail }): ReactNode {
   const { run: markSeen } = useAction(() => clearAlerts(trip.id));
   return (
     <>
+      {stillAboard(trip).map(
+        ({ id, number, flag }) =>
+          flag && <FlagWarning key={id} number={number} flag={flag} />
+      )}
       {alerts.length > 0 && (
         <Banner
           tone="fault"
           icon={TriangleAlert}
           title="Needs attention"
           message={alerts.map(({ message }) => message).join('\n\n')}
-          action={{ label: 'Seen', onPress: markSeen }}
+          action={
+            alerts.some(({ consignmentIds }) => !consignmentIds)
+              ? { label: 'Seen', onPress: markSeen }
+              : undefined
+          }
         />
       )}
       {trip.status === 'planned' && isStaff(member.role) && (

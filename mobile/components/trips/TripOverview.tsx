@@ -2,10 +2,11 @@ import { PackagePlus } from '@icons/PackagePlus';
 import { Phone } from '@icons/Phone';
 import { ScanLine } from '@icons/ScanLine';
 import { formatPhone } from '@lorrybook/domain/india/phone';
-import { sumOf } from '@lorrybook/domain/lists';
+import { t } from '@lorrybook/domain/language/translate';
+import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
-import type { TripDetail } from '@lorrybook/domain/trips/record';
+import type { Taking, TripDetail } from '@lorrybook/domain/trips/record';
 import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
@@ -85,6 +86,23 @@ function MoneyRow({
   );
 }
 
+/** Cash and UPI apart, and by driver where the trip has had more than one. */
+function Takings({ trip }: { trip: TripDetail }): ReactNode {
+  const isShared = trip.formerDrivers?.length > 0;
+  const labels = { cash: t('Cash collected'), upi: t('UPI collected') };
+  const takings = trip.consignments.flatMap((leg) => leg.takings ?? []);
+  const labelOf = ({ method, name }: Taking): string =>
+    isShared ? `${labels[method]} · ${name}` : labels[method];
+  return [...groupBy(takings, labelOf)].map(([label, own]) => (
+    <MoneyRow
+      key={label}
+      label={label}
+      paise={sumOf(own, (each) => each.amountPaise)}
+      tone="good"
+    />
+  ));
+}
+
 /** All that stands above a trip's stops. */
 export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
   const nav = useNav();
@@ -95,7 +113,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
   // On the road a driver needs the room for the next stop.
   const showsMeter = staff || trip.status === 'planned';
   const collectPaise = sumOf(trip.consignments, (leg) => leg.collectPaise);
-  const collectedPaise = sumOf(trip.consignments, (leg) => leg.collectedPaise);
+  const unpaidPaise = sumOf(trip.consignments, (leg) => leg.unpaidPaise ?? 0);
   return (
     <>
       <TripNotices trip={trip} />
@@ -125,7 +143,8 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
           <LoadMeter load={trip.consignments} capacityKg={trip.capacityKg} />
         )}
         <MoneyRow label="Still to collect" paise={collectPaise} tone="waiting" />
-        <MoneyRow label="Collected on delivery" paise={collectedPaise} tone="good" />
+        <MoneyRow label={t('Not paid at the door')} paise={unpaidPaise} tone="fault" />
+        <Takings trip={trip} />
         {!atTheWheel && <Divider />}
         {!atTheWheel && <DriverRow trip={trip} />}
         {staff && isHired(trip) && <DriverLinkButton trip={trip} />}

@@ -4,12 +4,14 @@ import { loadTrip } from '@/actions/trips';
 import { ChooseTripSheet } from './ChooseTripSheet';
 import { CrewSheet } from './CrewSheet';
 import { LoadSheet } from './LoadSheet';
+import { type OfficeStep, OfficeStepSheet } from './OfficeStepSheet';
 import { AttemptSheet, CallOffSheet, EndEarlySheet, TakeOffSheet } from './reason-sheets';
 
 export type TripSheet =
   | { name: 'crew' | 'load' | 'endEarly' | 'callOff' }
-  | { name: 'attempt' | 'move'; leg: Leg }
-  | { name: 'takeOff'; legs: Leg[] };
+  | { name: 'attempt'; leg: Leg }
+  | { name: 'officeStep'; step: OfficeStep }
+  | { name: 'takeOff' | 'move'; legs: Leg[] };
 
 export interface OnTrip {
   trip: TripDetail;
@@ -29,6 +31,8 @@ export function TripSheets({ open, ...sheet }: TripSheetsProps): ReactNode {
       return <CrewSheet {...sheet} />;
     case 'endEarly':
       return <EndEarlySheet {...sheet} />;
+    case 'officeStep':
+      return <OfficeStepSheet {...sheet} step={open.step} />;
     case 'callOff':
       return <CallOffSheet {...sheet} />;
     case 'attempt':
@@ -36,9 +40,7 @@ export function TripSheets({ open, ...sheet }: TripSheetsProps): ReactNode {
     case 'takeOff':
       return <TakeOffSheet {...sheet} legs={open.legs} />;
     case 'move':
-      return (
-        <ChooseTripSheet consignment={open.leg} fromTripId={trip.id} onClose={onClose} />
-      );
+      return <ChooseTripSheet goods={open.legs} fromTripId={trip.id} onClose={onClose} />;
     case 'load':
       return (
         <LoadSheet

@@ -1,5 +1,10 @@
 import { FLAG_LABELS, type Flag } from '@lorrybook/domain/bookings/status';
-import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
+import {
+  isHired,
+  type Leg,
+  type Trip,
+  type TripDetail,
+} from '@lorrybook/domain/trips/record';
 import { stillAboard } from '@lorrybook/domain/trips/stops';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
@@ -14,6 +19,7 @@ import {
 } from '@/actions/trips';
 import { ReasonSheet } from '@/components/kit';
 import { useDriving } from '@/features/trips/useDriving';
+import { useIsOffice } from '@/features/trips/useTrip';
 
 type Closing<Props> = Props & { onClose: () => void };
 
@@ -34,7 +40,8 @@ export function AttemptSheet({
         'Could not pay',
         'Address not found',
       ]}
-      onSave={(reason) => saveAttempt(trip, leg, reason)}
+      dated={useIsOffice(trip)}
+      onSave={(reason, at) => saveAttempt(trip, leg, reason, at)}
       onClose={onClose}
     />
   );
@@ -79,7 +86,13 @@ export function EndEarlySheet({
       title="End with goods aboard"
       message={`Not delivered: ${countOf(count, 'consignment')}. The office will have to find another trip.`}
       action="End Trip"
-      suggestions={['Breakdown', 'Left at the branch', 'Could not be delivered']}
+      suggestions={[
+        ...(isHired(trip) ? ['Paper to follow'] : []),
+        'Breakdown',
+        'Left at the branch',
+        'Could not be delivered',
+      ]}
+      dated={useIsOffice(trip)}
       onSave={end}
       onClose={onClose}
     />
@@ -115,7 +128,7 @@ export function FlagSheet({
   const wording = flag
     ? {
         title: `Mark as ${flag}`,
-        message: `It comes off its trip and the work lists, and tracking shows “${FLAG_LABELS[flag]}”.`,
+        message: `It leaves the work lists, and tracking shows “${FLAG_LABELS[flag]}”. If it is on the road, its driver is told and it stays aboard until it is unloaded.`,
         action: `Mark as ${flag}`,
         suggestions: FLAG_REASONS[flag],
         danger: true,

@@ -13,9 +13,14 @@ export interface Handover
   tripId: string | undefined;
   /** Staff may send the signed paper of a hired truck or a partner. */
   takesPaper: boolean;
+  /** Staff enter it for someone else, and can say when it happened. */
+  isDated?: boolean;
+  flag?: Leg['flag'];
 }
 
 const proofFields = podFields.omit({ collectedBy: true }).extend({
+  /** As staff typed it. Left empty, it is the moment of saving. */
+  at: z.string().nullish(),
   evidence: z.enum(['signature', 'paper']),
   photo: z.string().min(1, 'Add a photo'),
   signature: z.string(),
@@ -71,6 +76,7 @@ export function reopenedProof(
   return {
     ...body,
     ...files,
+    at: body.queued ? null : body.at,
     evidence: files.signature ? 'signature' : 'paper',
     payment: collectedPaise > 0 ? collectedBy : 'none',
     collectedPaise,

@@ -12,7 +12,7 @@ interface Driving {
   start(): Promise<void>;
   arrive(stops: Stop[]): Promise<void>;
   /** With no reason it asks first, since nothing else stands between a slip and the end. */
-  end(reason?: string): Promise<void>;
+  end(reason?: string, at?: string): Promise<void>;
 }
 
 export function useDriving(trip: TripDetail): Driving {
@@ -38,14 +38,14 @@ export function useDriving(trip: TripDetail): Driving {
       const stop = stops[choice ?? -1];
       if (stop) await saveArrival(trip, stop);
     },
-    async end(reason) {
+    async end(reason, at) {
       const question = {
         title: `End the trip of ${trip.vehicleNo}?`,
         message: 'Nothing is left aboard.',
         action: 'End Trip',
       };
       if (!reason && !(await confirm(question))) return;
-      await saveEnd(trip, reason);
+      await saveEnd(trip, reason, at);
       await stopTracking(trip.id);
     },
   };

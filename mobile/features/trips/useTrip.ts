@@ -46,3 +46,9 @@ export function useOwnTrips(): Trip[] {
     );
   }, [data, jobs]);
 }
+
+/** Staff who enter a trip's steps for whoever drives it. */
+export function useIsOffice(trip: Trip | undefined): boolean {
+  const { member } = useMe();
+  return isStaff(member.role) && !(trip && isDrivenBy(trip, member.id));
+}

@@ -20,7 +20,7 @@ import { takeOff } from '../goods/legs';
 import { addTowns, legsOf } from '../goods/routing';
 import { receiveAt, type Spot, seeAt, turnUpAt } from '../goods/spots';
 import { addEvents } from '../timeline/events';
-import { checkIn } from '../tracking/check-in';
+import { sayWhere } from '../tracking/check-in';
 import { alertStaff } from '../trips/alerts';
 import { absorbExcess } from './shortages';
 
@@ -129,8 +129,7 @@ export async function receiveGoods(
   const received = leaving.filter((row) => !lost.includes(row));
 
   await loseWhole(work, receipt, lost);
-  if (leaving.some(({ tripId }) => tripId))
-    await checkIn(work, trip.id, { id, ...spot.town, at });
+  if (leaving.some(({ tripId }) => tripId)) await sayWhere(work, trip.id, spot.town, at);
   const note = {
     code: 'unloaded_at',
     vehicleNo: trip.vehicleNo,

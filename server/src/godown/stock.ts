@@ -39,7 +39,7 @@ export function listGodowns({ tx }: Work): Promise<Godown[]> {
   return tx.select().from(branches).orderBy(branches.sortName);
 }
 
-async function readGodown({ tx }: Work, id: string): Promise<Godown> {
+export async function readGodown({ tx }: Work, id: string): Promise<Godown> {
   return found(
     (await tx.select().from(branches).where(eq(branches.id, id)))[0],
     'Branch'
@@ -47,7 +47,7 @@ async function readGodown({ tx }: Work, id: string): Promise<Godown> {
 }
 
 /** Goods that came back to another town wait to go on, though they are `arrived`. */
-function awaitsDelivery({ id, city }: Godown): SQL<boolean> {
+export function awaitsDelivery({ id, city }: Godown): SQL<boolean> {
   const { status, flag, destBranchId, destCity } = consignments;
   return sql`(${status} = 'arrived' and ${flag} is null and coalesce(${destBranchId} = ${id}, lower(${destCity}) = lower(${city})))`;
 }

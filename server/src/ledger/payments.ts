@@ -1,5 +1,6 @@
 import { found } from '@lorrybook/domain/api/problem';
 import type { Payment } from '@lorrybook/domain/invoices/record';
+import type { Taking } from '@lorrybook/domain/trips/record';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { selectRows } from '../db/database';
 import { isOneOf } from '../db/matching';
@@ -99,11 +100,15 @@ export function standingReceipts(
   );
 }
 
-/** For a query of consignments: the money that stands of what a trip took for each. */
-export function collectedOn(tripId: string): SQL<number> {
+/** For a query of consignments: the money that stands of what a trip's drivers, or one, took for each. */
+export function takingsOn(tripId: string, driverId?: string): SQL<Taking[]> {
   return sql`(
-    select coalesce(sum(${entries.amountPaise}), 0) from ${entries}
+    select coalesce(json_agg(json_build_object('memberId', ${entries.driverId},
+      'name', (select name from members where members.id = ${entries.driverId}),
+      'method', ${entries.method}, 'amountPaise', ${entries.amountPaise})
+      order by ${entries.ordinal}), '[]')
+    from ${entries}
     where ${entries.consignmentId} = ${consignments.id} and ${entries.tripId} = ${tripId}
-      and ${IS_PAYMENT} and ${STANDS}
-  )`.mapWith(Number);
+      and ${IS_PAYMENT} and ${STANDS} and ${driverId ? eq(entries.driverId, driverId) : sql`true`}
+  )`;
 }

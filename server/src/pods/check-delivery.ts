@@ -6,8 +6,8 @@ import { lossFault } from '@lorrybook/domain/pods/condition';
 import { MAX_PODS, takesPod } from '@lorrybook/domain/pods/rules';
 import { type Dating, pickupBound } from '@lorrybook/domain/timeline';
 import { isHired } from '@lorrybook/domain/trips/record';
-import { and, eq, not, or } from 'drizzle-orm';
-import { pods } from '../db/schema/deliveries';
+import { and, eq, gte, not, or, sql } from 'drizzle-orm';
+import { legs, pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { happenedAt } from '../timeline/events';
@@ -40,11 +40,31 @@ function wasOvertaken(
   if (isStaff(work.member.role) && (isHired(trip) || trip.status !== 'running')) {
     return false;
   }
-  return trip.startedAt !== null && goods.tripId !== trip.id;
+  return trip.startedAt !== null && (goods.tripId !== trip.id || goods.flag !== null);
+}
+
+/** A hired trip was ended with these goods still on its list, since their paper was to follow. */
+async function awaitsPaper(
+  { tx }: MemberWork,
+  goods: Goods,
+  trip: TripRow
+): Promise<boolean> {
+  if (!isHired(trip) || !trip.endedAt || goods.status === 'delivered') return false;
+  const leftWithEnd = and(
+    eq(legs.tripId, trip.id),
+    eq(legs.consignmentId, goods.id),
+    eq(legs.outcome, 'unloaded'),
+    gte(legs.leftAt, trip.endedAt),
+    sql`coalesce(${legs.coded} ->> 'code', 'trip_ended') = 'trip_ended'`
+  );
+  return (await tx.$count(legs, leftWithEnd)) > 0;
 }
 
 interface Circumstances {
+  /** The last trip that had the goods. */
   trip: TripRow | undefined;
+  /** That trip, if it is the one that hands them over. */
+  carrier: TripRow | undefined;
   overtaken: boolean;
   /** It waits for staff, and changes nothing yet. */
   held: boolean;
@@ -90,5 +110,15 @@ export async function checkDelivery(
   const bounds = held
     ? [pickupBound(goods.pickupDate)]
     : await boundsOnRoad(work, trip, [goods]);
-  return { trip, overtaken, held, dating: judgeTime(work, trip, upload, bounds) };
+  const isCarried =
+    trip &&
+    (overtaken || goods.tripId === trip.id || (await awaitsPaper(work, goods, trip)));
+  const carrier = isCarried ? trip : undefined;
+  return {
+    trip,
+    carrier,
+    overtaken,
+    held,
+    dating: judgeTime(work, trip, upload, bounds),
+  };
 }

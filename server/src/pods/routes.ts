@@ -21,7 +21,7 @@ export function podRoutes(router: Router): void {
     part: PodPart
   ): Promise<Buffer> {
     const { path, type, ending } = FILES[part];
-    const bytes = await services.files.get(found(pod[path], 'Signature'));
+    const bytes = await services.files.get(found(pod[path], 'Picture'));
     reply
       .type(type)
       .header('content-disposition', `attachment; filename="POD-${pod.number}${ending}"`);

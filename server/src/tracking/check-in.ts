@@ -1,38 +1,33 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { CheckIn } from '@lorrybook/domain/tracking/calls';
-import { sql } from 'drizzle-orm';
+import { isFresh } from '@lorrybook/domain/tracking/position';
+import { and, eq, sql } from 'drizzle-orm';
+import { IS_ABOARD } from '../bookings/last-location';
+import { consignments } from '../db/schema/bookings';
 import { townsPassed, tripPositions } from '../db/schema/tracking';
-import type { MemberWork } from '../db/work';
+import type { MemberWork, Work } from '../db/work';
 import { happenedAt } from '../timeline/events';
 import { townNamed } from '../towns/towns';
 import { hasDriven, lockTrip } from '../trips/access';
 import { holdIfOutOfTurn } from '../trips/held-steps';
 import { correctDeliveredPlaces } from './last-location';
 
+type NamedTown = Pick<CheckIn, 'city' | 'stateCode'>;
+type Town = { city: string; stateCode: string | null };
+
 /** The list's spelling where the town is known, and otherwise the words as they were typed. */
-export function placeNamed({ city, stateCode }: CheckIn): {
-  city: string;
-  stateCode: string | null;
-} {
+export function placeNamed({ city, stateCode }: NamedTown): Town {
   const town = townNamed(city, stateCode);
   return { city: town?.name ?? city, stateCode: town?.stateCode ?? stateCode ?? null };
 }
 
-/** Records "now at this town". Like a ping, it moves the last location only if it is newer. */
-export async function checkIn(
-  work: MemberWork,
+/** Like a ping, a town moves the last location only if it is newer. */
+async function recordTown(
+  work: Work,
   tripId: string,
-  input: CheckIn
+  place: Town,
+  at: string
 ): Promise<void> {
-  if (await holdIfOutOfTurn(work, tripId, 'town', input)) return;
-  const trip = await lockTrip(work, tripId);
-  const at = happenedAt(work, input.at);
-  const isAfterEnd = trip.endedAt !== null && at > trip.endedAt;
-  // Its driver may have set off with a Start that has not arrived.
-  if (isAfterEnd || (trip.status === 'planned' && !hasDriven(work, trip))) {
-    throw brokenRule('trip_not_running', 'This trip is not running.');
-  }
-  const place = placeNamed(input);
   const position = { city: place.city, at, lat: null, lng: null, stillSince: null };
   await work.tx
     .insert(tripPositions)
@@ -50,4 +45,44 @@ export async function checkIn(
       set: { ...place, byHand: true },
     });
   await correctDeliveredPlaces(work, tripId, [{ at: Date.parse(at) }]);
+}
+
+/** A step on the road says where the truck is. A fix that has just said the same keeps its coordinates. */
+export async function sayWhere(
+  work: Work,
+  tripId: string,
+  town: NamedTown,
+  at: string
+): Promise<void> {
+  const place = placeNamed(town);
+  const [last] = await work.tx
+    .select()
+    .from(tripPositions)
+    .where(eq(tripPositions.tripId, tripId));
+  const isSameTown = last?.city === place.city;
+  if (isSameTown && last.lat !== null && isFresh(last.at, at)) return;
+  await recordTown(work, tripId, place, at);
+  if (isSameTown) return;
+  const aboard = await work.tx
+    .select({ id: consignments.id })
+    .from(consignments)
+    .where(and(eq(consignments.tripId, tripId), IS_ABOARD));
+  for (const { id } of aboard) work.announce({ topic: 'consignment', id });
+}
+
+/** Records "now at this town". */
+export async function checkIn(
+  work: MemberWork,
+  tripId: string,
+  input: CheckIn
+): Promise<void> {
+  if (await holdIfOutOfTurn(work, tripId, 'town', input)) return;
+  const trip = await lockTrip(work, tripId);
+  const at = happenedAt(work, input.at);
+  const isAfterEnd = trip.endedAt !== null && at > trip.endedAt;
+  // Its driver may have set off with a Start that has not arrived.
+  if (isAfterEnd || (trip.status === 'planned' && !hasDriven(work, trip))) {
+    throw brokenRule('trip_not_running', 'This trip is not running.');
+  }
+  await recordTown(work, tripId, placeNamed(input), at);
 }

@@ -121,3 +121,16 @@ export function correctDeliveredPlaces(
   );
   return pinDown(work, goods, sql`${consignments.deliveredAt}`, oldest);
 }
+
+/** For goods that follow no truck: a step has said which town they are in. */
+export async function sightGoods(
+  { tx }: Work,
+  ids: readonly string[],
+  city: string,
+  at: string
+): Promise<void> {
+  await tx
+    .update(consignments)
+    .set({ lastCity: city, lastLat: null, lastLng: null, lastSeenAt: at })
+    .where(isOneOf(consignments.id, ids));
+}

@@ -321,7 +321,7 @@ describe('pings that come at an odd time', () => {
           pingAt(MUMBAI, minute(200))
         );
       if (order === 'before') await upload();
-      await deliver(admin, load[0], { at: minute(65) });
+      await deliver(admin, load[0], { at: minute(65), ...LONAVLA });
       if (order === 'after') await upload();
       expect(await read(load[0])).toMatchObject({
         lastCity: 'Lonavla',
@@ -340,7 +340,7 @@ describe('pings that come at an odd time', () => {
     for (const podFirst of [true, false]) {
       const { booking, send } = await setOff();
       const calls = [
-        () => deliver(admin, booking, { at: minute(65) }),
+        () => deliver(admin, booking, { at: minute(65), ...LONAVLA }),
         () => send(pingAt(LONAVLA, minute(60))),
       ];
       await raceInTurn(server, booking.id, podFirst ? calls : calls.reverse());

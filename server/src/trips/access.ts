@@ -6,7 +6,7 @@ import { drives } from '@lorrybook/domain/trips/record';
 import { and, arrayContains, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 import { legs } from '../db/schema/deliveries';
 import { type TripRow, trips } from '../db/schema/trips';
-import type { MemberWork } from '../db/work';
+import type { MemberWork, Work } from '../db/work';
 
 /** `drives`, as a condition on `trips`. */
 export function isTripOf({ id, linkTripId }: Member): SQL {
@@ -28,6 +28,12 @@ export async function lockTrip(work: MemberWork, id: string): Promise<TripRow> {
     .from(trips)
     .where(and(eq(trips.id, id), withinReach(work)))
     .for('no key update');
+  return found(trip, 'Trip');
+}
+
+/** Takes no lock, so it may follow a lock on goods. */
+export async function readTripRow({ tx }: Work, id: string): Promise<TripRow> {
+  const [trip] = await tx.select().from(trips).where(eq(trips.id, id));
   return found(trip, 'Trip');
 }
 

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { idsOf } from '@lorrybook/domain/lists';
 import { type Alert, wordAlert } from '@lorrybook/domain/messages/alerts';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { type TripRow, tripAlerts } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
 import { notify } from '../notifications/notify';
 import { lockTrip } from './access';
+import { ALERT_IS_OPEN } from './open-alerts';
 
 export function announceTrip(
   work: Work,
@@ -14,11 +16,27 @@ export function announceTrip(
   work.announce({ topic: 'trip', id, memberId: driverMemberId });
 }
 
-/** Keeps the alert on the trip until someone has seen it, and tells the staff. */
-export async function alertStaff(work: Work, trip: TripRow, alert: Alert): Promise<void> {
-  await work.tx
-    .insert(tripAlerts)
-    .values({ id: randomUUID(), tripId: trip.id, coded: alert, at: work.now });
+/** Keeps an alert on the trip until someone has seen it or, given `waiting`, dealt with those goods. */
+export async function keepAlert(
+  work: Work,
+  trip: TripRow,
+  alert: Alert,
+  waiting?: readonly { id: string }[]
+): Promise<void> {
+  await work.tx.insert(tripAlerts).values({
+    ...{ id: randomUUID(), tripId: trip.id, coded: alert, at: work.now },
+    consignmentIds: waiting && idsOf(waiting),
+  });
+}
+
+/** Keeps the alert, and tells the staff. */
+export async function alertStaff(
+  work: Work,
+  trip: TripRow,
+  alert: Alert,
+  waiting?: readonly { id: string }[]
+): Promise<void> {
+  await keepAlert(work, trip, alert, waiting);
   await notify(work, {
     event: 'needs_attention',
     coded: { code: 'alert', about: trip.vehicleNo, alert },
@@ -33,9 +51,10 @@ export async function alertAbout(
   work: Work,
   goods: { id: string; number: string },
   trip: TripRow | undefined,
-  alert: Alert
+  alert: Alert,
+  waiting?: readonly { id: string }[]
 ): Promise<void> {
-  if (trip) return alertStaff(work, trip, alert);
+  if (trip) return alertStaff(work, trip, alert, waiting);
   await notify(work, {
     event: 'needs_attention',
     coded: { code: 'alert', about: goods.number, alert },
@@ -49,11 +68,15 @@ export async function readAlerts(
   tripId: string
 ): Promise<TripDetail['alerts']> {
   const rows = await tx
-    .select()
+    .select({ ...getTableColumns(tripAlerts), isOpen: ALERT_IS_OPEN })
     .from(tripAlerts)
     .where(eq(tripAlerts.tripId, tripId))
     .orderBy(tripAlerts.ordinal);
-  return rows.map((row) => (row.coded ? { ...row, message: wordAlert(row.coded) } : row));
+  return rows.map(({ isOpen, ...row }) => ({
+    ...row,
+    message: row.coded ? wordAlert(row.coded) : row.message,
+    clearedBy: isOpen ? null : (row.clearedBy ?? ''),
+  }));
 }
 
 export async function clearAlerts(work: MemberWork, tripId: string): Promise<void> {
@@ -61,7 +84,13 @@ export async function clearAlerts(work: MemberWork, tripId: string): Promise<voi
   await work.tx
     .update(tripAlerts)
     .set({ clearedBy: work.member.name })
-    .where(and(eq(tripAlerts.tripId, tripId), isNull(tripAlerts.clearedBy)));
+    .where(
+      and(
+        eq(tripAlerts.tripId, tripId),
+        isNull(tripAlerts.clearedBy),
+        isNull(tripAlerts.consignmentIds)
+      )
+    );
 }
 
 export function numbersOf(rows: readonly { number: string }[]): string[] {

@@ -1,4 +1,5 @@
 import { isStaff } from '@lorrybook/domain/company/roles';
+import type { Alert } from '@lorrybook/domain/messages/alerts';
 import type { HeldStep, HeldStepKind } from '@lorrybook/domain/trips/held-steps';
 import { type Leg, wasCalledOff } from '@lorrybook/domain/trips/record';
 import { couldHaveLeft, wasOnTheRoad } from '@lorrybook/domain/trips/turns';
@@ -82,7 +83,8 @@ export async function holdStep(
   work: MemberWork,
   trip: TripRow,
   kind: HeldStepKind,
-  step: SentStep
+  step: SentStep,
+  alert: Alert = { code: 'step_held', by: work.member.name }
 ): Promise<void> {
   const { tx, member, now } = work;
   const at = happenedAt(work, step.at);
@@ -99,7 +101,7 @@ export async function holdStep(
     coded: {
       code: 'alert',
       about: trip.vehicleNo,
-      alert: { code: 'step_held', by: member.name },
+      alert,
     },
     subject: 'trip',
     subjectId: trip.id,

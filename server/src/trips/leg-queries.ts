@@ -1,4 +1,4 @@
-import { idsOf } from '@lorrybook/domain/lists';
+import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import type { Leg, Trip } from '@lorrybook/domain/trips/record';
 import { type LoadSummary, summariseLegs } from '@lorrybook/domain/trips/summary';
 import { count, eq, getTableColumns, min, sql, sum } from 'drizzle-orm';
@@ -10,7 +10,7 @@ import { legs } from '../db/schema/deliveries';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
 import { amountsToCollect } from '../invoices/collection';
-import { collectedOn } from '../ledger/payments';
+import { takingsOn } from '../ledger/payments';
 import { withNoteWorded } from '../timeline/events';
 
 const consignor = alias(parties, 'consignor');
@@ -25,6 +25,7 @@ const goods = sql<string>`(
 )`;
 
 export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
+  const driverId = work.member?.role === 'driver' ? work.member.id : undefined;
   const rows = await work.tx
     .select({
       ...getTableColumns(consignments),
@@ -34,7 +35,7 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
       leftIn: legs.leftIn,
       missingCount: legs.missingCount,
       outAgain: legs.outAgain,
-      collectedPaise: collectedOn(tripId),
+      takings: takingsOn(tripId, driverId),
       consignor,
       consignee,
       loadedAt: legs.loadedAt,
@@ -52,11 +53,13 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
     .orderBy(legs.ordinal);
   const due = await amountsToCollect(
     work,
-    rows.filter(({ outcome }) => outcome === null)
+    rows.filter(({ outcome }) => outcome === null || outcome === 'delivered')
   );
   return rows.map((row) => ({
     ...withNoteWorded(row),
-    collectPaise: due.get(row.id) ?? 0,
+    collectPaise: (row.outcome === null && !row.flag && due.get(row.id)) || 0,
+    unpaidPaise: (row.outcome === 'delivered' && due.get(row.id)) || 0,
+    collectedPaise: sumOf(row.takings, ({ amountPaise }) => amountPaise),
   }));
 }
 

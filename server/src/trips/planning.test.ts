@@ -207,7 +207,7 @@ test('calling a trip off frees its goods', async () => {
   });
 });
 
-test('a flag takes goods off their trip and the work lists, until it is lifted', async () => {
+test('a flag takes goods off the work lists, until it is lifted', async () => {
   const { firm, admin, driver, trip, far } = await openYard(server);
   await startTrip(driver, trip);
   const returned = { flag: 'returned', reason: 'Refused' } as const;
@@ -215,8 +215,12 @@ test('a flag takes goods off their trip and the work lists, until it is lifted',
     status: 'in_transit',
     flag: 'returned',
     flagReason: 'Refused',
-    tripId: null,
+    tripId: trip.id,
   });
+  await driver.send(
+    tripCalls.unload,
+    on(trip, { consignmentIds: [far.id], reason: 'Hub' })
+  );
   expect(await numbersNeedingTrip(firm)).toEqual([]);
   for (const refusal of [
     await admin.refusal(tripCalls.load, on(trip, { consignmentIds: [far.id] })),

@@ -25,6 +25,7 @@ import { readAlerts } from './alerts';
 import { readFormerDrivers } from './drivers';
 import { readHeldSteps } from './held-steps';
 import { readLegs, summariseTrips } from './leg-queries';
+import { ALERT_IS_OPEN } from './open-alerts';
 import { NO_PAPERS, readPapers } from './papers';
 import { asHeLeftIt, leftHisMark } from './past-trip';
 import { tripMatches } from './search';
@@ -35,7 +36,7 @@ function selectTrips({ tx }: Work, where: SQL | undefined) {
       ...getTableColumns(trips),
       driverName: members.name,
       driverPhone: members.phone,
-      needsAttention: sql<boolean>`exists (select from ${tripAlerts} where ${tripAlerts.tripId} = ${trips.id} and ${tripAlerts.clearedBy} is null)
+      needsAttention: sql<boolean>`exists (select from ${tripAlerts} where ${tripAlerts.tripId} = ${trips.id} and ${ALERT_IS_OPEN})
         or exists (select from ${heldSteps} where ${heldSteps.tripId} = ${trips.id} and ${heldSteps.verdict} is null)`,
     })
     .from(trips)
@@ -57,10 +58,7 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
   const staff = isStaff(member.role);
   const keys = keyset(query, { ordinal: trips.ordinal }, 'desc');
   const alerted = union(
-    tx
-      .select({ id: tripAlerts.tripId })
-      .from(tripAlerts)
-      .where(isNull(tripAlerts.clearedBy)),
+    tx.select({ id: tripAlerts.tripId }).from(tripAlerts).where(ALERT_IS_OPEN),
     tx.select({ id: heldSteps.tripId }).from(heldSteps).where(isNull(heldSteps.verdict))
   );
   const wantsOpen = query.open || (query.status ?? 'completed') !== 'completed';

@@ -155,7 +155,7 @@ test('goods unloaded at a hub stay in transit, and follow the trip that carries 
   });
 });
 
-test('ending with goods aboard leaves them needing a trip, until staff have seen why', async () => {
+test('ending with goods aboard leaves them needing a trip, until they have one', async () => {
   const { firm, admin, driver, trip, near, far, readTrip } = await openYard(server);
   await startTrip(driver, trip);
   await deliver(driver, near);
@@ -173,6 +173,8 @@ test('ending with goods aboard leaves them needing a trip, until staff have seen
   const flagged = () => admin.send(tripCalls.list, { query: { needsAttention: 'true' } });
   expect((await flagged()).items).toMatchObject([{ id: trip.id, needsAttention: true }]);
   await admin.send(tripCalls.clearAlerts, { params: trip });
+  expect((await flagged()).items).toHaveLength(1);
+  await planTrip(firm, [far]);
   expect((await flagged()).items).toEqual([]);
 });
 
@@ -191,7 +193,7 @@ test('a driver sees what to collect, and no other price', async () => {
     { collectPaise: 85_000 },
   ]);
   expect(new Set(JSON.stringify(seen).match(/\w+Paise|gstin/g))).toEqual(
-    new Set(['collectPaise', 'collectedPaise'])
+    new Set(['collectPaise', 'collectedPaise', 'unpaidPaise'])
   );
 });
 

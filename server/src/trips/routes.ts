@@ -1,8 +1,11 @@
+import { HOUR_MS } from '@lorrybook/domain/time';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { driverLinkCalls } from '@lorrybook/domain/trips/driver-link';
+import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import { clearAlerts } from './alerts';
 import { hasLiveLink, makeLink, revokeLinks } from './driver-link';
+import { retireAlerts } from './open-alerts';
 import { listTrips, readTrip, tripAnswer } from './queries';
 
 export function tripRoutes(router: Router): void {
@@ -20,4 +23,5 @@ export function tripRoutes(router: Router): void {
     await clearAlerts(work, params.id);
     return tripAnswer(work, params.id);
   });
+  repeatChore(router, HOUR_MS, () => retireAlerts(router.services));
 }

@@ -74,7 +74,7 @@ test('a driver’s offline trip wins over the office’s start, arrival and end'
   await arriveTrip(admin, trip);
   await startTrip(driver, trip, { at: at('07', '04:00'), consignmentIds: [far.id] });
   await arriveTrip(driver, trip, { at: at('07', '08:00'), consignmentIds: [far.id] });
-  await deliver(driver, far, { at: at('07', '09:00') });
+  await deliver(driver, far, { at: at('07', '09:00'), collectedPaise: 105_000 });
   await endTrip(admin, trip);
   await endTrip(driver, trip, { at: at('07', '10:00') });
   const his = { source: 'driver', byName: 'Ravi Pawar' };
@@ -113,6 +113,7 @@ test.each(['2010-01-01T00:00:00Z', at('04')])(
       collectedPaise: 50_000,
     });
     expect((await yard.readTrip()).alerts).toMatchObject([
+      { coded: { code: 'unpaid' } },
       {
         message: expect.stringContaining(
           'before the step that it follows, on 7 Jan 2027'

@@ -1,9 +1,11 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
 import { destinationOf } from '@lorrybook/domain/bookings/place';
+import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
 import { conditionOf } from '@lorrybook/domain/trips/load';
+import { stopsOf } from '@lorrybook/domain/trips/stops';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
@@ -13,11 +15,13 @@ import { statusEvents } from '../db/schema/bookings';
 import { legs } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
-import { lockLoad } from '../goods/legs';
+import { isAboard, lockLoad } from '../goods/legs';
 import { arriveAgain } from '../goods/out-again';
 import { notify } from '../notifications/notify';
 import { retakeEvents } from '../timeline/dating';
 import { addEvents, type EventDetails, happenedAt, storedNote } from '../timeline/events';
+import { sayWhere } from '../tracking/check-in';
+import { sightGoods } from '../tracking/last-location';
 import {
   assertOnRoad,
   handlingTrip,
@@ -25,7 +29,7 @@ import {
   isOnlyReported,
   lockTrip,
 } from '../trips/access';
-import { alertStaff, announceTrip, numbersOf } from '../trips/alerts';
+import { alertStaff, announceTrip, keepAlert, numbersOf } from '../trips/alerts';
 import { holdIfOutOfTurn } from '../trips/held-steps';
 import { isAtTheWheel, timeStep } from '../trips/timing';
 
@@ -58,12 +62,31 @@ async function markArrived(
   rows: readonly ConsignmentRow[],
   details: EventDetails
 ): Promise<void> {
-  for (const city of new Set(rows.map(({ destCity }) => destCity))) {
-    const here = rows.filter(({ destCity }) => destCity === city);
+  const at = happenedAt(work, details.at);
+  for (const [city, here] of groupBy(rows, ({ destCity }) => destCity)) {
     await moveConsignments(work, here, 'arrived', { ...details, city });
+    const offTruck = here.filter(({ loadedAt }) => loadedAt === null);
+    await placeGoods(work, offTruck, destinationOf, at);
+    await sightGoods(work, idsOf(offTruck), city, at);
   }
-  const offTruck = rows.filter(({ loadedAt }) => loadedAt === null);
-  await placeGoods(work, offTruck, destinationOf, happenedAt(work, details.at));
+}
+
+/** The truck is at the town of the goods that it has brought, unless they are for several. */
+async function sayArrived(
+  work: MemberWork,
+  trip: TripRow,
+  rows: readonly ConsignmentRow[],
+  at: string
+): Promise<void> {
+  const stops = stopsOf(rows.filter((row) => isAboard(row, trip) && !row.flag));
+  const goods = stops.length === 1 ? stops[0]?.consignments[0] : undefined;
+  if (!goods) return;
+  await sayWhere(
+    work,
+    trip.id,
+    { city: goods.destCity, stateCode: goods.destStateCode },
+    at
+  );
 }
 
 /** In transit, and not on some other truck. */
@@ -98,6 +121,7 @@ export async function arriveTrip(
     await retakeEvents(work, carried, arrivedAfter(at), at);
   }
   await markArrived(work, arriving, { at });
+  await sayArrived(work, trip, consignmentIds ? named : arriving, at);
   announceTrip(work, trip);
 }
 
@@ -120,7 +144,9 @@ export async function arriveOne(
   }
   const isOnOtherTruck = trip && row.tripId !== null && row.tripId !== trip.id;
   if (!isOnOtherTruck) await markArrived(work, [row], { note: change.note, at });
-  if (trip) announceTrip(work, trip);
+  if (!trip) return;
+  await sayArrived(work, trip, [row], at);
+  announceTrip(work, trip);
 }
 
 export async function recordAttempt(
@@ -140,6 +166,7 @@ export async function recordAttempt(
   await arriveAgain(work, trip, named, at);
   const arrives = canArriveWith(trip, row);
   if (arrives) await markArrived(work, named, { at });
+  await sayArrived(work, trip, named, at);
   const note = { code: 'not_delivered', reason } as const;
   await addEvents(work, 'note', [arrives ? { ...row, status: 'arrived' } : row], {
     note,
@@ -150,6 +177,12 @@ export async function recordAttempt(
       .update(legs)
       .set(storedNote(note))
       .where(and(eq(legs.tripId, id), eq(legs.consignmentId, consignmentId)));
+    await keepAlert(
+      work,
+      trip,
+      { code: 'not_delivered', number: row.number, reason },
+      named
+    );
   }
   await notify(work, {
     event: 'needs_attention',

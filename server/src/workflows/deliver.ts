@@ -1,22 +1,27 @@
+import { randomUUID } from 'node:crypto';
 import { found } from '@lorrybook/domain/api/problem';
+import { isPaidAtDoor } from '@lorrybook/domain/bookings/terms';
+import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import type { Pod } from '@lorrybook/domain/pods/calls';
 import { stepsToDelivery } from '@lorrybook/domain/pods/rules';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, not, sql } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
 import { moveConsignments } from '../bookings/moves';
 import { placeGoods } from '../bookings/place';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
-import { pods } from '../db/schema/deliveries';
+import { legs, pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork, Work } from '../db/work';
 import { assign, closeLegs } from '../goods/legs';
 import { billOnDelivery } from '../invoices/automatic';
+import { duesReader } from '../invoices/collection';
 import { recordCollection } from '../invoices/receipts';
 import { notify } from '../notifications/notify';
 import { checkDelivery } from '../pods/check-delivery';
 import type { PodUpload } from '../pods/upload';
 import { addEvents, type EventDetails, happenedAt } from '../timeline/events';
-import { keepLastLocation } from '../tracking/last-location';
+import { sayWhere } from '../tracking/check-in';
+import { keepLastLocation, sightGoods } from '../tracking/last-location';
 import { lockTrip } from '../trips/access';
 import { alertAbout, alertStaff } from '../trips/alerts';
 import { holdStep } from '../trips/held-steps';
@@ -29,11 +34,17 @@ async function takeBack(
   trip: TripRow,
   at: string
 ): Promise<void> {
-  if (goods.tripId === trip.id) return;
-  await assign(work, trip, [goods], at);
-  await work.tx
+  if (goods.tripId === trip.id && !goods.flag) return;
+  const { tx } = work;
+  if (goods.tripId !== null && goods.tripId !== trip.id)
+    await assign(work, trip, [goods], at);
+  await tx
+    .update(legs)
+    .set({ outcome: null })
+    .where(and(eq(legs.tripId, trip.id), eq(legs.consignmentId, goods.id)));
+  await tx
     .update(consignments)
-    .set({ flag: null, flagReason: null })
+    .set({ tripId: trip.id, flag: null, flagReason: null })
     .where(eq(consignments.id, goods.id));
 }
 
@@ -81,11 +92,77 @@ async function markDelivered(
 
 type Collection = Pick<PodUpload, 'collectedBy'>;
 
-/** What a stored proof does. It delivers the goods, unless someone got there first. */
-async function applyProof(
+/** The trip that last had the goods, and the one that hands them over. A counter has neither. */
+type Trips = Partial<Record<'trip' | 'carrier', TripRow>>;
+
+/** Where a proof of the same goods has brought their money, staff say whether it came twice. */
+async function takeMoney(
   work: MemberWork,
   goods: ConsignmentRow,
-  { trip, overtaken }: { trip: TripRow | undefined; overtaken: boolean },
+  trip: TripRow | undefined,
+  pod: Pod & Collection
+): Promise<void> {
+  const { id, consignmentId, receiverName, collectedPaise, collectedBy, at } = pod;
+  const isEarlier = and(
+    eq(pods.consignmentId, goods.id),
+    ne(pods.id, id),
+    not(pods.held),
+    gt(pods.collectedPaise, 0)
+  );
+  const isInDoubt =
+    goods.status === 'delivered' &&
+    (await work.tx.$count(pods, isEarlier)) > 0 &&
+    collectedPaise > (await readUnpaid(work, goods.id)).amountPaise;
+  if (!isInDoubt) return countMoney(work, pod);
+  const { number } = goods;
+  const alert = {
+    code: 'paid_twice',
+    by: pod.byName,
+    number,
+    amountPaise: collectedPaise,
+    at,
+  } as const;
+  if (!trip) return alertAbout(work, goods, trip, alert);
+  const step = {
+    id: randomUUID(),
+    consignmentId,
+    receiverName,
+    collectedPaise,
+    collectedBy,
+    at,
+  };
+  await holdStep(work, trip, 'money', step, alert);
+}
+
+export function countMoney(
+  work: MemberWork,
+  money: Collection & Pick<Pod, 'id' | 'consignmentId' | 'collectedPaise' | 'at'>
+): Promise<void> {
+  const { id, at, collectedPaise: amountPaise, collectedBy: method } = money;
+  return recordCollection(
+    work,
+    { id: money.consignmentId },
+    { id, amountPaise, method, at }
+  );
+}
+
+async function readUnpaid(
+  work: Work,
+  id: string
+): Promise<{ amountPaise: number; chargedPaise: number }> {
+  const row = await lockConsignment(work, id);
+  const { invoice, leftToCollectPaise, totalPaise } = (await duesReader(work, [row]))(
+    row
+  );
+  const amountPaise = isPaidAtDoor(row, invoice) ? wholeRupees(leftToCollectPaise) : 0;
+  return { amountPaise, chargedPaise: totalPaise };
+}
+
+/** What a stored proof does. It delivers the goods, unless someone got there first. */
+export async function applyProof(
+  work: MemberWork,
+  goods: ConsignmentRow,
+  { trip, carrier }: Trips,
   pod: Pod & Collection
 ): Promise<void> {
   const { at, city, lat, lng, receiverName, shortCount, damagedCount } = pod;
@@ -102,7 +179,10 @@ async function applyProof(
     if (isAnother)
       await alertAbout(work, goods, trip, { code: 'delivered_twice', ...step });
   } else {
-    if (overtaken && trip) await takeBack(work, goods, trip, at);
+    if (carrier) await takeBack(work, goods, carrier, at);
+    // With coordinates, the truck's own fixes say where it is.
+    const town = { city, stateCode: goods.destStateCode };
+    if (carrier && lat === null) await sayWhere(work, carrier.id, town, at);
     await closeLegs(work, [goods.id], {
       at,
       note: { code: 'loss', ...condition },
@@ -115,14 +195,13 @@ async function applyProof(
       lng,
       note: { code: 'received', ...handover },
     });
+    if (lat === null) await sightGoods(work, [goods.id], city, at);
   }
-  if (pod.collectedPaise > 0) {
-    await recordCollection(work, goods, {
-      id: pod.id,
-      amountPaise: pod.collectedPaise,
-      method: pod.collectedBy,
-      at,
-    });
+  if (pod.collectedPaise > 0) await takeMoney(work, goods, trip, pod);
+  if (goods.freightTerms === 'to_pay' && goods.status !== 'delivered') {
+    const unpaid = await readUnpaid(work, goods.id);
+    const alert = { code: 'unpaid', number: goods.number, ...unpaid } as const;
+    if (unpaid.amountPaise > 0) await alertAbout(work, goods, trip, alert, [goods]);
   }
   if (shortCount + damagedCount > 0) {
     await alertAbout(work, goods, trip, {
@@ -140,7 +219,11 @@ export async function deliver(
   upload: PodUpload
 ): Promise<Pod> {
   const goods = await lockConsignment(work, pod.consignmentId);
-  const { trip, overtaken, held, dating } = await checkDelivery(work, goods, upload);
+  const { trip, carrier, overtaken, held, dating } = await checkDelivery(
+    work,
+    goods,
+    upload
+  );
   await work.tx.insert(pods).values({ ...pod, held, byMemberId: work.member.id });
   const { id, consignmentId, receiverName, collectedPaise, at } = pod;
   const { collectedBy } = upload;
@@ -149,7 +232,7 @@ export async function deliver(
     await holdStep(work, trip, 'pod', step);
     return { ...pod, held };
   }
-  await applyProof(work, goods, { trip, overtaken }, { ...pod, collectedBy });
+  await applyProof(work, goods, { trip, carrier }, { ...pod, collectedBy });
   if (overtaken && trip && goods.status !== 'delivered') {
     const { number, flag } = goods;
     await alertStaff(work, trip, {
@@ -178,5 +261,5 @@ export async function acceptProof(
     .returning();
   const pod = found(stored, 'Proof of delivery');
   const goods = await lockConsignment(work, pod.consignmentId);
-  await applyProof(work, goods, { trip, overtaken: true }, { ...pod, collectedBy });
+  await applyProof(work, goods, { trip, carrier: trip }, { ...pod, collectedBy });
 }

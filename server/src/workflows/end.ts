@@ -3,8 +3,9 @@ import { Refusal } from '@lorrybook/domain/api/problem';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import { stepBounds } from '@lorrybook/domain/timeline';
 import type { TripEnd } from '@lorrybook/domain/trips/input';
-import { and, eq, max } from 'drizzle-orm';
-import type { ConsignmentRow } from '../db/schema/bookings';
+import { and, eq, isNull, max, ne, or, sql } from 'drizzle-orm';
+import { CURRENT_PLACE } from '../bookings/place';
+import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs, pods } from '../db/schema/deliveries';
 import type { TripRow } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
@@ -51,6 +52,31 @@ async function timeEnd(
   return timeStep(work, trip, aboard, timing, bounds);
 }
 
+/** What this trip unloaded away from a branch, or for a breakdown, and no other has taken on. */
+function readStranded(
+  { tx }: MemberWork,
+  trip: TripRow
+): Promise<{ id: string; number: string }[]> {
+  return tx
+    .select({ id: consignments.id, number: consignments.number })
+    .from(legs)
+    .innerJoin(consignments, eq(consignments.id, legs.consignmentId))
+    .where(
+      and(
+        eq(legs.tripId, trip.id),
+        eq(legs.outcome, 'unloaded'),
+        sql`${legs.coded} ->> 'code' <> 'moved'`,
+        isNull(consignments.tripId),
+        isNull(consignments.flag),
+        ne(consignments.status, 'delivered'),
+        or(
+          isNull(CURRENT_PLACE.atBranchId),
+          sql`${legs.coded} ->> 'reason' ilike '%breakdown%'`
+        )
+      )
+    );
+}
+
 export async function endTrip(
   work: MemberWork,
   id: string,
@@ -79,6 +105,7 @@ export async function endTrip(
   const known = aboard.filter((row) => seenIds?.includes(row.id) ?? true);
   if (known.length > 0 && !reason) throw reasonNeeded(known);
   const at = await timeEnd(work, trip, known, timing);
+  const stranded = await readStranded(work, trip);
   await takeOff(work, aboard, {
     at,
     note: { code: 'trip_ended', vehicleNo: trip.vehicleNo, reason },
@@ -89,10 +116,13 @@ export async function endTrip(
     endedBy: member.id,
     endReason: reason,
   });
-  if (aboard.length === 0) return;
-  await alertStaff(work, ended, {
-    code: 'ended_with_goods',
-    numbers: numbersOf(aboard),
-    reason,
-  });
+  const left = aboard.filter(({ flag }) => !flag);
+  if (left.length > 0) {
+    const numbers = numbersOf(left);
+    await alertStaff(work, ended, { code: 'ended_with_goods', numbers, reason }, left);
+  }
+  if (stranded.length > 0) {
+    const numbers = numbersOf(stranded);
+    await alertStaff(work, ended, { code: 'stranded', numbers }, stranded);
+  }
 }

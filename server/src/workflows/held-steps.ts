@@ -9,7 +9,7 @@ import { checkIn } from '../tracking/check-in';
 import { lockTrip, type StepWork } from '../trips/access';
 import { announceTrip } from '../trips/alerts';
 import { arriveTrip, recordAttempt } from './arrive';
-import { acceptProof } from './deliver';
+import { acceptProof, countMoney } from './deliver';
 import { endTrip } from './end';
 import { startTrip } from './start';
 import { unloadTrip } from './unload';
@@ -23,6 +23,7 @@ const TAKE: Record<HeldStepKind, Take> = {
   unload: unloadTrip,
   town: checkIn,
   pod: acceptProof,
+  money: (work, _, step) => countMoney(work, step),
   end: endTrip,
 };
 

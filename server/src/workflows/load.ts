@@ -1,23 +1,20 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { idsOf } from '@lorrybook/domain/lists';
 import { stepBounds } from '@lorrybook/domain/timeline';
-import type { FlagChange, Loading } from '@lorrybook/domain/trips/input';
+import type { Loading } from '@lorrybook/domain/trips/input';
 import {
   assertCanTravel,
   assertLoadFits,
-  canFlag,
-  conditionOf,
   TWO_TRUCKS_ADVICE,
 } from '@lorrybook/domain/trips/load';
 import { eq } from 'drizzle-orm';
-import { lockConsignment, lockConsignments } from '../bookings/locks';
+import { lockConsignments } from '../bookings/locks';
 import { missingCounts } from '../bookings/missing';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { TripRow } from '../db/schema/trips';
 import type { Work } from '../db/work';
-import { assign, board, isAboard, takeOff } from '../goods/legs';
+import { assign, board, isAboard } from '../goods/legs';
 import { boundsOfGoods, dateTypedStep } from '../timeline/dating';
-import { addEvents } from '../timeline/events';
 import { assertOpen } from '../trips/access';
 import { readCrew } from '../trips/queries';
 
@@ -67,30 +64,4 @@ export async function loadTrip(
   const assigned = await assign(work, trip, coming, at);
   if (trip.status === 'running') await board(work, trip, assigned, at);
   return assigned;
-}
-
-export async function flagConsignment(
-  work: Work,
-  id: string,
-  { flag, reason }: FlagChange
-): Promise<void> {
-  const row = await lockConsignment(work, id);
-  if (flag === row.flag) {
-    const state = flag ? `already ${flag}` : 'neither withdrawn nor returned';
-    throw brokenRule('flag_unchanged', `${row.number} is ${state}.`);
-  }
-  if (!canFlag(row)) {
-    const instead = row.status === 'booked' ? ' Cancel the booking instead.' : '';
-    throw brokenRule(
-      'invalid_transition',
-      `${row.number} is ${conditionOf(row)}, so it cannot be ${flag}.${instead}`
-    );
-  }
-  const note = { code: 'flagged', flag, reason } as const;
-  if (row.tripId) await takeOff(work, [row], { note });
-  else await addEvents(work, 'note', [row], { note });
-  await work.tx
-    .update(consignments)
-    .set({ flag, flagReason: flag && reason, updatedAt: work.now })
-    .where(eq(consignments.id, id));
 }

@@ -15,6 +15,7 @@ import { takeTripNumber } from '../trips/papers';
 import { laden, saveTrip, tellDriver } from '../trips/save-trip';
 import { noteVehicle } from '../vehicles/register';
 import { loadTrip, readLoad } from './load';
+import { tellOfMove } from './tell-of-move';
 
 async function assertCanRun(work: Work, crew: Crew): Promise<void> {
   const { name, active, role } = await readMember(work, crew.driverMemberId);
@@ -74,6 +75,7 @@ export async function planTrip(
   const load = await loadTrip(work, trip, { consignmentIds, fromTripId });
   await noteVehicle(work, crew);
   await tellDriver(work, trip, { code: 'trip_given', ...laden(trip, load) });
+  if (fromTripId) await tellOfMove(work, fromTripId, trip, load);
 }
 
 export async function addToTrip(
@@ -83,6 +85,7 @@ export async function addToTrip(
 ): Promise<void> {
   const trip = await lockTrip(work, id);
   const added = await loadTrip(work, trip, loading);
+  if (loading.fromTripId) return tellOfMove(work, loading.fromTripId, trip, added);
   // At the dock, a push for each scanned label would only be noise.
   if (added.length === 0 || trip.status !== 'running') return;
   await tellDriver(work, trip, { code: 'load_added', ...laden(trip, added) });

@@ -25,13 +25,13 @@ async function gatherFacts(
 ): Promise<PodSheet | undefined> {
   if (await work.tx.$count(pods, eq(pods.id, upload.id))) return undefined;
   const consignment = await readConsignment(work, consignmentId);
-  const { trip, dating } = await checkDelivery(work, consignment, upload);
+  const { carrier, dating } = await checkDelivery(work, consignment, upload);
   const { id, receiverName, remark, shortCount, damagedCount, collectedPaise } = upload;
   const { at } = dating;
   return {
     company: await readCompany(work),
     consignment,
-    vehicleNo: trip?.vehicleNo ?? null,
+    vehicleNo: carrier?.vehicleNo ?? null,
     pod: {
       ...{ id, consignmentId, receiverName, remark, at },
       ...{ shortCount, damagedCount, collectedPaise },

@@ -4,12 +4,13 @@ import { z } from 'zod';
 import { Chip } from '../choices';
 import { TextField } from '../form/text-fields';
 import { useSchemaForm } from '../form/useSchemaForm';
+import { WhenField } from '../form/WhenField';
 import { Group } from '../Group';
 import { Row } from '../layout';
 import { Body } from '../text';
 import { FormSheet } from './FormSheet';
 
-const reasonSchema = z.object({ reason: reasonField });
+const reasonSchema = z.object({ reason: reasonField, at: z.string().nullable() });
 
 interface ReasonSheetProps {
   title: string;
@@ -19,19 +20,26 @@ interface ReasonSheetProps {
   danger?: boolean;
   /** The usual reasons, one tap each. */
   suggestions?: readonly string[];
-  onSave: (reason: string) => unknown;
+  /** Asks when it happened. */
+  dated?: boolean;
+  onSave: (reason: string, at?: string) => unknown;
   onClose: () => void;
 }
 
 export function ReasonSheet({
   message,
   suggestions = [],
+  dated,
   onSave,
   ...sheet
 }: ReasonSheetProps): ReactNode {
-  const form = useSchemaForm(reasonSchema, { reason: '' });
+  const form = useSchemaForm(reasonSchema, { reason: '', at: null });
   return (
-    <FormSheet {...sheet} form={form} onSave={({ reason }) => onSave(reason)}>
+    <FormSheet
+      {...sheet}
+      form={form}
+      onSave={({ reason, at }) => onSave(reason, at ?? undefined)}
+    >
       {message ? <Body color="$inkSoft">{message}</Body> : null}
       {suggestions.length > 0 && (
         <Row flexWrap="wrap" gap="$near">
@@ -56,6 +64,7 @@ export function ReasonSheet({
           autoFocus={suggestions.length === 0}
         />
       </Group>
+      {dated && <WhenField control={form.control} name="at" />}
     </FormSheet>
   );
 }

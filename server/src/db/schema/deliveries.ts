@@ -72,7 +72,7 @@ export const pods = pgTable(
     shortCount: integer().notNull(),
     damagedCount: integer().notNull(),
     collectedPaise: paise().notNull(),
-    photoPath: text().notNull(),
+    photoPath: text(),
     signaturePath: text(),
     pdfPath: text().notNull(),
     city: text().notNull(),

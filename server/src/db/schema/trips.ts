@@ -134,6 +134,8 @@ export const tripAlerts = pgTable(
     message: text().notNull().default(''),
     coded: jsonb().$type<Alert>(),
     at: instant().notNull(),
+    /** The goods that keep it open until they are dealt with. Null where seeing it is enough. */
+    consignmentIds: uuid().array(),
     clearedBy: text(),
   },
   (table) => [
