@@ -1,6 +1,7 @@
 export {
   chunk as chunksOf,
   partition,
+  range,
   sortBy,
   sumBy as sumOf,
   uniqBy as uniqueBy,

@@ -103,12 +103,27 @@ ${addressPanel('Billed to', recipient, [
 ${linesTable(invoice, nameOf(invoice), closing)}</article>`;
 }
 
+/** Pages that follow the invoice in the same file. */
+interface Annex {
+  name: string;
+  style: string;
+  body: Html;
+}
+
 /**
  * A tax invoice under Rules 46 and 54(3) of the CGST Rules, or a Bill of Supply. `payTo` stands
  * in for the account that it was issued with.
  */
-export function invoicePaper(invoice: InvoiceDetail, payTo?: PayTo): Paper {
-  return paper(nameOf(invoice), PAGE_NUMBERS + STYLE, invoiceBody(invoice, payTo));
+export function invoicePaper(
+  invoice: InvoiceDetail,
+  payTo?: PayTo,
+  annex?: Annex
+): Paper {
+  return paper(
+    nameOf(invoice) + (annex ? ` with ${annex.name}` : ''),
+    PAGE_NUMBERS + STYLE + (annex?.style ?? ''),
+    html`${invoiceBody(invoice, payTo)}${annex?.body}`
+  );
 }
 
 /**

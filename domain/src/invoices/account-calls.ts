@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { dayField, idParams, MAX_PAISE } from '../api/fields';
 import { pageOf, pageQuery, searchQuery } from '../api/paging';
+import { followUpSchema } from '../customers/follow-up';
 import { partySchema } from '../parties/calls';
 import { PAYMENT_METHODS } from './record';
 
@@ -73,6 +74,7 @@ export type Ageing = z.infer<typeof ageingSchema>;
 const partyAgeingSchema = ageingSchema.extend({
   partyId: z.string(),
   partyName: z.string(),
+  ...followUpSchema.shape,
 });
 export type PartyAgeing = z.infer<typeof partyAgeingSchema>;
 

@@ -17,6 +17,7 @@ import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { BookingList } from '@/components/bookings/BookingList';
 import { PartyFormSheet } from '@/components/bookings/PartyFormSheet';
+import { CustomerPageRow } from '@/components/customers/CustomerPageRow';
 import {
   confirm,
   Group,
@@ -111,6 +112,7 @@ function PartyFacts({
         label="Statement"
         onPress={() => nav.go('Statement', { partyId: party.id })}
       />
+      <CustomerPageRow party={party} />
       <LinkRow
         icon={Trash2}
         label="Delete"

@@ -1,5 +1,6 @@
 import { CircleCheck } from '@icons/CircleCheck';
 import { Download } from '@icons/Download';
+import { describeFollowUp, isPromiseBroken } from '@lorrybook/domain/customers/follow-up';
 import { accountCalls, type PartyAgeing } from '@lorrybook/domain/invoices/account-calls';
 import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
@@ -29,11 +30,18 @@ function DebtorCard({
   party: PartyAgeing;
   onPress: () => void;
 }): ReactNode {
+  const today = serverToday();
+  const followUp = describeFollowUp(party, today);
   return (
     <Card onPress={onPress}>
       <NamedAmount name={party.partyName} paise={party.outstandingPaise} />
       <AgeingBands brief ageing={party} />
       <MoneyHeld withBalance ageing={party} />
+      {followUp ? (
+        <Caption color={isPromiseBroken(party, today) ? '$fault' : '$inkSoft'}>
+          {followUp}
+        </Caption>
+      ) : null}
     </Card>
   );
 }

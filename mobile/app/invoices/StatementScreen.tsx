@@ -17,6 +17,7 @@ import { serverToday } from '@/api/clock';
 import { useCall, usePages } from '@/api/queries';
 import { refreshEverything } from '@/api/refresh';
 import { useMe } from '@/api/session';
+import { GettingPaid } from '@/components/customers/GettingPaid';
 import { AccountSummary } from '@/components/invoices/AccountSummary';
 import { OpeningBalanceSheet } from '@/components/invoices/OpeningBalanceSheet';
 import { PaymentSheet } from '@/components/invoices/PaymentSheet';
@@ -102,6 +103,7 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
           account && (
             <>
               <AccountSummary account={account} />
+              <GettingPaid account={account} />
               <Group>
                 {isAdmin && (
                   <LinkRow

@@ -1,5 +1,6 @@
 import { FileText } from '@icons/FileText';
 import { Link } from '@icons/Link';
+import { Paperclip } from '@icons/Paperclip';
 import { Share2 } from '@icons/Share2';
 import { invoicePaper } from '@lorrybook/domain/documents/invoice';
 import { accountHasChanged } from '@lorrybook/domain/invoices/pay-to';
@@ -8,6 +9,7 @@ import { isInForce } from '@lorrybook/domain/invoices/status';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 import { useMe } from '@/api/session';
+import { InvoicePodsSheet } from '@/components/customers/InvoicePodsSheet';
 import { Banner, Button, Column, chooseAction, Row, useAction } from '@/components/kit';
 import { printPaper, sharePaper } from '@/platform/print';
 import { PaymentLinkSheet } from './PaymentLinkSheet';
@@ -15,6 +17,7 @@ import { PaymentLinkSheet } from './PaymentLinkSheet';
 export function InvoiceSending({ invoice }: { invoice: InvoiceDetail }): ReactNode {
   const { company } = useMe();
   const [linking, setLinking] = useState(false);
+  const [enclosing, setEnclosing] = useState(false);
   const print = useAction(() => printPaper(invoicePaper(invoice)));
   const share = useAction(() => sharePaper(invoicePaper(invoice)));
 
@@ -53,6 +56,14 @@ export function InvoiceSending({ invoice }: { invoice: InvoiceDetail }): ReactNo
           busy={share.busy}
           onPress={chooseHowToShare}
         />
+        {isInForce(invoice.status) && (
+          <Button
+            {...look}
+            icon={Paperclip}
+            label="With PODs"
+            onPress={() => setEnclosing(true)}
+          />
+        )}
         {invoice.balancePaise > 0 && (
           <Button
             {...look}
@@ -62,6 +73,9 @@ export function InvoiceSending({ invoice }: { invoice: InvoiceDetail }): ReactNo
           />
         )}
       </Row>
+      {enclosing && (
+        <InvoicePodsSheet invoice={invoice} onClose={() => setEnclosing(false)} />
+      )}
       {linking && (
         <PaymentLinkSheet invoice={invoice} onClose={() => setLinking(false)} />
       )}

@@ -2,12 +2,12 @@ import type { Company } from '@lorrybook/domain/company/settings';
 import { type CsvColumn, csvFile } from '@lorrybook/domain/csv/write';
 import { invoiceStackPaper } from '@lorrybook/domain/documents/invoice';
 import type { Paper } from '@lorrybook/domain/documents/paper';
-import { entryDetail, statementPaper } from '@lorrybook/domain/documents/statement';
+import { statementPaper } from '@lorrybook/domain/documents/statement';
+import type { PartyAgeing } from '@lorrybook/domain/invoices/account-calls';
 import {
-  ENTRY_KIND_LABELS,
-  type PartyAgeing,
-  type StatementEntry,
-} from '@lorrybook/domain/invoices/account-calls';
+  STATEMENT_COLUMNS,
+  statementRows,
+} from '@lorrybook/domain/invoices/statement-csv';
 import { AGEING_BANDS } from '@lorrybook/domain/invoices/status';
 import { plainRupees } from '@lorrybook/domain/money';
 import type { Party } from '@lorrybook/domain/parties/calls';
@@ -20,24 +20,6 @@ import type { Period } from './periods';
 
 /** About 100 pages, which is as much as a phone lays out in good time. */
 const MOST_PRINTED_ENTRIES = 5000;
-
-type StatementRow = Pick<StatementEntry, 'date' | 'balancePaise'> &
-  Partial<Pick<StatementEntry, 'number' | 'amountPaise'>> & {
-    label: string;
-    detail?: string;
-  };
-
-const ifAbove0 = (paise: number): string => (paise > 0 ? plainRupees(paise) : '');
-
-const STATEMENT_COLUMNS: CsvColumn<StatementRow>[] = [
-  ['Date', (row) => row.date],
-  ['Entry', (row) => row.label],
-  ['Number', (row) => row.number],
-  ['Detail', (row) => row.detail],
-  ['Debit', ({ amountPaise = 0 }) => ifAbove0(amountPaise)],
-  ['Credit', ({ amountPaise = 0 }) => ifAbove0(-amountPaise)],
-  ['Balance', (row) => plainRupees(row.balancePaise)],
-];
 
 const AGEING_COLUMNS: CsvColumn<PartyAgeing>[] = [
   ['Party', (row) => row.partyName],
@@ -69,23 +51,10 @@ export async function readStatementPaper(
 }
 
 export async function shareStatementCsv(party: Party, period: Period): Promise<void> {
-  const { items, broughtForwardPaise: balancePaise } = await readWholeStatement({
-    params: { id: party.id },
-    query: period,
-  });
-  const rows: StatementRow[] = [
-    ...(period.from
-      ? [{ date: period.from, label: 'Brought forward', balancePaise }]
-      : []),
-    ...items.map((entry) => ({
-      ...entry,
-      label: ENTRY_KIND_LABELS[entry.kind],
-      detail: entryDetail(entry),
-    })),
-  ];
+  const statement = await readWholeStatement({ params: { id: party.id }, query: period });
   await shareCsv(
     `Statement ${party.name} ${lastDay(period)}`,
-    csvFile(STATEMENT_COLUMNS, rows)
+    csvFile(STATEMENT_COLUMNS, statementRows(statement, period.from))
   );
 }
 

@@ -1,6 +1,7 @@
 import { authRoutes } from '../account/routes';
 import { bookingRoutes } from '../bookings/routes';
 import { companyRoutes } from '../company/routes';
+import { customerRoutes } from '../customers/routes';
 import { godownRoutes } from '../godown/routes';
 import type { Router } from '../http/router';
 import { serviceRoutes } from '../http/service-routes';
@@ -41,6 +42,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   tripStepRoutes,
   deliveryRoutes,
   reportRoutes,
+  customerRoutes,
   transferRoutes,
   notificationRoutes,
 ];

@@ -31,7 +31,7 @@ export function publicPage(
 const hashOf = (source: string): string =>
   `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 
-/** Sends a page that may use its own one style sheet and script, and can load nothing. */
+/** Sends a page that may use its own one style sheet and script, and nothing from elsewhere. */
 export function sendPublicPage(reply: FastifyReply, markup: string): FastifyReply {
   const inside = (tag: string): string =>
     markup.split(`<${tag}>`)[1]?.split(`</${tag}>`)[0] ?? '';
@@ -39,9 +39,9 @@ export function sendPublicPage(reply: FastifyReply, markup: string): FastifyRepl
   const policy = [
     "default-src 'none'",
     `style-src ${hashOf(style)}`,
-    ...(script
-      ? [`script-src ${hashOf(script)}`, "connect-src 'self'", "form-action 'self'"]
-      : ["form-action 'none'"]),
+    ...(script ? [`script-src ${hashOf(script)}`, "connect-src 'self'"] : []),
+    "img-src 'self'",
+    "form-action 'self'",
     "base-uri 'none'",
     "frame-ancestors 'none'",
   ];

@@ -1,33 +1,26 @@
-import type { Company } from '@lorrybook/domain/company/settings';
 import { type Html, html } from '@lorrybook/domain/documents/html';
-import { qrSvg } from '@lorrybook/domain/documents/qr';
 import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import { settlements } from '@lorrybook/domain/invoices/settlements';
 import { daysOverdue } from '@lorrybook/domain/invoices/status';
 import { invoiceTitle, taxRows } from '@lorrybook/domain/invoices/tax-wording';
-import { upiLink } from '@lorrybook/domain/invoices/upi';
 import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type Day, formatDay } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
 import { publicPage } from '../http/public-page';
 import type { LinkedInvoice } from './payment-link';
+import { PAYING_STYLE, waysToPay } from './ways-to-pay';
 
 const LINES_SHOWN = 5;
 const WIDEST_FIGURE_EM = 0.7;
 
-const STYLE = `
+const STYLE = `${PAYING_STYLE}
 .card{display:grid;grid-template-columns:minmax(0,1fr);gap:12px}
 div:has(>.amount){container-type:inline-size}
 .amount{font-size:26px;white-space:nowrap;font-weight:700;line-height:1.15;letter-spacing:-.02em}
 .phone{display:inline-block;padding:13px 0;margin:-13px 0}
 .state{font-weight:600}
 .good{color:var(--good)}.waiting{color:var(--waiting)}.fault{color:var(--fault)}
-.code{width:216px;max-width:100%;margin:auto;border-radius:14px;overflow:hidden}
-.code svg{display:block}
-.centred{text-align:center}
-.copy{padding:12px;border-radius:10px;background:var(--raised);white-space:pre-line}
-.copy.centred{font-weight:600;-webkit-user-select:all;user-select:all}
 dl{display:grid;gap:8px;padding-top:12px;border-top:1px solid var(--line)}
 dl div{display:flex;flex-wrap:wrap;column-gap:16px}
 dt{flex:1;overflow-wrap:normal}
@@ -58,25 +51,6 @@ function stateLine(invoice: InvoiceDetail, today: Day): Html {
   return late > 0
     ? html`<p class="state fault">Overdue by ${countOf(late, 'day')}</p>`
     : html`<p class="state waiting">Due by ${formatDay(dueAt ?? today)}</p>`;
-}
-
-/** Apps block a tapped link to a personal UPI id, so the QR and the id itself are here too. */
-function waysToPay({ number, balancePaise }: InvoiceDetail, company: Company): Html {
-  const { upiId, bankDetails, name } = company;
-  const link = upiLink({
-    upiId,
-    payeeName: name,
-    amountPaise: balancePaise,
-    note: number ?? '',
-  });
-  const byUpi = html`<section class="card"><h2>Pay by UPI</h2>
-<a class="button" href="${link}">Open a UPI app</a>
-<div class="code">${qrSvg(link)}</div>
-<p class="soft centred">Scan this, or pay to the UPI id</p><p class="copy centred">${upiId}</p></section>`;
-  const byBank = html`<section class="card"><h2>Pay by bank transfer</h2>
-<p class="copy">${bankDetails}</p><p class="soft">Quote ${number} as the reference.</p></section>`;
-  const byAsking = html`<section class="card"><h2>How to pay</h2><p>Ask ${name} for their bank or UPI details, and quote ${number}.</p></section>`;
-  return html`${upiId && byUpi}${bankDetails && byBank}${!upiId && !bankDetails && byAsking}`;
 }
 
 function settlementRows(invoice: InvoiceDetail): Html | false {
@@ -121,7 +95,7 @@ export function paymentPage({ invoice, company }: LinkedInvoice, today: Day): st
     html`<header><h1>${company.name}</h1><p class="soft">GSTIN ${invoice.supplier.gstin}</p></header>
 <section class="card"><div><p class="soft">${isDue ? 'To pay on' : 'Invoice'} ${invoice.number}</p>
 <p class="amount">${amount}</p></div>${stateLine(invoice, today)}</section>
-${isDue && waysToPay(invoice, company)}${invoiceCard(invoice)}
+${isDue && waysToPay(company, { amountPaise: invoice.balancePaise, reference: invoice.number ?? '' })}${invoiceCard(invoice)}
 <p class="soft centred">${isDue && `A payment shows here once ${company.name} has recorded it, so pay only once.`}${phone}</p>`
   );
 }

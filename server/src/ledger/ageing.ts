@@ -14,6 +14,7 @@ import { keyset } from '../db/paging';
 import { IS_UNSETTLED } from '../db/schema/invoices';
 import type { Work } from '../db/work';
 import { partiesById, partyMatcher, readParty } from '../parties/queries';
+import { followUpReader } from './follow-ups';
 import { storedOpenings } from './opening';
 import { moneyByDay } from './revenue';
 
@@ -80,13 +81,13 @@ export async function listAgeing(
       .orderBy(...keys.order)
       .limit(keys.limit)
   );
-  const named = await partiesById(
-    work,
-    items.map((each) => each.partyId)
-  );
+  const partyIds = items.map((each) => each.partyId);
+  const named = await partiesById(work, partyIds);
+  const followUpOf = await followUpReader(work, partyIds);
   return {
     items: items.map((each) => ({
       ...each,
+      ...followUpOf(each.partyId),
       partyName: found(named.get(each.partyId), 'Party').name,
     })),
     nextCursor,

@@ -222,7 +222,7 @@ export const consignments = pgTable(
       table.consigneeId
     ),
     index('consignments_by_payer')
-      .on(table.companyId, table.payerId)
+      .on(table.companyId, table.payerId, table.ordinal)
       .where(sql`payer_id is not null`),
     index('consignments_by_trip')
       .on(table.companyId, table.tripId)

@@ -1,5 +1,6 @@
 import { ACCOUNTS } from './accounts';
 import { BOOKINGS } from './bookings';
+import { CUSTOMERS } from './customers';
 import { MONEY } from './money';
 import type { Specimen } from './specimen';
 import { TRIPS } from './trips';
@@ -12,4 +13,5 @@ export const SPECIMENS: Record<string, Specimen> = {
   ...TRIPS,
   ...VEHICLES,
   ...MONEY,
+  ...CUSTOMERS,
 };

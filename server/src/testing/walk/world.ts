@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { customerLinkCalls } from '@lorrybook/domain/customers/calls';
 import { godownCalls } from '@lorrybook/domain/godown/calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
@@ -50,6 +51,7 @@ type RecordName =
   | 'draft'
   | 'payment'
   | 'link'
+  | 'customerLink'
   | 'partner'
   | 'import'
   | 'notification';
@@ -173,6 +175,9 @@ export async function stockWorld(firm: Firm): Promise<World> {
     draft: (await bill(drafted, true)).id,
     payment: payment.id,
     link: url.replace(/.*\//, ''),
+    customerLink: (
+      await admin.send(customerLinkCalls.make, { params: firm.consignor })
+    ).url.replace(/.*\//, ''),
     partner: partner.id,
     import: (await admin.send(transferCalls.preview, preview)).id,
     notification:

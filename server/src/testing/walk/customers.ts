@@ -1,0 +1,33 @@
+import { addDays } from '@lorrybook/domain/time';
+import { type Specimen, today } from './specimen';
+
+export const CUSTOMERS: Record<string, Specimen> = {
+  'GET /parties/{id}/link': ['staff', (ids) => ({ at: [ids.consignor] })],
+  'POST /parties/{id}/link': ['staff', (ids) => ({ at: [ids.consignee] })],
+  'DELETE /parties/{id}/link': ['staff', (ids) => ({ at: [ids.consignee] })],
+  'GET /c/{link}': ['public', (ids) => ({ at: [ids.customerLink] })],
+  'GET /c/{link}/shipments.csv': ['public', (ids) => ({ at: [ids.customerLink] })],
+  'GET /c/{link}/shipments/{id}': [
+    'public',
+    (ids) => ({ at: [ids.customerLink, ids.delivered] }),
+  ],
+  'GET /c/{link}/pods/{id}/{part}': [
+    'public',
+    (ids) => ({ at: [ids.customerLink, ids.pod, 'pdf'] }),
+  ],
+  'GET /c/{link}/bills': ['public', (ids) => ({ at: [ids.customerLink] })],
+  'GET /c/{link}/bills/{id}': [
+    'public',
+    (ids) => ({ at: [ids.customerLink, ids.invoice] }),
+  ],
+  'GET /c/{link}/statement': ['public', (ids) => ({ at: [ids.customerLink] })],
+  'GET /c/{link}/statement.csv': ['public', (ids) => ({ at: [ids.customerLink] })],
+  'GET /parties/{id}/reminder': ['staff', (ids) => ({ at: [ids.consignor] })],
+  'POST /parties/{id}/reminder/sent': ['staff', (ids) => ({ at: [ids.consignor] })],
+  'PATCH /parties/{id}/reminder': [
+    'staff',
+    (ids) => ({ at: [ids.consignor], body: { promisedOn: addDays(today(), 60) } }),
+  ],
+  'GET /invoices/{id}/pods': ['staff', (ids) => ({ at: [ids.invoice] })],
+  'GET /invoices/{id}/pods/pictures': ['staff', (ids) => ({ at: [ids.invoice] })],
+};
