@@ -126,6 +126,8 @@ test('an operator opens on their own branch, books from it, and can find any num
   await snap(page, 'bookings-operator');
   await page.getByRole('searchbox').fill(elsewhere.number);
   await expect.poll(() => listed(page)).toEqual(['PUN 1']);
+  await page.getByRole('searchbox').fill('Deccan');
+  await expect.poll(() => listed(page)).toEqual(['PUN 1', 'NAG 1']);
   await page.getByRole('searchbox').fill('');
   await button(page, 'Filter, 1').click();
   await pick(page, 'Branch', 'All branches');

@@ -12,7 +12,7 @@ import {
   MOST_IN_A_REGISTER,
 } from '@lorrybook/domain/documents/booking-register';
 import { formatRupees } from '@lorrybook/domain/money';
-import { countOf, formatCount } from '@lorrybook/domain/words';
+import { formatCount } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
@@ -39,6 +39,12 @@ const figuresOf = (sums: Sums): Record<'value' | 'detail', string> => ({
   value: formatRupees(sums.chargesPaise, { short: true }),
   detail: describeSums(sums),
 });
+
+function leftOut(cancelledCount: number): string {
+  const cancelled =
+    cancelledCount > 0 ? `${formatCount(cancelledCount)} cancelled, and ` : '';
+  return `Left out: ${cancelled}any that wait to be sent.`;
+}
 
 /** `whole` is the list, once all of it is on the device. A longer one is added up when asked. */
 export function ListTotals({
@@ -78,7 +84,7 @@ function TotalsSheet({
       {totals ? (
         <Group
           title={scope || 'All bookings'}
-          note={`Charges as booked, before GST. Left out: ${countOf(totals.cancelledCount, 'cancelled booking')}, and any that wait to be sent.`}
+          note={`Charges as booked, before GST. ${leftOut(totals.cancelledCount)}`}
         >
           {FREIGHT_TERMS.map((terms) => (
             <ValueRow

@@ -49,7 +49,7 @@ export async function askWhichParty(
     title: 'Is this party already saved?',
     message: 'The name, phone or GSTIN is the same.',
     actions: [
-      ...alike.map((party) => ({ label: `Use ${party.name} · ${partyLine(party)}` })),
+      ...alike.map((party) => ({ label: `Use ${party.name}\n${partyLine(party)}` })),
       { label: 'No, add a new party' },
     ],
     cancelLabel: 'Keep editing',

@@ -114,6 +114,15 @@ export function PartyFormSheet({
       onSave={save}
       onClose={onClose}
     >
+      {!party && (
+        <Lookalikes
+          control={control}
+          onUse={(saved) => {
+            onSaved?.(saved);
+            onClose();
+          }}
+        />
+      )}
       <EnterOrder>
         <Group>
           <TextField
@@ -147,17 +156,6 @@ export function PartyFormSheet({
             icon={MapPinHouse}
             multiline
           />
-        </Group>
-        {!party && (
-          <Lookalikes
-            control={control}
-            onUse={(saved) => {
-              onSaved?.(saved);
-              onClose();
-            }}
-          />
-        )}
-        <Group>
           <GstinField
             control={control}
             name="gstin"
@@ -165,25 +163,27 @@ export function PartyFormSheet({
             icon={Landmark}
             optional
           />
-          {!gstin && (
-            <ChoiceField
-              control={control}
-              name="kind"
-              label="Business or person"
-              placeholder="Asked when they pay"
-              icon={Store}
-              options={optionsOf(PARTY_KIND_LABELS)}
-            />
-          )}
-          <ChoiceField
-            control={control}
-            name="taxTreatment"
-            label="GST on freight"
-            icon={Percent}
-            options={treatments}
-          />
         </Group>
       </EnterOrder>
+      <Group>
+        {!gstin && (
+          <ChoiceField
+            control={control}
+            name="kind"
+            label="Business or person"
+            placeholder="Asked when they pay"
+            icon={Store}
+            options={optionsOf(PARTY_KIND_LABELS)}
+          />
+        )}
+        <ChoiceField
+          control={control}
+          name="taxTreatment"
+          label="GST on freight"
+          icon={Percent}
+          options={treatments}
+        />
+      </Group>
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ActivityIndicator, Pressable, type View } from 'react-native';
 import { usePalette } from '@/theme/appearance';
 import { wash } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE, TEXT } from '@/theme/scale';
@@ -22,6 +22,7 @@ export interface ButtonProps {
   grow?: boolean;
   /** What a screen reader says, where the label alone is ambiguous. */
   spokenLabel?: string;
+  ref?: Ref<View>;
 }
 
 export function Button({
@@ -34,6 +35,7 @@ export function Button({
   disabled = false,
   grow = false,
   spokenLabel = label,
+  ref,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const [fill, ink] = {
@@ -44,6 +46,7 @@ export function Button({
   }[kind];
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={spokenLabel}
       aria-busy={busy}

@@ -16,7 +16,7 @@ export {
   SwitchField,
 } from './form/choice-fields';
 export { DateRow } from './form/DateRow';
-export { EnterOrder, useHasKeyboard } from './form/enter-order';
+export { EnterOrder, useFirstFocus, useHasKeyboard } from './form/enter-order';
 export {
   type Bound,
   type FieldLook,

@@ -16,7 +16,7 @@ beforeAll(async () => {
   server.setClock('2027-01-05T18:00:00Z');
   firm = await Firm.open(server);
   const bookAs = async (serial, changes) => {
-    await server.services.db.execute(
+    await server.services.database.db.execute(
       sql`update branches set last_sequence = ${serial - 1} where company_id = ${firm.consignor.companyId}`
     );
     return firm.book({ freightPaise: 10_000, ...changes });

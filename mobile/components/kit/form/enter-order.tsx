@@ -3,7 +3,9 @@ import {
   type ReactNode,
   type RefObject,
   useContext,
+  useEffect,
   useLayoutEffect,
+  useRef,
   useState,
 } from 'react';
 import { type HostInstance, Keyboard, Platform } from 'react-native';
@@ -29,6 +31,14 @@ export function EnterOrder({ children }: { children: ReactNode }): ReactNode {
 /** At a desk Enter stops at every row. A phone's Next stops only where there is something to type. */
 export function useHasKeyboard(): boolean {
   return useIsDesk() && Platform.OS === 'web';
+}
+
+/** Puts a typist's focus on this as the screen opens. */
+export function useFirstFocus(node: RefObject<HostInstance | null>, wanted = true): void {
+  const takesFocus = useRef(useHasKeyboard() && wanted);
+  useEffect(() => {
+    if (takesFocus.current) node.current?.focus();
+  }, [node]);
 }
 
 const FOLLOWING = 4;

@@ -1,7 +1,7 @@
 import { type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import type { KeyPress } from '../press';
-import { useEnterStop, useHasKeyboard } from './enter-order';
+import { useEnterStop, useFirstFocus, useHasKeyboard } from './enter-order';
 import type { PickRowProps } from './FieldRow';
 
 export interface PickingOptions {
@@ -30,10 +30,7 @@ export function usePicking(
   const node = useRef<View>(null);
   useImperativeHandle(ref, () => node.current as View, []);
   const hasKeyboard = useHasKeyboard();
-  const takesFocus = useRef(autoFocus && hasKeyboard);
-  useEffect(() => {
-    if (takesFocus.current) node.current?.focus();
-  }, []);
+  useFirstFocus(node, Boolean(autoFocus));
 
   const leadsOn = useRef(false);
   const leadOn = (): void => {
