@@ -133,10 +133,7 @@ test('a rate card is imported, and a later one shows what it changes', async () 
   const page = await openTransfer(await Firm.open(server), /^Import rates/);
   for (const rate of [4, 5]) {
     await chooseCsv(page, `From,To,Per,Rate\nPune,Nagpur,kg,${rate}`);
-    await shown(
-      page,
-      rate === 4 ? '₹4.00 per kg' : 'From ₹4.00 per kg to ₹5.00'
-    ).waitFor();
+    await shown(page, rate === 4 ? '₹4 per kg' : 'From ₹4 per kg to ₹5 per kg').waitFor();
     await snap(page, 'import-rates');
     await button(page, 'Import 1 rate').click();
     await shown(page, '1 rate imported').waitFor();

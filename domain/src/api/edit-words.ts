@@ -19,6 +19,9 @@ const LABELS: Record<string, string> = {
   capacityT: 'Capacity in tonnes',
   ewayBillNo: 'E-way bill',
   ewayBillExpiry: 'E-way bill’s expiry',
+  chargedWeightKg: 'Charged weight in kg',
+  minimumKg: 'Guaranteed weight in kg',
+  partyInvoiceNo: 'Party’s invoice',
   custom: 'Your fields',
 };
 

@@ -38,6 +38,7 @@ const TOGETHER = [
   ['destCity', 'destStateCode'],
   ['capacityT', 'type', 'vehicleType'],
   ['basis', 'vehicleType', 'ratePaise'],
+  ['rateBasis', 'ratePaise'],
   ['driverMemberId', 'hiredDriverName'],
 ];
 

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { gstinField, phoneField, requiredText, textField } from '../api/fields';
+import {
+  gstinField,
+  paiseField,
+  phoneField,
+  requiredText,
+  textField,
+} from '../api/fields';
 import { isUin } from '../india/gstin';
 import { NOTIFICATION_EVENTS } from '../notifications/events';
 import { customFieldSchema } from './custom-fields';
@@ -47,6 +53,17 @@ export const companySettingsSchema = z.object({
     .trim()
     .regex(/^(?:[\w.-]{2,100}@[A-Za-z][\w.-]{1,60})?$/, 'A UPI id reads like name@bank'),
   invoiceTerms: textField(1500),
+  receiptTerms: textField(600),
+  /** What a new booking's form starts with. The API adds no charge by itself. */
+  hamaliPerPackagePaise: paiseField,
+  biltyChargePaise: paiseField,
+  doorDeliveryPaise: paiseField,
+  /** Of the declared value, for goods at the carrier's risk. */
+  riskChargePct: z
+    .number('Enter a rate')
+    .min(0, 'Enter 0 to 10')
+    .max(10, 'Enter 0 to 10')
+    .multipleOf(0.01, 'Use at most two decimals'),
   customFields: z
     .array(customFieldSchema)
     .max(20, 'Use at most 20 custom fields')

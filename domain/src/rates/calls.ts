@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { editOf } from '../api/edits';
 import {
+  idField,
   idParams,
+  kilogramsField,
+  MAX_WEIGHT_KG,
   paiseField,
   requiredText,
   stateCodeField,
@@ -10,29 +13,27 @@ import {
 } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
 
-export const RATE_BASES = ['per_kg', 'per_package', 'per_vehicle'] as const;
-type RateBasis = (typeof RATE_BASES)[number];
-
-export const RATE_BASIS_LABELS: Record<RateBasis, string> = {
-  per_kg: 'Per kg',
-  per_package: 'Per package',
-  per_vehicle: 'Per vehicle',
-};
+import { RATE_BASES } from './basis';
 
 /** The app keeps all the rates from its city, so that it can quote offline. */
 export const MAX_RATES_FROM_A_CITY = 1_000;
 
 export const rateSchema = z.object({
   id: z.string(),
+  /** The party whose contract it is. Null for the lane's own rate. */
+  partyId: z.string().nullable(),
+  partyName: z.string().nullable(),
   fromCity: z.string(),
   toCity: z.string(),
   toStateCode: z.string().nullable(),
   basis: z.enum(RATE_BASES),
-  /** Only for `per_vehicle`. */
+  /** Only for full loads. A `per_tonne` rate with none is for any truck. */
   vehicleType: z.string().nullable(),
   ratePaise: z.int(),
   /** The least that a parcel is charged. */
   minimumPaise: z.int(),
+  /** The guaranteed weight of a `per_tonne` rate: the least that a load is charged on. */
+  minimumKg: z.number().nullable(),
 });
 export type Rate = z.infer<typeof rateSchema>;
 
@@ -44,6 +45,8 @@ const rateFields = z.object({
   vehicleType: textField(80).nullish(),
   ratePaise: paiseField.min(1, 'Enter a rate above 0'),
   minimumPaise: paiseField,
+  minimumKg: kilogramsField(MAX_WEIGHT_KG).nullish(),
+  partyId: idField().nullish(),
 });
 
 export const rateTermsSchema = rateFields
@@ -58,7 +61,8 @@ export const rateCalls = {
   list: defineCall({
     method: 'GET',
     path: '/rates',
-    summary: 'List the rate card by lane; `q` is part of either city',
+    summary:
+      'List the rate card by lane; `q` is part of either city or of a party’s name',
     access: 'staff',
     staleOn: ['rate', 'party'],
     query: searchQuery.extend({ fromCity: textField(80).optional() }),
@@ -67,7 +71,8 @@ export const rateCalls = {
   save: defineCall({
     method: 'PUT',
     path: '/rates/:id',
-    summary: 'Add or replace a rate. A lane has one for parcels and one a vehicle type',
+    summary:
+      'Add or replace a rate. A lane has one for parcels and one a vehicle type, and so has each party on it',
     access: 'admin',
     params: idParams,
     body: rateTermsSchema,

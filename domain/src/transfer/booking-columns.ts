@@ -125,6 +125,18 @@ export const BOOKING_COLUMNS = {
     example: '30',
   },
   eachKg: { heading: 'Weight per package (kg)', also: ['Weight each', 'Unit weight'] },
+  chargedWeightKg: {
+    heading: 'Charged weight (kg)',
+    also: combine(['Charged', 'Chargeable', 'Charge'], ['weight', 'wt']),
+  },
+  packing: { heading: 'Packing', also: ['Method of packing', 'Packing type'] },
+  privateMark: { heading: 'Private mark', also: ['Private marks', 'Pvt mark', 'Marka'] },
+  partyInvoiceNo: {
+    heading: 'Party’s invoice',
+    also: ['Party invoice no', 'Invoice no', 'Inv no', 'Party bill no'],
+  },
+  deliveryMode: { heading: 'Delivery type', also: ['Delivery mode', 'Godown/Door'] },
+  risk: { heading: 'Risk type', also: ['Carried at'] },
   declaredValuePaise: {
     heading: 'Declared value',
     also: ['Goods value', 'Value of goods', 'Invoice value', 'Value'],
@@ -153,6 +165,9 @@ export const BOOKING_COLUMNS = {
     ],
     example: 'To Be Billed',
   },
+  taxTreatment: { heading: 'Tax treatment' },
+  ratePaise: { heading: 'Freight rate' },
+  rateBasis: { heading: 'Rate basis' },
   freightPaise: {
     heading: 'Freight',
     also: combine(['Freight'], ['amount', 'amt', 'charges', 'charge']).concat(
@@ -164,9 +179,22 @@ export const BOOKING_COLUMNS = {
     required: true,
     example: '1500.00',
   },
+  hamaliPaise: { heading: 'Hamali', also: ['Hamali charges', 'Hamali charge'] },
+  biltyChargePaise: {
+    heading: 'Bilty charge',
+    also: combine(['Bilty', 'LR', 'Docket', 'Statistical', 'St'], ['charges', 'charge']),
+  },
+  doorDeliveryPaise: {
+    heading: 'Door delivery charge',
+    also: ['Door delivery charges', 'DD charges', 'DD charge'],
+  },
+  riskChargePaise: {
+    heading: 'Risk charge',
+    also: ['Risk charges', 'FOV', 'FOV charges'],
+  },
   loadingPaise: {
     heading: 'Loading',
-    also: combine(['Loading', 'Hamali', 'Labour'], ['charges', 'charge', '']),
+    also: combine(['Loading', 'Labour'], ['charges', 'charge', '']),
     example: '100.00',
   },
   otherPaise: {

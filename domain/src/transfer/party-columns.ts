@@ -49,6 +49,7 @@ export const PARTY_COLUMNS = {
     example: 'Maharashtra',
   },
   taxTreatment: { heading: 'Tax treatment' },
+  kind: { heading: 'Business or person' },
   amountPaise: {
     heading: 'Opening balance',
     also: [

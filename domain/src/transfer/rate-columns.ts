@@ -1,5 +1,6 @@
-import { type Column, combine } from './columns';
+import { type Column, combine, GSTIN_WORDS, PHONE_WORDS } from './columns';
 
+const PARTY = ['Party', 'Customer', 'Client'];
 const PLACE_WORDS = ['', 'city', 'station', 'place'];
 
 export const RATE_COLUMNS = {
@@ -37,5 +38,12 @@ export const RATE_COLUMNS = {
     also: combine(['Minimum', 'Min'], ['', 'charge', 'charges', 'freight']),
     example: '200.00',
   },
+  minimumKg: {
+    heading: 'Guaranteed weight (kg)',
+    also: ['Guarantee', 'Minimum weight', 'Min weight'],
+  },
+  party: { heading: 'Party', also: combine(PARTY, ['', 'name']), example: '' },
+  partyPhone: { heading: 'Party phone', also: combine(PARTY, PHONE_WORDS) },
+  partyGstin: { heading: 'Party GSTIN', also: combine(PARTY, GSTIN_WORDS) },
 } satisfies Record<string, Column>;
 export type RateColumn = keyof typeof RATE_COLUMNS;

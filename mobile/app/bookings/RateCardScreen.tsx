@@ -26,7 +26,7 @@ export function RateCardScreen(): ReactNode {
       toolbar={
         <SearchBox
           label="Search rates"
-          placeholder="City"
+          placeholder="City or party"
           value={search.text}
           onChange={search.setText}
         />
@@ -39,6 +39,11 @@ export function RateCardScreen(): ReactNode {
         renderItem={(rate) => (
           <Card gap="$hair" paddingVertical="$apart" onPress={() => setSheet({ rate })}>
             <Strong>{describePlace(rate.toCity, rate.toStateCode)}</Strong>
+            {rate.partyName && (
+              <Body color="$marigold" fontSize="$small">
+                Only for {rate.partyName}
+              </Body>
+            )}
             <Body color="$inkSoft" fontSize="$small">
               {describeRate(rate)}
             </Body>

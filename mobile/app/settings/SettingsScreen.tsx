@@ -2,6 +2,7 @@ import { ArrowDownUp } from '@icons/ArrowDownUp';
 import { Bell } from '@icons/Bell';
 import { Building2 } from '@icons/Building2';
 import { CalendarClock } from '@icons/CalendarClock';
+import { CirclePlus } from '@icons/CirclePlus';
 import { IndianRupee } from '@icons/IndianRupee';
 import { ListPlus } from '@icons/ListPlus';
 import { Percent } from '@icons/Percent';
@@ -13,12 +14,13 @@ import { useMe } from '@/api/session';
 import { Columns, Group, LinkRow, Pane, Screen } from '@/components/kit';
 import { CompanySheet } from '@/components/settings/CompanySheet';
 import { TransitSheet } from '@/components/settings/TransitSheet';
+import { UsualChargesSheet } from '@/components/settings/UsualChargesSheet';
 import { useNav } from '@/navigation/useNav';
 
 export function SettingsScreen(): ReactNode {
   const nav = useNav();
   const { company } = useMe();
-  const [sheet, setSheet] = useState<'company' | 'transit' | null>(null);
+  const [sheet, setSheet] = useState<'company' | 'charges' | 'transit' | null>(null);
   const close = (): void => setSheet(null);
   const muted = company.mutedNotifications.length;
   return (
@@ -58,6 +60,12 @@ export function SettingsScreen(): ReactNode {
               onPress={() => nav.go('RateCard')}
             />
             <LinkRow
+              icon={CirclePlus}
+              label="Usual charges"
+              detail="Hamali, bilty, door delivery, risk"
+              onPress={() => setSheet('charges')}
+            />
+            <LinkRow
               icon={CalendarClock}
               label="Transit time"
               value={countOf(company.transitDays, 'day')}
@@ -87,6 +95,7 @@ export function SettingsScreen(): ReactNode {
         </Pane>
       </Columns>
       {sheet === 'company' && <CompanySheet onClose={close} />}
+      {sheet === 'charges' && <UsualChargesSheet onClose={close} />}
       {sheet === 'transit' && <TransitSheet onClose={close} />}
     </Screen>
   );

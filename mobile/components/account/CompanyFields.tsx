@@ -1,18 +1,21 @@
 import { Building2 } from '@icons/Building2';
 import { Landmark } from '@icons/Landmark';
 import { MapPin } from '@icons/MapPin';
+import { Phone } from '@icons/Phone';
 import type { CompanySettings } from '@lorrybook/domain/company/settings';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { Group, GstinField, TextField } from '@/components/kit';
+import { Group, GstinField, PhoneField, TextField } from '@/components/kit';
 
-type Identity = Pick<CompanySettings, 'name' | 'gstin' | 'address'>;
+type Identity = Pick<CompanySettings, 'name' | 'gstin' | 'address'> & {
+  phone?: string | null;
+};
 
 interface CompanyFieldsProps<Values extends Identity, Output> {
   control: Control<Values, unknown, Output>;
   note: string;
   /** One more row. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** What a company prints on its papers, as set-up and Settings both ask for it. */
@@ -41,6 +44,14 @@ export function CompanyFields<Values extends Identity, Output>({
         placeholder="Street, city and PIN code"
         icon={MapPin}
         multiline
+      />
+      <PhoneField
+        control={control}
+        name="phone"
+        label="Phone"
+        icon={Phone}
+        stacked
+        optional
       />
       {children}
     </Group>

@@ -30,6 +30,7 @@ export function CompanyForm({ children, ...header }: CompanyFormProps): ReactNod
     name: '',
     gstin: '',
     address: '',
+    phone: null,
     adminName: '',
     branch: { id: newId(), name: '', code: '', city: '' },
   }));

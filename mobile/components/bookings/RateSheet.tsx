@@ -1,8 +1,5 @@
-import {
-  RATE_BASIS_LABELS,
-  type Rate,
-  rateTermsSchema,
-} from '@lorrybook/domain/rates/calls';
+import { isForFullLoads, RATE_BASIS_LABELS } from '@lorrybook/domain/rates/basis';
+import { type Rate, rateTermsSchema } from '@lorrybook/domain/rates/calls';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
@@ -13,6 +10,7 @@ import {
   confirm,
   FormSheet,
   Group,
+  NumberField,
   optionsOf,
   RupeesField,
   SegmentedField,
@@ -22,6 +20,9 @@ import {
 } from '@/components/kit';
 import { CityField } from './CityField';
 import { CityPicker } from './CityPicker';
+import { PartyPicker } from './PartyPicker';
+
+type PartyName = { id: string; name: string };
 
 interface RateSheetProps {
   /** Left out, a rate is added. */
@@ -42,11 +43,21 @@ export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
       vehicleType: null,
       ratePaise: 0,
       minimumPaise: 0,
+      minimumKg: null,
+      partyId: null,
     }
   );
   const { control } = form;
   const { field: from, fieldState } = useController({ control, name: 'fromCity' });
-  const perVehicle = useWatch({ control, name: 'basis' }) === 'per_vehicle';
+  const basis = useWatch({ control, name: 'basis' });
+  const { field: partyId } = useController({ control, name: 'partyId' });
+  const [party, setParty] = useState<PartyName | null>(
+    rate?.partyId ? { id: rate.partyId, name: rate.partyName ?? '' } : null
+  );
+  function choose(picked: PartyName | null): void {
+    setParty(picked);
+    partyId.onChange(picked?.id ?? null);
+  }
   const remove = useAction(async () => {
     const title = 'Delete this rate?';
     const message = 'Bookings that used it keep their freight.';
@@ -77,6 +88,13 @@ export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
           onChange={({ name }) => from.onChange(name)}
         />
         <CityField control={control} name="toCity" stateName="toStateCode" label="To" />
+        <PartyPicker
+          label="Only for"
+          placeholder="Any party"
+          value={party}
+          onChange={choose}
+          onClear={() => choose(null)}
+        />
       </Group>
       <SegmentedField
         control={control}
@@ -85,16 +103,25 @@ export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
         options={optionsOf(RATE_BASIS_LABELS)}
       />
       <Group>
-        {perVehicle && (
+        {isForFullLoads(basis) && (
           <TextField
             control={control}
             name="vehicleType"
             label="Vehicle type"
-            placeholder="32 ft container"
+            placeholder={basis === 'per_tonne' ? 'Any truck' : '32 ft container'}
           />
         )}
         <RupeesField control={control} name="ratePaise" label="Rate" emptyAs={0} />
-        {!perVehicle && (
+        {basis === 'per_tonne' && (
+          <NumberField
+            control={control}
+            name="minimumKg"
+            label="Guaranteed weight"
+            placeholder="None"
+            unit="kg"
+          />
+        )}
+        {!isForFullLoads(basis) && (
           <RupeesField
             control={control}
             name="minimumPaise"

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { Pressable, type View } from 'react-native';
 import { usePalette } from '@/theme/appearance';
 import { RADIUS, SIZE, SPACE } from '@/theme/scale';
@@ -84,11 +84,13 @@ export function Segmented<T>({
   options,
   value,
   onChange,
-}: ChoiceProps<T>): ReactNode {
+  ref,
+}: ChoiceProps<T> & { ref?: Ref<View> }): ReactNode {
   const palette = usePalette();
   const chosen = options.findIndex((option) => option.value === value);
   const nodes = useRef<(View | null)[]>([]);
   const first = useRef<View>(null);
+  useImperativeHandle(ref, () => first.current as View, []);
   const moveOn = useEnterStop({
     node: first,
     passed: !useHasKeyboard(),

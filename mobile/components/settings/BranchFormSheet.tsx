@@ -1,6 +1,8 @@
 import { Hash } from '@icons/Hash';
 import { Landmark } from '@icons/Landmark';
 import { MapPin } from '@icons/MapPin';
+import { MapPinHouse } from '@icons/MapPinHouse';
+import { Phone } from '@icons/Phone';
 import { Warehouse } from '@icons/Warehouse';
 import type { CheckedEdit } from '@lorrybook/domain/api/edits';
 import {
@@ -15,6 +17,7 @@ import { CityField } from '@/components/bookings/CityField';
 import {
   FormSheet,
   Group,
+  PhoneField,
   StateField,
   TextField,
   toastDone,
@@ -30,7 +33,15 @@ interface BranchFormSheetProps {
 export function BranchFormSheet({ branch, onClose }: BranchFormSheetProps): ReactNode {
   const form = useSchemaForm(
     newBranchSchema,
-    branch ?? { id: newId(), name: '', code: '', city: '', stateCode: null }
+    branch ?? {
+      id: newId(),
+      name: '',
+      code: '',
+      city: '',
+      stateCode: null,
+      address: '',
+      phone: null,
+    }
   );
   const { control } = form;
   const save = async (typed: NewBranch, edit: CheckedEdit<NewBranch>): Promise<void> => {
@@ -76,6 +87,17 @@ export function BranchFormSheet({ branch, onClose }: BranchFormSheetProps): Reac
           label="State"
           placeholder="Follows the city"
           icon={Landmark}
+        />
+      </Group>
+      <Group note="These print on the lorry receipt of goods that are sent to this branch.">
+        <PhoneField control={control} name="phone" label="Phone" icon={Phone} optional />
+        <TextField
+          control={control}
+          name="address"
+          label="Address"
+          placeholder="Optional"
+          icon={MapPinHouse}
+          multiline
         />
       </Group>
     </FormSheet>

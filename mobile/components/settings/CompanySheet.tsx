@@ -1,10 +1,9 @@
-import { Phone } from '@icons/Phone';
 import { companySettingsSchema } from '@lorrybook/domain/company/settings';
 import type { ReactNode } from 'react';
 import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
 import { CompanyFields } from '@/components/account/CompanyFields';
-import { FormSheet, PhoneField, useSchemaForm } from '@/components/kit';
+import { FormSheet, useSchemaForm } from '@/components/kit';
 
 const schema = companySettingsSchema.pick({
   name: true,
@@ -25,17 +24,8 @@ export function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
     >
       <CompanyFields
         control={control}
-        note="Invoices already issued keep the details that they have."
-      >
-        <PhoneField
-          control={control}
-          name="phone"
-          label="Phone"
-          icon={Phone}
-          stacked
-          optional
-        />
-      </CompanyFields>
+        note="Lorry receipts and invoices already issued keep the details that they have."
+      />
     </FormSheet>
   );
 }

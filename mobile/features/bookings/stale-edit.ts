@@ -9,11 +9,12 @@ import { formatKg } from '@lorrybook/domain/words';
 import type { BookingValues } from './form-values';
 
 function describeLine(line: BookingValues['packages'][number]): string {
-  const { count, weightKg, description, declaredValuePaise: value } = line;
+  const { count, weightKg, totalWeightKg, description, declaredValuePaise: value } = line;
+  const weight = totalWeightKg
+    ? `${count} of ${formatKg(totalWeightKg)} in all`
+    : `${count} × ${formatKg(weightKg ?? 0)}`;
   const worth = value && `worth ${formatRupees(value, { short: true })}`;
-  return [`${count} × ${formatKg(weightKg ?? 0)}`, description, worth]
-    .filter(Boolean)
-    .join(' ');
+  return [weight, description, worth].filter(Boolean).join(' ');
 }
 
 /** A field that is not here is merged and named all the same. */

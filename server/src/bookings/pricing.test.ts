@@ -4,6 +4,7 @@ import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { Books } from '../testing/books';
+import { exportFile, importFile, said } from '../testing/imports';
 import { testServer } from '../testing/test-server';
 
 const server = await testServer();
@@ -111,5 +112,49 @@ describe('tax', () => {
     expect((await books.admin.send(partyCalls.read, { params: { id } })).kind).toBe(
       'person'
     );
+  });
+});
+
+describe('in files', () => {
+  test('all that a bilty says goes out in the export and comes back in the import', async () => {
+    const bilty = {
+      chargedWeightKg: 200,
+      rateBasis: 'per_kg',
+      ratePaise: 850,
+      freightPaise: 170_000,
+      loadingPaise: 9000,
+      hamaliPaise: 7000,
+      otherPaise: 18_000,
+      biltyChargePaise: 1000,
+      doorDeliveryPaise: 15_000,
+      riskChargePaise: 2000,
+      taxTreatment: 'exempt',
+      deliveryMode: 'door',
+      risk: 'carrier',
+      partyInvoiceNo: '0042/26',
+      privateMark: '=श्री',
+      packing: 'Bales',
+    } as const;
+    await books.firm.book({ ...bilty, packages: [line({ totalWeightKg: 185 })] });
+    const { admin } = await Books.open(server);
+    await importFile(admin, 'bookings', await exportFile(books.admin, 'bookings'));
+    const [{ id }] = (await admin.send(bookingCalls.list, { query: {} })).items;
+    expect(await admin.send(bookingCalls.read, { params: { id } })).toMatchObject({
+      ...bilty,
+      packages: [{ count: 7, totalWeightKg: 185 }],
+    });
+  });
+
+  test('a fault is named at its column', async () => {
+    const row = '25/01/2027,Deccan Auto Parts,Konkan Hardware,Mumbai,185,1000';
+    const file = `Date,Consignor,Consignee,To,Weight,Freight,Charged wt,Hamali,Delivery type
+${row},100,,
+${row},,-5,
+${row},,,Air`;
+    expect(said(await importFile(books.admin, 'bookings', file))).toEqual([
+      '2 Charged wt “100”: Enter at least the actual 185 kg',
+      '3 Hamali “-5”: Enter 0 or more',
+      '4 Delivery type “Air”: Write Godown or Door',
+    ]);
   });
 });

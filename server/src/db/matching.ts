@@ -8,7 +8,7 @@ export function containing(text: string): string {
 
 export function anyContains(
   text: string | undefined,
-  ...columns: PgColumn[]
+  ...columns: (PgColumn | SQL)[]
 ): SQL | undefined {
   return text
     ? or(...columns.map((column) => ilike(column, containing(text))))

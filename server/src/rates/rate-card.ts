@@ -2,6 +2,7 @@ import { applyEdit, type Edit } from '@lorrybook/domain/api/edits';
 import type { Page, SearchQuery } from '@lorrybook/domain/api/paging';
 import { found, invalidField, validated } from '@lorrybook/domain/api/problem';
 import { nameKey } from '@lorrybook/domain/bookings/route';
+import { isForFullLoads } from '@lorrybook/domain/rates/basis';
 import {
   MAX_RATES_FROM_A_CITY,
   type Rate,
@@ -9,13 +10,17 @@ import {
   rateTermsSchema,
 } from '@lorrybook/domain/rates/calls';
 import { countOf } from '@lorrybook/domain/words';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { refuseBreach } from '../db/faults';
 import { lockRow } from '../db/lock-row';
-import { anyContains } from '../db/matching';
+import { anyContains, lookUp } from '../db/matching';
 import { keyset } from '../db/paging';
+import { parties } from '../db/schema/parties';
 import { rates } from '../db/schema/rates';
 import type { Work } from '../db/work';
+import { readParty } from '../parties/queries';
+
+const PARTY_NAME = lookUp<string | null>(parties.name, parties, rates.partyId);
 
 export async function listRates(
   { tx }: Work,
@@ -24,13 +29,13 @@ export async function listRates(
   const { fromKey, toKey, vehicleKey, id } = rates;
   const keys = keyset(query, { fromKey, toKey, vehicleKey, id }, 'asc');
   const rows = await tx
-    .select()
+    .select({ ...getTableColumns(rates), partyName: PARTY_NAME })
     .from(rates)
     .where(
       and(
         keys.after,
         query.fromCity ? eq(fromKey, nameKey(query.fromCity)) : undefined,
-        anyContains(query.q, rates.fromCity, rates.toCity)
+        anyContains(query.q, rates.fromCity, rates.toCity, PARTY_NAME)
       )
     )
     .orderBy(...keys.order)
@@ -41,23 +46,28 @@ export async function listRates(
 export type RateColumns = Omit<typeof rates.$inferSelect, 'companyId' | 'id'>;
 
 export function rateColumns(terms: RateTerms): RateColumns {
-  const vehicleType = (terms.basis === 'per_vehicle' && terms.vehicleType) || null;
+  const isFullLoad = isForFullLoads(terms.basis);
+  const vehicleType = (isFullLoad && terms.vehicleType) || null;
   return {
     ...terms,
     vehicleType,
     toStateCode: terms.toStateCode ?? null,
-    minimumPaise: vehicleType ? 0 : terms.minimumPaise,
+    partyId: terms.partyId ?? null,
+    minimumPaise: isFullLoad ? 0 : terms.minimumPaise,
+    minimumKg: (terms.basis === 'per_tonne' && terms.minimumKg) || null,
     fromKey: nameKey(terms.fromCity),
     toKey: nameKey(terms.toCity),
-    vehicleKey: nameKey(vehicleType ?? ''),
+    vehicleKey: isFullLoad ? nameKey(vehicleType ?? '') || '*' : '',
   };
 }
 
 export async function saveRate(work: Work, id: string, terms: RateTerms): Promise<Rate> {
   const columns = rateColumns(terms);
+  const partyName = terms.partyId ? (await readParty(work, terms.partyId)).name : null;
+  const load = columns.vehicleType ?? (columns.vehicleKey ? 'any truck' : 'parcels');
   const taken = invalidField(
     'toCity',
-    `This lane already has a rate for ${columns.vehicleType ?? 'parcels'}`
+    `This lane already has a rate for ${load}${partyName ? ` with ${partyName}` : ''}`
   );
   await work.tx
     .insert(rates)
@@ -72,7 +82,7 @@ export async function saveRate(work: Work, id: string, terms: RateTerms): Promis
     );
   }
   work.announce({ topic: 'rate', id });
-  return { id, ...columns };
+  return { id, partyName, ...columns };
 }
 
 export async function updateRate(

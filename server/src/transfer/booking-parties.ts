@@ -49,7 +49,7 @@ export function resolveParties(
       ...columnsOf(role),
       city: role === 'consignee' ? 'destCity' : 'pickupCity',
     };
-    const record = { ...party, address: '', city: cities[role] };
+    const record = { ...party, address: '', city: cities[role], kind: null };
     likeness = book.likenessOf(record, row, `${role}Phone`) ?? likeness;
     const checked = row.check(newPartySchema, record, (field) => columns[field]);
     if (checked && !added.has(checked.id)) added.set(checked.id, checked);

@@ -1,5 +1,7 @@
 import { paiseField, textField } from '@lorrybook/domain/api/fields';
+import { DELIVERY_MODE_LABELS, RISK_LABELS } from '@lorrybook/domain/bookings/carriage';
 import type { BookingFields, PackageLine } from '@lorrybook/domain/bookings/input';
+import { NAMED_CHARGES, withNamed } from '@lorrybook/domain/bookings/named-charges';
 import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import type { CustomField, CustomValues } from '@lorrybook/domain/company/custom-fields';
 import { customNumber } from '@lorrybook/domain/company/custom-fields';
@@ -20,6 +22,7 @@ import {
   type BookingColumn,
 } from '@lorrybook/domain/transfer/booking-columns';
 import type { ImportEntry } from '../db/schema/imports';
+import { BASIS, TREATMENT } from './choices';
 
 export type BookingRow = CsvRow<BookingColumn>;
 type Line = Omit<PackageLine, 'id'>;
@@ -40,6 +43,17 @@ const TERMS = oneOf(
   { to_be_billed: ['TBB', 'Billed', 'Credit'], paid: ['Prepaid'], to_pay: [] },
   'Write Paid, To Pay or To Be Billed'
 );
+const DELIVERY = oneOf(
+  {
+    godown: [DELIVERY_MODE_LABELS.godown, 'GD'],
+    door: [DELIVERY_MODE_LABELS.door, 'DD'],
+  },
+  'Write Godown or Door'
+);
+const RISK = oneOf(
+  { owner: [RISK_LABELS.owner, 'OR'], carrier: [RISK_LABELS.carrier, 'CR'] },
+  'Write Owner or Carrier'
+);
 const STILL_TO_SEND = oneOf(
   { booked: [STATUS_LABELS.assigned, 'New', 'Open', 'Pending', 'Active', 'In stock'] },
   'Left out, since only goods that are still to be sent are imported. Write Booked if these are'
@@ -53,18 +67,12 @@ const METHOD = oneOf(
   'Write Cash, UPI or Bank'
 );
 
-/** A register gives the total weight. A second line takes the grams that do not divide. */
-function shareWeight(line: Line, totalKg: number): Line[] {
-  const { count } = line;
-  if (!Number.isInteger(count) || count < 1) return [{ ...line, weightKg: totalKg }];
-  const grams = Math.round(totalKg * 1000);
-  const each = Math.floor(grams / count);
-  const spare = grams - each * count;
-  if (spare === 0) return [{ ...line, weightKg: each / 1000 }];
-  return [
-    { ...line, count: count - 1, weightKg: each / 1000 },
-    { ...line, count: 1, weightKg: (each + spare) / 1000, declaredValuePaise: 0 },
-  ];
+/** A register gives the total weight, which is kept as that where it does not divide. */
+function withTotal(line: Line, totalWeightKg: number): Line {
+  const eachGrams = Math.round(totalWeightKg * 1000) / line.count;
+  return Number.isInteger(eachGrams)
+    ? { ...line, weightKg: eachGrams / 1000 }
+    : { ...line, weightKg: null, totalWeightKg };
 }
 
 function readPackages(row: BookingRow, isFtl: boolean): Line[] {
@@ -80,7 +88,7 @@ function readPackages(row: BookingRow, isFtl: boolean): Line[] {
     row.refuse('totalKg', 'This is not the packages times the weight of each');
   }
   if (eachKg !== undefined) return [line];
-  if (totalKg) return shareWeight(line, totalKg);
+  if (totalKg) return [withTotal(line, totalKg)];
   if (!isFtl) row.refuse('totalKg', 'Give a parcel’s weight, above 0');
   else if (line.declaredValuePaise) row.refuse('totalKg', 'Give the weight of the goods');
   return [];
@@ -96,6 +104,22 @@ function readCustom(row: BookingRow, fields: readonly CustomField[]): CustomValu
     return [key, /^\d+$/.test(text) ? customNumber(text) : row.read(column, NUMBER)];
   });
   return Object.fromEntries(values.filter(([, value]) => value !== undefined));
+}
+
+/** A register has each charge in one column, so the named ones are added to loading and other. */
+function readExtras(row: BookingRow): Partial<StatedBooking> {
+  const named = Object.fromEntries(
+    NAMED_CHARGES.map(({ name }) => [name, row.read(name, RUPEES) || undefined])
+  );
+  const loadingPaise = row.read('loadingPaise', RUPEES) ?? 0;
+  const otherPaise = row.read('otherPaise', RUPEES) ?? 0;
+  return { ...withNamed({ loadingPaise, otherPaise, ...named }), ...named };
+}
+
+function readRate(row: BookingRow): Partial<StatedBooking> {
+  const ratePaise = row.read('ratePaise', RUPEES);
+  const rateBasis = row.read('rateBasis', BASIS);
+  return rateBasis === 'per_vehicle' ? {} : { ratePaise, rateBasis };
 }
 
 export function readStatedBooking(
@@ -125,8 +149,15 @@ export function readStatedBooking(
     capacityT,
     freightTerms: row.read('freightTerms', TERMS) ?? 'to_be_billed',
     freightPaise: row.read('freightPaise', RUPEES),
-    loadingPaise: row.read('loadingPaise', RUPEES) ?? 0,
-    otherPaise: row.read('otherPaise', RUPEES) ?? 0,
+    ...readExtras(row),
+    ...readRate(row),
+    chargedWeightKg: row.read('chargedWeightKg', KILOGRAMS) || undefined,
+    taxTreatment: row.read('taxTreatment', TREATMENT),
+    deliveryMode: row.read('deliveryMode', DELIVERY),
+    risk: row.read('risk', RISK),
+    partyInvoiceNo: row.text('partyInvoiceNo') || undefined,
+    privateMark: row.text('privateMark') || undefined,
+    packing: row.text('packing') || undefined,
     ewayBillNo: row.read('ewayBillNo', LONG_NUMBER),
     ewayBillExpiry: row.read('ewayBillExpiry', DAY),
     remark: remarks.filter(Boolean).join('. '),
@@ -161,7 +192,7 @@ export function readReceipt(
 
 /** The column from which a field of the booking's schema came. */
 export function columnOf(row: BookingRow, field: string): BookingColumn {
-  if (field === 'weightKg' || field === 'packages') {
+  if (['weightKg', 'totalWeightKg', 'packages'].includes(field)) {
     return row.peek('eachKg') ? 'eachKg' : 'totalKg';
   }
   return Object.hasOwn(BOOKING_COLUMNS, field)

@@ -7,10 +7,13 @@ import {
   type OpeningBalance,
   openingBalanceSchema,
 } from '@lorrybook/domain/invoices/account-calls';
-import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { idsOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
-import { type NewParty, newPartySchema } from '@lorrybook/domain/parties/calls';
+import {
+  type NewParty,
+  newPartySchema,
+  PARTY_KIND_LABELS,
+} from '@lorrybook/domain/parties/calls';
 import { indianDay } from '@lorrybook/domain/time';
 import {
   PARTY_COLUMNS,
@@ -19,6 +22,7 @@ import {
 import { z } from 'zod';
 import type { Work } from '../db/work';
 import { storedOpenings } from '../ledger/opening';
+import { TREATMENT } from './choices';
 import type { Importer, ReadyRow } from './importer';
 import { type PartyBook, readNamedParty } from './party-book';
 import type { Twins } from './twins';
@@ -32,13 +36,9 @@ interface SoundRow {
   opening: OpeningBalance | undefined;
 }
 
-const TREATMENT = oneOf(
-  {
-    forward: [TREATMENT_LABELS.forward, 'FCM'],
-    reverse: [TREATMENT_LABELS.reverse, 'RCM'],
-    exempt: [],
-  },
-  'Write Forward charge, Reverse charge or Exempt'
+const KIND = oneOf(
+  { business: ['Firm', 'Company'], person: [PARTY_KIND_LABELS.person, 'Individual'] },
+  'Write Business or Private person'
 );
 const SIDE = oneOf({ dr: ['Debit'], cr: ['Credit'] }, 'Write Dr or Cr');
 
@@ -58,6 +58,7 @@ function readParty(work: Work, row: Row): NewParty | undefined {
     city: row.text('city'),
     stateCode: row.read('stateCode', STATE),
     taxTreatment: row.read('taxTreatment', TREATMENT),
+    kind: row.read('kind', KIND) ?? null,
   };
   return row.check(listedPartySchema, party, blame);
 }

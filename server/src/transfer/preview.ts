@@ -31,8 +31,8 @@ async function openImporter(
   kind: ImportKind,
   twins: Twins
 ): Promise<Importer<string>> {
-  if (kind === 'rates') return rateImporter(twins);
   const book = await PartyBook.open(services, member);
+  if (kind === 'rates') return rateImporter(book, twins);
   if (kind === 'parties') return partyImporter(book, twins);
   return asMember(services, member, (work) => bookingImporter(work, book, twins));
 }

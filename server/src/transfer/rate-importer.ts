@@ -1,43 +1,39 @@
 import { randomUUID } from 'node:crypto';
 import { describePlace } from '@lorrybook/domain/bookings/route';
-import { oneOf, RUPEES, STATE } from '@lorrybook/domain/csv/cells';
+import { KILOGRAMS, RUPEES, STATE } from '@lorrybook/domain/csv/cells';
 import type { CsvRow } from '@lorrybook/domain/csv/row';
 import { groupBy } from '@lorrybook/domain/lists';
-import { formatRupees } from '@lorrybook/domain/money';
-import {
-  RATE_BASIS_LABELS,
-  type RateTerms,
-  rateTermsSchema,
-} from '@lorrybook/domain/rates/calls';
+import { type RateTerms, rateTermsSchema } from '@lorrybook/domain/rates/calls';
+import { describeRate } from '@lorrybook/domain/rates/quote';
 import { RATE_COLUMNS, type RateColumn } from '@lorrybook/domain/transfer/rate-columns';
 import { and, inArray } from 'drizzle-orm';
 import { rates } from '../db/schema/rates';
 import type { Work } from '../db/work';
 import { type RateColumns, rateColumns, saveRate } from '../rates/rate-card';
+import { BASIS } from './choices';
 import type { Importer, ReadyRow } from './importer';
+import { type PartyBook, readNamedParty } from './party-book';
 import type { Twins } from './twins';
 
 type Row = CsvRow<RateColumn>;
 type StoredRate = RateColumns & { id: string };
 
-const BASIS = oneOf(
-  {
-    per_kg: ['Kg', 'Kgs', 'Weight'],
-    per_package: [
-      'Package',
-      'Pkg',
-      'Per pkg',
-      'Box',
-      'Per box',
-      'Article',
-      'Per article',
-    ],
-    per_vehicle: ['Vehicle', 'Truck', 'Per truck', 'Trip', 'Per trip', 'FTL', 'Fixed'],
-  },
-  'Write Per kg, Per package or Per vehicle'
-);
+/** Null for a lane's own rate. A contract's party must be here already. */
+function readPartyId(work: Work, row: Row, book: PartyBook): string | null {
+  const named = readNamedParty(work, row, {
+    name: 'party',
+    phone: 'partyPhone',
+    gstin: 'partyGstin',
+  });
+  if (!named.name) return null;
+  const [match, another] = book.matches(named);
+  if (!match) row.refuse('party', 'No such party. Import parties first');
+  if (another)
+    row.refuse('party', 'Several parties have this name. Give the party’s phone');
+  return match?.id ?? null;
+}
 
-function readRate(row: Row): RateTerms | undefined {
+function readRate(row: Row, partyId: string | null): RateTerms | undefined {
   const vehicleType = row.text('vehicleType') || null;
   const basis = row.read('basis', BASIS) ?? (vehicleType ? 'per_vehicle' : undefined);
   if (!basis) row.refuse('basis', `Give a Basis. ${BASIS.advice}`);
@@ -49,25 +45,14 @@ function readRate(row: Row): RateTerms | undefined {
     vehicleType,
     ratePaise: row.read('ratePaise', RUPEES),
     minimumPaise: row.read('minimumPaise', RUPEES),
+    minimumKg: row.read('minimumKg', KILOGRAMS) || null,
+    partyId,
   };
   return row.check(rateTermsSchema, terms, (field) => field as RateColumn);
 }
 
-function describeRate({
-  ratePaise,
-  basis,
-  vehicleType,
-  minimumPaise,
-}: RateColumns): string {
-  const unit = vehicleType
-    ? `per ${vehicleType}`
-    : RATE_BASIS_LABELS[basis].toLowerCase();
-  const least = minimumPaise ? `, at least ${formatRupees(minimumPaise)}` : '';
-  return `${formatRupees(ratePaise)} ${unit}${least}`;
-}
-
-const laneOf = ({ fromKey, toKey, vehicleKey }: RateColumns): string =>
-  JSON.stringify([fromKey, toKey, vehicleKey]);
+const laneOf = ({ fromKey, toKey, vehicleKey, partyId }: RateColumns): string =>
+  JSON.stringify([fromKey, toKey, vehicleKey, partyId]);
 
 /** Gives a way to find the stored rate that each of these would replace. */
 async function storedRates(
@@ -91,7 +76,7 @@ async function storedRates(
 }
 
 function isUnchanged(rate: RateColumns, stored: StoredRate | undefined): boolean {
-  const priced = ['basis', 'ratePaise', 'minimumPaise'] as const;
+  const priced = ['basis', 'ratePaise', 'minimumPaise', 'minimumKg'] as const;
   return priced.every((field) => stored?.[field] === rate[field]);
 }
 
@@ -115,7 +100,7 @@ export async function addRates(
 }
 
 /** A row for a lane that has a rate replaces it, and the preview says so. */
-export function rateImporter(twins: Twins): Importer<RateColumn> {
+export function rateImporter(book: PartyBook, twins: Twins): Importer<RateColumn> {
   const rowOfLane = new Map<string, number>();
 
   function makeReady(row: Row, terms: RateTerms, stored?: StoredRate): ReadyRow[] {
@@ -125,7 +110,8 @@ export function rateImporter(twins: Twins): Importer<RateColumn> {
     if (earlier) row.refuse('toCity', `Row ${earlier} has this lane too`);
     else rowOfLane.set(lane, row.number);
     if (earlier || isUnchanged(rate, stored)) return [];
-    const title = `${rate.fromCity} → ${describePlace(rate.toCity, rate.toStateCode)}`;
+    const route = `${rate.fromCity} → ${describePlace(rate.toCity, rate.toStateCode)}`;
+    const title = rate.partyId ? `${route}, for ${row.peek('party')}` : route;
     const detail = describeRate(rate);
     const change = stored && `From ${describeRate(stored)} to ${detail}`;
     if (twins.leavesOut(row.number, title, change)) return [];
@@ -135,7 +121,7 @@ export function rateImporter(twins: Twins): Importer<RateColumn> {
 
   async function plan(work: Work, rows: Row[]): Promise<ReadyRow[]> {
     const sound = rows.flatMap((row) => {
-      const terms = readRate(row);
+      const terms = readRate(row, readPartyId(work, row, book));
       return terms && row.faults.length === 0 ? [{ row, terms }] : [];
     });
     const storedAs = await storedRates(

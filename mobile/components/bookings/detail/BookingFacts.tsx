@@ -1,15 +1,18 @@
 import { Phone } from '@icons/Phone';
+import { DELIVERY_MODE_LABELS, RISK_LABELS } from '@lorrybook/domain/bookings/carriage';
 import { filledDetails } from '@lorrybook/domain/bookings/details';
 import { formatEwayBill } from '@lorrybook/domain/bookings/eway-bill';
+import { extraCharges } from '@lorrybook/domain/bookings/named-charges';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import { describePlace } from '@lorrybook/domain/bookings/route';
 import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
-import { chargesTotal } from '@lorrybook/domain/bookings/totals';
+import { chargesTotal, lineKg } from '@lorrybook/domain/bookings/totals';
 import { shownCustomValues } from '@lorrybook/domain/company/custom-values';
 import { formatPhone } from '@lorrybook/domain/india/phone';
 import { formatRupees, groupDigits } from '@lorrybook/domain/money';
 import { addressOf } from '@lorrybook/domain/parties/address';
 import type { Party } from '@lorrybook/domain/parties/calls';
+import { bookedRate } from '@lorrybook/domain/rates/quote';
 import { formatDay } from '@lorrybook/domain/time';
 import { countOf, formatKg } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
@@ -86,8 +89,13 @@ export function BookingGoods({ booking }: FactsProps): ReactNode {
         <ValueRow
           key={line.id}
           label={line.description || 'Packages'}
-          detail={`${groupDigits(String(line.count))} × ${formatKg(line.weightKg)}${worth(line.declaredValuePaise)}`}
-          value={formatKg(line.count * line.weightKg)}
+          detail={
+            (line.totalWeightKg
+              ? countOf(line.count, 'package')
+              : `${groupDigits(String(line.count))} × ${formatKg(line.weightKg)}`) +
+            worth(line.declaredValuePaise)
+          }
+          value={formatKg(lineKg(line))}
         />
       ))}
       {packages.length > 1 && (
@@ -97,6 +105,9 @@ export function BookingGoods({ booking }: FactsProps): ReactNode {
           detail={countOf(packageCount, 'package') + worth(declaredValuePaise)}
           value={formatKg(weightKg)}
         />
+      )}
+      {booking.chargedWeightKg && (
+        <ValueRow label="Charged weight" value={formatKg(booking.chargedWeightKg)} />
       )}
     </Group>
   );
@@ -110,11 +121,14 @@ export function BookingCharges({ booking }: FactsProps): ReactNode {
         label="Freight terms"
         value={FREIGHT_TERMS_LABELS[booking.freightTerms]}
       />
-      <ValueRow label="Freight" value={formatRupees(freightPaise)} />
-      {loadingPaise > 0 && (
-        <ValueRow label="Loading" value={formatRupees(loadingPaise)} />
-      )}
-      {otherPaise > 0 && <ValueRow label="Other" value={formatRupees(otherPaise)} />}
+      <ValueRow
+        label="Freight"
+        detail={bookedRate(booking) ?? undefined}
+        value={formatRupees(freightPaise)}
+      />
+      {extraCharges(booking).map(({ label, paise }) => (
+        <ValueRow key={label} label={label} value={formatRupees(paise)} />
+      ))}
       {loadingPaise + otherPaise > 0 && (
         <ValueRow strong label="As booked" value={formatRupees(chargesTotal(booking))} />
       )}
@@ -150,6 +164,10 @@ export function BookingDetails({
       {booking.destBranchName && (
         <ValueRow label="Delivery branch" value={booking.destBranchName} />
       )}
+      {booking.deliveryMode && (
+        <ValueRow label="Delivery" value={DELIVERY_MODE_LABELS[booking.deliveryMode]} />
+      )}
+      {booking.risk && <ValueRow label="Risk" value={RISK_LABELS[booking.risk]} />}
       <ValueRow label="Pickup date" value={formatDay(booking.pickupDate)} />
       <ValueRow label="Expected by" value={formatDay(booking.expectedDate)} />
       {onEwayBill ? <LinkRow {...bill} onPress={onEwayBill} /> : <ValueRow {...bill} />}

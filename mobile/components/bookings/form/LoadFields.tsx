@@ -57,7 +57,9 @@ export function LoadFields({ form, isNew }: FormPart & { isNew: boolean }): Reac
           icon={Plus}
           label={fields.length > 0 ? 'Add a line' : 'List the goods'}
           onPress={() =>
-            append(blankLine(), { focusName: `packages.${fields.length}.count` })
+            append(blankLine(form.getValues('packages').at(-1)?.isTotal), {
+              focusName: `packages.${fields.length}.count`,
+            })
           }
         />
       )}

@@ -2,7 +2,6 @@ import { CalendarCheck } from '@icons/CalendarCheck';
 import { ChevronDown } from '@icons/ChevronDown';
 import { Map as MapIcon } from '@icons/Map';
 import { MapPinned } from '@icons/MapPinned';
-import { StickyNote } from '@icons/StickyNote';
 import { Wallet } from '@icons/Wallet';
 import { BOOKING_DETAILS } from '@lorrybook/domain/bookings/details';
 import { ewayReminder } from '@lorrybook/domain/bookings/eway-bill';
@@ -12,26 +11,23 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
-import {
-  DateField,
-  Group,
-  LinkRow,
-  Section,
-  StateField,
-  TextField,
-} from '@/components/kit';
+import { DateField, Group, LinkRow, Section, StateField } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useLoadTotals } from '@/features/bookings/running-totals';
 import { CityField } from '../CityField';
 import { EwayBanner } from '../EwayBanner';
 import { EwayBillFields } from '../EwayBillFields';
 import { PartyField } from './PartyField';
+import { ReceiptFields } from './ReceiptFields';
 
 const RARE_FIELDS = [
   'pickupCity',
   'pickupStateCode',
   'expectedDate',
   'payerId',
+  'deliveryMode',
+  'risk',
+  'taxTreatment',
   ...BOOKING_DETAILS.map(({ name }) => name),
 ] as const;
 
@@ -77,12 +73,15 @@ export function MoreFields({ form }: FormPart): ReactNode {
     <>
       <EwayBillSection form={form} open={open} />
       {open ? (
-        <RareFields form={form} />
+        <>
+          <ReceiptFields form={form} />
+          <RareFields form={form} />
+        </>
       ) : (
         <Group>
           <LinkRow
             label="More details"
-            detail="E-way bill, pickup city, third-party payer, remark"
+            detail="Party’s invoice, private mark, door delivery, exempt goods, e-way bill, remark"
             trailing={<ChevronDown size="$iconSmall" color="$inkSoft" />}
             onPress={() => setAsked(true)}
           />
@@ -133,14 +132,6 @@ function RareFields({ form }: FormPart): ReactNode {
         placeholder="No third party"
         icon={Wallet}
       />
-      {BOOKING_DETAILS.map(({ name, label, placeholder, multiline }) => (
-        <TextField
-          key={name}
-          control={control}
-          icon={StickyNote}
-          {...{ name, label, placeholder, multiline }}
-        />
-      ))}
     </Group>
   );
 }

@@ -3,7 +3,15 @@ import { ShieldCheck } from '@icons/ShieldCheck';
 import { Tag } from '@icons/Tag';
 import { Weight } from '@icons/Weight';
 import type { ReactNode } from 'react';
-import { Button, Group, NumberField, RupeesField, TextField } from '@/components/kit';
+import { useWatch } from 'react-hook-form';
+import {
+  Button,
+  Group,
+  NumberField,
+  Row,
+  RupeesField,
+  TextField,
+} from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 
 interface PackageFieldsProps extends FormPart {
@@ -24,19 +32,38 @@ export function PackageFields({
     label,
     spokenLabel: index === 0 ? label : `${label}, line ${index + 1}`,
   });
+  const isTotal = useWatch({ control, name: `${line}.isTotal` });
+  const each = `${line}.weightKg` as const;
+  const total = `${line}.totalWeightKg` as const;
+  const [weight, other] = isTotal ? [total, each] : [each, total];
+  // The number stays, since it was most likely typed under the wrong label.
+  function switchWeight(): void {
+    form.setValue(other, form.getValues(weight), { shouldDirty: true });
+    form.setValue(weight, null);
+    form.clearErrors(weight);
+    form.setValue(`${line}.isTotal`, !isTotal);
+  }
   return (
     <Group
       title={title}
       action={
-        onRemove && (
+        <Row>
           <Button
             kind="plain"
             size="small"
-            label="Remove"
-            spokenLabel={`Remove line ${index + 1}`}
-            onPress={onRemove}
+            {...named(isTotal ? 'Weigh each' : 'Weigh together')}
+            onPress={switchWeight}
           />
-        )
+          {onRemove && (
+            <Button
+              kind="plain"
+              size="small"
+              label="Remove"
+              spokenLabel={`Remove line ${index + 1}`}
+              onPress={onRemove}
+            />
+          )}
+        </Row>
       }
     >
       <NumberField
@@ -48,10 +75,11 @@ export function PackageFields({
       />
       <NumberField
         control={control}
-        name={`${line}.weightKg`}
+        key={weight}
+        name={weight}
         icon={Weight}
         unit="kg"
-        {...named('Weight of each')}
+        {...named(isTotal ? 'Total weight' : 'Weight of each')}
       />
       <TextField
         control={control}

@@ -22,7 +22,8 @@ import {
 } from '@/components/kit';
 import type { FormPart } from '@/features/bookings/form-values';
 import { useMoneyTotals } from '@/features/bookings/running-totals';
-import { useSuggestedAmount } from '@/features/bookings/useSuggestedAmount';
+import { useSuggested } from '@/features/bookings/useSuggested';
+import { PayerKindField } from './PayerKindField';
 
 const METHODS = optionsOf({ cash: 'Cash', upi: 'UPI', bank: 'Bank' });
 
@@ -57,7 +58,7 @@ export function PaymentFields({ form, isNew, edited }: PaymentFieldsProps): Reac
     (hasSamePayer && billing.data) || {};
   const duePaise = wholeRupees(Math.max(totalPaise - earlierPaise - writtenOffPaise, 0));
   const opened = form.formState.defaultValues;
-  useSuggestedAmount(
+  useSuggested(
     form,
     'advance.amountPaise',
     takesMoney && terms === 'paid' ? duePaise : 0,
@@ -71,6 +72,7 @@ export function PaymentFields({ form, isNew, edited }: PaymentFieldsProps): Reac
         label="Freight terms"
         options={optionsOf(FREIGHT_TERMS_LABELS)}
       />
+      <PayerKindField key={payer?.id} form={form} name={payer?.name} />
       {takesMoney && (
         <Group>
           <RupeesField

@@ -22,6 +22,7 @@ import {
   decimal,
   instant,
   ordinal,
+  paise,
   sortName,
 } from '../columns';
 import { users } from './auth';
@@ -45,6 +46,11 @@ export const companies = pgTable(
     bankDetails: text().notNull().default(''),
     upiId: text().notNull().default(''),
     invoiceTerms: text().notNull().default(''),
+    receiptTerms: text().notNull().default(''),
+    hamaliPerPackagePaise: paise().notNull().default(0),
+    biltyChargePaise: paise().notNull().default(0),
+    doorDeliveryPaise: paise().notNull().default(0),
+    riskChargePct: decimal(4, 2).notNull().default(0),
     customFields: jsonb().$type<CustomField[]>().notNull().default([]),
     mutedNotifications: jsonb().$type<NotificationEvent[]>().notNull().default([]),
     createdAt: instant().notNull(),

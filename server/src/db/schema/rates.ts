@@ -1,11 +1,13 @@
-import { RATE_BASES } from '@lorrybook/domain/rates/calls';
-import { pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { companyKey, companyRules, paise } from '../columns';
+import { RATE_BASES } from '@lorrybook/domain/rates/basis';
+import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { belongsTo, companyKey, companyRules, decimal, paise } from '../columns';
+import { parties } from './parties';
 
 export const rates = pgTable(
   'rates',
   {
     ...companyKey(),
+    partyId: uuid(),
     fromCity: text().notNull(),
     toCity: text().notNull(),
     toStateCode: text(),
@@ -13,20 +15,23 @@ export const rates = pgTable(
     vehicleType: text(),
     ratePaise: paise().notNull(),
     minimumPaise: paise().notNull(),
-    /** The names above, without case or spacing. */
+    minimumKg: decimal(8, 3),
+    /** The names above, without case or spacing. Any truck is `*`. */
     fromKey: text().notNull(),
     toKey: text().notNull(),
     vehicleKey: text().notNull(),
   },
   (table) => [
     ...companyRules(table),
+    belongsTo('rate_party', table, table.partyId, parties).onDelete('cascade'),
     unique('rate_lane')
       .on(
         table.companyId,
         table.fromKey,
         table.toKey,
         table.vehicleKey,
-        table.toStateCode
+        table.toStateCode,
+        table.partyId
       )
       .nullsNotDistinct(),
   ]

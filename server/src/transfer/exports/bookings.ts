@@ -1,14 +1,25 @@
 import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
+import { DELIVERY_MODE_LABELS, RISK_LABELS } from '@lorrybook/domain/bookings/carriage';
 import { formatEwayBill } from '@lorrybook/domain/bookings/eway-bill';
 import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
+import {
+  NAMED_CHARGES,
+  type NamedCharges,
+  NO_NAMED_CHARGES,
+  withoutNamed,
+} from '@lorrybook/domain/bookings/named-charges';
 import { FLAG_LABELS, STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
+import type { Charges } from '@lorrybook/domain/bookings/totals';
 import type { Branch } from '@lorrybook/domain/company/branches';
 import type { CustomField } from '@lorrybook/domain/company/custom-fields';
 import { headingKey } from '@lorrybook/domain/csv/header';
 import type { CsvCell, CsvColumn } from '@lorrybook/domain/csv/write';
+import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
+import { plainRupees } from '@lorrybook/domain/money';
 import type { Party } from '@lorrybook/domain/parties/calls';
+import { RATE_BASIS_LABELS } from '@lorrybook/domain/rates/basis';
 import {
   qualifiedHeading,
   BOOKING_COLUMNS as READ_AS,
@@ -26,6 +37,7 @@ import { invoices } from '../../db/schema/invoices';
 import { partners } from '../../db/schema/partners';
 import { trips } from '../../db/schema/trips';
 import type { Work } from '../../db/work';
+import { billedCharges } from '../../invoices/charges';
 import { duesReader } from '../../invoices/collection';
 import { partiesById } from '../../parties/queries';
 import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
@@ -36,8 +48,19 @@ type Exported = ConsignmentRow &
   Record<'origin' | 'destination', Branch | undefined> &
   Record<'invoiceNumber' | 'partnerName' | 'vehicleNo', string | null> & {
     goods: string;
+    extras: Charges & NamedCharges;
     receivedPaise: number;
   };
+
+/** Each charge is in one column. Where a deduction has eaten into the named ones, they lose their names. */
+function chargesOf(row: ConsignmentRow): Exported['extras'] {
+  const billed = { ...row, ...billedCharges(row) };
+  const rest = withoutNamed(billed);
+  return {
+    ...billed,
+    ...(rest.loadingPaise < 0 || rest.otherPaise < 0 ? NO_NAMED_CHARGES : rest),
+  };
+}
 
 async function readPage(work: Work, query: PageQuery): Promise<Page<Exported>> {
   const { tx } = work;
@@ -83,6 +106,7 @@ async function readPage(work: Work, query: PageQuery): Promise<Page<Exported>> {
         origin: branchById.get(row.originBranchId),
         destination: branchById.get(row.destBranchId ?? ''),
         receivedPaise: duesOf(row).receivedPaise,
+        extras: chargesOf(row),
         goods: [...goods].filter(Boolean).join('; '),
       });
     }),
@@ -125,11 +149,11 @@ const COLUMNS: CsvColumn<Exported>[] = [
     READ_AS.freightPaise.heading,
     (row) => row.freightPaise + row.addedFreightPaise
   ),
-  rupeesColumn(
-    READ_AS.loadingPaise.heading,
-    (row) => row.loadingPaise + row.addedLoadingPaise
+  ...(
+    [...NAMED_CHARGES.map(({ name }) => name), 'loadingPaise', 'otherPaise'] as const
+  ).map((name) =>
+    rupeesColumn<Exported>(READ_AS[name].heading, (row) => row.extras[name])
   ),
-  rupeesColumn(READ_AS.otherPaise.heading, (row) => row.otherPaise + row.addedOtherPaise),
   rupeesColumn(READ_AS.receivedPaise.heading, (row) => row.receivedPaise),
   // In groups, or a spreadsheet would round its twelve digits.
   [READ_AS.ewayBillNo.heading, (row) => formatEwayBill(row.ewayBillNo ?? '')],
@@ -139,6 +163,23 @@ const COLUMNS: CsvColumn<Exported>[] = [
   ['Partner docket', (row) => row.partnerDocket],
   ['Invoice', (row) => row.invoiceNumber],
   [READ_AS.remark.heading, (row) => row.remark],
+  ...(['chargedWeightKg', 'packing', 'privateMark', 'partyInvoiceNo'] as const).map(
+    (name): CsvColumn<Exported> => [READ_AS[name].heading, (row) => row[name]]
+  ),
+  [
+    READ_AS.deliveryMode.heading,
+    ({ deliveryMode }) => deliveryMode && DELIVERY_MODE_LABELS[deliveryMode],
+  ],
+  [READ_AS.risk.heading, ({ risk }) => risk && RISK_LABELS[risk]],
+  [
+    READ_AS.taxTreatment.heading,
+    ({ taxTreatment }) => taxTreatment && TREATMENT_LABELS[taxTreatment],
+  ],
+  [READ_AS.ratePaise.heading, (row) => row.rateBasis && plainRupees(row.ratePaise)],
+  [
+    READ_AS.rateBasis.heading,
+    ({ rateBasis }) => rateBasis && RATE_BASIS_LABELS[rateBasis],
+  ],
 ];
 
 const REMOVED_FIELDS = 'Removed fields';

@@ -2,7 +2,7 @@ import type { OpeningBalance } from '@lorrybook/domain/invoices/account-calls';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { idsOf } from '@lorrybook/domain/lists';
 import { plainRupees } from '@lorrybook/domain/money';
-import type { Party } from '@lorrybook/domain/parties/calls';
+import { PARTY_KIND_LABELS, type Party } from '@lorrybook/domain/parties/calls';
 import { PARTY_COLUMNS as READ_AS } from '@lorrybook/domain/transfer/party-columns';
 import { storedOpenings } from '../../ledger/opening';
 import { listParties } from '../../parties/queries';
@@ -20,6 +20,7 @@ export const PARTY_SHEET: ExportSheet<Party & { opening?: OpeningBalance }> = {
       READ_AS.taxTreatment.heading,
       ({ taxTreatment }) => taxTreatment && TREATMENT_LABELS[taxTreatment],
     ],
+    [READ_AS.kind.heading, ({ kind }) => kind && PARTY_KIND_LABELS[kind]],
     [
       READ_AS.amountPaise.heading,
       ({ opening }) => opening && plainRupees(opening.amountPaise),
