@@ -60,7 +60,6 @@ const OFFICE = {
       `bookings/${ids.toPay}`,
       'Charge or deduct',
       'Record receipt',
-      'Unload',
       ['Withdraw or return', 'Returned undelivered'],
     ],
     [`bookings/${ids.billed}`],
@@ -86,6 +85,8 @@ const OFFICE = {
       [TRIP_MENU, 'Call off this trip'],
     ],
   ],
+  godown: [['godown', 'Another branch']],
+  'unload/:tripId': [[`unload/${ids.runningTrip}`, /^Count /, 'Scan packages']],
   board: [['board']],
   'track/:number?': [[`track/${number}`]],
 };

@@ -1,13 +1,14 @@
 import type { CallAnswer, CallBody, CallInput } from '@lorrybook/domain/api/call';
 import type { EditBody } from '@lorrybook/domain/api/edits';
 import type { Place } from '@lorrybook/domain/bookings/route';
+import type { UnloadingReport } from '@lorrybook/domain/godown/tally';
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Coded } from '@lorrybook/domain/messages/wording';
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Verdict } from '@lorrybook/domain/trips/held-steps';
-import type { Leg, Trip, TripDetail } from '@lorrybook/domain/trips/record';
+import type { Leg, PlannedStop, Trip, TripDetail } from '@lorrybook/domain/trips/record';
 import {
   type Cargo,
   cargoOf,
@@ -39,6 +40,10 @@ export function updateTrip(
   body: EditBody<typeof tripCalls.update>
 ): Promise<TripDetail> {
   return write(tripCalls.update, { params: { id }, body }).then(showTrip);
+}
+
+export function setStops(id: string, stops: PlannedStop[]): Promise<TripDetail> {
+  return write(tripCalls.setStops, { params: { id }, body: { stops } }).then(showTrip);
 }
 
 export function clearAlerts(id: string): Promise<TripDetail> {
@@ -109,7 +114,8 @@ async function takeStep<Name extends StepName>(
   trip: TripName,
   shown: Omit<Parameters<(typeof TRIP_JOBS)[Name]>[0], 'vehicleNo'>,
   details: Omit<CallInput<(typeof tripCalls)[Name]>['body'], 'id' | 'at'>,
-  typedAt?: string
+  typedAt?: string,
+  display?: CountedLoad
 ): Promise<void> {
   const needs = queuedStart(trip.id);
   // Starting again takes the place of a refused Start, and so frees the steps behind it.
@@ -120,6 +126,7 @@ async function takeStep<Name extends StepName>(
     call: tripCalls[name],
     input: { params, body: { ...details, id, ...timingOf(typedAt) } },
     label: { code: name, vehicleNo: trip.vehicleNo, ...shown },
+    display,
     line: LINE,
     needs: name === 'start' ? [] : needs,
     // Ending before its proofs are in would leave delivered goods aboard.
@@ -179,7 +186,7 @@ export function saveAttempt(
   );
 }
 
-export function saveUnloading(
+export function saveHoldOff(
   trip: TripName,
   legs: readonly Goods[],
   reason: string
@@ -188,6 +195,19 @@ export function saveUnloading(
     consignmentIds: idsOf(legs),
     reason,
   });
+}
+
+/** What a queued unloading needs, beside its body, to print its report with no signal. */
+export type CountedLoad = Omit<UnloadingReport, 'id' | 'at'>;
+
+export function saveTally(
+  trip: TripName,
+  legs: readonly Goods[],
+  { at, ...details }: Omit<CallBody<typeof tripCalls.unload>, 'id' | 'consignmentIds'>,
+  counted: CountedLoad
+): Promise<void> {
+  const body = { ...details, consignmentIds: idsOf(legs) };
+  return takeStep('unload', trip, cargoOf(legs), body, at, counted);
 }
 
 export function saveEnd(trip: TripDetail, reason?: string, at?: string): Promise<void> {

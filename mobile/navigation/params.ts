@@ -1,5 +1,6 @@
 import type { AccountParams } from '@/app/account/routes';
 import type { BookingParams } from '@/app/bookings/routes';
+import type { GodownParams } from '@/app/godown/routes';
 import type { InvoiceParams } from '@/app/invoices/routes';
 import type { OfficeParams } from '@/app/office/routes';
 import type { SettingsParams } from '@/app/settings/routes';
@@ -9,6 +10,7 @@ import type { TripParams } from '@/app/trips/routes';
 
 export type ScreenParams = BookingParams &
   TripParams &
+  GodownParams &
   TrackingParams &
   InvoiceParams &
   OfficeParams &

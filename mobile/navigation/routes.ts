@@ -1,5 +1,6 @@
 import { accountRoutes } from '@/app/account/routes';
 import { bookingRoutes } from '@/app/bookings/routes';
+import { godownRoutes } from '@/app/godown/routes';
 import { invoiceRoutes } from '@/app/invoices/routes';
 import { officeRoutes } from '@/app/office/routes';
 import { settingsRoutes } from '@/app/settings/routes';
@@ -12,6 +13,7 @@ import type { Routes } from './route';
 export const ROUTES: Routes<ScreenParams> = {
   ...bookingRoutes,
   ...tripRoutes,
+  ...godownRoutes,
   ...trackingRoutes,
   ...invoiceRoutes,
   ...officeRoutes,

@@ -2,11 +2,13 @@ import { ListFilter } from '@icons/ListFilter';
 import { Package } from '@icons/Package';
 import { Plus } from '@icons/Plus';
 import { ScanLine } from '@icons/ScanLine';
+import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
 import { BookingFilterSheet } from '@/components/bookings/BookingFilterSheet';
 import { BookingList } from '@/components/bookings/BookingList';
+import { GodownPill, useHeldCount } from '@/components/godown/GodownPill';
 import { Column, Pill, Row, Screen, SearchBox } from '@/components/kit';
 import { MisplacedBranches } from '@/components/settings/MisplacedBranches';
 import {
@@ -29,6 +31,7 @@ export function BookingsScreen(): ReactNode {
   );
   const [filters, setFilters] = useState(usual);
   const [filtering, setFiltering] = useState(false);
+  const heldCount = useHeldCount();
   useReadyForOffline();
 
   const applied = filtersInForce(filters, search.q);
@@ -68,6 +71,7 @@ export function BookingsScreen(): ReactNode {
               />
             </Column>
             <Pill icon={ScanLine} label="Scan a label" onPress={() => nav.go('Scan')} />
+            <GodownPill />
           </Row>
           <MisplacedBranches />
         </Column>
@@ -77,13 +81,22 @@ export function BookingsScreen(): ReactNode {
         filter={{ ...others, q: search.q, branchId: branch?.id }}
         scope={[...inForce, ...(search.q ? [`“${search.q}”`] : [])].join(' · ')}
         onClearFilters={narrowed ? clear : undefined}
-        empty={{
-          icon: Package,
-          title: 'No bookings yet',
-          message:
-            'Book a parcel or a full truck. It gets its number, labels and lorry receipt at once.',
-          action: newBooking,
-        }}
+        empty={
+          heldCount > 0
+            ? {
+                icon: Package,
+                title: `No bookings from or to ${ownBranch.name}`,
+                message: `Its godown holds ${countOf(heldCount, 'consignment')}.`,
+                action: { label: 'Open godown', onPress: () => nav.go('Godown') },
+              }
+            : {
+                icon: Package,
+                title: 'No bookings yet',
+                message:
+                  'Book a parcel or a full truck. It gets its number, labels and lorry receipt at once.',
+                action: newBooking,
+              }
+        }
       />
       {filtering && (
         <BookingFilterSheet

@@ -1,8 +1,7 @@
 import { Plus } from '@icons/Plus';
 import { ScanLine } from '@icons/ScanLine';
-import { X } from '@icons/X';
+import { Warehouse } from '@icons/Warehouse';
 import { Refusal } from '@lorrybook/domain/api/problem';
-import { describeLoad } from '@lorrybook/domain/bookings/load';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
 import { crewFields } from '@lorrybook/domain/trips/input';
 import { loadFault } from '@lorrybook/domain/trips/load';
@@ -11,27 +10,28 @@ import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { createTrip } from '@/actions/trips';
 import { useConsignments } from '@/api/trips';
+import { type BranchName, BranchPicker } from '@/components/bookings/BranchPicker';
 import {
-  Banner,
   Button,
   Columns,
   Group,
   LinkRow,
   Pane,
-  Pill,
   Screen,
   SubmitContext,
   toastDone,
   Unavailable,
   useSchemaForm,
   useSubmit,
-  ValueRow,
 } from '@/components/kit';
 import { CrewFields } from '@/components/trips/CrewFields';
+import { LoadFault } from '@/components/trips/LoadFault';
 import { LoadMeter } from '@/components/trips/LoadMeter';
+import { LoadRows } from '@/components/trips/LoadRows';
 import { LoadSheet } from '@/components/trips/LoadSheet';
 import { ScanLoadSheet } from '@/components/trips/ScanLoadSheet';
 import { TypedVehicleOnRoad } from '@/components/trips/VehicleOnRoad';
+import { useGodowns } from '@/features/godown/useGodowns';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { useNav } from '@/navigation/useNav';
 import type { TripParams } from './routes';
@@ -41,15 +41,21 @@ const TITLE = 'New Trip';
 function NewTripForm({
   first,
   fromTripId,
+  branchId,
 }: {
   first: Consignment[];
+  branchId?: string;
   fromTripId?: string;
 }): ReactNode {
   const nav = useNav();
   const [id] = useState(() => uuid());
   const [load, setLoad] = useState(first);
   const [isLoadChanged, setLoadChanged] = useState(false);
-  const [sheet, setSheet] = useState<'list' | 'scan'>();
+  const [sheet, setSheet] = useState<'list' | 'scan' | undefined>(
+    branchId ? 'list' : undefined
+  );
+  const [hub, setHub] = useState<BranchName>();
+  const hasGodowns = useGodowns().length > 0;
   const form = useSchemaForm(crewFields, {
     vehicleNo: '',
     driverMemberId: '',
@@ -68,7 +74,14 @@ function NewTripForm({
   const ruleFault = loadFault(load, capacityKg)?.message;
   const { submit, busy } = useSubmit(form, async (crew) => {
     if (emptyFault ?? ruleFault) return;
-    const body = { ...crew, id, fromTripId, consignmentIds: load.map((each) => each.id) };
+    const stops = hub && [{ branchId: hub.id }];
+    const body = {
+      ...crew,
+      id,
+      fromTripId,
+      stops,
+      consignmentIds: load.map((each) => each.id),
+    };
     try {
       await createTrip(body);
       toastDone(`Trip created for ${crew.vehicleNo}`);
@@ -85,7 +98,7 @@ function NewTripForm({
       title={TITLE}
       footer={
         <>
-          {fault && <Banner tone="fault" title={fault} />}
+          {fault && <LoadFault fault={fault} load={load} />}
           <LoadMeter load={load} capacityKg={capacityKg} />
           <Button label="Create Trip" busy={busy} onPress={submit} />
         </>
@@ -97,27 +110,25 @@ function NewTripForm({
             <CrewFields form={form} isFullLoad={load[0]?.type === 'ftl'} />
           </SubmitContext>
           <TypedVehicleOnRoad control={form.control} />
+          {hasGodowns && (
+            <Group note={hub && `All that it carries comes off at ${hub.name}.`}>
+              <BranchPicker
+                icon={Warehouse}
+                label="Unloads at"
+                placeholder="Each LR’s town"
+                value={hub}
+                onChange={setHub}
+                onClear={() => setHub(undefined)}
+              />
+            </Group>
+          )}
         </Pane>
         <Pane>
           <Group
             title="Load"
             note="One FTL consignment, or many parcels. Stops follow this order."
           >
-            {load.map((each) => (
-              <ValueRow
-                key={each.id}
-                label={`${each.number} · ${each.destCity}`}
-                detail={`${each.consigneeName} · ${describeLoad(each)}`}
-                trailing={
-                  <Pill
-                    kind="plain"
-                    icon={X}
-                    label={`Remove ${each.number}`}
-                    onPress={() => changeLoad(load.filter((other) => other !== each))}
-                  />
-                }
-              />
-            ))}
+            {load.length > 0 && <LoadRows load={load} onChange={changeLoad} />}
             <LinkRow
               icon={Plus}
               label="Add consignments"
@@ -147,6 +158,7 @@ function NewTripForm({
         <LoadSheet
           load={load}
           capacityKg={capacityKg}
+          branchId={branchId ?? load[0]?.atBranchId ?? undefined}
           onAdd={(chosen) => changeLoad([...load, ...chosen])}
           onClose={() => setSheet(undefined)}
         />
@@ -157,12 +169,12 @@ function NewTripForm({
 
 export function NewTripScreen({
   consignmentIds = [],
-  fromTripId,
+  ...from
 }: NonNullable<TripParams['TripForm']>): ReactNode {
   const query = useConsignments(consignmentIds);
   const first = consignmentIds.length === 0 ? [] : query.data;
   return first ? (
-    <NewTripForm first={first} fromTripId={fromTripId} />
+    <NewTripForm first={first} {...from} />
   ) : (
     <Screen title={TITLE}>
       <Unavailable query={query} />

@@ -18,10 +18,12 @@ import { useJobs } from '@/outbox/jobs';
 
 /** Stop by stop, and then what came off undelivered. */
 function rowsOf(trip: TripDetail): { heading: string; leg: Leg }[] {
-  const stops = stopsByUrgency(trip.consignments).map(({ city, consignments }) => ({
-    heading: `${city} · ${countOf(consignments.length, 'consignment')}`,
-    legs: consignments,
-  }));
+  const stops = stopsByUrgency(trip.consignments, trip.stops).map(
+    ({ city, consignments }) => ({
+      heading: `${city} · ${countOf(consignments.length, 'consignment')}`,
+      legs: consignments,
+    })
+  );
   return [...stops, { heading: 'Taken off', legs: trip.takenOff }].flatMap(
     ({ heading, legs }) => legs.map((leg) => ({ heading, leg }))
   );
@@ -58,6 +60,7 @@ export function TripDetailScreen({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={trip.vehicleNo}
+      subtitle={trip.number}
       body="list"
       actions={<TripMenu {...onTrip} />}
       footer={step && <NextStepButton {...onTrip} step={step} />}

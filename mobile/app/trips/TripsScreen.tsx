@@ -75,7 +75,7 @@ export function TripsScreen(): ReactNode {
       toolbar={
         staff && (
           <SearchBox
-            label="Vehicle, driver or consignment"
+            label="Vehicle, driver, town or LR"
             value={search.text}
             onChange={search.setText}
           />

@@ -8,7 +8,9 @@ import { VehiclesScreen } from './VehiclesScreen';
 export type TripParams = {
   Trips: undefined;
   Vehicles: undefined;
-  TripForm: { consignmentIds?: string[]; fromTripId?: string } | undefined;
+  TripForm:
+    | { consignmentIds?: string[]; fromTripId?: string; branchId?: string }
+    | undefined;
   TripDetail: { id: string };
   Deliver: { consignmentId: string; tripId?: string; queuedId?: string };
 };

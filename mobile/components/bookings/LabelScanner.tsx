@@ -14,8 +14,8 @@ const AT_A_DESK = Platform.OS === 'web' && matchMedia('(pointer: fine)').matches
 interface LabelScannerProps {
   /** The button under the typed number. */
   action: string;
-  /** What it loads, or throws, is said under the camera. */
-  onLabel: (text: string) => Promise<Loaded | undefined>;
+  /** What it loads, says or throws is shown under the camera. */
+  onLabel: (text: string) => Promise<Loaded | string | undefined>;
 }
 
 /** Reads label after label: by camera, by USB scanner, or as a typed number. */
@@ -28,6 +28,8 @@ export function LabelScanner({ action, onLabel }: LabelScannerProps): ReactNode 
     try {
       const loaded = await onLabel(text);
       if (!loaded) return;
+      if (typeof loaded === 'string')
+        return setOutcome({ title: loaded, tone: 'moving', icon: CircleCheck });
       const { booking, wasAboard } = loaded;
       const title = `${booking.number} ${wasAboard ? 'is already on this trip' : 'added'}`;
       setOutcome({ title, tone: wasAboard ? 'moving' : 'good', icon: CircleCheck });

@@ -7,18 +7,18 @@ import { Undo2 } from '@icons/Undo2';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import type { Flag } from '@lorrybook/domain/bookings/status';
 import { takesPod } from '@lorrybook/domain/pods/rules';
-import { canFlag, canTravel } from '@lorrybook/domain/trips/load';
+import { canFlag, canTravel, TWO_TRUCKS_ADVICE } from '@lorrybook/domain/trips/load';
 import { type ReactNode, useState } from 'react';
-import { Banner, Button, Group, LinkRow } from '@/components/kit';
+import { Banner, Button, confirm, Group, LinkRow } from '@/components/kit';
 import { isProofFor } from '@/features/trips/trip-jobs';
 import { useNav } from '@/navigation/useNav';
 import { useJobs } from '@/outbox/jobs';
 import { BookingProofs } from './BookingProofs';
 import { ChooseTripSheet } from './ChooseTripSheet';
 import { openMenu } from './menu';
-import { FlagSheet, TakeOffSheet } from './reason-sheets';
+import { FlagSheet, HoldOffSheet } from './reason-sheets';
 
-type OpenSheet = 'trip' | 'takeOff' | { flag: Flag | null };
+type OpenSheet = 'trip' | 'holdOff' | { flag: Flag | null };
 
 /** Booking Detail's part for trips and delivery. It offers only what the status allows. */
 export function BookingTripActions({
@@ -36,6 +36,16 @@ export function BookingTripActions({
   const delivers = takesPod(status) && !isDelivered && !flag && !queued;
   const flags = canFlag(booking) && !queued;
 
+  const isAboard = booking.place?.kind === 'trip';
+
+  const offerSecond = async (): Promise<void> => {
+    const question = {
+      title: 'A second truck',
+      message: TWO_TRUCKS_ADVICE,
+      action: 'Book the second truck',
+    };
+    if (await confirm(question)) nav.go('BookingForm', { copyId: id });
+  };
   const assign = (): void =>
     booking.type === 'ftl'
       ? nav.go('TripForm', { consignmentIds: [id] })
@@ -98,9 +108,16 @@ export function BookingTripActions({
           {(travels || flag) && tripId && (
             <LinkRow
               icon={CirclePause}
-              label={status === 'assigned' ? 'Hold off this trip' : 'Unload'}
-              onPress={() => setOpen('takeOff')}
+              label={isAboard ? 'Unload' : 'Hold off this trip'}
+              onPress={() =>
+                isAboard
+                  ? nav.go('Unload', { tripId, consignmentId: id })
+                  : setOpen('holdOff')
+              }
             />
+          )}
+          {travels && tripId && booking.type === 'ftl' && (
+            <LinkRow icon={Truck} label="Add a second truck" onPress={offerSecond} />
           )}
           {flags && (
             <LinkRow
@@ -114,8 +131,8 @@ export function BookingTripActions({
       {open === 'trip' && (
         <ChooseTripSheet goods={[booking]} fromTripId={tripId} onClose={onClose} />
       )}
-      {open === 'takeOff' && tripId && (
-        <TakeOffSheet
+      {open === 'holdOff' && tripId && (
+        <HoldOffSheet
           trip={{ id: tripId, vehicleNo: booking.vehicleNo ?? '' }}
           legs={[booking]}
           onClose={onClose}

@@ -3,6 +3,7 @@ import { Phone } from '@icons/Phone';
 import { t } from '@lorrybook/domain/language/translate';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
+import { carriedCount } from '@lorrybook/domain/trips/challan';
 import type { Leg } from '@lorrybook/domain/trips/record';
 import { countOf, formatKg } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
@@ -25,7 +26,9 @@ import { callPhone } from '@/platform/links';
 import { openMenu } from './menu';
 import type { OnTrip } from './TripSheets';
 
-function goodsLine({ packageCount, weightKg, goods, vehicleType }: Leg): string {
+function goodsLine(leg: Leg): string {
+  const { weightKg, goods, vehicleType } = leg;
+  const packageCount = carriedCount(leg);
   const size =
     packageCount > 0
       ? [countOf(packageCount, 'package'), formatKg(weightKg)]
@@ -106,7 +109,10 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
         },
       (running || staff) && {
         label: running ? 'Unload' : 'Hold off this trip',
-        run: () => onOpen({ name: 'takeOff', legs: [leg] }),
+        run: () =>
+          running
+            ? nav.go('Unload', { tripId: trip.id, consignmentId: leg.id })
+            : onOpen({ name: 'holdOff', legs: [leg] }),
       },
       far.phone !== '' && { label: `Call ${far.name}`, run: () => callPhone(far.phone) },
     ]);

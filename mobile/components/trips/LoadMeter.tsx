@@ -11,7 +11,7 @@ interface LoadMeterProps {
 export function LoadMeter({ load, capacityKg }: LoadMeterProps): ReactNode {
   const isFullLoad = load.some(({ type }) => type === 'ftl');
   const weightKg = weightAboard(load);
-  const limit = !isFullLoad && capacityKg ? capacityKg : undefined;
+  const limit = capacityKg || undefined;
   const isOver = limit !== undefined && weightKg > limit;
   const count = load.filter(({ status }) => status !== 'delivered').length;
   const weight = formatKg(weightKg) + (limit ? ` of ${formatKg(limit)}` : '');
@@ -20,7 +20,7 @@ export function LoadMeter({ load, capacityKg }: LoadMeterProps): ReactNode {
       <Row justifyContent="space-between" gap="$apart">
         <Caption>{countOf(count, 'consignment')}</Caption>
         <Caption fontFamily="$bold" color={isOver ? '$fault' : '$ink'}>
-          {isFullLoad ? 'Full truck load' : weight}
+          {isFullLoad && !limit ? 'Full truck load' : weight}
         </Caption>
       </Row>
       {limit !== undefined && (

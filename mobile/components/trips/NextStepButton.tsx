@@ -35,7 +35,7 @@ export function NextStepButton({
     if (step.kind === 'end' && stillAboard(trip).length > 0)
       return onOpen({ name: 'endEarly' });
     if (step.kind === 'unload')
-      return onOpen({ name: 'takeOff', legs: step.stop.consignments });
+      return nav.go('Unload', { tripId: trip.id, branchId: step.stop.branchId });
     if (isOffice) return onOpen({ name: 'officeStep', step });
     return step.kind === 'arrive' ? driving.arrive(step.stops) : driving[step.kind]();
   });

@@ -34,7 +34,9 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
           <ProgressBar
             label="Delivered"
             tone="good"
-            share={trip.deliveredCount / trip.consignmentCount}
+            share={
+              (trip.deliveredCount + (trip.unloadedCount ?? 0)) / trip.consignmentCount
+            }
           />
           <Caption>{progressLabel(trip)}</Caption>
         </Column>

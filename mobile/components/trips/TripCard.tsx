@@ -25,7 +25,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactNode {
       </Row>
       <Strong numberOfLines={1}>{describeJourney(trip)}</Strong>
       <Caption color="$ink" numberOfLines={1}>
-        {driverLabel(trip)}
+        {[trip.number, driverLabel(trip)].filter(Boolean).join(' · ')}
       </Caption>
       {trip.consignmentCount > 0 && (
         <Spread>

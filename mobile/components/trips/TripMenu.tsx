@@ -2,36 +2,28 @@ import { Ellipsis } from '@icons/Ellipsis';
 import { Printer } from '@icons/Printer';
 import { manifestPaper } from '@lorrybook/domain/documents/manifest';
 import { canTravel } from '@lorrybook/domain/trips/load';
-import { stillAboard, stopsOf } from '@lorrybook/domain/trips/stops';
+import { stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { Pill, useAction } from '@/components/kit';
+import { recountable } from '@/features/godown/counting';
+import { useGodowns } from '@/features/godown/useGodowns';
 import { useIsStaff } from '@/features/trips/useTrip';
+import { useNav } from '@/navigation/useNav';
 import { printPaper, sharePaper } from '@/platform/print';
 import { openMenu } from './menu';
 import type { OnTrip } from './TripSheets';
 
 export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
-  const { company } = useMe();
+  const { company, branch } = useMe();
+  const nav = useNav();
+  const hasGodowns = useGodowns().length > 0;
   const staff = useIsStaff();
   const aboard = stillAboard(trip);
   const movable = aboard.filter(canTravel);
   const onTheRoad = trip.status === 'running' && aboard.length > 0;
   const print = useAction(() => printPaper(manifestPaper(company, trip)));
 
-  const unload = (): unknown => {
-    const everything = {
-      label: 'Everything',
-      run: () => onOpen({ name: 'takeOff', legs: aboard }),
-    };
-    const towns = stopsOf(aboard).map(({ city, consignments }) => ({
-      label: `All for ${city}`,
-      run: () => onOpen({ name: 'takeOff', legs: consignments }),
-    }));
-    return towns.length > 1
-      ? openMenu('Unload', [everything, ...towns])
-      : everything.run();
-  };
   const more = useAction(() =>
     openMenu(trip.vehicleNo, [
       staff &&
@@ -45,7 +37,23 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
           run: () => onOpen({ name: 'move', legs: movable }),
         },
       { label: 'Share manifest', run: () => sharePaper(manifestPaper(company, trip)) },
-      onTheRoad && { label: 'Unload at a hub', run: unload },
+      staff &&
+        aboard.length > 0 &&
+        (hasGodowns || trip.destCities.length > 1) && {
+          label: 'Change stops',
+          run: () => onOpen({ name: 'stops' }),
+        },
+      onTheRoad && {
+        label: 'Unload at a hub',
+        run: () => nav.go('Unload', { tripId: trip.id }),
+      },
+      staff &&
+        hasGodowns &&
+        recountable(trip).length > 0 && {
+          label: 'Count what was unloaded',
+          run: () =>
+            nav.go('Unload', { tripId: trip.id, branchId: branch.id, recount: 'true' }),
+        },
       onTheRoad && {
         label: 'End with goods aboard',
         danger: true,

@@ -11,6 +11,7 @@ import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
+import { UnloadingReports } from '@/components/godown/UnloadingReports';
 import {
   Body,
   Button,
@@ -150,6 +151,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         {staff && isHired(trip) && <DriverLinkButton trip={trip} />}
         <FormerDrivers trip={trip} />
       </Card>
+      <UnloadingReports trip={trip} />
       {startedAt && staff && !atTheWheel && <TripTracking tripId={trip.id} />}
       {staff && isOpen && (
         <Row gap="$near">

@@ -5,13 +5,14 @@ import { ChooseTripSheet } from './ChooseTripSheet';
 import { CrewSheet } from './CrewSheet';
 import { LoadSheet } from './LoadSheet';
 import { type OfficeStep, OfficeStepSheet } from './OfficeStepSheet';
-import { AttemptSheet, CallOffSheet, EndEarlySheet, TakeOffSheet } from './reason-sheets';
+import { AttemptSheet, CallOffSheet, EndEarlySheet, HoldOffSheet } from './reason-sheets';
+import { StopsSheet } from './StopsSheet';
 
 export type TripSheet =
-  | { name: 'crew' | 'load' | 'endEarly' | 'callOff' }
+  | { name: 'crew' | 'stops' | 'load' | 'endEarly' | 'callOff' }
   | { name: 'attempt'; leg: Leg }
   | { name: 'officeStep'; step: OfficeStep }
-  | { name: 'takeOff' | 'move'; legs: Leg[] };
+  | { name: 'holdOff' | 'move'; legs: Leg[] };
 
 export interface OnTrip {
   trip: TripDetail;
@@ -37,14 +38,17 @@ export function TripSheets({ open, ...sheet }: TripSheetsProps): ReactNode {
       return <CallOffSheet {...sheet} />;
     case 'attempt':
       return <AttemptSheet {...sheet} leg={open.leg} />;
-    case 'takeOff':
-      return <TakeOffSheet {...sheet} legs={open.legs} />;
+    case 'stops':
+      return <StopsSheet {...sheet} />;
+    case 'holdOff':
+      return <HoldOffSheet {...sheet} legs={open.legs} />;
     case 'move':
       return <ChooseTripSheet goods={open.legs} fromTripId={trip.id} onClose={onClose} />;
     case 'load':
       return (
         <LoadSheet
           load={trip.consignments}
+          fromCity={trip.originCity}
           capacityKg={trip.capacityKg}
           onAdd={async (chosen) => {
             const body = { consignmentIds: chosen.map(({ id }) => id) };

@@ -14,7 +14,7 @@ import {
   flagBooking,
   type Goods,
   saveAttempt,
-  saveUnloading,
+  saveHoldOff,
   type TripName,
 } from '@/actions/trips';
 import { ReasonSheet } from '@/components/kit';
@@ -47,28 +47,19 @@ export function AttemptSheet({
   );
 }
 
-export function TakeOffSheet({
+export function HoldOffSheet({
   trip,
   legs,
   onClose,
 }: Closing<{ trip: TripName; legs: readonly Goods[] }>): ReactNode {
   const goods = legs.length === 1 ? legs[0]?.number : countOf(legs.length, 'consignment');
-  const wording = legs.every(({ status }) => status === 'assigned')
-    ? {
-        title: 'Hold off this trip',
-        action: 'Hold',
-        suggestions: ['No room', 'Goods not ready', 'Papers missing'],
-      }
-    : {
-        title: 'Unload',
-        action: 'Unload',
-        suggestions: ['Left at the hub', 'Left at the branch', 'Breakdown'],
-      };
   return (
     <ReasonSheet
-      {...wording}
+      title="Hold off this trip"
+      action="Hold"
+      suggestions={['No room', 'Goods not ready', 'Papers missing']}
       message={`${goods} will come off ${trip.vehicleNo} and wait for another trip.`}
-      onSave={(reason) => saveUnloading(trip, legs, reason)}
+      onSave={(reason) => saveHoldOff(trip, legs, reason)}
       onClose={onClose}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
 import type { NextStep } from '@lorrybook/domain/trips/stops';
 import { countOf, formatKg } from '@lorrybook/domain/words';
@@ -13,8 +14,17 @@ export function loadLabel({ type, consignmentCount, weightKg }: Trip): string {
   return weightKg > 0 ? `${load} · ${formatKg(weightKg)}` : load;
 }
 
-export function progressLabel({ deliveredCount, consignmentCount }: Trip): string {
-  return `${deliveredCount} of ${consignmentCount} delivered`;
+/** Goods that came off at a hub are not among those to deliver. */
+export function progressLabel(trip: Trip): string {
+  const { deliveredCount: done, unloadedCount = 0, stops = [] } = trip;
+  const all = trip.consignmentCount - unloadedCount;
+  const isLineHaul = done === 0 && stops.some(({ branchId }) => branchId);
+  const rest = isLineHaul
+    ? t('{n} aboard', { n: all })
+    : t('{done} of {all} delivered', { done, all });
+  if (unloadedCount === 0) return rest;
+  const unloaded = t('{n} unloaded', { n: unloadedCount });
+  return all === 0 ? unloaded : `${rest} · ${unloaded}`;
 }
 
 export const STEP_LABELS: Record<NextStep['kind'], string> = {
@@ -28,6 +38,7 @@ export const STEP_LABELS: Record<NextStep['kind'], string> = {
 /** What the next step is about, for the line beside its button. */
 export function stepDetail(step: NextStep): string | undefined {
   if (step.kind === 'arrive') return `Next stop: ${step.stops[0]?.city}`;
+  if (step.kind === 'unload') return `Next stop: ${step.stop.city}`;
   if (step.kind !== 'deliver') return undefined;
   return `${step.consignment.number} to ${step.consignment.consignee.name}`;
 }

@@ -16,6 +16,10 @@ export function isProofFor(job: StoredJob, consignmentId: string): boolean {
 function asStep(trip: Load, job: StoredJob): RoadStep | undefined {
   const body = job.input.body as object;
   const kind = TRIP_STEPS.find((name) => isStepOf(job, tripCalls[name], trip.id));
+  if (kind === 'unload' && job.display) {
+    const { id, at } = body as { id: string; at: string };
+    return { ...body, kind, report: { id, at, ...job.display } } as RoadStep;
+  }
   if (kind) return { ...body, kind } as RoadStep;
   const goods = trip.consignments.find(({ id }) => isProofFor(job, id));
   return goods && ({ ...body, kind: 'deliver', consignmentId: goods.id } as RoadStep);

@@ -9,6 +9,7 @@ import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
+import { BookingPlace } from '@/components/godown/BookingPlace';
 import { BookingBilling } from '@/components/invoices/BookingBilling';
 import { Banner, Button, Columns, Pane, Pill, Screen, useAction } from '@/components/kit';
 import { BookingPartner } from '@/components/office/BookingPartner';
@@ -77,6 +78,7 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
           message={booking.flagReason ?? undefined}
         />
       )}
+      <BookingPlace booking={booking} />
       <EwayBanner
         reminder={ewayReminder(booking, serverToday())}
         action={{ label: booking.ewayBillNo ? 'Update' : 'Add', onPress: editBill }}
