@@ -10,16 +10,12 @@ const LOCATION_USE =
 const FIREBASE_PLUGINS: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    {
-      ios: {
-        useFrameworks: 'static',
-        forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
-      },
-    },
-  ],
 ];
+
+const FIREBASE_LINKING = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
 
 const config: ExpoConfig = {
   name: 'Lorrybook',
@@ -57,6 +53,12 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   plugins: [
     ...(firebaseFiles ? FIREBASE_PLUGINS : []),
+    // Built with Xcode 27, an app without the scene life cycle does not launch.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(firebaseFiles && FIREBASE_LINKING) } },
+    ],
+    './http1-plugin',
     'expo-background-task',
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],

@@ -14,7 +14,13 @@ import { ROOT, run } from './run';
 // Generates both native projects outside the checkout, which needs no SDK, and reads what
 // they would ask of a phone.
 
-const SOURCES = ['app.config.ts', 'assets', 'firebase-files.js', 'package.json'];
+const SOURCES = [
+  'app.config.ts',
+  'assets',
+  'firebase-files.js',
+  'http1-plugin.js',
+  'package.json',
+];
 
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -66,6 +72,7 @@ function checkIos(plist: string): void {
     IOS_BACKGROUND_MODES
   );
   assert.match(entry('BGTaskSchedulerPermittedIdentifiers'), /backgroundtask/);
+  assert.match(entry('UISceneDelegateClassName'), /EXExpoAppSceneDelegate/);
   assert.match(entry('NSAllowsArbitraryLoads'), /<false\/>/);
 }
 
@@ -88,10 +95,13 @@ for (const withFirebase of [false, true]) {
     checkAndroid(read('android/app/src/main/AndroidManifest.xml'));
     checkIos(read('ios/Lorrybook/Info.plist'));
     assert.equal(read('android/app/build.gradle').includes('crashlytics'), withFirebase);
-    assert.equal(
-      read('ios/Lorrybook/AppDelegate.swift').includes('FirebaseApp.configure()'),
-      withFirebase
+    assert.match(
+      read('android/app/src/main/java/in/lorrybook/app/MainApplication.kt'),
+      /Protocol\.HTTP_1_1/
     );
+    const appDelegate = read('ios/Lorrybook/AppDelegate.swift');
+    assert.equal(appDelegate.includes('FirebaseApp.configure()'), withFirebase);
+    assert.doesNotMatch(appDelegate, /startReactNative/);
   } finally {
     rmSync(folder, { recursive: true });
   }

@@ -4,11 +4,13 @@ import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import type { Coded } from '@lorrybook/domain/messages/wording';
+import type { Party } from '@lorrybook/domain/parties/calls';
 import { serverNowIso } from '@/api/clock';
 import { primeCall } from '@/api/queries';
 import type { Named } from '@/features/bookings/form-values';
-import { useOutbox } from '@/outbox/current';
+import { currentOutbox, useOutbox } from '@/outbox/current';
 import { isJobOf } from '@/outbox/job';
+import { unsentJobs } from '@/outbox/jobs';
 import { submitJob } from './queue';
 import { write } from './write';
 
@@ -38,6 +40,13 @@ export const BOOKING_JOBS = {
     `Booking for ${consignor} to ${city}`,
 };
 
+function bookingLabel(
+  { destCity }: { destCity: string },
+  { consignor }: Named
+): Coded<typeof BOOKING_JOBS> {
+  return { code: 'booking', consignor: consignor?.name, city: destCity };
+}
+
 /** Books now, or queues the booking. It waits for any party that is queued. */
 export async function submitBooking(
   body: NewBooking,
@@ -48,17 +57,28 @@ export async function submitBooking(
     id: body.id,
     call: bookingCalls.create,
     input: { body: { ...body, at } },
-    label: {
-      code: 'booking',
-      consignor: named.consignor?.name,
-      city: body.destCity,
-    } satisfies Coded<typeof BOOKING_JOBS>,
+    label: bookingLabel(body, named),
     line: 'bookings',
     needs: [body.consignorId, body.consigneeId, body.payerId].flatMap((id) => id ?? []),
     fix: { screen: 'BookingForm', params: { queuedId: body.id } },
     display: { ...named, savedAt: at ?? serverNowIso() },
   });
   return outcome.sent ? showBooking(outcome.answer) : undefined;
+}
+
+/** A queued booking shows and prints its parties from its own copy of them. */
+export async function renameInQueuedBookings(party: Party): Promise<void> {
+  const outbox = await currentOutbox();
+  for (const job of unsentJobs()) {
+    if (!isJobOf(job, bookingCalls.create) || !job.needs.includes(party.id)) continue;
+    const display = { ...(job.display as Named) };
+    for (const role of ['consignor', 'consignee', 'payer'] as const)
+      if (display[role]?.id === party.id) display[role] = party;
+    await outbox.relabelJob(job.id, {
+      display,
+      label: bookingLabel(job.input.body, display),
+    });
+  }
 }
 
 /** A booking that is saved again keeps its time, or the server would take it for another. */

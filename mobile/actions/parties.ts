@@ -1,10 +1,14 @@
 import type { CallAnswer } from '@lorrybook/domain/api/call';
 import type { EditBody } from '@lorrybook/domain/api/edits';
+import { editBetween } from '@lorrybook/domain/api/edits';
+import { Refusal } from '@lorrybook/domain/api/problem';
 import type { Coded } from '@lorrybook/domain/messages/wording';
 import { type Party, type PartyToAdd, partyCalls } from '@lorrybook/domain/parties/calls';
 import { isJobOf } from '@/outbox/job';
 import { unsentJobs } from '@/outbox/jobs';
+import { renameInQueuedBookings } from './bookings';
 import { submitJob } from './queue';
+import { discardJob } from './sync';
 import { write } from './write';
 
 export function removeParty(id: string): Promise<CallAnswer<typeof partyCalls.remove>> {
@@ -44,6 +48,26 @@ export async function addParty(
     display: party,
   });
   return outcome.sent ? outcome.answer : party;
+}
+
+/** Changes a party that was waiting in the outbox, and may have reached the server since. */
+export async function correctQueuedParty(
+  companyId: string,
+  values: PartyToAdd
+): Promise<Party> {
+  const party = await addParty(companyId, values).catch(async (error: unknown) => {
+    const stored =
+      error instanceof Refusal &&
+      error.code === 'id_reused' &&
+      (error.extras.stored as Party | undefined);
+    if (!stored || stored.id !== values.id) throw error;
+    const { id, unlessSaved: _, ...fields } = values;
+    const changed = await updateParty(id, editBetween(stored, fields));
+    await discardJob(id);
+    return changed;
+  });
+  await renameInQueuedBookings(party);
+  return party;
 }
 
 /** A queued party that is changed keeps what the clerk said of its lookalikes. */

@@ -13,7 +13,13 @@ import { readyJobs } from './order';
 import { type Outbox, type OutboxState, openOutbox } from './outbox';
 import type { Clock } from './ports';
 
-const EMPTY: OutboxState = { jobs: [], pings: {}, refusedPings: {}, endedTrips: [] };
+const EMPTY: OutboxState = {
+  jobs: [],
+  pings: {},
+  refusedPings: {},
+  stuckPings: {},
+  endedTrips: [],
+};
 /** A backlog is many jobs in a row, and the screens need refreshing only once they pause. */
 const BACKLOG_PAUSE_MS = 3_000;
 

@@ -6,6 +6,8 @@ const SENT_JOBS_KEPT = 200;
 
 export type Verdict = Pick<StoredJob, 'state' | 'refusal' | 'sentAt'>;
 
+export type Shown = Pick<StoredJob, 'label' | 'display'>;
+
 export interface JobStore {
   /** In the order of saving. */
   all: () => StoredJob[];
@@ -14,6 +16,8 @@ export interface JobStore {
   judge: (job: StoredJob, verdict: Verdict) => Promise<void>;
   /** Counts a 5xx against the job, and leaves its state alone. */
   noteFault: (job: StoredJob, detail: string) => Promise<void>;
+  /** Changes how a job is shown, and nothing that is sent. */
+  relabel: (id: string, shown: Shown) => Promise<void>;
   remove: (id: string) => Promise<void>;
   /** Reads a job again, in case another tab changed it. */
   reload: (id: string) => Promise<StoredJob | undefined>;
@@ -118,6 +122,11 @@ export async function openJobStore(
     save: (draft) => inTurn(() => save(draft)),
     judge: (job, verdict) => inTurn(() => judge(job, verdict)),
     noteFault: (job, detail) => inTurn(() => noteFault(job, detail)),
+    relabel: (id, shown) =>
+      inTurn(async () => {
+        const job = await read(id);
+        if (job) await replace(job, { ...job, ...shown });
+      }),
     remove: (id) => inTurn(async () => replace(await read(id))),
     reload: (id) =>
       inTurn(async () => {

@@ -1,5 +1,6 @@
 import type { Call, CallInput } from '@lorrybook/domain/api/call';
 import type { FieldError } from '@lorrybook/domain/api/problem';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { RequestParts } from '../api/exchange';
 
 export type CodedLabel = { code: string; [value: string]: unknown };
@@ -61,7 +62,7 @@ export type Job<C extends Call, Display = unknown> = Omit<
 > & { input: CallInput<C>; display: Display };
 
 /** Fewer faults than this are a restart or a hiccup, which nobody needs to hear of. */
-const FAULTS_WHEN_STUCK = 5;
+export const FAULTS_WHEN_STUCK = 5;
 
 /** It is still tried, in its place, and holds up its line until the user sets it aside. */
 export function isStuck({ state, faults }: StoredJob): boolean {
@@ -81,4 +82,9 @@ export function isJobOf<C extends Call>(
 /** Whether the job makes this call on the record with this id. */
 export function isStepOf(job: StoredJob, call: StoredJob['call'], id: string): boolean {
   return isJobOf(job, call as Call) && (job.input.params as { id?: string }).id === id;
+}
+
+/** The trip that the job starts, if it is a Start. */
+export function startedTripOf(job: StoredJob): string | undefined {
+  return isJobOf(job, tripCalls.start) ? job.input.params.id : undefined;
 }

@@ -1,4 +1,4 @@
-import type { StoredJob } from './job';
+import { type StoredJob, startedTripOf } from './job';
 
 /** The unsent jobs in the order of saving, but each behind those that it needs. */
 function inSendingOrder(jobs: StoredJob[]): StoredJob[] {
@@ -43,5 +43,18 @@ export function readyJobs(jobs: StoredJob[]): StoredJob[] {
     ahead.add(job.id);
     (job.files ? linesWithUploads : linesWithWrites).add(job.line);
     return !waits;
+  });
+}
+
+/** The unsent jobs that cannot go without this one: those that need it, and all of a Start's trip. */
+export function dependantsOf(jobs: StoredJob[], job: StoredJob): StoredJob[] {
+  const tripId = startedTripOf(job);
+  const lost = new Set([job.id]);
+  return inSendingOrder(jobs).filter(({ id, needs, input }) => {
+    const isOnTrip =
+      tripId && (input.params as { id?: string } | undefined)?.id === tripId;
+    const depends = id !== job.id && (isOnTrip || needs.some((need) => lost.has(need)));
+    if (depends) lost.add(id);
+    return depends;
   });
 }

@@ -1,6 +1,7 @@
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import { isStuck, type JobDraft, SET_ASIDE, type StoredJob } from './job';
-import { openJobStore } from './job-store';
+import { openJobStore, type Shown } from './job-store';
 import { jobTasks } from './job-tasks';
 import { createLane } from './lane';
 import { openPingQueue, type PingState } from './ping-queue';
@@ -23,6 +24,7 @@ export interface Outbox {
   state: () => OutboxState;
   /** Resolves once the job and its files are on the device's storage. */
   saveJob: (draft: JobDraft) => Promise<StoredJob>;
+  relabelJob: (id: string, shown: Shown) => Promise<void>;
   retryJob: (id: string) => Promise<void>;
   /** Parks a stuck job as if refused, so that whatever does not need it goes on. */
   setJobAside: (id: string) => Promise<void>;
@@ -105,7 +107,8 @@ export async function openOutbox(
 
   return {
     state,
-    saveJob: (draft) => thenFlush(jobs.save(draft)),
+    saveJob: (draft) => thenFlush(jobs.save(draft).catch(explainStorageFault)),
+    relabelJob: jobs.relabel,
     retryJob: (id) => thenFlush(retryJob(id)),
     setJobAside: (id) => thenFlush(setJobAside(id)),
     discardJob: (id) => thenFlush(jobs.remove(id)),
@@ -123,6 +126,16 @@ export async function openOutbox(
       for (const lane of lanes) lane.close();
     },
   };
+}
+
+/** Each system has its own words for a full device, and none is meant for users. */
+function explainStorageFault(cause: unknown): never {
+  throw new Error(
+    faultText(
+      'This could not be saved on the device, which may be full. Free some space and try again.'
+    ),
+    { cause }
+  );
 }
 
 function progressOf(jobs: StoredJob[]): string {

@@ -1,7 +1,7 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { type PingReceipt, trackingCalls } from '@lorrybook/domain/tracking/calls';
-import { tripCalls } from '@lorrybook/domain/trips/calls';
-import { isStepOf, type StoredJob } from './job';
+import { ServerFault } from '../api/errors';
+import { FAULTS_WHEN_STUCK, type StoredJob, startedTripOf } from './job';
 import type { Task } from './lane';
 import { openPingStore, type PingStore } from './ping-store';
 import { keyPrefix, type Ports, readOne } from './ports';
@@ -15,6 +15,8 @@ export interface PingState {
   pings: Record<string, number>;
   /** By trip, why the server turned down a whole batch. Those pings stay on the device. */
   refusedPings: Record<string, string>;
+  /** By trip, what the server says each time that it fails on the batch. It is still tried. */
+  stuckPings: Record<string, string>;
   /** Trips that the server said were no longer running. */
   endedTrips: string[];
   /** Single pings that the server found impossible, and the last reason that it gave. */
@@ -29,7 +31,7 @@ interface PingQueue extends Pick<PingStore, 'add' | 'discard' | 'reload'> {
 }
 
 function isUnsentStart(job: StoredJob, tripId: string): boolean {
-  return job.state !== 'sent' && isStepOf(job, tripCalls.start, tripId);
+  return job.state !== 'sent' && startedTripOf(job) === tripId;
 }
 
 export async function openPingQueue(
@@ -39,6 +41,7 @@ export async function openPingQueue(
   const store = await openPingStore(ports, onChange);
   const droppedKey = keyPrefix(ports.memberId, 'dropped');
   const refused = new Map<string, string>();
+  const faults = new Map<string, { count: number; detail: string }>();
   const ended = new Set<string>();
   let dropped = await readOne<PingState['dropped']>(ports.storage, droppedKey);
 
@@ -52,6 +55,7 @@ export async function openPingQueue(
       expects: 'json',
       timeoutMs: BASE_TIMEOUT_MS + pings.length * TIMEOUT_PER_PING_MS,
     })) as PingReceipt;
+    faults.delete(tripId);
     if (!running) ended.add(tripId);
     if (rejected[0]) {
       dropped = {
@@ -67,7 +71,13 @@ export async function openPingQueue(
     try {
       await ports.lock(`${ports.memberId}/pings`, () => upload(tripId));
     } catch (error) {
+      if (error instanceof ServerFault) {
+        const count = (faults.get(tripId)?.count ?? 0) + 1;
+        faults.set(tripId, { count, detail: error.message });
+        onChange();
+      }
       if (!(error instanceof Refusal)) throw error;
+      faults.delete(tripId);
       refused.set(tripId, error.message);
       onChange();
     }
@@ -79,6 +89,11 @@ export async function openPingQueue(
     state: () => ({
       pings: store.counts(),
       refusedPings: Object.fromEntries(refused),
+      stuckPings: Object.fromEntries(
+        [...faults]
+          .filter(([, { count }]) => count >= FAULTS_WHEN_STUCK)
+          .map(([tripId, { detail }]) => [tripId, detail])
+      ),
       endedTrips: [...ended],
       dropped,
     }),
@@ -93,6 +108,7 @@ export async function openPingQueue(
     },
     discard: async (tripId) => {
       await store.discard(tripId);
+      faults.delete(tripId);
       refused.delete(tripId);
       onChange();
     },

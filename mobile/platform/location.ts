@@ -1,7 +1,9 @@
+import { t } from '@lorrybook/domain/language/translate';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import type { FixHandler, LocationAccess } from './location-types';
+import { promptly } from './promptly';
 
 const TASK = 'lorrybook-trip-location';
 
@@ -14,12 +16,9 @@ const OPTIONS: Location.LocationTaskOptions = {
   activityType: Location.ActivityType.AutomotiveNavigation,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
-  // With this service, "while using the app" is all the permission that Android needs.
-  foregroundService: {
-    notificationTitle: 'Trip running',
-    notificationBody: 'Lorrybook is sharing the truck’s position with your office.',
-    killServiceOnDestroy: false,
-  },
+  // Android 16 has a quota for the jobs that deliver fixes, even under a foreground service. In
+  // the background they therefore come a minute's worth at a time.
+  deferredUpdatesInterval: 60_000,
 };
 
 /** Must run as the bundle loads: the system can start the app for this task alone. */
@@ -39,25 +38,36 @@ export function receiveFixes(handle: FixHandler): void {
 }
 
 export async function locationAccess({ ask }: { ask: boolean }): Promise<LocationAccess> {
-  const { granted, canAskAgain } = await (ask
+  const { granted, canAskAgain, android, ios } = await (ask
     ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
+    : promptly(Location.getForegroundPermissionsAsync()));
   if (!granted) return canAskAgain ? 'refused' : 'blocked';
   if (ask && Platform.OS === 'android') {
     // Offers to switch location on if it is off, and rejects if the driver declines.
     await Location.enableNetworkProviderAsync().catch(() => {});
   }
-  return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'switchedOff';
+  if (!(await promptly(Location.hasServicesEnabledAsync()))) return 'switchedOff';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced'
+    ? 'approximate'
+    : 'granted';
 }
 
 /** Only in the foreground. Calling it again revives a service that the system killed. */
 export function startLocationUpdates(): Promise<void> {
-  return Location.startLocationUpdatesAsync(TASK, OPTIONS);
+  // With this service, "while using the app" is all the permission that Android needs.
+  const foregroundService = {
+    notificationTitle: t('Trip running'),
+    notificationBody: t('Lorrybook is sharing the truck’s position with your office.'),
+    killServiceOnDestroy: false,
+  };
+  return promptly(
+    Location.startLocationUpdatesAsync(TASK, { ...OPTIONS, foregroundService })
+  );
 }
 
 export async function stopLocationUpdates(): Promise<void> {
-  if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
-    await Location.stopLocationUpdatesAsync(TASK);
+  if (await promptly(Location.hasStartedLocationUpdatesAsync(TASK))) {
+    await promptly(Location.stopLocationUpdatesAsync(TASK));
   }
 }
 

@@ -1,8 +1,8 @@
 import { POD_PHOTO_SIDE } from '@lorrybook/domain/pods/calls';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { promptly } from './promptly';
 
-/** A JPEG small enough to cross a 2G link. Gives its URI. */
-export async function shrinkPhoto(uri: string): Promise<string> {
+async function shrink(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const whole = await context.renderAsync();
   const { width, height } = whole;
@@ -16,4 +16,9 @@ export async function shrinkPhoto(uri: string): Promise<string> {
   // A camera's bitmap is tens of megabytes, which a cheap phone cannot spare for long.
   for (const held of [whole, shrunk, context]) held.release();
   return saved.uri;
+}
+
+/** A JPEG small enough to cross a 2G link. Gives its URI. */
+export function shrinkPhoto(uri: string): Promise<string> {
+  return promptly(shrink(uri));
 }

@@ -2,13 +2,13 @@ import { CheckCheck } from '@icons/CheckCheck';
 import { CloudOff } from '@icons/CloudOff';
 import { MapPinOff } from '@icons/MapPinOff';
 import { RefreshCw } from '@icons/RefreshCw';
-import { countOf } from '@lorrybook/domain/words';
+import { t, tCount, translateFault } from '@lorrybook/domain/language/translate';
 import type { ReactElement, ReactNode } from 'react';
-import { discardPings, dismissDropped, retryPings } from '@/actions/sync';
+import { dismissDropped } from '@/actions/sync';
 import { checkConnection, useOnline } from '@/api/connection';
 import { Banner, PagedList, Pill, Screen, wholeList } from '@/components/kit';
 import { JobCard } from '@/components/sync/JobCard';
-import { QueueCard } from '@/components/sync/QueueCard';
+import { PingsCard } from '@/components/sync/PingsCard';
 import { summarize, waitingText } from '@/features/sync/summary';
 import { flushOutbox, useOutbox } from '@/outbox/current';
 import { isStuck } from '@/outbox/job';
@@ -21,7 +21,7 @@ interface Entry {
   card: ReactElement;
 }
 
-function entriesOf({ jobs, pings, refusedPings }: OutboxState): Entry[] {
+function entriesOf({ jobs, pings, refusedPings, stuckPings }: OutboxState): Entry[] {
   const parked = parkedJobs(jobs);
   const jobEntries = jobs
     .filter(({ state }) => state !== 'sent')
@@ -30,19 +30,10 @@ function entriesOf({ jobs, pings, refusedPings }: OutboxState): Entry[] {
       needsYou: parked.has(job.id) || isStuck(job),
       card: <JobCard job={job} heldBy={parked.get(job.id)} />,
     }));
-  const pingEntries = Object.entries(pings).map(([tripId, count]) => ({
+  const pingEntries = Object.keys(pings).map((tripId) => ({
     id: tripId,
-    needsYou: tripId in refusedPings,
-    card: (
-      <QueueCard
-        title={countOf(count, 'trip location')}
-        detail="Sent oldest first"
-        state={tripId in refusedPings ? 'refused' : 'waiting'}
-        reason={refusedPings[tripId]}
-        onRetry={() => retryPings(tripId)}
-        onDiscard={() => discardPings(tripId)}
-      />
-    ),
+    needsYou: tripId in refusedPings || tripId in stuckPings,
+    card: <PingsCard tripId={tripId} />,
   }));
   return [...jobEntries, ...pingEntries].sort((a, b) => +b.needsYou - +a.needsYou);
 }
@@ -63,18 +54,24 @@ export function SyncScreen(): ReactNode {
       {!online && (
         <Banner
           icon={CloudOff}
-          title="Offline"
-          message="Your work is saved on this device, and is sent when the connection returns."
+          title={t('Offline')}
+          message={t(
+            'Your work is saved on this device, and is sent when the connection returns.'
+          )}
         />
       )}
       {dropped && (
         <Banner
           tone="inkSoft"
           icon={MapPinOff}
-          title={`The server turned down ${countOf(dropped.count, 'location')}`}
-          message={dropped.reason}
+          title={tCount(
+            dropped.count,
+            'The server turned down {n} location',
+            'The server turned down {n} locations'
+          )}
+          message={translateFault(dropped.reason)}
           action={{
-            label: 'OK',
+            label: t('OK'),
             onPress: () => dismissDropped(),
           }}
         />
@@ -84,11 +81,11 @@ export function SyncScreen(): ReactNode {
   return (
     <Screen
       narrow
-      title="Sync"
+      title={t('Sync')}
       body="list"
       subtitle={waiting || undefined}
       actions={
-        waiting ? <Pill icon={RefreshCw} label="Send now" onPress={sendNow} /> : null
+        waiting ? <Pill icon={RefreshCw} label={t('Send now')} onPress={sendNow} /> : null
       }
     >
       <PagedList
@@ -96,15 +93,16 @@ export function SyncScreen(): ReactNode {
         source={{ ...wholeList(entriesOf(outbox)), refetch: sendNow }}
         keyOf={({ id }) => id}
         headingOf={({ needsYou }) =>
-          needsYou ? 'Needs your attention' : 'Waiting to send'
+          needsYou ? t('Needs your attention') : t('Waiting to send')
         }
         renderItem={({ card }) => card}
         header={notices}
         empty={{
           icon: CheckCheck,
-          title: 'Everything is sent',
-          message:
-            'Work that you save with no connection waits here until it reaches the office.',
+          title: t('Everything is sent'),
+          message: t(
+            'Work that you save with no connection waits here until it reaches the office.'
+          ),
         }}
       />
     </Screen>

@@ -19,7 +19,7 @@ import { phoneDigitsIn } from '@lorrybook/domain/parties/matching';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
-import { addParty, updateParty } from '@/actions/parties';
+import { addParty, correctQueuedParty, updateParty } from '@/actions/parties';
 import { useMe } from '@/api/session';
 import {
   ChoiceField,
@@ -85,7 +85,10 @@ export function PartyFormSheet({
     values: NewParty,
     edit: CheckedEdit<NewParty>
   ): Promise<Party | null> => {
-    if (party) return queued ? addParty(company.id, values) : updateParty(party.id, edit);
+    if (party)
+      return queued
+        ? correctQueuedParty(company.id, values)
+        : updateParty(party.id, edit);
     const alike = await findLookalikes(values);
     const meant = await askWhichParty(alike);
     if (meant !== 'new') return meant;

@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import {
   Badge,
@@ -7,7 +8,6 @@ import {
   Caption,
   Card,
   Column,
-  confirm,
   PressableRow,
   Row,
   Strong,
@@ -25,31 +25,26 @@ export type QueueState = keyof typeof BADGES;
 
 interface QueueCardProps {
   title: string;
+  /** What tells it from others with the same title. */
+  about?: string;
   detail: string;
   state: QueueState;
   reason?: string;
   onFix?: () => void;
   onRetry: () => Promise<void>;
   onSetAside?: () => Promise<void>;
-  onDiscard: () => Promise<void>;
+  /** Asks first. */
+  onDiscard: () => Promise<unknown>;
 }
 
 /** One thing that has not reached the server. */
 export function QueueCard(props: QueueCardProps): ReactNode {
-  const { title, detail, state, reason, onFix } = props;
+  const { title, about, detail, state, reason, onFix } = props;
   const retry = useAction(props.onRetry);
   const setAside = useAction(async () => props.onSetAside?.());
   const isParked = state === 'refused' || state === 'aside';
-  const discard = useAction(async () => {
-    const sure = await confirm({
-      title: 'Discard this for good?',
-      message: `“${title}” is only on this device. It will be deleted and never sent.`,
-      action: 'Discard',
-      cancelLabel: 'Keep it',
-      danger: true,
-    });
-    if (sure) await props.onDiscard();
-  });
+  const discard = useAction(props.onDiscard);
+  const { label, tone } = BADGES[state];
   const button = (label: string): Omit<ButtonProps, 'onPress'> => ({
     label,
     spokenLabel: `${label} ${title}`,
@@ -60,8 +55,9 @@ export function QueueCard(props: QueueCardProps): ReactNode {
     <Card>
       <Row gap="$near" alignItems="flex-start">
         <Strong flex={1}>{title}</Strong>
-        <Badge {...BADGES[state]} />
+        <Badge label={t(label)} tone={tone} />
       </Row>
+      {about ? <Caption color="$ink">{about}</Caption> : null}
       {reason ? (
         <Body color={state === 'refused' ? '$fault' : '$inkSoft'}>{reason}</Body>
       ) : null}
@@ -69,22 +65,25 @@ export function QueueCard(props: QueueCardProps): ReactNode {
         <Caption flex={1}>{detail}</Caption>
         {!isParked && (
           <Column margin="$-apart">
-            <PressableRow aria-label={`Discard ${title}`} onPress={() => discard.run()}>
+            <PressableRow
+              aria-label={`${t('Discard')} ${title}`}
+              onPress={() => discard.run()}
+            >
               <Row minHeight="$touch" paddingHorizontal="$apart">
-                <Caption fontFamily="$bold">Discard</Caption>
+                <Caption fontFamily="$bold">{t('Discard')}</Caption>
               </Row>
             </PressableRow>
           </Column>
         )}
       </Row>
-      {state === 'stuck' && (
-        <Button {...button('Set aside')} kind="secondary" onPress={setAside.run} />
+      {state === 'stuck' && props.onSetAside && (
+        <Button {...button(t('Set aside'))} kind="secondary" onPress={setAside.run} />
       )}
       {isParked && (
         <Row gap="$near" flexWrap="wrap" paddingTop="$tight">
-          {onFix && <Button {...button('Fix')} grow onPress={onFix} />}
-          <Button {...button('Retry')} grow kind="secondary" onPress={retry.run} />
-          <Button {...button('Discard')} grow kind="danger" onPress={discard.run} />
+          {onFix && <Button {...button(t('Fix'))} grow onPress={onFix} />}
+          <Button {...button(t('Retry'))} grow kind="secondary" onPress={retry.run} />
+          <Button {...button(t('Discard'))} grow kind="danger" onPress={discard.run} />
         </Row>
       )}
     </Card>

@@ -14,6 +14,7 @@ import {
   useAction,
 } from '@/components/kit';
 import { useLasting } from '@/features/sync/useLasting';
+import { promptly } from '@/platform/promptly';
 
 const ON_PHONE = Platform.OS !== 'web';
 
@@ -38,11 +39,13 @@ export function CameraSheet({
   const [torch, setTorch] = useState(false);
   const { height } = useWindowDimensions();
   const shutter = useAction(async () => {
-    const picture = await camera.current?.takePictureAsync({
-      quality: 0.8,
-      imageType: 'jpg',
-    });
-    if (!picture) return;
+    if (!camera.current) return;
+    const picture = await promptly(
+      camera.current.takePictureAsync({
+        quality: 0.8,
+        imageType: 'jpg',
+      })
+    );
     await onTaken(picture.uri);
     onClose();
   });

@@ -9,6 +9,8 @@ export interface TrackedTrip {
   tripId: string;
   /** When tracking was last switched on. Left out while it is manual. */
   onSince?: number;
+  /** Since when a fix has been awaited: the last ping, or else the switching on. */
+  quietSince?: number;
   lastPing?: Fix;
   /** How long the last silence lasted, until the driver has read about it. */
   pausedMs?: number;
@@ -19,6 +21,12 @@ export function withPauseNoted(trip: TrackedTrip, now: number): TrackedTrip {
   if (trip.onSince === undefined) return trip;
   const silentMs = now - Math.max(trip.onSince, trip.lastPing?.at ?? 0);
   return silentMs > PAUSE_MS ? { ...trip, onSince: now, pausedMs: silentMs } : trip;
+}
+
+/** How long the device has given no fix though tracking is on, once that is worth a warning. */
+export function silenceOf({ quietSince }: TrackedTrip, now: number): number | undefined {
+  const silentMs = now - (quietSince ?? now);
+  return silentMs > PAUSE_MS ? silentMs : undefined;
 }
 
 export function isWanted(trip: TrackedTrip, fix: Fix): boolean {

@@ -9,8 +9,10 @@ const ME = { user: { id: 'u1', email: 'ravi@example.com' }, member: { id: 'm1' }
 const mockPhone = {
   stored: new Map<string, string>(),
   keychain: new Map<string, string>(),
-  permission: { granted: true, canAskAgain: true },
+  permission: { granted: true, canAskAgain: true } as object,
   switchedOn: true,
+  /** What location's calls that start and stop it meet first. */
+  service: async () => {},
   updates: undefined as object | undefined,
   task: async (_event: object) => {},
   wakeUp: async (_event?: object) => {},
@@ -62,14 +64,17 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: async () => mockPhone.switchedOn,
   hasStartedLocationUpdatesAsync: async () => Boolean(mockPhone.updates),
   startLocationUpdatesAsync: async (_name: string, options: object) => {
+    await mockPhone.service();
     mockPhone.updates = options;
   },
   stopLocationUpdatesAsync: async () => {
+    await mockPhone.service();
     mockPhone.updates = undefined;
   },
 }));
 
 const server = {
+  failing: false,
   reachable: true,
   running: true,
   token: 'first',
@@ -89,6 +94,7 @@ async function answer(url: string, { headers, body }: RequestInit) {
     ]),
     text: async () => JSON.stringify(content),
   });
+  if (server.failing) return reply(500, {});
   if (url === '/auth/refresh')
     return reply(200, { token: server.token, refreshToken: 'r2' });
   if ((headers as Record<string, string>).Authorization !== `Bearer ${server.token}`) {
@@ -162,6 +168,7 @@ beforeEach(() => {
     switchedOn: true,
     updates: undefined,
     wakesApp: false,
+    service: async () => {},
   });
   mockPhone.stored.clear();
   mockPhone.stored.set('me', JSON.stringify(ME));
@@ -177,12 +184,13 @@ test('asks the system for steady fixes that neither stillness nor the background
   expect(mockPhone.updates).toMatchObject({
     distanceInterval: 0,
     timeInterval: 5000,
+    deferredUpdatesInterval: MINUTE,
     pausesUpdatesAutomatically: false,
     foregroundService: { killServiceOnDestroy: false },
   });
 });
 
-test('uploads one ping per 2 minutes or 200 m, before the task ends', async () => {
+test('uploads one ping per 2 minutes or 200 m', async () => {
   await driving();
   for (let count = 0; count < 25; count++) await fixAfter(5000);
   await fixAfter(5000, 250);
@@ -235,6 +243,8 @@ test.each([
   ['refused', { permission: { granted: false, canAskAgain: true } }],
   ['blocked', { permission: { granted: false, canAskAgain: false } }],
   ['switchedOff', { switchedOn: false }],
+  ['approximate', { permission: { granted: true, android: { accuracy: 'coarse' } } }],
+  ['approximate', { permission: { granted: true, ios: { accuracy: 'reduced' } } }],
 ])('with location %s it is manual, until that is undone', async (mode, change) => {
   const app = await driving();
   Object.assign(mockPhone, change);
@@ -290,6 +300,94 @@ test('stops at sign-out, and a last fix is recorded for nobody', async () => {
   await fixAfter(2 * MINUTE);
   expect(secondsOfPings()).toEqual([0]);
   expect([...mockPhone.stored.keys()].filter((key) => key.includes('pings'))).toEqual([]);
+});
+
+test('the task ends once a batch is stored, though the server never answers', async () => {
+  await driving();
+  globalThis.fetch = () => new Promise(() => {});
+  jest.setSystemTime(NOON + MINUTE);
+  const locations = [20, 40, 60].map((seconds) => ({
+    coords: { latitude: 18.52 + seconds / 5000, longitude: 73.85, accuracy: 8 },
+    timestamp: NOON + seconds * 1000,
+  }));
+  await mockPhone.task({ data: { locations }, error: null });
+  expect(require('@/outbox/current').useOutbox.getState().pings).toEqual({ t1: 3 });
+});
+
+test('a device that gives no fix counts as silent, however often the app is opened', async () => {
+  const app = await open();
+  const silence = () =>
+    require('./tracked-trip').silenceOf(app.useTracking.getState().trip, Date.now());
+  await app.startTracking('t1');
+  jest.setSystemTime(NOON + 9 * MINUTE);
+  expect(silence()).toBeUndefined();
+  jest.setSystemTime(NOON + 40 * MINUTE);
+  await app.resumeTracking();
+  expect(silence()).toBe(40 * MINUTE);
+  await fixAfter(1000);
+  expect(silence()).toBeUndefined();
+});
+
+test.each([
+  ['fails', () => Promise.reject(new Error('No provider'))],
+  ['hangs', () => new Promise(() => {})],
+])(
+  'a location service that %s leaves the trip manual, and able to end',
+  async (_, service) => {
+    const app = await driving();
+    Object.assign(mockPhone, { service });
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await Promise.all([app.startTracking('t1'), jest.advanceTimersByTimeAsync(MINUTE)]);
+    expect(app.useTracking.getState().mode).toBe('failed');
+    await Promise.all([app.stopTracking('t1'), jest.advanceTimersByTimeAsync(MINUTE)]);
+    expect(app.useTracking.getState().trip).toBeUndefined();
+  }
+);
+
+test('a permission question that is never answered holds up nothing', async () => {
+  const app = await open();
+  mockPhone.permission = new Promise(() => {});
+  void app.startTracking('t1');
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(app.useTracking.getState()).toMatchObject({
+    mode: 'starting',
+    trip: { tripId: 't1' },
+  });
+  await app.stopTracking('t1');
+  expect(app.useTracking.getState().trip).toBeUndefined();
+});
+
+test('a permission check that fails leaves the trip manual', async () => {
+  const app = await open();
+  const failure = Promise.reject(new Error('No activity'));
+  failure.catch(() => {});
+  mockPhone.permission = failure;
+  await app.startTracking('t1');
+  expect(app.useTracking.getState().mode).toBe('failed');
+});
+
+test('a full device is said to be full, in plain words', async () => {
+  const app = await open();
+  jest.spyOn(mockPhone.stored, 'set').mockImplementationOnce(() => {
+    throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+  });
+  const job = { id: 'j', call: { method: 'POST', path: '/x' }, input: {}, line: 'trips' };
+  await expect(app.queueJob(job as never)).rejects.toThrow('may be full');
+});
+
+test('locations that the server keeps failing on show as stuck, until it takes them', async () => {
+  await driving();
+  const stuck = () =>
+    require('./summary').summarize(require('@/outbox/current').useOutbox.getState())
+      .stuck;
+  server.failing = true;
+  await fixAfter(2 * MINUTE);
+  expect(stuck()).toBe(0);
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(stuck()).toBe(1);
+  server.failing = false;
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect([stuck(), secondsOfPings()]).toEqual([0, [0, 120]]);
 });
 
 test('an error from the system is no fix', async () => {

@@ -4,7 +4,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { clockOffset, serverNow } from '@/api/clock';
 import { restoreSession, useSession } from '@/api/session';
-import { within } from '@/lib/within';
 import { currentOutbox, useOutbox } from '@/outbox/current';
 import { isStepOf } from '@/outbox/job';
 import type { OutboxState } from '@/outbox/outbox';
@@ -18,9 +17,6 @@ import {
 import type { LocationAccess } from '@/platform/location-types';
 import { withTabLock } from '@/platform/other-tabs';
 import { isWanted, type TrackedTrip, withPauseNoted } from './tracked-trip';
-
-/** The task ends before the next fix is due. An upload carries on without it. */
-const UPLOAD_WAIT_MS = 4_000;
 
 export type TrackingMode =
   'starting' | 'on' | 'failed' | Exclude<LocationAccess, 'granted'>;
@@ -44,7 +40,7 @@ function changeTracked(
     const trip = memberId ? await change(before) : undefined;
     if (trip && trip !== before) await AsyncStorage.setItem(key, JSON.stringify(trip));
     if (before && !trip) await AsyncStorage.removeItem(key);
-    if (!trip) await stopLocationUpdates();
+    if (!trip) await stopLocationUpdates().catch(console.warn);
     useTracking.setState({ trip });
     return trip;
   });
@@ -66,15 +62,17 @@ async function switchOn({ ask }: { ask: boolean }): Promise<void> {
   await changeTracked(async (trip) => {
     if (!trip) return undefined;
     const mode =
-      access === 'granted'
+      access === 'granted' || access === 'approximate'
         ? await startLocationUpdates().then(
-            () => 'on' as const,
+            () => (access === 'granted' ? 'on' : access),
             () => 'failed' as const
           )
         : access;
     useTracking.setState({ mode });
-    if (mode !== 'on') return { ...trip, onSince: undefined };
-    return withPauseNoted({ ...trip, onSince: trip.onSince ?? serverNow() }, serverNow());
+    if (mode !== 'on') return { ...trip, onSince: undefined, quietSince: undefined };
+    const now = serverNow();
+    const { onSince = now, quietSince = now } = trip;
+    return withPauseNoted({ ...trip, onSince, quietSince }, now);
   });
 }
 
@@ -127,16 +125,21 @@ async function recordFixes(fixes: Fix[]): Promise<void> {
     const outbox = await currentOutbox();
     if (isOver(before.tripId, outbox.state())) return undefined;
     let trip = before;
+    // Only a batch's newest fix is from just now, and so shows which clock they go by.
+    const newest = fixes.at(-1)?.at ?? 0;
+    const shift = trueFixTime(newest, clockOffset(), serverNow()) - newest;
     for (const raw of fixes) {
-      const fix = { ...raw, at: trueFixTime(raw.at, clockOffset(), serverNow()) };
+      const fix = { ...raw, at: raw.at + shift };
       if (!isWanted(trip, fix)) continue;
       await outbox.addPing(trip.tripId, fix);
-      trip = { ...withPauseNoted(trip, Math.min(fix.at, serverNow())), lastPing: fix };
+      const quietSince = Math.min(fix.at, serverNow());
+      trip = { ...withPauseNoted(trip, quietSince), quietSince, lastPing: fix };
     }
     return trip;
   });
-  // Android runs the app's timers only during a task, so this is also what retries.
-  if (tracked) await within(UPLOAD_WAIT_MS, (await currentOutbox()).flush());
+  // Android runs the app's timers only during a task, so this is also what retries. It is not
+  // awaited, since the task's time counts against the app's quota.
+  if (tracked) void (await currentOutbox()).flush();
 }
 
 receiveFixes(recordFixes);

@@ -1,9 +1,11 @@
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { onReconnect } from '@/api/connection';
 import { useCall } from '@/api/queries';
 import { currentOutbox } from '@/outbox/current';
 import { onLocationAccessChange } from '@/platform/location';
+import { checkDiscarded, useDiscarded } from './discarded';
 import { resumeTracking, stopTracking, useTracking } from './tracking';
 
 function resume(): void {
@@ -11,6 +13,7 @@ function resume(): void {
     .then((outbox) => outbox.flushNow())
     .catch(console.warn);
   resumeTracking().catch(console.warn);
+  checkDiscarded().catch(console.warn);
 }
 
 /** An open app hears at once that the office ended the trip, and need not send one more ping. */
@@ -34,7 +37,10 @@ export function useBackgroundSync(memberId: string | undefined): void {
       if (state === 'active') resume();
     });
     const stopWatching = onLocationAccessChange(resume);
+    const stopAsking = onReconnect(() => checkDiscarded().catch(console.warn));
     return () => {
+      stopAsking();
+      useDiscarded.setState([], true);
       appState.remove();
       stopWatching();
     };

@@ -2,7 +2,7 @@ import { podCalls } from '@lorrybook/domain/pods/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Trip, TripDetail } from '@lorrybook/domain/trips/record';
 import { type RoadStep, statusAfter, tripAfter } from '@lorrybook/domain/trips/steps';
-import { isStepOf, type StoredJob } from '@/outbox/job';
+import { isJobOf, isStepOf, type StoredJob } from '@/outbox/job';
 import { parkedJobs } from '@/outbox/order';
 
 type Load = Pick<TripDetail, 'id' | 'consignments'>;
@@ -36,9 +36,25 @@ function stepsTaken(trip: Load, jobs: StoredJob[]): RoadStep[] {
   return jobs.flatMap((job) => (parked.has(job.id) ? [] : (asStep(trip, job) ?? [])));
 }
 
-/** A list's row, with a queued Start or End applied. */
+/** The goods for which this device holds a proof on this trip, whether or not it can be sent. */
+export function provedOn(tripId: string, jobs: readonly StoredJob[]): string[] {
+  const goods = jobs
+    .filter((job) => isJobOf(job, podCalls.create))
+    .map(({ display }) => display as { id: string; tripId?: string } | undefined);
+  return [...new Set(goods.flatMap((each) => (each?.tripId === tripId ? each.id : [])))];
+}
+
+/** A list's row, with a queued Start, End and deliveries applied. */
 export function withQueuedStatus(trip: Trip, jobs: StoredJob[]): Trip {
-  return stepsTaken({ id: trip.id, consignments: [] }, jobs).reduce(statusAfter, trip);
+  const parked = parkedJobs(jobs);
+  const proved = provedOn(
+    trip.id,
+    jobs.filter(({ id }) => !parked.has(id))
+  );
+  return {
+    ...stepsTaken({ id: trip.id, consignments: [] }, jobs).reduce(statusAfter, trip),
+    deliveredCount: Math.min(trip.deliveredCount + proved.length, trip.consignmentCount),
+  };
 }
 
 /** The trip as it will be once the server has these jobs. */

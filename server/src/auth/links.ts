@@ -1,4 +1,5 @@
 import type { Call } from '@lorrybook/domain/api/call';
+import { writeCalls } from '@lorrybook/domain/api/writes';
 import { authCalls, meCalls } from '@lorrybook/domain/auth/calls';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { podCalls } from '@lorrybook/domain/pods/calls';
@@ -25,6 +26,7 @@ const LINK_CALLS: Call[] = [
   tripCalls.end,
   bookingCalls.changeStatus,
   trackingCalls.sendPings,
+  writeCalls.arrived,
   trackingCalls.listPings,
   trackingCalls.checkIn,
   trackingCalls.searchTowns,

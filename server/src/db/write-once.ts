@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { eq } from 'drizzle-orm';
+import { isOneOf } from './matching';
 import { writes } from './schema/writes';
 import type { Work } from './work';
 
@@ -64,4 +65,12 @@ export function answerOnce<T>(
         .where(isOwn),
     async () => (await tx.select().from(writes).where(isOwn))[0]?.answer as T
   );
+}
+
+export async function appliedWrites({ tx }: Work, ids: string[]): Promise<string[]> {
+  const rows = await tx
+    .select({ id: writes.id })
+    .from(writes)
+    .where(isOneOf(writes.id, ids));
+  return rows.map(({ id }) => id);
 }

@@ -1,6 +1,8 @@
 import { defineCall } from '@lorrybook/domain/api/call';
+import { writeCalls } from '@lorrybook/domain/api/writes';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { appliedWrites } from '../db/write-once';
 import type { Router } from './router';
 
 const health = defineCall({
@@ -31,5 +33,8 @@ export function serviceRoutes(router: Router): void {
     return { status: 'ok' as const };
   });
   router.direct(liveness, async () => ({ status: 'ok' as const }));
+  router.scoped(writeCalls.arrived, async (work, { query }) => ({
+    ids: await appliedWrites(work, query.ids),
+  }));
   router.direct(openApi, async () => router.app.swagger());
 }

@@ -6,11 +6,9 @@ import { TYPE_LABELS } from '@lorrybook/domain/bookings/input';
 import { PENDING_NUMBER } from '@lorrybook/domain/bookings/number';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
-import { discardJob } from '@/actions/sync';
 import {
   Banner,
   Button,
-  confirm,
   Group,
   Pill,
   Screen,
@@ -18,6 +16,7 @@ import {
   ValueRow,
 } from '@/components/kit';
 import type { QueuedBooking } from '@/features/bookings/queued-bookings';
+import { askToDiscard } from '@/features/sync/discarding';
 import { useNav } from '@/navigation/useNav';
 import { QueuedBadge } from '../BookingList';
 import {
@@ -37,16 +36,13 @@ export function PendingBooking({ booking }: { booking: QueuedBooking }): ReactNo
   const { advance } = job.input.body;
   const edit = (): void => nav.go('BookingForm', { queuedId: id });
   const discard = useAction(async () => {
-    const agreed = await confirm({
+    const agreed = await askToDiscard(id, {
       title: 'Discard this booking?',
       message:
         'It is removed from this device, and any labels printed for it will not work.',
       action: 'Discard booking',
-      danger: true,
     });
-    if (!agreed) return;
-    await discardJob(id);
-    nav.finish();
+    if (agreed) nav.finish();
   });
   return (
     <Screen

@@ -18,6 +18,7 @@ import { useRefreshControl } from '../useRefreshControl';
 import { headingAbove, type Line, linesOf } from './lines';
 import { ListEnd, loadMore, type PagedSource } from './paged-source';
 import { useDrawAhead } from './useDrawAhead';
+import { useLiveCell } from './useLiveCell';
 
 interface PagedListProps<T> {
   /** A result of `usePages`, or `wholeList(items)`. */
@@ -63,6 +64,7 @@ export function PagedList<T>({
   const beside = desk && Boolean(aside);
   const across = desk && !beside ? deskColumns : 1;
   const lines = linesOf(source.items, across, headingOf);
+  const Cell = useLiveCell(lines.length);
   const nothing = onClearFilters ? noMatches(onClearFilters) : empty;
   return (
     <View style={styles.panes}>
@@ -85,6 +87,7 @@ export function PagedList<T>({
           style={styles.pane}
           ref={list}
           data={lines}
+          CellRendererComponent={Cell}
           keyExtractor={({ items }) => keyOf(items[0])}
           renderItem={({ item: line }) => {
             const { items } = line;

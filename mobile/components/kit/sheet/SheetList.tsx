@@ -1,27 +1,10 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { type ReactNode, type Ref, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDrawAhead } from '../list/useDrawAhead';
+import { useLiveCell } from '../list/useLiveCell';
 import { SheetContext } from './SheetTitle';
-
-type Cell = (props: ViewProps & { index: number }) => ReactNode;
-
-/** A browser reports a row's size late, and FlashList throws if a search has dropped the row by then. */
-function useCellWithin(length: number): Cell {
-  const latest = useRef(length);
-  latest.current = length;
-  const [cell] = useState<Cell>(
-    () =>
-      ({ index, onLayout, ...view }: Parameters<Cell>[0]) => (
-        <View
-          {...view}
-          onLayout={(event) => index < latest.current && onLayout?.(event)}
-        />
-      )
-  );
-  return cell;
-}
 
 /** The list of a `tall` sheet. */
 export function SheetList<T>(
@@ -30,7 +13,7 @@ export function SheetList<T>(
   const { isDialog } = useContext(SheetContext);
   const sheetScroller = useBottomSheetScrollableCreator();
   const drawAhead = useDrawAhead();
-  const Cell = useCellWithin(list.data?.length ?? 0);
+  const Cell = useLiveCell(list.data?.length ?? 0);
   const { height } = useWindowDimensions();
   return (
     <FlashList

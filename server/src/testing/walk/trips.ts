@@ -111,6 +111,7 @@ export const TRIPS: Record<string, Specimen> = {
     'member',
     (ids) => ({ at: [ids.runningTrip], body: { id: id(), city: 'Lonavla' } }),
   ],
+  'GET /writes': ['member', () => ({ query: { ids: id() } })],
   'GET /towns': ['user', () => ({ query: { q: 'pun' } })],
   'GET /trips/{id}/journey': ['member', (ids) => ({ at: [ids.runningTrip] })],
   'GET /consignments/{id}/journey': ['staff', (ids) => ({ at: [ids.aboard] })],
