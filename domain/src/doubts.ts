@@ -1,4 +1,5 @@
 import { fractionOf, isGstSlab } from './invoices/tax';
+import { t } from './language/translate';
 import { formatRupees } from './money';
 import { type Day, daysBetween, formatDay } from './time';
 import { countOf } from './words';
@@ -22,8 +23,11 @@ export function excessDoubt(amountPaise: number, duePaise: number): Doubt | null
   const excess = amountPaise - duePaise;
   if (excess <= ROUNDING_PAISE) return null;
   return {
-    question: `Received ${rupees(amountPaise)}?`,
-    reason: `That is ${rupees(excess)} more than the ${rupees(duePaise)} due.`,
+    question: t('Received {amount}?', { amount: rupees(amountPaise) }),
+    reason: t('That is {excess} more than the {due} due.', {
+      excess: rupees(excess),
+      due: rupees(duePaise),
+    }),
   };
 }
 
@@ -31,8 +35,11 @@ export function excessDoubt(amountPaise: number, duePaise: number): Doubt | null
 export function collectionDoubt(amountPaise: number, duePaise: number): Doubt | null {
   if (amountPaise * 5 > duePaise) return excessDoubt(amountPaise, duePaise);
   return {
-    question: `Received only ${rupees(amountPaise)}?`,
-    reason: `That leaves ${rupees(duePaise - amountPaise)} of the ${rupees(duePaise)} due.`,
+    question: t('Received only {amount}?', { amount: rupees(amountPaise) }),
+    reason: t('That leaves {left} of the {due} due.', {
+      left: rupees(duePaise - amountPaise),
+      due: rupees(duePaise),
+    }),
   };
 }
 

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { t } from './language/translate';
 
 dayjs.extend(utc);
 
@@ -57,6 +58,6 @@ export function formatInstant(at: Instant): string {
 }
 
 export function dayHeading(day: Day, today: Day): string {
-  if (day === today) return 'Today';
-  return day === addDays(today, -1) ? 'Yesterday' : formatDay(day);
+  if (day === today) return t('Today');
+  return day === addDays(today, -1) ? t('Yesterday') : formatDay(day);
 }

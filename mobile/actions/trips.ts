@@ -2,6 +2,7 @@ import type { CallAnswer, CallBody, CallInput } from '@lorrybook/domain/api/call
 import type { EditBody } from '@lorrybook/domain/api/edits';
 import type { Place } from '@lorrybook/domain/bookings/route';
 import type { UnloadingReport } from '@lorrybook/domain/godown/tally';
+import { t } from '@lorrybook/domain/language/translate';
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Coded } from '@lorrybook/domain/messages/wording';
 import { podCalls } from '@lorrybook/domain/pods/calls';
@@ -78,16 +79,17 @@ const LINE = 'trips';
 type Truck = { vehicleNo: string };
 
 export const TRIP_JOBS = {
-  start: ({ vehicleNo }: Truck) => `${vehicleNo}: Start Trip`,
+  start: ({ vehicleNo }: Truck) => t('{vehicleNo}: Start Trip', { vehicleNo }),
   arrive: ({ vehicleNo, city }: Truck & { city: string }) =>
-    `${vehicleNo}: arrived at ${city}`,
+    t('{vehicleNo}: arrived at {city}', { vehicleNo, city }),
   attempt: ({ vehicleNo, number }: Truck & { number: string }) =>
-    `${vehicleNo}: could not deliver ${number}`,
+    t('{vehicleNo}: could not deliver {number}', { vehicleNo, number }),
   unload: ({ vehicleNo, ...cargo }: Truck & Cargo) =>
-    `${vehicleNo}: took off ${describeCargo(cargo)}`,
-  end: ({ vehicleNo }: Truck) => `${vehicleNo}: End Trip`,
-  proof: ({ number }: { number: string }) => `Proof of delivery for ${number}`,
-  check_in: ({ city }: { city: string }) => `Now at ${city}`,
+    t('{vehicleNo}: took off {goods}', { vehicleNo, goods: describeCargo(cargo) }),
+  end: ({ vehicleNo }: Truck) => t('{vehicleNo}: End Trip', { vehicleNo }),
+  proof: ({ number }: { number: string }) =>
+    t('Proof of delivery for {number}', { number }),
+  check_in: ({ city }: { city: string }) => t('Now at {city}', { city }),
 };
 type Label = Coded<typeof TRIP_JOBS>;
 

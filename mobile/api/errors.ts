@@ -1,7 +1,9 @@
+import { faultText } from '@lorrybook/domain/language/translate';
+
 const MESSAGES = {
-  offline: 'This needs a connection',
-  busy: 'The server is busy. Try again.',
-  signedOut: 'Sign in again to continue',
+  offline: faultText('This needs a connection'),
+  busy: faultText('The server is busy. Try again.'),
+  signedOut: faultText('Sign in again to continue'),
 };
 
 /** The call got no verdict. It may or may not have been stored, and is safe to send again. */
@@ -17,7 +19,10 @@ export class Unreachable extends Error {
 /** A write left, and no answer came back. */
 export class Unanswered extends Unreachable {
   constructor() {
-    super('offline', 'No answer came, so this may have been saved. Retry to make sure.');
+    super(
+      'offline',
+      faultText('No answer came, so this may have been saved. Retry to make sure.')
+    );
   }
 }
 

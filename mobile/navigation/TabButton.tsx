@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Strong } from '@/components/kit';
@@ -33,7 +34,7 @@ export const TabButton = memo(function TabButton({
   return (
     <Pressable
       role="tab"
-      aria-label={tab}
+      aria-label={t(tab)}
       aria-selected={isLit}
       {...pressOrSpace(() => onOpen(tab))}
       style={({ pressed }) => [
@@ -44,7 +45,7 @@ export const TabButton = memo(function TabButton({
     >
       <Glyph size={inRail ? '$iconMedium' : '$iconLarge'} color={ink} />
       <Strong color={ink} {...(!inRail && BAR_LABEL)}>
-        {tab}
+        {t(tab)}
       </Strong>
     </Pressable>
   );

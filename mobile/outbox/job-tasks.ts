@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { ServerFault } from '../api/errors';
 import type { StoredJob } from './job';
 import type { JobStore } from './job-store';
@@ -11,7 +12,11 @@ async function filesOf(job: StoredJob, ports: Ports): Promise<Record<string, Blo
   for (const [field, name] of Object.entries(job.files ?? {})) {
     const blob = await ports.files.read(name);
     if (!blob) {
-      throw new Refusal(410, 'file_missing', `The ${field} is no longer on this device.`);
+      throw new Refusal(
+        410,
+        'file_missing',
+        faultText('The {file} is no longer on this device.', { file: field })
+      );
     }
     blobs[field] = blob;
   }

@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import {
   type PushMessage,
   pushMessageSchema,
@@ -23,7 +24,7 @@ Notifications.setNotificationHandler({
 export async function alertsAllowed(): Promise<boolean> {
   // Android asks for the permission only once a channel exists. On iOS this does nothing.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Bookings, trips and payments',
+    name: t('Bookings, trips and payments'),
     importance: Notifications.AndroidImportance.HIGH,
   });
   // Android reports "denied" before it has ever asked, so we remember that ourselves.

@@ -1,3 +1,4 @@
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { PushMessage } from '@lorrybook/domain/notifications/calls';
 import { toast } from 'burnt';
 
@@ -11,9 +12,11 @@ export async function alertsAllowed(): Promise<boolean> {
 }
 
 export async function askForAlerts(): Promise<void> {
-  if (!SUPPORTED) throw new Error('This browser cannot show notifications.');
+  if (!SUPPORTED) throw new Error(faultText('This browser cannot show notifications.'));
   if ((await Notification.requestPermission()) === 'denied') {
-    throw new Error("Allow notifications in this site's settings, beside the address.");
+    throw new Error(
+      faultText("Allow notifications in this site's settings, beside the address.")
+    );
   }
 }
 

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import PQueue from 'p-queue';
 
 /** How many jobs of each kind run at once, and how many of one company's may wait. */
@@ -17,7 +18,7 @@ export const busy = (): Refusal =>
   new Refusal(
     429,
     'busy',
-    'Your company has a lot under way just now. Try again in a minute.'
+    faultText('Your company has a lot under way just now. Try again in a minute.')
   );
 
 /** The embedded database never yields, so other calls are let in before each job. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { gstinFault, tidyGstin } from '../india/gstin';
 import { tidyPhone } from '../india/phone';
 import { isStateCode } from '../india/states';
+import { faultText } from '../language/translate';
 import { formatKg } from '../words';
 
 /** ₹100 crore: above any real charge, and far below where sums stop being exact. */
@@ -14,8 +15,11 @@ export function textField(max: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(max, `Use at most ${max} characters`)
-    .refine((text) => !UNSTORABLE.test(text), 'Remove the unreadable character');
+    .max(max, faultText('Use at most {max} characters', { max }))
+    .refine(
+      (text) => !UNSTORABLE.test(text),
+      faultText('Remove the unreadable character')
+    );
 }
 
 export function requiredText(what: string, max: number): z.ZodString {
@@ -31,9 +35,9 @@ export function idField(message = 'Not a valid id'): z.ZodGUID {
 export const idParams = z.object({ id: idField() });
 
 export const paiseField = z
-  .int('Enter an amount in rupees and paise')
-  .min(0, 'Enter 0 or more')
-  .max(MAX_PAISE, 'Enter at most ₹100 crore');
+  .int(faultText('Enter an amount in rupees and paise'))
+  .min(0, faultText('Enter 0 or more'))
+  .max(MAX_PAISE, faultText('Enter at most ₹100 crore'));
 
 export const MAX_WEIGHT_KG = 50_000;
 
@@ -75,13 +79,13 @@ export const emailField = z
   .trim()
   .toLowerCase()
   .max(254)
-  .regex(z.regexes.email, 'Enter an e-mail address, like name@example.com');
+  .regex(z.regexes.email, faultText('Enter an e-mail address, like name@example.com'));
 
 export const phoneField = z
   .string()
   .max(30)
   .overwrite(tidyPhone)
-  .regex(/^\d{10}$/, 'Enter a 10-digit phone number');
+  .regex(/^\d{10}$/, faultText('Enter a 10-digit phone number'));
 
 export const gstinField = z
   .string()

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { faultText } from '../language/translate';
 
 const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
 export type FieldError = z.infer<typeof fieldErrorSchema>;
@@ -28,7 +29,7 @@ export class Refusal extends Error {
 }
 
 export function notFound(thing: string): Refusal {
-  return new Refusal(404, 'not_found', `${thing} not found.`);
+  return new Refusal(404, 'not_found', faultText('{thing} not found.', { thing }));
 }
 
 export function brokenRule(code: string, detail: string): Refusal {

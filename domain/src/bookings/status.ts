@@ -1,4 +1,5 @@
 import { brokenRule } from '../api/problem';
+import { faultText, type PlainPhrase } from '../language/translate';
 
 export const STATUSES = [
   'booked',
@@ -11,7 +12,7 @@ export const STATUSES = [
 ] as const;
 export type Status = (typeof STATUSES)[number];
 
-export const STATUS_LABELS: Record<Status, string> = {
+export const STATUS_LABELS: Record<Status, PlainPhrase> = {
   booked: 'Booked',
   assigned: 'Assigned',
   in_transit: 'In transit',
@@ -45,10 +46,13 @@ export function assertCanMove(
   to: Status
 ): void {
   if (canMove(status, to)) return;
-  const [now, wanted] = [status, to].map((each) => STATUS_LABELS[each].toLowerCase());
   throw brokenRule(
     'invalid_transition',
-    `${number} is ${now}, so it cannot be marked ${wanted}.`
+    faultText('{number} is {status}, so it cannot be marked {wanted}.', {
+      number,
+      status: STATUS_LABELS[status].toLowerCase(),
+      wanted: STATUS_LABELS[to].toLowerCase(),
+    })
   );
 }
 
@@ -63,7 +67,7 @@ export type EventSource = (typeof EVENT_SOURCES)[number];
 export const FLAGS = ['withdrawn', 'returned'] as const;
 export type Flag = (typeof FLAGS)[number];
 
-export const FLAG_LABELS: Record<Flag, string> = {
+export const FLAG_LABELS: Record<Flag, PlainPhrase> = {
   withdrawn: 'Withdrawn',
   returned: 'Returned',
 };

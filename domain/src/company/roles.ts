@@ -1,9 +1,10 @@
 import type { Access } from '../api/call';
+import type { PlainPhrase } from '../language/translate';
 
 export const ROLES = ['admin', 'operator', 'driver'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const ROLE_LABELS: Record<Role, string> = {
+export const ROLE_LABELS: Record<Role, PlainPhrase> = {
   admin: 'Admin',
   operator: 'Operator',
   driver: 'Driver',

@@ -1,9 +1,12 @@
+import { upperFirst } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import { formatCount } from '../words';
 import { hi } from './hi';
 
 /** An English sentence is its own key, so the type checker refuses one that has no translation. */
 export type Phrase = keyof typeof hi.phrases;
+/** One with no blanks, for a table of labels that are given to `t` when they are shown. */
+export type PlainPhrase = Exclude<Phrase, `${string}{${string}`>;
 export type Fault = keyof typeof hi.faults;
 
 interface Translation {
@@ -76,6 +79,11 @@ export function tCount(
   return i18n.t(count === 1 ? one : many, { replace: { n: formatCount(count) } });
 }
 
+/** For stored text that may be one of our phrases, such as a suggested reason. */
+export function translateKnown(text: string): string {
+  return Object.hasOwn(hi.phrases, text) ? i18n.t(text) : text;
+}
+
 /** A refusal or a field's error. It travels and is stored in English, until `translateFault` shows it. */
 export function faultText<Text extends Fault>(
   text: Text,
@@ -84,7 +92,7 @@ export function faultText<Text extends Fault>(
   return i18n.t(text, { lng: 'en', replace: values ?? {} });
 }
 
-/** The values that make `text` of this fault, if any do. */
+/** The values that make `text` of this fault, if any do, each translated where it is a phrase. */
 function blanksOf(fault: string, text: string): Record<string, string> | undefined {
   const [opening = '', ...parts] = fault.split('{');
   if (!text.startsWith(opening)) return undefined;
@@ -94,7 +102,11 @@ function blanksOf(fault: string, text: string): Record<string, string> | undefin
     const [name = '', after = ''] = part.split('}');
     const end = after ? text.indexOf(after, at) : text.length;
     if (end < 0) return undefined;
-    values[name] = text.slice(at, end);
+    const value = text.slice(at, end);
+    // A status, or the name of a thing, is in small letters inside a sentence.
+    values[name] = Object.hasOwn(hi.phrases, upperFirst(value))
+      ? i18n.t(upperFirst(value))
+      : value;
     at = end + after.length;
   }
   return at === text.length ? values : undefined;

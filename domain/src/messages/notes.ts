@@ -2,6 +2,7 @@ import { formatEwayBill } from '../bookings/eway-bill';
 import { FLAG_LABELS, type Flag } from '../bookings/status';
 import { FREIGHT_TERMS_LABELS, type FreightTerms } from '../bookings/terms';
 import { type Counts, describeDifference } from '../godown/tally';
+import { t, translateKnown } from '../language/translate';
 import { formatRupees } from '../money';
 import { stepLabel } from '../partners/kinds';
 import { type Condition, describeLoss } from '../pods/condition';
@@ -15,7 +16,7 @@ type Reason = { reason: string };
 type Handover = Condition & { receiverName: string };
 
 const receivedBy = (handover: Handover): string =>
-  [`Received by ${handover.receiverName}`, describeLoss(handover)]
+  [t('Received by {name}', { name: handover.receiverName }), describeLoss(handover)]
     .filter(Boolean)
     .join(', ');
 
@@ -46,19 +47,23 @@ const NOTES = {
   eway_bill_set: ({ number, expiry }: { number: string | null; expiry: Day | null }) =>
     `E-way bill ${number ? formatEwayBill(number) : 'number removed'}${expiry ? `, valid until ${formatDay(expiry)}` : ''}`,
   assigned: ({ vehicleNo }: Vehicle) => `Assigned to ${vehicleNo}`,
-  moved: ({ vehicleNo }: Vehicle) => `Moved to ${vehicleNo}`,
+  moved: ({ vehicleNo }: Vehicle) => t('Moved to {vehicleNo}', { vehicleNo }),
   held_off: ({ vehicleNo, reason }: Vehicle & Reason) =>
-    `Held off ${vehicleNo}: ${reason}`,
+    t('Held off {vehicleNo}: {reason}', { vehicleNo, reason }),
   called_off: ({ vehicleNo, reason }: Vehicle & Reason) =>
-    `Trip of ${vehicleNo} called off: ${reason}`,
+    t('Trip of {vehicleNo} called off: {reason}', { vehicleNo, reason }),
   left: ({ vehicleNo }: Vehicle) => `Left on ${vehicleNo}`,
-  left_behind: ({ vehicleNo }: Vehicle) => `Left behind by ${vehicleNo}`,
+  left_behind: ({ vehicleNo }: Vehicle) => t('Left behind by {vehicleNo}', { vehicleNo }),
   unloaded: ({ vehicleNo, reason }: Vehicle & Reason) =>
-    `Unloaded from ${vehicleNo}: ${reason}`,
+    t('Unloaded from {vehicleNo}: {reason}', { vehicleNo, reason }),
   unloaded_at: ({ vehicleNo, place, reason }: Vehicle & Reason & { place: string }) =>
-    `Unloaded from ${vehicleNo} at ${place}${reason && `: ${reason}`}`,
+    t('Unloaded from {vehicleNo} at {place}{reason}', {
+      vehicleNo,
+      place,
+      reason: reason && `: ${reason}`,
+    }),
   not_on_truck: ({ vehicleNo, place }: Vehicle & { place: string }) =>
-    `Not found on ${vehicleNo} at ${place}`,
+    t('Not found on {vehicleNo} at {place}', { vehicleNo, place }),
   tallied: ({ vehicleNo, place, ...counts }: Vehicle & Counts & { place: string }) =>
     `Counted off ${vehicleNo} at ${place}: ${describeDifference(counts)}`,
   found: ({ count, reason }: Reason & { count: number }) =>
@@ -71,10 +76,10 @@ const NOTES = {
     `${describeLoss(loss)}, now ${claimPaise === null ? 'delivered' : `settled as a claim of ${formatRupees(claimPaise)}`}${reason && `: ${reason}`}`,
   back_at: ({ city }: { city: string }) => `Arrived at ${city} again`,
   trip_ended: ({ vehicleNo, reason }: Vehicle & Reason) =>
-    `Trip of ${vehicleNo} ended: ${whyAboard(reason)}`,
-  not_delivered: ({ reason }: Reason) => `Could not deliver: ${reason}`,
+    t('Trip of {vehicleNo} ended: {reason}', { vehicleNo, reason: whyAboard(reason) }),
+  not_delivered: ({ reason }: Reason) => t('Could not deliver: {reason}', { reason }),
   flagged: ({ flag, reason }: { flag: Flag | null } & Reason) =>
-    `${flag ? FLAG_LABELS[flag] : 'Back in service'}: ${reason}`,
+    `${flag ? t(FLAG_LABELS[flag]) : t('Back in service')}: ${reason}`,
   received: receivedBy,
   loss: describeLoss,
   proof_attached: (proof: Handover & { isAnother: boolean }) =>
@@ -94,9 +99,13 @@ export type Note = CodedNote | string;
 
 /** A trip ends with goods aboard and no reason only when its driver did not know of them. */
 export function whyAboard(reason: string): string {
-  return reason || 'The driver’s phone did not show them as aboard';
+  return reason || t('The driver’s phone did not show them as aboard');
 }
 
 export function wordNote(note: Note): string {
-  return typeof note === 'string' ? note : inWords(NOTES, note);
+  if (typeof note === 'string') return note;
+  return inWords(
+    NOTES,
+    'reason' in note ? { ...note, reason: translateKnown(note.reason) } : note
+  );
 }

@@ -2,7 +2,7 @@ import { ewayLapse } from '../bookings/eway-bill';
 import type { Flag } from '../bookings/status';
 import { formatPhone } from '../india/phone';
 import { METHOD_LABELS, type PaymentMethod } from '../invoices/record';
-import { t } from '../language/translate';
+import { t, translateKnown } from '../language/translate';
 import { formatRupees } from '../money';
 import type { Day } from '../time';
 import { HELD_STEP_LABELS, type HeldStepKind } from '../trips/held-steps';
@@ -59,10 +59,12 @@ const NOTICES = {
     title: `New booking ${number}`,
     body: `To ${city}, booked by ${by}.`,
   }),
-  trip_given: (trip: Laden) => withCargo(`New trip on ${trip.vehicleNo}`, trip),
-  load_added: (trip: Laden) => withCargo(`Added to ${trip.vehicleNo}`, trip),
+  trip_given: (trip: Laden) =>
+    withCargo(t('New trip on {vehicleNo}', { vehicleNo: trip.vehicleNo }), trip),
+  load_added: (trip: Laden) =>
+    withCargo(t('Added to {vehicleNo}', { vehicleNo: trip.vehicleNo }), trip),
   vehicle_changed: (trip: Laden) =>
-    withCargo(`Your trip is now on ${trip.vehicleNo}`, trip),
+    withCargo(t('Your trip is now on {vehicleNo}', { vehicleNo: trip.vehicleNo }), trip),
   load_moved_off: (move: Move) => ({
     title: t('Give goods to {vehicleNo}', { vehicleNo: move.other.vehicleNo }),
     body: describeMove(move),
@@ -79,19 +81,22 @@ const NOTICES = {
     title: flag
       ? flagWarning(number, flag)
       : t('{number} is to be delivered after all', { number }),
-    body: reason,
+    body: translateKnown(reason),
   }),
   trip_taken: ({ vehicleNo }: Vehicle) => ({
-    title: `${vehicleNo} is no longer your trip`,
-    body: 'It has gone to another driver.',
+    title: t('{vehicleNo} is no longer your trip', { vehicleNo }),
+    body: t('It has gone to another driver.'),
   }),
   trip_called_off: ({ vehicleNo, reason }: Vehicle & { reason: string }) => ({
-    title: `Your trip on ${vehicleNo} is called off`,
-    body: reason,
+    title: t('Your trip on {vehicleNo} is called off', { vehicleNo }),
+    body: translateKnown(reason),
   }),
   step_rejected: (step: Vehicle & { kind: HeldStepKind; by: string }) => ({
-    title: `${step.vehicleNo}: ${HELD_STEP_LABELS[step.kind]} rejected`,
-    body: `${step.by} did not accept it. Please ring the office.`,
+    title: t('{vehicleNo}: {step} rejected', {
+      vehicleNo: step.vehicleNo,
+      step: t(HELD_STEP_LABELS[step.kind]),
+    }),
+    body: t('{name} did not accept it. Please ring the office.', { name: step.by }),
   }),
   trip_left: (trip: Laden) => withCargo(`${trip.vehicleNo} has left`, trip),
   delivered: ({ number, city }: Goods & { city: string }) => ({
@@ -100,7 +105,7 @@ const NOTICES = {
   }),
   not_delivered: ({ number, reason }: Goods & { reason: string }) => ({
     title: `${number} could not be delivered`,
-    body: reason,
+    body: translateKnown(reason),
   }),
   partner_update: (
     step: Goods & { partner: string; note: Note; city: string | null }
@@ -125,4 +130,11 @@ export type Notice = Coded<typeof NOTICES>;
 
 export function wordNotice(notice: Notice): NoticeWords {
   return inWords(NOTICES, notice);
+}
+
+/** A notification in the reader's language. One with no code stays as it was written. */
+export function withNoticeWorded<
+  Row extends NoticeWords & { coded?: { code: string } | null | undefined },
+>(row: Row): Row {
+  return row.coded ? { ...row, ...wordNotice(row.coded as Notice) } : row;
 }

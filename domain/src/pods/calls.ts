@@ -9,6 +9,7 @@ import {
   requiredText,
   textField,
 } from '../api/fields';
+import { faultText } from '../language/translate';
 
 export const MAX_POD_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_POD_PIXELS = 50_000_000;
@@ -18,9 +19,9 @@ export const POD_PHOTO_SIDE = 1280;
 export const COLLECTION_METHODS = ['cash', 'upi'] as const;
 
 const packagesField = z
-  .int('Enter a whole number')
-  .min(0, 'Enter 0 or more')
-  .max(1_000_000, 'Enter at most 10,00,000');
+  .int(faultText('Enter a whole number'))
+  .min(0, faultText('Enter 0 or more'))
+  .max(1_000_000, faultText('Enter at most 10,00,000'));
 
 /** What the person delivering fills in. */
 export const podFields = z.object({
@@ -37,7 +38,8 @@ export const podFields = z.object({
 // Every field of a multipart body arrives as text.
 const fromText = <T extends z.ZodType<number | undefined, number | undefined>>(
   field: T
-) => z.coerce.number<number | undefined>('Enter a number').optional().pipe(field);
+) =>
+  z.coerce.number<number | undefined>(faultText('Enter a number')).optional().pipe(field);
 
 export const newPodSchema = podFields.extend({
   id: idField(),

@@ -1,3 +1,4 @@
+import { faultText, t, tCount } from '../language/translate';
 import { countOf } from '../words';
 
 export type Condition = { shortCount: number; damagedCount: number };
@@ -5,8 +6,14 @@ export type Condition = { shortCount: number; damagedCount: number };
 /** `1 package short, 2 packages damaged`, or nothing for a clean delivery. */
 export function describeLoss({ shortCount, damagedCount }: Condition): string {
   return [
-    shortCount > 0 && `${countOf(shortCount, 'package')} short`,
-    damagedCount > 0 && `${countOf(damagedCount, 'package')} damaged`,
+    shortCount > 0 &&
+      t('{packages} short', {
+        packages: tCount(shortCount, '{n} package', '{n} packages'),
+      }),
+    damagedCount > 0 &&
+      t('{packages} damaged', {
+        packages: tCount(damagedCount, '{n} package', '{n} packages'),
+      }),
   ]
     .filter(Boolean)
     .join(', ');
@@ -18,5 +25,7 @@ export function lossFault(
   packageCount: number
 ): string | undefined {
   if (packageCount === 0 || shortCount + damagedCount <= packageCount) return undefined;
-  return `Short and damaged come to more than the ${countOf(packageCount, 'package')} booked`;
+  return faultText('Short and damaged come to more than the {packages} booked', {
+    packages: countOf(packageCount, 'package'),
+  });
 }

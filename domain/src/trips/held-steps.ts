@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { PlainPhrase } from '../language/translate';
 
 export const HELD_STEP_KINDS = [
   'start',
@@ -13,7 +14,7 @@ export const HELD_STEP_KINDS = [
 ] as const;
 export type HeldStepKind = (typeof HELD_STEP_KINDS)[number];
 
-export const HELD_STEP_LABELS: Record<HeldStepKind, string> = {
+export const HELD_STEP_LABELS: Record<HeldStepKind, PlainPhrase> = {
   start: 'Start Trip',
   arrive: 'Arrival',
   attempt: 'Failed attempt',

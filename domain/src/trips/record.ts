@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { consignmentSchema } from '../bookings/record';
 import { unloadingReportSchema } from '../godown/tally';
+import type { PlainPhrase } from '../language/translate';
 import { codedSchema } from '../messages/wording';
 import { COLLECTION_METHODS } from '../pods/calls';
 import { heldStepSchema } from './held-steps';
@@ -8,7 +9,7 @@ import { heldStepSchema } from './held-steps';
 export const TRIP_STATUSES = ['planned', 'running', 'completed'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
 
-export const TRIP_STATUS_LABELS: Record<TripStatus, string> = {
+export const TRIP_STATUS_LABELS: Record<TripStatus, PlainPhrase> = {
   planned: 'Planned',
   running: 'Running',
   completed: 'Completed',

@@ -1,7 +1,7 @@
 import { nameKey } from '../bookings/route';
 import { stateName } from '../india/states';
+import { t, tCount } from '../language/translate';
 import { groupBy, uniqueBy } from '../lists';
-import { countOf } from '../words';
 import type { Leg, PlannedStop, Trip, TripDetail } from './record';
 
 interface Bound {
@@ -66,7 +66,9 @@ export function stopsOf<T extends Bound>(
 /** `Mumbai`, `Nashik, Mumbai`, or `Nashik, Mumbai and 2 more`. */
 export function nameTowns(towns: readonly string[]): string {
   const rest = towns.length - 2;
-  return rest > 1 ? `${towns.slice(0, 2).join(', ')} and ${rest} more` : towns.join(', ');
+  return rest > 1
+    ? t('{names} and {rest} more', { names: towns.slice(0, 2).join(', '), rest })
+    : towns.join(', ');
 }
 
 export type Cargo = { count: number; towns: string[] };
@@ -77,8 +79,11 @@ export function cargoOf(load: readonly Bound[], planned?: readonly PlannedStop[]
 
 /** `3 consignments to Nashik, Mumbai`. */
 export function describeCargo({ count, towns }: Cargo): string {
-  if (count === 0) return 'Nothing is loaded';
-  return `${countOf(count, 'consignment')} to ${nameTowns(towns)}`;
+  if (count === 0) return t('Nothing is loaded');
+  return t('{goods} to {whom}', {
+    goods: tCount(count, '{n} consignment', '{n} consignments'),
+    whom: nameTowns(towns),
+  });
 }
 
 /** `Pune → Nashik, Mumbai`, or `Within Pune`. */
@@ -86,9 +91,9 @@ export function describeJourney({
   originCity,
   destCities,
 }: Pick<Trip, 'originCity' | 'destCities'>): string {
-  if (originCity === null) return 'Nothing loaded';
+  if (originCity === null) return t('Nothing loaded');
   return destCities.every((city) => nameKey(city) === nameKey(originCity))
-    ? `Within ${originCity}`
+    ? t('Within {city}', { city: originCity })
     : `${originCity} → ${nameTowns(destCities)}`;
 }
 

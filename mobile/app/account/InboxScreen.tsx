@@ -1,6 +1,7 @@
 import { Bell } from '@icons/Bell';
 import { BellOff } from '@icons/BellOff';
 import { CheckCheck } from '@icons/CheckCheck';
+import { t } from '@lorrybook/domain/language/translate';
 import { indianDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
 import { markAllRead } from '@/actions/notifications';
@@ -27,14 +28,14 @@ export function InboxScreen(): ReactNode {
   return (
     <Screen
       narrow
-      title="Inbox"
+      title={t('Inbox')}
       body="list"
       actions={
         anyUnread && (
           <Pill
             icon={CheckCheck}
-            label="Mark all read"
-            text="Mark all read"
+            label={t('Mark all read')}
+            text={t('Mark all read')}
             onPress={() => markAll.run(newest.id)}
           />
         )
@@ -48,18 +49,18 @@ export function InboxScreen(): ReactNode {
         renderItem={(item) => <InboxCard item={item} onPress={() => open(item)} />}
         empty={{
           icon: Bell,
-          title: 'Nothing yet',
-          message: 'News of your work shows here, and stays for 90 days.',
+          title: t('Nothing yet'),
+          message: t('News of your work shows here, and stays for 90 days.'),
         }}
         header={
           refused && (
             <Banner
               tone="inkSoft"
               icon={BellOff}
-              title="Alerts are off on this device"
-              message="Everything still arrives here."
+              title={t('Alerts are off on this device')}
+              message={t('Everything still arrives here.')}
               action={{
-                label: 'Turn on',
+                label: t('Turn on'),
                 onPress: () => turnOnPushes().catch(toastFailure),
               }}
             />

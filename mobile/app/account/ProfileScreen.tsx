@@ -37,12 +37,12 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen
       narrow
-      title="Profile"
+      title={t('Profile')}
       actions={
         hasAccount && (
           <Pill
             icon={Pencil}
-            label="Edit your details"
+            label={t('Edit your details')}
             onPress={() => setEditing(true)}
           />
         )
@@ -51,11 +51,13 @@ export function ProfileScreen(): ReactNode {
       <MemberCard />
       {!isStaff(member.role) && <DeviceLinks />}
       <Group>
-        {member.email && <ValueRow icon={Mail} label="E-mail" detail={member.email} />}
+        {member.email && (
+          <ValueRow icon={Mail} label={t('E-mail')} detail={member.email} />
+        )}
         <ValueRow
           icon={Phone}
-          label="Phone"
-          detail={member.phone ? formatPhone(member.phone) : 'Not given'}
+          label={t('Phone')}
+          detail={member.phone ? formatPhone(member.phone) : t('Not given')}
         />
       </Group>
       <Section
@@ -68,9 +70,9 @@ export function ProfileScreen(): ReactNode {
       >
         <LanguageChoice />
       </Section>
-      <Section title="Appearance">
+      <Section title={t('Appearance')}>
         <Segmented
-          label="Appearance"
+          label={t('Appearance')}
           options={optionsOf<Appearance>({
             dark: t('Dark'),
             light: t('Light'),
@@ -81,17 +83,17 @@ export function ProfileScreen(): ReactNode {
         />
       </Section>
       {hasAccount && (
-        <Section title="Account">
+        <Section title={t('Account')}>
           <Button
             kind="secondary"
             icon={LogOut}
-            label="Sign out"
+            label={t('Sign out')}
             busy={signOut.busy}
             onPress={signOut.run}
           />
           <Button
             kind="plain"
-            label="Not my company"
+            label={t('Not my company')}
             busy={leave.busy}
             onPress={leave.run}
           />

@@ -24,7 +24,9 @@ export function WelcomeScreen(): ReactNode {
             Lorrybook
           </Amount>
           <Body color="$inkSoft" fontSize="$heading" lineHeight="$figure">
-            Book the load, follow the truck, prove the delivery and bill it with GST.
+            {t(
+              'Book the load, follow the truck, prove the delivery and bill it with GST.'
+            )}
           </Body>
         </Column>
         {!sent && <SignedOutNotice />}
@@ -50,7 +52,7 @@ export function WelcomeScreen(): ReactNode {
         <Button
           kind="secondary"
           icon={PackageSearch}
-          label="Track a shipment"
+          label={t('Track a shipment')}
           onPress={() => nav.go('PublicTrack')}
         />
         <LanguageChoice />

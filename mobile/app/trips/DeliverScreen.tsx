@@ -3,6 +3,7 @@ import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { payingPartyId } from '@lorrybook/domain/bookings/terms';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
+import { t } from '@lorrybook/domain/language/translate';
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { isHired } from '@lorrybook/domain/trips/record';
@@ -22,7 +23,7 @@ import type { TripParams } from './routes';
 type Params = TripParams['Deliver'];
 
 function Frame({ children }: { children: ReactNode }): ReactNode {
-  return <Screen title="Deliver">{children}</Screen>;
+  return <Screen title={t('Deliver')}>{children}</Screen>;
 }
 
 function FromTrip({ consignmentId, tripId }: Params & { tripId: string }): ReactNode {
@@ -42,7 +43,7 @@ function FromTrip({ consignmentId, tripId }: Params & { tripId: string }): React
   return (
     <Frame>
       {trip ? (
-        <EmptyState icon={PackageSearch} title="Not on this trip" />
+        <EmptyState icon={PackageSearch} title={t('Not on this trip')} />
       ) : (
         <Unavailable query={query} />
       )}
@@ -124,7 +125,7 @@ function FromQueue({ queuedId }: { queuedId: string }): ReactNode {
   return (
     <Frame>
       {proof === null ? (
-        <EmptyState icon={PackageSearch} title="This proof is no longer waiting" />
+        <EmptyState icon={PackageSearch} title={t('This proof is no longer waiting')} />
       ) : (
         <Loading />
       )}

@@ -1,9 +1,9 @@
 import { PackageOpen } from '@icons/PackageOpen';
 import { Truck } from '@icons/Truck';
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { t, tCount } from '@lorrybook/domain/language/translate';
 import type { Leg, TripDetail } from '@lorrybook/domain/trips/record';
 import { nextStep, stopsByUrgency } from '@lorrybook/domain/trips/stops';
-import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { EmptyState, PagedList, Screen, Unavailable, wholeList } from '@/components/kit';
 import { LegCard } from '@/components/trips/LegCard';
@@ -20,11 +20,11 @@ import { useJobs } from '@/outbox/jobs';
 function rowsOf(trip: TripDetail): { heading: string; leg: Leg }[] {
   const stops = stopsByUrgency(trip.consignments, trip.stops).map(
     ({ city, consignments }) => ({
-      heading: `${city} · ${countOf(consignments.length, 'consignment')}`,
+      heading: `${city} · ${tCount(consignments.length, '{n} consignment', '{n} consignments')}`,
       legs: consignments,
     })
   );
-  return [...stops, { heading: 'Taken off', legs: trip.takenOff }].flatMap(
+  return [...stops, { heading: t('Taken off'), legs: trip.takenOff }].flatMap(
     ({ heading, legs }) => legs.map((leg) => ({ heading, leg }))
   );
 }
@@ -41,12 +41,14 @@ export function TripDetailScreen({ id }: { id: string }): ReactNode {
   useLinkEnding(id, isGone || query.data?.status === 'completed');
   if (!trip || isGone) {
     return (
-      <Screen title={trip?.vehicleNo ?? 'Trip'}>
+      <Screen title={trip?.vehicleNo ?? t('Trip')}>
         {isGone ? (
           <EmptyState
             icon={Truck}
-            title="This trip is not yours"
-            message="The office may have given it to another driver. Whatever you recorded on it is kept."
+            title={t('This trip is not yours')}
+            message={t(
+              'The office may have given it to another driver. Whatever you recorded on it is kept.'
+            )}
           />
         ) : (
           <Unavailable query={query} />
@@ -71,7 +73,7 @@ export function TripDetailScreen({ id }: { id: string }): ReactNode {
         headingOf={({ heading }) => heading}
         renderItem={({ leg }) => <LegCard {...onTrip} leg={leg} />}
         aside={<TripOverview {...onTrip} />}
-        empty={{ icon: PackageOpen, title: 'Nothing loaded' }}
+        empty={{ icon: PackageOpen, title: t('Nothing loaded') }}
       />
       {sheet && (
         <TripSheets trip={trip} open={sheet} onClose={() => setSheet(undefined)} />

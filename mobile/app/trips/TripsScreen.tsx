@@ -2,6 +2,7 @@ import { ListFilter } from '@icons/ListFilter';
 import { Plus } from '@icons/Plus';
 import { Radar } from '@icons/Radar';
 import { Truck } from '@icons/Truck';
+import { t } from '@lorrybook/domain/language/translate';
 import { dayHeading, indianDay } from '@lorrybook/domain/time';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Trip } from '@lorrybook/domain/trips/record';
@@ -46,12 +47,12 @@ export function TripsScreen(): ReactNode {
     .map((trip) => withQueuedStatus(trip, jobs));
   const headingOf = (trip: Trip): string => {
     if (!own.includes(trip)) return dayHeading(indianDay(trip.createdAt), serverToday());
-    return trip.status === 'running' ? 'You are driving' : 'You drive next';
+    return trip.status === 'running' ? t('You are driving') : t('You drive next');
   };
   const newTrip = (): void => nav.go('TripForm');
   return (
     <Screen
-      title="Trips"
+      title={t('Trips')}
       body="list"
       actions={
         staff && (
@@ -91,10 +92,10 @@ export function TripsScreen(): ReactNode {
         }
         empty={{
           icon: Truck,
-          title: 'No trips yet',
+          title: t('No trips yet'),
           message: staff
             ? 'A trip is a vehicle, its driver and the bookings that it carries.'
-            : 'When the office gives you a trip, it shows here.',
+            : t('When the office gives you a trip, it shows here.'),
           action: staff ? { label: 'New Trip', onPress: newTrip } : undefined,
         }}
         onClearFilters={

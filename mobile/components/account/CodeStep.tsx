@@ -1,6 +1,7 @@
 import { KeyRound } from '@icons/KeyRound';
 import { invalidField, Refusal } from '@lorrybook/domain/api/problem';
 import { authCalls, CODE_DIGITS, signInCodeField } from '@lorrybook/domain/auth/calls';
+import { t, translateFault } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useState } from 'react';
 import { verifyCode } from '@/api/session';
 import {
@@ -23,16 +24,20 @@ interface CodeStepProps extends SentCode {
 }
 
 function Whereabouts({ email, sentTo, refusal }: SentCode): ReactNode {
-  if (refusal) return <Banner title="Use the long code" message={refusal} />;
+  if (refusal)
+    return <Banner title={t('Use the long code')} message={translateFault(refusal)} />;
   return sentTo === 'outbox' ? (
     <Banner
       tone="moving"
-      title="Your code is in the server's terminal"
-      message={`This server has no mail set up, so the code for ${email} is printed where it was started.`}
+      title={t("Your code is in the server's terminal")}
+      message={t(
+        'This server has no mail set up, so the code for {email} is printed where it was started.',
+        { email }
+      )}
     />
   ) : (
     <Body color="$inkSoft">
-      We sent a 6-digit code to <Strong>{email}</Strong>
+      {t('We sent a 6-digit code to')} <Strong>{email}</Strong>
     </Body>
   );
 }
@@ -54,7 +59,7 @@ export function CodeStep({ onChangeEmail, ...sent }: CodeStepProps): ReactNode {
     const again = await askForCode(email);
     setRefusal(again.refusal);
     form.reset();
-    if (!again.refusal) toastDone('A new code is on its way');
+    if (!again.refusal) toastDone(t('A new code is on its way'));
   });
   return (
     <>
@@ -63,10 +68,10 @@ export function CodeStep({ onChangeEmail, ...sent }: CodeStepProps): ReactNode {
         <TextField
           control={form.control}
           name="code"
-          label="Code"
+          label={t('Code')}
           icon={KeyRound}
           stacked
-          placeholder={`${digits} digits`}
+          placeholder={t('{digits} digits', { digits })}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
@@ -76,13 +81,18 @@ export function CodeStep({ onChangeEmail, ...sent }: CodeStepProps): ReactNode {
           }
         />
       </Group>
-      <Button label="Sign in" busy={busy} onPress={submit} />
+      <Button label={t('Sign in')} busy={busy} onPress={submit} />
       <Row justifyContent="space-between" flexWrap="wrap">
-        <Button kind="plain" size="small" label="Change e-mail" onPress={onChangeEmail} />
         <Button
           kind="plain"
           size="small"
-          label="Send a new code"
+          label={t('Change e-mail')}
+          onPress={onChangeEmail}
+        />
+        <Button
+          kind="plain"
+          size="small"
+          label={t('Send a new code')}
           busy={resend.busy}
           onPress={resend.run}
         />

@@ -1,4 +1,5 @@
 import { TriangleAlert } from '@icons/TriangleAlert';
+import { t } from '@lorrybook/domain/language/translate';
 import { Component, type ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/kit';
 import { reportCrash } from '@/platform/crash-reports';
@@ -22,13 +23,15 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Screen title="Sorry">
+      <Screen title={t('Sorry')}>
         <EmptyState
           icon={TriangleAlert}
-          title="This screen stopped working"
-          message="What you saved is safe, and anything waiting to be sent is still waiting."
+          title={t('This screen stopped working')}
+          message={t(
+            'What you saved is safe, and anything waiting to be sent is still waiting.'
+          )}
           action={{
-            label: 'Try again',
+            label: t('Try again'),
             onPress: () => this.setState({ crashed: false }),
           }}
         />

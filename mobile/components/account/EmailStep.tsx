@@ -1,5 +1,6 @@
 import { Mail } from '@icons/Mail';
 import { authCalls } from '@lorrybook/domain/auth/calls';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { TooManyCalls } from '@/api/errors';
 import { startSignIn } from '@/api/session';
@@ -33,11 +34,11 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactNode {
   );
   return (
     <>
-      <Group note="We mail you a code. You need no password or sign-up.">
+      <Group note={t('We mail you a code. You need no password or sign-up.')}>
         <EmailField
           control={form.control}
           name="email"
-          label="E-mail"
+          label={t('E-mail')}
           icon={Mail}
           stacked
           autoComplete="email"
@@ -45,7 +46,7 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactNode {
           onSubmitEditing={submit}
         />
       </Group>
-      <Button label="Send code" busy={busy} onPress={submit} />
+      <Button label={t('Send code')} busy={busy} onPress={submit} />
     </>
   );
 }

@@ -1,13 +1,9 @@
-import { Copy } from '@icons/Copy';
-import { MessageCircle } from '@icons/MessageCircle';
-import { Share2 } from '@icons/Share2';
-import { formatPhone } from '@lorrybook/domain/india/phone';
 import type { ReactNode } from 'react';
 import QRCode from 'react-native-qrcode-svg';
-import { Column, Group, LinkRow, useAction } from '@/components/kit';
-import { openLink } from '@/platform/links';
-import { copyText, shareText } from '@/platform/share-text';
+import { MessageToSend } from '@/components/customers/MessageToSend';
+import { Column } from '@/components/kit';
 import { SIZE } from '@/theme/scale';
+import { AddressNote } from './AddressNote';
 
 interface HandoutProps {
   url: string;
@@ -19,17 +15,10 @@ interface HandoutProps {
 }
 
 /** The ways to get a link to a driver: off this screen, or to his phone. */
-export function Handout({
-  url,
-  message,
-  phone,
-  note,
-  children,
-}: HandoutProps): ReactNode {
-  const { run } = useAction((work: () => Promise<void>) => work());
-  const chat = `https://wa.me/${phone ? `91${phone}` : ''}?text=${encodeURIComponent(message)}`;
+export function Handout({ phone, children, ...sending }: HandoutProps): ReactNode {
   return (
     <>
+      <AddressNote title="This link will not open from outside" />
       {/* A scanner needs black on white, in either theme. */}
       <Column
         role="img"
@@ -39,23 +28,10 @@ export function Handout({
         borderRadius="$inner"
         backgroundColor="#FFFFFF"
       >
-        <QRCode value={url} size={SIZE.cellXl} />
+        <QRCode value={sending.url} size={SIZE.cellXl} />
       </Column>
       {children}
-      <Group note={note}>
-        <LinkRow
-          icon={MessageCircle}
-          label="WhatsApp"
-          value={phone ? formatPhone(phone) : undefined}
-          onPress={() => run(() => openLink(chat))}
-        />
-        <LinkRow
-          icon={Share2}
-          label="Share message"
-          onPress={() => run(() => shareText(message))}
-        />
-        <LinkRow icon={Copy} label="Copy link" onPress={() => run(() => copyText(url))} />
-      </Group>
+      <MessageToSend {...sending} phone={phone ?? ''} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { useMe, useSession } from '@/api/session';
 import { Button, Card, Row, Strong, useAction } from '@/components/kit';
@@ -11,20 +12,20 @@ export function JoinedNotice(): ReactNode {
   if (!justJoined) return null;
   return (
     <Card role="status">
-      <Strong>You have joined {company.name}</Strong>
+      <Strong>{t('You have joined {company}', { company: company.name })}</Strong>
       <Row gap="$near" flexWrap="wrap">
         <Button
           grow
           size="small"
           kind="secondary"
-          label="Not my company"
+          label={t('Not my company')}
           busy={leave.busy}
           onPress={leave.run}
         />
         <Button
           grow
           size="small"
-          label="That's right"
+          label={t("That's right")}
           onPress={() => useSession.setState({ justJoined: false })}
         />
       </Row>

@@ -1,5 +1,6 @@
 import { ChevronRight } from '@icons/ChevronRight';
 import { ROLE_LABELS } from '@lorrybook/domain/company/roles';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { Caption, Card, Column, Strong } from '@/components/kit';
@@ -15,7 +16,7 @@ export function MemberCard({ onPress }: { onPress?: () => void }): ReactNode {
       <Column flex={1}>
         <Strong numberOfLines={3}>{member.name}</Strong>
         <Caption numberOfLines={2}>
-          {ROLE_LABELS[member.role]} · {company.name}
+          {t(ROLE_LABELS[member.role])} · {company.name}
         </Caption>
       </Column>
       {onPress && <ChevronRight size="$iconSmall" color="$inkSoft" />}

@@ -1,6 +1,7 @@
 import { Phone } from '@icons/Phone';
 import { User } from '@icons/User';
 import { ownDetailsSchema } from '@lorrybook/domain/auth/calls';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { saveOwnDetails } from '@/actions/account';
 import { useMe } from '@/api/session';
@@ -11,7 +12,7 @@ export function OwnDetailsSheet({ onClose }: { onClose: () => void }): ReactNode
   const { control } = form;
   return (
     <FormSheet
-      title="Your details"
+      title={t('Your details')}
       form={form}
       onSave={(_, edit) => saveOwnDetails(edit)}
       onClose={onClose}
@@ -21,11 +22,17 @@ export function OwnDetailsSheet({ onClose }: { onClose: () => void }): ReactNode
           control={control}
           name="name"
           stacked
-          label="Name"
+          label={t('Name')}
           icon={User}
           autoCapitalize="words"
         />
-        <PhoneField control={control} name="phone" label="Phone" icon={Phone} optional />
+        <PhoneField
+          control={control}
+          name="phone"
+          label={t('Phone')}
+          icon={Phone}
+          optional
+        />
       </Group>
     </FormSheet>
   );

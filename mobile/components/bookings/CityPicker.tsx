@@ -1,5 +1,6 @@
 import type { Place } from '@lorrybook/domain/bookings/route';
 import { stateName } from '@lorrybook/domain/india/states';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { placeKey, usePlaceSearch } from '@/api/places';
 import { useMe } from '@/api/session';
@@ -29,12 +30,12 @@ export function CitySheet({ selected, onPick, ...sheet }: CitySheetProps): React
     <PickerSheet
       {...sheet}
       search={search}
-      searchLabel="City or town"
+      searchLabel={t('City or town')}
       source={source}
       keyOf={placeKey}
       describe={(place) =>
         place.typed
-          ? { label: `Use “${place.name}”`, tone: 'marigold' }
+          ? { label: t('Use “{name}”', { name: place.name }), tone: 'marigold' }
           : { label: place.name, value: stateOf(place) }
       }
       selectedKey={selected && placeKey(selected)}

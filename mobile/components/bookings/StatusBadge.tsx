@@ -4,6 +4,7 @@ import {
   STATUS_LABELS,
   type Status,
 } from '@lorrybook/domain/bookings/status';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { Badge, type Tone } from '@/components/kit';
 
@@ -24,8 +25,8 @@ interface StatusBadgeProps {
 /** A consignment's status, or the flag that took it out of the flow. */
 export function StatusBadge({ booking: { status, flag } }: StatusBadgeProps): ReactNode {
   return flag ? (
-    <Badge label={FLAG_LABELS[flag]} tone="fault" />
+    <Badge label={t(FLAG_LABELS[flag])} tone="fault" />
   ) : (
-    <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+    <Badge label={t(STATUS_LABELS[status])} tone={STATUS_TONES[status]} />
   );
 }

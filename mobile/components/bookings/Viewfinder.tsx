@@ -1,4 +1,5 @@
 import { CameraOff } from '@icons/CameraOff';
+import { type PlainPhrase, t } from '@lorrybook/domain/language/translate';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -8,7 +9,7 @@ import { type CameraFault, QrCamera } from '@/platform/QrCamera';
 /** A label counts again only after it has been out of view for this long. */
 const OUT_OF_VIEW_MS = 2_000;
 
-const FAULTS: Record<CameraFault, { title: string; message: string }> = {
+const FAULTS: Record<CameraFault, Record<'title' | 'message', PlainPhrase>> = {
   refused: {
     title: 'The camera is not allowed',
     message: 'Allow it in your settings, or type the number below.',
@@ -34,16 +35,17 @@ export function Viewfinder({ onCode }: { onCode: (text: string) => void }): Reac
   if (fault) {
     return (
       <Banner
-        {...FAULTS[fault]}
+        title={t(FAULTS[fault].title)}
+        message={t(FAULTS[fault].message)}
         icon={CameraOff}
-        action={{ label: 'Retry', onPress: () => setFault(null) }}
+        action={{ label: t('Retry'), onPress: () => setFault(null) }}
       />
     );
   }
   return (
     <Column
       role="img"
-      aria-label="Camera"
+      aria-label={t('Camera')}
       position="relative"
       height={height}
       alignItems="center"

@@ -1,4 +1,5 @@
 import { CircleOff } from '@icons/CircleOff';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import {
   type FieldLook,
@@ -54,7 +55,11 @@ interface ClearRowProps {
   onClose: () => void;
 }
 
-export function ClearRow({ label = 'None', onClear, onClose }: ClearRowProps): ReactNode {
+export function ClearRow({
+  label = t('None'),
+  onClear,
+  onClose,
+}: ClearRowProps): ReactNode {
   if (!onClear) return null;
   return (
     <LinkRow

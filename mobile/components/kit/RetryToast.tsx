@@ -1,5 +1,6 @@
 import { CircleAlert } from '@icons/CircleAlert';
 import { X } from '@icons/X';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/theme/scale';
@@ -54,9 +55,9 @@ export function RetryToast(): ReactNode {
           {offer.message}
         </Body>
         {offer.retry && (
-          <Button kind="plain" size="small" label="Retry" onPress={retry} />
+          <Button kind="plain" size="small" label={t('Retry')} onPress={retry} />
         )}
-        <Pill kind="plain" icon={X} label="Dismiss" onPress={withdrawRetryOffer} />
+        <Pill kind="plain" icon={X} label={t('Dismiss')} onPress={withdrawRetryOffer} />
       </Row>
     </Column>
   );

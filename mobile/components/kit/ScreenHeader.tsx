@@ -1,4 +1,5 @@
 import { ArrowLeft } from '@icons/ArrowLeft';
+import { t } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useContext } from 'react';
 import { LEADING, TEXT } from '@/theme/scale';
 import { FrameContext } from './frame';
@@ -26,7 +27,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
     <Column gap="$near">
       {title ? (
         <Row gap="$near" minHeight="$control">
-          {onBack && <Pill icon={ArrowLeft} label="Back" onPress={onBack} />}
+          {onBack && <Pill icon={ArrowLeft} label={t('Back')} onPress={onBack} />}
           <Column flex={1} paddingLeft={onBack ? '$tight' : 0}>
             <Title aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.1} {...fit}>
               {title}

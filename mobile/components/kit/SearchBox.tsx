@@ -1,5 +1,6 @@
 import { Search } from '@icons/Search';
 import { X } from '@icons/X';
+import { t } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useState } from 'react';
 import { Input } from './Input';
 import { Row } from './layout';
@@ -43,7 +44,7 @@ export function SearchBox({
         style={{ flex: 1 }}
       />
       {value ? (
-        <Pill kind="plain" icon={X} label="Clear" onPress={() => onChange('')} />
+        <Pill kind="plain" icon={X} label={t('Clear')} onPress={() => onChange('')} />
       ) : null}
     </Row>
   );

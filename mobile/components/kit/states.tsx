@@ -1,5 +1,6 @@
 import { CircleAlert } from '@icons/CircleAlert';
 import { CloudOff } from '@icons/CloudOff';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Unreachable } from '@/api/errors';
@@ -60,7 +61,7 @@ export function EmptyState({
 export function Loading(): ReactNode {
   return (
     <Column padding="$desk">
-      <ActivityIndicator aria-label="Loading" color={usePalette().inkSoft} />
+      <ActivityIndicator aria-label={t('Loading')} color={usePalette().inkSoft} />
     </Column>
   );
 }
@@ -73,7 +74,7 @@ export function LoadingCards(): ReactNode {
     backgroundColor: '$raised',
   } as const;
   return (
-    <Column role="progressbar" aria-label="Loading" gap="$near">
+    <Column role="progressbar" aria-label={t('Loading')} gap="$near">
       {[1, 0.7, 0.4].map((opacity) => (
         <Column
           key={opacity}
@@ -111,9 +112,13 @@ export function Unavailable({
     return (
       <EmptyState
         icon={CloudOff}
-        title="Not saved on this device"
-        message="It will load as soon as you have a connection."
-        action={{ label: 'Try again', kind: 'secondary', onPress: () => query.refetch() }}
+        title={t('Not saved on this device')}
+        message={t('It will load as soon as you have a connection.')}
+        action={{
+          label: t('Try again'),
+          kind: 'secondary',
+          onPress: () => query.refetch(),
+        }}
       />
     );
   }
@@ -121,9 +126,9 @@ export function Unavailable({
   return (
     <EmptyState
       icon={CircleAlert}
-      title="Could not load this"
+      title={t('Could not load this')}
       message={messageOf(query.error)}
-      action={{ label: 'Retry', kind: 'secondary', onPress: () => query.refetch() }}
+      action={{ label: t('Retry'), kind: 'secondary', onPress: () => query.refetch() }}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { t } from '@lorrybook/domain/language/translate';
+import { withNoticeWorded } from '@lorrybook/domain/messages/notices';
 import type { InboxItem } from '@lorrybook/domain/notifications/calls';
 import { formatTime } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
@@ -23,6 +25,7 @@ interface InboxCardProps {
 export function InboxCard({ item, onPress }: InboxCardProps): ReactNode {
   const { icon: Glyph, tone } = NOTIFICATION_KINDS[item.event];
   const ink = usePalette()[item.read ? 'inkSoft' : tone];
+  const { title, body } = withNoticeWorded(item);
   const Headline = item.read ? Body : Strong;
   return (
     <Card flexDirection="row" alignItems="flex-start" gap="$apart" onPress={onPress}>
@@ -30,12 +33,12 @@ export function InboxCard({ item, onPress }: InboxCardProps): ReactNode {
         <Glyph size="$icon" color={ink} />
       </Column>
       <Column flex={1} gap="$hair">
-        <Headline numberOfLines={2}>{item.title}</Headline>
+        <Headline numberOfLines={2}>{title}</Headline>
         <Spread>
-          <Caption numberOfLines={4}>{item.body}</Caption>
+          <Caption numberOfLines={4}>{body}</Caption>
           <Row gap="$near">
             <Caption>{formatTime(item.at)}</Caption>
-            {!item.read && <Badge tone="marigold" label="New" />}
+            {!item.read && <Badge tone="marigold" label={t('New')} />}
           </Row>
         </Spread>
       </Column>

@@ -6,7 +6,6 @@ import { formatInstant } from '@lorrybook/domain/time';
 import { type ReactNode, useState } from 'react';
 import { makeSignInCode, type SignInCode } from '@/actions/company';
 import { useMe } from '@/api/session';
-import { AddressNote } from '@/components/account/AddressNote';
 import { Handout } from '@/components/account/Handout';
 import { Button, Sheet, Strong, useAction } from '@/components/kit';
 
@@ -31,7 +30,6 @@ export function SignInCodeSheet({
   );
   return (
     <Sheet title={`Sign-in code for ${driver.name}`} onClose={onClose}>
-      <AddressNote title="This link will not open from outside" />
       <Handout
         url={url}
         phone={driver.phone}

@@ -1,4 +1,5 @@
 import { PackageCheck } from '@icons/PackageCheck';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/kit';
 import type { Handover } from '@/features/trips/proof-form';
@@ -8,15 +9,15 @@ export function AlreadyDelivered({ goods }: { goods: Handover }): ReactNode {
   const nav = useNav();
   const { id, number, tripId } = goods;
   return (
-    <Screen title="Deliver" subtitle={number}>
+    <Screen title={t('Deliver')} subtitle={number}>
       <EmptyState
         icon={PackageCheck}
-        title="Already delivered"
-        message="Its proof of delivery is saved."
+        title={t('Already delivered')}
+        message={t('Its proof of delivery is saved.')}
         action={
           tripId
             ? {
-                label: 'Open the trip',
+                label: t('Open the trip'),
                 onPress: () => nav.replace('TripDetail', { id: tripId }),
               }
             : {

@@ -1,4 +1,5 @@
 import { Banknote } from '@icons/Banknote';
+import { t } from '@lorrybook/domain/language/translate';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
@@ -12,12 +13,6 @@ import {
   SegmentedField,
 } from '@/components/kit';
 import type { Proof, ProofValues } from '@/features/trips/proof-form';
-
-const PAYMENTS = [
-  { value: 'cash', label: 'Cash' },
-  { value: 'upi', label: 'UPI' },
-  { value: 'none', label: 'Not paid' },
-];
 
 interface CollectionFieldsProps {
   control: Control<ProofValues, unknown, Proof>;
@@ -34,7 +29,7 @@ export function CollectionFields({
   return (
     <Column gap="$near">
       <Card alignItems="center" gap={0}>
-        <Caption>To Pay: collect from the receiver</Caption>
+        <Caption>{t('To Pay: collect from the receiver')}</Caption>
         <Amount color="$waiting" fontSize={due.length > 12 ? '$longAmount' : '$amount'}>
           {due}
         </Amount>
@@ -42,15 +37,19 @@ export function CollectionFields({
       <SegmentedField
         control={control}
         name="payment"
-        label="Paid by"
-        options={PAYMENTS}
+        label={t('Paid by')}
+        options={[
+          { value: 'cash', label: t('Cash') },
+          { value: 'upi', label: 'UPI' },
+          { value: 'none', label: t('Not paid') },
+        ]}
       />
       {payment && payment !== 'none' && (
         <Group>
           <RupeesField
             control={control}
             name="collectedPaise"
-            label="Collected"
+            label={t('Collected')}
             icon={Banknote}
             emptyAs={0}
           />

@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react';
 import { makeDriverLink, revokeDriverLink } from '@/actions/driver-links';
 import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
-import { AddressNote } from '@/components/account/AddressNote';
 import { Handout } from '@/components/account/Handout';
 import { Button, chooseAction, Sheet, toastDone, useAction } from '@/components/kit';
 
@@ -52,7 +51,6 @@ export function DriverLinkButton({ trip }: { trip: Trip }): ReactNode {
       />
       {url && (
         <Sheet title={`Link for ${name}`} onClose={() => setUrl(undefined)}>
-          <AddressNote title="This link will not open from outside" />
           <Handout
             url={url}
             phone={phone}

@@ -1,3 +1,4 @@
+import { type PlainPhrase, t } from '@lorrybook/domain/language/translate';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
 import {
@@ -26,7 +27,7 @@ import {
 } from '@/components/kit';
 import { useIsStaff } from '@/features/trips/useTrip';
 
-const STANDINGS: Record<Verdict | 'waiting', { label: string; tone: Tone }> = {
+const STANDINGS: Record<Verdict | 'waiting', { label: PlainPhrase; tone: Tone }> = {
   waiting: { label: 'Waiting', tone: 'waiting' },
   accepted: { label: 'Accepted', tone: 'good' },
   rejected: { label: 'Rejected', tone: 'fault' },
@@ -75,17 +76,18 @@ function Decision({ tripId, step }: { tripId: string; step: HeldStep }): ReactNo
 function HeldStepCard({ tripId, step }: { tripId: string; step: HeldStep }): ReactNode {
   const staff = useIsStaff();
   const { kind, numbers, detail, collectedPaise, verdict, decidedBy } = step;
+  const standing = STANDINGS[verdict ?? 'waiting'];
   const about = [
     someOf(numbers),
-    ['pod', 'money'].includes(kind) ? `Received by ${detail}` : detail,
+    ['pod', 'money'].includes(kind) ? t('Received by {name}', { name: detail }) : detail,
   ]
     .filter(Boolean)
     .join(' · ');
   return (
     <Card gap="$tight">
       <Spread>
-        <Strong>{HELD_STEP_LABELS[kind]}</Strong>
-        <Badge {...STANDINGS[verdict ?? 'waiting']} />
+        <Strong>{t(HELD_STEP_LABELS[kind])}</Strong>
+        <Badge tone={standing.tone} label={t(standing.label)} />
       </Spread>
       {about ? <Caption color="$ink">{about}</Caption> : null}
       {staff && kind === 'money' && !verdict && (
@@ -96,12 +98,13 @@ function HeldStepCard({ tripId, step }: { tripId: string; step: HeldStep }): Rea
       )}
       {collectedPaise > 0 && (
         <Strong color={verdict ? '$ink' : '$waiting'}>
-          Collected {formatRupees(collectedPaise)}
+          {t('Collected {amount}', { amount: formatRupees(collectedPaise) })}
         </Strong>
       )}
       <Caption>
         {step.byName} · {formatInstant(step.at)}
-        {decidedBy && ` · ${verdict} by ${decidedBy}`}
+        {decidedBy &&
+          ` · ${t(verdict === 'accepted' ? 'accepted by {name}' : 'rejected by {name}', { name: decidedBy })}`}
       </Caption>
       {staff && !verdict && <Decision tripId={tripId} step={step} />}
     </Card>
@@ -116,11 +119,13 @@ export function HeldSteps({ trip }: { trip: TripDetail }): ReactNode {
   if (heldSteps.length === 0) return null;
   const note = staff
     ? 'The trip or the goods were not this driver’s at the time. Nothing counts until you accept it; go from the top.'
-    : 'The trip or the goods were not yours at the time, so the office decides. Any cash is still with you.';
+    : t(
+        'The trip or the goods were not yours at the time, so the office decides. Any cash is still with you.'
+      );
   const isWaiting = heldSteps.some(({ verdict }) => !verdict);
   const officeTitle = isWaiting ? 'To accept or reject' : 'Accepted or rejected';
   return (
-    <Section title={staff ? officeTitle : 'Sent to the office'}>
+    <Section title={staff ? officeTitle : t('Sent to the office')}>
       {heldSteps.some(({ verdict, kind }) => !verdict && kind !== 'money') && (
         <Caption>{note}</Caption>
       )}

@@ -1,11 +1,11 @@
 import { Ellipsis } from '@icons/Ellipsis';
 import { Phone } from '@icons/Phone';
-import { t } from '@lorrybook/domain/language/translate';
+import { t, tCount } from '@lorrybook/domain/language/translate';
 import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
 import { carriedCount } from '@lorrybook/domain/trips/challan';
 import type { Leg } from '@lorrybook/domain/trips/record';
-import { countOf, formatKg } from '@lorrybook/domain/words';
+import { formatKg } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { StatusBadge } from '@/components/bookings/StatusBadge';
 import {
@@ -25,13 +25,14 @@ import { useJobs } from '@/outbox/jobs';
 import { callPhone } from '@/platform/links';
 import { openMenu } from './menu';
 import type { OnTrip } from './TripSheets';
+import { noteOf } from './wording';
 
 function goodsLine(leg: Leg): string {
   const { weightKg, goods, vehicleType } = leg;
   const packageCount = carriedCount(leg);
   const size =
     packageCount > 0
-      ? [countOf(packageCount, 'package'), formatKg(weightKg)]
+      ? [tCount(packageCount, '{n} package', '{n} packages'), formatKg(weightKg)]
       : [vehicleType];
   return [...size, goods].filter(Boolean).join(' · ');
 }
@@ -42,7 +43,7 @@ function Heading({ leg }: { leg: Leg }): ReactNode {
     <Row justifyContent="space-between" gap="$near">
       <Caption fontFamily="$bold">{leg.number}</Caption>
       {outcome === 'unloaded' || outcome === 'removed' ? (
-        <Badge label={outcome === 'unloaded' ? 'Unloaded' : 'Not loaded'} />
+        <Badge label={outcome === 'unloaded' ? t('Unloaded') : t('Not loaded')} />
       ) : (
         <StatusBadge booking={leg} />
       )}
@@ -64,7 +65,9 @@ function PastLeg({ leg }: { leg: Leg }): ReactNode {
       <Strong numberOfLines={1}>{leg.consignee.name}</Strong>
       {leg.leftAt && <Caption>{formatInstant(leg.leftAt)}</Caption>}
       {leg.collectedPaise > 0 && (
-        <Caption>Collected {formatRupees(leg.collectedPaise)}</Caption>
+        <Caption>
+          {t('Collected {amount}', { amount: formatRupees(leg.collectedPaise) })}
+        </Caption>
       )}
       {leg.unpaidPaise > 0 && (
         <Caption color="$fault">
@@ -72,11 +75,13 @@ function PastLeg({ leg }: { leg: Leg }): ReactNode {
         </Caption>
       )}
       {isUnsent && (
-        <Caption color="$waiting">Proof saved on this device, yet to be sent</Caption>
+        <Caption color="$waiting">
+          {t('Proof saved on this device, yet to be sent')}
+        </Caption>
       )}
       {leg.note ? (
         <Caption color={leg.outcome === 'delivered' ? '$waiting' : '$inkSoft'}>
-          {leg.note}
+          {noteOf(leg)}
         </Caption>
       ) : null}
     </Card>
@@ -99,7 +104,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
         run: () => nav.go('BookingDetail', { id: leg.id }),
       },
       canDeliver && {
-        label: 'Could not deliver',
+        label: t('Could not deliver'),
         run: () => onOpen({ name: 'attempt', leg }),
       },
       staff &&
@@ -108,15 +113,18 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
           run: () => onOpen({ name: 'move', legs: [leg] }),
         },
       (running || staff) && {
-        label: running ? 'Unload' : 'Hold off this trip',
+        label: running ? t('Unload') : 'Hold off this trip',
         run: () =>
           running
             ? nav.go('Unload', { tripId: trip.id, consignmentId: leg.id })
             : onOpen({ name: 'holdOff', legs: [leg] }),
       },
-      far.phone !== '' && { label: `Call ${far.name}`, run: () => callPhone(far.phone) },
+      far.phone !== '' && {
+        label: t('Call {name}', { name: far.name }),
+        run: () => callPhone(far.phone),
+      },
     ]);
-  const nearRole = near === consignor ? 'Consignor' : 'Consignee';
+  const nearRole = near === consignor ? t('Consignor') : t('Consignee');
   return (
     <Card gap="$tight" paddingVertical="$apart">
       <Heading leg={leg} />
@@ -126,20 +134,24 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
       </Caption>
       <Caption numberOfLines={2}>{goodsLine(leg)}</Caption>
       <Caption numberOfLines={3}>
-        From {consignor.name}
+        {t('From {name}', { name: consignor.name })}
         {near === consignor &&
           `, ${[consignor.address, leg.originCity].filter(Boolean).join(', ')}`}
       </Caption>
-      {leg.remark ? <Caption>Note: {leg.remark}</Caption> : null}
+      {leg.remark ? (
+        <Caption>{t('Note: {remark}', { remark: leg.remark })}</Caption>
+      ) : null}
       {leg.collectPaise > 0 && (
-        <Strong color="$waiting">Collect {formatRupees(leg.collectPaise)}</Strong>
+        <Strong color="$waiting">
+          {t('Collect {amount}', { amount: formatRupees(leg.collectPaise) })}
+        </Strong>
       )}
-      {leg.note ? <Caption color="$fault">{leg.note}</Caption> : null}
+      {leg.note ? <Caption color="$fault">{noteOf(leg)}</Caption> : null}
       <Row gap="$near" paddingTop="$close">
         {near.phone ? (
           <Pill
             icon={Phone}
-            label={`Call ${nearRole}, ${near.name}`}
+            label={t('Call {role}, {name}', { role: nearRole, name: near.name })}
             text={nearRole}
             onPress={() => callPhone(near.phone)}
           />
@@ -149,15 +161,15 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
             <Button
               kind="secondary"
               size="small"
-              label="Deliver"
-              spokenLabel={`Deliver ${number}`}
+              label={t('Deliver')}
+              spokenLabel={t('Deliver {number}', { number })}
               onPress={() =>
                 nav.go('Deliver', { consignmentId: leg.id, tripId: trip.id })
               }
             />
           )}
         </Column>
-        <Pill icon={Ellipsis} label={`More for ${number}`} onPress={more} />
+        <Pill icon={Ellipsis} label={t('More for {number}', { number })} onPress={more} />
       </Row>
     </Card>
   );

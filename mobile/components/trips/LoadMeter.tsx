@@ -1,5 +1,6 @@
+import { t, tCount } from '@lorrybook/domain/language/translate';
 import { type Cargo, weightAboard } from '@lorrybook/domain/trips/load';
-import { countOf, formatKg } from '@lorrybook/domain/words';
+import { formatKg } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { Caption, Column, ProgressBar, Row } from '@/components/kit';
 
@@ -14,18 +15,20 @@ export function LoadMeter({ load, capacityKg }: LoadMeterProps): ReactNode {
   const limit = capacityKg || undefined;
   const isOver = limit !== undefined && weightKg > limit;
   const count = load.filter(({ status }) => status !== 'delivered').length;
-  const weight = formatKg(weightKg) + (limit ? ` of ${formatKg(limit)}` : '');
+  const weight = limit
+    ? t('{weight} of {limit}', { weight: formatKg(weightKg), limit: formatKg(limit) })
+    : formatKg(weightKg);
   return (
     <Column gap="$close">
       <Row justifyContent="space-between" gap="$apart">
-        <Caption>{countOf(count, 'consignment')}</Caption>
+        <Caption>{tCount(count, '{n} consignment', '{n} consignments')}</Caption>
         <Caption fontFamily="$bold" color={isOver ? '$fault' : '$ink'}>
-          {isFullLoad && !limit ? 'Full truck load' : weight}
+          {isFullLoad && !limit ? t('Full truck load') : weight}
         </Caption>
       </Row>
       {limit !== undefined && (
         <ProgressBar
-          label="Load"
+          label={t('Load')}
           share={weightKg / limit}
           tone={isOver ? 'fault' : 'marigold'}
         />

@@ -1,8 +1,8 @@
 import { X } from '@icons/X';
 import { describeLoad } from '@lorrybook/domain/bookings/load';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { tCount } from '@lorrybook/domain/language/translate';
 import { stopsOf } from '@lorrybook/domain/trips/stops';
-import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { Column, LinkRow, Pill, ValueRow } from '@/components/kit';
 
@@ -21,7 +21,7 @@ export function LoadRows({ load, onChange }: LoadRowsProps): ReactNode {
     ? stopsOf(load).map(({ city, consignments: goods }) => ({
         name: city,
         label: city,
-        detail: countOf(goods.length, 'consignment'),
+        detail: tCount(goods.length, '{n} consignment', '{n} consignments'),
         goods,
       }))
     : load.map((each) => ({

@@ -3,6 +3,7 @@ import { MapPin } from '@icons/MapPin';
 import { PackageCheck } from '@icons/PackageCheck';
 import { Play } from '@icons/Play';
 import { Warehouse } from '@icons/Warehouse';
+import { t } from '@lorrybook/domain/language/translate';
 import { type NextStep, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { Button, Caption, useAction } from '@/components/kit';
@@ -50,7 +51,7 @@ export function NextStepButton({
       <Button
         size="large"
         icon={ICONS[step.kind]}
-        label={STEP_LABELS[step.kind]}
+        label={t(STEP_LABELS[step.kind])}
         busy={busy}
         onPress={run}
       />
@@ -58,7 +59,7 @@ export function NextStepButton({
         <Button
           kind="plain"
           size="small"
-          label="Could not deliver"
+          label={t('Could not deliver')}
           onPress={() => onOpen({ name: 'attempt', leg: step.consignment })}
         />
       )}

@@ -1,3 +1,4 @@
+import { t, tCount } from '@lorrybook/domain/language/translate';
 import { driverOf, type TripDetail } from '@lorrybook/domain/trips/record';
 import {
   cargoOf,
@@ -5,7 +6,6 @@ import {
   type NextStep,
   stillAboard,
 } from '@lorrybook/domain/trips/stops';
-import { countOf } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { saveArrival, saveEnd, saveStart } from '@/actions/trips';
 import { WhenSheet } from './WhenSheet';
@@ -36,9 +36,9 @@ export function OfficeStepSheet({
     case 'arrive':
       return (
         <WhenSheet
-          title="Arrived at"
+          title={t('Arrived at')}
           actions={step.stops.map((stop) => ({
-            label: `${stop.city} · ${countOf(stop.consignments.length, 'consignment')}`,
+            label: `${stop.city} · ${tCount(stop.consignments.length, '{n} consignment', '{n} consignments')}`,
             run: (at) => saveArrival(trip, stop, at),
           }))}
           onClose={onClose}
@@ -47,9 +47,9 @@ export function OfficeStepSheet({
     case 'end':
       return (
         <WhenSheet
-          title={`End the trip of ${trip.vehicleNo}?`}
-          message="Nothing is left aboard."
-          actions={[{ label: 'End Trip', run: (at) => saveEnd(trip, undefined, at) }]}
+          title={t('End the trip of {vehicleNo}?', { vehicleNo: trip.vehicleNo })}
+          message={t('Nothing is left aboard.')}
+          actions={[{ label: t('End Trip'), run: (at) => saveEnd(trip, undefined, at) }]}
           onClose={onClose}
         />
       );

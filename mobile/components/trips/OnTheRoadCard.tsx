@@ -1,4 +1,5 @@
 import { ChevronRight } from '@icons/ChevronRight';
+import { t } from '@lorrybook/domain/language/translate';
 import type { Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney, nextStep } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
       {trip.status === 'running' ? (
         <Column gap="$close">
           <ProgressBar
-            label="Delivered"
+            label={t('Delivered')}
             tone="good"
             share={
               (trip.deliveredCount + (trip.unloadedCount ?? 0)) / trip.consignmentCount
@@ -53,11 +54,11 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
       >
         <Column flex={1}>
           <Strong color="$onMarigold" fontSize="$action" lineHeight="$figure">
-            Open trip
+            {t('Open trip')}
           </Strong>
           {step && (
             <Caption color="$onMarigold" numberOfLines={1}>
-              {stepDetail(step) ?? `Next: ${STEP_LABELS[step.kind]}`}
+              {stepDetail(step) ?? t('Next: {step}', { step: t(STEP_LABELS[step.kind]) })}
             </Caption>
           )}
         </Column>

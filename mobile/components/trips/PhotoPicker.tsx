@@ -1,6 +1,7 @@
 import { Camera } from '@icons/Camera';
 import { FileImage } from '@icons/FileImage';
 import { invalidField } from '@lorrybook/domain/api/problem';
+import { faultText, t } from '@lorrybook/domain/language/translate';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { Button, Column, Row, useAction, usePalette } from '@/components/kit';
@@ -30,7 +31,10 @@ export function PhotoPicker({
     // Not sooner: iOS shows the picker on top of the sheet, and would close the two together.
     setCameraOpen(false);
     const shrunk = await shrinkPhoto(picked.uri).catch(() => {
-      throw invalidField('photo', `${picked.name} is not a picture that can be read.`);
+      throw invalidField(
+        'photo',
+        faultText('{name} is not a picture that can be read.', { name: picked.name })
+      );
     });
     onChange(shrunk);
   });
@@ -39,7 +43,7 @@ export function PhotoPicker({
       {value ? (
         <Image
           source={value}
-          accessibilityLabel="The photo"
+          accessibilityLabel={t('The photo')}
           contentFit="contain"
           style={{
             width: SIZE.cellLg,
@@ -54,7 +58,7 @@ export function PhotoPicker({
           kind="secondary"
           size={value || offersFile ? 'regular' : 'large'}
           icon={Camera}
-          label={value ? 'Retake' : 'Take photo'}
+          label={value ? t('Retake') : t('Take photo')}
           busy={file.busy && !offersFile}
           onPress={() => setCameraOpen(true)}
         />
@@ -62,7 +66,7 @@ export function PhotoPicker({
           <Button
             kind="secondary"
             icon={FileImage}
-            label="Choose a file"
+            label={t('Choose a file')}
             busy={file.busy}
             onPress={file.run}
           />

@@ -5,8 +5,7 @@ import { PackageX } from '@icons/PackageX';
 import { Phone } from '@icons/Phone';
 import { UserRound } from '@icons/UserRound';
 import { collectionDoubt } from '@lorrybook/domain/doubts';
-import { t } from '@lorrybook/domain/language/translate';
-import { countOf } from '@lorrybook/domain/words';
+import { t, tCount } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
@@ -91,7 +90,7 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
         ...proofUpload(proof, queued?.moment ?? momentOf(id, serverNow(), fix)),
         proof.at
       );
-      toastDone(`Proof saved for ${goods.number}`);
+      toastDone(t('Proof saved for {number}', { number: goods.number }));
       nav.finish();
     },
     (proof) => [
@@ -111,7 +110,7 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
   const count = { control, whole: true, emptyAs: 0 } as const;
   return (
     <Screen
-      title="Deliver"
+      title={t('Deliver')}
       subtitle={`${goods.number} · ${goods.consignee.name}`}
       scrollEnabled={!signing}
       footer={
@@ -125,7 +124,7 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
           <Button
             size="large"
             icon={PackageCheck}
-            label="Save delivery"
+            label={t('Save delivery')}
             busy={busy}
             onPress={submit}
           />
@@ -141,15 +140,15 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
             <TextField
               control={control}
               name="receiverName"
-              label="Received by"
+              label={t('Received by')}
               icon={UserRound}
-              placeholder="Name"
+              placeholder={t('Name')}
               autoCapitalize="words"
             />
             <PhoneField
               control={control}
               name="receiverPhone"
-              label="Phone"
+              label={t('Phone')}
               icon={Phone}
               optional
             />
@@ -159,11 +158,13 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
             <SegmentedField
               control={control}
               name="evidence"
-              label="Proof"
+              label={t('Proof')}
               options={EVIDENCE}
             />
           )}
-          <Section title={isPaper ? 'Photo of the signed paper' : 'Photo of the goods'}>
+          <Section
+            title={isPaper ? 'Photo of the signed paper' : t('Photo of the goods')}
+          >
             <PhotoPicker
               value={photo.value}
               onChange={photo.onChange}
@@ -180,31 +181,33 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
             />
           )}
           <Group
-            title="Condition"
+            title={t('Condition')}
             note={
               goods.packageCount > 0
-                ? `${countOf(goods.packageCount, 'package')} booked.`
+                ? t('{packages} booked.', {
+                    packages: tCount(goods.packageCount, '{n} package', '{n} packages'),
+                  })
                 : undefined
             }
           >
             <NumberField
               {...count}
               name="shortCount"
-              label="Packages short"
+              label={t('Packages short')}
               icon={PackageMinus}
             />
             <NumberField
               {...count}
               name="damagedCount"
-              label="Packages damaged"
+              label={t('Packages damaged')}
               icon={PackageX}
             />
             <TextField
               control={control}
               name="remark"
-              label="Remark"
+              label={t('Remark')}
               icon={MessageSquare}
-              placeholder="Optional"
+              placeholder={t('Optional')}
               stacked
               multiline
             />

@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import { Image } from 'expo-image';
 import {
   type ReactNode,
@@ -68,13 +69,13 @@ export function SignaturePad({
   const isBlank = strokes.length === 0;
   return (
     <Section
-      title="Signature"
+      title={t('Signature')}
       action={
         <Button
           kind="plain"
           size="small"
-          label="Clear"
-          spokenLabel="Clear signature"
+          label={t('Clear')}
+          spokenLabel={t('Clear signature')}
           disabled={isBlank && !value}
           onPress={() => {
             setStrokes([]);
@@ -86,7 +87,7 @@ export function SignaturePad({
       <GestureDetector gesture={pen}>
         <View
           role="img"
-          aria-label="Signature pad"
+          aria-label={t('Signature pad')}
           collapsable={false}
           style={styles.pad}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -107,7 +108,7 @@ export function SignaturePad({
           ) : null}
           <View style={styles.guide}>
             <Caption color={GUIDE} textAlign="center" userSelect="none">
-              Receiver signs here
+              {t('Receiver signs here')}
             </Caption>
           </View>
         </View>

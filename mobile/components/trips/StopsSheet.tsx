@@ -5,9 +5,9 @@ import { Warehouse } from '@icons/Warehouse';
 import { X } from '@icons/X';
 import { nameKey } from '@lorrybook/domain/bookings/route';
 import type { Godown } from '@lorrybook/domain/godown/calls';
+import { t, tCount } from '@lorrybook/domain/language/translate';
 import type { PlannedStop, TripDetail } from '@lorrybook/domain/trips/record';
 import { stillAboard, stopsOf } from '@lorrybook/domain/trips/stops';
-import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { setStops } from '@/actions/trips';
 import { GodownSheet } from '@/components/godown/GodownSheet';
@@ -72,7 +72,7 @@ export function StopsSheet({
               key={keyOf(stop)}
               icon={stop.branchId ? Warehouse : MapPin}
               label={`${index + 1}. ${name}`}
-              detail={countOf(load.length, 'consignment')}
+              detail={tCount(load.length, '{n} consignment', '{n} consignments')}
               trailing={
                 <Row>
                   {index > 0 && (
@@ -106,7 +106,7 @@ export function StopsSheet({
           />
         )}
       </Group>
-      <Button label="Save" busy={saving.busy} onPress={saving.run} />
+      <Button label={t('Save')} busy={saving.busy} onPress={saving.run} />
       {adding && (
         <GodownSheet
           title="Unload at a branch"

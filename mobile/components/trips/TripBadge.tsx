@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import {
   TRIP_STATUS_LABELS,
   type Trip,
@@ -14,10 +15,10 @@ const TONES: Record<TripStatus, Tone> = {
 };
 
 export function TripBadge({ trip }: { trip: Trip }): ReactNode {
-  if (trip.replacedAt) return <Badge label="Reassigned" />;
+  if (trip.replacedAt) return <Badge label={t('Reassigned')} />;
   return wasCalledOff(trip) ? (
-    <Badge label="Called off" />
+    <Badge label={t('Called off')} />
   ) : (
-    <Badge label={TRIP_STATUS_LABELS[trip.status]} tone={TONES[trip.status]} />
+    <Badge label={t(TRIP_STATUS_LABELS[trip.status])} tone={TONES[trip.status]} />
   );
 }

@@ -1,6 +1,7 @@
 import { Ellipsis } from '@icons/Ellipsis';
 import { Printer } from '@icons/Printer';
 import { manifestPaper } from '@lorrybook/domain/documents/manifest';
+import { t } from '@lorrybook/domain/language/translate';
 import { canTravel } from '@lorrybook/domain/trips/load';
 import { stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
@@ -36,7 +37,7 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
           label: 'Move everything to another trip',
           run: () => onOpen({ name: 'move', legs: movable }),
         },
-      { label: 'Share manifest', run: () => sharePaper(manifestPaper(company, trip)) },
+      { label: t('Share manifest'), run: () => sharePaper(manifestPaper(company, trip)) },
       staff &&
         aboard.length > 0 &&
         (hasGodowns || trip.destCities.length > 1) && {
@@ -44,7 +45,7 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
           run: () => onOpen({ name: 'stops' }),
         },
       onTheRoad && {
-        label: 'Unload at a hub',
+        label: t('Unload at a hub'),
         run: () => nav.go('Unload', { tripId: trip.id }),
       },
       staff &&
@@ -55,7 +56,7 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
             nav.go('Unload', { tripId: trip.id, branchId: branch.id, recount: 'true' }),
         },
       onTheRoad && {
-        label: 'End with goods aboard',
+        label: t('End with goods aboard'),
         danger: true,
         run: () => onOpen({ name: 'endEarly' }),
       },
@@ -69,8 +70,8 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
   );
   return (
     <>
-      <Pill icon={Printer} label="Print manifest" onPress={print.run} />
-      <Pill icon={Ellipsis} label="More for this trip" onPress={more.run} />
+      <Pill icon={Printer} label={t('Print manifest')} onPress={print.run} />
+      <Pill icon={Ellipsis} label={t('More for this trip')} onPress={more.run} />
     </>
   );
 }

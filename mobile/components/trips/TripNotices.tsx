@@ -1,5 +1,6 @@
 import { TriangleAlert } from '@icons/TriangleAlert';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import { t } from '@lorrybook/domain/language/translate';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
 import { stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
@@ -46,9 +47,9 @@ export function TripNotices({ trip }: { trip: TripDetail }): ReactNode {
         <Banner
           tone="fault"
           icon={TriangleAlert}
-          title={`Not accepted: ${labelOf(refused)}`}
+          title={t('Not accepted: {work}', { work: labelOf(refused) })}
           message={refused.refusal?.detail}
-          action={{ label: 'Review', onPress: () => nav.go('Sync') }}
+          action={{ label: t('Review'), onPress: () => nav.go('Sync') }}
         />
       )}
     </>

@@ -40,7 +40,7 @@ import { endLabel, progressLabel } from './wording';
 
 function DriverRow({ trip }: { trip: Trip }): ReactNode {
   const { name, phone } = driverOf(trip);
-  const role = isHired(trip) ? `Hired truck, updated by ${trip.driverName}` : 'Driver';
+  const role = isHired(trip) ? `Hired truck, updated by ${trip.driverName}` : t('Driver');
   return (
     <Row gap="$near">
       <Column flex={1}>
@@ -48,7 +48,11 @@ function DriverRow({ trip }: { trip: Trip }): ReactNode {
         <Caption>{phone ? `${formatPhone(phone)} · ${role}` : role}</Caption>
       </Column>
       {phone && (
-        <Pill icon={Phone} label={`Call ${name}`} onPress={() => callPhone(phone)} />
+        <Pill
+          icon={Phone}
+          label={t('Call {name}', { name })}
+          onPress={() => callPhone(phone)}
+        />
       )}
     </Row>
   );
@@ -130,7 +134,10 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
           </Spread>
           {startedAt && (
             <Caption>
-              Left {formatInstant(startedAt)} · {progressLabel(trip)}
+              {t('Left {time} · {progress}', {
+                time: formatInstant(startedAt),
+                progress: progressLabel(trip),
+              })}
             </Caption>
           )}
           {endedAt && (
@@ -143,7 +150,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         {showsMeter && stillAboard(trip).length > 0 && (
           <LoadMeter load={trip.consignments} capacityKg={trip.capacityKg} />
         )}
-        <MoneyRow label="Still to collect" paise={collectPaise} tone="waiting" />
+        <MoneyRow label={t('Still to collect')} paise={collectPaise} tone="waiting" />
         <MoneyRow label={t('Not paid at the door')} paise={unpaidPaise} tone="fault" />
         <Takings trip={trip} />
         {!atTheWheel && <Divider />}

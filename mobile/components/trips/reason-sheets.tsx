@@ -1,4 +1,5 @@
 import { FLAG_LABELS, type Flag } from '@lorrybook/domain/bookings/status';
+import { type Phrase, t, tCount } from '@lorrybook/domain/language/translate';
 import {
   isHired,
   type Leg,
@@ -6,7 +7,6 @@ import {
   type TripDetail,
 } from '@lorrybook/domain/trips/record';
 import { stillAboard } from '@lorrybook/domain/trips/stops';
-import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import {
@@ -30,16 +30,21 @@ export function AttemptSheet({
 }: Closing<{ trip: Trip; leg: Leg }>): ReactNode {
   return (
     <ReasonSheet
-      title="Could not deliver"
-      message={`${leg.number} stays aboard, and the office is told. You can try again later.`}
-      action="Save attempt"
-      suggestions={[
-        'Premises closed',
-        'Receiver not there',
-        'Refused',
-        'Could not pay',
-        'Address not found',
-      ]}
+      title={t('Could not deliver')}
+      message={t(
+        '{number} stays aboard, and the office is told. You can try again later.',
+        { number: leg.number }
+      )}
+      action={t('Save attempt')}
+      suggestions={
+        [
+          'Premises closed',
+          'Receiver not there',
+          'Refused',
+          'Could not pay',
+          'Address not found',
+        ] satisfies Phrase[]
+      }
       dated={useIsOffice(trip)}
       onSave={(reason, at) => saveAttempt(trip, leg, reason, at)}
       onClose={onClose}
@@ -52,13 +57,19 @@ export function HoldOffSheet({
   legs,
   onClose,
 }: Closing<{ trip: TripName; legs: readonly Goods[] }>): ReactNode {
-  const goods = legs.length === 1 ? legs[0]?.number : countOf(legs.length, 'consignment');
+  const goods =
+    legs.length === 1
+      ? (legs[0]?.number ?? '')
+      : tCount(legs.length, '{n} consignment', '{n} consignments');
   return (
     <ReasonSheet
       title="Hold off this trip"
       action="Hold"
       suggestions={['No room', 'Goods not ready', 'Papers missing']}
-      message={`${goods} will come off ${trip.vehicleNo} and wait for another trip.`}
+      message={t('{goods} will come off {vehicleNo} and wait for another trip.', {
+        goods,
+        vehicleNo: trip.vehicleNo,
+      })}
       onSave={(reason) => saveHoldOff(trip, legs, reason)}
       onClose={onClose}
     />
@@ -74,15 +85,19 @@ export function EndEarlySheet({
   return (
     <ReasonSheet
       danger
-      title="End with goods aboard"
-      message={`Not delivered: ${countOf(count, 'consignment')}. The office will have to find another trip.`}
-      action="End Trip"
-      suggestions={[
-        ...(isHired(trip) ? ['Paper to follow'] : []),
-        'Breakdown',
-        'Left at the branch',
-        'Could not be delivered',
-      ]}
+      title={t('End with goods aboard')}
+      message={t('Not delivered: {goods}. The office will have to find another trip.', {
+        goods: tCount(count, '{n} consignment', '{n} consignments'),
+      })}
+      action={t('End Trip')}
+      suggestions={
+        [
+          ...(isHired(trip) ? (['Paper to follow'] as const) : []),
+          'Breakdown',
+          'Left at the branch',
+          'Could not be delivered',
+        ] satisfies Phrase[]
+      }
       dated={useIsOffice(trip)}
       onSave={end}
       onClose={onClose}

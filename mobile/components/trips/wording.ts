@@ -1,16 +1,19 @@
-import { t } from '@lorrybook/domain/language/translate';
-import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
+import { type PlainPhrase, t, tCount } from '@lorrybook/domain/language/translate';
+import { type CodedNote, wordNote } from '@lorrybook/domain/messages/notes';
+import { driverOf, isHired, type Leg, type Trip } from '@lorrybook/domain/trips/record';
 import type { NextStep } from '@lorrybook/domain/trips/stops';
-import { countOf, formatKg } from '@lorrybook/domain/words';
+import { formatKg } from '@lorrybook/domain/words';
 
 export function driverLabel(trip: Trip): string {
-  return driverOf(trip).name + (isHired(trip) ? ' · Hired' : '');
+  return driverOf(trip).name + (isHired(trip) ? ` · ${t('Hired')}` : '');
 }
 
 /** `3 consignments · 1,200 kg`. */
 export function loadLabel({ type, consignmentCount, weightKg }: Trip): string {
   const load =
-    type === 'ftl' ? 'Full truck load' : countOf(consignmentCount, 'consignment');
+    type === 'ftl'
+      ? t('Full truck load')
+      : tCount(consignmentCount, '{n} consignment', '{n} consignments');
   return weightKg > 0 ? `${load} · ${formatKg(weightKg)}` : load;
 }
 
@@ -27,7 +30,7 @@ export function progressLabel(trip: Trip): string {
   return all === 0 ? unloaded : `${rest} · ${unloaded}`;
 }
 
-export const STEP_LABELS: Record<NextStep['kind'], string> = {
+export const STEP_LABELS: Record<NextStep['kind'], PlainPhrase> = {
   start: 'Start Trip',
   arrive: 'Mark Arrived',
   unload: 'Unload',
@@ -37,13 +40,21 @@ export const STEP_LABELS: Record<NextStep['kind'], string> = {
 
 /** What the next step is about, for the line beside its button. */
 export function stepDetail(step: NextStep): string | undefined {
-  if (step.kind === 'arrive') return `Next stop: ${step.stops[0]?.city}`;
-  if (step.kind === 'unload') return `Next stop: ${step.stop.city}`;
+  if (step.kind === 'arrive')
+    return t('Next stop: {city}', { city: step.stops[0]?.city ?? '' });
+  if (step.kind === 'unload') return t('Next stop: {city}', { city: step.stop.city });
   if (step.kind !== 'deliver') return undefined;
-  return `${step.consignment.number} to ${step.consignment.consignee.name}`;
+  return t('{goods} to {whom}', {
+    goods: step.consignment.number,
+    whom: step.consignment.consignee.name,
+  });
 }
 
 export function endLabel({ replacedAt, startedAt }: Trip): string {
-  if (replacedAt) return 'Given to another driver';
-  return startedAt ? 'Ended' : 'Called off';
+  if (replacedAt) return t('Given to another driver');
+  return startedAt ? t('Ended') : t('Called off');
+}
+
+export function noteOf({ note, coded }: Leg): string {
+  return (coded && wordNote(coded as CodedNote)) || note;
 }

@@ -1,3 +1,4 @@
+import { withNoticeWorded } from '@lorrybook/domain/messages/notices';
 import type { PushChannel } from '@lorrybook/domain/notifications/push-channel';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -20,7 +21,9 @@ export function startPushes(channel: PushChannel): () => void {
     if (!running) return;
     usePushes.setState({ refused: token === null });
     if (token === null || token === storedToken) return;
-    stopListening ??= channel.onMessage((message) => void raiseAlert(message));
+    stopListening ??= channel.onMessage(
+      (message) => void raiseAlert(withNoticeWorded(message))
+    );
     try {
       await storeDeviceToken(token);
       storedToken = token;

@@ -1,4 +1,5 @@
 import { paiseField } from '@lorrybook/domain/api/fields';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { COLLECTION_METHODS, podFields } from '@lorrybook/domain/pods/calls';
 import { lossFault } from '@lorrybook/domain/pods/condition';
 import { MINUTE_MS } from '@lorrybook/domain/time';
@@ -22,7 +23,7 @@ const proofFields = podFields.omit({ collectedBy: true }).extend({
   /** As staff typed it. Left empty, it is the moment of saving. */
   at: z.string().nullish(),
   evidence: z.enum(['signature', 'paper']),
-  photo: z.string().min(1, 'Add a photo'),
+  photo: z.string().min(1, faultText('Add a photo')),
   signature: z.string(),
   /** Nothing is chosen at first, so that no money is recorded by a hurried Save. */
   payment: z.enum([...COLLECTION_METHODS, 'none']).nullable(),
@@ -39,10 +40,10 @@ export function proofSchema({
     const refuse = (path: keyof Proof, message: string): void =>
       context.addIssue({ code: 'custom', path: [path], message });
     if (proof.evidence === 'signature' && !proof.signature) {
-      refuse('signature', 'Ask the receiver to sign');
+      refuse('signature', faultText('Ask the receiver to sign'));
     }
     if (collectPaise > 0 && !proof.payment)
-      refuse('payment', 'Say how the freight was paid');
+      refuse('payment', faultText('Say how the freight was paid'));
     const tooMany = lossFault(proof, packageCount);
     if (tooMany) refuse('shortCount', tooMany);
   });

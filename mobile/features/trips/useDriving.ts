@@ -1,7 +1,7 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
+import { faultText, t, tCount } from '@lorrybook/domain/language/translate';
 import type { TripDetail } from '@lorrybook/domain/trips/record';
 import type { Stop } from '@lorrybook/domain/trips/stops';
-import { countOf } from '@lorrybook/domain/words';
 import { saveArrival, saveEnd, saveStart } from '@/actions/trips';
 import { useMe } from '@/api/session';
 import { chooseAction, confirm } from '@/components/kit';
@@ -22,27 +22,32 @@ export function useDriving(trip: TripDetail): Driving {
     async start() {
       // The server checks this too, but offline its refusal would come a whole trip too late.
       if (atTheWheel && running && running.id !== trip.id) {
-        throw brokenRule('driver_busy', `End your trip on ${running.vehicleNo} first.`);
+        throw brokenRule(
+          'driver_busy',
+          faultText('End your trip on {vehicleNo} first.', {
+            vehicleNo: running.vehicleNo,
+          })
+        );
       }
       await saveStart(trip);
       if (atTheWheel) void startTracking(trip.id);
     },
     async arrive(stops) {
       const choice = await chooseAction({
-        title: 'Arrived at',
+        title: t('Arrived at'),
         actions: stops.map(({ city, consignments }) => ({
-          label: `${city} · ${countOf(consignments.length, 'consignment')}`,
+          label: `${city} · ${tCount(consignments.length, '{n} consignment', '{n} consignments')}`,
         })),
-        cancelLabel: 'Not yet',
+        cancelLabel: t('Not yet'),
       });
       const stop = stops[choice ?? -1];
       if (stop) await saveArrival(trip, stop);
     },
     async end(reason, at) {
       const question = {
-        title: `End the trip of ${trip.vehicleNo}?`,
-        message: 'Nothing is left aboard.',
-        action: 'End Trip',
+        title: t('End the trip of {vehicleNo}?', { vehicleNo: trip.vehicleNo }),
+        message: t('Nothing is left aboard.'),
+        action: t('End Trip'),
       };
       if (!reason && !(await confirm(question))) return;
       await saveEnd(trip, reason, at);

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { CODE_DIGITS } from '@lorrybook/domain/auth/calls';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { longCodes, signInCodes } from '../db/schema/auth';
@@ -18,11 +19,13 @@ const PER_NETWORK: Allowance = {
   name: 'codes by network',
   limit: 3000,
   perMs: HOUR_MS,
-  message:
-    'Too many sign-in codes were asked for from this network. Try again in an hour.',
+  message: faultText(
+    'Too many sign-in codes were asked for from this network. Try again in an hour.'
+  ),
 };
-const message =
-  'Too many codes were sent to this address. Enter the long code from the latest mail.';
+const message = faultText(
+  'Too many codes were sent to this address. Enter the long code from the latest mail.'
+);
 const PER_EMAIL: Allowance[] = [
   { name: 'codes by the hour', limit: 20, perMs: HOUR_MS, message },
   { name: 'codes by the day', limit: 40, perMs: DAY_MS, message },
@@ -33,11 +36,13 @@ const GUESSES = [
 ];
 
 const FAULTS = {
-  wrong_code: 'That code is not right. Check it and try again.',
-  expired_code:
-    'That code has expired or been used up. Ask for a new one, or paste the long code from the same mail.',
-  long_code_needed:
-    'Too many codes were tried for this address. Enter the long code from the same mail.',
+  wrong_code: faultText('That code is not right. Check it and try again.'),
+  expired_code: faultText(
+    'That code has expired or been used up. Ask for a new one, or paste the long code from the same mail.'
+  ),
+  long_code_needed: faultText(
+    'Too many codes were tried for this address. Enter the long code from the same mail.'
+  ),
 };
 
 function refuse(reason: keyof typeof FAULTS): never {

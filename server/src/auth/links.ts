@@ -2,6 +2,7 @@ import type { Call } from '@lorrybook/domain/api/call';
 import { writeCalls } from '@lorrybook/domain/api/writes';
 import { authCalls, meCalls } from '@lorrybook/domain/auth/calls';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { godownCalls } from '@lorrybook/domain/godown/calls';
 import { podCalls } from '@lorrybook/domain/pods/calls';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { journeyCalls } from '@lorrybook/domain/tracking/journey';
@@ -31,6 +32,7 @@ const LINK_CALLS: Call[] = [
   trackingCalls.checkIn,
   trackingCalls.searchTowns,
   journeyCalls.ofTrip,
+  godownCalls.list,
   podCalls.create,
   podCalls.list,
   podCalls.pdf,

@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { and, eq } from 'drizzle-orm';
 import { members } from '../db/schema/company';
 import type { Services } from '../services';
@@ -19,7 +20,9 @@ export async function assertMaySignIn(
   if (isListed(settings, email)) return;
   const asStaff = and(eq(members.email, email), eq(members.active, true));
   if ((await database.db.$count(members, asStaff)) === 0)
-    throw closed('This server takes invited people only. Ask your admin to invite you.');
+    throw closed(
+      faultText('This server takes invited people only. Ask your admin to invite you.')
+    );
 }
 
 export function assertMaySetUp(

@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { DrizzleQueryError } from 'drizzle-orm';
 
 interface DriverError extends Error {
@@ -34,14 +35,14 @@ export function databaseRefusal(error: unknown): Refusal | undefined {
     return new Refusal(
       503,
       'disk_full',
-      "The server's disk is full, so nothing was saved. Try again later."
+      faultText("The server's disk is full, so nothing was saved. Try again later.")
     );
   }
   if (PASSING.test(code) || LOST_CONNECTION.test(message)) {
     return new Refusal(
       503,
       'database_unavailable',
-      'The database is busy or restarting. Try again.'
+      faultText('The database is busy or restarting. Try again.')
     );
   }
   if (code === '23505') return new Refusal(409, 'duplicate', 'This already exists.');

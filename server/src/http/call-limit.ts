@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { FastifyReply } from 'fastify';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -11,6 +12,10 @@ export function callCounter(perMinute: number): CallCounter {
   return (userId, reply) =>
     limiter.consume(userId).catch(({ msBeforeNext }: RateLimiterRes) => {
       reply.header('retry-after', Math.max(Math.ceil(msBeforeNext / 1000), 1));
-      throw new Refusal(429, 'rate_limited', 'Too many calls. Try again in a minute.');
+      throw new Refusal(
+        429,
+        'rate_limited',
+        faultText('Too many calls. Try again in a minute.')
+      );
     });
 }

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import { invalidField, Refusal } from '@lorrybook/domain/api/problem';
 import type { Member } from '@lorrybook/domain/company/members';
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { Router } from './router';
@@ -46,7 +47,7 @@ async function readParts(
       throw new Refusal(
         413,
         'too_large',
-        `A file can be at most ${maxBytes / 1024 / 1024} MB.`
+        faultText('A file can be at most {size} MB.', { size: maxBytes / 1024 / 1024 })
       );
     }
     if (statusCode || syscall) throw error;

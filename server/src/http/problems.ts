@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import { type Problem, Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { databaseRefusal } from '../db/faults';
@@ -20,7 +21,11 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   }
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {
-    return new Refusal(413, 'too_large', 'This is larger than the server accepts.');
+    return new Refusal(
+      413,
+      'too_large',
+      faultText('This is larger than the server accepts.')
+    );
   }
   if (statusCode < 500) {
     return new Refusal(statusCode, 'bad_request', message, {
@@ -29,7 +34,11 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   }
   return (
     databaseRefusal(error) ??
-    new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.')
+    new Refusal(
+      500,
+      'server_error',
+      faultText('Something went wrong on the server. Try again.')
+    )
   );
 }
 

@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
 import { found } from '@lorrybook/domain/api/problem';
 import type { Member } from '@lorrybook/domain/company/members';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import { withNoticeWorded } from '@lorrybook/domain/messages/notices';
 import type { InboxItem } from '@lorrybook/domain/notifications/calls';
 import { DAY_MS } from '@lorrybook/domain/time';
 import {
@@ -20,7 +21,6 @@ import { keyset } from '../db/paging';
 import { inboxMarks, notifications } from '../db/schema/notifications';
 import type { MemberWork, Work } from '../db/work';
 import type { Services } from '../services';
-import { withNoticeWorded } from './notify';
 
 const KEPT_DAYS = 90;
 

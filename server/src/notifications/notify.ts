@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type Notice,
-  type NoticeWords,
-  wordNotice,
-} from '@lorrybook/domain/messages/notices';
+import type { Notice } from '@lorrybook/domain/messages/notices';
 import type {
   NotificationEvent,
   NotificationSubject,
@@ -36,10 +32,4 @@ export async function notify(work: Work, notice: Dispatch): Promise<void> {
     memberId,
     onlyMember: memberId !== undefined,
   });
-}
-
-export function withNoticeWorded<Row extends NoticeWords & { coded: Notice | null }>(
-  row: Row
-): Row {
-  return row.coded ? { ...row, ...wordNotice(row.coded) } : row;
 }

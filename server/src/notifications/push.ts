@@ -1,3 +1,4 @@
+import { withNoticeWorded } from '@lorrybook/domain/messages/notices';
 import {
   type Device,
   type PushMessage,
@@ -8,7 +9,6 @@ import { members } from '../db/schema/company';
 import { deviceTokens, notifications } from '../db/schema/notifications';
 import { inCompany, type Work } from '../db/work';
 import type { Services } from '../services';
-import { withNoticeWorded } from './notify';
 
 /** The server's end of a push service, such as FCM or APNs. */
 export interface PushSender {

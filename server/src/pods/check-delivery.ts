@@ -2,6 +2,7 @@ import { brokenRule, invalidField } from '@lorrybook/domain/api/problem';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
 import { assertCanMove } from '@lorrybook/domain/bookings/status';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { lossFault } from '@lorrybook/domain/pods/condition';
 import { MAX_PODS, takesPod } from '@lorrybook/domain/pods/rules';
 import { type Dating, pickupBound } from '@lorrybook/domain/timeline';
@@ -88,13 +89,16 @@ export async function checkDelivery(
   if (!overtaken && goods.flag) {
     throw brokenRule(
       'flagged',
-      `${goods.number} is ${goods.flag}, so it is not to be delivered.`
+      faultText('{number} is {flag}, so it is not to be delivered.', {
+        number: goods.number,
+        flag: goods.flag,
+      })
     );
   }
   if (!overtaken && !takesPod(goods.status)) assertCanMove(goods, 'delivered');
   const isOthersTruck = goods.partnerId !== null || (trip !== undefined && isHired(trip));
   if (!upload.signature && !(isOthersTruck && isStaff(work.member.role))) {
-    throw invalidField('signature', 'Add the receiver’s signature');
+    throw invalidField('signature', faultText('Add the receiver’s signature'));
   }
   const tooMany = lossFault(upload, goods.packageCount);
   if (tooMany) throw invalidField('shortCount', tooMany);
@@ -104,7 +108,10 @@ export async function checkDelivery(
   if ((await work.tx.$count(pods, isEarlier)) >= MAX_PODS) {
     throw brokenRule(
       'too_many_pods',
-      `${goods.number} has ${MAX_PODS} proofs of delivery already.`
+      faultText('{number} has {most} proofs of delivery already.', {
+        number: goods.number,
+        most: MAX_PODS,
+      })
     );
   }
   const bounds = held

@@ -1,4 +1,5 @@
 import { invalidField } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { MAX_POD_PIXELS, POD_PHOTO_SIDE } from '@lorrybook/domain/pods/calls';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
@@ -45,7 +46,10 @@ async function redraw(
   encode: (image: Sharp) => Sharp
 ): Promise<Picture> {
   const unreadable = (): never => {
-    throw invalidField(field, `The ${field} is not a whole JPEG or PNG picture`);
+    throw invalidField(
+      field,
+      faultText('The {file} is not a whole JPEG or PNG picture', { file: field })
+    );
   };
   const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false });
   const fault = sizeFault(await image.metadata().catch(unreadable));

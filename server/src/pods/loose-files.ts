@@ -1,4 +1,5 @@
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { HOUR_MS } from '@lorrybook/domain/time';
 import { and, eq, inArray, lt, not } from 'drizzle-orm';
 import { looseFiles } from '../db/schema/files';
@@ -32,7 +33,11 @@ export async function keepFiles({ tx }: Work, named: (string | null)[]): Promise
     .where(and(inArray(looseFiles.path, paths), not(looseFiles.givenUp)))
     .returning({ path: looseFiles.path });
   if (kept.length < paths.length)
-    throw new Refusal(503, 'upload_expired', 'The upload took too long. Send it again.');
+    throw new Refusal(
+      503,
+      'upload_expired',
+      faultText('The upload took too long. Send it again.')
+    );
 }
 
 export async function removeLooseFiles({

@@ -1,4 +1,5 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { CheckIn } from '@lorrybook/domain/tracking/calls';
 import { isFresh } from '@lorrybook/domain/tracking/position';
 import { and, eq, sql } from 'drizzle-orm';
@@ -82,7 +83,7 @@ export async function checkIn(
   const isAfterEnd = trip.endedAt !== null && at > trip.endedAt;
   // Its driver may have set off with a Start that has not arrived.
   if (isAfterEnd || (trip.status === 'planned' && !hasDriven(work, trip))) {
-    throw brokenRule('trip_not_running', 'This trip is not running.');
+    throw brokenRule('trip_not_running', faultText('This trip is not running.'));
   }
   await recordTown(work, tripId, placeNamed(input), at);
 }

@@ -1,3 +1,4 @@
+import { faultText } from '@lorrybook/domain/language/translate';
 import { DAY_MS } from '@lorrybook/domain/time';
 import type { PingReceipt } from '@lorrybook/domain/tracking/calls';
 import { type Judgement, judgeFixes, type Track } from './track';
@@ -31,12 +32,15 @@ function sortByLimits(
   const rejected: Judged['rejected'] = [];
   for (const fix of fixes) {
     if (fix.at > latest) {
-      const reason = `Its time is more than ${DAYS_PAST_TRIP} days after the trip. Check the device’s date`;
+      const reason = faultText(
+        'Its time is more than {days} days after the trip. Check the device’s date',
+        { days: DAYS_PAST_TRIP }
+      );
       rejected.push({ id: fix.id, reason });
     } else if (trip.pingCount + kept.length >= MAX_TRIP_PINGS) {
       rejected.push({
         id: fix.id,
-        reason: 'This trip has all the locations that one can hold',
+        reason: faultText('This trip has all the locations that one can hold'),
       });
     } else {
       kept.push(fix);

@@ -1,4 +1,5 @@
 import { notFound, Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { PingReceipt } from '@lorrybook/domain/tracking/calls';
 import { batched } from '../db/batcher';
 import { inCompany } from '../db/work';
@@ -43,6 +44,10 @@ export function fixTaker(services: Services): TakeFixes {
       }
       return outcome.receipt;
     }
-    throw new Refusal(503, 'trip_busy', 'This trip is being updated. Try again.');
+    throw new Refusal(
+      503,
+      'trip_busy',
+      faultText('This trip is being updated. Try again.')
+    );
   };
 }

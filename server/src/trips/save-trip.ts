@@ -1,4 +1,5 @@
 import { brokenRule, type Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import type { Notice } from '@lorrybook/domain/messages/notices';
 import { isHired } from '@lorrybook/domain/trips/record';
 import { type Cargo, cargoOf } from '@lorrybook/domain/trips/stops';
@@ -33,7 +34,10 @@ export async function busyElsewhere(
   const { name } = await readMember(work, driverMemberId);
   return brokenRule(
     'driver_busy',
-    `${name} is still running ${other.vehicleNo}. End that trip first.`
+    faultText('{name} is still running {vehicleNo}. End that trip first.', {
+      name,
+      vehicleNo: other.vehicleNo,
+    })
   );
 }
 
@@ -80,7 +84,10 @@ export async function saveTrip(
     announceTrip(work, trip);
   }
   Object.assign(next, await keepLinkInStep(work, trip, next));
-  const raced = brokenRule('driver_busy', 'This driver has just started another trip.');
+  const raced = brokenRule(
+    'driver_busy',
+    faultText('This driver has just started another trip.')
+  );
   await work.tx
     .update(trips)
     .set({

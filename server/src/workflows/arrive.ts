@@ -1,6 +1,7 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { StatusChange } from '@lorrybook/domain/bookings/calls';
 import { destinationOf } from '@lorrybook/domain/bookings/place';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { FailedAttempt, LoadStep } from '@lorrybook/domain/trips/input';
@@ -47,7 +48,10 @@ async function flagIfOvertaken(
   if (strays.length === 0) return;
   const numbers = numbersOf(strays);
   if (!hasDriven(work, trip)) {
-    throw brokenRule('not_aboard', `No longer on this trip: ${listNumbers(numbers)}.`);
+    throw brokenRule(
+      'not_aboard',
+      faultText('No longer on this trip: {numbers}.', { numbers: listNumbers(numbers) })
+    );
   }
   await alertStaff(work, trip, {
     code,
@@ -113,7 +117,10 @@ export async function arriveTrip(
   const at = await timeStep(work, trip, rows, step);
   const again = await arriveAgain(work, trip, rows, at);
   if (!consignmentIds && arriving.length + again === 0) {
-    throw brokenRule('invalid_transition', 'Nothing on this trip is in transit.');
+    throw brokenRule(
+      'invalid_transition',
+      faultText('Nothing on this trip is in transit.')
+    );
   }
   await flagIfOvertaken(work, trip, rows, 'arrived_unaware', at);
   if (isAtTheWheel(work, trip)) {
@@ -159,7 +166,10 @@ export async function recordAttempt(
   const { named } = await lockLoad(work, trip, [consignmentId]);
   const [row] = named as [ConsignmentRow];
   if (row.status === 'delivered' && !hasDriven(work, trip)) {
-    throw brokenRule('invalid_transition', `${row.number} is already delivered.`);
+    throw brokenRule(
+      'invalid_transition',
+      faultText('{number} is already delivered.', { number: row.number })
+    );
   }
   const at = await timeStep(work, trip, named, timing);
   await flagIfOvertaken(work, trip, named, 'attempted_unaware', at);

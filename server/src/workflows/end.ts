@@ -1,5 +1,6 @@
 import type { Timing } from '@lorrybook/domain/api/fields';
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import { stepBounds } from '@lorrybook/domain/timeline';
 import type { TripEnd } from '@lorrybook/domain/trips/input';
@@ -20,8 +21,11 @@ function reasonNeeded(aboard: readonly ConsignmentRow[]): Refusal {
   return new Refusal(
     409,
     'goods_aboard',
-    `Still aboard: ${listNumbers(numbersOf(aboard))}. Give a reason to end the trip without delivering.`,
-    { errors: [{ path: 'reason', message: 'Enter a reason' }] }
+    faultText(
+      'Still aboard: {numbers}. Give a reason to end the trip without delivering.',
+      { numbers: listNumbers(numbersOf(aboard)) }
+    ),
+    { errors: [{ path: 'reason', message: faultText('Enter a reason') }] }
   );
 }
 

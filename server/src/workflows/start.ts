@@ -1,4 +1,5 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { idsOf } from '@lorrybook/domain/lists';
 import type { LoadDifferences } from '@lorrybook/domain/messages/alerts';
 import type { LoadStep } from '@lorrybook/domain/trips/input';
@@ -185,7 +186,10 @@ export async function startTrip(
   if (trip.startedAt) {
     if (!hasDriven(work, trip) || trip.startedBy === member.id) {
       assertOpen(trip);
-      throw brokenRule('trip_started', `${trip.vehicleNo} has already left.`);
+      throw brokenRule(
+        'trip_started',
+        faultText('{vehicleNo} has already left.', { vehicleNo: trip.vehicleNo })
+      );
     }
     await retakeStart(work, trip, trip.startedAt, at);
     if (step.consignmentIds) await compareLateStart(work, trip, step.consignmentIds);
@@ -214,7 +218,10 @@ export async function startTrip(
     at
   );
   if (load.length === 0 && !step.consignmentIds) {
-    throw brokenRule('empty_trip', 'This trip has nothing to carry. Add a consignment.');
+    throw brokenRule(
+      'empty_trip',
+      faultText('This trip has nothing to carry. Add a consignment.')
+    );
   }
   await board(work, running, load, at);
   await keepChallan(work, id);

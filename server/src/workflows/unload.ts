@@ -1,6 +1,7 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
 import type { Counted } from '@lorrybook/domain/godown/tally';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { partition, sortBy } from '@lorrybook/domain/lists';
 import { listNumbers } from '@lorrybook/domain/messages/wording';
 import type { Unloading } from '@lorrybook/domain/trips/input';
@@ -47,7 +48,10 @@ export async function unloadTrip(
   if (isPlanned && !replaced && !isStaff(work.member.role)) throw forbidden('staff');
   const spot = await readSpot(work, step);
   if (isPlanned && !replaced && spot) {
-    throw brokenRule('trip_not_started', `${vehicleNo} has not left yet.`);
+    throw brokenRule(
+      'trip_not_started',
+      faultText('{vehicleNo} has not left yet.', { vehicleNo })
+    );
   }
   const { named, strays } = await lockCounted(work, trip, consignmentIds, tally);
   // The driver and the branch may each enter one unloading, and either may hold the count.
@@ -60,7 +64,9 @@ export async function unloadTrip(
     if (!hasDriven(work, trip)) {
       throw brokenRule(
         'not_aboard',
-        `No longer on this trip: ${listNumbers(numbersOf(others))}.`
+        faultText('No longer on this trip: {numbers}.', {
+          numbers: listNumbers(numbersOf(others)),
+        })
       );
     }
     await alertStaff(work, trip, {

@@ -1,5 +1,5 @@
 import { ChevronRight } from '@icons/ChevronRight';
-import { translateFault } from '@lorrybook/domain/language/translate';
+import { t, translateFault } from '@lorrybook/domain/language/translate';
 import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { PixelRatio, type View } from 'react-native';
@@ -122,7 +122,7 @@ export interface PickRowProps extends FieldLook {
 export function PickRow({
   value,
   detail,
-  placeholder = 'Choose',
+  placeholder = t('Choose'),
   onPress,
   onKeyDown,
   ref,

@@ -1,4 +1,5 @@
 import { gstinLooksMistyped } from '@lorrybook/domain/india/gstin';
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { type FieldValues, useController, useWatch } from 'react-hook-form';
 import type { Bound } from './FieldRow';
@@ -19,7 +20,7 @@ export function TextField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <InputRow
-      placeholder={optional ? 'Optional' : undefined}
+      placeholder={optional ? t('Optional') : undefined}
       {...row}
       ref={field.ref}
       value={field.value ?? ''}
@@ -39,7 +40,7 @@ export function PhoneField<Values extends FieldValues, Output>(
   return (
     <TextField
       inputMode="tel"
-      placeholder={props.optional ? 'Optional' : '10 digits'}
+      placeholder={props.optional ? t('Optional') : t('{digits} digits', { digits: 10 })}
       {...props}
     />
   );
@@ -65,7 +66,7 @@ export function GstinField<Values extends FieldValues, Output>(
   return (
     <TextField
       autoCapitalize="characters"
-      placeholder={props.optional ? 'Optional' : '15 characters'}
+      placeholder={props.optional ? t('Optional') : '15 characters'}
       warning={
         gstinLooksMistyped(typed ?? '')
           ? 'This GSTIN looks mistyped. Check it against the certificate.'

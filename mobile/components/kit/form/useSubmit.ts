@@ -5,6 +5,7 @@ import {
 } from '@lorrybook/domain/api/edits';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { Doubt } from '@lorrybook/domain/doubts';
+import { faultText, t } from '@lorrybook/domain/language/translate';
 import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
@@ -31,7 +32,7 @@ export function showFieldErrors<Values extends FieldValues, Output>(
   return shown.length > 0;
 }
 
-const CHECK_THE_RED = 'Check the details marked in red';
+const CHECK_THE_RED = faultText('Check the details marked in red');
 
 /** A browser scrolls to the first error. A phone does so only for a typed field. */
 function pointAtErrors(): void {
@@ -49,8 +50,8 @@ async function standsBy(doubts: ReturnType<DoubtsOf<unknown>>): Promise<boolean>
       !(await confirm({
         title,
         message,
-        action: 'Yes, that is right',
-        cancelLabel: 'Correct it',
+        action: t('Yes, that is right'),
+        cancelLabel: t('Correct it'),
       }))
     )
       return false;

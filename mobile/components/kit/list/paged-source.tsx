@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { messageOf } from '@/lib/errors';
 import { Banner } from '../Banner';
@@ -40,9 +41,9 @@ export function ListEnd({ source }: { source: PagedSource<unknown> }): ReactNode
   return (
     <Banner
       tone="fault"
-      title="Could not load more"
+      title={t('Could not load more')}
       message={messageOf(source.error)}
-      action={{ label: 'Retry', onPress: () => loadMore(source) }}
+      action={{ label: t('Retry'), onPress: () => loadMore(source) }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '../Button';
@@ -30,7 +31,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   onSave,
   doubtsOf,
   onClose,
-  action = 'Save',
+  action = t('Save'),
   danger = false,
   footer,
   children,

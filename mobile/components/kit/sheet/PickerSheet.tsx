@@ -1,4 +1,5 @@
 import { SearchX } from '@icons/SearchX';
+import { t } from '@lorrybook/domain/language/translate';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +37,7 @@ interface PickerSheetProps<T> {
 export function PickerSheet<T>({
   title,
   search,
-  searchLabel = 'Search',
+  searchLabel = t('Search'),
   source,
   keyOf,
   describe,
@@ -93,7 +94,7 @@ export function PickerSheet<T>({
         ) : (
           <EmptyState
             icon={SearchX}
-            title={search.q ? 'No matches' : 'Nothing to choose yet'}
+            title={search.q ? t('No matches') : t('Nothing to choose yet')}
             message={emptyMessage}
           />
         )

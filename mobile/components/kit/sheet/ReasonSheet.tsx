@@ -1,4 +1,5 @@
 import { reasonField } from '@lorrybook/domain/api/fields';
+import { t, translateKnown } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Chip } from '../choices';
@@ -18,7 +19,7 @@ interface ReasonSheetProps {
   /** The verb on the button. */
   action: string;
   danger?: boolean;
-  /** The usual reasons, one tap each. */
+  /** The usual reasons, one tap each. They are shown in the user's language, and saved in English. */
   suggestions?: readonly string[];
   /** Asks when it happened. */
   dated?: boolean;
@@ -38,7 +39,12 @@ export function ReasonSheet({
     <FormSheet
       {...sheet}
       form={form}
-      onSave={({ reason, at }) => onSave(reason, at ?? undefined)}
+      onSave={({ reason, at }) =>
+        onSave(
+          suggestions.find((each) => translateKnown(each) === reason) ?? reason,
+          at ?? undefined
+        )
+      }
     >
       {message ? <Body color="$inkSoft">{message}</Body> : null}
       {suggestions.length > 0 && (
@@ -46,8 +52,10 @@ export function ReasonSheet({
           {suggestions.map((reason) => (
             <Chip
               key={reason}
-              label={reason}
-              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+              label={translateKnown(reason)}
+              onPress={() =>
+                form.setValue('reason', translateKnown(reason), { shouldValidate: true })
+              }
             />
           ))}
         </Row>
@@ -56,9 +64,9 @@ export function ReasonSheet({
         <TextField
           control={form.control}
           name="reason"
-          label="Reason"
+          label={t('Reason')}
           placeholder={
-            suggestions.length > 0 ? 'Tap one above, or write your own' : undefined
+            suggestions.length > 0 ? t('Tap one above, or write your own') : undefined
           }
           stacked
           autoFocus={suggestions.length === 0}

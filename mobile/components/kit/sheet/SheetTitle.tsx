@@ -1,4 +1,5 @@
 import { X } from '@icons/X';
+import { t } from '@lorrybook/domain/language/translate';
 import { createContext, type ReactNode, useContext } from 'react';
 import { Column, Row } from '../layout';
 import { Pill } from '../Pill';
@@ -34,7 +35,7 @@ export function SheetTitle(): ReactNode {
         <Heading flex={1} aria-level={2} paddingVertical="$near">
           {title}
         </Heading>
-        <Pill kind="plain" icon={X} label="Close" onPress={close} />
+        <Pill kind="plain" icon={X} label={t('Close')} onPress={close} />
       </Row>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lorrybook/domain/language/translate';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { askThroughSystem, type Question } from '@/platform/action-sheet';
@@ -14,7 +15,7 @@ const useQuestion = create<{
 
 /** Resolves to the index of the chosen action, or null if the user backs out. */
 export function chooseAction({
-  cancelLabel = 'Cancel',
+  cancelLabel = t('Cancel'),
   ...rest
 }: Wording): Promise<number | null> {
   const question = { ...rest, cancelLabel };
@@ -41,10 +42,10 @@ export async function confirm({
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
-    title: 'Discard what you entered?',
-    message: 'It has not been saved.',
-    action: 'Discard',
-    cancelLabel: 'Keep editing',
+    title: t('Discard what you entered?'),
+    message: t('It has not been saved.'),
+    action: t('Discard'),
+    cancelLabel: t('Keep editing'),
     danger: true,
   });
 }
