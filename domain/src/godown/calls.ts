@@ -120,7 +120,6 @@ export const godownCalls = {
     path: '/godowns',
     summary: 'Every branch, as a place at which goods can be unloaded',
     access: 'member',
-    byLink: true,
     staleOn: ['branch'],
     answer: z.object({ items: z.array(godownSchema) }),
   }),

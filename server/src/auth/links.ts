@@ -25,6 +25,7 @@ const LINK_CALLS: Call[] = [
   tripCalls.attempt,
   tripCalls.unload,
   tripCalls.end,
+  godownCalls.list,
   bookingCalls.changeStatus,
   trackingCalls.sendPings,
   writeCalls.arrived,

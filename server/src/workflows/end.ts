@@ -5,6 +5,7 @@ import { listNumbers } from '@lorrybook/domain/messages/wording';
 import { stepBounds } from '@lorrybook/domain/timeline';
 import type { TripEnd } from '@lorrybook/domain/trips/input';
 import { and, eq, isNull, max, ne, or, sql } from 'drizzle-orm';
+import { HAS_PACKAGES_LEFT } from '../bookings/missing';
 import { CURRENT_PLACE } from '../bookings/place';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { legs, pods } from '../db/schema/deliveries';
@@ -72,6 +73,7 @@ function readStranded(
         sql`${legs.coded} ->> 'code' <> 'moved'`,
         isNull(consignments.tripId),
         isNull(consignments.flag),
+        HAS_PACKAGES_LEFT,
         ne(consignments.status, 'delivered'),
         or(
           isNull(CURRENT_PLACE.atBranchId),
