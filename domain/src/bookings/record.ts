@@ -7,6 +7,7 @@ import { UNIT_BASES } from '../rates/basis';
 import { DELIVERY_MODES, RISKS } from './carriage';
 import { storedDetails } from './details';
 import { CONSIGNMENT_TYPES } from './input';
+import { issuedReceiptSchema } from './issued';
 import { storedNamedCharges } from './named-charges';
 import { placeSchema } from './place';
 import { EVENT_SOURCES, FLAGS, STATUSES } from './status';
@@ -122,5 +123,7 @@ export const consignmentDetailSchema = consignmentSchema.extend({
     })
   ),
   events: z.array(statusEventSchema),
+  /** Null for a booking that has not reached the server. */
+  issued: issuedReceiptSchema.nullable(),
 });
 export type ConsignmentDetail = z.infer<typeof consignmentDetailSchema>;

@@ -1,3 +1,4 @@
+import type { FreightTerms } from '../bookings/terms';
 import { settledBy } from './spread';
 
 /** What a counter or a driver asks for. */
@@ -12,4 +13,9 @@ export function roundingOf(
 ): number {
   const leftPaise = duePaise - settledBy(receipt);
   return receipt.amountPaise % 100 === 0 && Math.abs(leftPaise) < 100 ? leftPaise : 0;
+}
+
+/** Freight that is billed is paid to the paisa, on its invoice. */
+export function askedFor(terms: FreightTerms, duePaise: number): number {
+  return terms === 'to_be_billed' ? duePaise : wholeRupees(duePaise);
 }

@@ -3,6 +3,7 @@ import { Bell } from '@icons/Bell';
 import { Building2 } from '@icons/Building2';
 import { CalendarClock } from '@icons/CalendarClock';
 import { CirclePlus } from '@icons/CirclePlus';
+import { FileText } from '@icons/FileText';
 import { IndianRupee } from '@icons/IndianRupee';
 import { ListPlus } from '@icons/ListPlus';
 import { Percent } from '@icons/Percent';
@@ -13,6 +14,7 @@ import { type ReactNode, useState } from 'react';
 import { useMe } from '@/api/session';
 import { Columns, Group, LinkRow, Pane, Screen } from '@/components/kit';
 import { CompanySheet } from '@/components/settings/CompanySheet';
+import { LorryReceiptSheet } from '@/components/settings/LorryReceiptSheet';
 import { TransitSheet } from '@/components/settings/TransitSheet';
 import { UsualChargesSheet } from '@/components/settings/UsualChargesSheet';
 import { useNav } from '@/navigation/useNav';
@@ -20,7 +22,9 @@ import { useNav } from '@/navigation/useNav';
 export function SettingsScreen(): ReactNode {
   const nav = useNav();
   const { company } = useMe();
-  const [sheet, setSheet] = useState<'company' | 'charges' | 'transit' | null>(null);
+  const [sheet, setSheet] = useState<
+    'company' | 'charges' | 'receipt' | 'transit' | null
+  >(null);
   const close = (): void => setSheet(null);
   const muted = company.mutedNotifications.length;
   return (
@@ -66,6 +70,12 @@ export function SettingsScreen(): ReactNode {
               onPress={() => setSheet('charges')}
             />
             <LinkRow
+              icon={FileText}
+              label="Lorry receipt"
+              detail="Logo and terms"
+              onPress={() => setSheet('receipt')}
+            />
+            <LinkRow
               icon={CalendarClock}
               label="Transit time"
               value={countOf(company.transitDays, 'day')}
@@ -96,6 +106,7 @@ export function SettingsScreen(): ReactNode {
       </Columns>
       {sheet === 'company' && <CompanySheet onClose={close} />}
       {sheet === 'charges' && <UsualChargesSheet onClose={close} />}
+      {sheet === 'receipt' && <LorryReceiptSheet onClose={close} />}
       {sheet === 'transit' && <TransitSheet onClose={close} />}
     </Screen>
   );

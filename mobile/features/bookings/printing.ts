@@ -1,4 +1,5 @@
 import type { CallAnswer } from '@lorrybook/domain/api/call';
+import { issueReceipt } from '@lorrybook/domain/bookings/issued';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import { lorryReceiptPaper } from '@lorrybook/domain/documents/lorry-receipt';
 import type { Paper } from '@lorrybook/domain/documents/paper';
@@ -29,5 +30,8 @@ export async function lorryReceiptOf(
   const input = { params: { id: booking.id } };
   const money =
     saved && !isOnline() ? saved : await read(billingCalls.ofConsignment, input);
-  return lorryReceiptPaper({ booking, money, company, publicUrl });
+  const issued =
+    booking.issued ??
+    issueReceipt(company, { ...booking, destBranch: null }, money.receivedPaise);
+  return lorryReceiptPaper({ booking, issued, money, logo: null, publicUrl });
 }

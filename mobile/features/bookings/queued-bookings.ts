@@ -23,6 +23,7 @@ export type QueuedBooking = ConsignmentDetail & { job: BookingJob };
 
 const NOT_YET = {
   paperNumber: null,
+  issued: null,
   flag: null,
   flagReason: null,
   partnerId: null,

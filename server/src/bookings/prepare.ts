@@ -20,7 +20,7 @@ import { partiesById } from '../parties/queries';
 import { stateOfCity } from '../towns/state-of-city';
 
 /** What a set of bookings points to, read in one go. */
-interface References {
+export interface References {
   company: Company;
   parties: Map<string, Party>;
   branches: Map<string, Branch>;

@@ -13,6 +13,7 @@ import {
   statusEvents,
 } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
+import { lorryReceipts } from '../db/schema/lorry-receipts';
 import { parties } from '../db/schema/parties';
 import { partners } from '../db/schema/partners';
 import { tripPositions } from '../db/schema/tracking';
@@ -96,8 +97,10 @@ export async function readConsignment(
     .select()
     .from(branches)
     .where(eq(branches.id, consignment.originBranchId));
+  const [receipt] = await tx.select().from(lorryReceipts).where(eq(lorryReceipts.id, id));
   return {
     ...consignment,
+    issued: receipt?.content ?? null,
     originBranch: found(originBranch, 'Branch'),
     consignor: found(named.get(consignorId), 'Consignor'),
     consignee: found(named.get(consigneeId), 'Consignee'),

@@ -1,6 +1,7 @@
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import { originOf } from '@lorrybook/domain/bookings/place';
 import { bookingBound, dateStep } from '@lorrybook/domain/timeline';
+import { issueReceipts } from '../bookings/lorry-receipts';
 import { type Numbered, takeNumbers } from '../bookings/numbers';
 import { placeGoods } from '../bookings/place';
 import {
@@ -28,13 +29,14 @@ export async function addBookings(
 ): Promise<NewRow[]> {
   await learnPayerKinds(work, bookings);
   const known = await readReferences(work, bookings);
-  const checked = bookings.map(({ id, advance: _, paperNumber, ...booking }) => ({
+  const checked = bookings.map(({ id, advance, paperNumber, ...booking }) => ({
     id,
+    receivedPaise: advance?.amountPaise ?? 0,
     paperNumber,
     ...bookedColumns(booking, known),
   }));
   const numbers = await takeNumbers(work, bookings, at);
-  const rows = checked.map((columns) => ({
+  const rows = checked.map(({ receivedPaise: _, ...columns }) => ({
     ...columns,
     ...(numbers.get(columns.id) as Numbered),
     status: 'booked' as const,
@@ -45,6 +47,7 @@ export async function addBookings(
   await work.tx.insert(consignments).values(rows);
   const lines = bookings.flatMap((booking) => packageRows(booking.id, booking));
   if (lines.length > 0) await work.tx.insert(packageLines).values(lines);
+  await issueReceipts(work, checked, known);
   await addEvents(work, 'move', rows, { at });
   await placeGoods(work, rows, originOf, at);
   for (const { id, advance } of bookings)

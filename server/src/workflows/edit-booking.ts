@@ -5,6 +5,7 @@ import { chargesTotal } from '@lorrybook/domain/bookings/totals';
 import { eq } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import { lockConsignment } from '../bookings/locks';
+import { issueReceipts } from '../bookings/lorry-receipts';
 import {
   bookedColumns,
   learnPayerKinds,
@@ -15,6 +16,7 @@ import { readConsignment } from '../bookings/queries';
 import { consignments, packageLines } from '../db/schema/bookings';
 import type { MemberWork } from '../db/work';
 import { claimWrite } from '../db/write-once';
+import { duesReader } from '../invoices/collection';
 import { takeAdvance, tellOfReceipt } from '../invoices/receipts';
 import { readParty } from '../parties/queries';
 import { withSavedParties } from '../parties/twins';
@@ -53,18 +55,20 @@ export async function editBooking(
     );
   }
   await learnPayerKinds(work, [booking]);
-  const columns = bookedColumns(booking, await readReferences(work, [booking]));
+  const known = await readReferences(work, [booking]);
+  const columns = bookedColumns(booking, known);
   if (booking.originBranchId !== stored.originBranchId) {
     throw invalidField(
       'originBranchId',
       'The number belongs to its branch. Cancel and book again to change it'
     );
   }
+  const custom = { ...stored.custom, ...columns.custom };
   await work.tx
     .update(consignments)
     .set({
       ...columns,
-      custom: { ...stored.custom, ...columns.custom },
+      custom,
       version: version + 1,
       updatedAt: work.now,
     })
@@ -89,4 +93,7 @@ export async function editBooking(
     await takeAdvance(work, id, received);
     await tellOfReceipt(work, stored, received);
   }
+  const edited = { ...stored, ...columns, custom };
+  const { receivedPaise } = (await duesReader(work, [edited]))(edited);
+  await issueReceipts(work, [{ ...edited, receivedPaise }], known);
 }

@@ -1,6 +1,6 @@
 import { Printer } from '@icons/Printer';
 import { describeLoad } from '@lorrybook/domain/bookings/load';
-import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
+import { askedFor } from '@lorrybook/domain/invoices/whole-rupees';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -15,9 +15,9 @@ interface SaveBarProps extends FormPart {
 }
 
 function Totals({ form }: FormPart): ReactNode {
-  const [type, vehicleType, capacityT] = useWatch({
+  const [type, vehicleType, capacityT, freightTerms] = useWatch({
     control: form.control,
-    name: ['type', 'vehicleType', 'capacityT'],
+    name: ['type', 'vehicleType', 'capacityT', 'freightTerms'],
   });
   const load = useLoadTotals(form);
   const { subtotalPaise, totalPaise } = useMoneyTotals(form);
@@ -29,7 +29,7 @@ function Totals({ form }: FormPart): ReactNode {
         </Strong>
         {totalPaise !== subtotalPaise && (
           <Caption>
-            {formatRupees(wholeRupees(totalPaise), { short: true })} with GST
+            {formatRupees(askedFor(freightTerms, totalPaise), { short: true })} with GST
           </Caption>
         )}
       </Row>
