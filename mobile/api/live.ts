@@ -75,8 +75,9 @@ export function followCompany(onChanges: (changes: Change[]) => void): () => voi
         onChanges(message.changes);
       } else if (message.type === 'position') {
         const { position } = message;
-        usePositions.setState((all) => ({
-          [position.tripId]: newerOf(position, all[position.tripId]),
+        usePositions.setState(({ [position.tripId]: shown }) => ({
+          [position.tripId]:
+            shown?.at === position.corrects ? position : newerOf(position, shown),
         }));
       }
     },

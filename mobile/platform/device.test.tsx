@@ -77,7 +77,9 @@ const show = (part) => render(<ThemeProvider>{part}</ThemeProvider>);
 const toasts = () => toastFailure.mock.calls.map(([error]) => messageOf(error));
 
 async function tap(label) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: label })));
+  await act(
+    async () => void fireEvent.press(screen.getByRole('button', { name: label }))
+  );
   await act(() => jest.advanceTimersByTimeAsync(DEVICE_PATIENCE_MS));
 }
 

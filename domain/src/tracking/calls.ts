@@ -44,6 +44,15 @@ export const checkInSchema = z.object({
 });
 export type CheckIn = z.output<typeof checkInSchema>;
 
+const townCorrectionSchema = z.object({
+  /** The time of the posted town, as the trip's journey gives it. */
+  at: instantField,
+  /** Null removes it. */
+  city: checkInSchema.shape.city.nullable(),
+  stateCode: checkInSchema.shape.stateCode,
+});
+export type TownCorrection = z.output<typeof townCorrectionSchema>;
+
 export const townSchema = z.object({
   name: z.string(),
   stateCode: z.string(),
@@ -93,6 +102,15 @@ export const trackingCalls = {
     params: idParams,
     body: checkInSchema,
     answer: z.object({ id: z.string(), tripId: z.string(), city: z.string() }),
+  }),
+  correctTown: defineCall({
+    method: 'PUT',
+    path: '/trips/:id/town',
+    summary: 'Change or remove a town that was posted by hand',
+    access: 'staff',
+    params: idParams,
+    body: townCorrectionSchema,
+    status: 204,
   }),
   searchTowns: defineCall({
     method: 'GET',

@@ -17,6 +17,8 @@ export const lastLocationSchema = z.object({
 export type LastLocation = z.infer<typeof lastLocationSchema>;
 
 export const tripPositionSchema = lastLocationSchema.extend({
+  /** Only on the live connection: the time of a posted town that this one replaces. */
+  corrects: z.string().optional(),
   tripId: z.string(),
   /** When it came to this spot. Null without a fix. */
   stillSince: z.string().nullable(),

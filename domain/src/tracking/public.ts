@@ -49,6 +49,9 @@ export function describeMatch({
   return gstin && `GSTIN ${gstin} · ${address}`;
 }
 
+/** A person must get a page, whatever has been added to their link. */
+const pageQuery = z.object({ company: idField().optional().catch(undefined) });
+
 export const publicCalls = {
   track: defineCall({
     method: 'GET',
@@ -65,15 +68,15 @@ export const publicCalls = {
     path: '/t/:number',
     summary: 'The web page that a tracking link opens',
     access: 'public',
-    params: z.object({ number: textField(100) }),
-    query: z.object({ company: idField().optional() }),
+    params: z.object({ number: textField(100).catch('') }),
+    query: pageQuery,
   }),
   searchPage: defineCall({
     method: 'GET',
     path: '/t',
     summary: 'The web page on which to type a consignment number',
     access: 'public',
-    query: z.object({ number: textField(200).optional(), company: idField().optional() }),
+    query: pageQuery.extend({ number: textField(1000).optional().catch(undefined) }),
   }),
 };
 

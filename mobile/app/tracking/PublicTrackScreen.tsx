@@ -13,7 +13,7 @@ import {
 import { ShipmentResult } from '@/components/tracking/ShipmentResult';
 import { SIZE } from '@/theme/scale';
 
-const enquirySchema = z.object({ number: requiredText('a consignment number', 200) });
+const enquirySchema = z.object({ number: requiredText('a consignment number', 1000) });
 
 export function PublicTrackScreen({ number = '' }: { number?: string }): ReactNode {
   const [asked, setAsked] = useState({ text: number, times: 0 });

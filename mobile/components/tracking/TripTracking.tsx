@@ -5,6 +5,7 @@ import { useMe } from '@/api/session';
 import { Section } from '@/components/kit';
 import { CheckInButton } from '@/components/sync/CheckInButton';
 import { useJourney } from '@/features/tracking/useJourney';
+import { CorrectTownButton } from './CorrectTownButton';
 import { JourneyCard } from './JourneyCard';
 
 export function TripTracking({ tripId }: { tripId: string }): ReactNode {
@@ -21,6 +22,9 @@ export function TripTracking({ tripId }: { tripId: string }): ReactNode {
         waiting="Nothing has come from the truck. If you know where it is, post the town."
       />
       {mayPost && <CheckInButton dated tripId={tripId} label="Post where the truck is" />}
+      {isStaff(member.role) && (
+        <CorrectTownButton tripId={tripId} towns={journey.towns} />
+      )}
     </Section>
   );
 }

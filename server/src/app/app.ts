@@ -60,7 +60,10 @@ export async function mountRoutes(
 ): Promise<void> {
   applySchemas(app);
   app.setErrorHandler(sendProblem);
-  app.setNotFoundHandler(() => {
+  app.setNotFoundHandler(({ method, url }, reply) => {
+    // A link that is typed or passed on often gains a last slash.
+    const link = url.replace(/^(\/\w[^?]{0,300})\/(?=\?|$)/, '$1');
+    if (method === 'GET' && link !== url) return reply.redirect(link);
     throw notFound('Call');
   });
   app.decorateRequest('caller', null);

@@ -1,6 +1,7 @@
 import { readFollowed } from '../bookings/last-location';
 import { inCompany } from '../db/work';
 import type { Services } from '../services';
+import { isTownName } from '../towns/towns';
 import { companyOfConsignment } from '../tracking/public/lookup';
 import type { Connection } from './connection';
 import type { Hub, Stop } from './hub';
@@ -36,7 +37,9 @@ export function servePublic(
     if (followed && changes === changesBefore && connection.isOpen) {
       stopPositions = hub.onPosition(companyId, followed.tripId, ({ city, at }) => {
         if (followed.since && at < followed.since) return;
-        connection.send({ type: 'seen', lastCity: city, lastSeenAt: at });
+        // The page's own answer decides whether other text is a place.
+        if (city && !isTownName(city)) connection.send({ type: 'changed' });
+        else connection.send({ type: 'seen', lastCity: city, lastSeenAt: at });
       });
     }
     connection.send({ type: isFirst ? 'ready' : 'changed' });

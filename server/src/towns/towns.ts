@@ -53,6 +53,11 @@ export function nearestTown(point: Point): Town | undefined {
   return named;
 }
 
+/** Whether this is a listed town's name as the list spells it. */
+export function isTownName(text: string): boolean {
+  return TOWNS_BY_NAME.get(searchKey(text))?.some(({ name }) => name === text) ?? false;
+}
+
 /** The town that a typed name means, unless it is unknown or could be any of several. */
 export function townNamed(name: string, stateCode?: string | null): Town | undefined {
   const towns = (TOWNS_BY_NAME.get(searchKey(name)) ?? []).filter(

@@ -1,6 +1,7 @@
 import { addDays, DAY_MS, HOUR_MS, indianDay, MINUTE_MS } from '@lorrybook/domain/time';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { journeyCalls } from '@lorrybook/domain/tracking/journey';
+import { publicCalls } from '@lorrybook/domain/tracking/public';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { describe, expect, test } from 'vitest';
 import { Firm } from '../testing/firm';
@@ -101,6 +102,37 @@ describe('"now at this town"', () => {
     expect((await ofTrip(trip)).location).toMatchObject({ city: 'Panvel', ...PANVEL });
   });
 
+  test('is not public unless it is a place, and staff can correct it', async () => {
+    const { trip, load } = await setOff();
+    const post = (city, hours) =>
+      admin.send(trackingCalls.checkIn, on(trip, { city, at: hoursAgo(hours) }));
+    const correct = (city, hours) =>
+      admin.send(trackingCalls.correctTown, {
+        params: trip,
+        body: { city, at: hoursAgo(hours) },
+      });
+    const shown = async () => [
+      (await ofBooking(load[0])).location?.city,
+      (await admin.send(publicCalls.track, { params: { number: load[0].id }, query: {} }))
+        .lastCity,
+    ];
+    const remark = 'call 98140 00000, breakdown';
+    await post(remark, 5);
+    expect(await shown()).toEqual([remark, null]);
+    await correct(null, 5);
+    expect(await shown()).toEqual([undefined, null]);
+
+    await post('Lonavla', 4);
+    await post(remark, 3);
+    expect(await shown()).toEqual([remark, 'Lonavla']);
+    await endTrip(admin, trip, { at: hoursAgo(2), reason: 'Breakdown' });
+    await correct('panvel', 3);
+    expect(await shown()).toEqual(['Panvel', 'Panvel']);
+    await correct(null, 3);
+    expect(await shown()).toEqual(['Lonavla', 'Lonavla']);
+    expect(cities(await ofTrip(trip))).toEqual(['Lonavla']);
+  });
+
   test('is refused once the trip has ended, unless it was queued on the road', async () => {
     const { trip } = await setOff();
     await endTrip(admin, trip, { at: hoursAgo(2), reason: 'Breakdown' });
@@ -116,6 +148,19 @@ describe('"now at this town"', () => {
     );
     expect(cities(await ofTrip(trip))).toEqual(['Panvel']);
   });
+});
+
+test('a rough fix does not end a truck’s halt', async () => {
+  const { trip } = await setOff();
+  const off = { ...PUNE, lat: PUNE.lat + 700 / 111_195 };
+  await sendPings(
+    admin,
+    trip,
+    pingAt(PUNE, hoursAgo(1.5)),
+    pingAt(off, hoursAgo(0.5), 400),
+    pingAt(PUNE, hoursAgo(0))
+  );
+  expect((await ofTrip(trip)).location.stillSince).toBe(hoursAgo(1.5));
 });
 
 test('the board puts the silent, the stopped and the late first, page after page', async () => {

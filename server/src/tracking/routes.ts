@@ -9,6 +9,7 @@ import { searchTowns } from '../towns/towns';
 import { countBoard, listBoard } from './board';
 import { receiveBoxFixes } from './boxes/receive-fixes';
 import { checkIn, placeNamed } from './check-in';
+import { correctTown } from './correct-town';
 import { readConsignmentJourney, readTripJourney } from './journey';
 import { publicTrackRoutes } from './public/routes';
 import { listPings, readPositions } from './queries';
@@ -51,6 +52,15 @@ export async function trackingRoutes(router: Router): Promise<void> {
         });
       }
       return answer;
+    }
+  );
+  router.direct(
+    trackingCalls.correctTown,
+    async ({ params, body }, { caller: { member } }) => {
+      const position = await asMember(services, member, (work) =>
+        correctTown(work, params.id, body)
+      );
+      services.changes.send({ kind: 'position', companyId: member.companyId, position });
     }
   );
   router.direct(trackingCalls.searchTowns, async ({ query }) => ({

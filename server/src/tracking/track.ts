@@ -3,7 +3,7 @@ import type { Fix } from '@lorrybook/domain/tracking/ping-rule';
 import { nearestTown } from '../towns/towns';
 import { type Circumstances, couldTravel, faultOf } from './fix-checks';
 
-/** Inside this circle a truck has halted, and its fixes only wander. */
+/** Inside this circle, widened by a fix's own error, a truck has halted, and its fixes only wander. */
 const HALTED_WITHIN_M = 500;
 const PASSES_WITHIN_M = 6_000;
 /** This many fixes that agree with each other overturn any track that they contradict. */
@@ -51,7 +51,7 @@ function accept(judgement: Judgement, fix: Fix): void {
     city: track?.city ?? null,
     passed: track?.passed ?? null,
   };
-  if (!track || metresBetween(track.spot, fix) > Math.max(HALTED_WITHIN_M, accuracyM)) {
+  if (!track || metresBetween(track.spot, fix) > HALTED_WITHIN_M + accuracyM) {
     const town = nearestTown(fix);
     next.spot = { lat, lng, at };
     next.city = town?.name ?? null;

@@ -15,6 +15,8 @@ export interface Sample {
 export type Specimen = [rule: Access, sample?: (ids: Ids) => Sample];
 
 export const now = (): string => new Date().toISOString();
+/** When each world's running trip had a town posted. */
+export const POSTED_AT = now();
 export const today = (): string => indianDay(now());
 
 const asText = (value: unknown): string =>

@@ -1,7 +1,7 @@
 import { randomUUID as id } from 'node:crypto';
 import { PHOTO, SIGNATURE } from '../pictures';
 import { PUNE, pingAt } from '../pings';
-import { now, type Specimen } from './specimen';
+import { now, POSTED_AT, type Specimen } from './specimen';
 
 export const TRIPS: Record<string, Specimen> = {
   'GET /trips': ['member', (ids) => ({ query: { driverMemberId: ids.driver } })],
@@ -112,6 +112,10 @@ export const TRIPS: Record<string, Specimen> = {
     (ids) => ({ at: [ids.runningTrip], body: { id: id(), city: 'Lonavla' } }),
   ],
   'GET /writes': ['member', () => ({ query: { ids: id() } })],
+  'PUT /trips/{id}/town': [
+    'staff',
+    (ids) => ({ at: [ids.runningTrip], body: { at: POSTED_AT, city: 'Lonavla' } }),
+  ],
   'GET /towns': ['user', () => ({ query: { q: 'pun' } })],
   'GET /trips/{id}/journey': ['member', (ids) => ({ at: [ids.runningTrip] })],
   'GET /consignments/{id}/journey': ['staff', (ids) => ({ at: [ids.aboard] })],

@@ -13,6 +13,7 @@ import { Firm, type Person, type Site } from '../firm';
 import { addPartner, bookWithPartner } from '../partner';
 import { PUNE, pingAt, sendPings } from '../pings';
 import { deliver, HIRED, on, planTrip, startTrip } from '../trips';
+import { POSTED_AT } from './specimen';
 
 export const PARTIES_CSV = 'Name,Phone,City\nSatara Seeds,9000055555,Satara\n';
 export const RATE = {
@@ -124,6 +125,10 @@ export async function stockWorld(firm: Firm): Promise<World> {
       branchId: firm.branch.id,
       tally: [{ consignmentId: short.id, receivedCount: 2 }],
     })
+  );
+  await admin.send(
+    trackingCalls.checkIn,
+    on(runningTrip, { city: 'Pune', at: POSTED_AT })
   );
   await sendPings(driver, runningTrip, pingAt(PUNE, Date.now()));
   const pod = await deliver(driver, delivered);

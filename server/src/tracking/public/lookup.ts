@@ -9,6 +9,7 @@ import { companies } from '../../db/schema/company';
 import { tripPositions } from '../../db/schema/tracking';
 import { inCompany, type Work } from '../../db/work';
 import type { Services } from '../../services';
+import { asKnownPlace } from './known-place';
 import { lookupLimiter } from './lookup-limit';
 import { SITUATION } from './situation';
 
@@ -49,7 +50,8 @@ export async function companyOfConsignment(
   return (await candidates(services, eq(consignments.id, id)))[0]?.company;
 }
 
-async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Shipment> {
+async function readShipment(work: Work, { id, name }: Candidate): Promise<Shipment> {
+  const { tx } = work;
   const { number, status, flag } = consignments;
   const { lastCity, lastSeenAt } = LAST_LOCATION;
   const [row] = await tx
@@ -72,7 +74,11 @@ async function readShipment({ tx }: Work, { id, name }: Candidate): Promise<Ship
     transporter: name,
     ...shipment,
     ...(situation && { situation }),
-    ...(isOutdated && { lastCity: arrival.city, lastSeenAt: arrival.at }),
+    ...(await asKnownPlace(
+      work,
+      id,
+      isOutdated ? { lastCity: arrival.city, lastSeenAt: arrival.at } : shipment
+    )),
     timeline: moves.map(({ status, at }) => ({ status, at })),
   };
 }

@@ -122,6 +122,14 @@ describe('the page', () => {
 
   test.each([
     ['/t', 200, 'Consignment number'],
+    ['/t/', 200, 'Consignment number'],
+    [`/t/${moving.id}/`, 200, 'Lonavla'],
+    [`/t/${moving.id}/?utm_source=whatsapp&company=`, 200, 'Lonavla'],
+    [
+      `/t?number=${encodeURIComponent(`https://cargo.example/t/${moving.id}/?fbclid=x`)}`,
+      200,
+      'Lonavla',
+    ],
     [`/t/${first.number}`, 200, 'Malwa Carriers'],
     ['/t?number=%22%3E%3Cimg+src%3Dx%3E', 404, 'value="&#34;&#62;&#60;img src=x&#62;"'],
     [`/t/${randomUUID()}`, 404, 'its booking is still on its way'],
