@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { creditNotePaper } from '@lorrybook/domain/documents/credit-note';
 import { invoicePaper } from '@lorrybook/domain/documents/invoice';
+import { creditNotePaper } from '@lorrybook/domain/documents/note';
 import type { Paper } from '@lorrybook/domain/documents/paper';
 import { qrSvg } from '@lorrybook/domain/documents/qr';
 import { statementPaper } from '@lorrybook/domain/documents/statement';

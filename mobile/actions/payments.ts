@@ -31,6 +31,13 @@ export function reversePayment(
   return write(paymentCalls.reverse, { params: { id }, body }, REPEATABLE);
 }
 
+export function recordRefund(
+  id: string,
+  body: CallBody<typeof paymentCalls.refund>
+): Promise<CallAnswer<typeof paymentCalls.refund>> {
+  return write(paymentCalls.refund, { params: { id }, body }, REPEATABLE);
+}
+
 export function applyCredit(
   id: string,
   body: CallBody<typeof paymentCalls.useCredit>

@@ -10,6 +10,7 @@ import {
   textField,
 } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
+import { companySettingsSchema } from './settings';
 
 export const branchSchema = z.object({
   id: z.string(),
@@ -20,6 +21,9 @@ export const branchSchema = z.object({
   stateCode: z.string(),
   address: z.string(),
   phone: z.string().nullable(),
+  /** Both are null for a branch that works under the company's GSTIN. */
+  gstin: z.string().nullable(),
+  invoicePrefix: z.string().nullable(),
 });
 export type Branch = z.infer<typeof branchSchema>;
 
@@ -38,6 +42,10 @@ export const newBranchSchema = z.object({
   /** These print on the lorry receipt of goods that go to this branch. */
   address: textField(200).optional(),
   phone: phoneField.nullish(),
+  /** Its own, for another state. Its lorry receipts and invoices carry it. */
+  gstin: companySettingsSchema.shape.gstin.nullish(),
+  /** Needed with a GSTIN that no other branch has. Branches with one GSTIN share it. */
+  invoicePrefix: companySettingsSchema.shape.invoicePrefix.nullish(),
 });
 export type NewBranch = z.output<typeof newBranchSchema>;
 

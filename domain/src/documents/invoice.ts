@@ -31,15 +31,21 @@ export function forwardChargeDeclaration(sinceYear: number): string {
   return `We are registered under the CGST Act, 2017, have exercised the option to pay tax on our services as a goods transport agency under forward charge from the financial year ${financialYearLabel(sinceYear)}, and have not reverted to reverse charge.`;
 }
 
-function notInForce({ status, voidedAt, voidReason }: InvoiceDetail): Html | false {
+function notInForce({
+  status,
+  voidedAt,
+  voidReason,
+  creditNotes,
+}: InvoiceDetail): Html | false {
   if (status === 'draft') {
     return stamp('DRAFT', 'This has not been issued. Do not pay it or claim tax on it.');
   }
+  const notes = creditNotes.map(({ number }) => number).join(', ');
   return (
     voidedAt !== null &&
     stamp(
       'VOID',
-      `Cancelled on ${formatDay(indianDay(voidedAt))}, so nothing is payable. Reason: ${voidReason}`
+      `Cancelled on ${formatDay(indianDay(voidedAt))}${notes && ` by credit note ${notes}`}, so nothing is payable. Reason: ${voidReason}`
     )
   );
 }

@@ -13,8 +13,12 @@ export const ENTRY_KIND_LABELS = {
   advance: 'Advance',
   tds: 'TDS deducted',
   credit_note: 'Credit note',
+  debit_note: 'Debit note',
+  refund: 'Refund',
   write_off: 'Written off',
   reversal: 'Payment reversed',
+  refund_reversal: 'Refund reversed',
+  write_off_reversal: 'Write-off reversed',
   transfer: 'Moved between parties',
 };
 export type StatementKind = keyof typeof ENTRY_KIND_LABELS;
@@ -32,7 +36,7 @@ const statementEntrySchema = z.object({
   /** Null for an advance, and for the opening balance and payments on it. */
   invoiceId: z.string().nullable(),
   consignmentId: z.string().nullable(),
-  /** Set while the payment can still be reversed. */
+  /** Set while the payment, write-off or refund can still be reversed. */
   paymentId: z.string().nullable(),
   /** Above 0 adds to what the party owes; below 0 settles it. */
   amountPaise: z.int(),
@@ -91,11 +95,33 @@ export type OpeningBalance = z.output<typeof openingBalanceSchema>;
 
 const partyAccountSchema = ageingSchema.extend({
   party: partySchema,
+  /** The excess, and advances on bookings that are cancelled or that another party now pays. */
+  refundablePaise: z.int(),
   opening: z.object({ amountPaise: z.int(), asOf: z.string() }).nullable(),
 });
 export type PartyAccount = z.infer<typeof partyAccountSchema>;
 
+const openBillSchema = z.object({
+  id: z.string(),
+  /** An invoice's or a debit note's. The opening balance has none. */
+  number: z.string().nullable(),
+  day: z.string(),
+  balancePaise: z.int(),
+});
+export type OpenBill = z.infer<typeof openBillSchema>;
+
 export const accountCalls = {
+  openBills: defineCall({
+    method: 'GET',
+    path: '/parties/:id/open-bills',
+    summary:
+      "List a party's unpaid invoices, debit notes and opening balance, oldest first",
+    access: 'staff',
+    staleOn: ['party:id', 'consignment', 'invoice'],
+    params: idParams,
+    query: pageQuery,
+    answer: pageOf(openBillSchema),
+  }),
   read: defineCall({
     method: 'GET',
     path: '/parties/:id/account',

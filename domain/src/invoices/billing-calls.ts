@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
-import { dayField, idField, idParams, paiseField, reasonField } from '../api/fields';
+import {
+  dayField,
+  gstinField,
+  idField,
+  idParams,
+  paiseField,
+  reasonField,
+} from '../api/fields';
 import { pageOf, pageQuery, searchQuery } from '../api/paging';
 import { STATUSES } from '../bookings/status';
 import { TAX_TREATMENTS } from '../company/settings';
@@ -53,8 +60,10 @@ const consignmentBillingSchema = z.object({
   writtenOffPaise: z.int(),
   /** With GST, and never more than its share of its invoice's balance. */
   leftToCollectPaise: z.int(),
-  /** Money held for a cancelled booking, or from a party who no longer pays it. Reversing its receipts records the refund. */
+  /** Money held for a cancelled booking, or from a party who no longer pays it. */
   refundDuePaise: z.int(),
+  /** To whom. Where several parties are owed, it is the first of them. */
+  refundPartyId: z.string().nullable(),
 });
 export type ConsignmentBilling = z.infer<typeof consignmentBillingSchema>;
 
@@ -63,6 +72,8 @@ const unbilledFilter = z.object({
   upTo: dayField.optional(),
   /** Left out, both count. */
   status: z.enum(['delivered', 'in_transit']).optional(),
+  /** Only goods that were booked under this GSTIN of the company's. */
+  gstin: gstinField.optional(),
 });
 export type UnbilledFilter = z.output<typeof unbilledFilter>;
 
@@ -111,6 +122,8 @@ const unbilledConsignmentSchema = z.object({
   /** Consignments with different places of supply need separate invoices. */
   placeOfSupply: z.string(),
   treatment: z.enum(TAX_TREATMENTS),
+  /** That of the branch which booked it. */
+  supplierGstin: z.string(),
   subtotalPaise: z.int(),
 });
 export type UnbilledConsignment = z.infer<typeof unbilledConsignmentSchema>;
@@ -120,6 +133,8 @@ const billingRunSchema = unbilledFilter.extend({
   id: idField().optional(),
   /** Bills this payer alone. */
   partyId: idField().optional(),
+  /** Left out, it is today. Goods that were picked up after it stay unbilled. */
+  issuedAt: dayField.optional(),
 });
 export type BillingRun = z.output<typeof billingRunSchema>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { dayField, idField, idParams, paiseField, reasonField } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
+import { gstinQuery } from '../company/issuers';
 import { TAX_TREATMENTS } from '../company/settings';
 import { MAX_SEQUENCE } from './number';
 import { invoiceDetailSchema, invoicePreviewSchema, invoiceSchema } from './record';
@@ -17,11 +18,13 @@ export const newInvoiceSchema = z.object({
   /** Left out, it follows the party, or else the company. */
   treatment: z.enum(TAX_TREATMENTS).nullish(),
   draft: z.boolean().default(false),
+  /** Left out, it is today. A draft is dated when it is issued. */
+  issuedAt: dayField.optional(),
 });
 export type NewInvoice = z.output<typeof newInvoiceSchema>;
 
 const previewRequestSchema = newInvoiceSchema
-  .pick({ consignmentIds: true, treatment: true })
+  .pick({ consignmentIds: true, treatment: true, issuedAt: true })
   .extend({
     /** Left out, it is whoever owes the freight. */
     partyId: idField().nullish(),
@@ -47,13 +50,26 @@ const invoiceSummarySchema = z.object({
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
 
-export const newCreditNoteSchema = z.object({
+export const newNoteSchema = z.object({
   id: idField(),
-  /** The taxable value to take off. The invoice's tax is added to it. */
+  /** The taxable value to take off or to add. The invoice's tax is added to it. */
   subtotalPaise: paiseField.min(1, 'Enter an amount above 0'),
   reason: reasonField,
 });
+export type NewNote = z.output<typeof newNoteSchema>;
+
+const newCreditNoteSchema = newNoteSchema.extend({
+  /** Credits this debit note of the invoice, and not the invoice itself. */
+  debitNoteId: idField().optional(),
+});
 export type NewCreditNote = z.output<typeof newCreditNoteSchema>;
+
+export const voidingSchema = z.object({
+  reason: reasonField,
+  /** Strikes an earlier month's invoice out of that month, in place of a credit note today. */
+  outright: z.boolean().optional(),
+});
+export type Voiding = z.output<typeof voidingSchema>;
 
 export const nextNumberSchema = z.object({
   nextSequence: z
@@ -69,7 +85,8 @@ export const invoiceCalls = {
   list: defineCall({
     method: 'GET',
     path: '/invoices',
-    summary: "List invoices, newest first; `q` is a number or part of a party's name",
+    summary:
+      "List invoices, newest first; `q` is its number, a note's or an LR's, or part of a party's name",
     access: 'staff',
     staleOn: ['consignment', 'invoice', 'party', 'company'],
     query: invoiceQuery,
@@ -88,7 +105,7 @@ export const invoiceCalls = {
     path: '/invoices/:id',
     summary: 'Read an invoice with all that it prints, its payments and its credit notes',
     access: 'staff',
-    staleOn: ['invoice:id', 'consignment', 'party', 'company'],
+    staleOn: ['invoice', 'consignment', 'party', 'company', 'branch'],
     params: idParams,
     answer: invoiceDetailSchema,
   }),
@@ -118,6 +135,7 @@ export const invoiceCalls = {
     body: z.object({
       /** The total that the user saw. If the draft has changed since, it is not issued. */
       totalPaise: z.int().optional(),
+      issuedAt: dayField.optional(),
     }),
     answer: invoiceDetailSchema,
   }),
@@ -132,10 +150,11 @@ export const invoiceCalls = {
   void: defineCall({
     method: 'POST',
     path: '/invoices/:id/void',
-    summary: 'Void an invoice: it keeps its number and frees its consignments',
+    summary:
+      "Void an invoice and free its consignments; an earlier month's, by a credit note",
     access: 'admin',
     params: idParams,
-    body: z.object({ reason: reasonField }),
+    body: voidingSchema,
     answer: invoiceDetailSchema,
   }),
   credit: defineCall({
@@ -145,6 +164,16 @@ export const invoiceCalls = {
     access: 'admin',
     params: idParams,
     body: newCreditNoteSchema,
+    answer: invoiceDetailSchema,
+    status: 201,
+  }),
+  debit: defineCall({
+    method: 'POST',
+    path: '/invoices/:id/debit-notes',
+    summary: 'Issue a debit note for what an invoice billed short',
+    access: 'staff',
+    params: idParams,
+    body: newNoteSchema,
     answer: invoiceDetailSchema,
     status: 201,
   }),
@@ -161,7 +190,8 @@ export const invoiceCalls = {
     path: '/invoices/series',
     summary: "Read this financial year's next invoice number",
     access: 'staff',
-    staleOn: ['invoice', 'company'],
+    staleOn: ['invoice', 'company', 'branch'],
+    query: gstinQuery,
     answer: seriesSchema,
   }),
   setSeries: defineCall({
@@ -169,6 +199,7 @@ export const invoiceCalls = {
     path: '/invoices/series',
     summary: "Move this financial year's next invoice number upwards",
     access: 'admin',
+    query: gstinQuery,
     body: nextNumberSchema,
     answer: seriesSchema,
   }),

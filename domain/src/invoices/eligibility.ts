@@ -84,6 +84,19 @@ export function treatmentObstacle(
   );
 }
 
+/** `gstins` are those of the branches that booked the consignments, in their order. */
+export function issuerObstacle(
+  consignments: readonly Billable[],
+  gstins: readonly string[]
+): Refusal | undefined {
+  const odd = gstins.findIndex((gstin) => gstin !== gstins[0]);
+  if (odd < 0) return undefined;
+  return brokenRule(
+    'mixed_gstins',
+    `${consignments[0]?.number} and ${consignments[odd]?.number} were booked under different GSTINs of yours. Make one invoice for each.`
+  );
+}
+
 /** GSTR-1 takes neither the filer's own GSTIN as a recipient, nor some forms of registration. */
 export function recipientObstacle(
   { name, gstin }: Pick<Payer, 'name' | 'gstin'>,

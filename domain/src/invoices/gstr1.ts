@@ -2,8 +2,16 @@ import type { CsvCell } from '../csv/write';
 import { groupBy } from '../lists';
 import { plainRupees } from '../money';
 import { recipientObstacle } from './eligibility';
-import { type BookEntry, dateCell, netOf, placeCell, type Sheet } from './month-book';
+import {
+  type BookEntry,
+  dateCell,
+  isNote,
+  netOf,
+  placeCell,
+  type Sheet,
+} from './month-book';
 import type { MonthFile } from './month-end-calls';
+import { NOTE_TITLES } from './number';
 import type { Amounts } from './tax';
 
 const B2CL_ABOVE_PAISE = 10_000_000;
@@ -24,7 +32,7 @@ export function hasRefusedRecipient({
   );
 }
 
-/** Where an invoice is reported. A credit note follows its invoice. */
+/** Where an invoice is reported. A note follows its invoice. */
 export function gstr1Table(entry: BookEntry): Table | null {
   if (entry.isVoid || entry.totalPaise === 0 || hasRefusedRecipient(entry)) return null;
   if (entry.treatment === 'exempt') return 'exemp';
@@ -77,7 +85,7 @@ const INVOICE = {
 const NOTE = {
   'Note Number': number,
   'Note Date': dateCell,
-  'Note Type': 'C',
+  'Note Type': ({ kind }: BookEntry) => (kind === 'debit_note' ? 'D' : 'C'),
   'Place Of Supply': placeCell,
 };
 const TAXABLE = { Rate: rate, 'Taxable Value': own('subtotalPaise'), 'Cess Amount': 0 };
@@ -120,14 +128,16 @@ function numberRuns(entries: readonly BookEntry[]): Iterable<BookEntry[]> {
   return [...runs.values()].map((run) => run.map(({ entry }) => entry));
 }
 
-/** `entries` are a month's invoices in number order, and then its credit notes in theirs. */
+/** `entries` are a month's invoices in number order, then its credit notes and its debit notes in theirs. */
 export function gstr1Sheets(
   entries: readonly BookEntry[]
 ): Record<Exclude<MonthFile, 'register'>, () => Sheet> {
   const within = (table: Table): BookEntry[] =>
     entries.filter((entry) => gstr1Table(entry) === table);
-  const singly = (table: Table, kind: BookEntry['kind']): BookEntry[][] =>
-    within(table).flatMap((entry) => (entry.kind === kind ? [[entry]] : []));
+  const singly = (table: Table, wanted: 'invoice' | 'note'): BookEntry[][] =>
+    within(table).flatMap((entry) =>
+      isNote(entry) === (wanted === 'note') ? [[entry]] : []
+    );
   const reported = entries.filter((entry) => gstr1Table(entry) !== null);
   return {
     b2b: () =>
@@ -164,7 +174,7 @@ export function gstr1Sheets(
         }
       ),
     cdnr: () =>
-      sheet(singly('b2b', 'credit_note'), {
+      sheet(singly('b2b', 'note'), {
         ...RECIPIENT,
         ...NOTE,
         'Reverse Charge': reverseCharge,
@@ -172,7 +182,7 @@ export function gstr1Sheets(
         ...NOTE_VALUE,
       }),
     cdnur: () =>
-      sheet(singly('b2cl', 'credit_note'), { 'UR Type': 'B2CL', ...NOTE, ...NOTE_VALUE }),
+      sheet(singly('b2cl', 'note'), { 'UR Type': 'B2CL', ...NOTE, ...NOTE_VALUE }),
     exemp: () =>
       sheet(groupBy(within('exemp'), exemptKind).values(), {
         Description: exemptKind,
@@ -185,7 +195,7 @@ export function gstr1Sheets(
     docs: () =>
       sheet(numberRuns(entries), {
         'Nature of Document': ({ kind }) =>
-          kind === 'invoice' ? 'Invoices for outward supply' : 'Credit Note',
+          kind === 'invoice' ? 'Invoices for outward supply' : NOTE_TITLES[kind],
         'Sr. No. From': number,
         'Sr. No. To': (_, run) => run.at(-1)?.number,
         'Total Number': (_, run) => run.length,

@@ -2,22 +2,25 @@ import type { CsvCell } from '../csv/write';
 import { stateName } from '../india/states';
 import { sumOf } from '../lists';
 import { type Day, formatDay } from '../time';
+import type { DocumentKind } from './number';
 import type { Amounts, TaxBasis } from './tax';
 
-/** An invoice or a credit note, as the month's files see it. */
+/** An invoice or a note, as the month's files see it. */
 export interface BookEntry extends TaxBasis, Amounts {
-  kind: 'invoice' | 'credit_note';
+  kind: DocumentKind;
   number: string;
   sequence: number;
   issuedAt: Day;
+  /** Voided outright. One that a credit note voided still stands, beside that note. */
   isVoid: boolean;
   partyName: string;
   partyGstin: string | null;
-  /** The company's own. */
+  /** The one whose return this is. */
   filerGstin: string;
   sac: string;
-  /** The invoice itself, or the one that a credit note corrects. */
+  /** The invoice itself, or the one that a note corrects. */
   invoiceNumber: string;
+  invoiceIssuedAt: Day;
   invoiceTotalPaise: number;
 }
 
@@ -25,6 +28,8 @@ export interface Sheet {
   headings: string[];
   rows: CsvCell[][];
 }
+
+export const isNote = ({ kind }: BookEntry): boolean => kind !== 'invoice';
 
 /** What an entry adds to the month's sales: a credit note takes away, and a void adds nothing. */
 export function signed(entry: BookEntry, amount: keyof Amounts): number {

@@ -1,17 +1,25 @@
 import type { CsvColumn } from '../csv/write';
 import { gstinLooksMistyped } from '../india/gstin';
 import { plainRupees } from '../money';
+import { financialYear } from '../time';
 import { countOf } from '../words';
 import { gstr1Sheets, hasRefusedRecipient } from './gstr1';
 import {
   type BookEntry,
   dateCell,
+  isNote,
   netOf,
   placeCell,
   type Sheet,
   signed,
 } from './month-book';
-import { MONTH_FILES, type MonthFile, type MonthSummary } from './month-end-calls';
+import {
+  type Filing,
+  MONTH_FILES,
+  type MonthFile,
+  type MonthSummary,
+} from './month-end-calls';
+import { type DocumentKind, NOTE_TITLES } from './number';
 import { type Amounts, isGstSlab } from './tax';
 import { invoiceTitle, TREATMENT_LABELS } from './tax-wording';
 
@@ -22,14 +30,20 @@ const money = (heading: string, amount: keyof Amounts): CsvColumn<BookEntry> => 
   (entry) => plainRupees(signed(entry, amount)),
 ];
 
-const isNote = ({ kind }: BookEntry): boolean => kind === 'credit_note';
+/** A credit note lowers tax only until 30 November after its invoice's financial year. */
+function isLateCredit({ kind, issuedAt, invoiceIssuedAt }: BookEntry): boolean {
+  return (
+    kind === 'credit_note' && issuedAt > `${financialYear(invoiceIssuedAt) + 1}-11-30`
+  );
+}
 
 const REGISTER: CsvColumn<BookEntry>[] = [
   ['Date', dateCell],
   ['Number', (entry) => entry.number],
   [
     'Document',
-    (entry) => (isNote(entry) ? 'Credit Note' : invoiceTitle(entry.treatment)),
+    ({ kind, treatment }) =>
+      kind === 'invoice' ? invoiceTitle(treatment) : NOTE_TITLES[kind],
   ],
   ['Status', (entry) => (entry.isVoid ? 'Void' : 'Issued')],
   ['Against invoice', (entry) => (isNote(entry) ? entry.invoiceNumber : '')],
@@ -64,13 +78,17 @@ function warning(entries: readonly BookEntry[], problem: string): string[] {
   ];
 }
 
-export function summariseMonth(entries: readonly BookEntry[]): MonthSummary {
+export function summariseMonth(
+  entries: readonly BookEntry[]
+): Omit<MonthSummary, keyof Filing> {
   const standing = entries.filter(({ isVoid }) => !isVoid);
-  const creditNoteCount = standing.filter(isNote).length;
+  const count = (wanted: DocumentKind): number =>
+    standing.filter(({ kind }) => kind === wanted).length;
   return {
-    invoiceCount: standing.length - creditNoteCount,
+    invoiceCount: count('invoice'),
     voidCount: entries.length - standing.length,
-    creditNoteCount,
+    creditNoteCount: count('credit_note'),
+    debitNoteCount: count('debit_note'),
     subtotalPaise: netOf(entries, 'subtotalPaise'),
     cgstPaise: netOf(entries, 'cgstPaise'),
     sgstPaise: netOf(entries, 'sgstPaise'),
@@ -84,6 +102,10 @@ export function summariseMonth(entries: readonly BookEntry[]): MonthSummary {
         file === 'register' ? entries.length : monthSheet(entries, file).rows.length,
     })),
     warnings: [
+      ...warning(
+        standing.filter(isLateCredit),
+        'These come after 30 November following their invoice’s financial year, so they may not lower your tax'
+      ),
       ...warning(
         standing.filter(
           ({ treatment, partyGstin }) => treatment === 'reverse' && !partyGstin

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { creditNotePrefix, documentNumber, MAX_SEQUENCE } from './number';
+import { DOCUMENT_KINDS, documentNumber, MAX_SEQUENCE, prefixOf } from './number';
 
 test.each([
   ['INV', 2026, 1, 'INV/26-27/00001'],
@@ -15,5 +15,11 @@ test.each([
 );
 
 test("credit notes never take the invoices' prefix", () => {
-  expect(['INV', 'CN'].map(creditNotePrefix)).toEqual(['CN', 'CRN']);
+  const prefixes = (invoicePrefix, branchGstin = '') =>
+    DOCUMENT_KINDS.map((kind) => prefixOf({ invoicePrefix, branchGstin }, kind));
+  expect(prefixes('INV')).toEqual(['INV', 'CN', 'DN']);
+  expect(prefixes('CN')).toEqual(['CN', 'CRN', 'DN']);
+  expect(prefixes('DN')).toEqual(['DN', 'CN', 'DBN']);
+  expect(prefixes('SURT', '24ZZZFG8008HAZO')).toEqual(['SURT', 'SURTC', 'SURTD']);
+  expect(documentNumber('SURTC', 2026, MAX_SEQUENCE)).toHaveLength(16);
 });

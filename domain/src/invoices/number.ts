@@ -20,7 +20,31 @@ export function documentNumber(prefix: string, year: number, sequence: number): 
   );
 }
 
-/** Credit notes never share a number with an invoice. */
-export function creditNotePrefix(invoicePrefix: string): string {
-  return invoicePrefix === 'CN' ? 'CRN' : 'CN';
+export const NOTE_KINDS = ['credit_note', 'debit_note'] as const;
+export type NoteKind = (typeof NOTE_KINDS)[number];
+
+export const DOCUMENT_KINDS = ['invoice', ...NOTE_KINDS] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const NOTE_TITLES: Record<NoteKind, string> = {
+  credit_note: 'Credit Note',
+  debit_note: 'Debit Note',
+};
+
+export interface Series {
+  /** '' for the company's own GSTIN. */
+  branchGstin: string;
+  invoicePrefix: string;
+}
+
+/** No two documents of a company share a number, whatever their kind or GSTIN. */
+export function prefixOf(
+  { branchGstin, invoicePrefix }: Series,
+  kind: DocumentKind
+): string {
+  if (kind === 'invoice') return invoicePrefix;
+  const isCredit = kind === 'credit_note';
+  if (branchGstin) return invoicePrefix + (isCredit ? 'C' : 'D');
+  const [usual, other] = isCredit ? ['CN', 'CRN'] : ['DN', 'DBN'];
+  return invoicePrefix === usual ? other : usual;
 }

@@ -8,8 +8,11 @@ const optionalText = z.string().nullable();
 export const PAYMENT_METHODS = ['cash', 'bank', 'upi', 'link'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-/** `credit` is no money: it moves what was overpaid on one invoice to another, in parts that add up to 0. */
-export const SETTLING_METHODS = [...PAYMENT_METHODS, 'credit'] as const;
+/**
+ * The last two are no money. `credit` moves what was overpaid on one invoice to another, in parts
+ * that add up to 0.
+ */
+const SETTLING_METHODS = [...PAYMENT_METHODS, 'credit', 'write_off'] as const;
 
 export const METHOD_LABELS: Record<PaymentMethod, string> = {
   cash: 'Cash',
@@ -42,7 +45,7 @@ export const paymentSchema = z.object({
   consignmentId: optionalText,
   /** Shared by the parts of one receipt that was spread over invoices, or of one use of credit. */
   spreadId: optionalText,
-  /** Below 0 only where credit left this invoice for another. */
+  /** Below 0 for a refund, and where credit left this invoice for another. */
   amountPaise: z.int(),
   tdsPaise: z.int(),
   method: z.enum(SETTLING_METHODS),
@@ -66,6 +69,23 @@ export const creditNoteSchema = z.object({
   ...amountsShape,
 });
 export type CreditNote = z.infer<typeof creditNoteSchema>;
+
+/** What has settled a bill. Each list is oldest first, and keeps those that were reversed. */
+const settlingShape = {
+  payments: z.array(paymentSchema),
+  /** Each has its reason as its `reference`. */
+  writeOffs: z.array(paymentSchema),
+  creditNotes: z.array(creditNoteSchema),
+};
+
+/** An amount that its invoice billed short. It is owed, paid and credited as a bill of its own. */
+const debitNoteSchema = creditNoteSchema.extend({
+  dueAt: z.string(),
+  paidPaise: z.int(),
+  balancePaise: z.int(),
+  ...settlingShape,
+});
+export type DebitNote = z.infer<typeof debitNoteSchema>;
 
 const invoiceLineSchema = z.object({
   consignmentId: z.string(),
@@ -130,8 +150,10 @@ export const invoiceSchema = z.object({
   consignmentIds: z.array(z.string()),
   ...basisShape,
   ...amountsShape,
-  /** All that settles it: payments, TDS, credit notes and credit from other invoices. */
+  /** All that settles it: payments, TDS, write-offs, credit notes and credit from other invoices. */
   paidPaise: z.int(),
+  /** The part of that which is credit notes. */
+  creditedPaise: z.int(),
   balancePaise: z.int(),
   /** Paid beyond the total, and so the party's credit. */
   excessPaise: z.int(),
@@ -153,14 +175,20 @@ const reviewShape = {
 
 export const invoiceDetailSchema = invoiceSchema.extend({
   ...reviewShape,
-  /** Oldest first, reversed ones too. */
-  payments: z.array(paymentSchema),
-  creditNotes: z.array(creditNoteSchema),
+  ...settlingShape,
+  debitNotes: z.array(debitNoteSchema),
+  /** Whether the month of its date is marked as filed. */
+  isFiled: z.boolean(),
+  /** For a void invoice: the invoices and saved drafts that hold its goods now, and the goods that none holds. */
+  remadeAs: z.array(z.object({ id: z.string(), number: optionalText })),
+  unbilledIds: z.array(z.string()),
   /** Null where it was issued on a partner's delivery. */
   issuedByName: optionalText,
   voidedAt: optionalText,
   voidedByName: optionalText,
   voidReason: optionalText,
+  /** It was voided by a credit note, and so stays in its own month's return. */
+  voidedByNote: z.boolean(),
 });
 export type InvoiceDetail = z.infer<typeof invoiceDetailSchema>;
 
@@ -169,6 +197,8 @@ export const invoicePreviewSchema = z.object({
   /** The parties to whom all of these consignments can be invoiced. */
   payers: z.array(z.object({ id: z.string(), name: z.string() })),
   dueAt: z.string(),
+  /** Why it cannot have the date that was asked for. */
+  dateFault: optionalText,
   ...basisShape,
   ...amountsShape,
   ...reviewShape,

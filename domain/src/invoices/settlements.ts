@@ -16,19 +16,22 @@ export function uncreditedSubtotal(
 }
 
 /** What has settled it, kind by kind, leaving out the kinds that it has none of. */
-export function settlements(invoice: InvoiceDetail): { label: string; paise: number }[] {
+export function settlements(
+  invoice: Pick<InvoiceDetail, 'payments' | 'creditNotes' | 'paidPaise'>
+): { label: string; paise: number }[] {
   const standing = invoice.payments.filter(({ reversedAt }) => reversedAt === null);
   const money = standing.filter(({ method }) => method !== 'credit');
   const moved = standing.filter(({ method }) => method === 'credit');
   const amounts = moved.map(({ amountPaise }) => amountPaise);
   const listed = [
-    { label: 'Received', paise: sumOf(money, (each) => each.amountPaise) },
+    { label: 'Received', paise: sumOf(money, (each) => Math.max(each.amountPaise, 0)) },
     { label: 'TDS', paise: sumOf(standing, (each) => each.tdsPaise) },
     {
       label: 'Credit notes',
       paise: sumOf(invoice.creditNotes, (each) => each.totalPaise),
     },
     { label: 'Credit used', paise: sumOf(amounts, (paise) => Math.max(paise, 0)) },
+    { label: 'Refunded', paise: sumOf(money, (each) => Math.min(each.amountPaise, 0)) },
     { label: 'Used elsewhere', paise: sumOf(amounts, (paise) => Math.min(paise, 0)) },
   ];
   const writtenOff = invoice.paidPaise - sumOf(listed, ({ paise }) => paise);

@@ -12,6 +12,21 @@ export const INVOICE_STATUS_LABELS: Record<InvoiceStatus, string> = {
   void: 'Void',
 };
 
+/** One that credit notes have cancelled has the status `paid`, though no money need have come. */
+export function isCredited(
+  invoice: Omit<Settling, 'paidPaise'> & { creditedPaise: number }
+): boolean {
+  const { status, creditedPaise, totalPaise } = invoice;
+  return status === 'paid' && creditedPaise > 0 && creditedPaise >= totalPaise;
+}
+
+export function statusLabel(invoice: Settling & { creditedPaise: number }): string {
+  if (isCredited(invoice)) return 'Credited';
+  const isOnlyCredited =
+    invoice.status === 'part_paid' && invoice.paidPaise === invoice.creditedPaise;
+  return isOnlyCredited ? 'Part credited' : INVOICE_STATUS_LABELS[invoice.status];
+}
+
 export const MAX_INVOICE_LINES = 500;
 
 export function canBeInvoiced(status: Status): boolean {
@@ -44,8 +59,11 @@ export function balanceOf({ status, totalPaise, paidPaise }: Settling): {
   balancePaise: number;
   excessPaise: number;
 } {
-  const owed = isInForce(status) ? totalPaise - paidPaise : 0;
-  return { balancePaise: Math.max(owed, 0), excessPaise: Math.max(-owed, 0) };
+  const owed = totalPaise - paidPaise;
+  return {
+    balancePaise: isInForce(status) ? Math.max(owed, 0) : 0,
+    excessPaise: Math.max(-owed, 0),
+  };
 }
 
 /** 0 until the day after it is due, and once nothing is owed. */

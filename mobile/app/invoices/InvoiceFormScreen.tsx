@@ -76,7 +76,7 @@ function ChoiceHeading({ choice }: { choice: InvoiceChoice }): ReactNode {
 function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNode {
   const nav = useNav();
   const [asDraft, setAsDraft] = useState(false);
-  const { chosenIds: consignmentIds, treatment } = choice;
+  const { chosenIds: consignmentIds, treatment, day } = choice;
   const preview = choice.isCurrent ? choice.preview.data : undefined;
   const save = useAction(async (draft: boolean) => {
     if (!preview) return;
@@ -88,6 +88,7 @@ function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNod
       consignmentIds,
       treatment,
       draft,
+      issuedAt: day ?? undefined,
     });
     toastDone(number ? `${number} issued` : 'Draft saved');
     nav.replace('InvoiceDetail', { id });
@@ -113,7 +114,9 @@ function Saving({ id, choice }: { id: string; choice: InvoiceChoice }): ReactNod
         <Button
           grow
           label="Create Invoice"
-          disabled={preview?.obstacle !== null}
+          disabled={
+            preview?.obstacle !== null || preview.dateFault !== null || day === null
+          }
           busy={save.busy && !asDraft}
           onPress={() => save.run(false)}
         />

@@ -10,12 +10,21 @@ import {
   type MonthSummary,
   monthEndCalls,
 } from '@lorrybook/domain/invoices/month-end-calls';
+import {
+  addMonths,
+  formatMonth,
+  type Month,
+  monthOf,
+  monthPeriod,
+} from '@lorrybook/domain/invoices/months';
 import { formatRupees } from '@lorrybook/domain/money';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useCall } from '@/api/queries';
 import { MoneyLine } from '@/components/invoices/amounts';
+import { GstinRow } from '@/components/invoices/GstinRow';
+import { MonthFiling } from '@/components/invoices/MonthFiling';
 import { UnbilledNotes } from '@/components/invoices/UnbilledNotes';
 import {
   Banner,
@@ -36,18 +45,13 @@ import {
   useAction,
 } from '@/components/kit';
 import { shareMonthFile, shareMonthZip } from '@/features/invoices/month-files';
-import {
-  addMonths,
-  formatMonth,
-  type Month,
-  monthOf,
-  monthPeriod,
-} from '@/features/invoices/periods';
+import { useGstins } from '@/features/invoices/useGstins';
 import { useNav } from '@/navigation/useNav';
 
 function MonthTotals({ summary }: { summary: MonthSummary }): ReactNode {
   const counts = [
     countOf(summary.invoiceCount, 'invoice'),
+    summary.debitNoteCount > 0 && `plus ${countOf(summary.debitNoteCount, 'debit note')}`,
     summary.creditNoteCount > 0 &&
       `less ${countOf(summary.creditNoteCount, 'credit note')}`,
     summary.voidCount > 0 && `not counting ${summary.voidCount} void`,
@@ -71,12 +75,14 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactNode {
 
 function MonthFiles({
   month,
+  gstin,
   files,
 }: {
   month: Month;
+  gstin: string | undefined;
   files: MonthSummary['files'];
 }): ReactNode {
-  const share = useAction((file: MonthFile) => shareMonthFile(month, file));
+  const share = useAction((file: MonthFile) => shareMonthFile(month, gstin, file));
   const rowOf = ({ file, rowCount }: MonthSummary['files'][number]): ReactNode => (
     <LinkRow
       key={file}
@@ -100,18 +106,30 @@ function MonthFiles({
   );
 }
 
-function StillUnbilled({ month }: { month: Month }): ReactNode {
+function StillUnbilled({
+  month,
+  gstin,
+  filed,
+}: {
+  month: Month;
+  gstin: string | undefined;
+  filed: boolean;
+}): ReactNode {
   const nav = useNav();
   const upTo = monthPeriod(month).to;
-  const unbilled = useCall(billingCalls.total, { query: { upTo } }).data;
+  const unbilled = useCall(billingCalls.total, { query: { upTo, gstin } }).data;
+  const issuedAt = !filed && upTo < serverToday() ? upTo : undefined;
   if (!unbilled) return null;
   return (
     <>
       {unbilled.consignmentCount > 0 && (
         <Banner
           title={`${countOf(unbilled.consignmentCount, 'consignment')} still unbilled`}
-          message={`${formatRupees(unbilled.subtotalPaise)} before GST. An invoice counts in the month of its issue.`}
-          action={{ label: 'Bill', onPress: () => nav.go('Unbilled', { upTo }) }}
+          message={`${formatRupees(unbilled.subtotalPaise)} before GST. ${filed ? 'This month is filed, so they go in a later one.' : 'An invoice counts in the month of its date.'}`}
+          action={{
+            label: 'Bill',
+            onPress: () => nav.go('Unbilled', { upTo, gstin, issuedAt }),
+          }}
         />
       )}
       <UnbilledNotes total={unbilled} />
@@ -122,17 +140,22 @@ function StillUnbilled({ month }: { month: Month }): ReactNode {
 export function MonthEndScreen(): ReactNode {
   const thisMonth = monthOf(serverToday());
   const [month, setMonth] = useState(thisMonth);
-  const query = useCall(monthEndCalls.summary, { params: { month } });
+  const gstins = useGstins();
+  const [chosenGstin, setGstin] = useState<string>();
+  const gstin = chosenGstin ?? gstins[0];
+  const query = useCall(monthEndCalls.summary, { params: { month }, query: { gstin } });
   const files = query.data?.files.filter(({ rowCount }) => rowCount > 0) ?? [];
   const zip = useAction(() =>
     shareMonthZip(
       month,
+      gstin,
       files.map(({ file }) => file)
     )
   );
   return (
     <Screen
       title="Month end"
+      subtitle={query.data?.filed ? 'Filed' : undefined}
       onRefresh={query.refetch}
       toolbar={
         <Row justifyContent="space-between" backgroundColor="$card" borderRadius="$pill">
@@ -163,15 +186,21 @@ export function MonthEndScreen(): ReactNode {
         )
       }
     >
-      <StillUnbilled month={month} />
+      <GstinRow gstins={gstins} value={gstin} onChange={setGstin} />
+      {query.data && (
+        <StillUnbilled month={month} gstin={gstin} filed={query.data.filed} />
+      )}
       <Loaded query={query}>
         {(summary) =>
           files.length === 0 ? (
-            <EmptyState
-              icon={CalendarX}
-              title="Nothing issued this month"
-              message="The sales register and GSTR-1 files appear with the month’s first invoice."
-            />
+            <>
+              <EmptyState
+                icon={CalendarX}
+                title="Nothing issued this month"
+                message="The sales register and GSTR-1 files appear with the month’s first invoice."
+              />
+              <MonthFiling month={month} gstin={gstin} filing={summary} />
+            </>
           ) : (
             <>
               {summary.warnings.map((warning) => (
@@ -185,9 +214,10 @@ export function MonthEndScreen(): ReactNode {
               <Columns>
                 <Pane>
                   <MonthTotals summary={summary} />
+                  <MonthFiling month={month} gstin={gstin} filing={summary} />
                 </Pane>
                 <Pane>
-                  <MonthFiles month={month} files={files} />
+                  <MonthFiles month={month} gstin={gstin} files={files} />
                 </Pane>
               </Columns>
             </>

@@ -2,17 +2,16 @@ import { BookOpen } from '@icons/BookOpen';
 import { CalendarDays } from '@icons/CalendarDays';
 import { IndianRupee } from '@icons/IndianRupee';
 import { Share2 } from '@icons/Share2';
+import { Undo2 } from '@icons/Undo2';
 import { formatBalance } from '@lorrybook/domain/documents/statement';
 import {
   accountCalls,
-  type PartyAccount,
   type Statement,
   type StatementEntry,
+  type StatementKind,
 } from '@lorrybook/domain/invoices/account-calls';
 import { formatRupees } from '@lorrybook/domain/money';
-import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
-import { spreadReceipt } from '@/actions/payments';
 import { serverToday } from '@/api/clock';
 import { useCall, usePages } from '@/api/queries';
 import { refreshEverything } from '@/api/refresh';
@@ -20,9 +19,10 @@ import { useMe } from '@/api/session';
 import { GettingPaid } from '@/components/customers/GettingPaid';
 import { AccountSummary } from '@/components/invoices/AccountSummary';
 import { OpeningBalanceSheet } from '@/components/invoices/OpeningBalanceSheet';
-import { PaymentSheet } from '@/components/invoices/PaymentSheet';
+import { PartyReceiptSheet } from '@/components/invoices/PartyReceiptSheet';
 import { PeriodChoice } from '@/components/invoices/PeriodChoice';
-import { ReversalSheet } from '@/components/invoices/ReversalSheet';
+import { RefundSheet } from '@/components/invoices/RefundSheet';
+import { ReversalSheet, type Reversed } from '@/components/invoices/ReversalSheet';
 import { StatementEntryCard } from '@/components/invoices/StatementEntryCard';
 import { StatementExportSheet } from '@/components/invoices/StatementExportSheet';
 import {
@@ -33,27 +33,24 @@ import {
   Pill,
   Screen,
   Sheet,
-  toastDone,
   ValueRow,
 } from '@/components/kit';
 import { type Period, periodLabel } from '@/features/invoices/periods';
 import { useNav } from '@/navigation/useNav';
 
-function receiptNote({ party, advancesPaise }: PartyAccount): string {
-  const order = `It settles the oldest invoices of ${party.name} first.`;
-  return advancesPaise > 0
-    ? `${order} Their advances of ${formatRupees(advancesPaise)} are not taken off here: each counts when its booking is invoiced.`
-    : order;
-}
+const REVERSED_THINGS: Partial<Record<StatementKind, Reversed['thing']>> = {
+  refund: 'Refund',
+  write_off: 'Write-off',
+};
 
 export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
   const nav = useNav();
   const isAdmin = useMe().member.role === 'admin';
   const [period, setPeriod] = useState<Period>({});
-  const [sheet, setSheet] = useState<'period' | 'export' | 'receipt' | 'opening' | null>(
-    null
-  );
-  const [reversing, setReversing] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<
+    'period' | 'export' | 'receipt' | 'refund' | 'opening' | null
+  >(null);
+  const [reversing, setReversing] = useState<Reversed | null>(null);
   const params = { id: partyId };
   const account = useCall(accountCalls.read, { params }).data;
   const entries = usePages(accountCalls.statement, { params, query: period });
@@ -64,9 +61,9 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
     const { invoiceId, consignmentId, paymentId } = entry;
     if (invoiceId) return () => nav.go('InvoiceDetail', { id: invoiceId });
     if (consignmentId) return () => nav.go('BookingDetail', { id: consignmentId });
-    // A payment on the opening balance has no invoice on which to reverse it.
+    // A refund, or what settled the opening balance, has no invoice on which to reverse it.
     if (!paymentId || !isAdmin) return undefined;
-    return () => setReversing(paymentId);
+    return () => setReversing({ paymentId, thing: REVERSED_THINGS[entry.kind] });
   };
   return (
     <Screen
@@ -105,6 +102,14 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
               <AccountSummary account={account} />
               <GettingPaid account={account} />
               <Group>
+                {isAdmin && account.refundablePaise > 0 && (
+                  <LinkRow
+                    icon={Undo2}
+                    label="Refund"
+                    value={formatRupees(account.refundablePaise)}
+                    onPress={() => setSheet('refund')}
+                  />
+                )}
                 {isAdmin && (
                   <LinkRow
                     icon={BookOpen}
@@ -164,20 +169,16 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
         <OpeningBalanceSheet account={account} onClose={close} />
       )}
       {account && sheet === 'receipt' && (
-        <PaymentSheet
-          title="Record receipt"
-          note={receiptNote(account)}
-          duePaise={account.outstandingPaise}
+        <PartyReceiptSheet account={account} onClose={close} />
+      )}
+      {account && sheet === 'refund' && (
+        <RefundSheet
+          partyId={partyId}
+          mostPaise={account.refundablePaise}
           onClose={close}
-          onSave={async (body) => {
-            const { parts } = await spreadReceipt(partyId, body);
-            toastDone(`Receipt set against ${countOf(parts.length, 'bill')}`);
-          }}
         />
       )}
-      {reversing && (
-        <ReversalSheet paymentId={reversing} onClose={() => setReversing(null)} />
-      )}
+      {reversing && <ReversalSheet {...reversing} onClose={() => setReversing(null)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { ListFilter } from '@icons/ListFilter';
 import { PackageCheck } from '@icons/PackageCheck';
 import {
+  type BillingRun,
   billingCalls,
   type UnbilledFilter,
   type UnbilledPayer,
@@ -55,10 +56,13 @@ function PayerCard({
   );
 }
 
-export function UnbilledScreen({ upTo }: Pick<UnbilledFilter, 'upTo'>): ReactNode {
+/** Month end opens it for one GSTIN's goods, with the date that their invoices should have. */
+export type UnbilledStart = Pick<BillingRun, 'upTo' | 'gstin' | 'issuedAt'>;
+
+export function UnbilledScreen({ upTo, gstin, issuedAt }: UnbilledStart): ReactNode {
   const nav = useNav();
   const search = useSearch();
-  const [filter, setFilter] = useState<UnbilledFilter>({ upTo });
+  const [filter, setFilter] = useState<UnbilledFilter>({ upTo, gstin });
   const [sheet, setSheet] = useState<'filter' | 'bill' | null>(null);
   const payers = usePages(
     billingCalls.payers,
@@ -104,7 +108,9 @@ export function UnbilledScreen({ upTo }: Pick<UnbilledFilter, 'upTo'>): ReactNod
         renderItem={(payer) => (
           <PayerCard
             payer={payer}
-            onPress={() => nav.go('InvoiceForm', { partyId: payer.partyId, ...filter })}
+            onPress={() =>
+              nav.go('InvoiceForm', { partyId: payer.partyId, issuedAt, ...filter })
+            }
           />
         )}
         header={
@@ -141,6 +147,7 @@ export function UnbilledScreen({ upTo }: Pick<UnbilledFilter, 'upTo'>): ReactNod
       {sheet === 'bill' && total && (
         <BillEveryoneSheet
           filter={filter}
+          issuedAt={issuedAt}
           total={total}
           onClose={close}
           onDone={() => {

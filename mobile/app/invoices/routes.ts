@@ -7,13 +7,13 @@ import { InvoicesScreen } from './InvoicesScreen';
 import { MonthEndScreen } from './MonthEndScreen';
 import { StatementScreen } from './StatementScreen';
 import { TaxSettingsScreen } from './TaxSettingsScreen';
-import { UnbilledScreen } from './UnbilledScreen';
+import { UnbilledScreen, type UnbilledStart } from './UnbilledScreen';
 
 export type InvoiceParams = {
   Invoices: undefined;
   InvoiceDetail: { id: string };
   InvoiceForm: InvoiceStart;
-  Unbilled: { upTo?: string } | undefined;
+  Unbilled: UnbilledStart | undefined;
   Ageing: undefined;
   Statement: { partyId: string };
   MonthEnd: undefined;

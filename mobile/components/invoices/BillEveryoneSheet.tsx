@@ -1,14 +1,17 @@
 import { Printer } from '@icons/Printer';
-import type {
-  UnbilledFilter,
-  UnbilledTotal,
+import { Refusal } from '@lorrybook/domain/api/problem';
+import {
+  billingCalls,
+  type UnbilledFilter,
+  type UnbilledTotal,
 } from '@lorrybook/domain/invoices/billing-calls';
 import { groupDigits } from '@lorrybook/domain/money';
-import { formatDay } from '@lorrybook/domain/time';
+import { type Day, formatDay } from '@lorrybook/domain/time';
 import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { Unanswered } from '@/api/errors';
+import { useCall } from '@/api/queries';
 import {
   Banner,
   Body,
@@ -16,14 +19,17 @@ import {
   Caption,
   Card,
   Column,
+  Group,
   ProgressBar,
   Sheet,
   useAction,
 } from '@/components/kit';
 import { printInvoices } from '@/features/invoices/exports';
+import type { InvoiceDay } from '@/features/invoices/invoice-day';
 import { useBillingRun } from '@/features/invoices/useBillingRun';
 import { messageOf } from '@/lib/errors';
 import { BigAmount } from './amounts';
+import { InvoiceDateRow } from './InvoiceDateRow';
 import { OfflineNote } from './OfflineNote';
 
 const IN_DOUBT = {
@@ -34,6 +40,8 @@ const IN_DOUBT = {
 
 interface BillEveryoneSheetProps {
   filter: UnbilledFilter;
+  /** The date that it starts with. Left out, it is today. */
+  issuedAt?: Day;
   total: UnbilledTotal;
   onDone: () => void;
   onClose: () => void;
@@ -41,24 +49,49 @@ interface BillEveryoneSheetProps {
 
 export function BillEveryoneSheet({
   filter,
+  issuedAt,
   total,
   onDone,
   onClose,
 }: BillEveryoneSheetProps): ReactNode {
+  const [day, setDay] = useState<InvoiceDay>(issuedAt);
+  const { billed, state, error, start, stop } = useBillingRun({
+    ...filter,
+    issuedAt: day ?? undefined,
+  });
+  // Goods that were picked up after the invoices' date stay unbilled.
+  const isCut = Boolean(day) && (!filter.upTo || `${day}` < filter.upTo);
+  const cutTotal = useCall(
+    billingCalls.total,
+    { query: { ...filter, upTo: day ?? undefined } },
+    { enabled: isCut }
+  ).data;
+  const toBill = isCut ? cutTotal : total;
   // The live total shrinks as the run goes on, and progress needs the one that it began with.
-  const [atStart] = useState(total);
-  const { billed, state, error, start, stop } = useBillingRun(filter);
-  const print = useAction(() =>
-    printInvoices({ from: serverToday(), to: serverToday() })
-  );
+  const [began, setBegan] = useState<UnbilledTotal>();
+  // A date that was refused is corrected where it was typed.
+  const dateFault =
+    billed.invoiceCount === 0 &&
+    error instanceof Refusal &&
+    error.extras.errors?.find(({ path }) => path === 'issuedAt');
+  const [triedDay, setTriedDay] = useState<InvoiceDay>();
+  const isReady = state === 'ready' || Boolean(dateFault);
+  const atStart = (isReady ? toBill : began) ?? total;
+  const begin = (): Promise<void> => {
+    setBegan(toBill);
+    setTriedDay(day);
+    return start();
+  };
+  const dated = day ?? serverToday();
+  const print = useAction(() => printInvoices({ from: dated, to: dated }));
   const all = countOf(atStart.billableCount, 'consignment');
   const invoices = countOf(billed.invoiceCount, 'invoice');
   const isInDoubt = error instanceof Unanswered;
-  const leftOut = atStart.consignmentCount - atStart.billableCount;
+  const leftOut = total.consignmentCount - atStart.billableCount;
   const isBusy = state === 'running' || state === 'stopping';
   return (
     <Sheet title="Bill everyone" onClose={onClose}>
-      {state === 'ready' ? (
+      {isReady ? (
         <>
           <OfflineNote />
           <Card gap="$tight" padding="$margin">
@@ -68,18 +101,29 @@ export function BillEveryoneSheet({
               {all} for {countOf(atStart.billablePayerCount, 'payer')}
             </Caption>
           </Card>
+          <Group>
+            <InvoiceDateRow
+              day={day}
+              onChange={setDay}
+              fault={dateFault && day === triedDay ? dateFault.message : null}
+            />
+          </Group>
           <Body color="$inkSoft">
-            Each payer gets an invoice dated {formatDay(serverToday())}, or one for each
-            place of supply. An issued invoice cannot be changed, so add any detention or
-            deductions first. Drafts that you saved are left alone.
+            Each payer gets an invoice, or several if their goods are taxed differently.
+            An issued invoice cannot be changed, so add any detention or deductions first.
+            Drafts that you saved are left alone.
           </Body>
           {leftOut > 0 && (
             <Banner
               title={`${countOf(leftOut, 'consignment')} will stay unbilled`}
-              message="Goods with no charge, or whose payer cannot be invoiced, are left out. The list marks them."
+              message={`Goods with no charge, or whose payer cannot be invoiced, are left out. The list marks them.${isCut ? ' So are goods picked up after this date.' : ''}`}
             />
           )}
-          <Button label="Issue invoices" onPress={start} />
+          <Button
+            label="Issue invoices"
+            disabled={day === null || !toBill?.billableCount}
+            onPress={begin}
+          />
         </>
       ) : (
         <>
@@ -121,7 +165,11 @@ export function BillEveryoneSheet({
               <Button
                 kind="secondary"
                 icon={Printer}
-                label="Print today’s invoices"
+                label={
+                  dated === serverToday()
+                    ? 'Print today’s invoices'
+                    : `Print invoices of ${formatDay(dated)}`
+                }
                 busy={print.busy}
                 onPress={print.run}
               />

@@ -15,6 +15,7 @@ import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
 import { receiveForBooking } from '@/actions/payments';
 import { useCall } from '@/api/queries';
+import { useMe } from '@/api/session';
 import {
   Banner,
   Button,
@@ -33,6 +34,7 @@ import { MoneyLine } from './amounts';
 import { EntryRow } from './EntryRow';
 import { PaymentRow, whenAndWho } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
+import { RefundSheet } from './RefundSheet';
 
 function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
   const { treatment } = billing;
@@ -80,8 +82,9 @@ interface BillingProps {
 
 function Billing({ booking, billing }: BillingProps): ReactNode {
   const nav = useNav();
-  const [sheet, setSheet] = useState<'adjustment' | 'receipt' | null>(null);
+  const [sheet, setSheet] = useState<'adjustment' | 'receipt' | 'refund' | null>(null);
   const { invoice, refundDuePaise } = billing;
+  const isAdmin = useMe().member.role === 'admin';
   const isLive = booking.status !== 'cancelled';
   const small = { kind: 'secondary', size: 'small', grow: true } as const;
   const close = (): void => setSheet(null);
@@ -92,8 +95,11 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
           title={`${formatRupees(refundDuePaise)} to refund`}
           message={
             isLive
-              ? 'It came from a party who no longer pays this freight, and stays in their account. An admin reverses the receipt once it is paid back, or so that it can be recorded for the new payer.'
-              : 'Once it is paid back, an admin reverses the receipt.'
+              ? 'It came from a party who no longer pays this freight, and stays in their account. An admin records its refund, or reverses the receipt so that it can be recorded for the new payer.'
+              : 'Once it is paid back, an admin records the refund.'
+          }
+          action={
+            isAdmin ? { label: 'Refund', onPress: () => setSheet('refund') } : undefined
           }
         />
       )}
@@ -111,8 +117,8 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
               invoice.number ?? (invoice.automatic ? 'Automatic draft' : 'Draft invoice')
             }
             detail={`${invoice.partyName} · ${formatRupees(invoice.totalPaise)}`}
-            value={statusBadge(invoice.status).label}
-            tone={statusBadge(invoice.status).tone}
+            value={statusBadge(invoice).label}
+            tone={statusBadge(invoice).tone}
             onPress={() => nav.go('InvoiceDetail', { id: invoice.id })}
           />
         )}
@@ -164,6 +170,14 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
       </Row>
       {sheet === 'adjustment' && (
         <AdjustmentSheet consignmentId={booking.id} onClose={close} />
+      )}
+      {sheet === 'refund' && billing.refundPartyId && (
+        <RefundSheet
+          partyId={billing.refundPartyId}
+          consignmentId={booking.id}
+          mostPaise={refundDuePaise}
+          onClose={close}
+        />
       )}
       {sheet === 'receipt' && (
         <PaymentSheet

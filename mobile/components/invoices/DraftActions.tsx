@@ -2,13 +2,20 @@ import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import type { ReactNode } from 'react';
 import { discardDraft, issueDraft } from '@/actions/invoices';
 import { Button, confirm, Row, toastDone, useAction } from '@/components/kit';
+import type { InvoiceDay } from '@/features/invoices/invoice-day';
 import { useNav } from '@/navigation/useNav';
 import { OfflineNote } from './OfflineNote';
 
-export function DraftActions({ invoice }: { invoice: InvoiceDetail }): ReactNode {
+export function DraftActions({
+  invoice,
+  day,
+}: {
+  invoice: InvoiceDetail;
+  day: InvoiceDay;
+}): ReactNode {
   const nav = useNav();
   const issue = useAction(async () => {
-    toastDone(`${(await issueDraft(invoice)).number} issued`);
+    toastDone(`${(await issueDraft(invoice, day ?? undefined)).number} issued`);
   });
   const discard = useAction(async () => {
     const agreed = await confirm({
@@ -35,7 +42,7 @@ export function DraftActions({ invoice }: { invoice: InvoiceDetail }): ReactNode
         <Button
           grow
           label="Issue invoice"
-          disabled={invoice.obstacle !== null}
+          disabled={invoice.obstacle !== null || day === null}
           busy={issue.busy}
           onPress={issue.run}
         />

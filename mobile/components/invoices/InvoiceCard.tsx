@@ -25,7 +25,7 @@ export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
       </Spread>
       <Row justifyContent="space-between" gap="$apart">
         <Caption color={`$${due.tone}`}>{due.text}</Caption>
-        <Badge {...statusBadge(invoice.status)} />
+        <Badge {...statusBadge(invoice)} />
       </Row>
     </Card>
   );

@@ -1,4 +1,5 @@
 import type { Invoice } from '@lorrybook/domain/invoices/record';
+import { isCredited } from '@lorrybook/domain/invoices/status';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
@@ -14,7 +15,7 @@ export function InvoiceHeadline({ invoice }: { invoice: Invoice }): ReactNode {
     <Card role="group" aria-label="Standing" gap="$tight" padding="$margin">
       <Row justifyContent="space-between" gap="$apart">
         <Caption>{isOwed ? 'Balance due' : 'Total'}</Caption>
-        <Badge {...statusBadge(status)} />
+        <Badge {...statusBadge(invoice)} />
       </Row>
       <BigAmount paise={isOwed ? balancePaise : totalPaise} struck={status === 'void'} />
       {status === 'part_paid' && (
@@ -27,7 +28,7 @@ export function InvoiceHeadline({ invoice }: { invoice: Invoice }): ReactNode {
         paddingTop="$tight"
       >
         <Caption color={`$${due.tone}`}>
-          {status === 'paid' ? 'Settled in full' : due.text}
+          {status === 'paid' && !isCredited(invoice) ? 'Settled in full' : due.text}
         </Caption>
         <Caption>
           {status === 'part_paid'

@@ -15,6 +15,7 @@ import {
 } from '@/components/kit';
 import type { InvoiceChoice } from '@/features/invoices/useInvoiceChoice';
 import { MoneyLine } from './amounts';
+import { InvoiceDateRow } from './InvoiceDateRow';
 import { Totals } from './Totals';
 
 const TREATMENT_DETAILS: Record<TaxTreatment, string> = {
@@ -31,7 +32,7 @@ export const TREATMENT_OPTIONS: Option<TaxTreatment>[] = optionsOf(TREATMENT_LAB
 export function UnissuedTotals({
   invoice,
 }: {
-  invoice: Omit<InvoicePreview, 'payers' | 'dueAt'>;
+  invoice: Omit<InvoicePreview, 'payers' | 'dueAt' | 'dateFault'>;
 }): ReactNode {
   return (
     <>
@@ -78,6 +79,11 @@ export function InvoiceReview({ preview, choice }: InvoiceReviewProps): ReactNod
           options={TREATMENT_OPTIONS}
           value={choice.treatment ?? preview.treatment}
           onChange={choice.chooseTreatment}
+        />
+        <InvoiceDateRow
+          day={choice.day}
+          onChange={choice.chooseDay}
+          fault={preview.dateFault}
         />
       </Group>
       {choice.chosenIds.length > 0 && <UnissuedTotals invoice={preview} />}

@@ -18,9 +18,11 @@ import {
 } from '@/components/kit';
 
 function NextNumberSheet({
+  gstin,
   series,
   onClose,
 }: {
+  gstin: string | undefined;
   series: InvoiceSeries;
   onClose: () => void;
 }): ReactNode {
@@ -31,7 +33,7 @@ function NextNumberSheet({
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        const { nextNumber } = await setInvoiceSeries(body);
+        const { nextNumber } = await setInvoiceSeries(gstin, body);
         toastDone(`The next invoice is ${nextNumber}`);
       }}
     >
@@ -52,8 +54,9 @@ function NextNumberSheet({
   );
 }
 
-export function NextNumberRow(): ReactNode {
-  const series = useCall(invoiceCalls.series, {}).data;
+/** For a branch's GSTIN or, with none, the company's. */
+export function NextNumberRow({ gstin }: { gstin?: string }): ReactNode {
+  const series = useCall(invoiceCalls.series, { query: { gstin } }).data;
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -65,7 +68,7 @@ export function NextNumberRow(): ReactNode {
         onPress={() => setOpen(true)}
       />
       {open && series && (
-        <NextNumberSheet series={series} onClose={() => setOpen(false)} />
+        <NextNumberSheet gstin={gstin} series={series} onClose={() => setOpen(false)} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { CalendarDays } from '@icons/CalendarDays';
 import { Hash } from '@icons/Hash';
 import { Percent } from '@icons/Percent';
 import { USUAL_TDS_RATES } from '@lorrybook/domain/doubts';
-import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
+import type { Settlement } from '@lorrybook/domain/invoices/payment-calls';
 import {
   METHOD_LABELS,
   type Payment,
@@ -10,7 +10,7 @@ import {
 } from '@lorrybook/domain/invoices/record';
 import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { v4 } from 'uuid';
 import { serverToday } from '@/api/clock';
 import {
@@ -30,6 +30,7 @@ import {
   withdrawRetryOffer,
 } from '@/components/kit';
 import {
+  leftAfter,
   paymentDoubts,
   paymentEffect,
   paymentEntrySchema,
@@ -37,6 +38,7 @@ import {
   withTds,
 } from '@/features/invoices/payment-entry';
 import { OfflineNote } from './OfflineNote';
+import { WriteOffFields } from './WriteOffFields';
 
 const REFERENCE_HINTS: Record<PaymentMethod, string> = {
   cash: 'Receipt no., optional',
@@ -55,7 +57,11 @@ interface PaymentSheetProps {
   /** Those already on the invoice or the consignment. */
   payments?: readonly Payment[];
   method?: PaymentMethod;
-  onSave: (payment: NewPayment) => Promise<void>;
+  /** The money goes on bills, so what it leaves can be written off. */
+  canWriteOff?: boolean;
+  /** More to ask. It can suggest an amount, which is taken only if none has been typed. */
+  children?: (suggest: (paise: number) => void) => ReactNode;
+  onSave: (payment: Settlement) => Promise<void>;
   onClose: () => void;
 }
 
@@ -66,6 +72,8 @@ export function PaymentSheet({
   taxablePaise,
   payments = [],
   method = 'bank',
+  canWriteOff = false,
+  children,
   onSave,
   ...sheet
 }: PaymentSheetProps): ReactNode {
@@ -79,8 +87,14 @@ export function PaymentSheet({
     day: today,
   });
   const { control } = form;
-  const { id, amountPaise, tdsPaise = 0, method: chosenMethod } = form.watch();
-  const typed = { amountPaise, tdsPaise };
+  const {
+    id,
+    amountPaise,
+    tdsPaise = 0,
+    writeOffPaise,
+    method: chosenMethod,
+  } = form.watch();
+  const typed = { amountPaise, tdsPaise, writeOffPaise };
   const earlierTdsPaise = sumOf(payments, (each) =>
     each.reversedAt ? 0 : each.tdsPaise
   );
@@ -96,6 +110,12 @@ export function PaymentSheet({
     onClose();
   }, [hasTurnedUp, onClose]);
 
+  const suggested = useRef(duePaise);
+  const suggest = (paise: number): void => {
+    if (amountPaise !== suggested.current) return;
+    suggested.current = paise;
+    form.setValue('amountPaise', paise);
+  };
   const deduct = (ratePct: number, taxable: number): void => {
     const next = withTds(typed, ratePct, { duePaise, taxablePaise: taxable });
     const how = { shouldDirty: true, shouldValidate: true };
@@ -121,6 +141,10 @@ export function PaymentSheet({
         emptyAs={0}
         hint={paymentEffect(typed, duePaise)}
       />
+      {canWriteOff && (
+        <WriteOffFields form={form} leftPaise={leftAfter(typed, duePaise)} />
+      )}
+      {children?.(suggest)}
       <SegmentedField
         control={control}
         name="method"

@@ -16,21 +16,23 @@ import {
 import { reversalEffect } from '@/features/invoices/reversal-words';
 import { OfflineNote } from './OfflineNote';
 
-interface ReversalSheetProps {
+export interface Reversed {
   paymentId: string;
-  /** It is a use of credit, and no money. */
-  isCredit?: boolean;
-  onClose: () => void;
+  thing?: 'Payment' | 'Credit' | 'Refund' | 'Write-off';
 }
 
-const CREDIT_EFFECT =
-  'The credit goes back to where it came from, and the invoice that used it is owed again.';
+const EFFECTS = {
+  Credit:
+    'The credit goes back to where it came from, and the invoice that used it is owed again.',
+  Refund: 'This says that the refund was never paid, and puts it back in their credit.',
+  'Write-off': 'What was written off is owed again.',
+};
 
 export function ReversalSheet({
   paymentId,
-  isCredit = false,
+  thing = 'Payment',
   onClose,
-}: ReversalSheetProps): ReactNode {
+}: Reversed & { onClose: () => void }): ReactNode {
   const form = useSchemaForm(paymentCalls.reverse.body, {
     reason: '',
     wholeReceipt: true,
@@ -42,10 +44,11 @@ export function ReversalSheet({
     { saved: false }
   );
   const parts = (receipt.data?.parts ?? []).filter(
-    ({ id, reversedAt }) => id === paymentId || !reversedAt
+    ({ id, method, reversedAt }) =>
+      id === paymentId || (!reversedAt && method !== 'write_off')
   );
   const chosen = parts.filter(({ id }) => isWhole || id === paymentId);
-  const thing = isCredit ? 'Credit' : 'Payment';
+  const isPayment = thing === 'Payment';
   return (
     <FormSheet
       danger
@@ -63,8 +66,8 @@ export function ReversalSheet({
         {() => (
           <>
             <Body color="$inkSoft">
-              {isCredit ? CREDIT_EFFECT : reversalEffect(chosen)} It stays on record, with
-              your name and reason.
+              {isPayment ? reversalEffect(chosen) : EFFECTS[thing]} It stays on record,
+              with your name and reason.
             </Body>
             <Group>
               <TextField
@@ -73,7 +76,9 @@ export function ReversalSheet({
                 control={form.control}
                 name="reason"
                 label="Reason"
-                placeholder={isCredit ? 'Wrong invoice…' : 'Cheque bounced, refunded…'}
+                placeholder={
+                  isPayment ? 'Cheque bounced, entered twice…' : 'Entered by mistake…'
+                }
               />
               {parts.length > 1 && (
                 <SwitchField

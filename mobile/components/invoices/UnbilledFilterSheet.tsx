@@ -1,6 +1,7 @@
 import { CalendarDays } from '@icons/CalendarDays';
 import { STATUS_LABELS } from '@lorrybook/domain/bookings/status';
 import type { UnbilledFilter } from '@lorrybook/domain/invoices/billing-calls';
+import { addMonths, monthOf, monthPeriod } from '@lorrybook/domain/invoices/months';
 import { formatDay } from '@lorrybook/domain/time';
 import type { ReactNode } from 'react';
 import { serverToday } from '@/api/clock';
@@ -13,7 +14,8 @@ import {
   type Option,
   Section,
 } from '@/components/kit';
-import { addMonths, monthOf, monthPeriod } from '@/features/invoices/periods';
+import { useGstins } from '@/features/invoices/useGstins';
+import { GstinRow } from './GstinRow';
 
 const STATUS_OPTIONS: Option<UnbilledFilter['status']>[] = [
   { value: undefined, label: 'Both' },
@@ -21,9 +23,9 @@ const STATUS_OPTIONS: Option<UnbilledFilter['status']>[] = [
   { value: 'in_transit', label: 'In transit' },
 ];
 
-export function describeUnbilled({ status, upTo }: UnbilledFilter): string {
-  if (!status && !upTo) return 'Delivered or in transit';
-  return [status && STATUS_LABELS[status], upTo && `Up to ${formatDay(upTo)}`]
+export function describeUnbilled({ status, upTo, gstin }: UnbilledFilter): string {
+  if (!status && !upTo && !gstin) return 'Delivered or in transit';
+  return [status && STATUS_LABELS[status], upTo && `Up to ${formatDay(upTo)}`, gstin]
     .filter(Boolean)
     .join(' · ');
 }
@@ -33,6 +35,7 @@ export function UnbilledFilterSheet({
   onChange,
   onClose,
 }: Filtering<UnbilledFilter>): ReactNode {
+  const gstins = useGstins();
   const lastMonthEnd = monthPeriod(addMonths(monthOf(serverToday()), -1)).to;
   return (
     <FilterSheet
@@ -41,6 +44,11 @@ export function UnbilledFilterSheet({
       onClear={() => onChange({})}
       onClose={onClose}
     >
+      <GstinRow
+        gstins={gstins}
+        value={filters.gstin}
+        onChange={(gstin) => onChange({ ...filters, gstin })}
+      />
       <Section title="Status">
         <Chips
           label="Status"

@@ -1,7 +1,7 @@
 import { PiggyBank } from '@icons/PiggyBank';
 import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
 import { creditUseSchema } from '@lorrybook/domain/invoices/payment-calls';
-import type { Invoice } from '@lorrybook/domain/invoices/record';
+import type { DebitNote, Invoice } from '@lorrybook/domain/invoices/record';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
 import { v4 } from 'uuid';
@@ -19,11 +19,17 @@ import { OfflineNote } from './OfflineNote';
 
 interface CreditSheetProps {
   invoice: Invoice;
+  debitNoteId: string | undefined;
   mostPaise: number;
   onClose: () => void;
 }
 
-function CreditSheet({ invoice, mostPaise, onClose }: CreditSheetProps): ReactNode {
+function CreditSheet({
+  invoice,
+  debitNoteId,
+  mostPaise,
+  onClose,
+}: CreditSheetProps): ReactNode {
   const form = useSchemaForm(creditUseSchema, { id: v4(), amountPaise: mostPaise });
   return (
     <FormSheet
@@ -32,7 +38,7 @@ function CreditSheet({ invoice, mostPaise, onClose }: CreditSheetProps): ReactNo
       form={form}
       onClose={onClose}
       onSave={async (body) => {
-        await applyCredit(invoice.id, body);
+        await applyCredit(invoice.id, { ...body, debitNoteId });
         toastDone('Credit used');
       }}
     >
@@ -52,9 +58,16 @@ function CreditSheet({ invoice, mostPaise, onClose }: CreditSheetProps): ReactNo
   );
 }
 
-/** Offers a party's credit against an invoice that it still owes on. */
-export function UsableCredit({ invoice }: { invoice: Invoice }): ReactNode {
-  const { balancePaise, partyId } = invoice;
+/** Offers a party's credit against an invoice, or its debit note, that is still owed. */
+export function UsableCredit({
+  invoice,
+  debitNote,
+}: {
+  invoice: Invoice;
+  debitNote?: DebitNote;
+}): ReactNode {
+  const { partyId } = invoice;
+  const { balancePaise } = debitNote ?? invoice;
   const [using, setUsing] = useState(false);
   const { data } = useCall(
     accountCalls.read,
@@ -70,12 +83,14 @@ export function UsableCredit({ invoice }: { invoice: Invoice }): ReactNode {
           tone="good"
           icon={PiggyBank}
           title={`They have ${formatRupees(creditPaise)} in credit`}
+          message={debitNote && `It can settle ${debitNote.number}.`}
           action={{ label: 'Use', onPress: () => setUsing(true) }}
         />
       )}
       {using && (
         <CreditSheet
           invoice={invoice}
+          debitNoteId={debitNote?.id}
           mostPaise={mostPaise}
           onClose={() => setUsing(false)}
         />

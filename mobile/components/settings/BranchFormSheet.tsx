@@ -23,6 +23,7 @@ import {
   toastDone,
   useSchemaForm,
 } from '@/components/kit';
+import { BranchGstinFields } from './BranchGstinFields';
 
 interface BranchFormSheetProps {
   /** Left out to add one. */
@@ -100,6 +101,7 @@ export function BranchFormSheet({ branch, onClose }: BranchFormSheetProps): Reac
           multiline
         />
       </Group>
+      <BranchGstinFields control={control} saved={branch} />
     </FormSheet>
   );
 }

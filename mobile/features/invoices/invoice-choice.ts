@@ -10,7 +10,9 @@ export type Candidate = Omit<UnbilledConsignment, 'status'> &
 
 /** Those that the form was opened for, then the party's other unbilled consignments. */
 export function candidatesOf(
-  opened: Pick<InvoicePreview, 'lines' | 'placeOfSupply' | 'treatment'> | undefined,
+  opened:
+    | Pick<InvoicePreview, 'lines' | 'placeOfSupply' | 'treatment' | 'supplier'>
+    | undefined,
   unbilled: readonly UnbilledConsignment[]
 ): Candidate[] {
   const first = (opened?.lines ?? []).map(
@@ -23,6 +25,7 @@ export function candidatesOf(
         destCity: line.destination,
         placeOfSupply: opened?.placeOfSupply ?? '',
         treatment: opened?.treatment ?? 'forward',
+        supplierGstin: opened?.supplier.gstin ?? '',
         subtotalPaise: line.amountPaise,
       }
   );
@@ -30,10 +33,12 @@ export function candidatesOf(
   return [...first, ...unbilled.filter(({ id }) => !listed.has(id))];
 }
 
-export type Basis = Pick<Candidate, 'placeOfSupply' | 'treatment'>;
+export type Basis = Pick<Candidate, 'placeOfSupply' | 'treatment' | 'supplierGstin'>;
 
 /** Why it cannot share an invoice with goods that are taxed on this basis. */
 export function misfit(candidate: Basis, basis: Basis = candidate): string | undefined {
+  if (candidate.supplierGstin !== basis.supplierGstin)
+    return `it was booked under your GSTIN ${candidate.supplierGstin}`;
   if (candidate.placeOfSupply !== basis.placeOfSupply)
     return `its place of supply is ${stateName(candidate.placeOfSupply)}`;
   return candidate.treatment === basis.treatment

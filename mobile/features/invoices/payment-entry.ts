@@ -1,16 +1,22 @@
 import { dayField } from '@lorrybook/domain/api/fields';
 import { type Doubt, dayDoubt, excessDoubt, tdsDoubt } from '@lorrybook/domain/doubts';
 import {
-  type NewPayment,
-  newPaymentSchema,
   postDatedFault,
+  type Settlement,
+  settlementSchema,
 } from '@lorrybook/domain/invoices/payment-calls';
 import { fractionOf } from '@lorrybook/domain/invoices/tax';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { Day } from '@lorrybook/domain/time';
+import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-const entryFields = newPaymentSchema.safeExtend({ day: dayField });
+const entryFields = settlementSchema.safeExtend({ day: dayField });
+export type PaymentForm = UseFormReturn<
+  z.input<typeof entryFields>,
+  unknown,
+  PaymentEntry
+>;
 type PaymentEntry = z.output<typeof entryFields>;
 
 export function paymentEntrySchema(today: Day): typeof entryFields {
@@ -39,21 +45,21 @@ export function paymentDoubts(
 }
 
 /** Today's payment takes the server's time. An earlier one is put at noon in India. */
-export function paymentOf({ day, ...payment }: PaymentEntry, today: Day): NewPayment {
+export function paymentOf<Entry extends { day: Day }>(
+  { day, ...payment }: Entry,
+  today: Day
+): Omit<Entry, 'day'> & { at?: string } {
   return day === today ? payment : { ...payment, at: `${day}T12:00:00+05:30` };
 }
 
-interface Settlement {
-  amountPaise: number;
-  tdsPaise: number;
-}
+type Amounts = Pick<Settlement, 'amountPaise' | 'tdsPaise' | 'writeOffPaise'>;
 
 /** Fills in TDS. An amount that was going to settle the balance shrinks so that it still does. */
 export function withTds(
-  { amountPaise, tdsPaise: before }: Settlement,
+  { amountPaise, tdsPaise: before }: Amounts,
   ratePct: number,
   { duePaise, taxablePaise }: { duePaise: number; taxablePaise: number }
-): Settlement {
+): Amounts {
   const tdsPaise = fractionOf(taxablePaise, ratePct, 100);
   const settles = amountPaise + before === duePaise;
   return {
@@ -62,11 +68,21 @@ export function withTds(
   };
 }
 
-export function paymentEffect(
-  { amountPaise, tdsPaise }: Settlement,
+/** A field that is being typed in may hold no number. */
+export function leftAfter(
+  { amountPaise, tdsPaise, writeOffPaise }: Amounts,
   duePaise: number
-): string {
-  const left = duePaise - (amountPaise || 0) - (tdsPaise || 0);
+): number {
+  return duePaise - (amountPaise || 0) - (tdsPaise || 0) - (writeOffPaise || 0);
+}
+
+export function savedWords({ amountPaise, tdsPaise }: Amounts): string {
+  return amountPaise + tdsPaise > 0 ? 'Payment recorded' : 'Written off';
+}
+
+export function paymentEffect(typed: Amounts, duePaise: number): string {
+  const left = leftAfter(typed, duePaise);
+  if (left < 0 && typed.writeOffPaise) return `${formatRupees(-left)} more than is due`;
   if (left === duePaise) return `${formatRupees(duePaise)} is due`;
   if (left === 0) return `Settles the ${formatRupees(duePaise)} due`;
   return left > 0

@@ -1,4 +1,5 @@
-import { addMonths, monthPeriod, periodLabel, usualPeriods } from './periods';
+import { addMonths, monthPeriod } from '@lorrybook/domain/invoices/months';
+import { periodLabel, usualPeriods } from './periods';
 
 test('a month ends on its own last day, and months run across the new year', () => {
   expect(monthPeriod('2028-02')).toEqual({ from: '2028-02-01', to: '2028-02-29' });

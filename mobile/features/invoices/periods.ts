@@ -1,36 +1,16 @@
+import { addMonths, monthOf, monthPeriod } from '@lorrybook/domain/invoices/months';
 import { financialYearLabel } from '@lorrybook/domain/invoices/number';
 import {
-  addDays,
   type Day,
   financialYear,
   financialYearDays,
   formatDay,
 } from '@lorrybook/domain/time';
-import dayjs from 'dayjs';
 
 /** Both days count. An end that is left out is open. */
 export interface Period {
   from?: Day | undefined;
   to?: Day | undefined;
-}
-
-/** `2027-01`. */
-export type Month = string;
-
-export function monthOf(day: Day): Month {
-  return day.slice(0, 7);
-}
-
-export function addMonths(month: Month, months: number): Month {
-  return dayjs(`${month}-01`).add(months, 'month').format('YYYY-MM');
-}
-
-export function formatMonth(month: Month): string {
-  return formatDay(`${month}-01`, 'MMMM YYYY');
-}
-
-export function monthPeriod(month: Month): { from: Day; to: Day } {
-  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
 export function usualPeriods(today: Day): (Period & { label: string })[] {

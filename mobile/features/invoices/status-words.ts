@@ -1,8 +1,9 @@
 import type { Invoice } from '@lorrybook/domain/invoices/record';
 import {
   daysOverdue,
-  INVOICE_STATUS_LABELS,
   type InvoiceStatus,
+  isCredited,
+  statusLabel,
 } from '@lorrybook/domain/invoices/status';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type Day, formatDay } from '@lorrybook/domain/time';
@@ -17,8 +18,9 @@ const STATUS_TONES: Record<InvoiceStatus, Tone> = {
   void: 'inkSoft',
 };
 
-export function statusBadge(status: InvoiceStatus): { label: string; tone: Tone } {
-  return { label: INVOICE_STATUS_LABELS[status], tone: STATUS_TONES[status] };
+export function statusBadge(invoice: Invoice): { label: string; tone: Tone } {
+  const tone = isCredited(invoice) ? 'inkSoft' : STATUS_TONES[invoice.status];
+  return { label: statusLabel(invoice), tone };
 }
 
 export function dueLine(invoice: Invoice, today: Day): { text: string; tone: Tone } {
@@ -27,7 +29,8 @@ export function dueLine(invoice: Invoice, today: Day): { text: string; tone: Ton
     const lines = countOf(consignmentIds.length, 'consignment');
     return { text: automatic ? `${lines}, added on delivery` : lines, tone: 'inkSoft' };
   }
-  if (status === 'void') return { text: 'Nothing is payable', tone: 'inkSoft' };
+  if (status === 'void' || isCredited(invoice))
+    return { text: 'Nothing is payable', tone: 'inkSoft' };
   const late = daysOverdue(invoice, today);
   if (late > 0) {
     const text = `Due ${formatDay(dueAt)}, ${countOf(late, 'day')} overdue`;

@@ -6,6 +6,7 @@ import {
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import type { InvoicePreview } from '@lorrybook/domain/invoices/record';
 import { MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
+import type { Day } from '@lorrybook/domain/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useCall, usePages } from '@/api/queries';
@@ -16,6 +17,7 @@ import {
   candidatesOf,
   mostForOneInvoice,
 } from './invoice-choice';
+import type { InvoiceDay } from './invoice-day';
 
 /** An invoice starts from some consignments, or from all that a payer has unbilled. */
 export type InvoiceStart = {
@@ -24,6 +26,8 @@ export type InvoiceStart = {
   treatment?: TaxTreatment;
   upTo?: UnbilledFilter['upTo'];
   status?: UnbilledFilter['status'];
+  gstin?: UnbilledFilter['gstin'];
+  issuedAt?: Day;
 };
 
 export interface InvoiceChoice {
@@ -33,16 +37,19 @@ export interface InvoiceChoice {
   basis: Basis | undefined;
   partyId: string | undefined;
   treatment: TaxTreatment | undefined;
+  day: InvoiceDay;
   preview: UseQueryResult<InvoicePreview>;
   /** Whether the preview is of exactly what is chosen. */
   isCurrent: boolean;
   choose: (ids: string[]) => void;
   chooseParty: (id: string) => void;
+  chooseDay: (day: Day | null) => void;
   chooseTreatment: (treatment: TaxTreatment) => void;
 }
 
 export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
-  const { upTo, status } = start;
+  const { upTo, status, gstin } = start;
+  const [day, chooseDay] = useState<InvoiceDay>(start.issuedAt);
   const [openedIds, setOpenedIds] = useState(start.consignmentIds ?? []);
   const [pickedPartyId, setPartyId] = useState(start.partyId);
   const [pickedIds, choose] = useState<string[] | null>(null);
@@ -56,7 +63,10 @@ export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
   const partyId = pickedPartyId ?? opened.data?.partyId;
   const unbilled = usePages(
     billingCalls.consignments,
-    { params: { id: partyId ?? '' }, query: { upTo, status, limit: MAX_INVOICE_LINES } },
+    {
+      params: { id: partyId ?? '' },
+      query: { upTo, status, gstin, limit: MAX_INVOICE_LINES },
+    },
     { enabled: partyId !== undefined, saved: false }
   );
 
@@ -69,7 +79,14 @@ export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
   const chosenIds = chosen.map(({ id }) => id);
   const preview = useCall(
     invoiceCalls.preview,
-    { body: { consignmentIds: chosenIds, partyId: pickedPartyId, treatment } },
+    {
+      body: {
+        consignmentIds: chosenIds,
+        partyId: pickedPartyId,
+        treatment,
+        issuedAt: day ?? undefined,
+      },
+    },
     { enabled: chosenIds.length > 0, saved: false, keepPrevious: true }
   );
 
@@ -101,5 +118,7 @@ export function useInvoiceChoice(start: InvoiceStart): InvoiceChoice {
       choose(null);
     },
     chooseTreatment,
+    day,
+    chooseDay,
   };
 }

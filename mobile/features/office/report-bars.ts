@@ -1,7 +1,7 @@
+import { monthOf } from '@lorrybook/domain/invoices/months';
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import type { Report } from '@lorrybook/domain/reports/calls';
 import { addDays, type Day, daysBetween, formatDay } from '@lorrybook/domain/time';
-import { monthOf } from '@/features/invoices/periods';
 
 export type Measure = 'bookingCount' | 'invoicedPaise' | 'collectedPaise';
 

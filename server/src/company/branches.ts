@@ -14,9 +14,10 @@ import { lockRow } from '../db/lock-row';
 import { anyContains } from '../db/matching';
 import { keyset } from '../db/paging';
 import { consignments } from '../db/schema/bookings';
-import { branches } from '../db/schema/company';
+import { branches, companies } from '../db/schema/company';
 import type { MemberWork, Work } from '../db/work';
 import { stateOfCity } from '../towns/state-of-city';
+import { registerBranch } from './branch-gstin';
 import { readCompany } from './company';
 
 function refuseTakenCode(code: string | undefined): (error: unknown) => never {
@@ -71,7 +72,10 @@ export async function misplacedBranches({ tx }: Work): Promise<MisplacedBranch[]
   });
 }
 
-export async function addBranch(work: Work, branch: NewBranch): Promise<void> {
+export async function addBranch(
+  work: Work,
+  { gstin, invoicePrefix, ...branch }: NewBranch
+): Promise<void> {
   const city = branch.city || branch.name;
   const home = gstinStateCode((await readCompany(work)).gstin);
   const stateCode = branch.stateCode ?? stateOfCity(city, home) ?? home;
@@ -79,6 +83,7 @@ export async function addBranch(work: Work, branch: NewBranch): Promise<void> {
     .insert(branches)
     .values({ ...branch, city, stateCode })
     .catch(refuseTakenCode(branch.code));
+  if (gstin) await registerBranch(work, branch.id, { gstin, invoicePrefix });
   work.announce({ topic: 'branch', id: branch.id });
 }
 
@@ -88,8 +93,15 @@ export async function updateBranch(
   edit: BranchEdit
 ): Promise<Branch> {
   const { tx } = work;
+  // The company's row comes first, since a new prefix goes on to other branches.
+  await lockRow(work, companies, work.companyId, 'Company');
   const stored = await lockRow(work, branches, id, 'Branch');
-  const { stateCode: chosen, ...changes } = applyEdit(stored, edit);
+  const {
+    stateCode: chosen,
+    gstin = stored.gstin,
+    invoicePrefix,
+    ...changes
+  } = applyEdit(stored, edit);
   const { code } = stored;
   if (changes.code && changes.code !== code) {
     const [booking] = await tx
@@ -111,6 +123,8 @@ export async function updateBranch(
     .set({ code, ...changes, ...(stateCode && { stateCode, stateChecked: true }) })
     .where(eq(branches.id, id))
     .catch(refuseTakenCode(changes.code));
+  if (gstin !== stored.gstin || invoicePrefix)
+    await registerBranch(work, id, { gstin, invoicePrefix });
   work.announce({ topic: 'branch', id });
   return readBranch(work, id);
 }

@@ -8,6 +8,7 @@ import {
 import { lockRow } from '../db/lock-row';
 import { companies } from '../db/schema/company';
 import type { Work } from '../db/work';
+import { assertNoBranchHas, assertPrefixFree } from './series-checks';
 
 const alreadyRead = new WeakMap<Work, Company>();
 
@@ -27,6 +28,10 @@ export async function updateCompany(
   const stored = await lockRow(work, companies, work.companyId, 'Company');
   // A list that was merged with someone else's may have grown too long.
   const changes = validated(companySettingsSchema.partial(), applyEdit(stored, edit));
+  const { gstin = stored.gstin, invoicePrefix = stored.invoicePrefix } = changes;
+  if (gstin !== stored.gstin) await assertNoBranchHas(work, gstin);
+  if (invoicePrefix !== stored.invoicePrefix)
+    await assertPrefixFree(work, { branchGstin: '', invoicePrefix });
   await work.tx.update(companies).set({ ...changes, id: work.companyId });
   alreadyRead.delete(work);
   work.announce({ topic: 'company', id: work.companyId });

@@ -1,5 +1,6 @@
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
+import { issuerCalls } from '@lorrybook/domain/company/issuers';
 import { memberCalls } from '@lorrybook/domain/company/members';
 import { issueDriverCode } from '../auth/driver-codes';
 import type { Router } from '../http/router';
@@ -12,6 +13,7 @@ import {
 } from './branches';
 import { updateCompany } from './company';
 import { inviteMember } from './invite';
+import { listGstins } from './issuers';
 import { listMembers, readMember } from './members';
 import { setUpCompany } from './set-up';
 
@@ -20,6 +22,9 @@ export function companyRoutes(router: Router): void {
     setUpCompany(router.services, caller, body)
   );
   router.scoped(companyCalls.update, (work, { body }) => updateCompany(work, body));
+  router.scoped(issuerCalls.list, async (work) => ({
+    items: (await listGstins(work)).map((gstin) => ({ gstin })),
+  }));
 
   router.scoped(branchCalls.list, (work, { query }) => listBranches(work, query));
   router.scoped(branchCalls.misplaced, async (work) => ({

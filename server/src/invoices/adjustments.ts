@@ -82,7 +82,7 @@ export async function adjustCharges(
   if (invoice?.number) {
     throw brokenRule(
       'already_invoiced',
-      `${row.number} is on ${invoice.number}. Issue a credit note, or void it and invoice again.`
+      `${row.number} is on ${invoice.number}. Issue a credit or debit note, or void it and invoice again.`
     );
   }
   assertAdjustable(row, adjustment, amountPaise);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readCompany } from '../company/company';
+import { issuerReader } from '../company/issuers';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import type { Work } from '../db/work';
 import { readParty } from '../parties/queries';
@@ -16,7 +17,7 @@ export async function billOnDelivery(
   if (company.autoInvoice === 'off' || consignment.invoiceId) return;
   const payer = await readParty(work, consignment.payingPartyId);
   const plan = { id: randomUUID(), payer, rows: [consignment], automatic: true };
-  if (issueObstacle(company, plan)) return;
+  if (issueObstacle(await issuerReader(work), plan)) return;
   try {
     // In a savepoint: whatever goes wrong here, the delivery stands and shows as unbilled.
     await work.tx.transaction(async () => {

@@ -29,7 +29,7 @@ function isShared({ status, consignmentIds }: Invoice): boolean {
 }
 
 function moneyIn(receipts: readonly EntryRow[]): number {
-  return sumOf(receipts, (each) => (each.kind === 'payment' ? settledBy(each) : 0));
+  return sumOf(receipts, (each) => (each.kind === 'write_off' ? 0 : settledBy(each)));
 }
 
 /** Gives a way to tell what is owed on each of these consignments, after a few queries. */
@@ -85,6 +85,10 @@ export async function duesReader(
     const settledPaise = sumOf(counted, settledBy);
     const isCancelled = row.status === 'cancelled';
     const unpaid = isCancelled ? 0 : Math.max(totalPaise - settledPaise, 0);
+    const toRefund = isCancelled ? [...leftBehind, ...counted] : leftBehind;
+    const owedBack = [...groupBy(toRefund, (each) => each.partyId)].find(
+      ([, own]) => moneyIn(own) > 0
+    );
     return {
       invoice,
       treatment: basis.treatment,
@@ -98,7 +102,8 @@ export async function duesReader(
         invoice && isInForce(invoice.status)
           ? Math.min(unpaid, shares.get(row.id) ?? invoice.balancePaise)
           : unpaid,
-      refundDuePaise: moneyIn(leftBehind) + (isCancelled ? receivedPaise : 0),
+      refundDuePaise: moneyIn(toRefund),
+      refundPartyId: owedBack?.[0] ?? null,
     };
   };
 }

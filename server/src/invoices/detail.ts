@@ -1,25 +1,32 @@
 import { found, notFound, type Refusal } from '@lorrybook/domain/api/problem';
 import type { PreviewRequest } from '@lorrybook/domain/invoices/calls';
 import { possiblePayerIds } from '@lorrybook/domain/invoices/eligibility';
+import { monthOf } from '@lorrybook/domain/invoices/months';
 import type { InvoiceDetail, InvoicePreview } from '@lorrybook/domain/invoices/record';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { balanceOf } from '@lorrybook/domain/invoices/status';
 import { taxReason } from '@lorrybook/domain/invoices/tax-wording';
-import { sumOf } from '@lorrybook/domain/lists';
-import { addDays, indianDay } from '@lorrybook/domain/time';
-import { eq } from 'drizzle-orm';
+import { idsOf, sumOf, uniqueBy } from '@lorrybook/domain/lists';
+import { addDays, type Day, indianDay } from '@lorrybook/domain/time';
+import { and, eq } from 'drizzle-orm';
 import { readCompany } from '../company/company';
+import { issuerReader } from '../company/issuers';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
-import { type InvoiceRow, invoiceSnapshots } from '../db/schema/invoices';
+import { type InvoiceRow, invoiceSnapshots, invoices } from '../db/schema/invoices';
 import type { Work } from '../db/work';
-import { paymentsOnBill } from '../ledger/payments';
+import { settlingOf } from '../ledger/payments';
 import { partiesById, readParty } from '../parties/queries';
 import { receiptsReader } from './counted-receipts';
-import { creditNotesOf } from './credit-notes';
+import { datingObstacle } from './dating';
+import { isFiled } from './filing';
 import { readInvoiceRow } from './locks';
+import { notesOf } from './notes';
 import { issueObstacle, type Plan, plannedColumns, planObstacle } from './plan';
 import { snapshotWriter } from './snapshot';
+
+type Remaking = Pick<InvoiceDetail, 'remadeAs' | 'unbilledIds'>;
+const NOT_REMADE: Remaking = { remadeAs: [], unbilledIds: [] };
 
 function readConsignments(
   { tx }: Work,
@@ -36,11 +43,14 @@ function readConsignments(
 async function review(
   work: Work,
   plan: Plan,
-  obstacle: Refusal | undefined
-): Promise<Omit<InvoicePreview, 'payers' | 'dueAt'> & { partyName: string }> {
+  obstacle: Refusal | undefined,
+  day: Day = indianDay(work.now)
+): Promise<
+  Omit<InvoicePreview, 'payers' | 'dueAt' | 'dateFault'> & { partyName: string }
+> {
   const { payer, rows } = plan;
-  const columns = plannedColumns(await readCompany(work), plan);
-  const snapshotOf = await snapshotWriter(work, rows);
+  const columns = plannedColumns(await issuerReader(work), plan);
+  const snapshotOf = await snapshotWriter(work, rows, day);
   const receiptsOf = await receiptsReader(work, rows);
   return {
     ...columns,
@@ -71,10 +81,13 @@ export async function previewInvoice(
   const payer = await readParty(work, request.partyId ?? usualId ?? first.payingPartyId);
   const plan = { id: '', payer, rows, treatment: request.treatment };
   const payers = await partiesById(work, payerIds);
+  const day = request.issuedAt ?? indianDay(work.now);
+  const { branchGstin } = (await issuerReader(work))(first);
   return {
-    ...(await review(work, plan, await planObstacle(work, plan))),
+    ...(await review(work, plan, await planObstacle(work, plan), day)),
+    dateFault: (await datingObstacle(work, branchGstin, rows, day))?.message ?? null,
     payers: payerIds.map((id) => found(payers.get(id), 'Party')),
-    dueAt: addDays(indianDay(work.now), (await readCompany(work)).dueDays),
+    dueAt: addDays(day, (await readCompany(work)).dueDays),
   };
 }
 
@@ -86,16 +99,39 @@ async function readDraft(work: Work, draft: InvoiceRow): Promise<InvoiceDetail> 
   return {
     ...draft,
     ...balanceOf(draft),
-    ...(await review(work, plan, issueObstacle(await readCompany(work), plan))),
+    ...(await review(work, plan, issueObstacle(await issuerReader(work), plan))),
     payments: [],
+    writeOffs: [],
     creditNotes: [],
+    debitNotes: [],
+    isFiled: false,
+    ...NOT_REMADE,
+  };
+}
+
+async function readRemaking({ tx }: Work, voided: InvoiceRow): Promise<Remaking> {
+  const goods = await tx
+    .select({
+      id: consignments.id,
+      invoice: { id: invoices.id, number: invoices.number },
+    })
+    .from(consignments)
+    .leftJoin(invoices, and(eq(invoices.id, consignments.invoiceId), consignments.billed))
+    .where(isOneOf(consignments.id, voided.consignmentIds))
+    .orderBy(consignments.ordinal);
+  return {
+    remadeAs: uniqueBy(
+      goods.flatMap(({ invoice }) => invoice ?? []),
+      ({ id }) => id
+    ),
+    unbilledIds: idsOf(goods.filter(({ invoice }) => !invoice)),
   };
 }
 
 export async function readInvoice(work: Work, id: string): Promise<InvoiceDetail> {
   const { tx } = work;
   const invoice = await readInvoiceRow(work, id);
-  if (invoice.status === 'draft') return readDraft(work, invoice);
+  if (!invoice.issuedAt) return readDraft(work, invoice);
   const [snapshot] = await tx
     .select()
     .from(invoiceSnapshots)
@@ -108,7 +144,9 @@ export async function readInvoice(work: Work, id: string): Promise<InvoiceDetail
     taxReason: taxReason(invoice, content.recipient),
     obstacle: null,
     advancesPaise: 0,
-    payments: await paymentsOnBill(work, id),
-    creditNotes: await creditNotesOf(work, id),
+    ...(await settlingOf(work, id)),
+    ...(await notesOf(work, id)),
+    isFiled: await isFiled(work, invoice.branchGstin, monthOf(invoice.issuedAt)),
+    ...(invoice.status === 'void' ? await readRemaking(work, invoice) : NOT_REMADE),
   };
 }

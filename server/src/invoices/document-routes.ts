@@ -7,6 +7,7 @@ import { indianDay } from '@lorrybook/domain/time';
 import { asMember } from '../db/work';
 import { sendPublicPage } from '../http/public-page';
 import type { Router } from '../http/router';
+import { readFiling, setFiled } from './filing';
 import { monthCsv, readMonth } from './month-end';
 import { type LinkedInvoice, readLinkedInvoice } from './payment-link';
 import { endedLinkPage, paymentPage } from './payment-page';
@@ -14,20 +15,26 @@ import { endedLinkPage, paymentPage } from './payment-page';
 export function serveMonthEnd(router: Router): void {
   router.scoped(
     monthEndCalls.summary,
-    async (work, { params }) => summariseMonth(await readMonth(work, params.month)),
+    async (work, { params: { month }, query: { gstin } }) => ({
+      ...(await readFiling(work, month, gstin)),
+      ...summariseMonth(await readMonth(work, month, gstin)),
+    }),
     { heavy: 'rows' }
+  );
+  router.scoped(monthEndCalls.setFiled, (work, { params, query, body }) =>
+    setFiled(work, params.month, query.gstin, body)
   );
   router.direct(
     monthEndCalls.file,
-    async ({ params: { month, file } }, { caller, reply }) => {
+    async ({ params: { month, file }, query: { gstin } }, { caller, reply }) => {
       const entries = await asMember(router.services, caller.member, (work) =>
-        readMonth(work, month)
+        readMonth(work, month, gstin)
       );
       return reply
         .type(`${CSV_MIME_TYPE}; charset=utf-8`)
         .header(
           'content-disposition',
-          `attachment; filename="${monthFileName(month, file)}"`
+          `attachment; filename="${monthFileName(month, file, gstin)}"`
         )
         .send(monthCsv(entries, file));
     },

@@ -4,7 +4,7 @@ import { MAX_INVOICE_LINES } from '@lorrybook/domain/invoices/status';
 import { placeOfSupply } from '@lorrybook/domain/invoices/tax';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { and, eq, sql } from 'drizzle-orm';
-import { readCompany } from '../company/company';
+import { issuerReader } from '../company/issuers';
 import { isOneOf, valueFor } from '../db/matching';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { IS_AUTOMATIC_DRAFT, invoices } from '../db/schema/invoices';
@@ -15,14 +15,14 @@ import { lockInvoices } from './locks';
 import { attachConsignments, type Plan, plannedColumns } from './plan';
 
 export async function saveDraft(work: Work, plan: Plan): Promise<void> {
-  const columns = plannedColumns(await readCompany(work), plan);
+  const columns = plannedColumns(await issuerReader(work), plan);
   await work.tx
     .insert(invoices)
     .values({ ...columns, status: 'draft', createdAt: work.now });
   await attachConsignments(work, [plan], { billed: !plan.automatic });
 }
 
-/** Adds a consignment to the automatic draft for its payer, place of supply and treatment. */
+/** Adds a consignment to the automatic draft for its payer, GSTIN, place of supply and treatment. */
 export async function joinAutomaticDraft(work: Work, row: ConsignmentRow): Promise<void> {
   // Locked, so that two deliveries at once do not each start a draft.
   const [locked] = await work.tx
@@ -32,9 +32,14 @@ export async function joinAutomaticDraft(work: Work, row: ConsignmentRow): Promi
     .for('no key update');
   const payer = found(locked, 'Party');
   const place = placeOfSupply(payer, row.pickupStateCode);
+  const { branchGstin } = (await issuerReader(work))(row);
   const drafts = await lockInvoices(
     work,
-    and(IS_AUTOMATIC_DRAFT, eq(invoices.partyId, payer.id))
+    and(
+      IS_AUTOMATIC_DRAFT,
+      eq(invoices.partyId, payer.id),
+      eq(invoices.branchGstin, branchGstin)
+    )
   );
   const draft = drafts.find(
     ({ pickupStateCode, goodsTreatment, consignmentIds }) =>

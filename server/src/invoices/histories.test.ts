@@ -4,10 +4,12 @@ import type { Invoice, InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
 import { parseRupees } from '@lorrybook/domain/money';
 import { daysBetween, indianDay } from '@lorrybook/domain/time';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { selectRows } from '../db/database';
 import { Books } from '../testing/books';
-import { ACTIONS, type History, newHistory } from '../testing/ledger-history';
+import { ACTIONS, filesOf, type History, newHistory } from '../testing/ledger-history';
 import { testServer } from '../testing/test-server';
 
 const SEED = Number(process.env.SEED ?? 2627);
@@ -29,6 +31,10 @@ const step = fc.record({
     'pay',
     'useCredit',
     'useCredit',
+    'debit',
+    'refund',
+    'file',
+    'void',
     'wait'
   ),
   pick: fc.nat(999),
@@ -41,15 +47,33 @@ const step = fc.record({
 
 const settles = (payment: { amountPaise: number; tdsPaise: number }) =>
   payment.amountPaise + payment.tdsPaise;
+const billsOf = (invoices: InvoiceDetail[]) =>
+  invoices.flatMap((each) => [each, ...each.debitNotes]);
+const creditNotesOf = (invoices) =>
+  billsOf(invoices).flatMap(({ creditNotes }) => creditNotes);
+const isPosted = ({ status, voidedByNote }) => status !== 'void' || voidedByNote;
+const writtenOff = ({ writeOffs }) =>
+  sumOf(writeOffs, (each) => (each.reversedAt ? 0 : each.amountPaise));
 const owed = (invoice: Invoice) => invoice.totalPaise - invoice.paidPaise;
-const printed = ({ status, paidPaise, balancePaise, excessPaise, ...rest }: Invoice) =>
-  rest;
+const printed = ({
+  status,
+  paidPaise,
+  creditedPaise,
+  balancePaise,
+  excessPaise,
+  ...rest
+}: Invoice) => rest;
 
 /** A draft, or an invoice at the moment of its issue, against the formula in exact arithmetic. */
 function checkFormula(
   { consignments, parties, rateBasisPoints }: History,
   invoice: Invoice
 ) {
+  const stateOf = ({ consignmentIds }) =>
+    consignments.get(consignmentIds[0]).isFromSurat ? '24' : '27';
+  expect(
+    new Set(invoice.consignmentIds.map((id) => consignments.get(id).isFromSurat)).size
+  ).toBe(1);
   const subtotal = BigInt(
     sumOf(invoice.consignmentIds, (id) => consignments.get(id)?.paise ?? Number.NaN)
   );
@@ -66,7 +90,7 @@ function checkFormula(
   ]);
   expect(cgstPaise).toBe(sgstPaise);
   expect(cgstPaise + sgstPaise + igstPaise + invoice.roundOffPaise).toBe(taxPaise);
-  expect(invoice.placeOfSupply === '27' ? igstPaise : cgstPaise).toBe(0);
+  expect(invoice.placeOfSupply === stateOf(invoice) ? igstPaise : cgstPaise).toBe(0);
   const gstin = parties.find(({ id }) => id === invoice.partyId)?.gstin;
   expect(gstin ? [gstin.slice(0, 2)] : ['27', '30']).toContain(invoice.placeOfSupply);
 }
@@ -87,6 +111,10 @@ function checkNumbers(documents: { number: string | null; issuedAt: string | nul
   for (const [series, own] of groupBy(documents, ({ number }) => number?.slice(0, -5))) {
     const sequences = own.map(({ number }) => Number(number?.slice(-5)));
     expect(sequences.sort((a, b) => a - b)).toEqual(own.map((_, index) => index + 1));
+    const inOrder = own
+      .toSorted((a, b) => a.number.localeCompare(b.number))
+      .map(({ issuedAt }) => issuedAt);
+    expect(inOrder).toEqual(inOrder.toSorted());
     const year = 2000 + Number(series?.split('/')[1]?.slice(0, 2));
     for (const { issuedAt } of own) {
       expect(
@@ -98,23 +126,29 @@ function checkNumbers(documents: { number: string | null; issuedAt: string | nul
 
 function checkSettlement({ payments, creditUses }: History, invoice: InvoiceDetail) {
   const standing = invoice.payments.filter(
-    ({ id, spreadId }) => payments.has(id) || creditUses.has(spreadId ?? '')
+    ({ id, spreadId }) =>
+      payments.has(id) || payments.has(spreadId) || creditUses.has(spreadId)
   );
   const paid =
-    sumOf(standing, settles) + sumOf(invoice.creditNotes, (note) => note.totalPaise);
+    sumOf(standing, settles) +
+    writtenOff(invoice) +
+    sumOf(invoice.creditNotes, (note) => note.totalPaise);
   expect(invoice.paidPaise).toBe(paid);
   // Only an excess is ever given away.
-  if (standing.some(({ amountPaise }) => amountPaise < 0))
-    expect(invoice.status).toBe('paid');
+  if (standing.some((each) => each.amountPaise < 0 && !each.consignmentId))
+    expect(paid).toBeGreaterThanOrEqual(invoice.totalPaise);
+  if (!invoice.status) return;
   const unpaid = paid > 0 ? 'part_paid' : 'issued';
-  if (invoice.status === 'void') expect(paid).toBe(0);
+  if (invoice.voidedByNote) expect(invoice.creditedPaise).toBe(invoice.totalPaise);
+  else if (invoice.status === 'void') expect(paid).toBe(0);
   else expect(invoice.status).toBe(paid >= invoice.totalPaise ? 'paid' : unpaid);
 }
 
 async function checkAccounts(
   { books: { admin }, parties, payments }: History,
-  inForce: InvoiceDetail[]
+  posted: InvoiceDetail[]
 ) {
+  const inForce = billsOf(posted);
   let allBalances = 0;
   for (const params of parties) {
     const { items, closingPaise } = await admin.send(accountCalls.statement, {
@@ -127,16 +161,17 @@ async function checkAccounts(
     );
     expect(items.at(-1)?.balancePaise ?? 0).toBe(closingPaise);
     expect(closingPaise).toBe(
-      sumOf(
-        inForce.filter(({ partyId }) => partyId === params.id),
-        owed
-      ) - advancesPaise
+      sumOf(billsOf(posted.filter(({ partyId }) => partyId === params.id)), owed) -
+        advancesPaise
     );
     allBalances += closingPaise;
   }
   const charged = sumOf(
     inForce,
-    (each) => each.totalPaise - sumOf(each.creditNotes, (note) => note.totalPaise)
+    (each) =>
+      each.totalPaise -
+      writtenOff(each) -
+      sumOf(each.creditNotes, (note) => note.totalPaise)
   );
   expect(allBalances).toBe(charged - sumOf([...payments.values()], settles));
 
@@ -162,24 +197,44 @@ async function checkAccounts(
   expect(sumOf(items, (each) => each.outstandingPaise)).toBe(total.outstandingPaise);
 }
 
+const REGISTER_COLUMNS = {
+  freight: /^Taxable/,
+  cgst: /^CGST/,
+  sgst: /^SGST/,
+  igst: /^IGST/,
+  round_off: /^Round/,
+};
+
 async function checkMonths({ books }: History, issued: InvoiceDetail[]) {
   const documents = issued.flatMap((invoice) => [
-    { invoice, own: invoice, sign: invoice.status === 'void' ? 0 : 1 },
-    ...invoice.creditNotes.map((own) => ({ invoice, own, sign: -1 })),
+    { invoice, own: invoice, sign: isPosted(invoice) ? 1 : 0 },
+    ...invoice.debitNotes.map((own) => ({ invoice, own, sign: 1 })),
+    ...creditNotesOf([invoice]).map((own) => ({ invoice, own, sign: -1 })),
   ]);
-  for (const [month, all] of groupBy(documents, ({ own }) =>
-    `${own.issuedAt}`.slice(0, 7)
+  const inFiles = new Map();
+  for (const [key, all] of groupBy(
+    documents,
+    ({ invoice, own }) => `${own.issuedAt.slice(0, 7)} ${invoice.supplier.gstin}`
   )) {
+    const [month, gstin] = key.split(' ');
     // No cell of these histories holds a comma.
     const column = async (heading: RegExp, ...files: MonthFile[]) => {
-      const texts = await Promise.all(files.map((file) => books.monthFile(month, file)));
+      const texts = await Promise.all(
+        files.map((file) => books.monthFile(month, file, gstin))
+      );
       return sumOf(texts, (text) => {
         const [headings = [], ...rows] = text
           .trimEnd()
           .split('\r\n')
           .map((line) => line.split(','));
         const index = headings.findIndex((each) => heading.test(each));
-        return sumOf(rows, (row) => parseRupees(row[index] ?? '') ?? Number.NaN);
+        const noteType = headings.indexOf('Note Type');
+        return sumOf(
+          rows,
+          (row) =>
+            (row[noteType] === 'C' ? -1 : 1) *
+            (parseRupees(row[index] ?? '') ?? Number.NaN)
+        );
       });
     };
     const reported = all.filter(
@@ -190,25 +245,37 @@ async function checkMonths({ books }: History, issued: InvoiceDetail[]) {
       of = reported
     ) => sumOf(of, ({ own, sign }) => sign * own[amount]);
     const taxable = /^(Taxable Value|Exempted)/;
-    expect(
-      (await column(taxable, 'b2b', 'b2cl', 'b2cs', 'exemp')) -
-        (await column(taxable, 'cdnr', 'cdnur'))
-    ).toBe(net('subtotalPaise'));
+    expect(await column(taxable, 'b2b', 'b2cl', 'b2cs', 'exemp', 'cdnr', 'cdnur')).toBe(
+      net('subtotalPaise')
+    );
     expect(await column(taxable, 'hsn-b2b', 'hsn-b2c')).toBe(net('subtotalPaise'));
     expect(await column(/^Central/, 'hsn-b2b', 'hsn-b2c')).toBe(net('cgstPaise'));
     expect(await column(/^Integrated/, 'hsn-b2b', 'hsn-b2c')).toBe(net('igstPaise'));
     expect(await column(/^Total$/, 'register')).toBe(net('totalPaise', all));
     expect(await column(/^Total Number/, 'docs')).toBe(100 * all.length);
+    for (const [account, heading] of Object.entries(REGISTER_COLUMNS)) {
+      const name = `${month} ${account}`;
+      inFiles.set(name, (inFiles.get(name) ?? 0) + (await column(heading, 'register')));
+    }
   }
+  const inLedger = await selectRows(
+    server.services.database.db,
+    sql`select to_char(day, 'YYYY-MM ') || account as name, -sum(amount_paise)::bigint as paise
+      from ledger_lines where company_id = ${books.firm.company.id} and account in ${Object.keys(REGISTER_COLUMNS)}
+      group by 1 having sum(amount_paise) <> 0`
+  );
+  expect(new Map(inLedger.map(({ name, paise }) => [name, paise]))).toEqual(
+    new Map([...inFiles].filter(([, paise]) => paise !== 0))
+  );
 }
 
 test(
-  'the books add up after any history of issue, pay, TDS, reverse, credit, use of credit and void',
+  'the books add up after any history of bills, notes, money, write-offs, voids and filings, and a filed month never moves',
   async () => {
     const taken = new Set<Action>();
     await fc.assert(
       fc.asyncProperty(
-        fc.noBias(fc.array(step, { minLength: 80, maxLength: 100 })),
+        fc.noBias(fc.array(step, { minLength: 110, maxLength: 130 })),
         async (steps) => {
           server.setClock('2027-02-20T06:00:00Z');
           const books = await Books.open(server);
@@ -222,23 +289,24 @@ test(
               })
             )
           );
-          const history = newHistory(server, books, parties);
+          const history = await newHistory(server, books, parties);
           for (const { action, ...choices } of steps) {
             if (await ACTIONS[action](history, choices)) taken.add(action);
             const listed = await books.list();
             checkStep(history, listed);
             history.invoices = listed;
+            for (const { month, gstin, files } of history.filed.values())
+              expect(await books.monthFile(month, 'register', gstin)).toBe(files.at(-1));
           }
           const issued = await Promise.all(
             history.invoices.flatMap(({ id, number }) => (number ? books.read(id) : []))
           );
-          checkNumbers([...issued, ...issued.flatMap(({ creditNotes }) => creditNotes)]);
-          for (const invoice of issued) checkSettlement(history, invoice);
-          await checkAccounts(
-            history,
-            issued.filter(({ status }) => status !== 'void')
-          );
+          checkNumbers([...billsOf(issued), ...creditNotesOf(issued)]);
+          for (const invoice of billsOf(issued)) checkSettlement(history, invoice);
+          await checkAccounts(history, issued.filter(isPosted));
           await checkMonths(history, issued);
+          for (const filed of history.filed.values())
+            expect(await filesOf(history, filed)).toEqual(filed.files);
         }
       ),
       { seed: SEED, numRuns: RUNS, endOnFailure: true }

@@ -93,7 +93,7 @@ test('a preview gives the figures that are then issued, and takes no number', as
     gstin: '29ZZZCK3003C1ZE',
   });
   const consignmentIds = [await books.deliver({ payerId: payer.id })];
-  const { payers, ...preview } = await books.admin.send(invoiceCalls.preview, {
+  const { payers, dateFault, ...preview } = await books.admin.send(invoiceCalls.preview, {
     body: { consignmentIds },
   });
   expect(payers.map(({ name }) => name)).toEqual([
@@ -270,14 +270,7 @@ test('credit notes have their own series, lower the balance, and stop at the sub
     balancePaise: 0,
     excessPaise: 0,
   });
-  expect(
-    (
-      await books.admin.refusal(invoiceCalls.void, {
-        params: { id },
-        body: { reason: 'Lost' },
-      })
-    ).code
-  ).toBe('invoice_has_credit_notes');
+  expect(await books.void(id)).toMatchObject({ status: 'void', voidedByNote: true });
 });
 
 test('23:59 on 31 March and 00:01 on 1 April, Indian time, fall in different series', async () => {

@@ -1,19 +1,16 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
 import type { NewInvoice } from '@lorrybook/domain/invoices/calls';
-import { voidObstacle } from '@lorrybook/domain/invoices/void-obstacle';
 import { idsOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
-import { and, eq } from 'drizzle-orm';
+import type { Day } from '@lorrybook/domain/time';
+import { eq } from 'drizzle-orm';
 import { lockConsignments } from '../bookings/locks';
-import { readCompany } from '../company/company';
+import { issuerReader } from '../company/issuers';
 import type { ConsignmentRow } from '../db/schema/bookings';
 import { type InvoiceRow, invoices } from '../db/schema/invoices';
-import { entries } from '../db/schema/ledger';
-import type { MemberWork, Work } from '../db/work';
-import { releaseReceipts } from '../ledger/advances';
-import { reverse } from '../ledger/reverse';
+import type { Work } from '../db/work';
+import { lockDebitNotes } from '../ledger/bills';
 import { readParty } from '../parties/queries';
-import { readInvoice } from './detail';
 import { leavingAutomaticDrafts, saveDraft } from './drafts';
 import { issueDraft, issueNew } from './issue';
 import { assertInForce, lockInvoice, readInvoiceRow } from './locks';
@@ -33,15 +30,16 @@ export async function createInvoice(work: Work, request: NewInvoice): Promise<vo
   if (obstacle) throw obstacle;
   if (request.draft)
     await leavingAutomaticDrafts(work, rows, () => saveDraft(work, plan));
-  else await issueNew(work, [plan]);
+  else await issueNew(work, [plan], request.issuedAt);
 }
 
-async function lockWithConsignments(
+export async function lockWithConsignments(
   work: Work,
   id: string
 ): Promise<{ invoice: InvoiceRow; rows: ConsignmentRow[] }> {
-  const { consignmentIds } = await readInvoiceRow(work, id);
+  const { consignmentIds, partyId } = await readInvoiceRow(work, id);
   const locked = await lockConsignments(work, consignmentIds);
+  await lockDebitNotes(work, partyId, id);
   const invoice = await lockInvoice(work, id);
   const held = new Set(idsOf(locked));
   // A delivery joined it meanwhile, and its lock would now be out of order.
@@ -58,24 +56,24 @@ async function lockWithConsignments(
 export async function issueInvoice(
   work: Work,
   id: string,
-  seenTotalPaise: number | undefined
+  { totalPaise: seenTotalPaise, issuedAt }: { totalPaise?: number; issuedAt?: Day }
 ): Promise<void> {
   const { invoice, rows } = await lockWithConsignments(work, id);
   if (invoice.status !== 'draft') return assertInForce(invoice, 'be issued again');
   const payer = await readParty(work, invoice.partyId);
   const { chosenTreatment: treatment, automatic } = invoice;
   const plan = { id, payer, rows, treatment, automatic };
-  const company = await readCompany(work);
-  const obstacle = issueObstacle(company, plan);
+  const issuerOf = await issuerReader(work);
+  const obstacle = issueObstacle(issuerOf, plan);
   if (obstacle) throw obstacle;
-  const { totalPaise } = plannedColumns(company, plan);
+  const { totalPaise } = plannedColumns(issuerOf, plan);
   if (totalPaise !== (seenTotalPaise ?? totalPaise)) {
     throw brokenRule(
       'draft_changed',
       `This draft has changed, and now comes to ${formatRupees(totalPaise)}. Check it again.`
     );
   }
-  await issueDraft(work, plan);
+  await issueDraft(work, plan, issuedAt);
 }
 
 export async function discardDraft(work: Work, id: string): Promise<void> {
@@ -88,36 +86,4 @@ export async function discardDraft(work: Work, id: string): Promise<void> {
   }
   await freeConsignments(work, invoice);
   await work.tx.delete(invoices).where(eq(invoices.id, id));
-}
-
-/** Money taken on a consignment was never the invoice's alone, and waits for the next one. */
-export async function voidInvoice(
-  work: MemberWork,
-  id: string,
-  reason: string
-): Promise<void> {
-  const { invoice } = await lockWithConsignments(work, id);
-  if (invoice.status === 'void') return;
-  if (invoice.status === 'draft') {
-    throw brokenRule(
-      'invoice_is_draft',
-      'A draft has no number to void. Discard it instead.'
-    );
-  }
-  const obstacle = voidObstacle(await readInvoice(work, id));
-  if (obstacle) throw obstacle;
-  await releaseReceipts(work, invoice);
-  const posting = and(eq(entries.invoiceId, id), eq(entries.kind, 'invoice'));
-  await reverse(work, posting, { kind: 'void', note: reason });
-  await freeConsignments(work, invoice);
-  await work.tx
-    .update(invoices)
-    .set({
-      status: 'void',
-      paymentLinkId: null,
-      voidedAt: work.now,
-      voidedByName: work.member.name,
-      voidReason: reason,
-    })
-    .where(eq(invoices.id, id));
 }

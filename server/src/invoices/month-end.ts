@@ -2,11 +2,11 @@ import { BYTE_ORDER_MARK, csvLines } from '@lorrybook/domain/csv/write';
 import type { BookEntry } from '@lorrybook/domain/invoices/month-book';
 import { monthSheet } from '@lorrybook/domain/invoices/month-end';
 import type { MonthFile } from '@lorrybook/domain/invoices/month-end-calls';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { readCompany } from '../company/company';
-import { creditNotes, invoices } from '../db/schema/invoices';
+import { invoiceNotes, invoices } from '../db/schema/invoices';
 import type { Work } from '../db/work';
+import { readFiling } from './filing';
 
 function isInMonth(day: PgColumn, month: string): SQL {
   const first = sql`${`${month}-01`}::date`;
@@ -14,10 +14,11 @@ function isInMonth(day: PgColumn, month: string): SQL {
 }
 
 // Its return type is left to drizzle, whose columns carry the row's types.
-const entryColumns = (document: typeof invoices | typeof creditNotes) => ({
-  kind: sql<
-    BookEntry['kind']
-  >`${document === invoices ? 'invoice' : 'credit_note'}::text`,
+const entryColumns = (document: typeof invoices | typeof invoiceNotes) => ({
+  kind:
+    document === invoices
+      ? sql<BookEntry['kind']>`'invoice'`
+      : sql<BookEntry['kind']>`${invoiceNotes.kind}`,
   number: sql<string>`${document.number}`,
   sequence: sql<number>`${document.sequence}`,
   issuedAt: sql<string>`${document.issuedAt}::text`,
@@ -28,7 +29,7 @@ const entryColumns = (document: typeof invoices | typeof creditNotes) => ({
   roundOffPaise: document.roundOffPaise,
   taxPaise: document.taxPaise,
   totalPaise: document.totalPaise,
-  isVoid: sql<boolean>`${invoices.status} = 'void'`,
+  isVoid: sql<boolean>`${invoices.status} = 'void' and not ${invoices.voidedByNote}`,
   partyName: invoices.partyName,
   partyGstin: invoices.partyGstin,
   sac: invoices.sac,
@@ -37,25 +38,31 @@ const entryColumns = (document: typeof invoices | typeof creditNotes) => ({
   placeOfSupply: invoices.placeOfSupply,
   taxKind: invoices.taxKind,
   invoiceNumber: sql<string>`${invoices.number}`,
+  invoiceIssuedAt: sql<string>`${invoices.issuedAt}::text`,
   invoiceTotalPaise: invoices.totalPaise,
 });
 
-/** The month's invoices in number order, and then its credit notes in theirs. */
-export async function readMonth(work: Work, month: string): Promise<BookEntry[]> {
+/** One GSTIN's invoices of a month in number order, then its credit notes and its debit notes in theirs. */
+export async function readMonth(
+  work: Work,
+  month: string,
+  gstin?: string
+): Promise<BookEntry[]> {
   const { tx } = work;
-  const { gstin: filerGstin } = await readCompany(work);
+  const { gstin: filerGstin, branchGstin } = await readFiling(work, month, gstin);
+  const isOwn = eq(invoices.branchGstin, branchGstin);
   const issued = await tx
     .select(entryColumns(invoices))
     .from(invoices)
-    .where(isInMonth(invoices.issuedAt, month))
+    .where(and(isOwn, isInMonth(invoices.issuedAt, month)))
     .orderBy(invoices.sequence);
-  const credited = await tx
-    .select(entryColumns(creditNotes))
-    .from(creditNotes)
-    .innerJoin(invoices, eq(invoices.id, creditNotes.invoiceId))
-    .where(isInMonth(creditNotes.issuedAt, month))
-    .orderBy(creditNotes.sequence);
-  return [...issued, ...credited].map((entry) => ({ ...entry, filerGstin }));
+  const notes = await tx
+    .select(entryColumns(invoiceNotes))
+    .from(invoiceNotes)
+    .innerJoin(invoices, eq(invoices.id, invoiceNotes.invoiceId))
+    .where(and(isOwn, isInMonth(invoiceNotes.issuedAt, month)))
+    .orderBy(invoiceNotes.kind, invoiceNotes.sequence);
+  return [...issued, ...notes].map((entry) => ({ ...entry, filerGstin }));
 }
 
 export function monthCsv(entries: readonly BookEntry[], file: MonthFile): string {

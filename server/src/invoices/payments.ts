@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { brokenRule, invalidField } from '@lorrybook/domain/api/problem';
 import {
+  MAX_BILLS_AT_ONCE,
   type NewPayment,
+  type PartyReceipt,
   postDatedFault,
+  type Settlement,
   type Spread,
 } from '@lorrybook/domain/invoices/payment-calls';
-import { spreadReceipt } from '@lorrybook/domain/invoices/spread';
+import { settledBy, spreadReceipt } from '@lorrybook/domain/invoices/spread';
 import type { PaymentNews } from '@lorrybook/domain/messages/notices';
 import type { NotificationSubject } from '@lorrybook/domain/notifications/events';
 import { indianDay } from '@lorrybook/domain/time';
@@ -22,10 +25,9 @@ import { notify } from '../notifications/notify';
 import { readParty } from '../parties/queries';
 import { happenedAt } from '../timeline/events';
 import { assertInForce, lockInvoice } from './locks';
+import { writeOffsAfter } from './write-offs';
 
-const MAX_SPREAD_PARTS = 1000;
-
-export function dated(work: Work, payment: NewPayment): NewPayment {
+export function dated<T extends Pick<NewPayment, 'at'>>(work: Work, payment: T): T {
   const fault = postDatedFault(indianDay(payment.at ?? work.now), indianDay(work.now));
   if (fault) throw invalidField('at', fault);
   return { ...payment, at: happenedAt(work, payment.at) };
@@ -50,13 +52,22 @@ export async function tellOfPayment(
 export async function recordPayment(
   work: MemberWork,
   invoiceId: string,
-  payment: NewPayment
+  { writeOffPaise, writeOffReason, ...payment }: Settlement
 ): Promise<void> {
   const invoice = await lockInvoice(work, invoiceId);
   assertInForce(invoice, 'take a payment');
   const { partyId } = invoice;
   const received = { ...dated(work, payment), ...(await atCounter(work)), partyId };
-  await post(work, [paymentEntry(received, invoice)]);
+  const paid = settledBy(payment) > 0 ? [paymentEntry(received, invoice)] : [];
+  const writeOff = { writeOffPaise, writeOffReason, partyId, at: received.at };
+  const writtenOff = await writeOffsAfter(work, paid, [invoice], writeOff);
+  // A write-off with no money takes the payment's id.
+  await post(
+    work,
+    paid.length > 0
+      ? [...paid, ...writtenOff]
+      : writtenOff.map((each) => ({ ...each, id: payment.id }))
+  );
   const what = { from: invoice.partyName, on: invoice.number ?? undefined };
   await tellOfPayment(work, payment, what, 'invoice', invoiceId);
 }
@@ -64,10 +75,16 @@ export async function recordPayment(
 export async function spreadPayment(
   work: MemberWork,
   partyId: string,
-  payment: NewPayment
+  { billIds, writeOffPaise, writeOffReason, ...payment }: PartyReceipt
 ): Promise<void> {
   const { name } = await readParty(work, partyId);
-  const open = await lockUnpaidBills(work, partyId);
+  const open = await lockUnpaidBills(work, partyId, billIds);
+  if (billIds && open.length < new Set(billIds).size) {
+    throw brokenRule(
+      'bill_not_open',
+      `One of these is no longer an unpaid bill of ${name}. Choose again.`
+    );
+  }
   if (open.length === 0) {
     throw brokenRule(
       'nothing_due',
@@ -78,23 +95,28 @@ export async function spreadPayment(
     payment,
     open.map((bill) => -excessOf(bill))
   );
-  if (parts.length > MAX_SPREAD_PARTS) {
-    const most = countOf(MAX_SPREAD_PARTS, 'invoice');
+  if (parts.length > MAX_BILLS_AT_ONCE) {
+    const most = countOf(MAX_BILLS_AT_ONCE, 'invoice');
     throw brokenRule(
       'too_many_invoices',
       `One receipt settles at most ${most}. Record it in parts.`
     );
   }
   const whole = { ...dated(work, payment), ...(await atCounter(work)), partyId };
-  await post(
-    work,
-    parts.map((part, index) =>
-      paymentEntry(
-        { ...whole, ...part, id: randomUUID(), receiptId: payment.id },
-        open[index]
-      )
+  const paid = parts.map((part, index) =>
+    paymentEntry(
+      { ...whole, ...part, id: randomUUID(), receiptId: payment.id },
+      open[index]
     )
   );
+  const writeOff = {
+    writeOffPaise,
+    writeOffReason,
+    partyId,
+    at: whole.at,
+    receiptId: payment.id,
+  };
+  await post(work, [...paid, ...(await writeOffsAfter(work, paid, open, writeOff))]);
   await tellOfPayment(work, payment, { from: name }, 'party', partyId);
 }
 
@@ -102,10 +124,12 @@ export async function readSpread(work: Work, id: string): Promise<Spread> {
   return { id, parts: await readPayments(work, eq(entries.receiptId, id)) };
 }
 
-/** A payment that was not spread is a receipt of one part. */
+/** Anything but a payment that was spread is a receipt of one part. */
 export async function readReceiptOf(work: Work, paymentId: string): Promise<Spread> {
   const payment = await readPayment(work, paymentId);
-  return payment.spreadId && payment.method !== 'credit'
+  return payment.spreadId &&
+    payment.amountPaise >= 0 &&
+    !['credit', 'write_off'].includes(payment.method)
     ? readSpread(work, payment.spreadId)
     : { id: paymentId, parts: [payment] };
 }

@@ -1,6 +1,8 @@
 import { brokenRule, found, type Refusal } from '@lorrybook/domain/api/problem';
-import type { Company, TaxTreatment } from '@lorrybook/domain/company/settings';
+import type { Issuer } from '@lorrybook/domain/company/issuers';
+import type { TaxTreatment } from '@lorrybook/domain/company/settings';
 import {
+  issuerObstacle,
   payerObstacle,
   placeObstacle,
   priceObstacle,
@@ -18,7 +20,7 @@ import {
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { sql } from 'drizzle-orm';
-import { readCompany } from '../company/company';
+import { type IssuerOf, issuerReader } from '../company/issuers';
 import { isOneOf, valueFor } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { InvoiceRow } from '../db/schema/invoices';
@@ -44,6 +46,7 @@ type PlannedColumns = TaxBasis &
     InvoiceRow,
     | 'id'
     | 'automatic'
+    | 'branchGstin'
     | 'partyId'
     | 'partyName'
     | 'partyGstin'
@@ -54,7 +57,12 @@ type PlannedColumns = TaxBasis &
     | 'sac'
   >;
 
-export function plannedColumns(company: Company, plan: Plan): PlannedColumns {
+export function issuerOfPlan(issuerOf: IssuerOf, { rows }: Pick<Plan, 'rows'>): Issuer {
+  return issuerOf(found(rows[0], 'Consignment'));
+}
+
+export function plannedColumns(issuerOf: IssuerOf, plan: Plan): PlannedColumns {
+  const company = issuerOfPlan(issuerOf, plan);
   const { payer, rows, treatment } = plan;
   const { pickupStateCode, taxTreatment: goodsTreatment } = found(rows[0], 'Consignment');
   const basis = taxBasis({
@@ -66,6 +74,7 @@ export function plannedColumns(company: Company, plan: Plan): PlannedColumns {
   return {
     id: plan.id,
     automatic: plan.automatic ?? false,
+    branchGstin: company.branchGstin,
     partyId: payer.id,
     partyName: payer.name,
     partyGstin: payer.gstin,
@@ -81,14 +90,17 @@ export function plannedColumns(company: Company, plan: Plan): PlannedColumns {
 
 /** Why no invoice can be issued as planned, be it new or a draft. */
 export function issueObstacle(
-  company: Company,
+  issuerOf: IssuerOf,
   { payer, rows, treatment }: Plan
 ): Refusal | undefined {
+  const company = issuerOfPlan(issuerOf, { rows });
+  const gstins = rows.map((row) => issuerOf(row).gstin);
   const treatments = rows.map((row) =>
     treatmentOf({ company, payer, treatment: treatment ?? row.taxTreatment })
   );
   return (
     statusObstacle(rows) ??
+    issuerObstacle(rows, gstins) ??
     recipientObstacle(payer, company) ??
     placeObstacle(rows, payer) ??
     treatmentObstacle(rows, treatments) ??
@@ -105,7 +117,7 @@ export async function planObstacle(work: Work, plan: Plan): Promise<Refusal | un
     const where = number ? `invoice ${number}` : `a draft invoice to ${partyName}`;
     return brokenRule('already_invoiced', `${taken.number} is already on ${where}.`);
   }
-  return payerObstacle(rows, payer) ?? issueObstacle(await readCompany(work), plan);
+  return payerObstacle(rows, payer) ?? issueObstacle(await issuerReader(work), plan);
 }
 
 export function invoiceIdByConsignment(plans: readonly Plan[]): Map<string, string> {

@@ -5,12 +5,19 @@ import type { InvoiceQuery } from '@lorrybook/domain/invoices/calls';
 import type { Invoice } from '@lorrybook/domain/invoices/record';
 import { balanceOf } from '@lorrybook/domain/invoices/status';
 import { taxAmounts, taxBasis } from '@lorrybook/domain/invoices/tax';
+import { idsOf } from '@lorrybook/domain/lists';
 import { indianDay } from '@lorrybook/domain/time';
 import { and, eq, gte, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
+import { isOneOf } from '../db/matching';
 import { keyset } from '../db/paging';
 import { consignments } from '../db/schema/bookings';
-import { type InvoiceRow, IS_UNPAID, invoices } from '../db/schema/invoices';
+import {
+  type InvoiceRow,
+  IS_UNPAID,
+  invoiceNotes,
+  invoices,
+} from '../db/schema/invoices';
 import type { Work } from '../db/work';
 import { partiesById, partyMatcher } from '../parties/queries';
 
@@ -32,7 +39,8 @@ export async function asInvoices(
     const payer = found(payers.get(row.partyId), 'Party');
     const { pickupStateCode } = row;
     const treatment = row.chosenTreatment ?? row.goodsTreatment;
-    const basis = taxBasis({ company, payer, pickupStateCode, treatment });
+    const issuer = { ...company, gstin: row.branchGstin || company.gstin };
+    const basis = taxBasis({ company: issuer, payer, pickupStateCode, treatment });
     return {
       ...row,
       partyName: payer.name,
@@ -42,19 +50,37 @@ export async function asInvoices(
   });
 }
 
-/** An invoice's number, its start (`inv/26`), its last digits (`12`), or an LR number on it. */
-function numberMatches(text: string): SQL | undefined {
+/** A number, its start (`inv/26`) or its last digits (`12`). */
+function isNumbered(
+  { number, sequence }: typeof invoices | typeof invoiceNotes,
+  text: string
+): SQL | undefined {
+  const [, start = '', digits] = /^([\w-]+\/[\d-]+\/)?(\d{1,7})$/.exec(text) ?? [];
+  const startsWith = (typed: string): SQL =>
+    sql`starts_with(${number}, ${typed.toUpperCase()})`;
+  if (digits && Number(digits) > 0)
+    return and(eq(sequence, Number(digits)), startsWith(start));
+  return /^[\w-]{1,5}\//.test(text) ? startsWith(text) : undefined;
+}
+
+/** By an invoice's number, that of one of its notes, or an LR number on it. */
+async function numberMatches({ tx }: Work, text: string): Promise<SQL | undefined> {
   const lorryReceipt = readConsignmentNumber(text);
   if (lorryReceipt) {
     return sql`${invoices.id} = (select invoice_id from ${consignments} where consignments.number = ${lorryReceipt})`;
   }
-  const [, start = '', digits] = /^([\w-]+\/[\d-]+\/)?(\d{1,7})$/.exec(text) ?? [];
-  const startsWith = (typed: string): SQL =>
-    sql`starts_with(${invoices.number}, ${typed.toUpperCase()})`;
-  if (digits && Number(digits) > 0) {
-    return and(eq(invoices.sequence, Number(digits)), startsWith(start));
-  }
-  return /^[\w-]{1,4}\//.test(text) ? startsWith(text) : undefined;
+  // Bare digits mean an invoice.
+  const isNote = text.includes('/') && isNumbered(invoiceNotes, text);
+  const noted = isNote
+    ? await tx
+        .selectDistinct({ id: invoiceNotes.invoiceId })
+        .from(invoiceNotes)
+        .where(isNote)
+    : [];
+  return or(
+    isNumbered(invoices, text),
+    noted.length > 0 ? isOneOf(invoices.id, idsOf(noted)) : undefined
+  );
 }
 
 function statusMatches(
@@ -84,7 +110,10 @@ export async function listInvoices(
       and(
         keys.after,
         q
-          ? or(numberMatches(q), (await partyMatcher(work, q))(invoices.partyId))
+          ? or(
+              await numberMatches(work, q),
+              (await partyMatcher(work, q))(invoices.partyId)
+            )
           : undefined,
         status && statusMatches(work, status),
         partyId ? eq(invoices.partyId, partyId) : undefined,

@@ -5,23 +5,26 @@ import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { answerOnce } from '../db/write-once';
 import type { Router } from '../http/router';
 import { listAgeing, readAccount, readAgeing, readSummary } from '../ledger/ageing';
+import { listOpenBills } from '../ledger/open-bills';
 import { setOpeningBalances } from '../ledger/opening';
 import { readPayment } from '../ledger/payments';
 import { readStatement } from '../ledger/statement';
 import { adjustCharges, readBilling } from './adjustments';
-import { issueCreditNote } from './credit-notes';
 import { previewInvoice, readInvoice } from './detail';
 import { serveMonthEnd, servePaymentPage } from './document-routes';
-import { createInvoice, discardDraft, issueInvoice, voidInvoice } from './lifecycle';
+import { createInvoice, discardDraft, issueInvoice } from './lifecycle';
+import { issueCreditNote, issueDebitNote } from './notes';
 import { applyCredit } from './party-credit';
 import { paymentLink } from './payment-link';
 import { readReceiptOf, readSpread, recordPayment, spreadPayment } from './payments';
 import { listInvoices } from './queries';
 import { receiveOnConsignment } from './receipts';
+import { readRefund, refundParty } from './refunds';
 import { reversePayment } from './reversal';
 import { raiseSeries, readSeries } from './series';
 import { billNext, listUnbilled, listUnbilledPayers } from './unbilled';
 import { countUnbilled } from './unbilled-total';
+import { voidInvoice } from './voiding';
 
 function serveInvoices(router: Router): void {
   router.scoped(invoiceCalls.list, (work, { query }) => listInvoices(work, query));
@@ -33,26 +36,30 @@ function serveInvoices(router: Router): void {
     read: (work, { body }) => readInvoice(work, body.id),
   });
   router.scoped(invoiceCalls.issue, async (work, { params, body }) => {
-    await issueInvoice(work, params.id, body.totalPaise);
+    await issueInvoice(work, params.id, body);
     return readInvoice(work, params.id);
   });
   router.scoped(invoiceCalls.discard, (work, { params }) =>
     discardDraft(work, params.id)
   );
   router.scoped(invoiceCalls.void, async (work, { params, body }) => {
-    await voidInvoice(work, params.id, body.reason);
+    await voidInvoice(work, params.id, body);
     return readInvoice(work, params.id);
   });
   router.once(invoiceCalls.credit, {
     write: (work, { params, body }) => issueCreditNote(work, params.id, body),
     read: (work, { params }) => readInvoice(work, params.id),
   });
+  router.once(invoiceCalls.debit, {
+    write: (work, { params, body }) => issueDebitNote(work, params.id, body),
+    read: (work, { params }) => readInvoice(work, params.id),
+  });
   router.scoped(invoiceCalls.paymentLink, (work, { params }) =>
     paymentLink(work, params.id)
   );
-  router.scoped(invoiceCalls.series, readSeries);
-  router.scoped(invoiceCalls.setSeries, (work, { body }) =>
-    raiseSeries(work, body.nextSequence)
+  router.scoped(invoiceCalls.series, (work, { query }) => readSeries(work, query.gstin));
+  router.scoped(invoiceCalls.setSeries, (work, { query, body }) =>
+    raiseSeries(work, query.gstin, body.nextSequence)
   );
 }
 
@@ -68,6 +75,10 @@ function servePayments(router: Router): void {
   router.once(paymentCalls.spread, {
     write: (work, { params, body }) => spreadPayment(work, params.id, body),
     read: (work, { body }) => readSpread(work, body.id),
+  });
+  router.once(paymentCalls.refund, {
+    write: (work, { params, body }) => refundParty(work, params.id, body),
+    read: (work, { body }) => readRefund(work, body.id),
   });
   router.once(paymentCalls.useCredit, {
     write: (work, { params, body }) => applyCredit(work, params.id, body),
@@ -112,6 +123,9 @@ function serveBilling(router: Router): void {
 }
 
 function serveAccounts(router: Router): void {
+  router.scoped(accountCalls.openBills, (work, { params, query }) =>
+    listOpenBills(work, params.id, query)
+  );
   router.scoped(accountCalls.read, (work, { params }) => readAccount(work, params.id));
   router.scoped(
     accountCalls.statement,

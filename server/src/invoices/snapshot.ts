@@ -1,12 +1,14 @@
 import { found } from '@lorrybook/domain/api/problem';
 import { chargesTotal } from '@lorrybook/domain/bookings/totals';
+import type { Issuer } from '@lorrybook/domain/company/issuers';
 import type { TaxTreatment } from '@lorrybook/domain/company/settings';
 import type { InvoiceLine, Snapshot } from '@lorrybook/domain/invoices/record';
 import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import type { Party } from '@lorrybook/domain/parties/calls';
-import { financialYear, indianDay } from '@lorrybook/domain/time';
+import { type Day, financialYear } from '@lorrybook/domain/time';
 import { and, sql } from 'drizzle-orm';
 import { readCompany } from '../company/company';
+import { issuerReader } from '../company/issuers';
 import { isOneOf, lookUp } from '../db/matching';
 import { adjustments } from '../db/schema/adjustments';
 import { type ConsignmentRow, packageLines } from '../db/schema/bookings';
@@ -16,6 +18,7 @@ import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
 import { billedCharges } from './charges';
+import { issuerOfPlan } from './plan';
 
 const distinct = (values: (string | null)[]): string[] => [
   ...new Set(values.filter((value): value is string => Boolean(value))),
@@ -88,6 +91,17 @@ async function lineWriter(
   });
 }
 
+function supplierOf({
+  name,
+  address,
+  gstin,
+  phone,
+  bankDetails,
+  upiId,
+}: Issuer): Snapshot['supplier'] {
+  return { name, address, gstin, phone, bankDetails, upiId };
+}
+
 type SnapshotWriter = (
   payer: Party,
   rows: readonly ConsignmentRow[],
@@ -97,14 +111,16 @@ type SnapshotWriter = (
 /** Gives a way to write, as of now, what an invoice for any of these consignments prints. */
 export async function snapshotWriter(
   work: Work,
-  allRows: readonly ConsignmentRow[]
+  allRows: readonly ConsignmentRow[],
+  day: Day
 ): Promise<SnapshotWriter> {
   const company = await readCompany(work);
-  const { name, address, gstin, phone, bankDetails, upiId, forwardChargeSince } = company;
-  const hasOpted = (forwardChargeSince ?? Infinity) <= financialYear(indianDay(work.now));
+  const { forwardChargeSince } = company;
+  const hasOpted = (forwardChargeSince ?? Infinity) <= financialYear(day);
+  const issuerOf = await issuerReader(work);
   const lineOf = await lineWriter(work, allRows);
   return (payer, rows, treatment) => ({
-    supplier: { name, address, gstin, phone, bankDetails, upiId },
+    supplier: supplierOf(issuerOfPlan(issuerOf, { rows })),
     recipient: {
       name: payer.name,
       address: payer.address,

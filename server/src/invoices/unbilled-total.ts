@@ -14,15 +14,15 @@ import {
   type SQLWrapper,
   sql,
 } from 'drizzle-orm';
-import { readCompany } from '../company/company';
 import { consignments } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
 import type { Work } from '../db/work';
 import {
   COUNT_OF_UNPRICED,
-  canBeBilled,
-  isPickedUpBy,
+  IS_BILLABLE,
   isUnbilled,
+  isWithin,
+  SUBTOTAL,
   SUM_OF_SUBTOTALS,
 } from './unbilled-filters';
 
@@ -39,7 +39,7 @@ const firstFew = <T>(value: SQLWrapper, order: SQLWrapper): SQL<T[]> =>
 
 async function countArrived(
   { tx }: Work,
-  { upTo }: UnbilledFilter
+  filter: UnbilledFilter
 ): Promise<Part<'arrived'>> {
   const [arrived] = await tx
     .select({
@@ -52,7 +52,7 @@ async function countArrived(
       and(
         sql`status = 'arrived' and not billed`,
         isNull(consignments.flag),
-        isPickedUpBy(upTo)
+        isWithin(filter)
       )
     );
   return found(arrived, 'Total');
@@ -60,12 +60,12 @@ async function countArrived(
 
 async function countSavedDrafts(
   { tx }: Work,
-  { upTo }: UnbilledFilter
+  filter: UnbilledFilter
 ): Promise<Part<'draft'>> {
   const lines = tx
     .select({ id: consignments.id })
     .from(consignments)
-    .where(and(eq(consignments.invoiceId, invoices.id), isPickedUpBy(upTo)));
+    .where(and(eq(consignments.invoiceId, invoices.id), isWithin(filter)));
   const [drafts] = await tx
     .select({
       draftCount: count(),
@@ -89,25 +89,25 @@ export async function countUnbilled(
   const { tx } = work;
   const byPayer = tx
     .select({
-      payerId: consignments.payingPartyId,
       lines: count().as('lines'),
       unpriced: COUNT_OF_UNPRICED.as('unpriced'),
       paise: SUM_OF_SUBTOTALS.as('paise'),
+      billableLines: sumWhere(sql`1`, IS_BILLABLE).as('billable_lines'),
+      billablePaise: sumWhere(SUBTOTAL, IS_BILLABLE).as('billable_paise'),
     })
     .from(consignments)
     .where(isUnbilled(filter))
     .groupBy(consignments.payingPartyId)
     .as('by_payer');
-  const { payerId, lines, unpriced, paise } = byPayer;
-  const isBillable = sql`${paise} > 0 and ${canBeBilled(payerId, await readCompany(work))}`;
+  const { lines, unpriced, paise, billableLines, billablePaise } = byPayer;
   const [total] = await tx
     .select({
       payerCount: count(),
       consignmentCount: sumWhere(lines),
       subtotalPaise: sumWhere(paise),
-      billablePayerCount: sumWhere(sql`1`, isBillable),
-      billableCount: sumWhere(sql`${lines} - ${unpriced}`, isBillable),
-      billablePaise: sumWhere(paise, isBillable),
+      billablePayerCount: sumWhere(sql`1`, sql`${billableLines} > 0`),
+      billableCount: sumWhere(billableLines),
+      billablePaise: sumWhere(billablePaise),
       unpricedCount: sumWhere(unpriced),
     })
     .from(byPayer);

@@ -1,13 +1,13 @@
 import { settledBy } from '@lorrybook/domain/invoices/spread';
 import { idsOf } from '@lorrybook/domain/lists';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { isOneOf } from '../db/matching';
+import { consignments } from '../db/schema/bookings';
 import { advances, allocations, type EntryRow, entries } from '../db/schema/ledger';
 import type { Work } from '../db/work';
 import { allocate, IS_IN_PLACE } from './allocations';
 import type { Bill } from './bills';
 import { transferEntry } from './kinds/transfer';
-import { IS_RECEIPT_OR_WRITE_OFF } from './payments';
 import { post } from './post';
 import { reverse, STANDS } from './reverse';
 
@@ -43,7 +43,6 @@ export function undoTransfers(work: Work, receiptIds: readonly string[]): Promis
 
 /** Makes advances again of the receipts that settle a locked invoice. */
 export async function releaseReceipts(work: Work, invoice: Bill): Promise<void> {
-  if (invoice.paidPaise === 0) return;
   const held = await work.tx
     .select({ receipt: entries, releasesId: allocations.id })
     .from(allocations)
@@ -51,7 +50,7 @@ export async function releaseReceipts(work: Work, invoice: Bill): Promise<void> 
     .where(
       and(
         eq(allocations.billId, invoice.id),
-        IS_RECEIPT_OR_WRITE_OFF,
+        isNotNull(entries.consignmentId),
         IS_IN_PLACE,
         STANDS
       )
@@ -75,4 +74,46 @@ export async function releaseReceipts(work: Work, invoice: Bill): Promise<void> 
     }))
   );
   await undoTransfers(work, idsOf(receipts));
+}
+
+export interface HeldMoney {
+  consignmentId: string;
+  originBranchId: string;
+  paise: number;
+}
+
+/**
+ * A party's advances less their refunds, on one booking or else on all that it will not be
+ * billed for: those that are cancelled, or that another party now pays.
+ */
+export function moneyHeld(
+  { tx }: Work,
+  partyId: string,
+  consignmentId?: string
+): Promise<HeldMoney[]> {
+  const paise = sql`sum(${advances.amountPaise})`.mapWith(Number);
+  return tx
+    .select({
+      consignmentId: consignments.id,
+      originBranchId: consignments.originBranchId,
+      paise,
+    })
+    .from(advances)
+    .innerJoin(entries, eq(entries.id, advances.id))
+    .innerJoin(consignments, eq(consignments.id, entries.consignmentId))
+    .where(
+      and(
+        eq(advances.partyId, partyId),
+        ne(entries.kind, 'write_off'),
+        consignmentId
+          ? eq(consignments.id, consignmentId)
+          : or(
+              eq(consignments.status, 'cancelled'),
+              ne(consignments.payingPartyId, partyId)
+            )
+      )
+    )
+    .groupBy(consignments.companyId, consignments.id)
+    .having(gt(paise, 0))
+    .orderBy(consignments.ordinal);
 }

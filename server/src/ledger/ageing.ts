@@ -14,6 +14,7 @@ import { keyset } from '../db/paging';
 import { IS_UNSETTLED } from '../db/schema/invoices';
 import type { Work } from '../db/work';
 import { partiesById, partyMatcher, readParty } from '../parties/queries';
+import { moneyHeld } from './advances';
 import { followUpReader } from './follow-ups';
 import { storedOpenings } from './opening';
 import { moneyByDay } from './revenue';
@@ -97,7 +98,9 @@ export async function listAgeing(
 export async function readAccount(work: Work, partyId: string): Promise<PartyAccount> {
   const party = await readParty(work, partyId);
   const opening = (await storedOpenings(work, [partyId])).get(party.id) ?? null;
-  return { ...(await readAgeing(work, partyId)), party, opening };
+  const ageing = await readAgeing(work, partyId);
+  const heldPaise = sumOf(await moneyHeld(work, partyId), ({ paise }) => paise);
+  return { ...ageing, party, opening, refundablePaise: ageing.excessPaise + heldPaise };
 }
 
 export async function readSummary(work: Work): Promise<InvoiceSummary> {

@@ -41,14 +41,16 @@ export function allocationSteps(work: Work, batch: readonly Allotted[]): SQL[] {
     billId: bill.id,
   }));
   const bills = billsAfter(batch);
-  for (const { id } of bills) work.announce({ topic: 'invoice', id });
+  for (const { id, invoiceId } of bills)
+    work.announce({ topic: 'invoice', id: invoiceId ?? id });
   const kept = (name: string, table: BillTable, own: Bill[]): SQL[] => {
     const each = (value: (bill: Bill) => string | number): SQL =>
       valueFor(
         table.id,
         own.map((bill) => [bill.id, value(bill)])
       );
-    const status = sql`, status = ${each((bill) => settledStatus(bill.totalPaise, bill.paidPaise))}`;
+    const status = sql`, status = case status when 'void' then status
+      else ${each((bill) => settledStatus(bill.totalPaise, bill.paidPaise))} end`;
     const step = sql`${sql.identifier(name)} as (
       update ${table} set paid_paise = ${each((bill) => bill.paidPaise)}::bigint
         ${table === invoices ? status : undefined}

@@ -68,7 +68,10 @@ const step = fc.record({
 async function play(steps) {
   const books = await Books.open(server);
   const { consignor, consignee } = books.firm;
-  const history = newHistory(server, books, [consignor, await books.firm.addParty()]);
+  const history = await newHistory(server, books, [
+    consignor,
+    await books.firm.addParty(),
+  ]);
   let posted = [];
   for (const { move, ...choices } of steps) {
     await MOVES[move](history, choices);

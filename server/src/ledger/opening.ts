@@ -32,7 +32,8 @@ async function takeBackCredit(work: Work, changed: readonly OpeningRow[]): Promi
   const unfunded: string[] = [];
   for (const use of await creditTakenFrom(work, idsOf(changed))) {
     const shortPaise = short.get(use.billId) ?? 0;
-    if (shortPaise <= 0) continue;
+    // A refund has left the till, so the party now owes it back.
+    if (shortPaise <= 0 || !use.on) continue;
     unfunded.push(use.id);
     short.set(use.billId, shortPaise + use.amountPaise);
   }

@@ -37,7 +37,7 @@ export async function listPayments(
         (select name from parties where id = paid.party_id) as "partyName",
         (select number from consignments where id = paid.consignment_id) as "consignmentNumber",
         case when paid.consignment_id is null
-          then coalesce((select number from invoices where id = paid.invoice_id), 'Opening balance')
+          then coalesce(paid.number, (select number from invoices where id = paid.invoice_id), 'Opening balance')
           else (select number from invoices where id =
             (select bill_id from ${allocations} where entry_id = paid.id and ${IS_IN_PLACE}))
         end as "billName",

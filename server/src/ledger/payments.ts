@@ -13,7 +13,12 @@ import { STANDS, standingEntries } from './reverse';
 // Written without a parameter, so that a query and its partial index match.
 export const IS_PAYMENT = sql`(${entries.kind} = 'payment')`;
 
-export const IS_RECEIPT_OR_WRITE_OFF = sql`(${entries.kind} in ('payment', 'write_off'))`;
+/** What counts towards a consignment's invoice, if it was taken on that consignment. */
+const IS_RECEIPT = sql`(${entries.kind} in ('payment', 'write_off', 'refund'))`;
+
+/** The rounding of a consignment's receipt is a part of that receipt, and is never listed. */
+const IS_LISTED = sql`(${entries.kind} in ('payment', 'credit_use', 'refund')
+  or ${entries.kind} = 'write_off' and ${entries.consignmentId} is null)`;
 
 interface PostedPayment extends Payment {
   entryId: string;
@@ -22,14 +27,19 @@ interface PostedPayment extends Payment {
 
 const iso = (instant: SQL): SQL =>
   sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-const numberOf = (invoiceId: SQL): SQL =>
-  sql`(select number from invoices where invoices.id = ${invoiceId})`;
+const numberOf = (billId: SQL): SQL =>
+  sql`coalesce((select number from invoices where invoices.id = ${billId}),
+    (select number from other_bills where other_bills.id = ${billId}))`;
 
-/** Payments as the API gives them, oldest first. A use of credit gives one for each of its bills. */
-export function readPayments({ tx }: Work, where: SQL): Promise<PostedPayment[]> {
+/** Payments as the API gives them, oldest first. A use of credit or a refund gives one for each of its bills. */
+export function readPayments(
+  { tx }: Work,
+  where: SQL | undefined
+): Promise<PostedPayment[]> {
   const { id, ordinal, kind, note, at } = entries;
-  const ifMoney = (money: SQL, credit: SQL): SQL =>
-    sql`case when ${IS_PAYMENT} then ${money} else ${credit} end`;
+  const ifWhole = (whole: SQL, part: SQL): SQL =>
+    sql`case when ${kind} in ('payment', 'write_off') or consignment_id is not null
+      then ${whole} else ${part} end`;
   return selectRows(
     tx,
     sql`
@@ -37,16 +47,18 @@ export function readPayments({ tx }: Work, where: SQL): Promise<PostedPayment[]>
         ${iso(sql`undone.at`)} as "reversedAt",
         undone.by_name as "reversedByName", undone.note as "reversalReason"
       from (
-        select ${ifMoney(sql`${id}`, sql`${allocations.id}`)} as id, ${id} as "entryId", ${ordinal},
+        select ${ifWhole(sql`${id}`, sql`${allocations.id}`)} as id, ${id} as "entryId", ${ordinal},
           ${allocations.billId} as "invoiceId", consignment_id as "consignmentId",
-          ${ifMoney(sql`receipt_id`, sql`${id}`)} as "spreadId",
-          ${ifMoney(sql`${entries.amountPaise}`, sql`${allocations.amountPaise}`)} as "amountPaise",
-          tds_paise as "tdsPaise", coalesce(method, 'credit') as method,
-          case when ${allocations.amountPaise} < 0 then ${numberOf(sql`${entries.invoiceId}`)}
+          ${ifWhole(sql`receipt_id`, sql`${id}`)} as "spreadId",
+          ${ifWhole(sql`${entries.amountPaise}`, sql`${allocations.amountPaise}`)} as "amountPaise",
+          tds_paise as "tdsPaise", 
+          coalesce(method, case ${kind} when 'write_off' then ${kind} else 'credit' end) as method,
+          case when ${kind} = 'credit_use' and ${allocations.amountPaise} < 0
+            then coalesce(${entries.number}, ${numberOf(sql`${entries.invoiceId}`)})
             else ${note} end as reference,
           ${iso(sql`${at}`)} as at, by_name as "byName"
         from ${entries} left join ${allocations} on ${allocations.entryId} = ${id} and ${IS_IN_PLACE}
-        where ${kind} in ('payment', 'credit_use') and ${where}
+        where ${IS_LISTED} and ${where}
       ) as paid
       left join lateral (
         select * from ${entries} where reverses_id = "entryId" limit 1
@@ -55,35 +67,29 @@ export function readPayments({ tx }: Work, where: SQL): Promise<PostedPayment[]>
   );
 }
 
-/** `id` may be that of either end of a use of credit. */
+/** `id` may be that of either end of a use of credit, or of any part of a refund. */
 export async function readPayment(work: Work, id: string): Promise<PostedPayment> {
-  const [own] = (await readPayments(work, eq(entries.id, id))).filter(
-    (each) => each.id === id
-  );
+  const parts = await readPayments(work, eq(entries.id, id));
+  const own = parts.find((each) => each.id === id) ?? parts[0];
   return found(own ?? (await readPayments(work, eq(allocations.id, id)))[0], 'Payment');
 }
 
-/** The entry behind a payment, or behind either end of a use of credit. */
-export async function readEntryOf(
-  work: Work,
-  id: string
-): Promise<Pick<EntryRow, 'id' | 'consignmentId' | 'receiptId'>> {
-  const { consignmentId, receiptId } = entries;
-  const [own] = await work.tx
-    .select({ id: entries.id, consignmentId, receiptId })
-    .from(entries)
-    .where(and(eq(entries.id, id), IS_PAYMENT));
-  return (
-    own ?? {
-      id: (await readPayment(work, id)).entryId,
-      consignmentId: null,
-      receiptId: null,
-    }
-  );
+/** The entry behind whatever `readPayment` finds. */
+export async function readEntryOf(work: Work, id: string): Promise<EntryRow> {
+  const { entryId } = await readPayment(work, id);
+  const [entry] = await work.tx.select().from(entries).where(eq(entries.id, entryId));
+  return found(entry, 'Payment');
 }
 
-export function paymentsOnBill(work: Work, id: string): Promise<Payment[]> {
-  return readPayments(work, eq(allocations.billId, id));
+export async function settlingOf(
+  work: Work,
+  billId: string
+): Promise<Record<'payments' | 'writeOffs', Payment[]>> {
+  const all = await readPayments(work, eq(allocations.billId, billId));
+  return {
+    payments: all.filter(({ method }) => method !== 'write_off'),
+    writeOffs: all.filter(({ method }) => method === 'write_off'),
+  };
 }
 
 export function paymentsOnConsignment(work: Work, id: string): Promise<Payment[]> {
@@ -96,7 +102,7 @@ export function standingReceipts(
 ): Promise<EntryRow[]> {
   return standingEntries(
     work,
-    and(isOneOf(entries.consignmentId, consignmentIds), IS_RECEIPT_OR_WRITE_OFF)
+    and(isOneOf(entries.consignmentId, consignmentIds), IS_RECEIPT)
   );
 }
 

@@ -7,10 +7,12 @@ import type { Work } from '../db/work';
 import { allocationSteps } from './allocations';
 import type { Entry } from './entry';
 
-/** A party's money or write-off that settles no bill is listed as an advance, until it is reversed. */
+/** A party's money, refund or write-off that settles no bill is listed as an advance, until it is reversed. */
 function advanceSteps(batch: readonly (Entry & { id: string })[]): SQL[] {
   const loose = batch.filter(({ settles = [] }) => settles.length === 0);
-  const taken = loose.filter(({ kind }) => kind === 'payment' || kind === 'write_off');
+  const taken = loose.filter(({ kind }) =>
+    ['payment', 'write_off', 'refund'].includes(kind)
+  );
   const undone = loose.flatMap(
     ({ kind, reversesId }) => (kind === 'reversal' && reversesId) || []
   );

@@ -7,7 +7,7 @@ import { STANDS } from './reverse';
 
 interface DayOfMoney {
   day: Day;
-  /** With tax, and without drafts, void invoices or opening balances. */
+  /** With tax and debit notes, and without drafts, void invoices or opening balances. */
   invoicedPaise: number;
   creditedPaise: number;
   /** Money alone: receipts on consignments count, and reversed payments do not. */
@@ -55,10 +55,12 @@ export function moneyByDay(
     tx,
     sql`
       select day::text,
-        ${total('invoice')} as "invoicedPaise", ${total('credit_note')} as "creditedPaise",
+        ${total('invoice')} + ${total('debit_note')} as "invoicedPaise",
+        ${total('credit_note')} as "creditedPaise",
         ${total('payment')} as "collectedPaise", ${total('payment', sql`tds_paise`)} as "tdsPaise"
       from ${entries} ${inBranch} day between ${from} and ${to}
-        and kind in ('invoice', 'credit_note', 'payment') and ${STANDS}
+        and kind in ('invoice', 'debit_note', 'credit_note', 'payment') and ${STANDS}
+        and (kind = 'payment' or invoice_id not in (select id from invoices where status = 'void'))
       group by ${entries.day}
       order by ${entries.day}`
   );

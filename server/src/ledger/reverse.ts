@@ -1,6 +1,6 @@
-import { brokenRule, found } from '@lorrybook/domain/api/problem';
+import { brokenRule, found, type Refusal } from '@lorrybook/domain/api/problem';
 import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
-import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { isOneOf, lookUp } from '../db/matching';
 import { invoices } from '../db/schema/invoices';
 import {
@@ -27,17 +27,20 @@ export function standingEntries(
   return tx.select().from(entries).where(and(where, STANDS)).orderBy(entries.ordinal);
 }
 
-/** The uses of credit that stand and drew on these bills, newest first. Each sum is below 0. */
+/** The uses of credit and refunds that stand and drew on these bills, newest first. Each sum is below 0. */
 export function creditTakenFrom(
   { tx }: Work,
   billIds: readonly string[]
-): Promise<{ id: string; billId: string; amountPaise: number; on: string }[]> {
+): Promise<{ id: string; billId: string; amountPaise: number; on: string | null }[]> {
   return tx
     .select({
       id: entries.id,
       billId: allocations.billId,
       amountPaise: allocations.amountPaise,
-      on: lookUp<string>(invoices.number, invoices, entries.invoiceId),
+      // A refund was made on no bill.
+      on: sql<
+        string | null
+      >`coalesce(${entries.number}, ${lookUp(invoices.number, invoices, entries.invoiceId)})`,
     })
     .from(allocations)
     .innerJoin(entries, eq(entries.id, allocations.entryId))
@@ -45,14 +48,21 @@ export function creditTakenFrom(
       and(
         isOneOf(allocations.billId, billIds),
         lt(allocations.amountPaise, 0),
-        eq(entries.kind, 'credit_use'),
+        inArray(entries.kind, ['credit_use', 'refund']),
         STANDS
       )
     )
     .orderBy(sql`${entries.ordinal} desc`);
 }
 
-/** Refuses to take back money that has since gone, as credit, to another invoice. */
+export function wasRefunded(): Refusal {
+  return brokenRule(
+    'was_refunded',
+    'Some of this was refunded. Reverse the refund first.'
+  );
+}
+
+/** Refuses to take back money that has since gone, as credit, to another invoice or back to the party. */
 async function assertCreditStands(
   work: Work,
   takenBack: readonly Allocation[],
@@ -71,6 +81,7 @@ async function assertCreditStands(
     ({ id }) => !reversedIds.includes(id)
   );
   if (!used) return;
+  if (!used.on) throw wasRefunded();
   throw brokenRule(
     'credit_was_used',
     `Some of this was used as credit on ${used.on}. Reverse that first.`

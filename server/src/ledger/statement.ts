@@ -18,7 +18,7 @@ function linesOf(partyId: string, to: string): SQL {
 }
 
 /** Within a day, what is owed comes before what settles it. */
-const RANK = sql`case kind when 'opening' then 0 when 'invoice' then 1 when 'credit_note' then 2 else 3 end`;
+const RANK = sql`case kind when 'opening' then 0 when 'invoice' then 1 when 'debit_note' then 1 when 'credit_note' then 2 else 3 end`;
 
 type Row = StatementEntry & Record<'day' | 'rank' | 'ordinal' | 'position', unknown>;
 
@@ -61,7 +61,8 @@ export async function readStatement(
         shown.kind, l.day::text as day, l.day::text as date, l.rank, l.ordinal, l.position,
         coalesce(e.number, i.number, c.number) as number, e.note, e.method,
         i.id as "invoiceId", e.consignment_id as "consignmentId",
-        case when e.kind = 'payment' and undone.id is null then e.id end as "paymentId",
+        case when undone.id is null and (e.kind in ('payment', 'refund')
+          or e.kind = 'write_off' and e.consignment_id is null) then e.id end as "paymentId",
         l.amount_paise as "amountPaise", l.balance::bigint as "balancePaise"
       from page l
       cross join lateral (select * from ledger_entries where id = l.entry_id limit 1) e
@@ -74,8 +75,11 @@ export async function readStatement(
         where e.method is not null and entry_id = subject.id and ${IS_IN_PLACE} limit 1
       ) settled on true
       cross join lateral (
-        select case when l.kind = 'payment' and settled.bill_id is null then 'advance' else l.kind end as kind,
-          case when e.method is null then e.invoice_id else settled.bill_id end as bill_id offset 0
+        select case when l.kind = 'payment' and settled.bill_id is null then 'advance'
+            when l.kind = 'reversal' and e.method is null then 'write_off_reversal'
+            when l.kind = 'reversal' and e.amount_paise < 0 then 'refund_reversal'
+            else l.kind end as kind,
+          case when e.method is null or e.consignment_id is null then e.invoice_id else settled.bill_id end as bill_id offset 0
       ) shown
       left join lateral (select id from ledger_entries where reverses_id = e.id limit 1) undone on true
       left join lateral (select id, number from invoices where id = shown.bill_id limit 1) i on true

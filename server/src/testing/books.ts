@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CallInput } from '@lorrybook/domain/api/call';
+import { type Branch, branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls, type NewCompany } from '@lorrybook/domain/company/calls';
 import type { CompanySettings } from '@lorrybook/domain/company/settings';
 import {
@@ -8,17 +9,26 @@ import {
 } from '@lorrybook/domain/invoices/billing-calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import {
+  type Filing,
   type MonthFile,
   monthEndCalls,
 } from '@lorrybook/domain/invoices/month-end-calls';
-import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
-import type { Invoice, InvoiceDetail, Payment } from '@lorrybook/domain/invoices/record';
+import { paymentCalls, type Refund } from '@lorrybook/domain/invoices/payment-calls';
+import type {
+  DebitNote,
+  Invoice,
+  InvoiceDetail,
+  Payment,
+} from '@lorrybook/domain/invoices/record';
 import type { SavedPartner } from '@lorrybook/domain/partners/calls';
 import { type BookingBody, Firm, type Person, type Site } from './firm';
 import { addPartner, bookWithPartner, sendPartnerEvent } from './partner';
 
 type InvoiceBody = CallInput<typeof invoiceCalls.create>['body'];
 type PaymentBody = CallInput<typeof paymentCalls.record>['body'];
+type RefundBody = CallInput<typeof paymentCalls.refund>['body'];
+
+export const SURAT_GSTIN = '24ZZZCR1001A1ZR';
 
 export function paymentBody(
   amountPaise: number,
@@ -136,14 +146,54 @@ export class Books {
     return this.admin.send(invoiceCalls.credit, { params: { id }, body });
   }
 
-  void(id: string): Promise<InvoiceDetail> {
-    return this.admin.send(invoiceCalls.void, {
+  async debit(id: string, subtotalPaise: number): Promise<DebitNote> {
+    const body = { id: randomUUID(), subtotalPaise, reason: 'Detention' };
+    const { debitNotes } = await this.admin.send(invoiceCalls.debit, {
       params: { id },
-      body: { reason: 'Wrong party' },
+      body,
+    });
+    return debitNotes.at(-1) as DebitNote;
+  }
+
+  refund(amountPaise: number, details: Partial<RefundBody> = {}): Promise<Refund> {
+    const body = { id: randomUUID(), amountPaise, method: 'bank' as const, ...details };
+    return this.admin.send(paymentCalls.refund, { params: this.firm.consignor, body });
+  }
+
+  file(month: string, gstin?: string): Promise<Filing> {
+    return this.admin.send(monthEndCalls.setFiled, {
+      params: { month },
+      query: { gstin },
+      body: { filed: true },
     });
   }
 
-  async monthFile(month: string, file: MonthFile): Promise<string> {
-    return String(await this.admin.send(monthEndCalls.file, { params: { month, file } }));
+  /** A branch in Gujarat, with a GSTIN of its own. */
+  addSurat(): Promise<Branch> {
+    const body = {
+      id: randomUUID(),
+      name: 'Surat',
+      code: 'SUR',
+      address: 'Ring Road, Surat',
+      gstin: SURAT_GSTIN,
+      invoicePrefix: 'SUR',
+    };
+    return this.admin.send(branchCalls.create, { body });
+  }
+
+  void(id: string, outright?: boolean): Promise<InvoiceDetail> {
+    return this.admin.send(invoiceCalls.void, {
+      params: { id },
+      body: { reason: 'Wrong party', outright },
+    });
+  }
+
+  async monthFile(month: string, file: MonthFile, gstin?: string): Promise<string> {
+    return String(
+      await this.admin.send(monthEndCalls.file, {
+        params: { month, file },
+        query: { gstin },
+      })
+    );
   }
 }

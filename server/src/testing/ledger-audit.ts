@@ -7,6 +7,8 @@ const ALLOCATED = `(select company_id, bill_id as id, sum(amount_paise) as alloc
 const STANDING = `(select * from ledger_entries e where reverses_id is null and not exists (
   select from ledger_entries r where r.company_id = e.company_id and r.reverses_id = e.id))`;
 
+const IS_POSTED = `(status not in ('draft', 'void') or voided_by_note)`;
+
 /** Each selects the rows that break one rule, in every company. */
 const FAULTS = {
   'lines that do not add up to 0': `select entry_id from ledger_lines
@@ -16,23 +18,29 @@ const FAULTS = {
     where e.day is distinct from l.day or l.kind not in (e.kind, 'tds')`,
   'entries whose face is not what they posted': `select e.id from ledger_entries e
     left join ledger_lines l on l.company_id = e.company_id and entry_id = e.id and account = 'party'
-    where e.kind in ('invoice', 'credit_note', 'payment') group by e.company_id, e.id
-    having abs(sum(l.amount_paise)) is distinct from e.amount_paise + e.tds_paise`,
+    where e.kind in ('invoice', 'credit_note', 'debit_note', 'payment', 'refund', 'write_off')
+    group by e.company_id, e.id
+    having abs(sum(l.amount_paise)) is distinct from abs(e.amount_paise + e.tds_paise)`,
   'bills whose paid total is not their allocations': `select id from (
       select company_id, id, paid_paise from invoices
       union all select company_id, id, paid_paise from other_bills) bills
     full join ${ALLOCATED} where paid_paise is distinct from coalesce(allocated, 0)`,
   'invoices that are not posted as they stand': `select i.id from invoices i
     left join ${STANDING} e on e.company_id = i.company_id and invoice_id = i.id and kind = 'invoice'
-    where amount_paise is distinct from case when status not in ('draft', 'void') then total_paise end`,
+    where amount_paise is distinct from case when ${IS_POSTED} then total_paise end`,
+  'invoices whose credited total is not their credit notes': `select id from invoices i
+    where credited_paise <> (select coalesce(sum(total_paise), 0) from invoice_notes
+      where company_id = i.company_id and invoice_id = i.id and kind = 'credit_note' and debit_note_id is null)`,
+  'void invoices that are owed or hold money': `select id from invoices where status = 'void'
+    and case when voided_by_note then paid_paise < total_paise else paid_paise <> 0 end`,
   'advances that are not the receipts with no bill': `select id from advances a full join (
       select company_id, id, party_id, amount_paise + tds_paise as paise from ${STANDING} e
-      where kind in ('payment', 'write_off') and 0 = (select coalesce(sum(amount_paise), 0) from ledger_allocations
+      where kind in ('payment', 'write_off', 'refund') and 0 = (select coalesce(sum(amount_paise), 0) from ledger_allocations
         where company_id = e.company_id and entry_id = e.id)) r using (company_id, id)
     where (a.party_id, amount_paise) is distinct from (r.party_id, paise)`,
   'parties whose kept totals are not their account': `select party_id from (
       select company_id, party_id, total_paise - paid_paise as paise from invoices
-      where status not in ('draft', 'void')
+      where ${IS_POSTED}
       union all select company_id, party_id, total_paise - paid_paise from other_bills
       union all select company_id, party_id, -amount_paise from advances
       union all select company_id, holder_id, -amount_paise from ledger_lines where account = 'party'

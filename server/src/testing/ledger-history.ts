@@ -1,12 +1,15 @@
+import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
+import { MONTH_FILES, monthEndCalls } from '@lorrybook/domain/invoices/month-end-calls';
+import { addMonths, monthOf } from '@lorrybook/domain/invoices/months';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
-import type { Invoice, Payment } from '@lorrybook/domain/invoices/record';
+import type { Invoice, InvoiceDetail, Payment } from '@lorrybook/domain/invoices/record';
 import { isInForce } from '@lorrybook/domain/invoices/status';
-import { sumOf } from '@lorrybook/domain/lists';
+import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
-import { DAY_MS } from '@lorrybook/domain/time';
-import { type Books, paymentBody } from './books';
+import { addDays, DAY_MS, indianDay } from '@lorrybook/domain/time';
+import { type Books, paymentBody, SURAT_GSTIN } from './books';
 import type { ScratchServer } from './scratch-server';
 import { on } from './trips';
 
@@ -23,20 +26,24 @@ export interface History {
   books: Books;
   parties: Party[];
   rateBasisPoints: number;
-  consignments: Map<string, { partyId: string; paise: number }>;
-  /** Those that stand. */
+  consignments: Map<string, { partyId: string; paise: number; isFromSurat?: boolean }>;
+  /** Those that stand. A refund is below 0. */
   payments: Map<string, Pick<Payment, 'amountPaise' | 'tdsPaise'>>;
   /** The uses of credit that stand. */
   creditUses: Set<string>;
+  /** A branch with a GSTIN of its own. */
+  suratId: string;
+  /** The months that are marked as filed, each with its files as they were then. */
+  filed: Map<string, FiledMonth>;
   /** As listed after the last step. */
   invoices: Invoice[];
 }
 
-export function newHistory(
+export async function newHistory(
   server: ScratchServer,
   books: Books,
   parties: Party[]
-): History {
+): Promise<History> {
   return {
     server,
     books,
@@ -45,8 +52,23 @@ export function newHistory(
     consignments: new Map(),
     payments: new Map(),
     creditUses: new Set(),
+    suratId: (await books.addSurat()).id,
+    filed: new Map(),
     invoices: [],
   };
+}
+
+interface FiledMonth {
+  month: string;
+  gstin: string | undefined;
+  files: string[];
+}
+
+export function filesOf(
+  { books }: History,
+  { month, gstin }: Omit<FiledMonth, 'files'>
+): Promise<string[]> {
+  return Promise.all(MONTH_FILES.map((file) => books.monthFile(month, file, gstin)));
 }
 
 export const choose = <T>(items: readonly T[], pick: number): T =>
@@ -62,6 +84,20 @@ const withStatus = (
 const inForce = (history: History): string[] => withStatus(history, isInForce);
 const drafts = (history: History): string[] =>
   withStatus(history, (status) => status === 'draft');
+
+const today = ({ server }: History): string => indianDay(server.services.now());
+
+/** Often today, and otherwise up to six weeks before it. */
+const someDay = (history: History, other: number): string | undefined =>
+  other % 3 ? undefined : addDays(today(history), -(other % 43));
+
+async function someInvoice(
+  history: History,
+  pick: number
+): Promise<InvoiceDetail | undefined> {
+  const id = choose(inForce(history), pick);
+  return id ? history.books.read(id) : undefined;
+}
 
 /** Null where the step broke a rule, which random steps often do. Any other failure is a fault. */
 export async function attempt<T>(request: Promise<Response>): Promise<T | null> {
@@ -86,12 +122,15 @@ export const ACTIONS = {
   async deliver(history, { pick, other, paise }) {
     const partyId = choose(history.parties, pick).id;
     const pickupStateCode = choose(['27', '27', '30'], other);
+    const isFromSurat = other % 5 === 0;
     const id = await history.books.deliver({
       consignorId: partyId,
       freightPaise: paise,
       pickupStateCode,
+      pickupDate: addDays(today(history), -(other % 29)),
+      ...(isFromSurat && { originBranchId: history.suratId }),
     });
-    return history.consignments.set(id, { partyId, paise });
+    return history.consignments.set(id, { partyId, paise, isFromSurat });
   },
   async adjust({ books, consignments, invoices }, { pick, other, paise }) {
     const issued = invoices.flatMap((each) =>
@@ -113,7 +152,8 @@ export const ACTIONS = {
     if (answer && known) known.paise += kind === 'charge' ? paise : -paise;
     return answer;
   },
-  invoice({ books, consignments, invoices }, { pick, other }) {
+  invoice(history, { pick, other }) {
+    const { books, consignments, invoices } = history;
     const billed = invoices.flatMap((each) =>
       each.status === 'void' || (each.automatic && each.status === 'draft')
         ? []
@@ -130,6 +170,7 @@ export const ACTIONS = {
       partyId,
       treatment,
       draft: other % 4 === 0,
+      issuedAt: someDay(history, pick),
     });
     return attempt(books.admin.fetch(invoiceCalls.create, { body }));
   },
@@ -146,8 +187,12 @@ export const ACTIONS = {
         params: chooseId(drafts(history), pick),
       })
     ),
-  billEveryone: ({ books }) =>
-    attempt(books.admin.fetch(billingCalls.billNext, { body: {} })),
+  billEveryone: (history, { other }) =>
+    attempt(
+      history.books.admin.fetch(billingCalls.billNext, {
+        body: { issuedAt: someDay(history, other) },
+      })
+    ),
   pay: (history, step) =>
     noted(
       history,
@@ -210,11 +255,107 @@ export const ACTIONS = {
         })
       )
     ),
-  void: (history, { pick }) =>
+  debit: (history, { pick, paise }) =>
+    attempt(
+      history.books.admin.fetch(
+        invoiceCalls.debit,
+        on(chooseId(inForce(history), pick % 3), {
+          subtotalPaise: Math.ceil(paise / 7),
+          reason: 'Detention',
+        })
+      )
+    ),
+  async creditDebitNote(history, { pick, other, paise }) {
+    const invoice = await someInvoice(history, pick % 3);
+    const note = choose(invoice?.debitNotes ?? [], other);
+    if (!invoice || !note) return null;
+    const subtotalPaise = 1 + (paise % note.subtotalPaise);
+    const request = on(invoice, {
+      subtotalPaise,
+      reason: 'Waived',
+      debitNoteId: note.id,
+    });
+    return attempt(history.books.admin.fetch(invoiceCalls.credit, request));
+  },
+  async payChosen(history, step) {
+    const { admin } = history.books;
+    const params = choose(history.parties, step.pick);
+    const billIds = idsOf(
+      (await admin.listAll(accountCalls.openBills, {}, params)).slice(-2)
+    );
+    if (billIds.length === 0) return null;
+    return noted(
+      history,
+      admin.fetch(paymentCalls.spread, { params, body: { ...money(step), billIds } })
+    );
+  },
+  async writeOff(history, { pick, other, paise }) {
+    const invoice = choose(
+      history.invoices.filter((each) => each.balancePaise > 1),
+      pick
+    );
+    if (!invoice) return null;
+    const writeOffPaise = 1 + (paise % (invoice.balancePaise - 1));
+    const amountPaise = other % 2 ? invoice.balancePaise - writeOffPaise : 0;
+    const payment = await history.books.pay(invoice.id, amountPaise, {
+      writeOffPaise,
+      writeOffReason: 'Kasar',
+    });
+    return amountPaise === 0 || history.payments.set(payment.id, payment);
+  },
+  async reverseWriteOff(history, { pick }) {
+    const all = await Promise.all(inForce(history).map((id) => history.books.read(id)));
+    const params = chooseId(idsOf(all.flatMap(({ writeOffs }) => writeOffs)), pick);
+    return attempt(
+      history.books.admin.fetch(paymentCalls.reverse, {
+        params,
+        body: { reason: 'It came' },
+      })
+    );
+  },
+  async refund({ books, parties, payments, consignments }, { pick, other, paise }) {
+    const goods = other % 3 === 0 ? choose([...consignments], pick) : undefined;
+    const params = goods ? { id: goods[1].partyId } : choose(parties, pick);
+    const { excessPaise, advancesPaise } = await books.admin.send(accountCalls.read, {
+      params,
+    });
+    const amountPaise = Math.min(paise, (goods ? advancesPaise : excessPaise) || 1);
+    const body = { ...paymentBody(amountPaise), consignmentId: goods?.[0] };
+    const refund = await attempt(
+      books.admin.fetch(paymentCalls.refund, { params, body })
+    );
+    return refund && payments.set(body.id, { amountPaise: -amountPaise, tdsPaise: 0 });
+  },
+  async file(history, { pick, other }) {
+    const month = addMonths(monthOf(today(history)), -(pick % 3));
+    const gstin = other % 3 ? undefined : SURAT_GSTIN;
+    const request = { params: { month }, query: { gstin }, body: { filed: true } };
+    const key = `${month} ${gstin}`;
+    if (history.filed.has(key)) return null;
+    return (
+      (await attempt(history.books.admin.fetch(monthEndCalls.setFiled, request))) &&
+      history.filed.set(key, {
+        month,
+        gstin,
+        files: await filesOf(history, { month, gstin }),
+      })
+    );
+  },
+  async reopen({ books, filed }, { pick }) {
+    const [key, which] = choose([...filed], pick) ?? [];
+    if (!key || !which || pick % 2) return null;
+    await books.admin.send(monthEndCalls.setFiled, {
+      params: which,
+      query: { gstin: which.gstin },
+      body: { filed: false, reason: 'A bill was missed' },
+    });
+    return filed.delete(key);
+  },
+  void: (history, { pick, other }) =>
     attempt(
       history.books.admin.fetch(invoiceCalls.void, {
         params: chooseId(inForce(history), pick),
-        body: { reason: 'Mistake' },
+        body: { reason: 'Mistake', outright: other % 4 === 0 },
       })
     ),
   async moveParty({ books, parties }, { pick, other }) {

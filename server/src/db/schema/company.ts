@@ -70,6 +70,9 @@ export const branches = pgTable(
     stateCode: text().notNull(),
     address: text().notNull().default(''),
     phone: text(),
+    /** Both are null unless it has a GSTIN other than the company's. */
+    gstin: text(),
+    invoicePrefix: text(),
     /** False where it was given the company's state, whatever its city. */
     stateChecked: boolean().notNull().default(true),
     /** The sequence of the last consignment number given. */

@@ -1,4 +1,6 @@
 import { TAX_TREATMENTS } from '@lorrybook/domain/company/settings';
+import type { Filing } from '@lorrybook/domain/invoices/month-end-calls';
+import { DOCUMENT_KINDS, NOTE_KINDS } from '@lorrybook/domain/invoices/number';
 import type { Snapshot } from '@lorrybook/domain/invoices/record';
 import { INVOICE_STATUSES } from '@lorrybook/domain/invoices/status';
 import { TAX_KINDS } from '@lorrybook/domain/invoices/tax';
@@ -34,6 +36,9 @@ export const IS_UNPAID = sql`(status in ('issued', 'part_paid'))`;
 export const IS_UNSETTLED = sql`(status in ('issued', 'part_paid') or paid_paise > total_paise)`;
 export const IS_AUTOMATIC_DRAFT = sql`(status = 'draft' and automatic)`;
 
+/** The branch's GSTIN whose series and returns a row is in, or '' for the company's own. */
+const branchGstin = () => text().notNull().default('');
+
 const amountColumns = () => ({
   subtotalPaise: paise().notNull(),
   cgstPaise: paise().notNull(),
@@ -57,6 +62,7 @@ export const invoices = pgTable(
     automatic: boolean().notNull().default(false),
     number: text(),
     sequence: integer(),
+    branchGstin: branchGstin(),
     partyId: uuid().notNull(),
     partyName: text().notNull(),
     partyGstin: text(),
@@ -74,6 +80,8 @@ export const invoices = pgTable(
     ...amountColumns(),
     /** The sum of its allocations in the ledger. */
     paidPaise: paise().notNull().default(0),
+    /** The sum of its credit notes. */
+    creditedPaise: paise().notNull().default(0),
     branchShares: jsonb().$type<BranchShares>().notNull().default({}),
     issuedAt: date(),
     dueAt: date(),
@@ -82,6 +90,7 @@ export const invoices = pgTable(
     voidedAt: instant(),
     voidedByName: text(),
     voidReason: text(),
+    voidedByNote: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -116,12 +125,16 @@ export const invoiceSnapshots = pgTable(
   ]
 );
 
-export const creditNotes = pgTable(
-  'credit_notes',
+/** Credit and debit notes. A row is never changed. */
+export const invoiceNotes = pgTable(
+  'invoice_notes',
   {
     ...companyKey(),
     ordinal: ordinal(),
+    kind: text({ enum: NOTE_KINDS }).notNull(),
     invoiceId: uuid().notNull(),
+    /** The debit note that it credits, if not the invoice itself. */
+    debitNoteId: uuid(),
     partyId: uuid().notNull(),
     number: text().notNull(),
     sequence: integer().notNull(),
@@ -132,11 +145,11 @@ export const creditNotes = pgTable(
   },
   (table) => [
     ...companyRules(table),
-    belongsTo('credit_note_invoice', table, table.invoiceId, invoices),
-    uniqueIndex('credit_note_number').on(table.companyId, table.number),
-    index('credit_notes_by_invoice').on(table.companyId, table.invoiceId),
-    index('credit_notes_by_party').on(table.companyId, table.partyId),
-    index('credit_notes_by_day').on(table.companyId, table.issuedAt),
+    belongsTo('note_invoice', table, table.invoiceId, invoices),
+    uniqueIndex('note_number').on(table.companyId, table.number),
+    index('notes_by_invoice').on(table.companyId, table.invoiceId),
+    index('notes_by_party').on(table.companyId, table.partyId),
+    index('notes_by_day').on(table.companyId, table.issuedAt),
   ]
 );
 
@@ -145,12 +158,37 @@ export const documentSeries = pgTable(
   'document_series',
   {
     companyId: companyId(),
-    kind: text({ enum: ['invoice', 'credit_note'] }).notNull(),
+    branchGstin: branchGstin(),
+    kind: text({ enum: DOCUMENT_KINDS }).notNull(),
     year: integer().notNull(),
     lastSequence: integer().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'series', columns: [table.companyId, table.kind, table.year] }),
+    primaryKey({
+      name: 'series',
+      columns: [table.companyId, table.branchGstin, table.kind, table.year],
+    }),
+    companyPolicy(),
+  ]
+);
+
+/** A month that has been marked as filed, though it may since have been reopened. */
+export const filedMonths = pgTable(
+  'filed_months',
+  {
+    companyId: companyId(),
+    branchGstin: branchGstin(),
+    month: text().notNull(),
+    filed: boolean().notNull(),
+    /** As it was at the filing, since the company's own can be corrected. */
+    gstin: text().notNull(),
+    filings: jsonb().$type<Filing['filings']>().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'filed_month',
+      columns: [table.companyId, table.branchGstin, table.month],
+    }),
     companyPolicy(),
   ]
 );

@@ -63,7 +63,7 @@ export const entries = pgTable(
     number: text(),
     /** A reference, or the reason for it. */
     note: text().notNull(),
-    /** The sum on its face. For money, that is without its TDS. */
+    /** The sum on its face. For money, that is without its TDS, and a refund's is below 0. */
     amountPaise: paise().notNull(),
     tdsPaise: paise().notNull(),
     method: text({ enum: PAYMENT_METHODS }),
@@ -170,7 +170,10 @@ export const otherBills = pgTable(
   'other_bills',
   {
     ...companyKey(),
-    kind: text({ enum: ['opening'] }).notNull(),
+    kind: text({ enum: ['opening', 'debit_note'] }).notNull(),
+    /** A debit note's, whose id this row shares. */
+    number: text(),
+    invoiceId: uuid(),
     partyId: uuid().notNull(),
     /** The entry that posted its present total. */
     entryId: uuid().notNull(),
@@ -181,6 +184,7 @@ export const otherBills = pgTable(
   (table) => [
     ...companyRules(table),
     belongsTo('other_bill_party', table, table.partyId, parties),
+    index('other_bills_by_party').on(table.companyId, table.partyId),
     uniqueIndex('one_opening_balance')
       .on(table.companyId, table.partyId)
       .where(IS_OPENING),

@@ -3,8 +3,8 @@ import type { Entry } from '../entry';
 import { saleLines, type TaxDocument } from './invoice';
 
 export function creditNoteEntry(
-  note: TaxDocument & { reason: string },
-  invoice: Bill
+  note: TaxDocument & { reason: string; invoiceId: string },
+  credited: Bill
 ): Entry {
   return {
     id: note.id,
@@ -14,8 +14,8 @@ export function creditNoteEntry(
     note: note.reason,
     amountPaise: note.totalPaise,
     partyId: note.partyId,
-    invoiceId: invoice.id,
+    invoiceId: note.invoiceId,
     lines: saleLines(note).map((line) => ({ ...line, amountPaise: -line.amountPaise })),
-    settles: [{ bill: invoice, amountPaise: note.totalPaise }],
+    settles: [{ bill: credited, amountPaise: note.totalPaise }],
   };
 }

@@ -1,6 +1,6 @@
 import type { CreditUse } from '@lorrybook/domain/invoices/payment-calls';
 import { someOf } from '@lorrybook/domain/words';
-import { type Bill, nameOf } from '../bills';
+import { type Bill, madeOn, nameOf } from '../bills';
 import type { Allocation, Entry } from '../entry';
 
 /** It has no lines: the party's balance stays, and only what settles which bill changes. */
@@ -15,7 +15,7 @@ export function creditUseEntry(
     note: someOf(drawn.map(({ bill }) => nameOf(bill))),
     amountPaise,
     partyId: invoice.partyId,
-    invoiceId: invoice.id,
+    ...madeOn(invoice),
     lines: [],
     settles: [
       { id, bill: invoice, amountPaise },

@@ -1,6 +1,6 @@
 import type { NewPayment } from '@lorrybook/domain/invoices/payment-calls';
 import { settledBy } from '@lorrybook/domain/invoices/spread';
-import { type Bill, isInvoice } from '../bills';
+import { type Bill, madeOn } from '../bills';
 import { credit, debit, type Entry, nonZero } from '../entry';
 import { type Handler, moneyLine } from '../holders';
 
@@ -15,7 +15,7 @@ export function paymentEntry({ reference, ...received }: Received, bill?: Bill):
     ...received,
     kind: 'payment',
     note: reference,
-    invoiceId: bill && isInvoice(bill) ? bill.id : null,
+    ...madeOn(bill),
     lines: nonZero(
       credit('party', amountPaise, partyId),
       { ...credit('party', tdsPaise, partyId), kind: 'tds' },

@@ -1,4 +1,4 @@
-import { type Bill, isInvoice } from '../bills';
+import { type Bill, madeOn } from '../bills';
 import { credit, debit, type Entry } from '../entry';
 
 export type WrittenOff = Pick<
@@ -16,7 +16,7 @@ export function writeOffEntry({ reason, ...writtenOff }: WrittenOff, bill?: Bill
     ...writtenOff,
     kind: 'write_off',
     note: reason,
-    invoiceId: bill && isInvoice(bill) ? bill.id : null,
+    ...madeOn(bill),
     lines: [credit('party', amountPaise, partyId), debit('written_off', amountPaise)],
     settles: bill && [{ bill, amountPaise }],
   };

@@ -34,6 +34,23 @@ export const MONEY: Record<string, Specimen> = {
       body: { id: id(), subtotalPaise: 100, reason: 'Short' },
     }),
   ],
+  'POST /invoices/{id}/debit-notes': [
+    'staff',
+    (ids) => ({
+      at: [ids.invoice],
+      body: { id: id(), subtotalPaise: 100, reason: 'Detention' },
+    }),
+  ],
+  'POST /parties/{id}/refunds': [
+    'admin',
+    (ids) => ({ at: [ids.consignor], body: payment() }),
+  ],
+  'GET /parties/{id}/open-bills': ['staff', (ids) => ({ at: [ids.consignor] })],
+  'GET /gstins': ['staff'],
+  'PUT /month-end/{month}/filed': [
+    'admin',
+    () => ({ at: ['2020-04'], body: { filed: true } }),
+  ],
   'POST /invoices/{id}/payment-link': ['staff', (ids) => ({ at: [ids.invoice] })],
   'GET /invoices/series': ['staff'],
   'PUT /invoices/series': ['admin', () => ({ body: { nextSequence: 500 } })],

@@ -1,23 +1,25 @@
 import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
-import { balanceOf, INVOICE_STATUS_LABELS } from '@lorrybook/domain/invoices/status';
+import { balanceOf, statusLabel } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
 import { groupBy, idsOf, sumOf } from '@lorrybook/domain/lists';
 import { and, ne } from 'drizzle-orm';
 import { isOneOf } from '../../db/matching';
 import { keyset } from '../../db/paging';
-import { creditNotes, type InvoiceRow, invoices } from '../../db/schema/invoices';
+import { type InvoiceRow, invoiceNotes, invoices } from '../../db/schema/invoices';
 import { listPayments, type RegisteredPayment } from '../../ledger/payment-register';
 import { type ExportSheet, rupeesColumn, stateColumn } from './sheet';
 
-type Credit = { number: string; totalPaise: number };
+type Note = { number: string; totalPaise: number };
 
 /** Every invoice that has a number, void ones too. */
-export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
+export const INVOICE_SHEET: ExportSheet<
+  InvoiceRow & Record<'credits' | 'debits', Note[]>
+> = {
   columns: [
     ['Invoice', (row) => row.number],
     ['Date', (row) => row.issuedAt],
     ['Due date', (row) => row.dueAt],
-    ['Status', (row) => INVOICE_STATUS_LABELS[row.status]],
+    ['Status', (row) => statusLabel(row)],
     ['Party', (row) => row.partyName],
     ['GSTIN', (row) => row.partyGstin],
     stateColumn('Place of supply', (row) => row.placeOfSupply),
@@ -35,6 +37,8 @@ export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
     rupeesColumn('Settled', (row) => row.paidPaise),
     rupeesColumn('Balance', (row) => balanceOf(row).balancePaise),
     ['Void reason', (row) => row.voidReason],
+    ['Debit notes', ({ debits }) => debits.map(({ number }) => number).join('; ')],
+    rupeesColumn('Debited', ({ debits }) => sumOf(debits, (note) => note.totalPaise)),
   ],
   async readPage({ tx }, query) {
     const keys = keyset(query, { ordinal: invoices.ordinal }, 'asc');
@@ -48,12 +52,16 @@ export const INVOICE_SHEET: ExportSheet<InvoiceRow & { credits: Credit[] }> = {
     );
     const notes = await tx
       .select()
-      .from(creditNotes)
-      .where(isOneOf(creditNotes.invoiceId, idsOf(items)))
-      .orderBy(creditNotes.ordinal);
-    const notesOf = groupBy(notes, ({ invoiceId }) => invoiceId);
+      .from(invoiceNotes)
+      .where(isOneOf(invoiceNotes.invoiceId, idsOf(items)))
+      .orderBy(invoiceNotes.ordinal);
+    const notesOf = groupBy(notes, ({ kind, invoiceId }) => `${kind} ${invoiceId}`);
     return {
-      items: items.map((row) => ({ ...row, credits: notesOf.get(row.id) ?? [] })),
+      items: items.map((row) => ({
+        ...row,
+        credits: notesOf.get(`credit_note ${row.id}`) ?? [],
+        debits: notesOf.get(`debit_note ${row.id}`) ?? [],
+      })),
       nextCursor,
     };
   },
