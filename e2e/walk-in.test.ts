@@ -70,6 +70,7 @@ test('a To Pay walk-in takes 10 taps to print on a phone, and the next takes onl
   await enterUpTo(page, 'Freight');
   await keyboard.type('600');
   await page.getByRole('radio', { name: 'To Pay' }).click();
+  await page.getByRole('radio', { name: 'Private person' }).click();
   await snap(page, 'walk-in-form');
   await button(page, 'Save and print').click();
   await expect.poll(() => printed(page).textContent()).toContain('PUN-26-000001');
@@ -100,13 +101,15 @@ test('a To Pay walk-in takes 10 taps to print on a phone, and the next takes onl
   await enterUpTo(page, 'Freight terms');
   expect(await page.locator('[aria-checked=true]:focus').innerText()).toBe('To Pay');
   await keyboard.press('ArrowRight');
+  await enterUpTo(page, 'Who is paying');
+  await keyboard.press('Space');
   await enterUpTo(page, 'Received now');
   await snap(page, 'walk-in-desk');
   await keyboard.press('Enter');
   await expect.poll(() => printed(page).textContent()).toContain('PUN-26-000002');
   expect(await newest()).toMatchObject({
     freightTerms: 'to_be_billed',
-    consignorName: 'Imran Shaikh',
+    consignor: { name: 'Imran Shaikh', kind: 'business' },
     consigneeName: 'Konkan Hardware',
     destBranchId: null,
     freightPaise: 75_000,

@@ -69,8 +69,7 @@ export function PickerSheet<T>({
     search.setText(text);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   };
-  // The search box takes keys at once, and the options follow it.
-  const options = useDeferredValue<ReactNode>(
+  const options = (
     <SheetList
       ref={list}
       data={source.items}
@@ -99,8 +98,7 @@ export function PickerSheet<T>({
           />
         )
       }
-    />,
-    null
+    />
   );
   return (
     <SheetFrame tall title={title} onClose={onClose}>
@@ -114,9 +112,20 @@ export function PickerSheet<T>({
         />
       </Column>
       {header}
-      {options}
+      <AfterKeys>{options}</AfterKeys>
     </SheetFrame>
   );
+}
+
+/**
+ * The search box takes keys at once, and the options follow it. They are drawn from an effect, since
+ * FlashList changes its own state as it renders, and breaks if a key interrupts a deferred render.
+ */
+function AfterKeys({ children }: { children: ReactNode }): ReactNode {
+  const settled = useDeferredValue(children, null);
+  const [drawn, setDrawn] = useState<ReactNode>(null);
+  useEffect(() => setDrawn(settled), [settled]);
+  return drawn;
 }
 
 function Rule(): ReactNode {
