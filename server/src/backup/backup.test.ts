@@ -41,8 +41,8 @@ test('a damaged backup restores nothing, and a whole one gives the same answers 
   });
   const damaged = join(scratch, 'damaged');
   cpSync(backup, damaged, { recursive: true });
-  truncateSync(tableFile(damaged, 'payments'), 40);
-  await expect(restore(settings, damaged)).rejects.toThrow(/payments is damaged/);
+  truncateSync(tableFile(damaged, 'ledger_entries'), 40);
+  await expect(restore(settings, damaged)).rejects.toThrow(/ledger_entries is damaged/);
 
   // An installation that has been started, but never used, still counts as empty.
   await (await startServer(settings)).close();

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type RunningServer, startServer } from '../server';
@@ -14,9 +14,11 @@ export interface ScratchServer extends RunningServer, Site {
 
 /** The real server on a free port, with a data folder that is removed when it closes. */
 export async function startScratchServer(
-  environment: NodeJS.ProcessEnv = {}
+  environment: NodeJS.ProcessEnv = {},
+  startingFolder?: string
 ): Promise<ScratchServer> {
   const folder = await mkdtemp(join(tmpdir(), 'lorrybook-'));
+  if (startingFolder) await cp(startingFolder, folder, { recursive: true });
   const mailbox = new Mailbox();
   let offsetMs = 0;
   const server = await startServer(

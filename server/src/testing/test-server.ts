@@ -12,10 +12,13 @@ export async function testDatabaseUrl(): Promise<string | undefined> {
 export async function testServer(
   environment: NodeJS.ProcessEnv = {}
 ): Promise<ScratchServer> {
-  const server = await startScratchServer({
-    DATABASE_URL: await testDatabaseUrl(),
-    ...environment,
-  });
+  const server = await startScratchServer(
+    {
+      DATABASE_URL: await testDatabaseUrl(),
+      ...environment,
+    },
+    inject('blankDataFolder')
+  );
   afterAll(() => server.close());
   return server;
 }
