@@ -25,11 +25,13 @@ async function readRoutes(
   return answers;
 }
 
-/** Every GET route but the tracking pages, which say how long ago things were. */
+/** Every GET route but the tracking pages, which say how long ago things were, and a tracker's fix. */
 export function readEverything(
   url: string,
   { admin, ids }: World
 ): Promise<Record<string, string>> {
-  const routes = Object.keys(SPECIMENS).filter((route) => /^GET (?!\/t\b)/.test(route));
+  const routes = Object.keys(SPECIMENS).filter((route) =>
+    /^GET (?!\/(t|tracker)\b)/.test(route)
+  );
   return readRoutes(url, routes, admin.tokens?.token, ids);
 }
