@@ -60,7 +60,7 @@ function buildServiceWorker(): void {
 /** Compresses once here, so that the server only has to pick the file that a browser accepts. */
 function compressFiles(): void {
   const params = {
-    [constants.BROTLI_PARAM_QUALITY]: 9,
+    [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MAX_QUALITY,
     [constants.BROTLI_PARAM_LGWIN]: 24,
   };
   for (const file of filesIn(WEB_APP, /^\.|\.(png|woff2)$/)) {

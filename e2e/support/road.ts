@@ -23,8 +23,8 @@ async function takePhoto(page: Page): Promise<void> {
   await answer(page, 'Photo', 'Capture');
 }
 
-export async function sign(page: Page): Promise<void> {
-  const pad = page.getByRole('img', { name: 'Signature pad' });
+export async function sign(page: Page, name = 'Signature pad'): Promise<void> {
+  const pad = page.getByRole('img', { name });
   await pad.scrollIntoViewIfNeeded();
   await pad.hover({ position: { x: 40, y: 80 } });
   const { x, y } = (await pad.boundingBox()) ?? { x: 0, y: 0 };
