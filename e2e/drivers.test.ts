@@ -1,9 +1,9 @@
 import { memberCalls } from '@lorrybook/domain/company/members';
-import { storedPings } from '../bench/simulation/drafts';
 import { hi } from '@lorrybook/domain/language/hi';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
+import { storedPings } from '../bench/simulation/drafts';
 import { Firm } from '../server/src/testing/firm';
 import { LONAVLA } from '../server/src/testing/pings';
 import { HIRED, planTrip } from '../server/src/testing/trips';
@@ -15,7 +15,11 @@ import { answer, DRIVERS_PHONE, sign } from './support/road';
 import { openStage, snap } from './support/stage';
 
 const stage = await openStage();
-const HINDI_PHONE = { ...DRIVERS_PHONE, locale: 'hi-IN', viewport: { width: 360, height: 640 } };
+const HINDI_PHONE = {
+  ...DRIVERS_PHONE,
+  locale: 'hi-IN',
+  viewport: { width: 360, height: 640 },
+};
 
 function say(english: string): string {
   const hindi = hi.phrases[english] ?? hi.faults[english];
@@ -25,7 +29,7 @@ function say(english: string): string {
 
 /** What the test firm typed, places, months and units: these are never translated. */
 const NOT_OURS =
-  /Lorrybook|English|Sahyadri Roadlines|Deccan Auto Parts|Konkan Hardware|Market Yard|Dock Road|Cartons|Baldev Singh|Ramu|Pune|Mumbai|Lonavla|Maharashtra|name@example.com|\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|am|pm|kg)\b/g;
+  /Lorrybook|English|Sahyadri Roadlines|Deccan Auto Parts|Konkan Hardware|Market Yard|Dock Road|Cartons|Baldev Singh|Ramu|Pune|Mumbai|Lonavla|Maharashtra|name@example.com|\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|am|pm|kg|alt)\b/g;
 
 /** Finds English that never went through `t`, which the type checker cannot. */
 async function look(page: Page, name: string): Promise<void> {
@@ -37,7 +41,9 @@ async function look(page: Page, name: string): Promise<void> {
 }
 
 async function linkIn(page: Page, title: string): Promise<string> {
-  const message = await sheet(page, title).getByText(/\/app\//).innerText();
+  const message = await sheet(page, title)
+    .getByText(/\/app\//)
+    .innerText();
   return message.slice(message.lastIndexOf('\n') + 1);
 }
 
@@ -76,7 +82,9 @@ test('a hired driver runs his whole trip from its link, in Hindi and partly offl
   await tap(phone, 'More for this trip');
   await sheet(phone, trip.vehicleNo).waitFor();
   await look(phone, 'menu');
-  await tap(phone, 'Cancel');
+  await answer(phone, trip.vehicleNo, say('Unload at a hub'));
+  await look(phone, 'unload');
+  await tap(phone, 'Close');
   await tap(phone, 'Mark Arrived');
   await sheet(phone, say('Arrived at')).waitFor();
   await look(phone, 'arrive');
@@ -91,7 +99,7 @@ test('a hired driver runs his whole trip from its link, in Hindi and partly offl
   await look(phone, 'sync');
   await tap(phone, 'Back');
 
-  await tap(phone, 'Deliver');
+  await button(phone, say('Deliver {number}').replace('{number}', parcel.number)).click();
   await field(phone, say('Received by')).waitFor();
   await look(phone, 'deliver');
   await tap(phone, 'Save delivery');
@@ -119,8 +127,12 @@ test('a hired driver runs his whole trip from its link, in Hindi and partly offl
   await shown(phone, say('This trip is over')).waitFor();
   await look(phone, 'over');
   const done = await firm.admin.send(tripCalls.read, { params: { id: trip.id } });
-  expect(done.consignments).toMatchObject([{ outcome: 'delivered', collectedPaise: 105_000 }]);
-  expect(await storedPings(firm.admin, trip.id)).toContainEqual(expect.objectContaining({ lat: LONAVLA.lat }));
+  expect(done.consignments).toMatchObject([
+    { outcome: 'delivered', collectedPaise: 105_000 },
+  ]);
+  expect(await storedPings(firm.admin, trip.id)).toContainEqual(
+    expect.objectContaining({ lat: LONAVLA.lat })
+  );
   await button(office, 'Driver’s link is on').waitFor({ state: 'hidden' });
   await phone.goto(link);
   await shown(phone, say('This link has ended')).waitFor();
@@ -156,13 +168,20 @@ test('a driver with no e-mail signs in with the office’s code, in his phone’
   const link = await linkIn(office, 'Sign-in code for Ramu');
   await snap(office, 'driver-code');
 
-  const phone = await stage.visit('/app/', HINDI_PHONE);
+  const phone = await stage.visit('/app/', { ...HINDI_PHONE, permissions: [] });
   await button(phone, say('Driver with a code')).waitFor();
   await look(phone, 'welcome');
+  await field(phone, say('E-mail')).fill('name@example.com');
+  await tap(phone, 'Send code');
+  await button(phone, say('Change e-mail')).waitFor();
+  await look(phone, 'mailed');
   await tap(phone, 'Driver with a code');
   await field(phone, say('Code')).fill('1111 2222 3333 4444');
   await tap(phone, 'Sign in');
-  await shown(phone, say('That code is wrong, used or expired. Ask the office for a new one.')).waitFor();
+  await shown(
+    phone,
+    say('That code is wrong, used or expired. Ask the office for a new one.')
+  ).waitFor();
   await look(phone, 'code');
   await phone.goto(link);
   await tap(phone, 'Sign in');
@@ -173,12 +192,22 @@ test('a driver with no e-mail signs in with the office’s code, in his phone’
   await planTrip(firm, [await firm.book()], { driverMemberId: ramu.id });
   await shown(phone, say('Open trip')).waitFor();
   await look(phone, 'trips');
+  await shown(phone, say('Open trip')).click();
+  await tap(phone, 'Start Trip');
+  await shown(phone, say('Tracking is manual')).waitFor();
+  await look(phone, 'manual');
+  await tap(phone, 'Post where you are');
+  await look(phone, 'town');
+  await tap(phone, 'Close');
   await phone.getByRole('tab', { name: say('Profile') }).click();
   await buttonWith(phone, say('Inbox')).click();
   await shown(phone, 'MH12AB1234 पर नई ट्रिप').waitFor();
   await look(phone, 'inbox');
   await tap(phone, 'Back');
   await look(phone, 'profile');
+  await tap(phone, 'Edit your details');
+  await look(phone, 'details');
+  await tap(phone, 'Close');
   await phone.getByRole('radio', { name: 'English' }).click();
   await phone.getByRole('tab', { name: 'Trips' }).click();
   await shown(phone, 'Open trip').waitFor();

@@ -88,6 +88,7 @@ export const hi = {
     Booked: 'बुक हुआ',
     Bookings: 'बुकिंग',
     'Bookings, trips and payments': 'बुकिंग, ट्रिप और भुगतान',
+    Branch: 'ब्रांच',
     'Branch or its town': 'ब्रांच या उसका शहर',
     Breakdown: 'गाड़ी खराब',
     'Call {name}': '{name} को फ़ोन करें',
@@ -190,6 +191,7 @@ export const hi = {
     'Leave company': 'कंपनी छोड़ें',
     'Leave Lorrybook open in the background during a trip, and do not swipe it away.':
       'ट्रिप में Lorrybook को पीछे चलने दें, उसे हटाएँ नहीं।',
+    'Leave {company}?': '{company} छोड़ दें?',
     'Left at the branch': 'ब्रांच पर छोड़ा',
     'Left at the hub': 'गोदाम पर छोड़ा',
     'Left behind by {vehicleNo}': '{vehicleNo} से छूट गया',
@@ -245,6 +247,7 @@ export const hi = {
     'Nothing loaded': 'कोई माल नहीं लदा',
     'Nothing to choose yet': 'अभी चुनने को कुछ नहीं',
     'Nothing yet': 'अभी कुछ नहीं',
+    Notifications: 'सूचनाएँ',
     'Now at': 'अभी कहाँ हैं',
     'Now at {city}': 'अभी {city} में',
     Offline: 'ऑफ़लाइन',
@@ -423,6 +426,8 @@ export const hi = {
     'With partner': 'पार्टनर के पास',
     Withdrawn: 'वापस लिया',
     'Within {city}': '{city} में ही',
+    'Work that waits on this device will not be sent.':
+      'इस फ़ोन में बाकी काम नहीं भेजा जाएगा।',
     'Work that you save with no connection waits here until it reaches the office.':
       'बिना नेटवर्क सेव किया काम ऑफ़िस पहुँचने तक यहाँ रहता है।',
     'Yes, that is right': 'हाँ, सही है',
@@ -432,6 +437,8 @@ export const hi = {
       'फ़ोन में पहले से रखी फ़ोटो भी लगा सकते हैं।',
     'You drive next': 'आपकी अगली ट्रिप',
     'You have joined {company}': 'आप {company} से जुड़ गए हैं',
+    'You lose access at once, and can then join or set up another company. Only its admin can let you back in.{unsent}':
+      'आपकी पहुँच तुरंत बंद हो जाएगी, फिर आप दूसरी कंपनी से जुड़ सकते हैं या नई बना सकते हैं। वापस सिर्फ़ इसका एडमिन जोड़ सकता है।{unsent}',
     'You were signed out': 'आप साइन आउट हो गए',
     "Your code is in the server's terminal": 'आपका कोड सर्वर के टर्मिनल में है',
     'Your details': 'आपकी जानकारी',
@@ -454,6 +461,9 @@ export const hi = {
     '{number} has {most} proofs of delivery already.':
       '{number} की {most} पावतियाँ पहले से हैं।',
     '{number} is already delivered.': '{number} की डिलीवरी हो चुकी है।',
+    '{number} is assigned.': '{number} का माल अभी रवाना नहीं हुआ है।',
+    '{number} is returned.': '{number} का माल लौटाया जा रहा है।',
+    '{number} is withdrawn.': '{number} का माल वापस ले लिया गया है।',
     '{number} is {flag}, so it is not to be delivered.':
       '{number} की डिलीवरी नहीं देनी है ({flag})।',
     '{number} is {status}, so it cannot be marked {wanted}.':
@@ -485,6 +495,8 @@ export const hi = {
     'Enter the whole code from the mail': 'मेल में आया पूरा कोड लिखें',
     'Its time is more than {days} days after the trip. Check the device’s date':
       'इसका समय ट्रिप के {days} दिन से भी बाद का है। फ़ोन की तारीख जाँचें',
+    'More are damaged than were received': 'खराब नग, मिले हुए नग से ज़्यादा हैं',
+    'Name a branch or a town': 'कोई ब्रांच या शहर चुनें',
     'No answer came, so this may have been saved. Retry to make sure.':
       'जवाब नहीं आया, शायद यह सेव हो गया हो। पक्का करने के लिए फिर कोशिश करें।',
     'No longer on this trip: {numbers}.': 'अब इस ट्रिप में नहीं: {numbers}।',

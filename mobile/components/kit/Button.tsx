@@ -57,6 +57,7 @@ export function Button({
         alignItems: 'center',
         justifyContent: 'center',
         flexGrow: grow ? 1 : 0,
+        minWidth: SIZE.touch,
         maxWidth: '100%',
         gap: SPACE.near,
         minHeight: HEIGHTS[size],

@@ -1,8 +1,10 @@
+import { t } from '@lorrybook/domain/language/translate';
 import { Toaster } from 'burnt/web';
 import type { ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette, useScheme } from '@/theme/appearance';
 import { FONTS } from '@/theme/fonts';
+import { useLanguage } from '@/theme/language';
 import { RADIUS, SPACE, TEXT } from '@/theme/scale';
 
 /** Mounted on the page's body, so that a toast shows over an open sheet too. */
@@ -10,6 +12,8 @@ export function ToastHost(): ReactNode {
   const palette = usePalette();
   return createPortal(
     <Toaster
+      key={useLanguage()}
+      containerAriaLabel={t('Notifications')}
       position="top-center"
       offset={8}
       mobileOffset={{ top: SPACE.near }}

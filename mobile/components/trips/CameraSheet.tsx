@@ -1,6 +1,7 @@
 import { Camera } from '@icons/Camera';
 import { CameraOff } from '@icons/CameraOff';
 import { Flashlight } from '@icons/Flashlight';
+import { t } from '@lorrybook/domain/language/translate';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { type ReactNode, useRef, useState } from 'react';
 import { Linking, Platform, useWindowDimensions } from 'react-native';
@@ -54,13 +55,13 @@ export function CameraSheet({
   const allow = (): unknown =>
     ON_PHONE && !permission?.canAskAgain ? Linking.openSettings() : ask();
   return (
-    <Sheet title="Photo" onClose={onClose}>
+    <Sheet title={t('Photo')} onClose={onClose}>
       {refused || broken ? (
         <EmptyState
           icon={CameraOff}
-          title={refused ? 'The camera is not allowed' : 'The camera did not start'}
-          message="You can also use a photo that is already on this device."
-          action={refused ? { label: 'Allow camera', onPress: allow } : undefined}
+          title={refused ? t('The camera is not allowed') : t('The camera did not start')}
+          message={t('You can also use a photo that is already on this device.')}
+          action={refused ? { label: t('Allow camera'), onPress: allow } : undefined}
         />
       ) : (
         <>
@@ -86,7 +87,7 @@ export function CameraSheet({
               grow
               size="large"
               icon={Camera}
-              label="Capture"
+              label={t('Capture')}
               disabled={!isReady}
               busy={shutter.busy}
               onPress={shutter.run}
@@ -94,7 +95,7 @@ export function CameraSheet({
             {ON_PHONE && (
               <Pill
                 icon={Flashlight}
-                label={torch ? 'Switch the torch off' : 'Switch the torch on'}
+                label={torch ? t('Switch the torch off') : t('Switch the torch on')}
                 kind={torch ? 'primary' : 'secondary'}
                 onPress={() => setTorch(!torch)}
               />
@@ -102,7 +103,12 @@ export function CameraSheet({
           </Row>
         </>
       )}
-      <Button kind="plain" size="small" label="Choose a file" onPress={onChooseFile} />
+      <Button
+        kind="plain"
+        size="small"
+        label={t('Choose a file')}
+        onPress={onChooseFile}
+      />
     </Sheet>
   );
 }

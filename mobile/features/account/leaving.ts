@@ -32,12 +32,15 @@ export async function askToSignOut(): Promise<void> {
 
 export async function askToLeave(companyName: string): Promise<void> {
   const unsent = hasUnsentWork()
-    ? ' Work that waits on this device will not be sent.'
+    ? ` ${t('Work that waits on this device will not be sent.')}`
     : '';
   const sure = await confirm({
-    title: `Leave ${companyName}?`,
-    message: `You lose access at once, and can then join or set up another company. Only its admin can let you back in.${unsent}`,
-    action: 'Leave company',
+    title: t('Leave {company}?', { company: companyName }),
+    message: t(
+      'You lose access at once, and can then join or set up another company. Only its admin can let you back in.{unsent}',
+      { unsent }
+    ),
+    action: t('Leave company'),
     danger: true,
   });
   if (!sure) return;

@@ -1,9 +1,9 @@
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { formatPhone } from '@lorrybook/domain/india/phone';
+import { tCount, translateKnown } from '@lorrybook/domain/language/translate';
 import { sumOf } from '@lorrybook/domain/lists';
 import { formatRupees } from '@lorrybook/domain/money';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
-import { countOf } from '@lorrybook/domain/words';
 import type { Named } from '@/features/bookings/form-values';
 import { isJobOf, type StoredJob } from '@/outbox/job';
 
@@ -14,7 +14,7 @@ function factsOf(job: StoredJob): unknown[] {
     const count = sumOf(packages, (line) => line.count);
     return [
       consignee && `To ${consignee.name}`,
-      count > 0 ? countOf(count, 'package') : vehicleType,
+      count > 0 ? tCount(count, '{n} package', '{n} packages') : vehicleType,
       packages[0]?.description,
       formatRupees(freightPaise),
     ];
@@ -24,7 +24,7 @@ function factsOf(job: StoredJob): unknown[] {
     return [phone && formatPhone(phone), city];
   }
   const { receiverName, reason } = (job.input.body ?? {}) as Record<string, unknown>;
-  return [receiverName, reason];
+  return [receiverName, typeof reason === 'string' ? translateKnown(reason) : undefined];
 }
 
 /** What tells a job from others with the same label. */

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { Call } from '@lorrybook/domain/api/call';
 import { writeCalls } from '@lorrybook/domain/api/writes';
 import { authCalls, meCalls } from '@lorrybook/domain/auth/calls';
@@ -11,7 +12,7 @@ import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import { members } from '../db/schema/company';
 import { driverLinks } from '../db/schema/driver-access';
 import type { Services } from '../services';
-import { hashSecret, newSecret } from './secrets';
+import { hashSecret } from './secrets';
 import type { Caller } from './sessions';
 
 /** All that a hired driver's link may call. Within each he is a driver who has had one trip. */
@@ -33,7 +34,6 @@ const LINK_CALLS: Call[] = [
   trackingCalls.checkIn,
   trackingCalls.searchTowns,
   journeyCalls.ofTrip,
-  godownCalls.list,
   podCalls.create,
   podCalls.list,
   podCalls.pdf,
@@ -44,12 +44,10 @@ export function linkMayCall({ method, path }: Pick<Call, 'method' | 'path'>): bo
   return LINK_CALLS.some((call) => call.method === method && call.path === path);
 }
 
-/** No session's token has a `~`. */
-const PREFIX = 'trip~';
+/** Only letters and digits, so that a chat app keeps the link whole. No session's token is as long. */
+export const newLinkToken = (): string => `trip${randomBytes(24).toString('hex')}`;
 
-export const newLinkToken = (): string => PREFIX + newSecret();
-
-export const isLinkToken = (token: string): boolean => token.startsWith(PREFIX);
+export const isLinkToken = (token: string): boolean => /^trip[\da-f]{48}$/.test(token);
 
 /** A link has no user or session of its own, so its member's id serves for both. */
 export async function findLinkCaller(

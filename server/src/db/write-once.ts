@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Refusal } from '@lorrybook/domain/api/problem';
+import { faultText } from '@lorrybook/domain/language/translate';
 import { eq } from 'drizzle-orm';
 import { isOneOf } from './matching';
 import { writes } from './schema/writes';
@@ -42,9 +43,14 @@ export async function writeOnce<T>(
   const claim = await claimWrite(work, write);
   if (claim === 'new') await apply();
   if (claim === 'new' || claim === 'repeated') return read();
-  throw new Refusal(409, 'id_reused', 'This was already saved with different details.', {
-    stored: claim === 'changed' ? await read() : undefined,
-  });
+  throw new Refusal(
+    409,
+    'id_reused',
+    faultText('This was already saved with different details.'),
+    {
+      stored: claim === 'changed' ? await read() : undefined,
+    }
+  );
 }
 
 /** For a write that leaves no one record to read: its first answer is kept for every retry. */

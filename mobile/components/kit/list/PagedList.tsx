@@ -1,4 +1,5 @@
 import { SearchX } from '@icons/SearchX';
+import { t } from '@lorrybook/domain/language/translate';
 import { type Day, dayHeading } from '@lorrybook/domain/time';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -174,7 +175,7 @@ const styles = StyleSheet.create({
 function noMatches(onClear: () => void): EmptyStateProps {
   return {
     icon: SearchX,
-    title: 'No matches',
+    title: t('No matches'),
     message: 'Nothing fits this search and these filters.',
     action: { label: 'Clear filters', kind: 'secondary', onPress: onClear },
   };
