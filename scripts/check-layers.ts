@@ -17,6 +17,7 @@ const ORDER = Object.values({
       'tracking',
       'goods',
       'godown',
+      'counter',
       'pods',
       'live',
       'reports',

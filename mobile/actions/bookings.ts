@@ -3,16 +3,18 @@ import type { EditBody } from '@lorrybook/domain/api/edits';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import type { NewBooking } from '@lorrybook/domain/bookings/input';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { successionCalls } from '@lorrybook/domain/bookings/succession';
 import type { Coded } from '@lorrybook/domain/messages/wording';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { serverNowIso } from '@/api/clock';
 import { primeCall } from '@/api/queries';
 import type { Named } from '@/features/bookings/form-values';
+import type { Succeeding } from '@/features/bookings/successor';
 import { currentOutbox, useOutbox } from '@/outbox/current';
 import { isJobOf } from '@/outbox/job';
 import { unsentJobs } from '@/outbox/jobs';
 import { submitJob } from './queue';
-import { write } from './write';
+import { REPEATABLE, write } from './write';
 
 export function changeBookingStatus(
   id: string,
@@ -90,4 +92,13 @@ function firstSavedAt(id: string): string | undefined {
 function showBooking(booking: ConsignmentDetail): ConsignmentDetail {
   primeCall(bookingCalls.read, { params: { id: booking.id } }, booking);
   return booking;
+}
+
+/** Needs the server, since it changes the first booking too. */
+export function bookSuccessor(
+  { first, kind, reason }: Succeeding,
+  booking: NewBooking
+): Promise<ConsignmentDetail> {
+  const input = { params: { id: first.id }, body: { ...booking, reason } };
+  return write(successionCalls[kind], input, REPEATABLE).then(showBooking);
 }

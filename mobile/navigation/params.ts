@@ -1,5 +1,6 @@
 import type { AccountParams } from '@/app/account/routes';
 import type { BookingParams } from '@/app/bookings/routes';
+import type { CounterParams } from '@/app/counter/routes';
 import type { GodownParams } from '@/app/godown/routes';
 import type { InvoiceParams } from '@/app/invoices/routes';
 import type { OfficeParams } from '@/app/office/routes';
@@ -10,6 +11,7 @@ import type { TripParams } from '@/app/trips/routes';
 
 export type ScreenParams = BookingParams &
   TripParams &
+  CounterParams &
   GodownParams &
   TrackingParams &
   InvoiceParams &

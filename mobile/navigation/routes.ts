@@ -1,5 +1,6 @@
 import { accountRoutes } from '@/app/account/routes';
 import { bookingRoutes } from '@/app/bookings/routes';
+import { counterRoutes } from '@/app/counter/routes';
 import { godownRoutes } from '@/app/godown/routes';
 import { invoiceRoutes } from '@/app/invoices/routes';
 import { officeRoutes } from '@/app/office/routes';
@@ -13,6 +14,7 @@ import type { Routes } from './route';
 export const ROUTES: Routes<ScreenParams> = {
   ...bookingRoutes,
   ...tripRoutes,
+  ...counterRoutes,
   ...godownRoutes,
   ...trackingRoutes,
   ...invoiceRoutes,

@@ -10,3 +10,7 @@ export async function openLink(url: string): Promise<void> {
 export async function callPhone(phone: string): Promise<void> {
   await openURL(`tel:+91${phone}`);
 }
+
+export function openWhatsApp(phone: string, message: string): Promise<void> {
+  return openLink(`https://wa.me/91${phone}?text=${encodeURIComponent(message)}`);
+}

@@ -9,7 +9,7 @@ export const placeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('town'), city: z.string() }),
   z.object({ kind: z.literal('trip'), tripId: z.string() }),
   z.object({ kind: z.literal('partner'), partnerId: z.string() }),
-  /** To the receiver or, when a booking is cancelled, back to the sender. */
+  /** To the receiver, back to the sender of a cancelled booking, or to a booking that succeeds it. */
   z.object({ kind: z.literal('handed_over') }),
 ]);
 export type Place = z.infer<typeof placeSchema>;

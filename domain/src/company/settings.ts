@@ -46,6 +46,9 @@ export const companySettingsSchema = z.object({
     .regex(/^99\d{4}$/, 'A SAC has 6 digits and starts with 99'),
   dueDays: z.int('Enter whole days').min(0).max(365, 'Enter at most 365'),
   transitDays: z.int('Enter whole days').min(0).max(90, 'Enter at most 90'),
+  freeStorageDays: z.int('Enter whole days').min(0).max(365, 'Enter at most 365'),
+  /** For each package and day after the free ones. At 0 no storage is suggested. */
+  storagePaise: z.int('Enter an amount').min(0).max(10_000_00, 'Enter at most ₹10,000'),
   autoInvoice: z.enum(AUTO_INVOICE_MODES),
   bankDetails: textField(400),
   upiId: z

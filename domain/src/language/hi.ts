@@ -12,6 +12,7 @@ export const hi = {
     '{name} did not accept it. Please ring the office.':
       '{name} ने इसे मंज़ूर नहीं किया। ऑफ़िस को फ़ोन करें।',
     '{number} is counted already': '{number} पहले ही गिनी जा चुकी है',
+    '{number} is now {next}': '{number} अब {next} है',
     '{number} is to be delivered after all': '{number} की डिलीवरी अब देनी है',
     '{number} stays aboard, and the office is told. You can try again later.':
       '{number} गाड़ी में रहेगी और ऑफ़िस को बता दिया जाएगा। बाद में फिर कोशिश कर सकते हैं।',
@@ -362,6 +363,7 @@ export const hi = {
     'The phone may have stopped Lorrybook to save battery. In its settings, set Battery to Unrestricted and allow Autostart.':
       'शायद फ़ोन ने बैटरी बचाने के लिए Lorrybook बंद कर दिया। सेटिंग में Battery को Unrestricted करें और Autostart चालू करें।',
     'The photo': 'फ़ोटो',
+    'The same goods, now for {city}.': 'माल वही है, अब {city} जाना है।',
     'The server keeps failing on {updates}': 'सर्वर {updates} नहीं ले पा रहा',
     'The server turned down {n} location': 'सर्वर ने {n} लोकेशन नहीं ली',
     'The server turned down {n} locations': 'सर्वर ने {n} लोकेशन नहीं लीं',

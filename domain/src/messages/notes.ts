@@ -1,5 +1,6 @@
 import { formatEwayBill } from '../bookings/eway-bill';
 import { FLAG_LABELS, type Flag } from '../bookings/status';
+import type { Succession } from '../bookings/succession';
 import { FREIGHT_TERMS_LABELS, type FreightTerms } from '../bookings/terms';
 import { type Counts, describeDifference } from '../godown/tally';
 import { t, translateKnown } from '../language/translate';
@@ -80,6 +81,11 @@ const NOTES = {
   not_delivered: ({ reason }: Reason) => t('Could not deliver: {reason}', { reason }),
   flagged: ({ flag, reason }: { flag: Flag | null } & Reason) =>
     `${flag ? t(FLAG_LABELS[flag]) : t('Back in service')}: ${reason}`,
+  informed: () => 'The consignee was told that it can be collected',
+  succeeded_by: ({ kind, number }: Succession) =>
+    `${kind === 'return' ? 'Goes back' : 'Booked again'} as ${number}`,
+  succeeds: ({ kind, number }: Succession) =>
+    `${kind === 'return' ? 'Return of' : 'In place of'} ${number}`,
   received: receivedBy,
   loss: describeLoss,
   proof_attached: (proof: Handover & { isAnother: boolean }) =>

@@ -83,6 +83,10 @@ const NOTICES = {
       : t('{number} is to be delivered after all', { number }),
     body: translateKnown(reason),
   }),
+  goods_rebooked: ({ number, next, city }: Goods & { next: string; city: string }) => ({
+    title: t('{number} is now {next}', { number, next }),
+    body: t('The same goods, now for {city}.', { city }),
+  }),
   trip_taken: ({ vehicleNo }: Vehicle) => ({
     title: t('{vehicleNo} is no longer your trip', { vehicleNo }),
     body: t('It has gone to another driver.'),

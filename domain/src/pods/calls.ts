@@ -36,7 +36,7 @@ export const podFields = z.object({
 });
 
 // Every field of a multipart body arrives as text.
-const fromText = <T extends z.ZodType<number | undefined, number | undefined>>(
+export const fromText = <T extends z.ZodType<number | undefined, number | undefined>>(
   field: T
 ) =>
   z.coerce.number<number | undefined>(faultText('Enter a number')).optional().pipe(field);
@@ -74,6 +74,8 @@ export const podSchema = z.object({
   lng: z.number().nullable(),
   byName: z.string(),
   at: z.string(),
+  /** The money receipt of the counter delivery that it is part of. */
+  receiptId: z.string().nullish(),
   /** Staff have not accepted it, so it has delivered nothing. */
   held: z.boolean().optional(),
 });

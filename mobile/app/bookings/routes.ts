@@ -1,3 +1,4 @@
+import type { SuccessionKind } from '@lorrybook/domain/bookings/succession';
 import type { Routes } from '@/navigation/route';
 import { BookingDetailScreen } from './BookingDetailScreen';
 import { BookingFormScreen } from './BookingFormScreen';
@@ -9,7 +10,15 @@ import { ScanScreen } from './ScanScreen';
 
 export type BookingParams = {
   Bookings: undefined;
-  BookingForm: { editId?: string; copyId?: string; queuedId?: string } | undefined;
+  BookingForm:
+    | {
+        editId?: string;
+        copyId?: string;
+        queuedId?: string;
+        kind?: SuccessionKind;
+        reason?: string;
+      }
+    | undefined;
   BookingDetail: { id: string };
   Scan: { tripId?: string } | undefined;
   Parties: { queuedId?: string } | undefined;

@@ -6,6 +6,7 @@ import { Truck } from '@icons/Truck';
 import { Undo2 } from '@icons/Undo2';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
 import type { Flag } from '@lorrybook/domain/bookings/status';
+import { linkOf } from '@lorrybook/domain/bookings/succession';
 import { takesPod } from '@lorrybook/domain/pods/rules';
 import { canFlag, canTravel, TWO_TRUCKS_ADVICE } from '@lorrybook/domain/trips/load';
 import { type ReactNode, useState } from 'react';
@@ -34,7 +35,7 @@ export function BookingTripActions({
   const isDelivered = status === 'delivered';
   const travels = canTravel(booking) && !queued;
   const delivers = takesPod(status) && !isDelivered && !flag && !queued;
-  const flags = canFlag(booking) && !queued;
+  const flags = canFlag(booking) && !queued && !linkOf(booking, 'succeeded_by');
 
   const isAboard = booking.place?.kind === 'trip';
 
@@ -63,7 +64,12 @@ export function BookingTripActions({
   return (
     <>
       {travels && !tripId && (
-        <Button icon={Truck} label="Assign to Trip" onPress={assign} />
+        <Button
+          kind={status === 'arrived' && booking.atBranchId ? 'secondary' : 'primary'}
+          icon={Truck}
+          label="Assign to Trip"
+          onPress={assign}
+        />
       )}
       {delivers && (
         <Button

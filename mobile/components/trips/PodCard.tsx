@@ -10,6 +10,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { API_URL } from '@/api/address';
 import { currentToken } from '@/api/client';
 import { downloadPod } from '@/api/trips';
+import { MoneyReceiptButton } from '@/components/counter/MoneyReceiptButton';
 import {
   Button,
   Caption,
@@ -102,6 +103,7 @@ export function PodCard({ pod, number, fetchedAt }: PodCardProps): ReactNode {
         busy={download.busy}
         onPress={download.run}
       />
+      {pod.receiptId && <MoneyReceiptButton id={pod.receiptId} kind="secondary" />}
     </Card>
   );
 }

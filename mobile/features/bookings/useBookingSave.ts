@@ -6,7 +6,7 @@ import {
 } from '@lorrybook/domain/bookings/record';
 import { becomesPaid } from '@lorrybook/domain/bookings/terms';
 import { useRef, useState } from 'react';
-import { submitBooking, updateBooking } from '@/actions/bookings';
+import { bookSuccessor, submitBooking, updateBooking } from '@/actions/bookings';
 import { discardJob } from '@/actions/sync';
 import { useMe } from '@/api/session';
 import { toastDone, toastFailure, useSubmit } from '@/components/kit';
@@ -17,6 +17,7 @@ import { type BookingFormState, valuesOf } from './form-values';
 import { habitsOf, keepHabits } from './habits';
 import { lorryReceiptOf } from './printing';
 import { mergeBookings } from './stale-edit';
+import type { Succeeding } from './successor';
 
 interface Conflict {
   title: string;
@@ -37,7 +38,8 @@ interface BookingSave {
 export function useBookingSave(
   form: BookingFormState,
   opened: ConsignmentDetail | undefined,
-  isQueued: boolean
+  isQueued: boolean,
+  succeeding?: Succeeding
 ): BookingSave {
   const me = useMe();
   const { company, member } = me;
@@ -47,10 +49,12 @@ export function useBookingSave(
   const [conflict, setConflict] = useState<Conflict | null>(null);
 
   async function create(body: NewBooking): Promise<void> {
-    const stored = await submitBooking(body, form.getValues('named'));
+    const stored = await (succeeding
+      ? bookSuccessor(succeeding, body)
+      : submitBooking(body, form.getValues('named')));
     if (isQueued) return nav.finish();
     const prints = printing.current;
-    keepHabits(member.id, { freightTerms: body.freightTerms, prints });
+    if (!succeeding) keepHabits(member.id, { freightTerms: body.freightTerms, prints });
     nav.replace('BookingDetail', { id: body.id });
     if (!prints) return;
     // The booking stands whether or not it prints, so Retry must not save it again.

@@ -1,6 +1,7 @@
 import { authRoutes } from '../account/routes';
 import { bookingRoutes } from '../bookings/routes';
 import { companyRoutes } from '../company/routes';
+import { counterRoutes } from '../counter/routes';
 import { customerRoutes } from '../customers/routes';
 import { godownRoutes } from '../godown/routes';
 import type { Router } from '../http/router';
@@ -32,6 +33,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   vehicleRoutes,
   tripRoutes,
   godownRoutes,
+  counterRoutes,
   podRoutes,
   trackingRoutes,
   liveRoutes,

@@ -65,7 +65,7 @@ export async function acceptUploads(
     fileSize: uploads.maxBytes,
     files: uploads.files.length,
     fields: 20,
-    fieldSize: 4096,
+    fieldSize: 8192,
   };
   await app.register(multipart, { limits });
   return {

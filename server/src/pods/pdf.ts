@@ -17,12 +17,14 @@ import { type Style, typeset } from './typeset';
 export interface PodSheet {
   company: Company;
   consignment: ConsignmentDetail;
+  /** The truck that handed the goods over, or the branch at whose counter they were. */
   vehicleNo: string | null;
+  counterName?: string;
   pod: Omit<Pod, 'photoPath' | 'signaturePath' | 'pdfPath'>;
 }
 
 export interface Pictures {
-  photo: Picture;
+  photo: Picture | undefined;
   signature: Picture | undefined;
 }
 
@@ -87,7 +89,7 @@ const partyCell = (caption: string, { name, address, city }: Party): Cell => [
   [address, city].filter(Boolean).join(', '),
 ];
 
-function rowsOf({ consignment, vehicleNo, pod }: PodSheet): Cell[][] {
+function rowsOf({ consignment, vehicleNo, counterName, pod }: PodSheet): Cell[][] {
   const { packageCount, partnerName } = consignment;
   const goods = consignment.packages.map(({ description }) => description).join(', ');
   return [
@@ -122,6 +124,7 @@ function rowsOf({ consignment, vehicleNo, pod }: PodSheet): Cell[][] {
         pod.lat !== null && pod.lng !== null
           ? `${pod.city} (${pod.lat.toFixed(5)}, ${pod.lng.toFixed(5)})`
           : pod.city,
+        counterName !== undefined && `At the counter of ${counterName}`,
       ],
       [
         'Received by',
@@ -149,14 +152,21 @@ function drawPictures(
 ): number {
   const caption = (text: string, x: number): number =>
     typeset(document, text, { x: x + PAD, y: top + PAD, width: WIDTH }, CAPTION) + 4;
-  const split = signature ? WIDTH / 2 : WIDTH;
-  const y = caption(signature ? 'PHOTO AT DELIVERY' : 'SIGNED PAPER', MARGIN);
-  const width = split - 2 * PAD;
-  const height = Math.min(width / photo.aspect, FOOT - y - PAD);
-  document.image(photo.bytes, MARGIN + PAD, y, { fit: [width, height], align: 'center' });
-  let bottom = y + height + PAD;
+  const split = photo ? WIDTH / (signature ? 2 : 1) : 0;
+  let bottom = top;
+  if (photo) {
+    const y = caption(signature ? 'PHOTO AT DELIVERY' : 'SIGNED PAPER', MARGIN);
+    const width = split - 2 * PAD;
+    const height = Math.min(width / photo.aspect, FOOT - y - PAD);
+    document.image(photo.bytes, MARGIN + PAD, y, {
+      fit: [width, height],
+      align: 'center',
+    });
+    bottom = y + height + PAD;
+  }
   if (signature) {
-    caption('RECEIVER’S SIGNATURE', MARGIN + split);
+    const y = caption('RECEIVER’S SIGNATURE', MARGIN + split);
+    const width = WIDTH / 2 - 2 * PAD;
     const x = MARGIN + split + PAD;
     const line = y + SIGNATURE_HEIGHT;
     document.image(signature.bytes, x, y, {
@@ -170,9 +180,9 @@ function drawPictures(
       .stroke();
     const below = typeset(document, pod.receiverName, { x, y: line + 4, width }, PLAIN);
     bottom = Math.max(bottom, below + PAD);
-    document.rect(MARGIN + split, top, split, bottom - top).stroke();
+    document.rect(MARGIN + split, top, WIDTH - split, bottom - top).stroke();
   }
-  document.rect(MARGIN, top, split, bottom - top).stroke();
+  if (photo) document.rect(MARGIN, top, split, bottom - top).stroke();
   return bottom;
 }
 

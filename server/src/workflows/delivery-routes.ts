@@ -1,4 +1,5 @@
 import { problemSchema } from '@lorrybook/domain/api/problem';
+import { counterCalls } from '@lorrybook/domain/counter/calls';
 import { partnerCalls } from '@lorrybook/domain/partners/calls';
 import { MAX_POD_FILE_BYTES, podCalls } from '@lorrybook/domain/pods/calls';
 import { bearerSecret } from '../auth/secrets';
@@ -6,7 +7,8 @@ import { inCompany } from '../db/work';
 import { acceptUploads } from '../http/multipart';
 import type { Router } from '../http/router';
 import { admitPartner } from '../partners/partners';
-import { podUploadSchema } from '../pods/upload';
+import { counterUploadSchema, podUploadSchema } from '../pods/upload';
+import { deliverAtCounter } from './counter-delivery';
 import { receiveEvent } from './partner-event';
 import { savePod } from './save-pod';
 
@@ -45,6 +47,12 @@ export async function deliveryRoutes(router: Router): Promise<void> {
   router.direct(
     { ...podCalls.create, body: podUploadSchema },
     ({ params, body }, { caller }) => savePod(services, caller.member, params.id, body),
+    withPictures
+  );
+  router.direct(
+    { ...counterCalls.deliver, body: counterUploadSchema },
+    ({ params, body }, { caller }) =>
+      deliverAtCounter(services, caller.member, params.id, body),
     withPictures
   );
   webhookRoute(router);

@@ -1,8 +1,10 @@
 import { brokenRule } from '@lorrybook/domain/api/problem';
+import { linkOf } from '@lorrybook/domain/bookings/succession';
 import type { FlagChange } from '@lorrybook/domain/trips/input';
 import { canFlag, conditionOf } from '@lorrybook/domain/trips/load';
 import { eq } from 'drizzle-orm';
 import { lockConsignment } from '../bookings/locks';
+import { readConsignment } from '../bookings/queries';
 import { consignments } from '../db/schema/bookings';
 import type { Work } from '../db/work';
 import { takeOff } from '../goods/legs';
@@ -17,6 +19,13 @@ export async function flagConsignment(
   { flag, reason }: FlagChange
 ): Promise<void> {
   const row = await lockConsignment(work, id);
+  const successor = linkOf(await readConsignment(work, id), 'succeeded_by');
+  if (successor) {
+    throw brokenRule(
+      'already_succeeded',
+      `${row.number} has become ${successor.number}.`
+    );
+  }
   if (flag === row.flag) {
     const state = flag ? `already ${flag}` : 'neither withdrawn nor returned';
     throw brokenRule('flag_unchanged', `${row.number} is ${state}.`);

@@ -9,6 +9,7 @@ import { FREIGHT_TERMS_LABELS } from '@lorrybook/domain/bookings/terms';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useMe } from '@/api/session';
+import { CounterButton } from '@/components/counter/CounterButton';
 import { BookingPlace } from '@/components/godown/BookingPlace';
 import { BookingBilling } from '@/components/invoices/BookingBilling';
 import { Banner, Button, Columns, Pane, Pill, Screen, useAction } from '@/components/kit';
@@ -31,6 +32,7 @@ import { LabelCard } from './LabelCard';
 import { NextBookingButton } from './NextBookingButton';
 import { LabelsButton, LorryReceiptButton } from './PaperButtons';
 import { Shortcut } from './Shortcut';
+import { SuccessionRows } from './SuccessionRows';
 import { Timeline } from './Timeline';
 
 interface StoredBookingProps {
@@ -98,7 +100,9 @@ export function StoredBooking({ booking, onRefresh }: StoredBookingProps): React
           {awaitsTruck && <NextBookingButton />}
           <BookingTracking booking={booking} />
           {!awaitsTruck && parties}
+          <CounterButton booking={booking} />
           <BookingTripActions booking={booking} />
+          <SuccessionRows booking={booking} />
           <BookingPartner booking={booking} />
           {billingIsNext && money}
           {awaitsTruck && parties}

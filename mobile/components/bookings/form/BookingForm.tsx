@@ -20,6 +20,7 @@ import {
   bookingFormSchema,
   type FormPart,
 } from '@/features/bookings/form-values';
+import type { Succeeding } from '@/features/bookings/successor';
 import { useBookingSave } from '@/features/bookings/useBookingSave';
 import { useLeaveGuard } from '@/navigation/useLeaveGuard';
 import type { StoredJob } from '@/outbox/job';
@@ -37,7 +38,11 @@ interface BookingFormProps {
   stored?: ConsignmentDetail;
   /** The outbox job, for a booking that is waiting or was refused. */
   job?: StoredJob;
+  /** For a return or a correction. */
+  succeeding?: Succeeding;
 }
+
+const TITLES = { return: 'Return Booking', correction: 'Book Again' };
 
 function LeaveGuard({ form }: FormPart): null {
   useLeaveGuard(useFormState({ control: form.control }).isDirty);
@@ -54,7 +59,12 @@ function RefusedFields({ form, refusal }: FormPart & Pick<StoredJob, 'refusal'>)
 }
 
 /** Each part watches only its own fields, so a keystroke never redraws the whole form. */
-export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode {
+export function BookingForm({
+  start,
+  stored,
+  job,
+  succeeding,
+}: BookingFormProps): ReactNode {
   const { company } = useMe();
   // The id is made once, as the form opens, so a second Save is the same booking.
   const [opening] = useState(start);
@@ -65,19 +75,26 @@ export function BookingForm({ start, stored, job }: BookingFormProps): ReactNode
   const { submit, busy, edited, conflict } = useBookingSave(
     form,
     stored,
-    job !== undefined
+    job !== undefined,
+    succeeding
   );
 
   const hasKeyboard = useHasKeyboard();
   const refusal = job?.refusal;
-  const isNew = !edited && !job;
+  // A correction's money is in already, so it is suggested nothing, like an edit.
+  const isNew = !edited && !job && succeeding?.kind !== 'correction';
   const held =
     conflict ??
     (refusal && { title: 'This booking was refused', message: refusal.detail });
   return (
     <Screen
-      title={isNew ? 'New Booking' : 'Edit Booking'}
-      subtitle={edited?.number}
+      title={
+        succeeding ? TITLES[succeeding.kind] : isNew ? 'New Booking' : 'Edit Booking'
+      }
+      subtitle={
+        edited?.number ??
+        (succeeding && `${succeeding.first.number} · ${succeeding.reason}`)
+      }
       footer={
         <>
           {held && <Banner tone="fault" icon={TriangleAlert} {...held} />}

@@ -42,6 +42,8 @@ export const companies = pgTable(
     sac: text().notNull().default('996511'),
     dueDays: integer().notNull().default(30),
     transitDays: integer().notNull().default(3),
+    freeStorageDays: integer().notNull().default(7),
+    storagePaise: paise().notNull().default(0),
     autoInvoice: text({ enum: AUTO_INVOICE_MODES }).notNull().default('draft'),
     bankDetails: text().notNull().default(''),
     upiId: text().notNull().default(''),

@@ -82,6 +82,7 @@ export const pods = pgTable(
     /** Null where an old proof's name fits no member, or several. */
     byMemberId: uuid(),
     at: instant().notNull(),
+    receiptId: uuid(),
     /** Staff have not accepted it, so it proves nothing and its money is not counted. */
     held: boolean().notNull().default(false),
   },

@@ -1,5 +1,6 @@
 import { randomUUID as id } from 'node:crypto';
 import { partyBody } from '../firm';
+import { SIGNATURE } from '../pictures';
 import { now, type Specimen, today } from './specimen';
 import { type Ids, PARTIES_CSV, RATE } from './world';
 
@@ -38,6 +39,46 @@ export const BOOKINGS: Record<string, Specimen> = {
     () => ({ query: { from: today(), to: today() } }),
   ],
   'POST /consignments': ['staff', (ids) => ({ body: { id: id(), ...booking(ids) } })],
+  'POST /consignments/{id}/return': [
+    'staff',
+    (ids) => ({
+      at: [ids.atCounter],
+      body: {
+        id: id(),
+        ...booking(ids),
+        consignorId: ids.consignee,
+        consigneeId: ids.consignor,
+        reason: 'Refused',
+      },
+    }),
+  ],
+  'POST /consignments/{id}/rebook': [
+    'staff',
+    (ids) => ({
+      at: [ids.assigned],
+      body: { id: id(), ...booking(ids), reason: 'Wrong town' },
+    }),
+  ],
+  'GET /godowns/{id}/call-list': [
+    'staff',
+    (ids) => ({ at: [ids.branch], query: { consigneeId: ids.consignee } }),
+  ],
+  'PUT /godowns/{id}/informed': [
+    'staff',
+    (ids) => ({
+      at: [ids.branch],
+      body: { consignmentIds: [ids.atCounter], informed: true },
+    }),
+  ],
+  'POST /godowns/{id}/deliveries': [
+    'staff',
+    (ids) => ({
+      at: [ids.branch],
+      body: { id: id(), consignmentIds: ids.atCounter, receiverName: 'Sunil' },
+      files: { signature: SIGNATURE },
+    }),
+  ],
+  'GET /money-receipts/{id}': ['staff', (ids) => ({ at: [ids.moneyReceipt] })],
   'GET /consignments/{id}': ['staff', (ids) => ({ at: [ids.booked] })],
   'PUT /consignments/{id}': [
     'staff',

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { counterCalls } from '@lorrybook/domain/counter/calls';
 import { customerLinkCalls } from '@lorrybook/domain/customers/calls';
 import { godownCalls } from '@lorrybook/domain/godown/calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
@@ -9,6 +11,7 @@ import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { transferCalls } from '@lorrybook/domain/transfer/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { vehicleCalls } from '@lorrybook/domain/vehicles/calls';
+import { bookToCounter, counterInput } from '../counter';
 import { Firm, type Person, type Site } from '../firm';
 import { addPartner, bookWithPartner } from '../partner';
 import { PUNE, pingAt, sendPings } from '../pings';
@@ -47,6 +50,8 @@ type RecordName =
   | 'vehicle'
   | 'deviceId'
   | 'pod'
+  | 'atCounter'
+  | 'moneyReceipt'
   | 'invoice'
   | 'unpaidInvoice'
   | 'draft'
@@ -146,6 +151,14 @@ export async function stockWorld(firm: Firm): Promise<World> {
     on(await bill(overpaid), { amountPaise: 1_00_000_00, method: 'bank' })
   );
   const { url } = await admin.send(invoiceCalls.paymentLink, { params: invoice });
+  const [atCounter, collected] = (await bookToCounter(firm, firm.branch, [{}, {}])) as [
+    ConsignmentDetail,
+    ConsignmentDetail,
+  ];
+  const moneyReceipt = await admin.send(
+    counterCalls.deliver,
+    counterInput(firm.branch, [collected], { collectedPaise: 100 })
+  );
   const partner = await addPartner(firm);
   const file = new FormData();
   file.append('file', new Blob([PARTIES_CSV]), 'parties.csv');
@@ -175,6 +188,8 @@ export async function stockWorld(firm: Firm): Promise<World> {
     vehicle: vehicle.id,
     deviceId: box.deviceId,
     pod: pod.id,
+    atCounter: atCounter.id,
+    moneyReceipt: moneyReceipt.id,
     invoice: invoice.id,
     unpaidInvoice: (await bill(unpaid)).id,
     draft: (await bill(drafted, true)).id,
