@@ -109,6 +109,8 @@ const ACCOUNTS = {
   'statement/:partyId': [
     [`statement/${ids.consignor}`, /^Opening balance/, /^Period/, 'Share statement'],
   ],
+  'tally-ledgers': [['tally-ledgers', /^Freight Income/]],
+  'tds-register': [['tds-register']],
   'month-end': [['month-end']],
   reports: [['reports', /All branches$/]],
 };

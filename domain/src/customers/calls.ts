@@ -89,9 +89,10 @@ export const customerPageCalls = {
   invoice: defineCall({
     method: 'GET',
     path: '/c/:link/bills/:id',
-    summary: "One of a party's invoices, as a page to print",
+    summary: "One of a party's invoices, or a note on it, as a page to print",
     access: 'public',
     params: recordParams,
+    query: z.object({ note: idField().optional() }),
   }),
   statement: defineCall({
     method: 'GET',

@@ -5,7 +5,9 @@ import { recipientObstacle } from './eligibility';
 import {
   type BookEntry,
   dateCell,
+  extendRuns,
   isNote,
+  type NumberRun,
   netOf,
   placeCell,
   type Sheet,
@@ -116,16 +118,23 @@ function exemptKind({ taxKind, partyGstin }: BookEntry): string {
   return `${reach} supplies to ${partyGstin ? 'registered' : 'unregistered'} persons`;
 }
 
-/** Unbroken runs of numbers. A new prefix, or a series moved upwards, starts another. */
-function numberRuns(entries: readonly BookEntry[]): Iterable<BookEntry[]> {
-  const placed = entries.map((entry, index) => ({
-    entry,
-    offset: entry.sequence - index,
-  }));
-  const runs = groupBy(placed, ({ entry, offset }) =>
-    [entry.kind, entry.number.replace(/\d{1,16}$/, ''), offset].join(' ')
-  );
-  return [...runs.values()].map((run) => run.map(({ entry }) => entry));
+export function documentsSheet(runs: readonly NumberRun[]): Sheet {
+  return {
+    headings: [
+      'Nature of Document',
+      'Sr. No. From',
+      'Sr. No. To',
+      'Total Number',
+      'Cancelled',
+    ],
+    rows: runs.map(({ kind, from, to, count, cancelled }) => [
+      kind === 'invoice' ? 'Invoices for outward supply' : NOTE_TITLES[kind],
+      from,
+      to,
+      count,
+      cancelled,
+    ]),
+  };
 }
 
 /** `entries` are a month's invoices in number order, then its credit notes and its debit notes in theirs. */
@@ -192,14 +201,6 @@ export function gstr1Sheets(
       }),
     'hsn-b2b': () => hsnSheet(reported.filter((entry) => entry.partyGstin)),
     'hsn-b2c': () => hsnSheet(reported.filter((entry) => !entry.partyGstin)),
-    docs: () =>
-      sheet(numberRuns(entries), {
-        'Nature of Document': ({ kind }) =>
-          kind === 'invoice' ? 'Invoices for outward supply' : NOTE_TITLES[kind],
-        'Sr. No. From': number,
-        'Sr. No. To': (_, run) => run.at(-1)?.number,
-        'Total Number': (_, run) => run.length,
-        Cancelled: (_, run) => run.filter(({ isVoid }) => isVoid).length,
-      }),
+    docs: () => documentsSheet(extendRuns([], entries)),
   };
 }

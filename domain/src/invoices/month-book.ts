@@ -7,6 +7,7 @@ import type { Amounts, TaxBasis } from './tax';
 
 /** An invoice or a note, as the month's files see it. */
 export interface BookEntry extends TaxBasis, Amounts {
+  id: string;
   kind: DocumentKind;
   number: string;
   sequence: number;
@@ -47,4 +48,46 @@ export function dateCell({ issuedAt }: BookEntry): string {
 
 export function placeCell({ placeOfSupply }: BookEntry): string {
   return `${placeOfSupply}-${stateName(placeOfSupply)}`;
+}
+
+/** Unbroken numbers of one series. */
+export interface NumberRun {
+  kind: DocumentKind;
+  from: string;
+  to: string;
+  lastSequence: number;
+  count: number;
+  cancelled: number;
+}
+
+const prefixOf = (number: string): string => number.replace(/\d{1,16}$/, '');
+
+/** Adds entries that come in number order. A new prefix, or a series moved upwards, starts another run. */
+export function extendRuns(
+  runs: NumberRun[],
+  entries: readonly BookEntry[]
+): NumberRun[] {
+  for (const { kind, number, sequence, isVoid } of entries) {
+    const last = runs.at(-1);
+    const follows =
+      last?.kind === kind &&
+      last.lastSequence === sequence - 1 &&
+      prefixOf(last.to) === prefixOf(number);
+    const run = follows
+      ? last
+      : {
+          kind,
+          from: number,
+          to: number,
+          lastSequence: sequence,
+          count: 0,
+          cancelled: 0,
+        };
+    if (!follows) runs.push(run);
+    run.to = number;
+    run.lastSequence = sequence;
+    run.count += 1;
+    run.cancelled += Number(isVoid);
+  }
+  return runs;
 }

@@ -22,6 +22,7 @@ import { countOf } from '@lorrybook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { serverToday } from '@/api/clock';
 import { useCall } from '@/api/queries';
+import { AccountantFiles } from '@/components/accountant/AccountantFiles';
 import { MoneyLine } from '@/components/invoices/amounts';
 import { GstinRow } from '@/components/invoices/GstinRow';
 import { MonthFiling } from '@/components/invoices/MonthFiling';
@@ -200,6 +201,7 @@ export function MonthEndScreen(): ReactNode {
                 message="The sales register and GSTR-1 files appear with the month’s first invoice."
               />
               <MonthFiling month={month} gstin={gstin} filing={summary} />
+              <AccountantFiles month={month} gstin={gstin} hasDocuments={false} />
             </>
           ) : (
             <>
@@ -218,6 +220,7 @@ export function MonthEndScreen(): ReactNode {
                 </Pane>
                 <Pane>
                   <MonthFiles month={month} gstin={gstin} files={files} />
+                  <AccountantFiles month={month} gstin={gstin} hasDocuments />
                 </Pane>
               </Columns>
             </>

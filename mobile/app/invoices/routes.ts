@@ -6,7 +6,9 @@ import { InvoiceFormScreen } from './InvoiceFormScreen';
 import { InvoicesScreen } from './InvoicesScreen';
 import { MonthEndScreen } from './MonthEndScreen';
 import { StatementScreen } from './StatementScreen';
+import { TallyLedgersScreen } from './TallyLedgersScreen';
 import { TaxSettingsScreen } from './TaxSettingsScreen';
+import { TdsRegisterScreen } from './TdsRegisterScreen';
 import { UnbilledScreen, type UnbilledStart } from './UnbilledScreen';
 
 export type InvoiceParams = {
@@ -17,6 +19,8 @@ export type InvoiceParams = {
   Ageing: undefined;
   Statement: { partyId: string };
   MonthEnd: undefined;
+  TallyLedgers: undefined;
+  TdsRegister: undefined;
   TaxSettings: undefined;
 };
 
@@ -60,6 +64,18 @@ export const invoiceRoutes: Routes<InvoiceParams> = {
   MonthEnd: {
     getScreen: () => MonthEndScreen,
     path: 'month-end',
+    tab: 'Invoices',
+    access: 'staff',
+  },
+  TallyLedgers: {
+    getScreen: () => TallyLedgersScreen,
+    path: 'tally-ledgers',
+    tab: 'Invoices',
+    access: 'staff',
+  },
+  TdsRegister: {
+    getScreen: () => TdsRegisterScreen,
+    path: 'tds-register',
     tab: 'Invoices',
     access: 'staff',
   },

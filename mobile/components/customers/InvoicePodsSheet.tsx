@@ -75,7 +75,7 @@ export function InvoicePodsSheet({
                   title={`No POD for ${countOf(missing.length, 'consignment')}`}
                   message={
                     podCount > 0
-                      ? 'The PDF will name them as missing.'
+                      ? 'The PDF says what is missing.'
                       : 'There is nothing to enclose yet.'
                   }
                 />

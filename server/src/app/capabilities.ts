@@ -1,4 +1,5 @@
 import { authRoutes } from '../account/routes';
+import { accountantRoutes } from '../accountant/routes';
 import { bookingRoutes } from '../bookings/routes';
 import { companyRoutes } from '../company/routes';
 import { counterRoutes } from '../counter/routes';
@@ -45,6 +46,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   deliveryRoutes,
   reportRoutes,
   customerRoutes,
+  accountantRoutes,
   transferRoutes,
   notificationRoutes,
 ];

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
 import type { Day } from '@lorrybook/domain/time';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { selectRows } from '../db/database';
 import { keyset } from '../db/paging';
 import { invoices } from '../db/schema/invoices';
@@ -17,7 +17,13 @@ export interface CustomerBill {
   totalPaise: number;
   paidPaise: number;
   isVoid: boolean;
+  /** The credit and debit notes of an invoice. */
+  notes: { id: string; number: string }[];
 }
+
+const notesOf = (invoiceId: string): SQL<CustomerBill['notes']> =>
+  sql`(select coalesce(json_agg(json_build_object('id', id, 'number', number) order by ordinal), '[]')
+    from invoice_notes where invoice_id = ${sql.raw(invoiceId)})`;
 
 /** The one that is due first leads. */
 export async function listUnpaidBills(
@@ -35,7 +41,7 @@ export async function listUnpaidBills(
       tx,
       sql`select id, invoice_id as "invoiceId", number, coalesce(number, '') as "order",
             issued_at::text as "issuedAt", due_at::text as "dueAt", total_paise as "totalPaise",
-            paid_paise as "paidPaise", false as "isVoid"
+            paid_paise as "paidPaise", false as "isVoid", ${notesOf('unpaid_bills.id')} as notes
           from ${UNPAID_BILLS} where ${and(sql`party_id = ${partyId}`, keys.after)}
           order by ${sql.join(keys.order, sql`, `)} limit ${keys.limit}`
     )
@@ -55,6 +61,7 @@ export async function listIssuedInvoices(
       .select({
         ...{ id, ordinal, number, totalPaise, paidPaise },
         invoiceId: id,
+        notes: notesOf('invoices.id'),
         issuedAt: sql<Day>`${invoices.issuedAt}::text`,
         dueAt: sql<Day>`${invoices.dueAt}::text`,
         isVoid: sql<boolean>`${invoices.status} = 'void'`,

@@ -2,6 +2,9 @@ import type { CallArguments } from '@lorrybook/domain/api/call';
 import { found, notFound, Refusal } from '@lorrybook/domain/api/problem';
 import { customerPageCalls as calls } from '@lorrybook/domain/customers/calls';
 import { invoicePaper } from '@lorrybook/domain/documents/invoice';
+import { creditNotePaper, debitNotePaper } from '@lorrybook/domain/documents/note';
+import type { Paper } from '@lorrybook/domain/documents/paper';
+import type { InvoiceDetail } from '@lorrybook/domain/invoices/record';
 import {
   STATEMENT_COLUMNS,
   statementRows,
@@ -31,6 +34,16 @@ import { listShipments, SHIPMENT_COLUMNS } from './shipments';
 const limit = 25;
 
 type PageCall = (typeof calls)[keyof typeof calls];
+
+function paperOfNote(invoice: InvoiceDetail, id: string): Paper {
+  const debit = invoice.debitNotes.find((note) => note.id === id);
+  if (debit) return debitNotePaper(invoice, debit);
+  for (const bill of [invoice, ...invoice.debitNotes]) {
+    const credit = bill.creditNotes.find((note) => note.id === id);
+    if (credit) return creditNotePaper(invoice, credit, bill);
+  }
+  throw notFound('Note');
+}
 
 export function serveCustomerPages(router: Router): void {
   const { services } = router;
@@ -78,10 +91,13 @@ export function serveCustomerPages(router: Router): void {
       bills: await list(work, visit.party.id, { cursor, limit }),
     });
   });
-  servePage(calls.invoice, async (work, { party, company }, { params }) => {
+  servePage(calls.invoice, async (work, { party, company }, { params, query }) => {
     const { partyId, status } = await readInvoiceRow(work, params.id);
     if (partyId !== party.id || status === 'draft') throw notFound('Invoice');
-    return invoicePaper(await readInvoice(work, params.id), company).markup;
+    const invoice = await readInvoice(work, params.id);
+    return (
+      query.note ? paperOfNote(invoice, query.note) : invoicePaper(invoice, company)
+    ).markup;
   });
   servePage(calls.statement, async (work, visit, { query }) => {
     const period = periodOf(query, indianDay(work.now));

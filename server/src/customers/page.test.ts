@@ -145,3 +145,16 @@ test('it asks for what is unpaid less credit, and the statement agrees', async (
     /Brought forward,+500.00.*,1450.00\r\n$/s
   );
 });
+
+test('a debit note is a bill of its own, and each note opens as its paper', async () => {
+  const invoice = await books.bill(1000_00);
+  const debit = await books.debit(invoice.id, 200_00);
+  const [credit] = (await books.credit(invoice.id, 100_00)).creditNotes;
+  const url = await linkOf(books.firm.consignor);
+  const bills = await open(`${url}/bills`);
+  expect(bills).toContain(`<h2>${debit.number}</h2>`);
+  expect(await open(linkIn(bills, 'View debit note'))).toContain(`Quote ${debit.number}`);
+  const all = await open(`${url}/bills?show=all`);
+  expect(await open(linkIn(all, credit.number))).toContain('This note reduces');
+  expect(await statusOf(`${url}/bills/${invoice.id}?note=${invoice.id}`)).toBe(404);
+});

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import type { Page, PageQuery } from '@lorrybook/domain/api/paging';
 import {
   BYTE_ORDER_MARK,
@@ -9,7 +8,7 @@ import {
 } from '@lorrybook/domain/csv/write';
 import type { FastifyReply } from 'fastify';
 import type { Services } from '../services';
-import { countTransfer, STALLED_MS } from './transfers';
+import { sendDownload } from './download';
 
 /** Other calls wait while a page is read and written, so it is small. */
 const PAGE_ROWS = 200;
@@ -25,17 +24,15 @@ interface CsvDownload<T> {
 }
 
 /** Streams a file page by page, as fast as the caller takes it. Return it from `router.direct`. */
-export async function sendCsv<T>(
+export function sendCsv<T>(
   { heavy }: Services,
   reply: FastifyReply,
   { companyId, name, columns, readPage, byteOrderMark = true }: CsvDownload<T>
 ): Promise<unknown> {
-  countTransfer(reply, 'exportsOfCompany', companyId);
   const readInTurn = (cursor?: string): Promise<Page<T>> =>
     heavy.run('rows', companyId, () => readPage({ limit: PAGE_ROWS, cursor }));
-  // Read before anything is sent, so that a refusal still gets its own status.
-  let page = await readInTurn();
   async function* chunks(): AsyncGenerator<string> {
+    let page = await readInTurn();
     const mark = byteOrderMark ? BYTE_ORDER_MARK : '';
     yield mark + csvHeading(columns) + csvRecords(columns, page.items);
     while (page.nextCursor) {
@@ -43,10 +40,10 @@ export async function sendCsv<T>(
       yield csvRecords(columns, page.items);
     }
   }
-  // Node gives a write that has partly gone a second period.
-  reply.raw.setTimeout(STALLED_MS / 2);
-  return reply
-    .type(`${CSV_MIME_TYPE}; charset=utf-8`)
-    .header('content-disposition', `attachment; filename="${name}"`)
-    .send(Readable.from(chunks(), { objectMode: false }));
+  return sendDownload(reply, {
+    companyId,
+    name,
+    mimeType: CSV_MIME_TYPE,
+    chunks: chunks(),
+  });
 }

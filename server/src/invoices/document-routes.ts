@@ -4,7 +4,8 @@ import { summariseMonth } from '@lorrybook/domain/invoices/month-end';
 import { monthEndCalls, monthFileName } from '@lorrybook/domain/invoices/month-end-calls';
 import { paymentPageCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { indianDay } from '@lorrybook/domain/time';
-import { asMember } from '../db/work';
+import { turnsOf } from '../db/turns';
+import { sendDownload } from '../http/download';
 import { sendPublicPage } from '../http/public-page';
 import type { Router } from '../http/router';
 import { readFiling, setFiled } from './filing';
@@ -24,21 +25,13 @@ export function serveMonthEnd(router: Router): void {
   router.scoped(monthEndCalls.setFiled, (work, { params, query, body }) =>
     setFiled(work, params.month, query.gstin, body)
   );
-  router.direct(
-    monthEndCalls.file,
-    async ({ params: { month, file }, query: { gstin } }, { caller, reply }) => {
-      const entries = await asMember(router.services, caller.member, (work) =>
-        readMonth(work, month, gstin)
-      );
-      return reply
-        .type(`${CSV_MIME_TYPE}; charset=utf-8`)
-        .header(
-          'content-disposition',
-          `attachment; filename="${monthFileName(month, file, gstin)}"`
-        )
-        .send(monthCsv(entries, file));
-    },
-    { heavy: 'rows' }
+  router.direct(monthEndCalls.file, ({ params, query: { gstin } }, { caller, reply }) =>
+    sendDownload(reply, {
+      companyId: caller.member.companyId,
+      name: monthFileName(params.month, params.file, gstin),
+      mimeType: CSV_MIME_TYPE,
+      chunks: monthCsv(turnsOf(router.services, caller.member), { ...params, gstin }),
+    })
   );
 }
 

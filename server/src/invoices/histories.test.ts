@@ -10,6 +10,8 @@ import { expect, test } from 'vitest';
 import { selectRows } from '../db/database';
 import { Books } from '../testing/books';
 import { ACTIONS, filesOf, type History, newHistory } from '../testing/ledger-history';
+import { accountantFile, returnTotals } from '../testing/month-files';
+import { tallyFaults } from '../testing/tally-audit';
 import { testServer } from '../testing/test-server';
 
 const SEED = Number(process.env.SEED ?? 2627);
@@ -248,6 +250,15 @@ async function checkMonths({ books }: History, issued: InvoiceDetail[]) {
     expect(await column(taxable, 'b2b', 'b2cl', 'b2cs', 'exemp', 'cdnr', 'cdnur')).toBe(
       net('subtotalPaise')
     );
+    expect(
+      returnTotals(await accountantFile(books.admin, 'gstr1', month, gstin))
+    ).toEqual({
+      inSections: net('subtotalPaise'),
+      inHsn: net('subtotalPaise'),
+      cgst: net('cgstPaise'),
+      igst: net('igstPaise'),
+      documents: all.length,
+    });
     expect(await column(taxable, 'hsn-b2b', 'hsn-b2c')).toBe(net('subtotalPaise'));
     expect(await column(/^Central/, 'hsn-b2b', 'hsn-b2c')).toBe(net('cgstPaise'));
     expect(await column(/^Integrated/, 'hsn-b2b', 'hsn-b2c')).toBe(net('igstPaise'));
@@ -305,6 +316,7 @@ test(
           for (const invoice of billsOf(issued)) checkSettlement(history, invoice);
           await checkAccounts(history, issued.filter(isPosted));
           await checkMonths(history, issued);
+          expect(await tallyFaults(server, books)).toEqual([]);
           for (const filed of history.filed.values())
             expect(await filesOf(history, filed)).toEqual(filed.files);
         }

@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { Books } from '../testing/books';
 import { ledgerFaults, ledgerRows } from '../testing/ledger-audit';
 import { ACTIONS, attempt, choose, newHistory } from '../testing/ledger-history';
+import { tallyFaults } from '../testing/tally-audit';
 import { testServer } from '../testing/test-server';
 
 const SEED = Number(process.env.SEED ?? 1118);
@@ -81,6 +82,7 @@ async function play(steps) {
     posted = [...rows];
     expect(await ledgerFaults(db)).toEqual([]);
   }
+  expect(await tallyFaults(server, books)).toEqual([]);
   for (const params of [...history.parties, consignee]) {
     const items = await books.admin.listAll(accountCalls.statement, {}, params);
     const { balancePaise } = await books.admin.send(accountCalls.read, { params });

@@ -17,7 +17,7 @@ export async function sendPodFile(
   part: PodPart
 ): Promise<Buffer> {
   const { path, type, ending } = FILES[part];
-  const bytes = await files.get(found(pod[path], 'Signature'));
+  const bytes = await files.get(found(pod[path], 'Picture'));
   reply
     .type(type)
     .header('content-disposition', `attachment; filename="POD-${pod.number}${ending}"`);

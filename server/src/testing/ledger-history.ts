@@ -10,6 +10,7 @@ import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { addDays, DAY_MS, indianDay } from '@lorrybook/domain/time';
 import { type Books, paymentBody, SURAT_GSTIN } from './books';
+import { accountantFile } from './month-files';
 import type { ScratchServer } from './scratch-server';
 import { on } from './trips';
 
@@ -68,7 +69,11 @@ export function filesOf(
   { books }: History,
   { month, gstin }: Omit<FiledMonth, 'files'>
 ): Promise<string[]> {
-  return Promise.all(MONTH_FILES.map((file) => books.monthFile(month, file, gstin)));
+  return Promise.all([
+    accountantFile(books.admin, 'gstr1', month, gstin),
+    accountantFile(books.admin, 'tally', month, gstin),
+    ...MONTH_FILES.map((file) => books.monthFile(month, file, gstin)),
+  ]);
 }
 
 export const choose = <T>(items: readonly T[], pick: number): T =>

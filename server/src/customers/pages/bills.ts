@@ -31,9 +31,11 @@ function stateOf(
 function billCard(visit: Visit, bill: CustomerBill, today: Day): Html {
   const { invoiceId: id, totalPaise, paidPaise } = bill;
   const isPartPaid = paidPaise > 0 && paidPaise < totalPaise;
+  const paper = (label: string, note?: string): Html =>
+    linkTo(label, hrefOf(visit, calls.invoice, { id: id ?? '', query: { note } }));
   const links =
     id &&
-    html`<p class="links">${linkTo('View invoice', hrefOf(visit, calls.invoice, { id }))}${!bill.isVoid && linkTo('Shipments and PODs', hrefOf(visit, calls.shipments, { query: { bill: id } }))}</p>`;
+    html`<p class="links">${id === bill.id ? paper('View invoice') : paper('View debit note', bill.id)}${!bill.isVoid && linkTo('Shipments and PODs', hrefOf(visit, calls.shipments, { query: { bill: id } }))}${bill.notes.map((note) => paper(note.number, note.id))}</p>`;
   return html`<section class="card"><div class="spread"><h2>${bill.number ?? 'Opening balance'}</h2><b class="figure">${formatRupees(isPartPaid ? totalPaise - paidPaise : totalPaise)}</b></div>
 <div class="spread soft"><span>${formatDay(bill.issuedAt)}${isPartPaid && ` · left of ${formatRupees(totalPaise)}`}</span>${stateOf(bill, today)}</div>${links}</section>`;
 }

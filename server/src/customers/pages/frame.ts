@@ -13,15 +13,16 @@ nav{display:flex;gap:4px;padding:4px;border-radius:99px;background:var(--card)}
 nav a{flex:auto;padding:11px 8px;border-radius:99px;color:var(--ink);font-weight:600;text-align:center;text-decoration:none}
 nav [aria-current]{background:var(--raised);color:var(--marigold)}
 form{display:flex;flex-wrap:wrap;align-items:end;gap:8px}
-label{flex:1 1 140px;min-width:0}
+label{flex:99 1 140px;min-width:0}
 input{display:block;width:100%;height:50px;margin-top:6px;padding:0 12px;border:1px solid var(--line);border-radius:14px;background:var(--card);color:var(--ink);font:inherit;font-size:16px}
-form .button{padding-inline:20px;border:0;font:inherit;font-weight:700;cursor:pointer}
+form .button{flex:auto;padding-inline:20px;border:0;font:inherit;font-weight:700;cursor:pointer}
 :focus-visible{outline:2px solid var(--marigold);outline-offset:2px}
 .cards,.stack{display:grid;grid-template-columns:minmax(0,1fr);gap:8px;align-content:start}
 .stack{gap:16px}
 .card{display:flex;flex-direction:column;gap:4px}
 .card.pay{gap:12px}
 .spread{display:flex;flex-wrap:wrap;justify-content:space-between;align-items:baseline;column-gap:16px}
+.spread>:last-child{margin-left:auto}
 .figure{white-space:nowrap;font-variant-numeric:tabular-nums}
 .amount{font-size:min(40px,8.5vw);font-weight:700;line-height:1.15;letter-spacing:-.02em}
 .links{display:flex;flex-wrap:wrap;column-gap:20px}

@@ -54,7 +54,7 @@ ${partyInvoiceNo && html`<p>Goods invoice <b>${partyInvoiceNo}</b></p>`}
 <p>${shipment.originCity} to ${shipment.destCity}</p>
 <p class="soft">${shipment.consignorName} to ${shipment.consigneeName}</p>
 <p class="soft">${load.filter(Boolean).join(' · ')}</p>${news(shipment)}
-${chargesPaise ? html`<p><span class="figure">${formatRupees(chargesPaise)}</span> <span class="soft">before GST${billNumber && ` · on ${billNumber}`}</span></p>` : ''}`;
+${chargesPaise ? html`<p><span class="figure">${formatRupees(chargesPaise)}</span> <span class="soft">before GST ${billNumber && html`<span class="figure">on ${billNumber}</span>`}</span></p>` : ''}`;
 }
 
 export function shipmentsPage(

@@ -45,6 +45,10 @@ export type Account =
   | 'written_off'
   | 'opening';
 
+// Written without parameters, so that a query and its partial index match.
+export const HAS_TDS = sql`(tds_paise <> 0)`;
+export const ENTERED_IN_A_LATER_MONTH = sql`(day < date_trunc('month', entered_at at time zone interval '05:30'))`;
+
 // Triggers refuse any change to a row of the first three tables.
 
 export const entries = pgTable(
@@ -94,6 +98,10 @@ export const entries = pgTable(
       .on(table.companyId, table.ordinal)
       .where(sql`kind = 'payment'`),
     index('entries_by_day').on(table.companyId, table.day),
+    index('entries_with_tds').on(table.companyId, table.day).where(HAS_TDS),
+    index('entries_entered_later')
+      .on(table.companyId, table.enteredAt)
+      .where(ENTERED_IN_A_LATER_MONTH),
     index('entries_by_party').on(table.companyId, table.partyId),
     index('entries_by_invoice')
       .on(table.companyId, table.invoiceId)

@@ -1,4 +1,4 @@
-import { addDays } from '@lorrybook/domain/time';
+import { addDays, financialYear } from '@lorrybook/domain/time';
 import { type Specimen, today } from './specimen';
 
 export const CUSTOMERS: Record<string, Specimen> = {
@@ -30,4 +30,21 @@ export const CUSTOMERS: Record<string, Specimen> = {
   ],
   'GET /invoices/{id}/pods': ['staff', (ids) => ({ at: [ids.invoice] })],
   'GET /invoices/{id}/pods/pictures': ['staff', (ids) => ({ at: [ids.invoice] })],
+  'GET /month-end/{month}/gstr1.json': ['staff', () => ({ at: [today().slice(0, 7)] })],
+  'GET /month-end/{month}/tally.xml': ['staff', () => ({ at: [today().slice(0, 7)] })],
+  'GET /tally/ledgers': ['staff'],
+  'PATCH /tally/ledgers/{account}': [
+    'staff',
+    () => ({ at: ['bank'], body: { name: 'Example Bank' } }),
+  ],
+  'GET /parties/{id}/tally-ledger': ['staff', (ids) => ({ at: [ids.consignor] })],
+  'PATCH /parties/{id}/tally-ledger': [
+    'staff',
+    (ids) => ({ at: [ids.consignor], body: { name: 'Deccan' } }),
+  ],
+  'GET /tds/{year}': ['staff', () => ({ at: [`${financialYear(today())}`] })],
+  'GET /tds/{year}/register.csv': [
+    'staff',
+    () => ({ at: [`${financialYear(today())}`] }),
+  ],
 };

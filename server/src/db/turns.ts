@@ -1,0 +1,28 @@
+import type { Member } from '@lorrybook/domain/company/members';
+import type { Services } from '../services';
+import { asMember, type Work } from './work';
+
+/** Runs one step of a long reading in the company's turn, in a transaction of its own. */
+export type InTurn = <T>(step: (work: Work) => Promise<T>) => Promise<T>;
+
+export const turnsOf =
+  (services: Services, member: Member): InTurn =>
+  (step) =>
+    services.heavy.run('rows', member.companyId, () => asMember(services, member, step));
+
+/** Other calls wait while a page is read and written, so it is small. */
+const PAGE_ROWS = 250;
+
+/** Reads the records that `ids` name a page at a time, and gives them in that order. */
+export async function* pagesById<T extends { id: string }>(
+  inTurn: InTurn,
+  ids: readonly string[],
+  read: (work: Work, ids: string[]) => Promise<T[]>
+): AsyncGenerator<T[]> {
+  for (let start = 0; start < ids.length; start += PAGE_ROWS) {
+    const page = ids.slice(start, start + PAGE_ROWS);
+    const rows = await inTurn((work) => read(work, page));
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    yield page.flatMap((id) => byId.get(id) ?? []);
+  }
+}
