@@ -22,10 +22,14 @@ function figures(lines: readonly ChallanLine[]): Html {
 <td class="figure">${collectPaise > 0 && formatRupees(collectPaise)}</td><td></td>`;
 }
 
-function lineRow(line: ChallanLine): Html {
+/** A challan this short has the room for a second line to each door. */
+const MOST_WITH_DOORS = 20;
+
+function lineRow(line: ChallanLine, withDoor: boolean): Html {
   const words = [line.consignorName, line.consigneeName, line.destCity, line.goods];
   return html`<tr><td><b>${line.number}</b></td>${words.map((text) => html`<td class="cut">${text}</td>`)}
-<td>${line.ewayBillNo && formatEwayBill(line.ewayBillNo)}</td>${figures([line])}</tr>`;
+<td>${line.ewayBillNo && formatEwayBill(line.ewayBillNo)}</td>${figures([line])}</tr>
+${withDoor && line.door && html`<tr><td></td><td colspan="9" class="door">${line.consigneeName}, ${line.door}</td></tr>`}`;
 }
 
 function totalRow(kind: string, label: string, lines: readonly ChallanLine[]): Html {
@@ -35,7 +39,8 @@ function totalRow(kind: string, label: string, lines: readonly ChallanLine[]): H
 
 function table(lines: readonly ChallanLine[]): Html {
   const stops = [...groupBy(lines, ({ stop }) => stop)].map(
-    ([stop, own]) => html`${totalRow('group', stop, own)}${own.map(lineRow)}`
+    ([stop, own]) =>
+      html`${totalRow('group', stop, own)}${own.map((line) => lineRow(line, lines.length <= MOST_WITH_DOORS))}`
   );
   return html`<table class="register"><thead><tr><th>LR No.</th><th width="17%">Consignor</th><th width="17%">Consignee</th>
 <th width="9%">To</th><th width="9%">Goods</th><th>E-way bill</th><th class="figure">Pkgs</th><th class="figure">Weight</th>

@@ -7,6 +7,7 @@ export const REGISTER_STYLE = `${ACCOUNT_STYLE}${PAGE_NUMBERS}
 .register th,.register td{padding:1pt 3pt;white-space:nowrap}
 .register th{font-size:7.5pt}
 .register .cut{max-width:0;overflow:hidden;text-overflow:ellipsis}
+.register .door{white-space:normal;color:#444}
 .register .group{break-after:avoid;font-weight:700}
 .register .sum{break-before:avoid;font-weight:700}
 .sign{padding-top:26pt}`;

@@ -42,6 +42,7 @@ const stockSchema = z.object({
   coming: z.array(comingSchema),
   onward: totalsSchema,
   delivery: totalsSchema,
+  /** Open in the whole company, since what one branch lacks may lie in another. */
   shortageCount: z.int(),
 });
 export type Stock = z.infer<typeof stockSchema>;

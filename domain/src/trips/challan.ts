@@ -1,3 +1,4 @@
+import { formatPhone } from '../india/phone';
 import {
   type Challan,
   type ChallanLine,
@@ -11,13 +12,18 @@ export function carriedCount(leg: Pick<Leg, 'packageCount' | 'missingCount'>): n
   return leg.packageCount - (leg.missingCount ?? 0);
 }
 
+function doorOf({ consignee: { address, phone } }: Leg): string {
+  return [address, phone && formatPhone(phone)].filter(Boolean).join(' · ');
+}
+
 function linesOf(trip: Pick<TripDetail, 'stops'>, load: readonly Leg[]): ChallanLine[] {
-  return stopsOf(load, trip.stops).flatMap(({ city, consignments }) =>
+  return stopsOf(load, trip.stops).flatMap(({ city, branchId, consignments }) =>
     consignments.map((leg) => ({
       stop: city,
       number: leg.number,
       consignorName: leg.consignor.name,
       consigneeName: leg.consignee.name,
+      ...(!branchId && { door: doorOf(leg) }),
       destCity: leg.destCity,
       goods: leg.goods || (leg.vehicleType ?? ''),
       ewayBillNo: leg.ewayBillNo,

@@ -97,6 +97,8 @@ const challanLineSchema = z.object({
   number: z.string(),
   consignorName: z.string(),
   consigneeName: z.string(),
+  /** The consignee's address and phone, for goods that this truck takes to the door. */
+  door: z.string().optional(),
   destCity: z.string(),
   goods: z.string(),
   ewayBillNo: optionalText,

@@ -101,6 +101,11 @@ export function stillAboard(trip: Pick<TripDetail, 'consignments'>): Leg[] {
   return trip.consignments.filter(({ outcome }) => outcome === null);
 }
 
+/** It comes off into a godown, so this trip neither delivers it nor collects for it. */
+export function isForBranch({ stops = [] }: Pick<Trip, 'stops'>, leg: Leg): boolean {
+  return Boolean(plannedStopOf(leg, stops)?.branchId);
+}
+
 /** The truck has brought it to its town on this trip, or loaded it there. */
 export function hasArrived({ status, outAgain }: Leg): boolean {
   return status === 'arrived' && !outAgain;
@@ -137,11 +142,9 @@ export function nextStep(
   const aboard = stillAboard(trip);
   if (trip.status === 'planned') return aboard.length > 0 ? { kind: 'start' } : undefined;
   if (trip.status === 'completed') return undefined;
-  const isForBranch = (leg: Leg): boolean =>
-    Boolean(plannedStopOf(leg, trip.stops ?? [])?.branchId);
-  const atDoor = (leg: Leg): boolean => hasArrived(leg) && !isForBranch(leg);
+  const atDoor = (leg: Leg): boolean => hasArrived(leg) && !isForBranch(trip, leg);
   // Withdrawn or returned goods go to no door.
-  const bound = aboard.filter((leg) => !leg.flag || isForBranch(leg));
+  const bound = aboard.filter((leg) => !leg.flag || isForBranch(trip, leg));
   const consignment = bound.find((leg) => atDoor(leg) && !leg.note);
   if (consignment) return { kind: 'deliver', consignment };
   const ahead = stopsOf(

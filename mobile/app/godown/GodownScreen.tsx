@@ -41,6 +41,8 @@ export function GodownScreen(params: NonNullable<GodownParams['Godown']>): React
   const parts = partsOf(stock.data);
   const [chosen, setPart] = useState<Part>();
   const part = chosen ?? parts.find(({ count }) => count > 0)?.value ?? 'coming';
+  // It opens on the first part that has anything, and then stays there as goods come and go.
+  if (!chosen && stock.isFetchedAfterMount) setPart(part);
   const shelf = { branchId, stock };
   return (
     <Screen

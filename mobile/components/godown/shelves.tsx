@@ -29,10 +29,13 @@ interface ShelfProps {
 function Totals({ of }: { of: readonly StockTotals[] }): ReactNode {
   const count = sumOf(of, (each) => each.count);
   if (count === 0) return null;
-  const detail = describeBulk({
-    packageCount: sumOf(of, (each) => each.packageCount),
-    weightKg: sumKg(of.map((each) => each.weightKg)),
-  });
+  const detail = describeBulk(
+    {
+      packageCount: sumOf(of, (each) => each.packageCount),
+      weightKg: sumKg(of.map((each) => each.weightKg)),
+    },
+    '\n'
+  );
   const toPay = formatRupees(sumOf(of, (each) => each.collectPaise));
   return (
     <SummaryCards

@@ -17,16 +17,16 @@ import { LastSeenLine } from '@/components/tracking/LastSeenLine';
 import { useTrip } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 
-export function describeBulk({
-  packageCount,
-  weightKg,
-}: Pick<StockTotals, 'packageCount' | 'weightKg'>): string {
+export function describeBulk(
+  { packageCount, weightKg }: Pick<StockTotals, 'packageCount' | 'weightKg'>,
+  between = ' · '
+): string {
   return [
     packageCount > 0 && countOf(packageCount, 'package'),
     weightKg > 0 && formatKg(weightKg),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(between);
 }
 
 function ToPay({ paise }: { paise: number }): ReactNode {
@@ -119,7 +119,7 @@ export function HeldCard({ goods }: { goods: HeldGoods }): ReactNode {
       </Spread>
       {missingCount > 0 && (
         <Caption color="$fault">
-          {countOf(missingCount, 'more package')} short on the way
+          {countOf(missingCount, 'package')} went short on the way
         </Caption>
       )}
       {vehicleNo && <Caption color="$moving">Goes on {vehicleNo}</Caption>}

@@ -5,6 +5,7 @@ import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
 import { carriedCount } from '@lorrybook/domain/trips/challan';
 import type { Leg } from '@lorrybook/domain/trips/record';
+import { isForBranch } from '@lorrybook/domain/trips/stops';
 import { formatKg } from '@lorrybook/domain/words';
 import type { ReactNode } from 'react';
 import { StatusBadge } from '@/components/bookings/StatusBadge';
@@ -94,6 +95,9 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
   const { consignor, consignee, number } = leg;
   const running = trip.status === 'running';
   const canDeliver = running && leg.status !== 'assigned' && !leg.flag;
+  const forBranch = isForBranch(trip, leg);
+  const deliver = (): void =>
+    nav.go('Deliver', { consignmentId: leg.id, tripId: trip.id });
   // Before the goods are picked up, it is the consignor whom a driver has to find.
   const [near, far] =
     leg.status === 'assigned' ? [consignor, consignee] : [consignee, consignor];
@@ -103,6 +107,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
         label: 'Open booking',
         run: () => nav.go('BookingDetail', { id: leg.id }),
       },
+      canDeliver && forBranch && { label: t('Deliver'), run: deliver },
       canDeliver && {
         label: t('Could not deliver'),
         run: () => onOpen({ name: 'attempt', leg }),
@@ -130,7 +135,9 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
       <Heading leg={leg} />
       <Strong>{consignee.name}</Strong>
       <Caption color="$ink">
-        {[consignee.address, consignee.city].filter(Boolean).join(', ')}
+        {forBranch
+          ? leg.destCity
+          : [consignee.address, consignee.city].filter(Boolean).join(', ')}
       </Caption>
       <Caption numberOfLines={2}>{goodsLine(leg)}</Caption>
       <Caption numberOfLines={3}>
@@ -141,7 +148,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
       {leg.remark ? (
         <Caption>{t('Note: {remark}', { remark: leg.remark })}</Caption>
       ) : null}
-      {leg.collectPaise > 0 && (
+      {leg.collectPaise > 0 && !forBranch && (
         <Strong color="$waiting">
           {t('Collect {amount}', { amount: formatRupees(leg.collectPaise) })}
         </Strong>
@@ -157,15 +164,13 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
           />
         ) : null}
         <Column flex={1}>
-          {canDeliver && (
+          {canDeliver && !forBranch && (
             <Button
               kind="secondary"
               size="small"
               label={t('Deliver')}
               spokenLabel={t('Deliver {number}', { number })}
-              onPress={() =>
-                nav.go('Deliver', { consignmentId: leg.id, tripId: trip.id })
-              }
+              onPress={deliver}
             />
           )}
         </Column>

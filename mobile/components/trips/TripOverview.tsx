@@ -8,7 +8,7 @@ import { formatRupees } from '@lorrybook/domain/money';
 import { formatInstant } from '@lorrybook/domain/time';
 import type { Taking, TripDetail } from '@lorrybook/domain/trips/record';
 import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
-import { describeJourney, stillAboard } from '@lorrybook/domain/trips/stops';
+import { describeJourney, isForBranch, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { UnloadingReports } from '@/components/godown/UnloadingReports';
@@ -117,7 +117,9 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
   const isOpen = trip.status !== 'completed';
   // On the road a driver needs the room for the next stop.
   const showsMeter = staff || trip.status === 'planned';
-  const collectPaise = sumOf(trip.consignments, (leg) => leg.collectPaise);
+  const collectPaise = sumOf(trip.consignments, (leg) =>
+    isForBranch(trip, leg) ? 0 : leg.collectPaise
+  );
   const unpaidPaise = sumOf(trip.consignments, (leg) => leg.unpaidPaise ?? 0);
   return (
     <>

@@ -4,6 +4,7 @@ import { godownCalls } from '@lorrybook/domain/godown/calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { sumOf } from '@lorrybook/domain/lists';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
+import { journeyCalls } from '@lorrybook/domain/tracking/journey';
 import { describeShipment, publicCalls } from '@lorrybook/domain/tracking/public';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { nextStep } from '@lorrybook/domain/trips/stops';
@@ -73,6 +74,8 @@ test('each branch sees its own part of the way, and every paper follows the hub'
     },
   ]);
   expect((await stock(surat)).coming).toEqual([]);
+  const board = await admin.send(journeyCalls.board, { query: {} });
+  expect(board.items).toMatchObject([{ destCities: ['Nashik'] }]);
 
   expect(await receive(admin, first, nashik)).toMatchObject({ unloadedCount: 2 });
   expect(await stock(nashik)).toMatchObject({

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import {
   type Counted,
+  type Counts,
   describeDifference,
   excessOf,
   shortOf,
   type TallyLine,
   tallyLines,
 } from '@lorrybook/domain/godown/tally';
-import { idsOf } from '@lorrybook/domain/lists';
+import { groupBy, idsOf } from '@lorrybook/domain/lists';
 import { canTravel } from '@lorrybook/domain/trips/load';
 import { missingCounts } from '../bookings/missing';
 import { liesIn, placeGoods } from '../bookings/place';
@@ -84,21 +85,35 @@ async function recordDifferences(
 ): Promise<void> {
   const { name: place } = spot;
   const branchId = spot.place.kind === 'branch' ? spot.place.branchId : null;
-  for (const { goods, consignmentId, number: _, ...counts } of differing) {
+  const countsOf = ({ expectedCount, receivedCount, damagedCount }: Counts): Counts => ({
+    expectedCount,
+    receivedCount,
+    damagedCount,
+  });
+  for (const [counts, alike] of groupBy(differing, (line) =>
+    JSON.stringify(countsOf(line))
+  )) {
     const note = {
       code: 'tallied',
       vehicleNo: trip.vehicleNo,
       place,
-      ...counts,
-    } as const;
-    await addEvents(work, 'note', [goods], { note, at });
-    const loss = { shortCount: shortOf(counts), damagedCount: counts.damagedCount };
-    if (loss.shortCount + loss.damagedCount === 0) continue;
-    await work.tx.insert(shortages).values({
-      ...{ id: randomUUID(), consignmentId, tripId: trip.id },
-      ...{ branchId, placeName: place, at, ...loss },
-    });
+      ...JSON.parse(counts),
+    };
+    await addEvents(
+      work,
+      'note',
+      alike.map(({ goods }) => goods),
+      { note, at }
+    );
   }
+  const losses = differing
+    .map((line) => ({
+      ...{ id: randomUUID(), consignmentId: line.consignmentId, tripId: trip.id },
+      ...{ branchId, placeName: place, at },
+      ...{ shortCount: shortOf(line), damagedCount: line.damagedCount },
+    }))
+    .filter(({ shortCount, damagedCount }) => shortCount + damagedCount > 0);
+  if (losses.length > 0) await work.tx.insert(shortages).values(losses);
   const numbers = differing.map(({ number }) => number);
   if (numbers.length > 0)
     await alertStaff(work, trip, { code: 'tally_differs', place, numbers });

@@ -116,10 +116,7 @@ export async function readStock(work: Work, id: string): Promise<Stock> {
     })),
     onward: totalsOf(lying.filter(({ isHome }) => !isHome)),
     delivery: totalsOf(lying.filter(({ isHome }) => isHome)),
-    shortageCount: await tx.$count(
-      shortages,
-      and(isNull(shortages.outcome), eq(shortages.branchId, id))
-    ),
+    shortageCount: await tx.$count(shortages, isNull(shortages.outcome)),
   };
 }
 

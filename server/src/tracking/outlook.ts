@@ -1,11 +1,13 @@
 import { groupBy } from '@lorrybook/domain/lists';
 import type { Progress } from '@lorrybook/domain/tracking/journey';
 import type { TripPosition } from '@lorrybook/domain/tracking/position';
+import { plannedStopOf } from '@lorrybook/domain/trips/stops';
 import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { IS_ABOARD } from '../bookings/last-location';
 import { isOneOf } from '../db/matching';
 import { consignments } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
+import { legs } from '../db/schema/deliveries';
 import { townsPassed } from '../db/schema/tracking';
 import { trips } from '../db/schema/trips';
 import type { Work } from '../db/work';
@@ -30,6 +32,7 @@ function readRoutes({ tx }: Work, tripIds: string[]) {
     originState: consignments.pickupStateCode,
     city: consignments.destCity,
     stateCode: consignments.destStateCode,
+    destBranchId: consignments.destBranchId,
   };
   return tx
     .select({
@@ -54,8 +57,19 @@ function readEnds({ tx }: Work, tripIds: string[]) {
       .where(eq(tripId, trips.id))
       .orderBy(order)
       .limit(1)})`;
+  const start = tx
+    .select({ city: legs.fromCity })
+    .from(legs)
+    .where(and(eq(legs.tripId, trips.id), eq(legs.loadedAt, trips.startedAt)))
+    .limit(1);
   return tx
-    .select({ id: trips.id, first: end(asc(at)), last: end(desc(at)) })
+    .select({
+      id: trips.id,
+      stops: trips.stops,
+      fromCity: sql<string | null>`(${start})`,
+      first: end(asc(at)),
+      last: end(desc(at)),
+    })
     .from(trips)
     .where(isOneOf(trips.id, tripIds));
 }
@@ -70,13 +84,19 @@ export async function readOutlooks(
   const ends = groupBy(await readEnds(work, tripIds), ({ id }) => id);
   return (tripId) => {
     const position = positions.get(tripId)?.[0] ?? null;
-    const routes = routesByTrip.get(tripId) ?? [];
-    const { first, last } = ends.get(tripId)?.[0] ?? {};
-    const booked = routes[0] && {
-      city: routes[0].originCity,
-      stateCode: routes[0].originState,
-    };
-    // Goods may have come by an earlier trip, so the first fix knows best where this one began.
+    const { first, last, fromCity, stops = [] } = ends.get(tripId)?.[0] ?? {};
+    const routes = (routesByTrip.get(tripId) ?? []).map((route) => {
+      const stop = plannedStopOf({ ...route, destCity: route.city }, stops);
+      return stop?.branchId && stop.city !== route.city
+        ? { ...route, city: stop.city, stateCode: null }
+        : route;
+    });
+    const [route] = routes;
+    const booked =
+      fromCity && fromCity !== route?.originCity
+        ? { city: fromCity, stateCode: null }
+        : route && { city: route.originCity, stateCode: route.originState };
+    // A truck may set off from a yard elsewhere, so the first fix knows best where it began.
     const from =
       townOf(first && !first.byHand ? first : booked) ?? townOf(first ?? undefined);
     return {
