@@ -10,6 +10,7 @@ import { buildWebApp } from '../web-app';
 import { STAFF } from './cast';
 import { openHaulier } from './haulier';
 import { HISTORY_DAYS, liveThroughHistory } from './history';
+import { stockTheHub } from './hub';
 import { sendOffTrucks } from './trucks';
 
 const DATA_DIR = join(ROOT, '.data-demo');
@@ -36,6 +37,7 @@ console.log('Filling it with a made-up company…');
 const haulier = await openHaulier({ url, codeFor: mailbox.codeFor });
 await liveThroughHistory(haulier, setClock);
 await sendOffTrucks(haulier, setClock);
+await stockTheHub(haulier);
 for (const lane of [0, 0, 4, 2]) await haulier.bookParcel(lane, Date.now());
 await haulier.firm.book({ type: 'ftl', freightPaise: 1_850_000 });
 offsetMs = 0;

@@ -97,8 +97,10 @@ export async function stockWorld(firm: Firm): Promise<World> {
   const book = async (): Promise<{ id: string }> => ({ id: (await firm.book()).id });
   const [booked, assigned, aboard, delivered, billed, unpaid, overpaid, drafted] =
     await Promise.all([book(), book(), book(), book(), book(), book(), book(), book()]);
+  // The benchmark stocks a company that has trucks already.
+  const vehicleNo = `MH12W${randomUUID().slice(0, 6)}`.toUpperCase();
   const vehicle = await admin.send(vehicleCalls.create, {
-    body: { id: randomUUID(), vehicleNo: 'MH12AB1234' },
+    body: { id: randomUUID(), vehicleNo },
   });
   const box = await admin.send(vehicleCalls.connectTracker, { params: vehicle });
   const short = await book();
@@ -112,7 +114,7 @@ export async function stockWorld(firm: Firm): Promise<World> {
   const runningTrip = await planTrip(
     firm,
     [aboard, delivered, billed, unpaid, overpaid, drafted, short],
-    { driverMemberId: replacedDriver.member.id }
+    { vehicleNo, driverMemberId: replacedDriver.member.id }
   );
   await admin.send(tripCalls.update, {
     params: runningTrip,
