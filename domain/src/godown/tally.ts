@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField } from '../api/fields';
+import { faultText } from '../language/translate';
 import { formatCount } from '../words';
 
 const countField = z
@@ -18,7 +19,7 @@ export function checkCounts(
   context: z.RefinementCtx
 ): void {
   if (damagedCount <= receivedCount) return;
-  const message = 'More are damaged than were received';
+  const message = faultText('More are damaged than were received');
   context.addIssue({ code: 'custom', path: ['damagedCount'], message });
 }
 

@@ -27,7 +27,9 @@ export function UnloadScreen({
   const aboard = trip.status === 'running' ? stillAboard(trip) : [];
   const legs = recount ? recountable(trip) : aboard;
   const [next] = stopsOf(legs, trip.stops);
-  const godown = godowns.find(({ id }) => id === (branchId ?? next?.branchId));
+  const godown =
+    godowns.find(({ id }) => id === (branchId ?? next?.branchId)) ??
+    godowns.find(({ city }) => recount && city === next?.city);
   return (
     <UnloadForm
       trip={trip}

@@ -107,7 +107,7 @@ function NewTripForm({
       <Columns>
         <Pane>
           <SubmitContext value={submit}>
-            <CrewFields form={form} isFullLoad={load[0]?.type === 'ftl'} />
+            <CrewFields form={form} />
           </SubmitContext>
           <TypedVehicleOnRoad control={form.control} />
           {hasGodowns && (

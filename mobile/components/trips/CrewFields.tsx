@@ -26,15 +26,9 @@ interface CrewFieldsProps {
   /** Who drives it as the form opens. */
   driver?: Named;
   hasLeft?: boolean;
-  isFullLoad: boolean;
 }
 
-export function CrewFields({
-  form,
-  hasLeft,
-  isFullLoad,
-  ...first
-}: CrewFieldsProps): ReactNode {
+export function CrewFields({ form, hasLeft, ...first }: CrewFieldsProps): ReactNode {
   const { control } = form;
   const { member } = useMe();
   const [driver, setDriver] = useState(first.driver);
@@ -81,16 +75,14 @@ export function CrewFields({
           <RecentTrucks typed={vehicleNo} picked={picked} onPick={repeat} />
         )}
       </Column>
-      {(!isFullLoad || hasCapacity) && (
-        <NumberField
-          control={control}
-          name="capacityKg"
-          label="Capacity"
-          icon={Weight}
-          unit={hasCapacity ? 'kg' : undefined}
-          placeholder="kg, if known"
-        />
-      )}
+      <NumberField
+        control={control}
+        name="capacityKg"
+        label="Capacity"
+        icon={Weight}
+        unit={hasCapacity ? 'kg' : undefined}
+        placeholder="kg, if known"
+      />
       <SwitchRow
         icon={Handshake}
         label="Hired truck"

@@ -33,7 +33,6 @@ export function CrewSheet({
         form={form}
         driver={{ id: driverMemberId, name: trip.driverName }}
         hasLeft={trip.status === 'running'}
-        isFullLoad={trip.type === 'ftl'}
       />
     </FormSheet>
   );

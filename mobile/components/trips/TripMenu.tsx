@@ -16,7 +16,7 @@ import { openMenu } from './menu';
 import type { OnTrip } from './TripSheets';
 
 export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
-  const { company, branch } = useMe();
+  const { company } = useMe();
   const nav = useNav();
   const hasGodowns = useGodowns().length > 0;
   const staff = useIsStaff();
@@ -52,8 +52,7 @@ export function TripMenu({ trip, onOpen }: OnTrip): ReactNode {
         hasGodowns &&
         recountable(trip).length > 0 && {
           label: 'Count what was unloaded',
-          run: () =>
-            nav.go('Unload', { tripId: trip.id, branchId: branch.id, recount: 'true' }),
+          run: () => nav.go('Unload', { tripId: trip.id, recount: 'true' }),
         },
       onTheRoad && {
         label: t('End with goods aboard'),
