@@ -498,7 +498,6 @@ export const hi = {
     'Its time is more than {days} days after the trip. Check the device’s date':
       'इसका समय ट्रिप के {days} दिन से भी बाद का है। फ़ोन की तारीख जाँचें',
     'More are damaged than were received': 'खराब नग, मिले हुए नग से ज़्यादा हैं',
-    'More are damaged than were received': 'टूटे नग मिले हुए नगों से ज़्यादा हैं',
     'Name a branch or a town': 'कोई ब्रांच या शहर चुनें',
     'No answer came, so this may have been saved. Retry to make sure.':
       'जवाब नहीं आया, शायद यह सेव हो गया हो। पक्का करने के लिए फिर कोशिश करें।',

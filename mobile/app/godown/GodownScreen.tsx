@@ -1,4 +1,5 @@
 import { ArrowLeftRight } from '@icons/ArrowLeftRight';
+import { Phone } from '@icons/Phone';
 import { Truck } from '@icons/Truck';
 import { godownCalls, type Shelf, type Stock } from '@lorrybook/domain/godown/calls';
 import { type ReactNode, useState } from 'react';
@@ -6,7 +7,14 @@ import { useCall } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { GodownSheet } from '@/components/godown/GodownSheet';
 import { ComingShelf, HeldShelf, ShortageShelf } from '@/components/godown/shelves';
-import { Button, type Option, Pill, Screen, Segmented } from '@/components/kit';
+import {
+  Button,
+  type ButtonProps,
+  type Option,
+  Pill,
+  Screen,
+  Segmented,
+} from '@/components/kit';
 import { useGodowns } from '@/features/godown/useGodowns';
 import { useNav } from '@/navigation/useNav';
 import type { GodownParams } from './routes';
@@ -44,6 +52,19 @@ export function GodownScreen(params: NonNullable<GodownParams['Godown']>): React
   // It opens on the first part that has anything, and then stays there as goods come and go.
   if (!chosen && stock.isFetchedAfterMount) setPart(part);
   const shelf = { branchId, stock };
+  const isStocked = parts.some(({ value, count }) => value === part && count > 0);
+  const steps: Partial<Record<Part, ButtonProps>> = {
+    onward: {
+      icon: Truck,
+      label: 'Load a truck',
+      onPress: () => nav.go('TripForm', { branchId }),
+    },
+    delivery: {
+      icon: Phone,
+      label: 'Call and deliver',
+      onPress: () => nav.go('CallList', { branchId }),
+    },
+  };
   return (
     <Screen
       title="Godown"
@@ -58,15 +79,7 @@ export function GodownScreen(params: NonNullable<GodownParams['Godown']>): React
         />
       }
       toolbar={<Segmented label="Show" options={parts} value={part} onChange={setPart} />}
-      footer={
-        part === 'onward' && stock.data?.onward.count ? (
-          <Button
-            icon={Truck}
-            label="Load a truck"
-            onPress={() => nav.go('TripForm', { branchId })}
-          />
-        ) : undefined
-      }
+      footer={isStocked && steps[part] && <Button {...steps[part]} />}
     >
       {part === 'coming' && <ComingShelf {...shelf} />}
       {(part === 'onward' || part === 'delivery') && (
