@@ -204,3 +204,68 @@ test('a booking that the server keeps failing on is reported, and can be set asi
   await shown(page, 'Everything is sent').waitFor();
   expect(await packageCounts()).toEqual([2, 1]);
 });
+
+test('a booking whose reply was lost is discarded, and the clerk is told that it had arrived', async () => {
+  const page = await openCounter();
+  await page.route('**/consignments', async (route) => {
+    await route.fetch();
+    await page.context().setOffline(true);
+    await route.abort();
+  });
+  await queueBooking(page, 4);
+  await button(page, 'View').click();
+  await button(page, /^Discard/).click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await shown(page, 'Everything is sent').waitFor();
+
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await shown(page, 'What you discarded had already arrived').waitFor();
+  await snap(page, 'sync-arrived');
+  await button(page, 'Open').click();
+  await page.getByRole('heading', { name: /000001$/ }).waitFor();
+});
+
+test('a waiting party’s correction holds, and discarding a party takes its bookings', async () => {
+  const page = await openCounter();
+  const openParties = async () => {
+    await page.getByRole('tab', { name: 'More' }).click();
+    await button(page, 'Parties').click();
+  };
+  const saveParty = async (name) => {
+    await field(page, 'Name').fill(name);
+    await button(page, 'Save party').click();
+    await shown(page, `Saved ${name}`).waitFor();
+  };
+  const queueParty = async (name, phone) => {
+    await openParties();
+    await button(page, 'New Party').first().click();
+    await field(page, 'Phone').fill(phone);
+    await pick(page, 'City', 'Pune', 'Pune');
+    await saveParty(name);
+  };
+  await loseSignal(page);
+  await queueParty('Zaveri Mils', '9000011111');
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await queueBooking(page, 2, 'Zaveri');
+  await openParties();
+  await button(page, /^Zaveri Mils/).click();
+  await saveParty('Zaveri Mills');
+  await button(page, 'View').click();
+  await button(page, 'Discard New party Zaveri Mills').click();
+  await shown(page, /deleted with it:\s+• Booking for Zaveri Mills/).waitFor();
+  await snap(page, 'sync-dependants');
+  await button(page, 'Discard all').click();
+  await shown(page, 'Everything is sent').waitFor();
+
+  await queueParty('Yadav Oil', '9000022222');
+  await button(page, /^Yadav Oil/).click();
+  await page.context().setOffline(false);
+  const saved = async () =>
+    (await firm.admin.send(partyCalls.list, { query: { q: 'Yadav' } })).items.map(
+      ({ name }) => name
+    );
+  await expect.poll(saved, PATIENTLY).toEqual(['Yadav Oil']);
+  await saveParty('Yadav Oils');
+  expect(await saved()).toEqual(['Yadav Oils']);
+});

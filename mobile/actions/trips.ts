@@ -20,6 +20,7 @@ import {
 import { v4 as uuid } from 'uuid';
 import { serverNowIso } from '@/api/clock';
 import { primeCall } from '@/api/queries';
+import { provedOn } from '@/features/trips/trip-jobs';
 import { isStepOf } from '@/outbox/job';
 import { unsentJobs } from '@/outbox/jobs';
 import { queueJob, submitJob } from './queue';
@@ -219,6 +220,7 @@ export function saveEnd(trip: TripDetail, reason?: string, at?: string): Promise
     {},
     {
       consignmentIds: idsOf(stillAboard(trip)),
+      provedIds: provedOn(trip.id, unsentJobs()),
       reason,
     },
     at

@@ -135,6 +135,8 @@ export const hi = {
     'Deliver it anyway?': 'फिर भी डिलीवरी दें?',
     'Deliver {number}': '{number} की डिलीवरी दें',
     Delivered: 'डिलीवर हुआ',
+    'Delivered, and the proof is on its way from the driver’s phone':
+      'डिलीवरी हो गई, सबूत ड्राइवर के फ़ोन से आना बाकी है',
     Delivery: 'डिलीवरी',
     Discard: 'मिटा दें',
     'Discard all': 'सब हटाएँ',

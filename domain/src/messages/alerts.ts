@@ -79,6 +79,8 @@ const ALERTS = {
     `${by} sent a step for a time when the trip or the goods were not theirs. Accept or reject it.`,
   ended_replaced: (end: Step & { reason: string }) =>
     `${did('ended this trip', end)}, but it is with another driver now.${end.reason && ` Their reason: ${end.reason}`}`,
+  proof_awaited: ({ numbers }: Goods) =>
+    `The driver has delivered ${listNumbers(numbers)}, and the proof is on its way from the phone. No other trip is needed.`,
   ended_with_goods: ({ numbers, reason }: Goods & { reason: string }) =>
     `Ended with goods aboard, which now need a trip: ${listNumbers(numbers)}. ${whyAboard(reason)}`,
 };

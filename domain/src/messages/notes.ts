@@ -78,6 +78,8 @@ const NOTES = {
   back_at: ({ city }: { city: string }) => `Arrived at ${city} again`,
   trip_ended: ({ vehicleNo, reason }: Vehicle & Reason) =>
     t('Trip of {vehicleNo} ended: {reason}', { vehicleNo, reason: whyAboard(reason) }),
+  proof_awaited: () =>
+    t('Delivered, and the proof is on its way from the driver’s phone'),
   not_delivered: ({ reason }: Reason) => t('Could not deliver: {reason}', { reason }),
   flagged: ({ flag, reason }: { flag: Flag | null } & Reason) =>
     `${flag ? t(FLAG_LABELS[flag]) : t('Back in service')}: ${reason}`,

@@ -82,6 +82,8 @@ export const endSchema = stepSchema.extend({
   reason: textField(400).optional(),
   /** What the driver saw still aboard. Goods that they never heard of need no reason. */
   consignmentIds: z.array(idField()).max(MAX_TRIP_CONSIGNMENTS).optional(),
+  /** Goods that the driver has delivered, whose proof is still on the phone. */
+  provedIds: z.array(idField()).max(MAX_TRIP_CONSIGNMENTS).optional(),
 });
 export type TripEnd = z.output<typeof endSchema>;
 

@@ -121,7 +121,7 @@ function launch() {
   return {
     ...(require('./tracking') as typeof import('./tracking')),
     ...(require('@/api/session') as typeof import('@/api/session')),
-    ...(require('@/outbox/jobs') as typeof import('@/outbox/jobs')),
+    ...(require('@/actions/queue') as typeof import('@/actions/queue')),
   };
 }
 

@@ -3,9 +3,10 @@ import { Refusal } from '@lorrybook/domain/api/problem';
 import { roleAllows } from '@lorrybook/domain/company/roles';
 import { faultText } from '@lorrybook/domain/language/translate';
 import type { Services } from '../services';
+import { findCaller } from './callers';
 import { linkMayCall } from './links';
 import { bearerSecret } from './secrets';
-import { type Caller, findCaller, signedOut } from './sessions';
+import { type Caller, signedOut } from './sessions';
 
 export function forbidden(access: Access): Refusal {
   const detail = faultText(

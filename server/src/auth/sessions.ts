@@ -6,12 +6,10 @@ import { faultText } from '@lorrybook/domain/language/translate';
 import { idsOf } from '@lorrybook/domain/lists';
 import { DAY_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { and, eq, exists, gt, isNotNull, lt, or, sql } from 'drizzle-orm';
-import { batched } from '../db/batcher';
 import type { Db } from '../db/database';
 import { grants, users } from '../db/schema/auth';
 import { members } from '../db/schema/company';
 import type { Services } from '../services';
-import { findLinkCaller, isLinkToken } from './links';
 import { hashSecret, newSecret } from './secrets';
 
 export const TOKEN_LIFE_MS = 15 * MINUTE_MS;
@@ -39,7 +37,7 @@ const ago = ({ now }: Services, ms: number): string =>
   new Date(now().getTime() - ms).toISOString();
 
 /** A token holds only if it was issued after this. */
-const tokenCutoff = (services: Services): string => ago(services, TOKEN_LIFE_MS);
+export const tokenCutoff = (services: Services): string => ago(services, TOKEN_LIFE_MS);
 
 async function issue(
   db: Db,
@@ -161,58 +159,4 @@ export async function dropExpiredSessions(services: Services): Promise<void> {
   await services.database.db
     .delete(grants)
     .where(lt(grants.issuedAt, ago(services, REFRESH_LIFE_MS)));
-}
-
-type CallerFinder = (tokenHash: string) => Promise<Caller | undefined>;
-
-/** Looks up the tokens of concurrent calls with one query. */
-function callerFinder(services: Services): CallerFinder {
-  const query = services.database.db
-    .select({
-      tokenHash: grants.tokenHash,
-      user: users,
-      sessionId: grants.sessionId,
-      member: members,
-    })
-    .from(grants)
-    .innerJoin(users, eq(users.id, grants.userId))
-    .leftJoin(
-      members,
-      and(
-        or(eq(members.userId, grants.userId), eq(members.codeUserId, grants.userId)),
-        sql`${members.active}`
-      )
-    )
-    .where(
-      and(
-        sql`${grants.tokenHash} = any(${sql.placeholder('hashes')}::text[])`,
-        gt(grants.issuedAt, sql.placeholder('since')),
-        // A code's user is nobody once he is not that company's driver.
-        or(isNotNull(users.email), isNotNull(members.id))
-      )
-    )
-    // With no name, the SQL is built once here and still planned for the tables as they are.
-    .prepare('');
-  return batched({
-    lanes: 2,
-    capacity: 500,
-    async run(hashes: string[]) {
-      const rows = await query.execute({ hashes, since: tokenCutoff(services) });
-      const callers = new Map(rows.map((row) => [row.tokenHash, row]));
-      return hashes.map((hash) => callers.get(hash));
-    },
-  });
-}
-
-const finders = new WeakMap<Services, CallerFinder>();
-
-/** Read afresh on every call, so a sign-out or a deactivation takes effect at once. */
-export function findCaller(
-  services: Services,
-  token: string
-): Promise<Caller | undefined> {
-  if (isLinkToken(token)) return findLinkCaller(services, token);
-  const find = finders.get(services) ?? callerFinder(services);
-  finders.set(services, find);
-  return find(hashSecret(token));
 }

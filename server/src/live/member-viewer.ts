@@ -1,7 +1,8 @@
 import type { Change } from '@lorrybook/domain/api/changes';
 import type { Member } from '@lorrybook/domain/company/members';
 import { isStaff } from '@lorrybook/domain/company/roles';
-import { findCaller, TOKEN_LIFE_MS } from '../auth/sessions';
+import { findCaller } from '../auth/callers';
+import { TOKEN_LIFE_MS } from '../auth/sessions';
 import { asMember } from '../db/work';
 import type { Services } from '../services';
 import { readPositions, visibleTripIds } from '../tracking/queries';

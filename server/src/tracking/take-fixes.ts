@@ -9,6 +9,8 @@ import { correctDeliveredPlaces } from './last-location';
 import { type Sender, type SentFix, tripKey } from './upload';
 
 const MAX_ATTEMPTS = 10;
+/** From memory, and then afresh. Behind a proxy, another process has often moved the trip on. */
+const BATCHED_ATTEMPTS = 2;
 
 /** Takes an admitted sender's fixes for a trip, and answers once they are committed. */
 export type TakeFixes = (
@@ -33,7 +35,7 @@ export function fixTaker(services: Services): TakeFixes {
     const { companyId } = sender;
     const upload = { sender, tripId, key: tripKey(companyId, tripId), fixes };
     for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-      const outcome = await (attempt === 0 ? inBatch : alone)(upload);
+      const outcome = await (attempt < BATCHED_ATTEMPTS ? inBatch : alone)(upload);
       // The first attempt may rest on memory, so it can never refuse.
       if (outcome === 'notFound' && attempt > 0) throw notFound('Trip');
       if (typeof outcome === 'string') continue;

@@ -229,3 +229,21 @@ test('to another driver or another company, the trip and its goods do not exist'
   ).toMatchObject({ status: 404 });
   expect((await admin.send(tripCalls.read, { params: trip })).alerts).toEqual([]);
 });
+
+test('a trip that ends ahead of a proof tells the office that the proof is on its way', async () => {
+  const { admin, driver, trip, near, far, read } = await openYard(server);
+  const openAlerts = async () =>
+    (await admin.send(tripCalls.read, { params: trip })).alerts.flatMap(
+      ({ clearedBy, message }) => (clearedBy === null ? message : [])
+    );
+  const { startedAt } = await startTrip(driver, trip);
+  await deliver(driver, near);
+  await endTrip(driver, trip, { consignmentIds: [], provedIds: [near.id, far.id] });
+  expect(await openAlerts()).toEqual([
+    expect.stringContaining(`delivered ${far.number}, and the proof is on its way`),
+  ]);
+
+  await deliver(driver, far, { at: startedAt });
+  expect((await read(far)).status).toBe('delivered');
+  expect(await openAlerts()).toEqual([]);
+});

@@ -48,6 +48,16 @@ async function takeBack(
     .where(eq(consignments.id, goods.id));
 }
 
+/** The trip's End said that this proof was to follow, and the office has left the goods alone. */
+async function awaitsProof({ tx }: Work, goods: ConsignmentRow): Promise<boolean> {
+  const wasPromised = sql`${legs.coded} ->> 'code' = 'proof_awaited'`;
+  const promises = await tx.$count(
+    legs,
+    and(eq(legs.consignmentId, goods.id), wasPromised)
+  );
+  return promises > 0 && goods.tripId === null && goods.flag === null;
+}
+
 /** The last step, whether a proof or a partner vouches for it. */
 export async function completeDelivery(
   work: Work,
@@ -232,8 +242,9 @@ export async function deliver(
     await holdStep(work, trip, 'pod', step);
     return { ...pod, held };
   }
+  const isAwaited = overtaken && (await awaitsProof(work, goods));
   await applyProof(work, goods, { trip, carrier }, { ...pod, collectedBy });
-  if (overtaken && trip && goods.status !== 'delivered') {
+  if (overtaken && !isAwaited && trip && goods.status !== 'delivered') {
     const { number, flag } = goods;
     await alertStaff(work, trip, {
       code: 'delivered_unaware',

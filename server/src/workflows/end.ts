@@ -5,6 +5,7 @@ import { listNumbers } from '@lorrybook/domain/messages/wording';
 import { stepBounds } from '@lorrybook/domain/timeline';
 import type { TripEnd } from '@lorrybook/domain/trips/input';
 import { and, eq, isNull, max, ne, or, sql } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import { HAS_PACKAGES_LEFT } from '../bookings/missing';
 import { CURRENT_PLACE } from '../bookings/place';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
@@ -86,7 +87,7 @@ function readStranded(
 export async function endTrip(
   work: MemberWork,
   id: string,
-  { reason = '', consignmentIds: seenIds, ...timing }: TripEnd
+  { reason = '', consignmentIds: seenIds, provedIds = [], ...timing }: TripEnd
 ): Promise<void> {
   const trip = await lockTrip(work, id);
   assertOnRoad(work, trip);
@@ -107,7 +108,8 @@ export async function endTrip(
     });
     return;
   }
-  const { aboard } = await lockLoad(work, trip);
+  const load = await lockLoad(work, trip);
+  const [proved, aboard] = partition(load.aboard, (row) => provedIds.includes(row.id));
   const known = aboard.filter((row) => seenIds?.includes(row.id) ?? true);
   if (known.length > 0 && !reason) throw reasonNeeded(known);
   const at = await timeEnd(work, trip, known, timing);
@@ -116,6 +118,7 @@ export async function endTrip(
     at,
     note: { code: 'trip_ended', vehicleNo: trip.vehicleNo, reason },
   });
+  await takeOff(work, proved, { at, note: { code: 'proof_awaited' } });
   const ended = await saveTrip(work, trip, {
     status: 'completed',
     endedAt: at,
@@ -126,6 +129,10 @@ export async function endTrip(
   if (left.length > 0) {
     const numbers = numbersOf(left);
     await alertStaff(work, ended, { code: 'ended_with_goods', numbers, reason }, left);
+  }
+  if (proved.length > 0) {
+    const numbers = numbersOf(proved);
+    await alertStaff(work, ended, { code: 'proof_awaited', numbers }, proved);
   }
   if (stranded.length > 0) {
     const numbers = numbersOf(stranded);

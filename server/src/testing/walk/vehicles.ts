@@ -6,7 +6,9 @@ export const VEHICLES: Record<string, Specimen> = {
   'GET /vehicles': ['staff', () => ({ query: { q: 'mh12' } })],
   'POST /vehicles': [
     'staff',
-    (ids) => ({ body: { id: id(), vehicleNo: 'KA01C1', usualDriverId: ids.driver } }),
+    (ids) => ({
+      body: { id: id(), vehicleNo: id().slice(0, 18), usualDriverId: ids.driver },
+    }),
   ],
   'PATCH /vehicles/{id}': [
     'staff',
