@@ -1,5 +1,6 @@
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { StoredJob } from './job';
-import { parkedJobs, readyJobs } from './order';
+import { dependantsOf, parkedJobs, readyJobs } from './order';
 
 const job = (id: string, details: Partial<StoredJob> = {}) =>
   ({ id, line: 'trips', needs: [], state: 'waiting', ...details }) as StoredJob;
@@ -47,4 +48,16 @@ test('a need that was sent or discarded holds nothing up', () => {
   expect(
     ready(job('party', { state: 'sent' }), job('booking', { needs: ['party', 'gone'] }))
   ).toEqual(['booking']);
+});
+
+test('a Start’s dependants are all that needs it, and the rest of its trip', () => {
+  const on = (id: string) => ({ call: tripCalls.arrive, input: { params: { id } } });
+  const start = job('start', { ...on('t1'), call: tripCalls.start });
+  const jobs = [
+    start,
+    job('town', on('t1')),
+    job('pod', { ...on('c1'), needs: ['start'] }),
+    job('other', on('t2')),
+  ];
+  expect(dependantsOf(jobs, start).map(({ id }) => id)).toEqual(['town', 'pod']);
 });

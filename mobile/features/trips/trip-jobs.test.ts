@@ -15,6 +15,8 @@ const leg = (id: string) => ({
   destCity: id,
   weightKg: 30,
   collectPaise: 500,
+  consignor: { name: 'Shah' },
+  consignee: { name: 'Naik' },
 });
 const planned = {
   id: 'trip',
@@ -88,4 +90,15 @@ test('goods that the office added meanwhile do not leave with a queued Start', (
 test('a list’s row takes its own trip’s steps, and no other’s', () => {
   expect(withQueuedStatus(planned, day).status).toBe('completed');
   expect(withQueuedStatus({ ...planned, id: 'other' }, day).status).toBe('planned');
+});
+
+test('a list’s row counts each consignment that was delivered offline, once', () => {
+  const row = { ...planned, consignmentCount: 3, deliveredCount: 0 };
+  const proofs = ['a', 'b', 'b', 'c'].map((id, index) => ({
+    ...job(`proof ${index}`, podCalls.create, id),
+    display: { id, tripId: 'trip' },
+  }));
+  expect(withQueuedStatus(row, proofs.slice(0, 3)).deliveredCount).toBe(2);
+  expect(withQueuedStatus(row, proofs).deliveredCount).toBe(3);
+  expect(withQueuedStatus({ ...row, id: 'other' }, proofs).deliveredCount).toBe(0);
 });
