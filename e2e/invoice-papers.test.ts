@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { invoicePaper } from '@lorrybook/domain/documents/invoice';
-import { creditNotePaper } from '@lorrybook/domain/documents/note';
+import { creditNotePaper, debitNotePaper } from '@lorrybook/domain/documents/note';
 import type { Paper } from '@lorrybook/domain/documents/paper';
 import { qrSvg } from '@lorrybook/domain/documents/qr';
 import { statementPaper } from '@lorrybook/domain/documents/statement';
@@ -11,7 +11,7 @@ import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import type { CreditNote, InvoiceLine } from '@lorrybook/domain/invoices/record';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
-import { Books } from '../server/src/testing/books';
+import { Books, SURAT_GSTIN } from '../server/src/testing/books';
 import { bookInTransit } from '../server/src/testing/trips';
 import { PAYABLE } from './support/accounts';
 import { openStage } from './support/stage';
@@ -119,7 +119,11 @@ test('a firm in Chandigarh charges UTGST, and declares nothing until it has conf
   books = await Books.open(
     stage.server,
     {},
-    { gstin: '04ZZZCC5005E1ZO', address: 'Sector 26, Chandigarh' }
+    {
+      gstin: '04ZZZCC5005E1ZO',
+      address: 'Sector 26, Chandigarh',
+      branch: { id: randomUUID(), name: 'Chandigarh', code: 'CHD' },
+    }
   );
   const text = await onePageOf(invoicePaper(await books.bill(1_500_00)), 'utgst');
   expect(text).toContain('CGST 2.5% ₹37.50 UTGST 2.5% ₹37.50 Total ₹1,575.00');
@@ -202,6 +206,31 @@ test('300 lines in many scripts each print once, under headings on every page', 
   );
   expect(pages.at(-1)).toContain(
     'Rupees Three Crore Ninety Three Lakh Seventy Five Thousand Only'
+  );
+});
+
+test("a branch's debit note has its GSTIN, and a late void names its credit note", async () => {
+  const { id: originBranchId } = await books.addSurat();
+  const { id } = await books.invoice([
+    await books.deliver({ originBranchId, freightPaise: 50_000_00 }),
+  ]);
+  stage.server.setClock('2027-02-03T06:00:00Z');
+  const note = await books.debit(id, 2_000_00);
+  expect(
+    missingFrom(
+      await onePageOf(debitNotePaper(await books.read(id), note), 'debit-note'),
+      [
+        'DEBIT NOTE',
+        `Ring Road, Surat GSTIN ${SURAT_GSTIN}`,
+        'Number SURD/26-27/00001 Date 3 Feb 2027',
+        'SUR/26-27/00001 6 Jan 2027, ₹52,500.00',
+        'Total payable ₹2,100.00',
+        'payable by 5 Mar 2027',
+      ]
+    )
+  ).toEqual([]);
+  expect(await onePageOf(invoicePaper(await books.void(id)), 'void-by-note')).toContain(
+    'Cancelled on 3 Feb 2027 by credit note SURC/26-27/00001'
   );
 });
 

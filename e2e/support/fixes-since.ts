@@ -21,4 +21,9 @@ export const FIXES: { why: string; lines: RegExp }[] = [
     why: "A reversed receipt leaves its trip's cash",
     lines: /\/trips\/\{ended\}\.consignments\.1\.collectedPaise: 1050000 → 0$/,
   },
+  {
+    why: 'An invoice that credit notes alone have settled says so',
+    lines:
+      /^admin \/exports\/invoices\.(2|20)\.Status: "(Part paid|Paid)" → "(Part credited|Credited)"$/,
+  },
 ];

@@ -25,6 +25,12 @@ async function doTheBooks({ firm: { admin } }: Haulier): Promise<void> {
       on(invoice, { amountPaise, method: 'bank', reference: `NEFT ${4100 + index}` })
     );
   }
+  const [held] = items;
+  if (held)
+    await admin.send(
+      invoiceCalls.debit,
+      on(held, { subtotalPaise: 50_000, reason: 'Detention, 1 day' })
+    );
   while (!(await admin.send(billingCalls.billNext, { body: {} })).done);
 }
 

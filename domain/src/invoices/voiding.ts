@@ -37,13 +37,17 @@ export function voidObstacle(
   invoice: InvoiceDetail,
   byNote: boolean
 ): Refusal | undefined {
-  const isHeld = [invoice, ...invoice.debitNotes].some(({ payments }) => {
-    const own = payments.filter((each) => !each.reversedAt && !each.consignmentId);
-    return byNote ? sumOf(own, settledBy) !== 0 : own.length > 0;
-  });
-  if (!isHeld) return undefined;
+  const own = [invoice, ...invoice.debitNotes].map(({ payments }) =>
+    payments.filter((each) => !each.reversedAt && !each.consignmentId)
+  );
+  const held = own.find((payments) =>
+    byNote ? sumOf(payments, settledBy) !== 0 : payments.length > 0
+  );
+  if (!held) return undefined;
   return brokenRule(
     'invoice_has_payments',
-    `Reverse the payments on ${invoice.number} before you void it. If the money did come, credit the invoice in full, then refund that or use it on another bill.`
+    sumOf(held, settledBy) < 0
+      ? `Reverse the refund or use of credit on ${invoice.number} before you void it. What was received on its bookings goes on to their next invoice.`
+      : `Reverse the payments on ${invoice.number} before you void it. If the money did come, credit the invoice in full, then refund that or use it on another bill.`
   );
 }

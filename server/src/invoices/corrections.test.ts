@@ -1,9 +1,11 @@
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { accountCalls } from '@lorrybook/domain/invoices/account-calls';
+import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { MONTH_FILES, monthEndCalls } from '@lorrybook/domain/invoices/month-end-calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { statusLabel } from '@lorrybook/domain/invoices/status';
 import { reportCalls } from '@lorrybook/domain/reports/calls';
+import { transferCalls } from '@lorrybook/domain/transfer/calls';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { Books, paymentBody } from '../testing/books';
 import { ledgerFaults } from '../testing/ledger-audit';
@@ -157,6 +159,8 @@ test('a receipt settles the bills that staff choose, and credit can settle a deb
     [note.number, 1000],
   ]);
   await refused(receive(100, { billIds: [oldest.id, newer.id] }), 'bill_not_open');
+  const { url } = await books.admin.send(invoiceCalls.paymentLink, { params: oldest });
+  expect(await (await fetch(url)).text()).toMatch(/DN\/26-27\/00001.{0,200}₹200\.00/s);
   await books.pay(newer.id, 20_000);
   await books.admin.send(
     paymentCalls.useCredit,
@@ -181,6 +185,14 @@ test('a refund of excess goes out on its own day, and leaves the payment on its 
     ['2027-01-25', 'refund', 100_000],
   ]);
   expect((await report('2027-01-20')).collectedPaise).toBe(205_000);
+  expect(
+    String(
+      await books.admin.send(transferCalls.export, {
+        params: { kind: 'payments' },
+        query: {},
+      })
+    )
+  ).toContain('2027-01-25,Deccan Auto Parts,Refund,,Bank,,-1000.00,0.00,0.00');
 });
 
 test("a cancelled booking's advance is refunded, with its rounding", async () => {

@@ -45,7 +45,8 @@ function stateLine(invoice: InvoiceDetail, today: Day): Html {
   const { balancePaise, excessPaise, dueAt } = invoice;
   if (balancePaise === 0) {
     const credit = excessPaise > 0 && ` ${formatRupees(excessPaise)} is in your credit.`;
-    return html`<p class="state good">Nothing is due. Thank you.${credit}</p>`;
+    const isAll = invoice.debitNotes.every((note) => note.balancePaise === 0);
+    return html`<p class="state good">Nothing is due${!isAll && ' on this invoice'}. Thank you.${credit}</p>`;
   }
   const late = daysOverdue(invoice, today);
   return late > 0
@@ -57,6 +58,17 @@ function settlementRows(invoice: InvoiceDetail): Html | false {
   return (
     invoice.paidPaise > 0 &&
     html`<dl>${settlements(invoice).map(({ label, paise }) => row(label, -paise))}${row('Balance', invoice.balancePaise, { kind: 'total' })}</dl>`
+  );
+}
+
+/** Each is a bill of its own, so none is in the sum that the page asks for. */
+function debitNotesCard({ debitNotes }: InvoiceDetail): Html | false {
+  const due = debitNotes.filter(({ balancePaise }) => balancePaise > 0);
+  return (
+    due.length > 0 &&
+    html`<section class="card"><h2>Also due, by debit note</h2>
+<dl>${due.map(({ number, balancePaise, reason }) => row(number, balancePaise, { detail: reason }))}</dl>
+<p class="soft">Pay each apart from the invoice, and quote its number.</p></section>`
   );
 }
 
@@ -95,7 +107,7 @@ export function paymentPage({ invoice, company }: LinkedInvoice, today: Day): st
     html`<header><h1>${company.name}</h1><p class="soft">GSTIN ${invoice.supplier.gstin}</p></header>
 <section class="card"><div><p class="soft">${isDue ? 'To pay on' : 'Invoice'} ${invoice.number}</p>
 <p class="amount">${amount}</p></div>${stateLine(invoice, today)}</section>
-${isDue && waysToPay(company, { amountPaise: invoice.balancePaise, reference: invoice.number ?? '' })}${invoiceCard(invoice)}
+${isDue && waysToPay(company, { amountPaise: invoice.balancePaise, reference: invoice.number ?? '' })}${debitNotesCard(invoice)}${invoiceCard(invoice)}
 <p class="soft centred">${isDue && `A payment shows here once ${company.name} has recorded it, so pay only once.`}${phone}</p>`
   );
 }

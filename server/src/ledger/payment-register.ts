@@ -3,10 +3,9 @@ import type { PaymentMethod } from '@lorrybook/domain/invoices/record';
 import { and, sql } from 'drizzle-orm';
 import { selectRows } from '../db/database';
 import { keyset } from '../db/paging';
-import { allocations, type EntryRow, entries } from '../db/schema/ledger';
+import { allocations, type EntryRow, entries, IS_MONEY } from '../db/schema/ledger';
 import type { Work } from '../db/work';
 import { IS_IN_PLACE } from './allocations';
-import { IS_PAYMENT } from './payments';
 
 export interface RegisteredPayment
   extends Pick<
@@ -22,7 +21,7 @@ export interface RegisteredPayment
   reversalReason: string | null;
 }
 
-/** All money received, in the order in which it was entered. */
+/** All money received or refunded, in the order in which it was entered. */
 export async function listPayments(
   { tx }: Work,
   query: PageQuery
@@ -36,14 +35,14 @@ export async function listPayments(
         paid.amount_paise as "amountPaise", paid.tds_paise as "tdsPaise",
         (select name from parties where id = paid.party_id) as "partyName",
         (select number from consignments where id = paid.consignment_id) as "consignmentNumber",
-        case when paid.consignment_id is null
+        case when paid.kind = 'refund' then 'Refund' when paid.consignment_id is null
           then coalesce(paid.number, (select number from invoices where id = paid.invoice_id), 'Opening balance')
           else (select number from invoices where id =
             (select bill_id from ${allocations} where entry_id = paid.id and ${IS_IN_PLACE}))
         end as "billName",
         undone.day::text as "reversedOn", undone.note as "reversalReason"
       from (
-        select * from ${entries} where ${and(keys.after, IS_PAYMENT)} order by ordinal limit ${keys.limit}
+        select * from ${entries} where ${and(keys.after, IS_MONEY)} order by ordinal limit ${keys.limit}
       ) as paid
       left join lateral (select * from ${entries} where reverses_id = paid.id limit 1) as undone on true
       order by paid.ordinal`

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { brokenRule, found, invalidField } from '@lorrybook/domain/api/problem';
 import type { Branch } from '@lorrybook/domain/company/branches';
+import { issuerAt } from '@lorrybook/domain/company/issuers';
 import type { Member } from '@lorrybook/domain/company/members';
 import type { CounterDelivery, MoneyReceipt } from '@lorrybook/domain/counter/calls';
 import { daysHeld, dueOn, sharePayment, storageOn } from '@lorrybook/domain/counter/dues';
@@ -91,9 +92,10 @@ async function draftSheets(
   const company = await readCompany(work);
   const sheets: PodSheet[] = [];
   for (const { consignmentId, shortCount, damagedCount, paidPaise } of lots) {
+    const consignment = await readConsignment(work, consignmentId);
     sheets.push({
-      company,
-      consignment: await readConsignment(work, consignmentId),
+      company: issuerAt(company, consignment.originBranch),
+      consignment,
       vehicleNo: null,
       counterName: branch.name,
       pod: {
@@ -146,7 +148,7 @@ async function handOver(
     );
   }
   if (collectedPaise === 0) return;
-  const { name, address, gstin, phone } = await readCompany(work);
+  const { name, address, gstin, phone } = issuerAt(await readCompany(work), branch);
   await issueReceipt(work, branch, {
     ...{ id, at: work.now, receiverName, byName: work.member.name },
     issuer: { name, address, gstin, phone },

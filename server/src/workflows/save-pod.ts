@@ -1,3 +1,4 @@
+import { issuerAt } from '@lorrybook/domain/company/issuers';
 import type { Member } from '@lorrybook/domain/company/members';
 import type { Pod } from '@lorrybook/domain/pods/calls';
 import { eq } from 'drizzle-orm';
@@ -28,7 +29,7 @@ async function gatherFacts(
   const { id, receiverName, remark, shortCount, damagedCount, collectedPaise } = upload;
   const { at } = dating;
   return {
-    company: await readCompany(work),
+    company: issuerAt(await readCompany(work), consignment.originBranch),
     consignment,
     vehicleNo: carrier?.vehicleNo ?? null,
     pod: {

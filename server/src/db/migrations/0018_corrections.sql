@@ -20,6 +20,8 @@ ALTER TABLE "invoice_notes" ADD COLUMN "debit_note_id" uuid;--> statement-breakp
 ALTER TABLE "other_bills" ADD COLUMN "number" text;--> statement-breakpoint
 ALTER TABLE "other_bills" ADD COLUMN "invoice_id" uuid;--> statement-breakpoint
 CREATE INDEX "other_bills_by_party" ON "other_bills" USING btree ("company_id","party_id");--> statement-breakpoint
+DROP INDEX "payments_in_order";--> statement-breakpoint
+CREATE INDEX "payments_in_order" ON "ledger_entries" USING btree ("company_id","ordinal") WHERE (kind in ('payment', 'refund'));--> statement-breakpoint
 CREATE TABLE "filed_months" (
 	"company_id" uuid DEFAULT (current_setting('app.company_id'))::uuid NOT NULL,
 	"branch_gstin" text DEFAULT '' NOT NULL,

@@ -48,6 +48,7 @@ export type Account =
 // Written without parameters, so that a query and its partial index match.
 export const HAS_TDS = sql`(tds_paise <> 0)`;
 export const ENTERED_IN_A_LATER_MONTH = sql`(day < date_trunc('month', entered_at at time zone interval '05:30'))`;
+export const IS_MONEY = sql`(kind in ('payment', 'refund'))`;
 
 // Triggers refuse any change to a row of the first three tables.
 
@@ -94,9 +95,7 @@ export const entries = pgTable(
     uniqueIndex('entry_reversed_once')
       .on(table.companyId, table.reversesId)
       .where(sql`reverses_id is not null`),
-    index('payments_in_order')
-      .on(table.companyId, table.ordinal)
-      .where(sql`kind = 'payment'`),
+    index('payments_in_order').on(table.companyId, table.ordinal).where(IS_MONEY),
     index('entries_by_day').on(table.companyId, table.day),
     index('entries_with_tds').on(table.companyId, table.day).where(HAS_TDS),
     index('entries_entered_later')

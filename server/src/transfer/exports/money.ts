@@ -67,7 +67,7 @@ export const INVOICE_SHEET: ExportSheet<
   },
 };
 
-/** All money received, with advances that have no invoice yet and payments since reversed. */
+/** All money received, with advances that have no invoice yet and payments since reversed. A refund is below 0. */
 export const PAYMENT_SHEET: ExportSheet<RegisteredPayment> = {
   columns: [
     ['Date', (row) => row.day],
@@ -78,7 +78,9 @@ export const PAYMENT_SHEET: ExportSheet<RegisteredPayment> = {
     ['Reference', (row) => row.note],
     rupeesColumn('Amount', (row) => row.amountPaise),
     rupeesColumn('TDS', (row) => row.tdsPaise),
-    rupeesColumn('Collected', (row) => (row.reversedOn ? 0 : row.amountPaise)),
+    rupeesColumn('Collected', (row) =>
+      row.reversedOn ? 0 : Math.max(row.amountPaise, 0)
+    ),
     ['Recorded by', (row) => row.byName],
     ['Reversed on', (row) => row.reversedOn],
     ['Reversal reason', (row) => row.reversalReason],
