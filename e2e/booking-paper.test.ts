@@ -3,14 +3,16 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { Firm } from '../server/src/testing/firm';
+import { PHOTO } from '../server/src/testing/pictures';
 import { planTrip } from '../server/src/testing/trips';
 import { openAt } from './support/accounts';
-import { button, field, openPrinted, shown } from './support/counter';
+import { button, buttonWith, field, openPrinted, shown } from './support/counter';
 import { openStage, snap } from './support/stage';
 
 const folder = mkdtempSync(join(tmpdir(), 'lorrybook-camera-'));
@@ -74,6 +76,63 @@ test('each package gets a label of its own, and the receipt comes in three copie
   expect(await copy('Driver')).toContain('Nothing to collect on delivery');
   expect(await copy('Driver')).not.toMatch(/₹1,(000|102)/);
   expect(await pageCount(receipt, 'lorry-receipt')).toBe(1);
+});
+
+test('a bilty with the logo, the terms and every optional field', async () => {
+  const settings = await openAt(stage, firm.admin.email, 'settings');
+  await buttonWith(settings, 'Logo and terms').click();
+  const chooser = settings.waitForEvent('filechooser');
+  await button(settings, 'Choose a logo').click();
+  await (await chooser).setFiles({
+    name: 'logo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: PHOTO,
+  });
+  await button(settings, 'Remove logo').waitFor();
+  await field(settings, 'Terms').fill(
+    'Not liable for leakage or breakage. Demurrage after 7 days. Subject to Pune jurisdiction.'
+  );
+  await snap(settings, 'receipt-settings');
+  await button(settings, 'Save').click();
+  await settings.getByRole('dialog').waitFor({ state: 'hidden' });
+
+  const depot = {
+    id: randomUUID(),
+    name: 'Bhiwandi',
+    code: 'BHI',
+    address: 'Gala 4, Arihant Compound',
+    phone: '9822012345',
+  };
+  await firm.admin.send(branchCalls.create, { body: depot });
+  const page = await openBooking(
+    await firm.book({
+      destBranchId: depot.id,
+      freightTerms: 'to_pay',
+      packages: [{ ...line(7, null, 'Cotton cloth', 4_000_000), totalWeightKg: 185 }],
+      chargedWeightKg: 190,
+      rateBasis: 'per_kg',
+      ratePaise: 852,
+      freightPaise: 161_880,
+      loadingPaise: 7000,
+      hamaliPaise: 7000,
+      otherPaise: 21_000,
+      biltyChargePaise: 2000,
+      doorDeliveryPaise: 15_000,
+      riskChargePaise: 4000,
+      deliveryMode: 'door',
+      risk: 'carrier',
+      partyInvoiceNo: 'GST/0881',
+      privateMark: 'KH/7',
+      packing: 'Bales',
+    })
+  );
+  const receipt = await openPrinted(page, 'Lorry receipt');
+  const copy = receipt.getByRole('region', { name: 'Consignee copy' });
+  expect(await copy.innerText()).toMatch(
+    /Arihant.*Door delivery · Carrier’s risk.*190 kg.*185 kg.*GST\/0881.*₹8.52 per kg.*Hamali.*Left to collect\s+₹1,994.00.*jurisdiction/s
+  );
+  expect(await copy.locator('img').evaluate((logo) => logo.naturalWidth)).toBe(240);
+  expect(await pageCount(receipt, 'lorry-receipt-full')).toBeLessThanOrEqual(2);
 });
 
 test('long, awkward and Indian-script names stay text, and a label stays on its page', async () => {

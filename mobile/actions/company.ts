@@ -2,6 +2,7 @@ import type { CallAnswer, CallBody } from '@lorrybook/domain/api/call';
 import type { EditBody } from '@lorrybook/domain/api/edits';
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
+import { type Logo, logoCalls } from '@lorrybook/domain/company/logo';
 import { memberCalls } from '@lorrybook/domain/company/members';
 import type { NotificationEvent } from '@lorrybook/domain/notifications/events';
 import { write } from './write';
@@ -49,6 +50,10 @@ export async function saveSettings(
   body: EditBody<typeof companyCalls.update>
 ): Promise<void> {
   await write(companyCalls.update, { body });
+}
+
+export function saveLogo(body: Logo): Promise<Logo> {
+  return write(logoCalls.save, { body });
 }
 
 export function switchNotification(event: NotificationEvent, on: boolean): Promise<void> {

@@ -74,7 +74,12 @@ export async function openHaulier(site: Site): Promise<Haulier> {
         },
       ],
       freightPaise: count * weightKg * paisePerKg,
+      rateBasis: 'per_kg',
+      ratePaise: paisePerKg,
       loadingPaise: count * 1000,
+      hamaliPaise: count * 1000,
+      partyInvoiceNo: `GST/${2400 + booked}`,
+      risk: 'owner',
     });
   };
   return { firm, drivers, bookParcel };

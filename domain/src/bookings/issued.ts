@@ -46,7 +46,8 @@ export const issuedReceiptSchema = z.object({
 });
 export type IssuedReceipt = z.infer<typeof issuedReceiptSchema>;
 
-export interface Issuable extends Pick<IssuedReceipt, 'destCity' | 'destStateCode'> {
+export interface Issuable
+  extends Pick<IssuedReceipt, 'destCity' | 'destStateCode' | 'logoId'> {
   consignor: Party;
   consignee: Party;
   payer: Party | null;
@@ -71,7 +72,6 @@ export function issueReceipt(
     ...booking,
     ...taxBasis({ company, payer, pickupStateCode, treatment: booking.taxTreatment }),
     issuer: company,
-    logoId: null,
     terms: company.receiptTerms,
     customFields: company.customFields.filter(({ key }) =>
       Object.hasOwn(booking.custom, key)

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { saveSettings } from '@/actions/company';
 import { useMe } from '@/api/session';
 import { FormSheet, Group, TextField, useSchemaForm } from '@/components/kit';
+import { LogoPicker } from './LogoPicker';
 
 const schema = companySettingsSchema.pick({ receiptTerms: true });
 
@@ -15,6 +16,7 @@ export function LorryReceiptSheet({ onClose }: { onClose: () => void }): ReactNo
       onSave={(_, edit) => saveSettings(edit)}
       onClose={onClose}
     >
+      <LogoPicker />
       <Group note="A lorry receipt that is already issued keeps the logo and terms that it has.">
         <TextField
           control={form.control}

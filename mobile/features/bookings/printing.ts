@@ -1,6 +1,7 @@
 import type { CallAnswer } from '@lorrybook/domain/api/call';
 import { issueReceipt } from '@lorrybook/domain/bookings/issued';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { type Logo, logoCalls } from '@lorrybook/domain/company/logo';
 import { lorryReceiptPaper } from '@lorrybook/domain/documents/lorry-receipt';
 import type { Paper } from '@lorrybook/domain/documents/paper';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
@@ -25,13 +26,29 @@ export async function printOrShare(paper: Paper): Promise<void> {
 export async function lorryReceiptOf(
   booking: ConsignmentDetail,
   { company, publicUrl }: Membership,
-  saved?: CallAnswer<typeof billingCalls.ofConsignment>
+  saved: { money?: CallAnswer<typeof billingCalls.ofConsignment>; logo?: Logo } = {}
 ): Promise<Paper> {
   const input = { params: { id: booking.id } };
   const money =
-    saved && !isOnline() ? saved : await read(billingCalls.ofConsignment, input);
+    saved.money && !isOnline()
+      ? saved.money
+      : await read(billingCalls.ofConsignment, input);
   const issued =
     booking.issued ??
-    issueReceipt(company, { ...booking, destBranch: null }, money.receivedPaise);
-  return lorryReceiptPaper({ booking, issued, money, logo: null, publicUrl });
+    issueReceipt(
+      company,
+      { ...booking, destBranch: null, logoId: null },
+      money.receivedPaise
+    );
+  const id = issued.logoId;
+  const logo =
+    saved.logo ??
+    (id && isOnline() ? await read(logoCalls.read, { query: { id } }) : null);
+  return lorryReceiptPaper({
+    booking,
+    issued,
+    money,
+    logo: logo?.image ?? null,
+    publicUrl,
+  });
 }

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { branchCalls } from '@lorrybook/domain/company/branches';
+import { logoCalls } from '@lorrybook/domain/company/logo';
 import { lorryReceiptPaper } from '@lorrybook/domain/documents/lorry-receipt';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
 import { beforeEach, expect, test } from 'vitest';
 import { Books, paymentBody } from '../testing/books';
+import { LOGO } from '../testing/pictures';
 import { testServer } from '../testing/test-server';
 
 const server = await testServer();
@@ -75,4 +77,20 @@ test('money that comes later is a line of its own', async () => {
   expect(await print(id)).toMatch(
     /Received ₹50.00 Left to collect ₹1,000.00 Since issue, now due ₹400.00.*Collect on delivery ₹1,000.00 Since issue, now due ₹400.00/
   );
+});
+
+test('a receipt keeps its logo after the company removes it, and a logo is only a picture', async () => {
+  const save = (image) => books.admin.send(logoCalls.save, { body: { image } });
+  await save(LOGO);
+  const { issued } = await books.firm.book();
+  await save(null);
+  expect((await books.firm.book()).issued.logoId).toBeNull();
+  const logo = (id?: string) => books.admin.send(logoCalls.read, { query: { id } });
+  expect([await logo(issued.logoId), await logo()]).toEqual([
+    { image: LOGO },
+    { image: null },
+  ]);
+  await expect(save('https://example.com/logo.png')).rejects.toMatchObject({
+    problem: { errors: [{ path: 'image' }] },
+  });
 });

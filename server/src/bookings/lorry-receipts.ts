@@ -10,7 +10,7 @@ import type { References } from './prepare';
 export async function issueReceipts(
   { tx }: Work,
   bookings: readonly (BookedFacts & { id: string; receivedPaise: number })[],
-  { company, parties, branches }: References
+  { company, logoId, parties, branches }: References
 ): Promise<void> {
   const rows = bookings.map(({ id, receivedPaise, ...booking }) => {
     const named = {
@@ -22,7 +22,7 @@ export async function issueReceipts(
     };
     return {
       id,
-      content: issueReceipt(company, { ...booking, ...named }, receivedPaise),
+      content: issueReceipt(company, { ...booking, ...named, logoId }, receivedPaise),
     };
   });
   await tx

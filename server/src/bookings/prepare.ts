@@ -11,6 +11,7 @@ import { customValueErrors } from '@lorrybook/domain/company/custom-fields';
 import type { Company } from '@lorrybook/domain/company/settings';
 import type { Party } from '@lorrybook/domain/parties/calls';
 import { readCompany } from '../company/company';
+import { currentLogoId } from '../company/logo';
 import { isOneOf } from '../db/matching';
 import type { packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
@@ -22,6 +23,7 @@ import { stateOfCity } from '../towns/state-of-city';
 /** What a set of bookings points to, read in one go. */
 export interface References {
   company: Company;
+  logoId: string | null;
   parties: Map<string, Party>;
   branches: Map<string, Branch>;
 }
@@ -56,6 +58,7 @@ export async function readReferences(
     .where(isOneOf(branches.id, branchIds));
   return {
     company: await readCompany(work),
+    logoId: await currentLogoId(work),
     parties: await partiesById(work, partyIds),
     branches: new Map(branchRows.map((branch) => [branch.id, branch])),
   };

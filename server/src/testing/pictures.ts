@@ -30,3 +30,5 @@ export const SIGNATURE = await drawPicture(300, 120, (x, y) => {
 })
   .png()
   .toBuffer();
+
+export const LOGO = `data:image/png;base64,${SIGNATURE.toString('base64')}`;

@@ -1,6 +1,7 @@
 import { FileText } from '@icons/FileText';
 import { Tags } from '@icons/Tags';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { logoCalls } from '@lorrybook/domain/company/logo';
 import {
   type LabelRange,
   labelCount,
@@ -94,9 +95,13 @@ function LabelRangeSheet({
 
 export function LorryReceiptButton({ booking }: PaperProps): ReactNode {
   const me = useMe();
-  const saved = useCall(billingCalls.ofConsignment, { params: { id: booking.id } }).data;
+  const money = useCall(billingCalls.ofConsignment, { params: { id: booking.id } }).data;
+  const id = booking.issued?.logoId ?? undefined;
+  const logo = useCall(logoCalls.read, { query: { id } }, { enabled: Boolean(id) }).data;
   const { run, busy } = useAction(async () =>
-    printOrShare(await lorryReceiptOf(booking, me, saved))
+    printOrShare(
+      await lorryReceiptOf(booking, me, { money, logo: id ? logo : undefined })
+    )
   );
   return <Shortcut icon={FileText} label="Lorry receipt" busy={busy} onPress={run} />;
 }

@@ -21,15 +21,17 @@ function Totals({ form }: FormPart): ReactNode {
   });
   const load = useLoadTotals(form);
   const { subtotalPaise, totalPaise } = useMoneyTotals(form);
+  const askedPaise = askedFor(freightTerms, totalPaise);
   return (
     <Column flex={1} role="group" aria-label="Totals">
       <Row columnGap="$close" alignItems="baseline" flexWrap="wrap">
         <Strong fontSize="$figure" lineHeight="$figure">
           {formatRupees(subtotalPaise, { short: true })}
         </Strong>
-        {totalPaise !== subtotalPaise && (
+        {askedPaise !== subtotalPaise && (
           <Caption>
-            {formatRupees(askedFor(freightTerms, totalPaise), { short: true })} with GST
+            {formatRupees(askedPaise, { short: true })}{' '}
+            {totalPaise === subtotalPaise ? 'rounded' : 'with GST'}
           </Caption>
         )}
       </Row>

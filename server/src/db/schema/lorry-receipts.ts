@@ -1,6 +1,6 @@
 import type { IssuedReceipt } from '@lorrybook/domain/bookings/issued';
-import { jsonb, pgTable } from 'drizzle-orm/pg-core';
-import { belongsTo, companyKey, companyRules } from '../columns';
+import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { belongsTo, companyKey, companyRules, ordinal } from '../columns';
 import { consignments } from './bookings';
 
 /** `id` is the consignment's. */
@@ -11,4 +11,11 @@ export const lorryReceipts = pgTable(
     ...companyRules(table),
     belongsTo('receipt_consignment', table, table.id, consignments),
   ]
+);
+
+/** The newest is the company's logo. The earlier ones stay, for reprints. */
+export const logos = pgTable(
+  'logos',
+  { ...companyKey(), ordinal: ordinal(), image: text() },
+  (table) => [...companyRules(table)]
 );

@@ -1,5 +1,6 @@
 import { randomUUID as id } from 'node:crypto';
 import { newEmail } from '../firm';
+import { LOGO } from '../pictures';
 import type { Specimen } from './specimen';
 
 export const ACCOUNTS: Record<string, Specimen> = {
@@ -37,6 +38,8 @@ export const ACCOUNTS: Record<string, Specimen> = {
       body: { dueDays: 15, customFields: [{ key: 'seal', label: 'Seal', type: 'text' }] },
     }),
   ],
+  'GET /company/logo': ['staff'],
+  'PUT /company/logo': ['admin', () => ({ body: { image: LOGO } })],
   'GET /branches': ['staff'],
   'POST /branches': [
     'admin',
