@@ -129,10 +129,10 @@ test('a bilty with the logo, the terms and every optional field', async () => {
   const receipt = await openPrinted(page, 'Lorry receipt');
   const copy = receipt.getByRole('region', { name: 'Consignee copy' });
   expect(await copy.innerText()).toMatch(
-    /Arihant.*Door delivery · Carrier’s risk.*190 kg.*185 kg.*GST\/0881.*₹8.52 per kg.*Hamali.*Left to collect\s+₹1,994.00.*jurisdiction/s
+    /Arihant.*185 kg.*190 kg · Door delivery · Carrier’s risk.*GST\/0881.*₹8.52 per kg.*Hamali.*Left to collect\s+₹1,994.00.*jurisdiction/s
   );
   expect(await copy.locator('img').evaluate((logo) => logo.naturalWidth)).toBe(240);
-  expect(await pageCount(receipt, 'lorry-receipt-full')).toBeLessThanOrEqual(2);
+  expect(await pageCount(receipt, 'lorry-receipt-full')).toBe(1);
 });
 
 test('long, awkward and Indian-script names stay text, and a label stays on its page', async () => {
@@ -255,7 +255,7 @@ test('scanning loads a trip label after label, and says why one cannot go', asyn
   await scanner(`${stage.server.url}/t/${byScanner.id}`, 'PUN-26-000003 added');
   await scanner('pun-26-1', 'PUN-26-000001 is already on this trip');
   await scanner('pun 26 4', /PUN-26-000004 is cancelled/);
-  await scanner('pun-26-99', 'No booking has the number PUN-26-000099.');
+  await scanner('pun-26-99', 'No booking has the number or mark PUN-26-000099.');
   await scanner(`${stage.server.url}/t/${stranger.id}`, /another company’s/);
   await scanner('8901030865278', /No booking has the number or mark 8901030865278/);
   const { consignments } = await firm.admin.send(tripCalls.read, {

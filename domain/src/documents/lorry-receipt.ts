@@ -44,7 +44,7 @@ h1{font-size:13pt}
 .details:empty{display:none}
 .terms{margin-top:2pt;font-size:6pt;line-height:1.2}
 .since td{border-style:dashed;font-style:italic}
-.money td{padding-block:1pt}
+.money td{padding-block:.25pt}
 .caption,th{font-size:6.5pt}
 th{letter-spacing:.04em;text-transform:uppercase;color:#444}
 th,td{padding:1.5pt 5pt}
@@ -94,19 +94,13 @@ function whoPaysGst({ treatment, freightTerms, payerName }: IssuedReceipt): stri
 }
 
 function facts({ booking, issued }: Receipt): Html {
-  const { ewayBillNo, ewayBillExpiry, deliveryMode, risk, chargedWeightKg } = booking;
-  const carriage = [
-    deliveryMode && DELIVERY_MODE_LABELS[deliveryMode],
-    risk && RISK_LABELS[risk],
-  ];
+  const { ewayBillNo, ewayBillExpiry } = booking;
   return html`<div class="cells facts">
     ${cell('From', describePlace(issued.originCity, booking.pickupStateCode))}
     ${cell('To', describePlace(issued.destCity, issued.destStateCode))}
     ${cell('Pickup', formatDay(booking.pickupDate))}
     ${cell('Freight terms', FREIGHT_TERMS_LABELS[issued.freightTerms])}
     ${cell('GST paid by', whoPaysGst(issued))}
-    ${cell('Carriage', carriage.filter(Boolean).join(' · '))}
-    ${cell('Charged weight', chargedWeightKg !== null && formatKg(chargedWeightKg))}
     ${cell('Full truck load', booking.type === 'ftl' && describeLoad(booking))}
     ${cell('Vehicle', booking.vehicleNo)}
     ${cell('Freight paid by', issued.payerName)}
@@ -135,6 +129,19 @@ function goods({ packages, ...total }: ConsignmentDetail): Html {
   </table>`;
 }
 
+function details(booking: ConsignmentDetail): Html {
+  const { deliveryMode, risk, chargedWeightKg } = booking;
+  const marks = [
+    chargedWeightKg && `Charged weight ${formatKg(chargedWeightKg)}`,
+    deliveryMode && DELIVERY_MODE_LABELS[deliveryMode],
+    risk && RISK_LABELS[risk],
+  ].filter(Boolean);
+  const texts = filledDetails(booking).map(
+    ({ label, text }) => html`<p class="lines"><b>${label}:</b> ${text}</p>`
+  );
+  return html`${marks.length > 0 && html`<b>${marks.join(' · ')}</b>`}<div class="details">${texts}</div>`;
+}
+
 function copyOf(receipt: Receipt, copy: Copy): Html {
   const { booking, issued, logo, publicUrl } = receipt;
   const { issuer } = issued;
@@ -151,7 +158,7 @@ function copyOf(receipt: Receipt, copy: Copy): Html {
     <div class="spread body">
       <div class="goods">
         ${goods(booking)}
-        <div class="details">${filledDetails(booking).map(({ label, text }) => html`<p class="lines"><b>${label}:</b> ${text}</p>`)}</div>
+        ${details(booking)}
         <div class="cells signs">
           <div class="caption">Consignor’s signature</div>
           <div class="caption">Receiver’s signature, date</div>

@@ -117,7 +117,6 @@ export function RateSheet({ rate, onClose }: RateSheetProps): ReactNode {
             control={control}
             name="minimumKg"
             label="Guaranteed weight"
-            placeholder="None"
             unit="kg"
           />
         )}

@@ -93,7 +93,7 @@ export function ChargeFields({ form, isNew }: FormPart & { isNew: boolean }): Re
           control={control}
           name="chargedWeightKg"
           label="Charged weight"
-          placeholder="As weighed"
+          placeholder="Actual"
           unit="kg"
           icon={Scale}
           onFocus={stay}
