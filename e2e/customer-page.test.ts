@@ -3,7 +3,8 @@ import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
 import { Books } from '../server/src/testing/books';
 import { bookDelivered, bookInTransit, deliver } from '../server/src/testing/trips';
-import { finish, openAt, PAYABLE, reads, sheet } from './support/accounts';
+import { finish, group, openAt, PAYABLE, reads, sheet } from './support/accounts';
+import { downloadedText } from './support/files';
 import { accessFaults, layoutFaults } from './support/inspect';
 import { openStage, snap } from './support/stage';
 
@@ -117,4 +118,25 @@ test('staff make the link, remind, note a promise, and print the invoice with it
       () => [...document.images].filter((image) => image.naturalWidth > 0).length
     )
   ).toBe(6);
+});
+
+test('the accountant names a ledger, takes both files and reads the TDS register', async () => {
+  await books.pay(invoice.id, 980_00, { tdsPaise: 20_00 });
+  const page = await openAt(stage, books.admin.email, 'month-end');
+  const row = (name) => page.getByRole('button', { name });
+  expect(JSON.parse(await downloadedText(row('GSTR-1 as JSON'))).fp).toBe('012027');
+  await snap(page, 'accountant-files');
+  await row('Tally ledger names').click();
+  await row('A party’s ledger').click();
+  await sheet(page, 'Ledger of').getByText('Deccan Auto Parts').first().click();
+  await sheet(page, 'Ledger name').getByRole('textbox').fill('Deccan A/c');
+  await snap(page, 'accountant-name');
+  await finish(sheet(page, 'Ledger name'), 'Save');
+  await snap(page, 'accountant-ledgers');
+  await page.goBack();
+  expect(await downloadedText(row('Tally file'))).toContain('<LEDGER NAME="Deccan A/c"');
+  await row('TDS register').click();
+  await reads(group(page, 'All parties'), 'Q4 · Jan–Mar ₹20.00');
+  await snap(page, 'accountant-tds');
+  expect(await downloadedText(row('Export as CSV'))).toContain(',1000.00,980.00,20.00');
 });

@@ -28,6 +28,7 @@ export function accountantRoutes(router: Router): void {
       accountantFileCalls[file],
       ({ params: { month }, query: { gstin } }, { caller, reply }) =>
         sendDownload(reply, {
+          countedAs: 'monthFilesOfCompany',
           ...accountantFileLabel(file, month, gstin),
           companyId: caller.member.companyId,
           chunks: write(turnsOf(services, caller.member), month, gstin),

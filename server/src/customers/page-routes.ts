@@ -116,6 +116,7 @@ export function serveCustomerPages(router: Router): void {
   router.direct(calls.shipmentsCsv, async ({ params, query }, { reply }) => {
     const { companyId, read } = await admit(params.link);
     return sendCsv(services, reply, {
+      countedAs: 'exportsOfCustomers',
       companyId,
       name: 'shipments.csv',
       columns: SHIPMENT_COLUMNS,
@@ -127,6 +128,7 @@ export function serveCustomerPages(router: Router): void {
     const { companyId, read } = await admit(params.link);
     const period = periodOf(query, indianDay(services.now()));
     return sendCsv(services, reply, {
+      countedAs: 'exportsOfCustomers',
       companyId,
       name: 'statement.csv',
       columns: STATEMENT_COLUMNS,

@@ -9,6 +9,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import type { Services } from '../services';
 import { sendDownload } from './download';
+import type { TransferKind } from './transfers';
 
 /** Other calls wait while a page is read and written, so it is small. */
 const PAGE_ROWS = 200;
@@ -21,13 +22,21 @@ interface CsvDownload<T> {
   /** Opens its own transaction, so that a slow download holds no connection. */
   readPage(query: PageQuery): Promise<Page<T>>;
   byteOrderMark?: boolean;
+  countedAs?: TransferKind;
 }
 
 /** Streams a file page by page, as fast as the caller takes it. Return it from `router.direct`. */
 export function sendCsv<T>(
   { heavy }: Services,
   reply: FastifyReply,
-  { companyId, name, columns, readPage, byteOrderMark = true }: CsvDownload<T>
+  {
+    companyId,
+    name,
+    columns,
+    readPage,
+    byteOrderMark = true,
+    countedAs = 'exportsOfCompany',
+  }: CsvDownload<T>
 ): Promise<unknown> {
   const readInTurn = (cursor?: string): Promise<Page<T>> =>
     heavy.run('rows', companyId, () => readPage({ limit: PAGE_ROWS, cursor }));
@@ -41,6 +50,7 @@ export function sendCsv<T>(
     }
   }
   return sendDownload(reply, {
+    countedAs,
     companyId,
     name,
     mimeType: CSV_MIME_TYPE,

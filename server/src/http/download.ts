@@ -1,9 +1,10 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
-import { countTransfer, STALLED_MS } from './transfers';
+import { countTransfer, STALLED_MS, type TransferKind } from './transfers';
 
 interface Download {
   companyId: string;
+  countedAs: TransferKind;
   /** Made by us from plain ASCII, never from a user's text. */
   name: string;
   mimeType: string;
@@ -14,9 +15,9 @@ interface Download {
 /** Streams a file as fast as the caller takes it. Return it from `router.direct`. */
 export async function sendDownload(
   reply: FastifyReply,
-  { companyId, name, mimeType, chunks }: Download
+  { companyId, countedAs, name, mimeType, chunks }: Download
 ): Promise<unknown> {
-  countTransfer(reply, 'exportsOfCompany', companyId);
+  countTransfer(reply, countedAs, companyId);
   // Read before anything is sent, so that a refusal still gets its own status.
   const first = await chunks.next();
   async function* all(): AsyncGenerator<string> {

@@ -6,14 +6,23 @@ import { busy } from '../heavy-work';
 /** An upload or a download that moves no byte for this long is cut off. */
 export const STALLED_MS = MINUTE_MS;
 
-const MOST_OPEN = { uploadsOfMember: 20, uploadsOfCompany: 200, exportsOfCompany: 5 };
+const MOST_OPEN = {
+  uploadsOfMember: 20,
+  uploadsOfCompany: 200,
+  exportsOfCompany: 5,
+  /** Enough for a program that asks for all the files of two months at once. */
+  monthFilesOfCompany: 24,
+  /** Counted apart, so that customers cannot keep staff from their exports. */
+  exportsOfCustomers: 5,
+};
+export type TransferKind = keyof typeof MOST_OPEN;
 
 const open = new Map<string, number>();
 
 /** Counts a transfer until its answer is sent or its caller leaves, and refuses one too many. */
 export function countTransfer(
   reply: FastifyReply,
-  kind: keyof typeof MOST_OPEN,
+  kind: TransferKind,
   ownerId: string
 ): void {
   const key = `${kind} ${ownerId}`;

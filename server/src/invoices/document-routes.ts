@@ -27,6 +27,7 @@ export function serveMonthEnd(router: Router): void {
   );
   router.direct(monthEndCalls.file, ({ params, query: { gstin } }, { caller, reply }) =>
     sendDownload(reply, {
+      countedAs: 'monthFilesOfCompany',
       companyId: caller.member.companyId,
       name: monthFileName(params.month, params.file, gstin),
       mimeType: CSV_MIME_TYPE,
