@@ -8,7 +8,7 @@ import { bookToCounter } from '../server/src/testing/counter';
 import { PHOTO } from '../server/src/testing/pictures';
 import { deliver, HIRED, on, planTrip, startTrip } from '../server/src/testing/trips';
 import { openYard } from '../server/src/testing/yard';
-import { button, field, shown } from './support/counter';
+import { button, field, openPrinted, shown } from './support/counter';
 import { answer, DRIVERS_PHONE, saveProof, sign } from './support/road';
 import { openStage, snap } from './support/stage';
 
@@ -45,6 +45,10 @@ test('a clerk tells a consignee, hands over three LRs in four taps, and sends a 
   await button(page, 'Deliver 3 consignments').click();
   await shown(page, '₹2,164.00 received, on SRT-MR-000001.').waitFor();
   await snap(page, 'counter-done');
+  const receipt = await openPrinted(page, 'Money receipt');
+  await receipt.setViewportSize({ width: 794, height: 520 });
+  expect(await receipt.locator('body').innerText()).toContain(goods[2].number);
+  await snap(receipt, 'money-receipt');
   await button(page, 'Done').click();
 
   await visit(page, `bookings/${goods[3].id}`);
@@ -140,6 +144,12 @@ test('a driver is warned of goods withdrawn under his hand, and the office moves
   await visit(page, `trips/${trip.id}`);
   await button(page, 'More for this trip').waitFor();
   await snap(page, 'trip-attention');
+  await button(page, 'More for this trip').click();
+  await button(page, 'Move everything to another trip').click();
+  await button(page, 'New Trip').click();
+  await page.getByText(new RegExp(`^${rest[1].number} · `)).waitFor();
+  await snap(page, 'move-to-new-trip');
+  await button(page, 'Back').click();
   await button(page, 'More for this trip').click();
   await button(page, 'Move everything to another trip').click();
   await page.getByText(/^MH14XY9/).click();

@@ -224,6 +224,7 @@ test('the board puts trouble first, and staff post a town for a hired truck', as
     .or(page.getByRole('dialog').getByRole('searchbox'))
     .fill('khopoli');
   await page.getByRole('dialog').getByText('Khopoli', { exact: true }).click();
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
   await shown(page, /No GPS/);
   await shown(page, /About \d+ km to Mumbai/);
   await snap(page, 'trip-tracking');

@@ -170,7 +170,7 @@ test('goods are marked as returned from their booking, and put back', async () =
   await button(page, /^Put back in service/).click();
   await button(page, 'Marked by mistake').click();
   await answer(page, 'Put back in service', 'Put back');
-  await button(page, 'Assign to Trip').waitFor();
+  await button(page, 'Move to another trip').waitFor();
 });
 
 test('staff find the trip that needs attention, and mark it as seen', async () => {

@@ -35,6 +35,8 @@ const bookingQuery = searchQuery.extend({
   branchId: idField().optional(),
   /** Goods that lie at this branch now. */
   atBranchId: idField().optional(),
+  /** What this trip carries now, or has delivered. */
+  tripId: idField().optional(),
   /** Bookings with this consignor or consignee. */
   partyId: idField().optional(),
   /** Only undelivered goods that are on no trip, with no partner, and not flagged. */

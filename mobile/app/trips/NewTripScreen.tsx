@@ -9,7 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { createTrip } from '@/actions/trips';
-import { useConsignments } from '@/api/trips';
+import { useFirstLoad } from '@/api/trips';
 import { type BranchName, BranchPicker } from '@/components/bookings/BranchPicker';
 import {
   Button,
@@ -171,8 +171,8 @@ export function NewTripScreen({
   consignmentIds = [],
   ...from
 }: NonNullable<TripParams['TripForm']>): ReactNode {
-  const query = useConsignments(consignmentIds);
-  const first = consignmentIds.length === 0 ? [] : query.data;
+  const query = useFirstLoad(consignmentIds, from.fromTripId);
+  const first = consignmentIds.length === 0 && !from.fromTripId ? [] : query.data;
   return first ? (
     <NewTripForm first={first} {...from} />
   ) : (

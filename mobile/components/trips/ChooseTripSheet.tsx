@@ -67,7 +67,8 @@ export function ChooseTripSheet({
           onPress={() => {
             onClose();
             nav.go('TripForm', {
-              consignmentIds,
+              // A whole load is too long for an address, so the form reads it from the trip.
+              ...(goods.length === 1 && { consignmentIds }),
               ...(fromTripId && { fromTripId }),
             });
           }}

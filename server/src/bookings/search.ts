@@ -110,6 +110,7 @@ export async function bookingFilter(
     type && eq(consignments.type, type),
     status && eq(consignments.status, status),
     needsTrip && and(NEEDS_TRIP, HAS_PACKAGES_LEFT),
+    query.tripId ? eq(consignments.tripId, query.tripId) : undefined,
     query.atBranchId ? liesAt(work, query.atBranchId) : undefined,
     branchId
       ? or(
