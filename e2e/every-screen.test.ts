@@ -87,6 +87,8 @@ const OFFICE = {
   ],
   godown: [['godown', 'Another branch']],
   'unload/:tripId': [[`unload/${ids.runningTrip}`, /^Count /, 'Scan packages']],
+  'counter/:branchId': [[`counter/${ids.branch}`, 'Storage charges']],
+  'counter/:branchId/:consigneeId': [[`counter/${ids.branch}/${ids.consignee}`]],
   board: [['board']],
   'track/:number?': [[`track/${number}`]],
 };
