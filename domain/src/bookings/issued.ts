@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type Branch, branchSchema } from '../company/branches';
 import { customFieldSchema } from '../company/custom-fields';
+import { issuerAt } from '../company/issuers';
 import { type Company, TAX_TREATMENTS } from '../company/settings';
 import { taxBasis } from '../invoices/tax';
 import { type Party, partySchema } from '../parties/calls';
@@ -71,7 +72,7 @@ export function issueReceipt(
   return issuedReceiptSchema.parse({
     ...booking,
     ...taxBasis({ company, payer, pickupStateCode, treatment: booking.taxTreatment }),
-    issuer: company,
+    issuer: issuerAt(company, originBranch),
     terms: company.receiptTerms,
     customFields: company.customFields.filter(({ key }) =>
       Object.hasOwn(booking.custom, key)

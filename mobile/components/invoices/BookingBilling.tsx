@@ -10,7 +10,7 @@ import {
 import { excessReceived } from '@lorrybook/domain/invoices/excess';
 import { waitsForDelivery } from '@lorrybook/domain/invoices/status';
 import { TREATMENT_LABELS } from '@lorrybook/domain/invoices/tax-wording';
-import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
+import { askedFor } from '@lorrybook/domain/invoices/whole-rupees';
 import { formatRupees } from '@lorrybook/domain/money';
 import { type ReactNode, useState } from 'react';
 import { receiveForBooking } from '@/actions/payments';
@@ -36,9 +36,9 @@ import { PaymentRow, whenAndWho } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
 import { RefundSheet } from './RefundSheet';
 
-function Sum({ billing }: { billing: ConsignmentBilling }): ReactNode {
+function Sum({ booking, billing }: BillingProps): ReactNode {
   const { treatment } = billing;
-  const leftToCollectPaise = wholeRupees(billing.leftToCollectPaise);
+  const leftToCollectPaise = askedFor(booking.freightTerms, billing.leftToCollectPaise);
   const roundOffPaise =
     leftToCollectPaise - billing.leftToCollectPaise - billing.writtenOffPaise;
   return (
@@ -134,7 +134,7 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
         {billing.receipts.map((receipt) => (
           <PaymentRow key={receipt.id} payment={receipt} />
         ))}
-        {isLive && <Sum billing={billing} />}
+        {isLive && <Sum booking={booking} billing={billing} />}
       </Group>
       {waitsForDelivery(booking.status) && !invoice && !booking.flag && (
         <Banner
@@ -184,7 +184,10 @@ function Billing({ booking, billing }: BillingProps): ReactNode {
           title="Record receipt"
           note={`Money taken on ${booking.number} counts towards its invoice.`}
           method="cash"
-          duePaise={wholeRupees(billing.leftToCollectPaise) || billing.leftToCollectPaise}
+          duePaise={
+            askedFor(booking.freightTerms, billing.leftToCollectPaise) ||
+            billing.leftToCollectPaise
+          }
           payments={billing.receipts}
           taxablePaise={billing.subtotalPaise}
           onClose={close}
