@@ -203,7 +203,7 @@ test('a long billing run shows its progress, and can be stopped part way', async
     { times: 1 }
   );
   await button(run, 'Issue invoices').click();
-  await reads(run, '1,000 of 1,500 consignments billed Stopped');
+  await reads(run, '500 of 1,500 consignments billed Stopped');
   await snap(page, 'bill-everyone-stopped');
   await button(run, 'Go on').click();
   await reads(run, '1,500 of 1,500 consignments billed');

@@ -1,5 +1,4 @@
 import { assertCanMove, type Status } from '@lorrybook/domain/bookings/status';
-import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { Work } from '../db/work';
@@ -12,23 +11,21 @@ export async function moveConsignments(
   rows: readonly ConsignmentRow[],
   status: Status,
   details: EventDetails = {},
-  alsoSet: PgUpdateSetSource<typeof consignments> = {}
+  alsoSet: Partial<ConsignmentRow> = {}
 ): Promise<ConsignmentRow[]> {
   if (rows.length === 0) return [];
   for (const row of rows) assertCanMove(row, status);
   const ids = rows.map(({ id }) => id);
   const at = happenedAt(work, details.at);
-  const moved = await work.tx
-    .update(consignments)
-    .set({
-      status,
-      updatedAt: work.now,
-      ...(status === 'in_transit' && { loadedAt: at }),
-      ...(status === 'delivered' && { deliveredAt: at }),
-      ...alsoSet,
-    })
-    .where(isOneOf(consignments.id, ids))
-    .returning();
+  const changes = {
+    status,
+    updatedAt: work.now,
+    ...(status === 'in_transit' && { loadedAt: at }),
+    ...(status === 'delivered' && { deliveredAt: at }),
+    ...alsoSet,
+  };
+  await work.tx.update(consignments).set(changes).where(isOneOf(consignments.id, ids));
+  const moved = rows.map((row) => ({ ...row, ...changes }));
   await drawBackMoves(work, moved, at);
   await addEvents(work, 'move', moved, details);
   return moved;

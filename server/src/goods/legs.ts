@@ -3,6 +3,7 @@ import type { Place } from '@lorrybook/domain/bookings/place';
 import { idsOf } from '@lorrybook/domain/lists';
 import type { Note } from '@lorrybook/domain/messages/notes';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import { lockConsignments } from '../bookings/locks';
 import { HAS_PACKAGES_LEFT } from '../bookings/missing';
 import { moveConsignments } from '../bookings/moves';
@@ -113,19 +114,25 @@ export async function assign(
       set: { leftAt: null, leftIn: null, outcome: null, ...storedNote() },
     });
   await openLegs(work, trip, rows);
-  const placed = await work.tx
-    .update(consignments)
-    .set({ tripId: trip.id, updatedAt: work.now })
-    .where(isOneOf(consignments.id, idsOf(rows)))
-    .returning();
+  const onTrip = { tripId: trip.id, updatedAt: work.now };
   const details = { note: { code: 'assigned', vehicleNo: trip.vehicleNo }, at } as const;
-  const booked = placed.filter(({ status }) => status === 'booked');
-  const others = placed.filter(({ status }) => status !== 'booked');
+  const [booked, underWay] = partition(rows, ({ status }) => status === 'booked');
+  const others =
+    underWay.length === 0
+      ? []
+      : await work.tx
+          .update(consignments)
+          .set(onTrip)
+          .where(isOneOf(consignments.id, idsOf(underWay)))
+          .returning();
   const moved = new Set(idsOf(moving));
   const held = others.filter(({ id }) => !moved.has(id));
   await addEvents(work, 'note', held, details);
   announceTrip(work, trip);
-  return [...(await moveConsignments(work, booked, 'assigned', details)), ...others];
+  return [
+    ...(await moveConsignments(work, booked, 'assigned', details, onTrip)),
+    ...others,
+  ];
 }
 
 /** Puts assigned goods on the road. From `at` they follow this trip's fixes. */

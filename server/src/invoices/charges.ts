@@ -4,7 +4,7 @@ import { isOneOf } from '../db/matching';
 import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import type { Work } from '../db/work';
 
-const CHARGED = {
+export const CHARGED = {
   id: consignments.id,
   invoiceId: consignments.invoiceId,
   payingPartyId: consignments.payingPartyId,

@@ -7,16 +7,33 @@ import { isInForce } from '@lorrybook/domain/invoices/status';
 import { taxAmounts, taxBasis } from '@lorrybook/domain/invoices/tax';
 import { wholeRupees } from '@lorrybook/domain/invoices/whole-rupees';
 import { groupBy, sumOf } from '@lorrybook/domain/lists';
+import { getTableColumns } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import { readCompany } from '../company/company';
 import { isOneOf } from '../db/matching';
-import type { ConsignmentRow } from '../db/schema/bookings';
+import { type ConsignmentRow, consignments } from '../db/schema/bookings';
 import { invoices } from '../db/schema/invoices';
 import type { EntryRow } from '../db/schema/ledger';
 import type { Work } from '../db/work';
 import { partiesById } from '../parties/queries';
-import { readCharges, subtotalOf } from './charges';
+import { CHARGED, readCharges, subtotalOf } from './charges';
 import { receiptsReader } from './counted-receipts';
 import { asInvoices } from './queries';
+
+/** All that a consignment's dues follow from, for a query of many. */
+export const OWING = {
+  ...CHARGED,
+  ...pick(getTableColumns(consignments), [
+    'status',
+    'freightTerms',
+    'consignorId',
+    'consigneeId',
+    'payerId',
+    'pickupStateCode',
+    'taxTreatment',
+  ]),
+};
+type Owing = Pick<ConsignmentRow, keyof typeof OWING>;
 
 type Dues = Omit<
   ConsignmentBilling,
@@ -35,8 +52,8 @@ function moneyIn(receipts: readonly EntryRow[]): number {
 /** Gives a way to tell what is owed on each of these consignments, after a few queries. */
 export async function duesReader(
   work: Work,
-  rows: readonly ConsignmentRow[]
-): Promise<(row: ConsignmentRow) => Dues> {
+  rows: readonly Owing[]
+): Promise<(row: Owing) => Dues> {
   const company = await readCompany(work);
   const payers = await partiesById(
     work,
@@ -111,7 +128,7 @@ export async function duesReader(
 /** What a driver must take at each door: To Pay freight that the consignee still owes, with GST, in whole rupees. */
 export async function amountsToCollect(
   work: Work,
-  rows: readonly ConsignmentRow[]
+  rows: readonly Owing[]
 ): Promise<Map<string, number>> {
   const amounts = new Map(rows.map(({ id }) => [id, 0]));
   const toPay = rows.filter(({ freightTerms }) => freightTerms === 'to_pay');

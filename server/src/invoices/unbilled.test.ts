@@ -206,17 +206,18 @@ test('unbilled goods are listed by payer, page by page, and billed within a filt
 });
 
 test('billing everyone goes in steps that keep a payer together, and bills nothing twice', async () => {
-  await seedDeliveries(db, books.firm, { consignments: 1203, parties: 3 });
+  await seedDeliveries(db, books.firm, { consignments: 603, parties: 3 });
   expect([await billNext(), await billNext(), await billNext()]).toMatchObject([
-    { invoiceCount: 2, consignmentCount: 802, done: false },
-    { invoiceCount: 1, consignmentCount: 401, done: true },
+    { invoiceCount: 2, consignmentCount: 402, done: false },
+    { invoiceCount: 1, consignmentCount: 201, done: true },
     { invoiceCount: 0, done: true },
   ]);
 });
 
 test('a payer with more than a step holds gets invoices of 500 lines', async () => {
   await seedDeliveries(db, books.firm, { consignments: 1001, parties: 1 });
-  expect([await billNext(), await billNext()]).toMatchObject([
+  expect([await billNext(), await billNext(), await billNext()]).toMatchObject([
+    { done: false },
     { done: false },
     { done: true },
   ]);

@@ -34,7 +34,8 @@ import {
   SUM_OF_SUBTOTALS,
 } from './unbilled-filters';
 
-const STEP_SIZE = 2 * MAX_INVOICE_LINES;
+/** One full invoice's worth, which is as long as the embedded database should keep others waiting. */
+const STEP_SIZE = MAX_INVOICE_LINES;
 
 export async function listUnbilledPayers(
   work: Work,

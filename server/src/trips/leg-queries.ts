@@ -3,18 +3,21 @@ import type { Leg, Trip } from '@lorrybook/domain/trips/record';
 import { type LoadSummary, summariseLegs } from '@lorrybook/domain/trips/summary';
 import { count, eq, getTableColumns, min, sql, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { pick } from 'es-toolkit';
 import { isOneOf } from '../db/matching';
 import { consignments, packageLines } from '../db/schema/bookings';
 import { branches } from '../db/schema/company';
 import { legs } from '../db/schema/deliveries';
 import { parties } from '../db/schema/parties';
 import type { Work } from '../db/work';
-import { amountsToCollect } from '../invoices/collection';
+import { amountsToCollect, OWING } from '../invoices/collection';
 import { takingsOn } from '../ledger/payments';
 import { withNoteWorded } from '../timeline/events';
 
 const consignor = alias(parties, 'consignor');
 const consignee = alias(parties, 'consignee');
+
+const CONTACT = ['name', 'phone', 'address', 'city'] as const;
 
 const originCity = sql<string>`coalesce(${consignments.pickupCity}, ${branches.city})`;
 const fromCity = sql<string>`coalesce(${legs.fromCity}, ${originCity})`;
@@ -28,7 +31,21 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
   const driverId = work.member?.role === 'driver' ? work.member.id : undefined;
   const rows = await work.tx
     .select({
-      ...getTableColumns(consignments),
+      ...OWING,
+      ...pick(getTableColumns(consignments), [
+        'number',
+        'type',
+        'flag',
+        'destCity',
+        'destStateCode',
+        'destBranchId',
+        'capacityT',
+        'packageCount',
+        'weightKg',
+        'vehicleType',
+        'ewayBillNo',
+        'remark',
+      ]),
       originCity,
       goods,
       fromCity,
@@ -36,8 +53,8 @@ export async function readLegs(work: Work, tripId: string): Promise<Leg[]> {
       missingCount: legs.missingCount,
       outAgain: legs.outAgain,
       takings: takingsOn(tripId, driverId),
-      consignor,
-      consignee,
+      consignor: pick(consignor, CONTACT),
+      consignee: pick(consignee, CONTACT),
       loadedAt: legs.loadedAt,
       leftAt: legs.leftAt,
       outcome: legs.outcome,

@@ -68,20 +68,15 @@ export async function completeDelivery(
   const at = happenedAt(work, details.at);
   await keepLastLocation(work, [goods.id], at);
   await placeGoods(work, [goods], { kind: 'handed_over' }, at);
-  const [delivered] = (await moveConsignments(
-    work,
-    [goods],
-    'delivered',
-    details,
-    alsoSet
-  )) as [ConsignmentRow];
+  await moveConsignments(work, [goods], 'delivered', details, alsoSet);
   await notify(work, {
     event: 'delivered',
     coded: { code: 'delivered', number: goods.number, city: goods.destCity },
     subject: 'consignment',
     subjectId: goods.id,
   });
-  await billOnDelivery(work, delivered);
+  // Read again, since a late proof may have taken the goods back onto its trip.
+  await billOnDelivery(work, await lockConsignment(work, goods.id));
 }
 
 /** Writes each step that the goods have yet to take. Only the last has the note. */
