@@ -59,12 +59,15 @@ export function useCall<C extends Call>(
   input: CallInput<C>,
   options: ReadOptions = {}
 ): UseQueryResult<CallAnswer<C>> {
-  return useQuery({
+  const result = useQuery({
     queryKey: keyOf(call, 'one', input),
     queryFn: ({ signal }) => send(call, input, { signal }),
     subscribed: useContext(WatchingContext),
     ...queryOptionsOf(call, options),
   });
+  // Only what has been read redraws a screen, and an answer can beat the body that reads these.
+  void [result.data, result.error];
+  return result;
 }
 
 /** Reads a list, a page at a time. */

@@ -162,7 +162,7 @@ test('the accountant names the ledgers, namesakes stay apart, and any name stays
     { '@NAME': 'Output CGST', PARENT: 'Duties & Taxes' },
     { '@NAME': 'Output SGST' },
     {
-      '@NAME': `${shown} (29ZZZCK3003C1ZE)`,
+      '@NAME': `${shown} (${second.id.slice(-6)})`,
       PARTYGSTIN: '29ZZZCK3003C1ZE',
       LEDSTATENAME: 'Karnataka',
     },

@@ -75,9 +75,12 @@ export async function nameLedger(
 const firstPosted = (party: string): string =>
   `(select min(ordinal) from ledger_lines where holder_id = ${party}.id)`;
 
-/** Tally knows a ledger by its name alone. Of namesakes, the first in the books keeps the bare one. */
+/**
+ * Tally knows a ledger by its name alone. Of namesakes, the first in the books keeps the bare one,
+ * and the rest take a mark that no edit can change.
+ */
 const USUAL_NAME = sql<string>`${sql.raw(`parties.name || coalesce((
-  select ' (' || coalesce(parties.gstin, nullif(parties.phone, ''), left(parties.id::text, 8)) || ')'
+  select ' (' || right(parties.id::text, 6) || ')'
   from parties namesake
   where namesake.sort_name = parties.sort_name and namesake.id <> parties.id
     and (${firstPosted('namesake')} < ${firstPosted('parties')}

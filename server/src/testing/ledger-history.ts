@@ -10,7 +10,7 @@ import { idsOf, sumOf } from '@lorrybook/domain/lists';
 import { type Party, partyCalls } from '@lorrybook/domain/parties/calls';
 import { addDays, DAY_MS, indianDay } from '@lorrybook/domain/time';
 import { type Books, paymentBody, SURAT_GSTIN } from './books';
-import { accountantFile } from './month-files';
+import { accountantFile, readTally } from './month-files';
 import type { ScratchServer } from './scratch-server';
 import { on } from './trips';
 
@@ -71,7 +71,10 @@ export function filesOf(
 ): Promise<string[]> {
   return Promise.all([
     accountantFile(books.admin, 'gstr1', month, gstin),
-    accountantFile(books.admin, 'tally', month, gstin),
+    // The masters give each party as it is today.
+    accountantFile(books.admin, 'tally', month, gstin).then((xml) =>
+      JSON.stringify(readTally(xml).vouchers)
+    ),
     ...MONTH_FILES.map((file) => books.monthFile(month, file, gstin)),
   ]);
 }
