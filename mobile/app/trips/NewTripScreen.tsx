@@ -3,12 +3,14 @@ import { ScanLine } from '@icons/ScanLine';
 import { Warehouse } from '@icons/Warehouse';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import type { Consignment } from '@lorrybook/domain/bookings/record';
+import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { crewFields } from '@lorrybook/domain/trips/input';
 import { loadFault } from '@lorrybook/domain/trips/load';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { createTrip } from '@/actions/trips';
+import { useCall } from '@/api/queries';
 import { useFirstLoad } from '@/api/trips';
 import { type BranchName, BranchPicker } from '@/components/bookings/BranchPicker';
 import {
@@ -54,8 +56,17 @@ function NewTripForm({
   const [sheet, setSheet] = useState<'list' | 'scan' | undefined>(
     branchId ? 'list' : undefined
   );
-  const [hub, setHub] = useState<BranchName>();
-  const hasGodowns = useGodowns().length > 0;
+  const godowns = useGodowns();
+  const hasGodowns = godowns.length > 0;
+  // A relief truck goes where the one that it relieves was going.
+  const { data: relieved } = useCall(
+    tripCalls.read,
+    { params: { id: fromTripId ?? '' } },
+    { enabled: Boolean(fromTripId) }
+  );
+  const lastHubId = relieved?.stops?.findLast((stop) => stop.branchId)?.branchId;
+  const [hub = godowns.find((each) => each.id === lastHubId), setHub] =
+    useState<BranchName | null>();
   const form = useSchemaForm(crewFields, {
     vehicleNo: '',
     driverMemberId: '',
@@ -74,7 +85,7 @@ function NewTripForm({
   const ruleFault = loadFault(load, capacityKg)?.message;
   const { submit, busy } = useSubmit(form, async (crew) => {
     if (emptyFault ?? ruleFault) return;
-    const stops = hub && [{ branchId: hub.id }];
+    const stops = hub ? [{ branchId: hub.id }] : undefined;
     const body = {
       ...crew,
       id,
@@ -111,14 +122,16 @@ function NewTripForm({
           </SubmitContext>
           <TypedVehicleOnRoad control={form.control} />
           {hasGodowns && (
-            <Group note={hub && `All that it carries comes off at ${hub.name}.`}>
+            <Group
+              note={hub ? `All that it carries comes off at ${hub.name}.` : undefined}
+            >
               <BranchPicker
                 icon={Warehouse}
                 label="Unloads at"
                 placeholder="Each LR’s town"
                 value={hub}
                 onChange={setHub}
-                onClear={() => setHub(undefined)}
+                onClear={() => setHub(null)}
               />
             </Group>
           )}

@@ -4,6 +4,7 @@ import { godownCalls } from '@lorrybook/domain/godown/calls';
 import { invoiceCalls } from '@lorrybook/domain/invoices/calls';
 import { sumOf } from '@lorrybook/domain/lists';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
+import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { journeyCalls } from '@lorrybook/domain/tracking/journey';
 import { describeShipment, publicCalls } from '@lorrybook/domain/tracking/public';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
@@ -113,6 +114,19 @@ test('each branch sees its own part of the way, and every paper follows the hub'
   expect(await found('t-2')).toEqual([second.id]);
   expect(await found(local.number)).toEqual([first.id]);
   expect(await found('000002')).toEqual([first.id]);
+});
+
+test('a relief truck is the one that the branch expects, from where the first broke down', async () => {
+  const { firm, admin, surat, book, stock, news } = await openLine();
+  const goods = await book();
+  const broken = await haul(firm, [goods], surat);
+  await admin.send(trackingCalls.checkIn, on(broken, { city: 'Valsad' }));
+  const crew = { ...HIRED, vehicleNo: 'GJ15EF9012', fromTripId: broken.id };
+  await startTrip(admin, await planTrip(firm, [goods], crew));
+  expect((await stock(surat)).coming).toMatchObject([
+    { vehicleNo: 'GJ15EF9012', fromCity: 'Valsad' },
+  ]);
+  expect(await news(goods)).toBe('It is on its way.');
 });
 
 test('a godown’s list pages from the goods held longest', async () => {
