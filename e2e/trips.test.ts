@@ -117,7 +117,7 @@ test('parcels are loaded on a hired truck up to its capacity, and its manifest p
     hostile.name,
     'Baldev Singh',
     'Mumbai · 2 consignments',
-    '₹1,29,62,961.90',
+    '₹1,29,62,962',
     '90 kg',
   ]) {
     expect(text).toContain(fact);

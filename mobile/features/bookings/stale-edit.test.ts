@@ -39,7 +39,7 @@ test('a changed party comes with its name', () => {
 });
 
 test('a field that this file never heard of is taken in, and named', () => {
-  const { values, changes } = merge({ privateMark: null }, { privateMark: 'KH/12' });
-  expect(values.privateMark).toBe('KH/12');
-  expect(changes).toEqual(['Private mark: none → KH/12']);
+  const { values, changes } = merge({ sealColour: null }, { sealColour: 'Red' });
+  expect(values.sealColour).toBe('Red');
+  expect(changes).toEqual(['Seal colour: none → Red']);
 });

@@ -6,6 +6,7 @@ const candidates = Array.from(
     ({
       id: String(index),
       subtotalPaise: 100,
+      treatment: 'forward',
       placeOfSupply: index % 100 === 1 ? '24' : '27',
     }) as Candidate
 );
