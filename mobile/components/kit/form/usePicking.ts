@@ -46,9 +46,12 @@ export function usePicking(
     passed: disabled || !(hasKeyboard || isMissing),
     onArrive: isMissing ? openAndLeadOn : undefined,
   });
+  const wasOpen = useRef(false);
   // By now the closed sheet has given the focus back to this row.
   useEffect(() => {
-    if (isOpen || !leadsOn.current) return;
+    const hasClosed = wasOpen.current && !isOpen;
+    wasOpen.current = isOpen;
+    if (!hasClosed || !leadsOn.current) return;
     leadsOn.current = false;
     if (hasValue) moveOn?.();
   });
