@@ -311,7 +311,9 @@ test('a proof that the server refuses stays on the device, and is put right', as
   await chooseFile(page, PHOTO);
   await button(page, 'Retake').waitFor();
   await admin.send(tripCalls.flag, on(goods, { flag: 'returned', reason: 'Refused' }));
-  await saveProof(page);
+  await page.getByText(/^Do not deliver/).waitFor();
+  await button(page, 'Save delivery').click();
+  await answer(page, 'Deliver it anyway?', 'Yes, that is right');
   await shown(page, 'The proof was not accepted').waitFor();
   await snap(page, 'booking-proof-refused');
 

@@ -156,7 +156,8 @@ async function handOver(
     consigneeName: (await readParty(work, consigneeId)).name,
     method: collectedBy,
     amountPaise: collectedPaise,
-    lines: lots,
+    // Storage that goes on another party's invoice is no part of this payment.
+    lines: lots.map((lot) => (lot.duePaise > 0 ? lot : { ...lot, storagePaise: 0 })),
   });
 }
 
