@@ -247,7 +247,12 @@ test('a waiting party’s correction holds, and discarding a party takes its boo
   await loseSignal(page);
   await queueParty('Zaveri Mils', '9000011111');
   await page.getByRole('tab', { name: 'Bookings' }).click();
-  await queueBooking(page, 2, 'Zaveri');
+  await openNewBooking(page);
+  await fillParcel(page);
+  await pick(page, 'Consignor', 'Zaveri');
+  await shown(page, /^Business$/).click();
+  await button(page, 'Save').click();
+  await page.getByRole('heading', { name: 'Pending number' }).waitFor();
   await openParties();
   await button(page, /^Zaveri Mils/).click();
   await saveParty('Zaveri Mills');
