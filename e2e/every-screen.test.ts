@@ -99,6 +99,7 @@ const ACCOUNTS = {
       `invoices/${ids.invoice}`,
       'Record Payment',
       /^Credit note/,
+      /^Debit note/,
       'Send payment link',
       /^Reverse/,
     ],

@@ -75,7 +75,10 @@ test('a firm with two GSTINs closes January, and corrects it in February', async
 
   await page.goto(`/app/invoices/${wrong.id}`);
   await button(page, /^Void invoice/).click();
-  await reads(sheet(page, 'Void invoice'), 'It stays in the return for January 2027');
+  await reads(
+    sheet(page, 'Void invoice'),
+    'invoice stays in the return for January 2027'
+  );
   await button(page, 'Wrong tax').click();
   await snap(page, 'close-void');
   await finish(sheet(page, 'Void invoice'), 'Void invoice');

@@ -7,7 +7,6 @@ import {
   ACCOUNT_STYLE,
   addressPanel,
   letterhead,
-  noteBlock,
   PAGE_NUMBERS,
   signaturePanel,
   supplyFacts,
@@ -43,10 +42,7 @@ ${addressPanel(words.to, invoice.recipient, [
 <td class="figure">${formatRupees(note.subtotalPaise)}</td>
 </tr></tbody></table>
 ${totalsPanel(invoice, note, words.total)}
-${signaturePanel(invoice.supplier.name, [
-  html`<p class="small">${effect}</p>`,
-  kind === 'debit_note' && noteBlock('Bank details', invoice.supplier.bankDetails),
-])}`;
+${signaturePanel(invoice.supplier.name, [html`<p class="small">${effect}</p>`])}`;
   return paper(`${title} ${note.number}`, PAGE_NUMBERS + ACCOUNT_STYLE, body);
 }
 

@@ -26,7 +26,7 @@ function voidEffect(invoice: InvoiceDetail, byNote: boolean, month: string): str
   return [
     byNote && isLeft && 'A credit note dated today cancels what is left of it.',
     byNote
-      ? `It stays in the return for ${month}.`
+      ? `The invoice stays in the return for ${month}.`
       : `It leaves the return for ${month}.`,
     `${invoice.number} keeps its number and its payment link ends. Its consignments can be invoiced again. This cannot be undone.`,
   ]

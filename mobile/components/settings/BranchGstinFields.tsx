@@ -21,9 +21,12 @@ interface BranchGstinFieldsProps {
 /** Only a branch outside the company's state is asked for a GSTIN. */
 export function BranchGstinFields({ control, saved }: BranchGstinFieldsProps): ReactNode {
   const { company } = useMe();
-  const [stateCode, gstin] = useWatch({ control, name: ['stateCode', 'gstin'] });
+  const [stateCode, gstin, prefix] = useWatch({
+    control,
+    name: ['stateCode', 'gstin', 'invoicePrefix'],
+  });
   const isAway = Boolean(stateCode) && stateCode !== gstinStateCode(company.gstin);
-  if (!isAway && !gstin && !saved?.gstin) return null;
+  if (!isAway && !gstin && !prefix && !saved?.gstin) return null;
   return (
     <Group note="If you are registered in this state too, its LRs and new invoices carry that GSTIN and this branch’s address, with their own numbers and month end.">
       <GstinField
@@ -34,7 +37,7 @@ export function BranchGstinFields({ control, saved }: BranchGstinFieldsProps): R
         label="Its own GSTIN"
         icon={Landmark}
       />
-      {gstin ? (
+      {gstin || prefix ? (
         <TextField
           optional
           control={control}

@@ -12,7 +12,8 @@ type Registration = Pick<Branch, 'gstin' | 'invoicePrefix'>;
 export async function registerBranch(
   work: Work,
   id: string,
-  { gstin, invoicePrefix: chosen }: Partial<Registration>
+  { gstin, invoicePrefix: chosen }: Partial<Registration>,
+  earlierPrefix?: string | null
 ): Promise<void> {
   const { tx } = work;
   const company = await lockRow(work, companies, work.companyId, 'Company');
@@ -27,7 +28,7 @@ export async function registerBranch(
     .from(branches)
     .where(eq(branches.gstin, gstin))
     .limit(1);
-  const invoicePrefix = chosen ?? sharing?.invoicePrefix;
+  const invoicePrefix = chosen ?? sharing?.invoicePrefix ?? earlierPrefix;
   if (!invoicePrefix)
     throw invalidField('invoicePrefix', 'Enter a prefix for this GSTIN’s invoices');
   await set({ gstin, invoicePrefix });

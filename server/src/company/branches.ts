@@ -124,7 +124,7 @@ export async function updateBranch(
     .where(eq(branches.id, id))
     .catch(refuseTakenCode(changes.code));
   if (gstin !== stored.gstin || invoicePrefix)
-    await registerBranch(work, id, { gstin, invoicePrefix });
+    await registerBranch(work, id, { gstin, invoicePrefix }, stored.invoicePrefix);
   work.announce({ topic: 'branch', id });
   return readBranch(work, id);
 }

@@ -134,3 +134,10 @@ test('a new GSTIN needs a prefix that no other gives numbers with, and its branc
   expect((await books.invoice([await from(surat)])).number).toBe('GJ/26-27/00040');
   await refused(books.configure({ gstin: SURAT_GSTIN }), 'gstin_taken');
 });
+
+test('a mistyped GSTIN keeps its prefix when it is corrected, unless it has given numbers', async () => {
+  const surat = await books.addSurat();
+  expect((await edit(surat, { gstin: '24ZZZFG8008HAZO' })).invoicePrefix).toBe('SUR');
+  await books.invoice([await from(surat)]);
+  await refused(edit(surat, { gstin: SURAT_GSTIN }), 'prefix_taken');
+});
