@@ -34,6 +34,15 @@ test('and none that is taxed otherwise', () => {
   expect(mostForOneInvoice([wheat, ...candidates])).toEqual(['wheat']);
 });
 
+test('and none that was booked under another GSTIN', () => {
+  const surat = {
+    ...candidates[0],
+    id: 'surat',
+    supplierGstin: '24ZZZFG8008HAZO',
+  } as Candidate;
+  expect(mostForOneInvoice([surat, ...candidates])).toEqual(['surat']);
+});
+
 test('and none that is unpriced', () => {
   const unpriced = { id: 'free', subtotalPaise: 0, placeOfSupply: '29' } as Candidate;
   expect(mostForOneInvoice([unpriced, ...candidates.slice(0, 1)])).toEqual(['0']);

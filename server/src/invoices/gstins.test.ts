@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { issuerCalls } from '@lorrybook/domain/company/issuers';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
@@ -140,4 +141,15 @@ test('a mistyped GSTIN keeps its prefix when it is corrected, unless it has give
   expect((await edit(surat, { gstin: '24ZZZFG8008HAZO' })).invoicePrefix).toBe('SUR');
   await books.invoice([await from(surat)]);
   await refused(edit(surat, { gstin: SURAT_GSTIN }), 'prefix_taken');
+});
+
+test("a branch's lorry receipt has its GSTIN, and keeps it", async () => {
+  const surat = await books.addSurat();
+  const params = await books.firm.book({ originBranchId: surat.id });
+  await edit(surat, { gstin: null });
+  const { issued } = await books.admin.send(bookingCalls.read, { params });
+  expect(issued.issuer).toMatchObject({
+    gstin: SURAT_GSTIN,
+    address: 'Ring Road, Surat',
+  });
 });
