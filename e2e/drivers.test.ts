@@ -84,7 +84,7 @@ test('a hired driver runs his whole trip from its link, in Hindi and partly offl
   await look(phone, 'menu');
   await answer(phone, trip.vehicleNo, say('Unload at a hub'));
   await look(phone, 'unload');
-  await tap(phone, 'Close');
+  await tap(phone, 'Back');
   await tap(phone, 'Mark Arrived');
   await sheet(phone, say('Arrived at')).waitFor();
   await look(phone, 'arrive');

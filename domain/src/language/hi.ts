@@ -465,7 +465,6 @@ export const hi = {
     '{number} has {most} proofs of delivery already.':
       '{number} की {most} पावतियाँ पहले से हैं।',
     '{number} is already delivered.': '{number} की डिलीवरी हो चुकी है।',
-    '{number} is assigned.': '{number} का माल अभी रवाना नहीं हुआ है।',
     '{number} is returned.': '{number} का माल लौटाया जा रहा है।',
     '{number} is withdrawn.': '{number} का माल वापस ले लिया गया है।',
     '{number} is {flag}, so it is not to be delivered.':
