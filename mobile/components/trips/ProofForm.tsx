@@ -5,7 +5,7 @@ import { PackageX } from '@icons/PackageX';
 import { Phone } from '@icons/Phone';
 import { UserRound } from '@icons/UserRound';
 import { collectionDoubt } from '@lorrybook/domain/doubts';
-import { t, tCount } from '@lorrybook/domain/language/translate';
+import { t, tCount, translateFault } from '@lorrybook/domain/language/translate';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
@@ -118,7 +118,7 @@ export function ProofForm({ queued, delivered, ...opened }: ProofFormProps): Rea
           <FlagWarning number={goods.number} flag={flag} />
           {missing.length > 0 && (
             <Caption role="alert" color="$fault" textAlign="center">
-              {missing.join(' · ')}
+              {missing.map(translateFault).join(' · ')}
             </Caption>
           )}
           <Button
