@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { customerLinkCalls } from '@lorrybook/domain/customers/calls';
 import { DAY_MS } from '@lorrybook/domain/time';
 import { claimDataFolder } from '../../server/src/db/data-folder';
 import { explainingFaults, serveUntilStopped } from '../../server/src/main';
@@ -38,12 +39,17 @@ const haulier = await openHaulier({ url, codeFor: mailbox.codeFor });
 await liveThroughHistory(haulier, setClock);
 await sendOffTrucks(haulier, setClock);
 await stockTheHub(haulier);
-for (const lane of [0, 0, 4, 2]) await haulier.bookParcel(lane, Date.now());
+const { consignorId } = await haulier.bookParcel(0, Date.now());
+for (const lane of [0, 4, 2]) await haulier.bookParcel(lane, Date.now());
 await haulier.firm.book({ type: 'ftl', freightPaise: 1_850_000 });
 offsetMs = 0;
+const page = await haulier.firm.admin.send(customerLinkCalls.make, {
+  params: { id: consignorId },
+});
 isFilled = true;
 
 console.log(`\nOpen ${url} and sign in as any of these. The code appears here.`);
 for (const [role, email] of Object.entries(STAFF))
   console.log(`  ${role.padEnd(9)} ${email}`);
+console.log(`A customer's own page is at ${page.url}`);
 console.log('The demo starts afresh each time, and never touches your own data.');

@@ -18,7 +18,7 @@ export const CUSTOMERS: Record<string, Specimen> = {
   'GET /c/{link}/bills': ['public', (ids) => ({ at: [ids.customerLink] })],
   'GET /c/{link}/bills/{id}': [
     'public',
-    (ids) => ({ at: [ids.customerLink, ids.invoice] }),
+    (ids) => ({ at: [ids.customerLink, ids.unpaidInvoice] }),
   ],
   'GET /c/{link}/statement': ['public', (ids) => ({ at: [ids.customerLink] })],
   'GET /c/{link}/statement.csv': ['public', (ids) => ({ at: [ids.customerLink] })],
