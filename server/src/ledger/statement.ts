@@ -40,6 +40,13 @@ export async function readStatement(
     'asc'
   );
   const order = sql.join(keys.order, sql`, `);
+  const [totals] = await selectRows<Omit<Statement, 'items' | 'nextCursor'>>(
+    work.tx,
+    sql`select coalesce(sum(amount_paise) filter (where day < ${from}::text::date), 0)::bigint as "broughtForwardPaise",
+          coalesce(sum(amount_paise), 0)::bigint as "closingPaise"
+        from ${linesOf(partyId, to)}`
+  );
+  const ends = found(totals, 'Total');
   // The page is chosen first, so that only its lines look up their details. A reversal's details
   // are those of its `subject`, the entry that it undoes.
   const rows = await selectRows<Row>(
@@ -47,14 +54,14 @@ export async function readStatement(
     sql`
       with own as materialized (
         select entry_id, kind, day, ${RANK} as rank, ordinal, position, amount_paise
-        from ${linesOf(partyId, to)}
+        from ${linesOf(partyId, to)} and day >= ${from}::text::date
       ), page as (
         select * from (
-          select *, sum(amount_paise)
+          select *, ${ends.broughtForwardPaise}::bigint + sum(amount_paise)
             over (order by day, rank, ordinal, position rows unbounded preceding) as balance
           from own where ordinal not in (select ordinal from own where kind = 'void')
         ) as l
-        where l.day >= ${from}::text::date and ${keys.after ?? sql`true`}
+        where ${keys.after ?? sql`true`}
         order by ${order} limit ${keys.limit}
       )
       select case when e.kind = 'invoice' then e.invoice_id else subject.id end || ':' || shown.kind as key,
@@ -86,11 +93,5 @@ export async function readStatement(
       left join lateral (select number from consignments where id = e.consignment_id limit 1) c on true
       order by ${order}`
   );
-  const [ends] = await selectRows<Omit<Statement, 'items' | 'nextCursor'>>(
-    work.tx,
-    sql`select coalesce(sum(amount_paise) filter (where day < ${from}::text::date), 0)::bigint as "broughtForwardPaise",
-          coalesce(sum(amount_paise), 0)::bigint as "closingPaise"
-        from ${linesOf(partyId, to)}`
-  );
-  return { ...keys.page(rows), ...found(ends, 'Total') };
+  return { ...keys.page(rows), ...ends };
 }

@@ -10,7 +10,7 @@ import { addDays, type Day, formatDay } from '@lorrybook/domain/time';
 import type { Visit } from '../link';
 import { customerPage, emptyCard, hrefOf, linkTo } from './frame';
 
-const USUAL_DAYS = 90;
+const USUAL_DAYS = 45;
 
 interface Period {
   from: Day;
