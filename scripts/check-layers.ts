@@ -19,6 +19,7 @@ const ORDER = Object.values({
       'godown',
       'counter',
       'pods',
+      'cash',
       'live',
       'reports',
       'customers',

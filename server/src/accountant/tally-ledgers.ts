@@ -35,6 +35,16 @@ export const USUAL_LEDGERS: Record<Exclude<Account, 'opening'>, Usual> = {
   branch_cash: { name: 'Cash', group: 'Cash-in-Hand' },
   driver_cash: { name: 'Cash with Drivers', group: 'Cash-in-Hand' },
   tds: { name: 'TDS Receivable', group: 'Current Assets' },
+  expense_diesel: { name: 'Diesel', group: 'Direct Expenses' },
+  expense_toll: { name: 'Toll', group: 'Direct Expenses' },
+  expense_loading: { name: 'Loading and Unloading', group: 'Direct Expenses' },
+  expense_food: { name: 'Drivers’ Food', group: 'Direct Expenses' },
+  expense_repair: { name: 'Repairs', group: 'Direct Expenses' },
+  expense_parking: { name: 'Parking', group: 'Direct Expenses' },
+  expense_fine: { name: 'Fines', group: 'Indirect Expenses' },
+  expense_office: { name: 'Office Expenses', group: 'Indirect Expenses' },
+  expense_other: { name: 'Other Expenses', group: 'Indirect Expenses' },
+  cash_difference: { name: 'Cash Short or Over', group: 'Indirect Expenses' },
   written_off: { name: 'Written Off', group: 'Indirect Expenses' },
 };
 export type TallyAccount = keyof typeof USUAL_LEDGERS;

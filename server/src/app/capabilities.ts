@@ -1,6 +1,7 @@
 import { authRoutes } from '../account/routes';
 import { accountantRoutes } from '../accountant/routes';
 import { bookingRoutes } from '../bookings/routes';
+import { cashRoutes } from '../cash/routes';
 import { companyRoutes } from '../company/routes';
 import { counterRoutes } from '../counter/routes';
 import { customerRoutes } from '../customers/routes';
@@ -39,6 +40,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   trackingRoutes,
   liveRoutes,
   invoiceRoutes,
+  cashRoutes,
   partnerRoutes,
   memberStepRoutes,
   bookingStepRoutes,

@@ -1,3 +1,4 @@
+import type { ExpenseAccount } from '@lorrybook/domain/cash/heads';
 import type { StatementKind } from '@lorrybook/domain/invoices/account-calls';
 import { PAYMENT_METHODS } from '@lorrybook/domain/invoices/record';
 import { sql } from 'drizzle-orm';
@@ -27,8 +28,19 @@ import { invoices } from './invoices';
 import { parties } from './parties';
 import { trips } from './trips';
 
+/** Those that move a branch's or a driver's money, and name no party. */
+export const CASH_KINDS = [
+  'expense',
+  'driver_advance',
+  'hand_in',
+  'remittance',
+  'cash_difference',
+  'cash_opening',
+] as const;
+type CashKind = (typeof CASH_KINDS)[number];
+
 /** A kind that a party's statement shows is named there, with its label. */
-export type EntryKind = StatementKind | 'credit_use' | 'void';
+export type EntryKind = StatementKind | CashKind | 'credit_use' | 'void';
 
 /** The first three have a holder: a party, a branch and a member. */
 export type Account =
@@ -43,6 +55,8 @@ export type Account =
   | 'igst'
   | 'round_off'
   | 'written_off'
+  | 'cash_difference'
+  | ExpenseAccount
   | 'opening';
 
 // Written without parameters, so that a query and its partial index match.

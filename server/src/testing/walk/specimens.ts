@@ -1,5 +1,6 @@
 import { ACCOUNTS } from './accounts';
 import { BOOKINGS } from './bookings';
+import { CASH } from './cash';
 import { CUSTOMERS } from './customers';
 import { MONEY } from './money';
 import type { Specimen } from './specimen';
@@ -13,5 +14,6 @@ export const SPECIMENS: Record<string, Specimen> = {
   ...TRIPS,
   ...VEHICLES,
   ...MONEY,
+  ...CASH,
   ...CUSTOMERS,
 };
