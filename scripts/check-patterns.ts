@@ -1,6 +1,8 @@
 // Fails for any regular expression that some text could keep busy.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { INVOICE_SERIAL, REFERENCE_NOISE } from '@lorrybook/domain/bookings/references';
+import { LEGAL_FORM, NAME_NOISE } from '@lorrybook/domain/parties/likeness';
 import { parseSync, Visitor } from 'oxc-parser';
 import { check } from 'recheck';
 import { z } from 'zod';
@@ -11,12 +13,18 @@ const FOLDERS = ['domain/src', 'server/src', 'mobile'];
 const NOT_SHIPPED = /\.test\.|(?:^|[\\/])(?:node_modules|dist|testing)[\\/]/;
 
 /** Those that are no literal of ours, by the file that makes or uses them. */
-const BUILT: Record<string, RegExp> = {
-  [join('server/src/pods/fonts.ts')]: SCRIPT_RUN,
-  [join('domain/src/api/fields.ts')]: z.regexes.email,
+const BUILT: Record<string, (RegExp | string)[]> = {
+  [join('server/src/pods/fonts.ts')]: [SCRIPT_RUN],
+  [join('domain/src/api/fields.ts')]: [z.regexes.email],
+  [join('domain/src/bookings/references.ts')]: [REFERENCE_NOISE, INVOICE_SERIAL],
+  [join('domain/src/parties/likeness.ts')]: [NAME_NOISE, LEGAL_FORM],
 };
 
-const patterns = new Map(Object.entries(BUILT).map(([file, pattern]) => [pattern, file]));
+const patterns = new Map(
+  Object.entries(BUILT).flatMap(([file, built]) =>
+    built.map((pattern) => [new RegExp(pattern), file] as const)
+  )
+);
 const faults: string[] = [];
 
 function gatherFrom(file: string): void {
