@@ -66,3 +66,29 @@ test('another member sees none of it, and sign-out leaves only the outbox', asyn
   await eraseSavedCache();
   expect(await AsyncStorage.getAllKeys()).toEqual(['outbox/1/ravi/jobs/1']);
 });
+
+test("an update that is first opened offline has the driver's trip, and drops what can wait", async () => {
+  const earlier = (queryKey, data) =>
+    AsyncStorage.setItem(
+      `cache/1/ravi/${JSON.stringify(queryKey)}`,
+      JSON.stringify({ queryKey, data, updatedAt: 1 })
+    );
+  const trip = {
+    status: 'running',
+    driverMemberId: 'ravi',
+    consignments: [{ collectPaise: 5 }],
+  };
+  await earlier(tripKey('open'), trip);
+  await earlier(bookingKey(1), { number: 'PUN-26-000001' });
+  await launch();
+
+  const client = await launch();
+  expect(client.getQueryData(tripKey('open'))).toMatchObject({
+    ...trip,
+    heldSteps: [],
+    challan: null,
+    consignments: [{ collectPaise: 5, takings: [], missingCount: 0 }],
+  });
+  expect(client.getQueryData(bookingKey(1))).toBeUndefined();
+  expect(await AsyncStorage.getAllKeys()).toHaveLength(1);
+});

@@ -2,10 +2,12 @@ import { Refusal } from '@lorrybook/domain/api/problem';
 import { drives } from '@lorrybook/domain/trips/record';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { partition } from 'es-toolkit';
+import { carryOver } from './earlier-cache';
 import type { CallKey } from './query-client';
 
-/** Change the number when an answer's shape changes, and older entries are let go. */
-const FORMAT = 'cache/1/';
+/** Change the number when an answer gains a field. `carryOver` says which older entries stay. */
+const FORMAT = 'cache/2/';
 /** In characters. The rest of the device's storage belongs to the outbox. */
 const BUDGET = 1_000_000;
 
@@ -43,6 +45,23 @@ async function savedKeys(): Promise<string[]> {
 
 export async function eraseSavedCache(): Promise<void> {
   await AsyncStorage.multiRemove(await savedKeys());
+}
+
+/** Leaves only this member's entries, in today's format, and gives their keys. */
+async function keepOnlyFor(memberId: string): Promise<string[]> {
+  const prefix = `${FORMAT}${memberId}/`;
+  const [own, others] = partition(await savedKeys(), (key) => key.startsWith(prefix));
+  const earlier = others.filter((key) => key.split('/')[2] === memberId);
+  for (const [key, text] of await AsyncStorage.multiGet(earlier)) {
+    const saved: SavedQuery = JSON.parse(text as string);
+    const data = carryOver(saved.queryKey, saved.data);
+    if (!data) continue;
+    const newKey = prefix + key.split('/').slice(3).join('/');
+    await AsyncStorage.setItem(newKey, JSON.stringify({ ...saved, data }));
+    own.push(newKey);
+  }
+  await AsyncStorage.multiRemove(others);
+  return own;
 }
 
 /**
@@ -90,11 +109,7 @@ export async function openSavedCache(
     }
   }
 
-  const keys = await savedKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => !key.startsWith(prefix)));
-  const values = await AsyncStorage.multiGet(
-    keys.filter((key) => key.startsWith(prefix))
-  );
+  const values = await AsyncStorage.multiGet(await keepOnlyFor(memberId));
   const restored = values
     .flatMap(([key, text]) =>
       text ? { hash: key.slice(prefix.length), text, saved: JSON.parse(text) } : []

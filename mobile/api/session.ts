@@ -1,7 +1,8 @@
+import { withBlanks } from '@lorrybook/domain/api/blanks';
 import type { CallAnswer } from '@lorrybook/domain/api/call';
 import { emailField } from '@lorrybook/domain/api/fields';
 import { Refusal } from '@lorrybook/domain/api/problem';
-import { authCalls, type Me, meCalls } from '@lorrybook/domain/auth/calls';
+import { authCalls, type Me, meCalls, meSchema } from '@lorrybook/domain/auth/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
 import { onOtherTabWrite } from '@/platform/other-tabs';
@@ -41,7 +42,8 @@ async function readSession(): Promise<void> {
     credentialStore.read(),
     restoreClock(),
   ]);
-  const me: Me | null = JSON.parse(saved ?? 'null');
+  // An earlier release may have saved it.
+  const me = saved && withBlanks(meSchema, JSON.parse(saved));
   if (me && accountOf(me) === credentials?.email) {
     useSession.setState({ status: 'signedIn', me });
   } else {
