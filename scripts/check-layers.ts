@@ -22,6 +22,7 @@ const ORDER = Object.values({
       'cash',
       'live',
       'reports',
+      'hire',
       'customers',
       'accountant',
     ],

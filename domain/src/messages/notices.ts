@@ -4,9 +4,10 @@ import { formatPhone } from '../india/phone';
 import { METHOD_LABELS, type PaymentMethod } from '../invoices/record';
 import { t, translateKnown } from '../language/translate';
 import { formatRupees } from '../money';
-import type { Day } from '../time';
+import { type Day, formatDay } from '../time';
 import { HELD_STEP_LABELS, type HeldStepKind } from '../trips/held-steps';
 import { type Cargo, describeCargo } from '../trips/stops';
+import { type Lapse, lapseLabel } from '../vehicles/papers';
 import { type Alert, wordAlert } from './alerts';
 import { type Note, wordNote } from './notes';
 import { type Coded, inWords } from './wording';
@@ -121,6 +122,10 @@ const NOTICES = {
     const { title, message } = ewayLapse(bill.expiry, bill.today);
     return { title: `${bill.number}: ${title}`, body: message };
   },
+  paper_lapsing: (lapse: Vehicle & Lapse) => ({
+    title: `${lapse.vehicleNo}: ${lapseLabel(lapse)}`,
+    body: `Its last day is ${formatDay(lapse.expiry)}. Once it is renewed, enter the new date in Vehicles.`,
+  }),
   paid: ({ amountPaise, method, from, on, by }: PaymentNews) => ({
     title: `${formatRupees(amountPaise, { short: true })} received`,
     body: `${METHOD_LABELS[method]}, ${[from && `from ${from}`, on && `on ${on}`].filter(Boolean).join(' ')}, recorded by ${by}.`,

@@ -10,5 +10,11 @@ export const NOTIFICATION_EVENTS = [
 export type NotificationEvent = (typeof NOTIFICATION_EVENTS)[number];
 
 /** The kinds of record that a notification opens when it is tapped. */
-export const NOTIFICATION_SUBJECTS = ['consignment', 'trip', 'invoice', 'party'] as const;
+export const NOTIFICATION_SUBJECTS = [
+  'consignment',
+  'trip',
+  'invoice',
+  'party',
+  'vehicle',
+] as const;
 export type NotificationSubject = (typeof NOTIFICATION_SUBJECTS)[number];

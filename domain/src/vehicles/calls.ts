@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineCall } from '../api/call';
 import { type Edit, editOf } from '../api/edits';
-import { idField, idParams } from '../api/fields';
+import { dayField, idField, idParams } from '../api/fields';
 import { pageOf, searchQuery } from '../api/paging';
 import { crewFields } from '../trips/input';
 
@@ -15,6 +15,11 @@ export const vehicleSchema = z.object({
   hasTracker: z.boolean(),
   /** When its GPS box last called, to the minute, on a trip or not. */
   lastHeardAt: z.string().nullable(),
+  /** Each paper's last valid day. */
+  insuranceExpiry: z.string().nullable(),
+  permitExpiry: z.string().nullable(),
+  fitnessExpiry: z.string().nullable(),
+  pucExpiry: z.string().nullable(),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
@@ -28,6 +33,10 @@ export function usualDriverOf({
 const vehicleFields = z.object({
   capacityKg: crewFields.shape.capacityKg,
   usualDriverId: idField().nullish(),
+  insuranceExpiry: dayField.nullish(),
+  permitExpiry: dayField.nullish(),
+  fitnessExpiry: dayField.nullish(),
+  pucExpiry: dayField.nullish(),
 });
 export type VehicleEdit = Edit<z.output<typeof vehicleFields>>;
 

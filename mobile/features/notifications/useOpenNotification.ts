@@ -18,7 +18,8 @@ export function useOpenNotification(): (message: PushMessage) => void {
   const staff = isStaff(useMe().member.role);
   return useCallback(
     ({ id, subject, subjectId }) => {
-      if (staff || subject === 'trip') nav.go(SCREENS[subject], { id: subjectId });
+      if (subject === 'vehicle') nav.go('Vehicles');
+      else if (staff || subject === 'trip') nav.go(SCREENS[subject], { id: subjectId });
       // Offline it stays unread, which is no reason to interrupt.
       markRead(id).catch(() => {});
     },

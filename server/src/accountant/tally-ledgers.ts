@@ -19,6 +19,8 @@ interface Usual {
   name?: string;
   group: string;
   dutyHead?: string;
+  /** Follows a party's name, to keep this ledger apart from its own as a customer. */
+  mark?: string;
 }
 
 const TAXES = 'Duties & Taxes';
@@ -34,6 +36,9 @@ export const USUAL_LEDGERS: Record<Exclude<Account, 'opening'>, Usual> = {
   bank: { name: 'Bank', group: 'Bank Accounts' },
   branch_cash: { name: 'Cash', group: 'Cash-in-Hand' },
   driver_cash: { name: 'Cash with Drivers', group: 'Cash-in-Hand' },
+  truck_owner: { group: 'Sundry Creditors', mark: ' (Hire)' },
+  lorry_hire: { name: 'Lorry Hire', group: 'Direct Expenses' },
+  tds_payable: { name: 'TDS Payable', group: TAXES },
   tds: { name: 'TDS Receivable', group: 'Current Assets' },
   expense_diesel: { name: 'Diesel', group: 'Direct Expenses' },
   expense_toll: { name: 'Toll', group: 'Direct Expenses' },
@@ -142,7 +147,7 @@ export async function ledgerReader(
     (await readPartyLedgers(work, holderIds)).map((each) => [each.id, each])
   );
   return ({ account, holderId }) => {
-    const { group, dutyHead } = USUAL_LEDGERS[account];
+    const { group, dutyHead, mark = '' } = USUAL_LEDGERS[account];
     const own = accounts.get(account);
     if (own) return { name: own.name || own.usualName, group, dutyHead };
     const { name, usualName, gstin, stateCode } = found(
@@ -151,7 +156,7 @@ export async function ledgerReader(
     );
     const state = gstin ? gstinStateCode(gstin) : stateCode;
     return {
-      name: name || usualName,
+      name: (name || usualName) + mark,
       group,
       party: { gstin, state: state && stateName(state) },
     };

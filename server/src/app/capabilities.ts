@@ -6,6 +6,7 @@ import { companyRoutes } from '../company/routes';
 import { counterRoutes } from '../counter/routes';
 import { customerRoutes } from '../customers/routes';
 import { godownRoutes } from '../godown/routes';
+import { hireRoutes } from '../hire/routes';
 import type { Router } from '../http/router';
 import { serviceRoutes } from '../http/service-routes';
 import { invoiceRoutes } from '../invoices/routes';
@@ -34,6 +35,7 @@ export const CAPABILITIES: ((router: Router) => void | Promise<void>)[] = [
   rateRoutes,
   vehicleRoutes,
   tripRoutes,
+  hireRoutes,
   godownRoutes,
   counterRoutes,
   podRoutes,

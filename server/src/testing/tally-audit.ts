@@ -35,7 +35,10 @@ export async function tallyFaults(
     const { name, usualName } =
       accounts.find((each) => each.account === account) ??
       (await admin.send(tallyCalls.partyLedger, { params: { id } }));
-    add(`${day} ${name || usualName}`, paise);
+    add(
+      `${day} ${name || usualName}${account === 'truck_owner' ? ' (Hire)' : ''}`,
+      paise
+    );
   }
 
   const months = await read<{ month: string }>(

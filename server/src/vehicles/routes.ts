@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@lorrybook/domain/time';
 import { vehicleCalls } from '@lorrybook/domain/vehicles/calls';
+import { repeatChore } from '../http/chores';
 import type { Router } from '../http/router';
 import {
   addVehicle,
@@ -7,9 +9,11 @@ import {
   removeVehicle,
   updateVehicle,
 } from './register';
+import { remindOfLapsingPapers } from './reminders';
 import { connectTracker, disconnectTracker } from './trackers';
 
 export function vehicleRoutes(router: Router): void {
+  repeatChore(router, 10 * MINUTE_MS, () => remindOfLapsingPapers(router.services));
   router.scoped(vehicleCalls.list, (work, { query }) => listVehicles(work, query));
   router.once(vehicleCalls.create, {
     write: (work, { body }) => addVehicle(work, body),

@@ -1,4 +1,5 @@
 import type { ExpenseAccount } from '@lorrybook/domain/cash/heads';
+import type { HireKind } from '@lorrybook/domain/hire/kinds';
 import type { StatementKind } from '@lorrybook/domain/invoices/account-calls';
 import { PAYMENT_METHODS } from '@lorrybook/domain/invoices/record';
 import { sql } from 'drizzle-orm';
@@ -40,13 +41,16 @@ export const CASH_KINDS = [
 type CashKind = (typeof CASH_KINDS)[number];
 
 /** A kind that a party's statement shows is named there, with its label. */
-export type EntryKind = StatementKind | CashKind | 'credit_use' | 'void';
+export type EntryKind = StatementKind | HireKind | CashKind | 'credit_use' | 'void';
 
-/** The first three have a holder: a party, a branch and a member. */
+/** The first four have a holder: a party, a branch, a member and a party again. */
 export type Account =
   | 'party'
   | 'branch_cash'
   | 'driver_cash'
+  | 'truck_owner'
+  | 'lorry_hire'
+  | 'tds_payable'
   | 'bank'
   | 'tds'
   | 'freight'
@@ -62,6 +66,7 @@ export type Account =
 // Written without parameters, so that a query and its partial index match.
 export const HAS_TDS = sql`(tds_paise <> 0)`;
 export const ENTERED_IN_A_LATER_MONTH = sql`(day < date_trunc('month', entered_at at time zone interval '05:30'))`;
+export const IS_OWNERS = sql`(account = 'truck_owner')`;
 export const IS_MONEY = sql`(kind in ('payment', 'refund'))`;
 
 // Triggers refuse any change to a row of the first three tables.
@@ -155,6 +160,9 @@ export const lines = pgTable(
       columns: [table.companyId, table.entryId, table.position],
     }),
     companyPolicy(),
+    index('lines_of_owners')
+      .on(table.companyId, table.holderId, table.day)
+      .where(IS_OWNERS),
     index('lines_by_holder')
       .on(table.companyId, table.holderId, table.account, table.day, table.amountPaise)
       .where(sql`holder_id is not null`),

@@ -1,4 +1,4 @@
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, companyKey, companyRules, decimal, instant } from '../columns';
 import { members } from './company';
 
@@ -15,6 +15,12 @@ export const vehicles = pgTable(
     /** Of its GPS box's device id. */
     trackerHash: text(),
     lastHeardAt: instant(),
+    insuranceExpiry: date(),
+    permitExpiry: date(),
+    fitnessExpiry: date(),
+    pucExpiry: date(),
+    /** Those that staff have had of these dates. */
+    reminders: text().array().notNull().default([]),
   },
   (table) => [
     ...companyRules(table),

@@ -2,6 +2,7 @@ import { ACCOUNTS } from './accounts';
 import { BOOKINGS } from './bookings';
 import { CASH } from './cash';
 import { CUSTOMERS } from './customers';
+import { HIRE } from './hire';
 import { MONEY } from './money';
 import type { Specimen } from './specimen';
 import { TRIPS } from './trips';
@@ -12,6 +13,7 @@ export const SPECIMENS: Record<string, Specimen> = {
   ...ACCOUNTS,
   ...BOOKINGS,
   ...TRIPS,
+  ...HIRE,
   ...VEHICLES,
   ...MONEY,
   ...CASH,

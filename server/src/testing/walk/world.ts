@@ -13,6 +13,7 @@ import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { vehicleCalls } from '@lorrybook/domain/vehicles/calls';
 import { bookToCounter, counterInput } from '../counter';
 import { Firm, type Person, type Site } from '../firm';
+import { addHireItem, setHire } from '../hire';
 import { addPartner, bookWithPartner } from '../partner';
 import { PUNE, pingAt, sendPings } from '../pings';
 import { deliver, HIRED, on, planTrip, startTrip } from '../trips';
@@ -45,6 +46,7 @@ type RecordName =
   | 'runningTrip'
   | 'calledOffTrip'
   | 'hiredTrip'
+  | 'hireEntry'
   | 'heldStep'
   | 'shortage'
   | 'vehicle'
@@ -165,6 +167,8 @@ export async function stockWorld(firm: Firm): Promise<World> {
   const file = new FormData();
   file.append('file', new Blob([PARTIES_CSV]), 'parties.csv');
   const preview = { query: { kind: 'parties' as const }, body: file };
+  const hiredTrip = await planTrip(firm, [await book()], HIRED);
+  await setHire(admin, hiredTrip, firm.consignee, 8000_00);
   const ids: Ids = {
     company: firm.company.id,
     branch: firm.branch.id,
@@ -184,7 +188,8 @@ export async function stockWorld(firm: Firm): Promise<World> {
     plannedTrip: plannedTrip.id,
     runningTrip: runningTrip.id,
     calledOffTrip: calledOffTrip.id,
-    hiredTrip: (await planTrip(firm, [await book()], HIRED)).id,
+    hiredTrip: hiredTrip.id,
+    hireEntry: (await addHireItem(admin, hiredTrip, 'hire_addition', 500_00)).id,
     heldStep: heldStep.id,
     shortage: (await admin.send(godownCalls.shortages, { query: {} })).items[0]?.id ?? '',
     vehicle: vehicle.id,
