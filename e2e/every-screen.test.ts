@@ -85,6 +85,13 @@ const OFFICE = {
       [TRIP_MENU, 'Call off this trip'],
     ],
   ],
+  'trips/:id/account': [
+    [
+      `trips/${ids.hiredTrip}/account`,
+      /Change the owner or hire$/,
+      ['Add entry', 'Advance'],
+    ],
+  ],
   godown: [['godown', 'Another branch']],
   'unload/:tripId': [[`unload/${ids.runningTrip}`, /^Count /, 'Scan packages']],
   'counter/:branchId': [[`counter/${ids.branch}`, 'Storage charges']],
@@ -115,6 +122,9 @@ const ACCOUNTS = {
   'tally-ledgers': [['tally-ledgers', /^Freight Income/]],
   'tds-register': [['tds-register']],
   'month-end': [['month-end']],
+  hires: [['hires']],
+  'hires/:ownerId': [[`hires/${ids.consignee}`]],
+  'reports/vehicles': [['reports/vehicles']],
   reports: [['reports', /All branches$/]],
 };
 const SETTINGS = {

@@ -2,6 +2,7 @@ import type { AccountParams } from '@/app/account/routes';
 import type { BookingParams } from '@/app/bookings/routes';
 import type { CounterParams } from '@/app/counter/routes';
 import type { GodownParams } from '@/app/godown/routes';
+import type { HireParams } from '@/app/hire/routes';
 import type { InvoiceParams } from '@/app/invoices/routes';
 import type { OfficeParams } from '@/app/office/routes';
 import type { SettingsParams } from '@/app/settings/routes';
@@ -13,6 +14,7 @@ export type ScreenParams = BookingParams &
   TripParams &
   CounterParams &
   GodownParams &
+  HireParams &
   TrackingParams &
   InvoiceParams &
   OfficeParams &

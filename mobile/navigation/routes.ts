@@ -2,6 +2,7 @@ import { accountRoutes } from '@/app/account/routes';
 import { bookingRoutes } from '@/app/bookings/routes';
 import { counterRoutes } from '@/app/counter/routes';
 import { godownRoutes } from '@/app/godown/routes';
+import { hireRoutes } from '@/app/hire/routes';
 import { invoiceRoutes } from '@/app/invoices/routes';
 import { officeRoutes } from '@/app/office/routes';
 import { settingsRoutes } from '@/app/settings/routes';
@@ -16,6 +17,7 @@ export const ROUTES: Routes<ScreenParams> = {
   ...tripRoutes,
   ...counterRoutes,
   ...godownRoutes,
+  ...hireRoutes,
   ...trackingRoutes,
   ...invoiceRoutes,
   ...officeRoutes,

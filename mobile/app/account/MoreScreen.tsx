@@ -3,6 +3,7 @@ import { ChartColumn } from '@icons/ChartColumn';
 import { Contact } from '@icons/Contact';
 import { Handshake } from '@icons/Handshake';
 import { PackageSearch } from '@icons/PackageSearch';
+import { Scale } from '@icons/Scale';
 import { Settings } from '@icons/Settings';
 import { Truck } from '@icons/Truck';
 import type { ReactNode } from 'react';
@@ -26,6 +27,11 @@ export function MoreScreen(): ReactNode {
           <Group>
             <LinkRow icon={Contact} label="Parties" onPress={() => nav.go('Parties')} />
             <LinkRow icon={Truck} label="Vehicles" onPress={() => nav.go('Vehicles')} />
+            <LinkRow
+              icon={Scale}
+              label="Hire to pay"
+              onPress={() => nav.go('OpenHires')}
+            />
             <LinkRow
               icon={Handshake}
               label="Partners"

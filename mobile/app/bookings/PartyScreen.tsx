@@ -18,6 +18,7 @@ import { useMe } from '@/api/session';
 import { BookingList } from '@/components/bookings/BookingList';
 import { PartyFormSheet } from '@/components/bookings/PartyFormSheet';
 import { CustomerPageRow } from '@/components/customers/CustomerPageRow';
+import { OwnerStatementRow } from '@/components/hire/OwnerStatementRow';
 import {
   confirm,
   Group,
@@ -112,6 +113,7 @@ function PartyFacts({
         label="Statement"
         onPress={() => nav.go('Statement', { partyId: party.id })}
       />
+      <OwnerStatementRow ownerId={party.id} />
       <CustomerPageRow party={party} />
       <LinkRow
         icon={Trash2}

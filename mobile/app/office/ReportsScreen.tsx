@@ -1,6 +1,7 @@
 import { CalendarRange } from '@icons/CalendarRange';
 import { ChartColumn } from '@icons/ChartColumn';
 import { Download } from '@icons/Download';
+import { Truck } from '@icons/Truck';
 import { reportCalls } from '@lorrybook/domain/reports/calls';
 import { reportCsv } from '@lorrybook/domain/reports/csv';
 import { formatDay } from '@lorrybook/domain/time';
@@ -23,8 +24,10 @@ import {
 } from '@/components/office/ReportFilterSheet';
 import { last30Days } from '@/features/office/report-periods';
 import { shareCsv } from '@/features/office/share-csv';
+import { useNav } from '@/navigation/useNav';
 
 export function ReportsScreen(): ReactNode {
+  const nav = useNav();
   const [filter, setFilter] = useState<ReportFilter>(() => last30Days(serverToday()));
   const [filtering, setFiltering] = useState(false);
   const { from, to, branch } = filter;
@@ -52,6 +55,11 @@ export function ReportsScreen(): ReactNode {
           label={`${formatDay(from)} – ${formatDay(to)}`}
           detail={branch?.name ?? 'All branches'}
           onPress={() => setFiltering(true)}
+        />
+        <LinkRow
+          icon={Truck}
+          label="Result by vehicle"
+          onPress={() => nav.go('VehicleResults', { from, to })}
         />
       </Group>
       <Loaded query={report}>

@@ -18,6 +18,7 @@ import {
   TextField,
   useTypedIn,
 } from '@/components/kit';
+import { PapersWarning } from '@/components/vehicles/PapersWarning';
 import { DriverPicker, type Named } from './DriverPicker';
 import { RecentTrucks } from './RecentTrucks';
 
@@ -57,65 +58,68 @@ export function CrewFields({ form, hasLeft, ...first }: CrewFieldsProps): ReactN
     choose(on ? member : undefined);
   };
   return (
-    <Group>
-      <Column>
-        <TextField
+    <>
+      <Group>
+        <Column>
+          <TextField
+            control={control}
+            name="vehicleNo"
+            label="Vehicle no."
+            icon={Truck}
+            placeholder="MH 12 AB 1234"
+            autoCapitalize="characters"
+            disabled={hasLeft}
+            hint={
+              hasLeft ? 'To change vehicle, move the goods to another trip.' : undefined
+            }
+          />
+          {!first.driver && !hired && (
+            <RecentTrucks typed={vehicleNo} picked={picked} onPick={repeat} />
+          )}
+        </Column>
+        <NumberField
           control={control}
-          name="vehicleNo"
-          label="Vehicle no."
-          icon={Truck}
-          placeholder="MH 12 AB 1234"
-          autoCapitalize="characters"
-          disabled={hasLeft}
-          hint={
-            hasLeft ? 'To change vehicle, move the goods to another trip.' : undefined
-          }
+          name="capacityKg"
+          label="Capacity"
+          icon={Weight}
+          unit={hasCapacity ? 'kg' : undefined}
+          placeholder="kg, if known"
         />
-        {!first.driver && !hired && (
-          <RecentTrucks typed={vehicleNo} picked={picked} onPick={repeat} />
+        <SwitchRow
+          icon={Handshake}
+          label="Hired truck"
+          detail="Its driver does not use the app"
+          value={hired}
+          onChange={setHired}
+        />
+        {hired && (
+          <TextField
+            control={control}
+            name="hiredDriverName"
+            label="Driver’s name"
+            icon={IdCard}
+            autoCapitalize="words"
+          />
         )}
-      </Column>
-      <NumberField
-        control={control}
-        name="capacityKg"
-        label="Capacity"
-        icon={Weight}
-        unit={hasCapacity ? 'kg' : undefined}
-        placeholder="kg, if known"
-      />
-      <SwitchRow
-        icon={Handshake}
-        label="Hired truck"
-        detail="Its driver does not use the app"
-        value={hired}
-        onChange={setHired}
-      />
-      {hired && (
-        <TextField
-          control={control}
-          name="hiredDriverName"
-          label="Driver’s name"
-          icon={IdCard}
-          autoCapitalize="words"
+        {hired && (
+          <PhoneField
+            control={control}
+            name="hiredDriverPhone"
+            label="Driver’s phone"
+            icon={Phone}
+            optional
+          />
+        )}
+        <DriverPicker
+          ref={field.ref}
+          label={hired ? 'Updated by' : 'Driver'}
+          staffOnly={hired}
+          value={driver}
+          onChange={choose}
+          error={fieldState.error?.message}
         />
-      )}
-      {hired && (
-        <PhoneField
-          control={control}
-          name="hiredDriverPhone"
-          label="Driver’s phone"
-          icon={Phone}
-          optional
-        />
-      )}
-      <DriverPicker
-        ref={field.ref}
-        label={hired ? 'Updated by' : 'Driver'}
-        staffOnly={hired}
-        value={driver}
-        onChange={choose}
-        error={fieldState.error?.message}
-      />
-    </Group>
+      </Group>
+      <PapersWarning typed={vehicleNo} />
+    </>
   );
 }

@@ -8,6 +8,7 @@ import { labelOf } from '@/actions/job-labels';
 import { clearAlerts } from '@/actions/trips';
 import { useMe } from '@/api/session';
 import { Banner, useAction } from '@/components/kit';
+import { PapersWarning } from '@/components/vehicles/PapersWarning';
 import { stepsOf } from '@/features/trips/trip-jobs';
 import { useNav } from '@/navigation/useNav';
 import { useJobs } from '@/outbox/jobs';
@@ -41,7 +42,10 @@ export function TripNotices({ trip }: { trip: TripDetail }): ReactNode {
         />
       )}
       {trip.status === 'planned' && isStaff(member.role) && (
-        <VehicleOnRoad typed={trip.vehicleNo} />
+        <>
+          <VehicleOnRoad typed={trip.vehicleNo} />
+          <PapersWarning typed={trip.vehicleNo} />
+        </>
       )}
       {refused && (
         <Banner

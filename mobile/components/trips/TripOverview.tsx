@@ -12,6 +12,7 @@ import { describeJourney, isForBranch, stillAboard } from '@lorrybook/domain/tri
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { UnloadingReports } from '@/components/godown/UnloadingReports';
+import { TripAccountRow } from '@/components/hire/TripAccountRow';
 import {
   Body,
   Button,
@@ -161,6 +162,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         <FormerDrivers trip={trip} />
       </Card>
       <UnloadingReports trip={trip} />
+      {staff && <TripAccountRow trip={trip} />}
       {startedAt && staff && !atTheWheel && <TripTracking tripId={trip.id} />}
       {staff && isOpen && (
         <Row gap="$near">

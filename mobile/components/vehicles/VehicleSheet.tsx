@@ -1,3 +1,4 @@
+import { CalendarDays } from '@icons/CalendarDays';
 import { SatelliteDish } from '@icons/SatelliteDish';
 import { Truck } from '@icons/Truck';
 import { Weight } from '@icons/Weight';
@@ -8,6 +9,7 @@ import {
   usualDriverOf,
   type Vehicle,
 } from '@lorrybook/domain/vehicles/calls';
+import { PAPER_LABELS, PAPERS } from '@lorrybook/domain/vehicles/papers';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
@@ -15,6 +17,7 @@ import { addVehicle, removeVehicle, updateVehicle } from '@/actions/vehicles';
 import {
   Button,
   confirm,
+  DateField,
   FormSheet,
   Group,
   LinkRow,
@@ -104,6 +107,18 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactNode
           onChange={choose}
           onClear={() => choose()}
         />
+      </Group>
+      <Group note="Enter each paper’s last day. Staff are reminded 30 and 7 days before it.">
+        {PAPERS.map((paper) => (
+          <DateField
+            key={paper}
+            optional
+            control={control}
+            name={paper}
+            label={PAPER_LABELS[paper]}
+            icon={CalendarDays}
+          />
+        ))}
       </Group>
       {vehicle && (
         <Group>

@@ -5,6 +5,7 @@ import { sumOf } from '@lorrybook/domain/lists';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Books } from '../testing/books';
+import { HIRE_MOVES } from '../testing/hire-history';
 import { ledgerFaults, ledgerRows } from '../testing/ledger-audit';
 import { ACTIONS, attempt, choose, newHistory } from '../testing/ledger-history';
 import { tallyFaults } from '../testing/tally-audit';
@@ -18,6 +19,7 @@ const { db } = server.services.database;
 // These move money between accounts, which the invoices' own histories do not follow.
 const MOVES = {
   ...ACTIONS,
+  ...HIRE_MOVES,
   setOpening: ({ books, parties }, { pick, other, paise }) =>
     attempt(
       books.admin.fetch(accountCalls.setOpening, {
@@ -59,7 +61,8 @@ const step = fc.record({
     'deliver',
     'invoice',
     'setOpening',
-    'useCredit'
+    'useCredit',
+    'addToHire'
   ),
   pick: fc.nat(999),
   other: fc.nat(999),

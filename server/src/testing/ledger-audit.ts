@@ -38,6 +38,9 @@ const FAULTS = {
       where kind in ('payment', 'write_off', 'refund') and 0 = (select coalesce(sum(amount_paise), 0) from ledger_allocations
         where company_id = e.company_id and entry_id = e.id)) r using (company_id, id)
     where (a.party_id, amount_paise) is distinct from (r.party_id, paise)`,
+  'trips with two hires, two owners, or entries on no hire': `select trip_id from ${STANDING} e
+    where kind like 'hire%' group by company_id, trip_id
+    having count(*) filter (where kind = 'hire') <> 1 or count(distinct party_id) > 1`,
   'parties whose kept totals are not their account': `select party_id from (
       select company_id, party_id, total_paise - paid_paise as paise from invoices
       where ${IS_POSTED}

@@ -1,0 +1,127 @@
+import { Building2 } from '@icons/Building2';
+import { Hash } from '@icons/Hash';
+import {
+  type Hire,
+  newHireItemSchema,
+  type TripAccount,
+} from '@lorrybook/domain/hire/calls';
+import { hireItemDoubt } from '@lorrybook/domain/hire/doubts';
+import {
+  HIRE_KIND_LABELS,
+  type HireItemKind,
+  isPaidOut,
+  needsReason,
+} from '@lorrybook/domain/hire/kinds';
+import { balanceLabel } from '@lorrybook/domain/hire/wording';
+import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
+import { formatRupees } from '@lorrybook/domain/money';
+import { type ReactNode, useState } from 'react';
+import { v4 } from 'uuid';
+import { addHireItem } from '@/actions/hire';
+import { useBranches } from '@/api/branches';
+import { useMe } from '@/api/session';
+import { type BranchName, BranchPicker } from '@/components/bookings/BranchPicker';
+import { OfflineNote } from '@/components/invoices/OfflineNote';
+import {
+  AmountField,
+  FormSheet,
+  Group,
+  optionsOf,
+  SegmentedField,
+  TextField,
+  toastDone,
+  useSchemaForm,
+} from '@/components/kit';
+
+const METHODS = optionsOf(METHOD_LABELS).filter(({ value }) => value !== 'link');
+
+interface HireItemSheetProps {
+  tripId: string;
+  kind: HireItemKind;
+  hire: Hire;
+  account: TripAccount;
+  onClose: () => void;
+}
+
+export function HireItemSheet({
+  tripId,
+  kind,
+  hire,
+  account,
+  onClose,
+}: HireItemSheetProps): ReactNode {
+  const { member } = useMe();
+  const branches = useBranches();
+  const [chosen, setChosen] = useState<BranchName>();
+  const branch =
+    chosen ?? branches.find(({ id }) => id === member.branchId) ?? branches[0];
+  const form = useSchemaForm(newHireItemSchema, {
+    id: v4(),
+    kind,
+    amountPaise: kind === 'hire_payment' ? Math.max(0, hire.balancePaise) : 0,
+    note: '',
+    method: isPaidOut(kind) ? 'cash' : undefined,
+  });
+  const { control } = form;
+  const label = HIRE_KIND_LABELS[kind];
+  return (
+    <FormSheet
+      title={label}
+      form={form}
+      doubtsOf={(item) => [hireItemDoubt(item, hire, account)]}
+      onClose={onClose}
+      onSave={async (item) => {
+        await addHireItem(tripId, { ...item, branchId: branch?.id });
+        toastDone(`${label} saved`);
+      }}
+    >
+      <OfflineNote />
+      <AmountField
+        control={control}
+        name="amountPaise"
+        label="Amount"
+        emptyAs={0}
+        hint={`${balanceLabel(hire.balancePaise)}: ${formatRupees(Math.abs(hire.balancePaise))}`}
+      />
+      {isPaidOut(kind) && (
+        <SegmentedField
+          control={control}
+          name="method"
+          label="Method"
+          options={METHODS}
+        />
+      )}
+      <Group>
+        {isPaidOut(kind) && branches.length > 1 && (
+          <BranchPicker
+            label="Paid by"
+            icon={Building2}
+            value={branch}
+            onChange={setChosen}
+          />
+        )}
+        {needsReason(kind) ? (
+          <TextField
+            stacked
+            control={control}
+            name="note"
+            label="Reason"
+            placeholder={
+              kind === 'hire_addition'
+                ? 'Detention, extra drop…'
+                : 'Shortage, late delivery…'
+            }
+          />
+        ) : (
+          <TextField
+            control={control}
+            name="note"
+            label="Reference"
+            icon={Hash}
+            placeholder="Optional"
+          />
+        )}
+      </Group>
+    </FormSheet>
+  );
+}
