@@ -8,6 +8,7 @@ export const CHANGE_TOPICS = [
   'trip',
   'vehicle',
   'invoice',
+  'cash',
   'partner',
   'notification',
 ] as const;

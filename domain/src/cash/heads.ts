@@ -1,3 +1,5 @@
+import type { PlainPhrase } from '../language/translate';
+
 export const EXPENSE_HEADS = [
   'diesel',
   'toll',
@@ -17,3 +19,15 @@ export type ExpenseAccount = `expense_${ExpenseHead}`;
 export const expenseAccount = (head: ExpenseHead): ExpenseAccount => `expense_${head}`;
 
 export const EXPENSE_ACCOUNTS = EXPENSE_HEADS.map(expenseAccount);
+
+export const HEAD_LABELS: Record<ExpenseHead, PlainPhrase> = {
+  diesel: 'Diesel',
+  toll: 'Toll',
+  loading: 'Hamali',
+  food: 'Food',
+  repair: 'Repair',
+  parking: 'Parking',
+  fine: 'Fine',
+  office: 'Office costs',
+  other: 'Other expense',
+};

@@ -49,7 +49,7 @@ export async function listEntryIds(
           where entered_at >= ${startOfDay(from)}::text::timestamptz
             and entered_at < ${startOfDay(addDays(to, 1))}::text::timestamptz and ${late}
         ) e
-        where kind not in ('opening', 'void') and ${BRANCH_GSTIN} = ${branchGstin}
+        where kind not in ('opening', 'cash_opening', 'void') and ${BRANCH_GSTIN} = ${branchGstin}
         order by day, ordinal`
   );
   return rows.map(({ id }) => id);

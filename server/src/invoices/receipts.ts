@@ -85,6 +85,8 @@ export async function takeAdvance(
   await addReceipt(work, row, receipt, await atCounter(work, row.originBranchId));
 }
 
+export const ON_DELIVERY = 'Collected on delivery';
+
 /** Records what was taken with a POD, whether or not there is an invoice yet. */
 export async function recordCollection(
   work: MemberWork,
@@ -92,7 +94,7 @@ export async function recordCollection(
   collection: Taken & Pick<NewPayment, 'id'>
 ): Promise<void> {
   const row = await lockConsignment(work, id);
-  const receipt = { ...collection, tdsPaise: 0, reference: 'Collected on delivery' };
+  const receipt = { ...collection, tdsPaise: 0, reference: ON_DELIVERY };
   await addReceipt(work, row, receipt, await atDoor(work, row));
   await tellOfReceipt(work, row, receipt);
 }

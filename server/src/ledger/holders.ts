@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@lorrybook/domain/invoices/record';
 import { and, eq } from 'drizzle-orm';
-import { branches } from '../db/schema/company';
+import { branches, members } from '../db/schema/company';
 import { legs } from '../db/schema/deliveries';
 import { trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
@@ -39,16 +39,28 @@ export async function atCounter(
   return first ?? {};
 }
 
-/** The driver of the trip that delivered the goods, for whom staff may be entering it. */
+/**
+ * The driver of the trip that delivered the goods, for whom staff may be entering it. It counts as
+ * collected by his branch, or by the goods' if he has none.
+ */
 export async function atDoor(
   work: MemberWork,
-  goods: { id: string; destBranchId: string | null }
+  goods: { id: string; originBranchId: string; destBranchId: string | null }
 ): Promise<Handler> {
   const [trip] = await work.tx
-    .select({ tripId: trips.id, driverId: trips.driverMemberId })
+    .select({ tripId: trips.id, driverId: members.id, branchId: members.branchId })
     .from(legs)
     .innerJoin(trips, eq(trips.id, legs.tripId))
+    .innerJoin(members, eq(members.id, trips.driverMemberId))
     .where(and(eq(legs.consignmentId, goods.id), eq(legs.outcome, 'delivered')));
   if (!trip) return atCounter(work, goods.destBranchId);
-  return work.member.role === 'driver' ? { ...trip, driverId: work.member.id } : trip;
+  const { member } = work;
+  const taker =
+    member.role === 'driver'
+      ? { ...trip, driverId: member.id, branchId: member.branchId }
+      : trip;
+  return {
+    ...taker,
+    branchId: taker.branchId ?? goods.destBranchId ?? goods.originBranchId,
+  };
 }

@@ -5,6 +5,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { isOneOf } from '../db/matching';
 import type { Work } from '../db/work';
 import { allocationSteps } from './allocations';
+import { booksOf, lateSteps } from './closed-days';
 import type { Entry } from './entry';
 
 /** A party's money, refund or write-off that settles no bill is listed as an advance, until it is reversed. */
@@ -24,6 +25,12 @@ function advanceSteps(batch: readonly (Entry & { id: string })[]): SQL[] {
     undone.length > 0 &&
       sql`unlisted as (delete from advances where ${isOneOf(sql`id`, undone)})`,
   ].filter((step) => step !== false);
+}
+
+function announceCash(work: Work, batch: readonly Entry[]): void {
+  for (const id of new Set(batch.flatMap(booksOf))) work.announce({ topic: 'cash', id });
+  for (const id of new Set(batch.flatMap(({ driverId }) => driverId ?? [])))
+    work.announce({ topic: 'cash', id, memberId: id });
 }
 
 /** The only writer of entries. Any number take one statement, with all that they settle. */
@@ -51,7 +58,9 @@ export async function post(work: Work, batch: readonly Entry[]): Promise<void> {
       )
     ),
     ...advanceSteps(dated),
+    ...(await lateSteps(work, dated)),
   ];
+  announceCash(work, batch);
   await work.tx.execute(sql`
     with posted as (
       insert into ledger_entries (entered_at, by_name, id, kind, day, at, number, note,

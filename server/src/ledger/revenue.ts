@@ -40,16 +40,18 @@ export function moneyByDay(
   { tx }: Work,
   { from, to, branchId }: { from: Day; to: Day; branchId?: string | undefined }
 ): Promise<DayOfMoney[]> {
-  // A receipt on a consignment is its origin's. Anything else is shared as its invoice is.
+  // Money is its taker's. Where none was stored, a receipt on a consignment is its origin's.
+  // Anything else is shared as its invoice is.
+  const owner = sql`coalesce(branch_id, origin_branch_id)`;
   const own = (amount: SQL): SQL =>
     branchId
-      ? sql`case when origin_branch_id is null then ${branchPart(amount)} else ${amount} end`
+      ? sql`case when ${owner} is null then ${branchPart(amount)} else ${amount} end`
       : amount;
   const total = (kind: EntryKind, amount: SQL = sql`amount_paise`): SQL =>
     sql`coalesce(sum(${own(amount)}) filter (where kind = ${kind}), 0)::bigint`;
   const inBranch = branchId
     ? sql`left join ${sharedWith(branchId)} i on i.id = invoice_id
-        where coalesce(origin_branch_id = ${branchId}::uuid, i.id is not null) and`
+        where coalesce(${owner} = ${branchId}::uuid, i.id is not null) and`
     : sql`where`;
   return selectRows<DayOfMoney>(
     tx,

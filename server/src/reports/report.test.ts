@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
 import { branchCalls } from '@lorrybook/domain/company/branches';
+import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { reportCalls } from '@lorrybook/domain/reports/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { beforeEach, expect, test } from 'vitest';
@@ -104,7 +105,7 @@ test('only issued invoices are invoiced, and only money is collected', async () 
   });
 });
 
-test('a branch gets its own bookings, and its share of a mixed invoice', async () => {
+test('a branch gets its own bookings, its share of a mixed invoice, and the money that it took', async () => {
   const body = { id: randomUUID(), name: 'Nashik', code: 'NSK' };
   const nashik = await books.admin.send(branchCalls.create, { body });
   const invoice = await books.invoice([
@@ -112,14 +113,20 @@ test('a branch gets its own bookings, and its share of a mixed invoice', async (
     await books.deliver({ freightPaise: 50_000, originBranchId: nashik.id }),
   ]);
   await books.pay(invoice.id, 30_000);
+  const clerk = await books.firm.hire('operator', { branchId: nashik.id });
+  await clerk.send(
+    paymentCalls.record,
+    on(invoice, { amountPaise: 7000, method: 'cash' })
+  );
   await (await Books.open(server)).bill(999);
   expect(await report('2027-01-04', '2027-01-04', nashik.id)).toMatchObject({
     bookingCount: 1,
     deliveryCount: 1,
     invoicedPaise: 52_500,
-    collectedPaise: 10_000,
+    collectedPaise: 7000,
   });
   expect(await report('2027-01-04')).toMatchObject({
+    collectedPaise: 37_000,
     bookingCount: 2,
     invoicedPaise: 157_500,
   });

@@ -67,6 +67,7 @@ export type Account =
 export const HAS_TDS = sql`(tds_paise <> 0)`;
 export const ENTERED_IN_A_LATER_MONTH = sql`(day < date_trunc('month', entered_at at time zone interval '05:30'))`;
 export const IS_OWNERS = sql`(account = 'truck_owner')`;
+export const IS_CASH_OPENING = sql`(kind = 'cash_opening')`;
 export const IS_MONEY = sql`(kind in ('payment', 'refund'))`;
 
 // Triggers refuse any change to a row of the first three tables.
@@ -97,7 +98,7 @@ export const entries = pgTable(
     consignmentId: uuid(),
     /** Its consignment's, for reports. */
     originBranchId: uuid(),
-    /** The branch or the driver that handled the money. */
+    /** The branch or the driver that handled the money. What a driver collects also names his branch. */
     branchId: uuid(),
     driverId: uuid(),
     tripId: uuid(),
@@ -116,6 +117,10 @@ export const entries = pgTable(
       .where(sql`reverses_id is not null`),
     index('payments_in_order').on(table.companyId, table.ordinal).where(IS_MONEY),
     index('entries_by_day').on(table.companyId, table.day),
+    index('entries_by_branch')
+      .on(table.companyId, table.branchId, table.day)
+      .where(sql`branch_id is not null`),
+    index('cash_openings').on(table.companyId, table.branchId).where(IS_CASH_OPENING),
     index('entries_with_tds').on(table.companyId, table.day).where(HAS_TDS),
     index('entries_entered_later')
       .on(table.companyId, table.enteredAt)

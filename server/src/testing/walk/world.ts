@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ConsignmentDetail } from '@lorrybook/domain/bookings/record';
+import { driverCashCalls } from '@lorrybook/domain/cash/calls';
 import { counterCalls } from '@lorrybook/domain/counter/calls';
 import { customerLinkCalls } from '@lorrybook/domain/customers/calls';
 import { godownCalls } from '@lorrybook/domain/godown/calls';
@@ -11,6 +12,7 @@ import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { transferCalls } from '@lorrybook/domain/transfer/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import { vehicleCalls } from '@lorrybook/domain/vehicles/calls';
+import { billInput } from '../cash';
 import { bookToCounter, counterInput } from '../counter';
 import { Firm, type Person, type Site } from '../firm';
 import { addHireItem, setHire } from '../hire';
@@ -58,6 +60,7 @@ type RecordName =
   | 'unpaidInvoice'
   | 'draft'
   | 'payment'
+  | 'expense'
   | 'link'
   | 'customerLink'
   | 'partner'
@@ -201,6 +204,8 @@ export async function stockWorld(firm: Firm): Promise<World> {
     unpaidInvoice: (await bill(unpaid)).id,
     draft: (await bill(drafted, true)).id,
     payment: payment.id,
+    expense: (await driver.send(driverCashCalls.spendWithBill, billInput(runningTrip)))
+      .id,
     link: url.replace(/.*\//, ''),
     customerLink: (
       await admin.send(customerLinkCalls.make, { params: firm.consignor })
