@@ -120,6 +120,11 @@ const ACCOUNTS = {
     [`statement/${ids.consignor}`, /^Opening balance/, /^Period/, 'Share statement'],
   ],
   'tally-ledgers': [['tally-ledgers', /^Freight Income/]],
+  'day-book': [['day-book', 'Add entry', 'Count and close']],
+  'driver-cash': [['driver-cash']],
+  'trips/:id/cash': [
+    [`trips/${ids.runningTrip}/cash`, 'Add expense', 'Give advance', 'Take cash in'],
+  ],
   'tds-register': [['tds-register']],
   'month-end': [['month-end']],
   hires: [['hires']],

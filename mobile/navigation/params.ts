@@ -1,5 +1,6 @@
 import type { AccountParams } from '@/app/account/routes';
 import type { BookingParams } from '@/app/bookings/routes';
+import type { CashParams } from '@/app/cash/routes';
 import type { CounterParams } from '@/app/counter/routes';
 import type { GodownParams } from '@/app/godown/routes';
 import type { HireParams } from '@/app/hire/routes';
@@ -13,6 +14,7 @@ import type { TripParams } from '@/app/trips/routes';
 export type ScreenParams = BookingParams &
   TripParams &
   CounterParams &
+  CashParams &
   GodownParams &
   HireParams &
   TrackingParams &

@@ -1,5 +1,6 @@
 import { accountRoutes } from '@/app/account/routes';
 import { bookingRoutes } from '@/app/bookings/routes';
+import { cashRoutes } from '@/app/cash/routes';
 import { counterRoutes } from '@/app/counter/routes';
 import { godownRoutes } from '@/app/godown/routes';
 import { hireRoutes } from '@/app/hire/routes';
@@ -16,6 +17,7 @@ export const ROUTES: Routes<ScreenParams> = {
   ...bookingRoutes,
   ...tripRoutes,
   ...counterRoutes,
+  ...cashRoutes,
   ...godownRoutes,
   ...hireRoutes,
   ...trackingRoutes,

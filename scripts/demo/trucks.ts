@@ -1,8 +1,9 @@
+import { driverCashCalls } from '@lorrybook/domain/cash/calls';
 import { HOUR_MS, MINUTE_MS } from '@lorrybook/domain/time';
 import { trackingCalls } from '@lorrybook/domain/tracking/calls';
 import { metresBetween, type Point } from '@lorrybook/domain/tracking/distance';
 import { partWay, pingAt } from '../../server/src/testing/pings';
-import { planTrip, startTrip } from '../../server/src/testing/trips';
+import { on, planTrip, startTrip } from '../../server/src/testing/trips';
 import { townNamed } from '../../server/src/towns/towns';
 import { RECEIVERS, TRUCKS } from './cast';
 import { type Haulier, nth } from './haulier';
@@ -30,7 +31,21 @@ export async function sendOffTrucks(
       capacityKg: 2500,
     };
     const trip = await planTrip(haulier.firm, load, crew);
+    const { admin, branch } = haulier.firm;
+    const advance = {
+      memberId: driver.member.id,
+      branchId: branch.id,
+      method: 'upi',
+    } as const;
+    await admin.send(
+      driverCashCalls.advance,
+      on(trip, { ...advance, amountPaise: 6000_00 })
+    );
     await startTrip(driver, trip);
+    await driver.send(
+      driverCashCalls.spend,
+      on(trip, { head: 'diesel', amountPaise: 3800_00, method: 'cash' })
+    );
     setClock(Date.now());
     const { city, stateCode } = nth(RECEIVERS, lane);
     const [from, to] = [townNamed('Pune'), townNamed(city, stateCode)] as [Point, Point];

@@ -55,7 +55,6 @@ export const hi = {
       'ब्राउज़र में ट्रैकिंग तभी चलती है जब यह पेज खुला हो। ट्रिप में इसे सामने रखें।',
     'A new code is on its way': 'नया कोड भेज दिया है',
     'A town with no branch': 'ऐसा शहर जहाँ ब्रांच नहीं है',
-    'A wrong entry? Ask the office to reverse it.': 'एंट्री गलत है? ऑफ़िस से रद्द करवाएँ।',
     Accepted: 'मंज़ूर',
     'accepted by {name}': '{name} ने मंज़ूर किया',
     Account: 'खाता',
@@ -171,7 +170,6 @@ export const hi = {
     Everything: 'सारा माल',
     'Everything is sent': 'सब कुछ भेज दिया गया',
     'Everything still arrives here.': 'सब कुछ यहाँ फिर भी आता रहेगा।',
-    'Expense saved': 'खर्च सेव हो गया',
     Expenses: 'खर्च',
     'Failed attempt': 'डिलीवरी नहीं हुई',
     'Finding the truck’s position': 'गाड़ी की लोकेशन ढूँढ रहे हैं',
@@ -291,7 +289,6 @@ export const hi = {
     'Packages damaged': 'खराब नग',
     'Packages short': 'कम नग',
     'Paid by': 'भुगतान का तरीका',
-    'Paid in': 'कैसे दिया',
     'Paper to follow': 'कागज़ बाद में आएगा',
     Parking: 'पार्किंग',
     Phone: 'फ़ोन',
@@ -470,7 +467,6 @@ export const hi = {
       'आपका सेव किया काम सुरक्षित है, और जो भेजना बाकी था वह भी।',
     'When the office gives you a trip, it shows here.':
       'ऑफ़िस आपको ट्रिप देगा तो वह यहाँ दिखेगी।',
-    'With bill': 'बिल के साथ',
     'With partner': 'पार्टनर के पास',
     Withdrawn: 'वापस लिया',
     'Within {city}': '{city} में ही',
@@ -499,7 +495,6 @@ export const hi = {
     'Your trip on {vehicleNo} is called off': '{vehicleNo} पर आपकी ट्रिप रद्द हो गई',
     'Your work is saved on this device, and is sent when the connection returns.':
       'आपका काम इस फ़ोन में सेव है। नेटवर्क आते ही चला जाएगा।',
-    '{what}: {amount}': '{what}: {amount}',
     '“{title}” will be deleted from this device, and not sent.':
       '“{title}” इस फ़ोन से मिट जाएगा और भेजा नहीं जाएगा।',
   },

@@ -1,4 +1,5 @@
 import { ArrowDownUp } from '@icons/ArrowDownUp';
+import { BookOpen } from '@icons/BookOpen';
 import { ChartColumn } from '@icons/ChartColumn';
 import { Contact } from '@icons/Contact';
 import { Handshake } from '@icons/Handshake';
@@ -6,6 +7,7 @@ import { PackageSearch } from '@icons/PackageSearch';
 import { Scale } from '@icons/Scale';
 import { Settings } from '@icons/Settings';
 import { Truck } from '@icons/Truck';
+import { Wallet } from '@icons/Wallet';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { DeviceLinks } from '@/components/account/DeviceLinks';
@@ -22,6 +24,14 @@ export function MoreScreen(): ReactNode {
         <Pane>
           <MemberCard onPress={() => nav.go('Profile')} />
           <DeviceLinks />
+          <Group>
+            <LinkRow icon={BookOpen} label="Day book" onPress={() => nav.go('DayBook')} />
+            <LinkRow
+              icon={Wallet}
+              label="Drivers’ cash"
+              onPress={() => nav.go('DriversCash')}
+            />
+          </Group>
         </Pane>
         <Pane>
           <Group>

@@ -11,6 +11,7 @@ import { DeviceLinks } from '@/components/account/DeviceLinks';
 import { LanguageChoice } from '@/components/account/LanguageChoice';
 import { MemberCard } from '@/components/account/MemberCard';
 import { OwnDetailsSheet } from '@/components/account/OwnDetailsSheet';
+import { OwnCashRow } from '@/components/cash/OwnCashRow';
 import {
   Button,
   Group,
@@ -50,6 +51,7 @@ export function ProfileScreen(): ReactNode {
     >
       <MemberCard />
       {!isStaff(member.role) && <DeviceLinks />}
+      {!isStaff(member.role) && !member.linkTripId && <OwnCashRow />}
       <Group>
         {member.email && (
           <ValueRow icon={Mail} label={t('E-mail')} detail={member.email} />

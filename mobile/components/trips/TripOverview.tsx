@@ -11,6 +11,7 @@ import { driverOf, isHired, type Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney, isForBranch, stillAboard } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/session';
+import { TripCashRow } from '@/components/cash/TripCashRow';
 import { UnloadingReports } from '@/components/godown/UnloadingReports';
 import { TripAccountRow } from '@/components/hire/TripAccountRow';
 import {
@@ -162,6 +163,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
         <FormerDrivers trip={trip} />
       </Card>
       <UnloadingReports trip={trip} />
+      <TripCashRow tripId={trip.id} />
       {staff && <TripAccountRow trip={trip} />}
       {startedAt && staff && !atTheWheel && <TripTracking tripId={trip.id} />}
       {staff && isOpen && (

@@ -13,6 +13,7 @@ const PURPOSE_OF: Record<string, Purpose> = {
   hand_in: 'hand_in',
   expense: 'expense',
   driver_advance: 'advance',
+  hire_advance: 'hire',
   hire_payment: 'hire',
   refund: 'refund',
   remittance: 'remittance',
