@@ -70,7 +70,7 @@ test('offline, a booking for a new party waits with a printable label, then gets
   expect(await labels.locator('.label').last().innerText()).toMatch(
     /Pending number\s+2 of 2.*Godavari Seeds/s
   );
-  const printedCode = await labels.locator('#qr').innerHTML();
+  const printedCode = await labels.locator('.code').last().innerHTML();
   await button(page, 'Back').click();
   const pendingCard = button(page, /^Pending number/);
   await pendingCard.waitFor();
@@ -85,9 +85,9 @@ test('offline, a booking for a new party waits with a printable label, then gets
     {},
   ]);
   expect(Date.parse((await bookings())[0].createdAt)).toBeLessThan(reconnectedAt);
-  expect(await (await openPrinted(page, 'Labels')).locator('#qr').innerHTML()).toBe(
-    printedCode
-  );
+  expect(
+    await (await openPrinted(page, 'Labels')).locator('.code').last().innerHTML()
+  ).toBe(printedCode);
   await button(page, 'Back').click();
   await pendingCard.waitFor({ state: 'hidden' });
 });

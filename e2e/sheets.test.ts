@@ -88,7 +88,7 @@ test('an optional date that cannot be read stops the save, and is not dropped', 
   await shown(page, /^Write the day first/).waitFor();
 
   await date.fill('31/1');
-  await date.press('Enter');
+  await button(page, 'Save').click();
   await page.getByRole('heading', { name: 'PUN-26-000001' }).waitFor();
   const { items } = await firm.admin.send(bookingCalls.list, { query: {} });
   expect(items).toMatchObject([{ expectedDate: '2027-01-31' }]);

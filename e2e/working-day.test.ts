@@ -79,7 +79,7 @@ test('the last truck and everything waiting take a tap each, and namesake towns 
   expect((await tripsOn('MH14XY9'))[0]).toMatchObject({
     driverName: 'Meera Joshi',
     capacityKg: 750,
-    destCities: ['Aurangabad (Bihar)', 'Aurangabad (Maharashtra)'],
+    destCities: ['Aurangabad (Maharashtra)', 'Aurangabad (Bihar)'],
   });
 });
 

@@ -192,6 +192,8 @@ test('a month of several pages names each recipient once, and each file lists ev
     consignments: 600,
     parties: 600,
   });
+  // A step bills 500.
+  await books.admin.send(billingCalls.billNext, { body: {} });
   await books.admin.send(billingCalls.billNext, { body: {} });
   const month = monthOf(indianDay(server.services.now()));
   const { b2b, doc_issue } = await returnOf(month);

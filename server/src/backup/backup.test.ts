@@ -57,9 +57,12 @@ const emptyInstallation = async (name) =>
 
 test('a missing file is named, and the rest is saved and restored', async () => {
   const { database, files, settings } = server.services;
-  const [{ photoPath }] = await database.db.select().from(pods);
+  const paths = (await database.db.select().from(pods))
+    .flatMap((pod) => [pod.photoPath, pod.signaturePath, pod.pdfPath])
+    .filter(Boolean);
+  const [photoPath] = paths;
   await files.remove(photoPath);
-  const outcome = { files: 2, missingFiles: [photoPath] };
+  const outcome = { files: paths.length - 1, missingFiles: [photoPath] };
   const folder = join(scratch, 'lacking');
   expect(await backUp(settings, folder)).toMatchObject(outcome);
   expect(await restore(await emptyInstallation('from-lacking'), folder)).toMatchObject(
