@@ -210,3 +210,28 @@ test('someone whose codes a stranger has used up signs in with the long code', a
   await field(page, 'Code').pressSequentially(long);
   await heading(page, 'Your company').waitFor();
 });
+
+test('the question of a new member keeps off forms, and a toast keeps clear of the notch', async () => {
+  const email = newEmail();
+  await invite(await Firm.open(server), email, 'admin');
+  const page = await signIn(email);
+  const question = page.getByText('You have joined');
+  await question.waitFor();
+  await buttonWith(page, 'New Booking').first().click();
+  await heading(page, 'New Booking').waitFor();
+  expect(await question.count()).toBe(0);
+  await buttonWith(page, /^Back$/).click();
+  await question.waitFor();
+
+  const NOTCH = 47;
+  const device = await page.context().newCDPSession(page);
+  await device.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: NOTCH } });
+  await page.goto('/app/settings/branches');
+  await buttonWith(page, 'Add branch').first().click();
+  await field(page, 'Name').fill('Nashik');
+  await field(page, 'Code').fill('NSK');
+  await buttonWith(page, /^Save$/).click();
+  const toasts = await page.locator('[data-sonner-toaster]').boundingBox();
+  expect(toasts?.y).toBeGreaterThan(NOTCH);
+  await snap(page, 'toast-under-notch');
+});
