@@ -72,7 +72,7 @@ test('a To Pay walk-in takes 10 taps to print on a phone, and the next takes onl
   await page.getByRole('radio', { name: 'To Pay' }).click();
   await page.getByRole('radio', { name: 'Private person' }).click();
   await snap(page, 'walk-in-form');
-  await button(page, 'Save and print').click();
+  await button(page, 'Save and print LR').click();
   await expect.poll(() => printed(page).textContent()).toContain('PUN-26-000001');
   expect(await page.evaluate('window.taps')).toBeLessThanOrEqual(10);
   expect(await newest()).toMatchObject({

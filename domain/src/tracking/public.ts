@@ -128,4 +128,4 @@ export const NOT_FOUND_ADVICE =
 export const NOT_SYNCED_ADVICE =
   'If this label was just printed, its booking is still on its way to us. This page will update by itself.';
 export const WHICH_TRANSPORTER_ADVICE =
-  'More than one uses this number. The name is at the top of your lorry receipt.';
+  'More than one uses this number. Its name and GSTIN are on your lorry receipt.';

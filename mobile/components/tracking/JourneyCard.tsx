@@ -53,7 +53,7 @@ export function JourneyCard({
           color={isUnderWay && !silence ? '$moving' : '$inkSoft'}
         />
         <Column flex={1}>
-          <Strong fontSize="$figure" lineHeight="$figure">
+          <Strong fontSize="$heading" lineHeight="$heading">
             {placeName(city)}
           </Strong>
           <Caption userSelect="text">{`${formatRecent(at, now)} · ${source}`}</Caption>

@@ -154,7 +154,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
         </Strong>
       )}
       {leg.note ? <Caption color="$fault">{noteOf(leg)}</Caption> : null}
-      <Row gap="$near" paddingTop="$close">
+      <Row gap="$near" paddingTop="$close" flexWrap="wrap">
         {near.phone ? (
           <Pill
             icon={Phone}
@@ -163,7 +163,7 @@ function LegAboard({ trip, leg, onOpen }: OnTrip & { leg: Leg }): ReactNode {
             onPress={() => callPhone(near.phone)}
           />
         ) : null}
-        <Column flex={1}>
+        <Column flexGrow={1}>
           {canDeliver && !forBranch && (
             <Button
               kind="secondary"

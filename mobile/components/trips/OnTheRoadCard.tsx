@@ -3,7 +3,16 @@ import { t } from '@lorrybook/domain/language/translate';
 import type { Trip } from '@lorrybook/domain/trips/record';
 import { describeJourney, nextStep } from '@lorrybook/domain/trips/stops';
 import type { ReactNode } from 'react';
-import { Body, Caption, Card, Column, ProgressBar, Row, Strong } from '@/components/kit';
+import {
+  Body,
+  Caption,
+  Card,
+  Column,
+  ProgressBar,
+  Row,
+  Spread,
+  Strong,
+} from '@/components/kit';
 import { useTrip } from '@/features/trips/useTrip';
 import { useNav } from '@/navigation/useNav';
 import { TripBadge } from './TripBadge';
@@ -22,12 +31,12 @@ export function OnTheRoadCard({ listed }: { listed: Trip }): ReactNode {
       onPress={() => nav.go('TripDetail', { id: trip.id })}
     >
       <Column gap="$hair">
-        <Row justifyContent="space-between" gap="$near">
+        <Spread>
           <Strong fontSize="$plate" lineHeight="$plate" numberOfLines={1}>
             {trip.vehicleNo}
           </Strong>
           <TripBadge trip={trip} />
-        </Row>
+        </Spread>
         <Body>{describeJourney(trip)}</Body>
       </Column>
       {trip.status === 'running' ? (

@@ -167,7 +167,7 @@ export function TripOverview({ trip, onOpen }: OnTrip): ReactNode {
       {staff && <TripAccountRow trip={trip} />}
       {startedAt && staff && !atTheWheel && <TripTracking tripId={trip.id} />}
       {staff && isOpen && (
-        <Row gap="$near">
+        <Row gap="$near" flexWrap="wrap">
           <Button
             grow
             kind="secondary"

@@ -49,7 +49,7 @@ export function SaveBar({ form, busy, onSave, onPrint }: SaveBarProps): ReactNod
       {onPrint && (
         <Pill
           icon={Printer}
-          label="Save and print"
+          label="Save and print LR"
           text="LR"
           disabled={busy}
           onPress={onPrint}
