@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { chunk } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { Firm, newEmail } from '../server/src/testing/firm';
 import { button, shown } from './support/counter';
@@ -141,6 +142,7 @@ const SETTINGS = {
   transfer: [['transfer', [/^Next consignment number/, /^Pune/]]],
   'transfer/parties': [['transfer/parties']],
   'transfer/bookings': [['transfer/bookings']],
+  'transfer/rates': [['transfer/rates']],
   settings: [['settings', /^Company details/, /^Transit time/]],
   'settings/branches': [['settings/branches', 'Add branch']],
   'settings/staff': [['settings/staff', 'Invite']],
@@ -156,10 +158,20 @@ const DRIVER = {
     [`deliver/${ids.toPay}?tripId=${ids.runningTrip}`, 'Take photo'],
     [`deliver/${ids.delivered}?tripId=${ids.runningTrip}`],
   ],
+  'trips/:id/cash': [[`trips/${ids.runningTrip}/cash`, 'Add expense']],
   profile: [['profile', 'Edit your details']],
   sync: [['sync']],
 };
-const BEFORE_A_COMPANY = ['welcome', 'setup'];
+const BEFORE_A_COMPANY = ['welcome', 'code/:code?', 'drive/:token', 'setup'];
+
+/** A few routes to a test keeps each far inside its time limit on a slow machine. */
+const stretchesOf = (who, { email }, routes) =>
+  chunk(Object.keys(routes), 5).map((paths) => [
+    who,
+    paths.join(', '),
+    email,
+    paths.map((path) => routes[path]),
+  ]);
 
 /** Waits until the page has stopped changing and moving. */
 function settle(page) {
@@ -284,13 +296,13 @@ test('the checks notice a small button, cut text, a split word and a faint one',
 });
 
 test.each([
-  ['office', admin, OFFICE],
-  ['accounts', admin, ACCOUNTS],
-  ['settings', admin, SETTINGS],
-  ['driver', driver, DRIVER],
+  ...stretchesOf('office', admin, OFFICE),
+  ...stretchesOf('accounts', admin, ACCOUNTS),
+  ...stretchesOf('settings', admin, SETTINGS),
+  ...stretchesOf('driver', driver, DRIVER),
 ])(
-  'the %s screens and their sheets are accessible and fit',
-  async (who, { email }, routes) => {
+  'the %s screens and their sheets are accessible and fit: %s',
+  async (who, _paths, email, routes) => {
     await tour(
       await stage.signIn(email, { ...DRIVERS_PHONE, ...FOLLOWS_SYSTEM }),
       routes,
@@ -306,7 +318,12 @@ test(
     const page = await stage.visit('/app/', FOLLOWS_SYSTEM);
     await button(page, 'Send code').waitFor();
     await inspect(page, 'public welcome');
-    for (const path of ['/t', `/t/${number}`, payPath]) {
+    await open(page, 'code');
+    await inspect(page, 'public code');
+    await page.goto(`/app/drive/${'x'.repeat(43)}`);
+    await shown(page, 'This link has ended').waitFor();
+    await inspect(page, 'public drive');
+    for (const path of ['/t', `/t/${number}`, payPath, `/c/${ids.customerLink}`]) {
       expect((await page.goto(path))?.status()).toBe(200);
       await inspect(page, `public ${path.slice(0, 8)}`);
     }
