@@ -1,4 +1,5 @@
 import { godownCalls } from '@lorrybook/domain/godown/calls';
+import { addHireItem, setHire } from '../../server/src/testing/hire';
 import { haul, receive } from '../../server/src/testing/line-haul';
 import { endTrip } from '../../server/src/testing/trips';
 import type { Haulier } from './haulier';
@@ -20,5 +21,12 @@ export async function stockTheHub({ firm, bookParcel }: Haulier): Promise<void> 
     { consignmentId: short.id, receivedCount: short.packageCount - 1 },
   ]);
   await endTrip(firm.admin, first);
+  await setHire(
+    firm.admin,
+    first,
+    await firm.addParty({ name: 'Gill Roadlines' }),
+    1500_00
+  );
+  await addHireItem(firm.admin, first, 'hire_advance', 1000_00, { method: 'upi' });
   await haul(firm, [await book(1), await book(3)], hub, 'MH15GH3150');
 }
