@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { dayBookCalls } from '@lorrybook/domain/cash/calls';
+import { branchCalls } from '@lorrybook/domain/company/branches';
 import { vehicleCalls } from '@lorrybook/domain/vehicles/calls';
 import { expect, test } from 'vitest';
 import { Firm } from '../server/src/testing/firm';
-import { deliver, HIRED, planTrip, startTrip } from '../server/src/testing/trips';
+import { deliver, HIRED, on, planTrip, startTrip } from '../server/src/testing/trips';
 import { button, buttonWith, field, openPrinted, pick, shown } from './support/counter';
 import { downloadedText } from './support/files';
 import { openStage, snap } from './support/stage';
@@ -12,6 +14,14 @@ const stage = await openStage();
 test('a market truck is hired, advanced, corrected and settled', async () => {
   const firm = await Firm.open(stage.server);
   await firm.addParty({ name: 'Gill Roadlines' });
+  const surat = await firm.admin.send(branchCalls.create, {
+    body: { id: randomUUID(), name: 'Surat', code: 'SUR' },
+  });
+  for (const branch of [firm.branch, surat])
+    await firm.admin.send(
+      dayBookCalls.enter,
+      on(branch, { move: 'opening', amountPaise: 20_000_00 })
+    );
   const goods = await firm.book({
     freightPaise: 30_000_00,
     loadingPaise: 0,
@@ -62,8 +72,22 @@ test('a market truck is hired, advanced, corrected and settled', async () => {
   await shown(page, 'POD is back').waitFor();
   await snap(page, 'hires');
   await buttonWith(page, 'MH12AB1234').click();
-  await enter('Balance paid', {});
+  await button(page, 'Add entry').click();
+  await button(page, 'Balance paid').click();
+  await buttonWith(page, /^Paid by/).click();
+  await page.getByRole('dialog').last().getByText('Surat', { exact: true }).click();
+  await snap(page, 'hire-balance');
+  await button(page, 'Save').click();
   await shown(page, /^₹0\.00$/).waitFor();
+  await page.goto('/app/day-book');
+  await shown(page, '₹5,000.00').waitFor();
+  await snap(page, 'hire-day-book');
+  const clerk = await firm.hire('operator', { branchId: surat.id });
+  const counter = await stage.signIn(clerk.email);
+  await counter.goto('/app/day-book');
+  await shown(counter, '₹11,540.00').waitFor();
+  await snap(counter, 'hire-day-book-surat');
+
   await page.goto('/app/reports');
   await button(page, 'Result by vehicle').click();
   await shown(page, 'MH12AB1234 · 1 trip').waitFor();

@@ -1,5 +1,6 @@
 import { Building2 } from '@icons/Building2';
 import { Hash } from '@icons/Hash';
+import { drawerDoubt } from '@lorrybook/domain/cash/doubts';
 import {
   type Hire,
   newHireItemSchema,
@@ -15,12 +16,13 @@ import {
 import { balanceLabel } from '@lorrybook/domain/hire/wording';
 import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
 import { formatRupees } from '@lorrybook/domain/money';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { v4 } from 'uuid';
 import { addHireItem } from '@/actions/hire';
 import { useBranches } from '@/api/branches';
 import { useMe } from '@/api/session';
-import { type BranchName, BranchPicker } from '@/components/bookings/BranchPicker';
+import { BranchField } from '@/components/cash/BranchField';
 import { OfflineNote } from '@/components/invoices/OfflineNote';
 import {
   AmountField,
@@ -32,6 +34,7 @@ import {
   toastDone,
   useSchemaForm,
 } from '@/components/kit';
+import { useDrawer } from '@/features/cash/useDrawer';
 
 const METHODS = optionsOf(METHOD_LABELS).filter(({ value }) => value !== 'link');
 
@@ -52,26 +55,29 @@ export function HireItemSheet({
 }: HireItemSheetProps): ReactNode {
   const { member } = useMe();
   const branches = useBranches();
-  const [chosen, setChosen] = useState<BranchName>();
-  const branch =
-    chosen ?? branches.find(({ id }) => id === member.branchId) ?? branches[0];
   const form = useSchemaForm(newHireItemSchema, {
     id: v4(),
     kind,
     amountPaise: kind === 'hire_payment' ? Math.max(0, hire.balancePaise) : 0,
     note: '',
+    branchId: member.branchId ?? branches[0]?.id,
     method: isPaidOut(kind) ? 'cash' : undefined,
   });
   const { control } = form;
+  const branchId = useWatch({ control, name: 'branchId' });
+  const drawer = useDrawer(isPaidOut(kind) ? branchId : undefined);
   const label = HIRE_KIND_LABELS[kind];
   return (
     <FormSheet
       title={label}
       form={form}
-      doubtsOf={(item) => [hireItemDoubt(item, hire, account)]}
+      doubtsOf={(item) => [
+        hireItemDoubt(item, hire, account) ??
+          (item.method === 'cash' && drawerDoubt(item.amountPaise, drawer)),
+      ]}
       onClose={onClose}
       onSave={async (item) => {
-        await addHireItem(tripId, { ...item, branchId: branch?.id });
+        await addHireItem(tripId, item);
         toastDone(`${label} saved`);
       }}
     >
@@ -93,11 +99,11 @@ export function HireItemSheet({
       )}
       <Group>
         {isPaidOut(kind) && branches.length > 1 && (
-          <BranchPicker
+          <BranchField
+            control={control}
+            name="branchId"
             label="Paid by"
             icon={Building2}
-            value={branch}
-            onChange={setChosen}
           />
         )}
         {needsReason(kind) ? (

@@ -5,12 +5,14 @@ import {
   driverCashCalls,
 } from '@lorrybook/domain/cash/calls';
 import { EXPENSE_HEADS } from '@lorrybook/domain/cash/heads';
+import { hireCalls } from '@lorrybook/domain/hire/calls';
 import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { sumOf } from '@lorrybook/domain/lists';
 import { addDays, DAY_MS, indianDay } from '@lorrybook/domain/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Books } from '../testing/books';
+import { addHireItem, setHire } from '../testing/hire';
 import { ledgerFaults } from '../testing/ledger-audit';
 import { attempt, choose } from '../testing/ledger-history';
 import { tallyFaults } from '../testing/tally-audit';
@@ -130,6 +132,18 @@ const MOVES = {
     notebook.set(id, {
       moves: { [driver.id]: cash, company: cash },
       reversedBy: paymentCalls.reverse,
+    });
+  },
+  async payOwner(
+    { admin, firm, notebook },
+    { branch, driver, paise, cash, method, pick }
+  ) {
+    await setHire(admin, driver.trip, firm.consignor, 2 * paise);
+    const kind = pick % 3 ? 'hire_advance' : 'hire_payment';
+    const { id } = await addHireItem(branch.clerk, driver.trip, kind, paise, { method });
+    notebook.set(id, {
+      moves: { [branch.id]: -cash, company: -cash },
+      reversedBy: hireCalls.reverse,
     });
   },
   async reverse({ admin, notebook }, { pick }) {

@@ -178,8 +178,9 @@ test('neither a driver nor a driver’s link sees the hire', async () => {
     await setHire(firm.admin, params, firm.consignee, 8_264_193);
     await addHireItem(firm.admin, params, 'hire_advance', 3_917_283);
     expect((await client.fetch(hireCalls.account, { params })).status).toBe(403);
-    expect(JSON.stringify(await client.send(tripCalls.read, { params }))).not.toMatch(
-      /8264193|3917283/
-    );
+    for (const call of [tripCalls.read, driverCashCalls.ofTrip])
+      expect(JSON.stringify(await client.send(call, { params }))).not.toMatch(
+        /8264193|3917283/
+      );
   }
 });
