@@ -45,7 +45,6 @@ test('two branches and a driver with no signal end the day with the cash that wa
 
   const office = await stage.signIn(firm.admin.email, {
     viewport: { width: 1280, height: 800 },
-    colorScheme: 'light',
   });
   await office.goto('/app/day-book');
   await button(office, 'Enter it').click();
@@ -57,7 +56,7 @@ test('two branches and a driver with no signal end the day with the cash that wa
   await button(office, 'Save').click();
   await shown(office, 'Advance: ₹50,000?').waitFor();
   await snap(office, 'cash-question');
-  await office.keyboard.press('Escape');
+  await button(office, 'Correct it').click();
   await field(office, 'Amount').fill('5000');
   await save(office);
   await startTrip(driver, trip);
@@ -106,7 +105,7 @@ test('two branches and a driver with no signal end the day with the cash that wa
   await snap(office, 'cash-entry');
   await save(office);
   await shown(office, '₹4,100.00').waitFor();
-  await button(office, 'Reverse').first().click();
+  await button(shown(office, 'Office costs').locator('../..'), 'Reverse').click();
   await button(office, 'Entered twice').click();
   await save(office, 'Reverse entry');
   await shown(office, 'Reversal: Office costs').waitFor();

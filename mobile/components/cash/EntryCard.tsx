@@ -49,7 +49,7 @@ export function EntryCard({
     entry.byName,
   ];
   return (
-    <Card gap="$hair">
+    <Card gap="$tight">
       <Spread>
         <Strong>{titleOf(entry)}</Strong>
         <Strong color={paise > 0 ? '$good' : '$ink'}>

@@ -16,8 +16,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { billInput } from '../testing/cash';
 import { bookToCounter, counterInput } from '../testing/counter';
 import { Firm, type Person } from '../testing/firm';
+import { addHireItem, setHire } from '../testing/hire';
 import { testServer } from '../testing/test-server';
-import { deliver, endTrip, on, planTrip, startTrip } from '../testing/trips';
+import { deliver, endTrip, HIRED, on, planTrip, startTrip } from '../testing/trips';
 
 const server = await testServer();
 const [MONDAY, TUESDAY, WEDNESDAY] = ['2027-01-04', '2027-01-05', '2027-01-06'];
@@ -265,4 +266,26 @@ test('entries that race a close are each in that day or the next, and never alte
   expect(books[0]).toEqual(await closed);
   expect(sumOf(books, ({ entries }) => entries.length)).toBe(24);
   expect(books[1].closingPaise).toBe(2400);
+});
+
+test('what a drawer pays to a hired truck’s owner is in its day book', async () => {
+  const trip = await planTrip(firm, [await firm.book()], HIRED);
+  const owner = await firm.addParty({ name: 'Baldev Roadways' });
+  await setHire(firm.admin, trip, owner, 900_000);
+  await addHireItem(clerk, trip, 'hire_advance', 400_000, {
+    method: 'cash',
+    branchId: surat.id,
+  });
+  await addHireItem(clerk, trip, 'hire_payment', 500_000, {
+    method: 'bank',
+    branchId: surat.id,
+  });
+  const book = await bookOf(surat);
+  expect(totalsOf(book)).toEqual([
+    { purpose: 'hire', cashPaise: -400_000, bankPaise: -500_000 },
+  ]);
+  expect(book.entries[0]).toMatchObject({
+    about: 'Baldev Roadways · MH12AB1234',
+    canReverse: false,
+  });
 });
