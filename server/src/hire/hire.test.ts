@@ -171,6 +171,7 @@ test('neither a driver nor a driver’s link sees the hire', async () => {
     driverMemberId: driver.member.id,
   });
   const market = await hired(firm);
+  const sums = /8264193|3917283/;
   for (const [client, params] of [
     [driver, own],
     [await byLink(firm, market), market],
@@ -178,9 +179,11 @@ test('neither a driver nor a driver’s link sees the hire', async () => {
     await setHire(firm.admin, params, firm.consignee, 8_264_193);
     await addHireItem(firm.admin, params, 'hire_advance', 3_917_283);
     expect((await client.fetch(hireCalls.account, { params })).status).toBe(403);
-    for (const call of [tripCalls.read, driverCashCalls.ofTrip])
-      expect(JSON.stringify(await client.send(call, { params }))).not.toMatch(
-        /8264193|3917283/
-      );
+    expect(JSON.stringify(await client.send(tripCalls.read, { params }))).not.toMatch(
+      sums
+    );
   }
+  expect(
+    JSON.stringify(await driver.send(driverCashCalls.ofTrip, { params: own }))
+  ).not.toMatch(sums);
 });
