@@ -46,6 +46,8 @@ test('the report shows the period’s figures and chart, narrows, and exports', 
   const page = await signIn((await busyWeek()).admin.email);
   await page.getByRole('tab', { name: 'More' }).click();
   await button(page, 'Reports').click();
+  // Left where it clicked, the mouse would choose the bar that comes to lie under it.
+  await page.mouse.move(0, 0);
   await shown(page, '1 of 2 deliveries').waitFor();
   expect(await cardOf(page, 'On time').innerText()).toContain('50%');
   expect(await cardOf(page, 'On time').innerText()).toContain('1 overdue, undelivered');
