@@ -6,6 +6,7 @@ import { paymentCalls } from '@lorrybook/domain/invoices/payment-calls';
 import { partyCalls } from '@lorrybook/domain/parties/calls';
 import { tripCalls } from '@lorrybook/domain/trips/calls';
 import type { Site } from '../../server/src/testing/firm';
+import { addBranch } from '../../server/src/testing/line-haul';
 import { addPartner, sendPartnerEvent } from '../../server/src/testing/partner';
 import { bookDelivered, on } from '../../server/src/testing/trips';
 import { buildWorld } from '../../server/src/testing/walk/world';
@@ -39,6 +40,8 @@ export async function buildLargeCompany(site: Site) {
   ] as const) {
     await admin.send(call, { params: { id }, body: { name } });
   }
+  // A firm with one branch is shown nothing of godowns.
+  await addBranch(firm, 'Visakhapatnam', 'VIZ');
   const partner = await addPartner(firm, {
     name: 'Kanyakumari to Kashmir Surface Express Network',
   });

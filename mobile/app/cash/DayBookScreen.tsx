@@ -90,7 +90,7 @@ export function DayBookScreen(): ReactNode {
       }
       footer={
         book && (
-          <Row gap="$near">
+          <Row gap="$near" flexWrap="wrap">
             <Button
               grow
               kind="secondary"
