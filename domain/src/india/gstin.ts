@@ -23,9 +23,12 @@ const UNBILLABLE: Partial<Record<Form, string>> = {
 /** Finds a stored GSTIN of the collector's form, the only unbillable one that can be saved. */
 export const COLLECTOR_PATTERN = `^..${FORMS.collector.source.slice(1)}`;
 
+const FORM_NAMES = Object.keys(FORMS) as Form[];
+
 function formOf(gstin: string): Form | undefined {
   if (!/^\d{2}/.test(gstin)) return undefined;
-  return (Object.keys(FORMS) as Form[]).find((form) => FORMS[form].test(gstin.slice(2)));
+  const rest = gstin.slice(2);
+  return FORM_NAMES.find((form) => FORMS[form].test(rest));
 }
 
 /** An embassy or a UN body has a UIN, which is billed as a GSTIN is. */

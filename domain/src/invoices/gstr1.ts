@@ -141,8 +141,8 @@ export function documentsSheet(runs: readonly NumberRun[]): Sheet {
 export function gstr1Sheets(
   entries: readonly BookEntry[]
 ): Record<Exclude<MonthFile, 'register'>, () => Sheet> {
-  const within = (table: Table): BookEntry[] =>
-    entries.filter((entry) => gstr1Table(entry) === table);
+  const byTable = groupBy(entries, gstr1Table);
+  const within = (table: Table): BookEntry[] => byTable.get(table) ?? [];
   const singly = (table: Table, wanted: 'invoice' | 'note'): BookEntry[][] =>
     within(table).flatMap((entry) =>
       isNote(entry) === (wanted === 'note') ? [[entry]] : []

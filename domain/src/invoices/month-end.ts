@@ -82,6 +82,7 @@ export function summariseMonth(
   entries: readonly BookEntry[]
 ): Omit<MonthSummary, keyof Filing> {
   const standing = entries.filter(({ isVoid }) => !isVoid);
+  const sheets = gstr1Sheets(entries);
   const count = (wanted: DocumentKind): number =>
     standing.filter(({ kind }) => kind === wanted).length;
   return {
@@ -98,8 +99,7 @@ export function summariseMonth(
     totalPaise: netOf(entries, 'totalPaise'),
     files: MONTH_FILES.map((file) => ({
       file,
-      rowCount:
-        file === 'register' ? entries.length : monthSheet(entries, file).rows.length,
+      rowCount: file === 'register' ? entries.length : sheets[file]().rows.length,
     })),
     warnings: [
       ...warning(

@@ -4,9 +4,12 @@ import {
   type ChallanLine,
   driverOf,
   type Leg,
+  type Trip,
   type TripDetail,
 } from './record';
 import { describeJourney, stopsOf } from './stops';
+
+export type LadenTrip = Trip & Pick<TripDetail, 'consignments' | 'takenOff'>;
 
 export function carriedCount(leg: Pick<Leg, 'packageCount' | 'missingCount'>): number {
   return leg.packageCount - (leg.missingCount ?? 0);
@@ -34,12 +37,12 @@ function linesOf(trip: Pick<TripDetail, 'stops'>, load: readonly Leg[]): Challan
   );
 }
 
-function carriedBy({ consignments, takenOff }: TripDetail): Leg[] {
+function carriedBy({ consignments, takenOff }: LadenTrip): Leg[] {
   return [...consignments, ...takenOff].filter(({ outcome }) => outcome !== 'removed');
 }
 
 /** The challan as it stands now. A trip keeps the one that it left with. */
-export function draftChallan(trip: TripDetail): Challan {
+export function draftChallan(trip: LadenTrip): Challan {
   return {
     driver: driverOf(trip),
     route: describeJourney(trip),

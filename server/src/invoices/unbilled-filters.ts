@@ -5,6 +5,7 @@ import type {
 } from '@lorrybook/domain/invoices/billing-calls';
 import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
 import { consignments, IS_UNBILLED } from '../db/schema/bookings';
+import { MAY_BE_COLLECTOR } from '../db/schema/parties';
 
 export const SUBTOTAL = sql<number>`(freight_paise + loading_paise + other_paise
   + added_freight_paise + added_loading_paise + added_other_paise)`;
@@ -38,6 +39,6 @@ export function isUnbilled(run: BillingRun): SQL | undefined {
 
 /** The priced goods for whose payer and branch `recipientObstacle` finds nothing. */
 export const IS_BILLABLE = sql`(${SUBTOTAL} > 0
-  and paying_party_id <> all(array(select id from parties where gstin ~ ${COLLECTOR_PATTERN}))
+  and paying_party_id <> all(array(select id from parties where ${MAY_BE_COLLECTOR} and gstin ~ ${COLLECTOR_PATTERN}))
   and (paying_party_id, origin_branch_id) not in (
     select parties.id, branches.id from parties join branches on parties.gstin = ${BRANCH_GSTIN}))`;

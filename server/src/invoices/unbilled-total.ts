@@ -7,6 +7,7 @@ import { MOST_NAMED } from '@lorrybook/domain/words';
 import {
   and,
   count,
+  countDistinct,
   eq,
   exists,
   isNull,
@@ -22,7 +23,6 @@ import {
   IS_BILLABLE,
   isUnbilled,
   isWithin,
-  SUBTOTAL,
   SUM_OF_SUBTOTALS,
 } from './unbilled-filters';
 
@@ -87,30 +87,31 @@ export async function countUnbilled(
   filter: UnbilledFilter
 ): Promise<UnbilledTotal> {
   const { tx } = work;
-  const byPayer = tx
+  const alike = tx
     .select({
+      payerId: consignments.payingPartyId,
+      isBillable: IS_BILLABLE.as('is_billable'),
       lines: count().as('lines'),
       unpriced: COUNT_OF_UNPRICED.as('unpriced'),
       paise: SUM_OF_SUBTOTALS.as('paise'),
-      billableLines: sumWhere(sql`1`, IS_BILLABLE).as('billable_lines'),
-      billablePaise: sumWhere(SUBTOTAL, IS_BILLABLE).as('billable_paise'),
     })
     .from(consignments)
     .where(isUnbilled(filter))
-    .groupBy(consignments.payingPartyId)
-    .as('by_payer');
-  const { lines, unpriced, paise, billableLines, billablePaise } = byPayer;
+    .groupBy(consignments.payingPartyId, sql`is_billable`)
+    .as('alike');
+  const { payerId, lines, unpriced, paise } = alike;
+  const isBillable = sql`${alike.isBillable}`;
   const [total] = await tx
     .select({
-      payerCount: count(),
+      payerCount: countDistinct(payerId),
       consignmentCount: sumWhere(lines),
       subtotalPaise: sumWhere(paise),
-      billablePayerCount: sumWhere(sql`1`, sql`${billableLines} > 0`),
-      billableCount: sumWhere(billableLines),
-      billablePaise: sumWhere(billablePaise),
+      billablePayerCount: sumWhere(sql`1`, isBillable),
+      billableCount: sumWhere(lines, isBillable),
+      billablePaise: sumWhere(paise, isBillable),
       unpricedCount: sumWhere(unpriced),
     })
-    .from(byPayer);
+    .from(alike);
   return {
     ...found(total, 'Total'),
     ...(await countArrived(work, filter)),

@@ -1,6 +1,7 @@
 import type { Page } from '@lorrybook/domain/api/paging';
 import { found, notFound } from '@lorrybook/domain/api/problem';
 import { isStaff } from '@lorrybook/domain/company/roles';
+import type { LadenTrip } from '@lorrybook/domain/trips/challan';
 import type { TripQuery } from '@lorrybook/domain/trips/input';
 import { splitLegs, type Trip, type TripDetail } from '@lorrybook/domain/trips/record';
 import { summariseLegs } from '@lorrybook/domain/trips/summary';
@@ -92,6 +93,13 @@ export async function listTrips(work: MemberWork, query: TripQuery): Promise<Pag
     );
   }
   return { items: listed, nextCursor };
+}
+
+/** A trip and its load, without its alerts and papers. */
+export async function readLadenTrip(work: Work, id: string): Promise<LadenTrip> {
+  const trip = found((await selectTrips(work, eq(trips.id, id)))[0], 'Trip');
+  const load = await readLegs(work, id);
+  return { ...trip, ...summariseLegs(load, trip.stops), ...splitLegs(load) };
 }
 
 /** The answer to a write. A driver whom the office has replaced gets only what he did. */

@@ -8,6 +8,9 @@ import { belongsTo, companyKey, companyRules, sortName } from '../columns';
 export const plainNameOf = (name: SQL): SQL =>
   sql`regexp_replace(regexp_replace(lower(${name}), '${sql.raw(NAME_NOISE)}', '', 'g'), '${sql.raw(LEGAL_FORM)}', '')`;
 
+/** Written without parameters, so that a query and its partial index match. */
+export const MAY_BE_COLLECTOR = sql`gstin like '%C_'`;
+
 export const parties = pgTable(
   'parties',
   {
@@ -31,6 +34,7 @@ export const parties = pgTable(
     index('parties_by_gstin')
       .on(table.companyId, table.gstin)
       .where(sql`gstin is not null`),
+    index('tax_collectors').on(table.companyId).where(MAY_BE_COLLECTOR),
     index('parties_search').using(
       'gin',
       table.name.op('gin_trgm_ops'),
