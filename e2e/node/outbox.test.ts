@@ -199,7 +199,7 @@ describe('writes', () => {
     const { id } = await outbox.saveJob(bookingJob(firm.bookingBody()));
     full = true;
     await expect(outbox.saveJob(bookingJob(firm.bookingBody()))).rejects.toThrow(
-      'Disk full'
+      'could not be saved on the device, which may be full'
     );
     await reconnect(device, outbox);
     full = false;

@@ -91,10 +91,12 @@ export const ON_DELIVERY = 'Collected on delivery';
 export async function recordCollection(
   work: MemberWork,
   { id }: Pick<ConsignmentRow, 'id'>,
-  collection: Taken & Pick<NewPayment, 'id'>
+  collection: Taken & Pick<NewPayment, 'id'>,
+  counterId?: string
 ): Promise<void> {
   const row = await lockConsignment(work, id);
   const receipt = { ...collection, tdsPaise: 0, reference: ON_DELIVERY };
-  await addReceipt(work, row, receipt, await atDoor(work, row));
+  const handler = counterId ? { branchId: counterId } : await atDoor(work, row);
+  await addReceipt(work, row, receipt, handler);
   await tellOfReceipt(work, row, receipt);
 }

@@ -1,8 +1,8 @@
 import type { PaymentMethod } from '@lorrybook/domain/invoices/record';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { branches, members } from '../db/schema/company';
 import { legs } from '../db/schema/deliveries';
-import { trips } from '../db/schema/trips';
+import { formerDrivers, trips } from '../db/schema/trips';
 import type { MemberWork } from '../db/work';
 import { debit, type Line } from './entry';
 
@@ -40,18 +40,22 @@ export async function atCounter(
 }
 
 /**
- * The driver of the trip that delivered the goods, for whom staff may be entering it. It counts as
+ * The driver who had the trip when it delivered the goods, for whom staff may be entering it. It counts as
  * collected by his branch, or by the goods' if he has none.
  */
 export async function atDoor(
   work: MemberWork,
   goods: { id: string; originBranchId: string; destBranchId: string | null }
 ): Promise<Handler> {
+  const driverThen = sql`coalesce((
+    select ${formerDrivers.memberId} from ${formerDrivers}
+    where ${formerDrivers.tripId} = ${trips.id} and ${formerDrivers.until} > ${legs.leftAt}
+    order by ${formerDrivers.until} limit 1), ${trips.driverMemberId})`;
   const [trip] = await work.tx
     .select({ tripId: trips.id, driverId: members.id, branchId: members.branchId })
     .from(legs)
     .innerJoin(trips, eq(trips.id, legs.tripId))
-    .innerJoin(members, eq(members.id, trips.driverMemberId))
+    .innerJoin(members, eq(members.id, driverThen))
     .where(and(eq(legs.consignmentId, goods.id), eq(legs.outcome, 'delivered')));
   if (!trip) return atCounter(work, goods.destBranchId);
   const { member } = work;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { bookingCalls } from '@lorrybook/domain/bookings/calls';
+import { dayBookCalls } from '@lorrybook/domain/cash/calls';
 import { branchCalls } from '@lorrybook/domain/company/branches';
 import { companyCalls } from '@lorrybook/domain/company/calls';
 import { counterCalls } from '@lorrybook/domain/counter/calls';
 import { billingCalls } from '@lorrybook/domain/invoices/billing-calls';
 import { podCalls } from '@lorrybook/domain/pods/calls';
-import { DAY_MS } from '@lorrybook/domain/time';
+import { DAY_MS, indianDay } from '@lorrybook/domain/time';
 import { expect, test } from 'vitest';
 import { bookToCounter, counterInput } from '../testing/counter';
 import { Firm } from '../testing/firm';
@@ -70,6 +71,20 @@ test('several LRs go with one signature, one payment and one receipt, however of
   }
   expect((await list()).items).toEqual([]);
   expect(await ledgerFaults(server.services.database.db)).toEqual([]);
+});
+
+test('cash at a counter goes into that branch’s drawer, also when a colleague from another takes it', async () => {
+  const { firm, branch, goods } = await openCounter([toPay(1000_00)]);
+  const visitor = await firm.hire('operator', { branchId: firm.branch.id });
+  await visitor.send(
+    counterCalls.deliver,
+    counterInput(branch, goods, { collectedPaise: 1050_00 })
+  );
+  const day = indianDay(server.services.now());
+  const cashAt = async ({ id }) =>
+    (await visitor.send(dayBookCalls.read, { query: { branchId: id, day } }))
+      .closingPaise;
+  expect([await cashAt(branch), await cashAt(firm.branch)]).toEqual([1050_00, 0]);
 });
 
 test('of two desks that hand over the same goods, one is refused and takes no money', async () => {

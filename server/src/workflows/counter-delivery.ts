@@ -144,7 +144,7 @@ async function handOver(
       work,
       await lockConsignment(work, consignmentId),
       {},
-      { ...pod, collectedBy }
+      { ...pod, collectedBy, counterId: branch.id }
     );
   }
   if (collectedPaise === 0) return;

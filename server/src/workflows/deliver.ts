@@ -95,7 +95,10 @@ async function markDelivered(
   }
 }
 
-type Collection = Pick<PodUpload, 'collectedBy'>;
+type Collection = Pick<PodUpload, 'collectedBy'> & {
+  /** The branch at whose counter it was taken, if not at a door. */
+  counterId?: string;
+};
 
 /** The trip that last had the goods, and the one that hands them over. A counter has neither. */
 type Trips = Partial<Record<'trip' | 'carrier', TripRow>>;
@@ -147,7 +150,8 @@ export function countMoney(
   return recordCollection(
     work,
     { id: money.consignmentId },
-    { id, amountPaise, method, at }
+    { id, amountPaise, method, at },
+    money.counterId
   );
 }
 

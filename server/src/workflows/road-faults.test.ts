@@ -199,3 +199,16 @@ test.each([
     expect(await received()).toBe(paise);
   }
 );
+
+test('cash from a delivery that the office enters late is with the driver who had the trip then', async () => {
+  const { firm, admin, driver, far, trip, readTrip } = await openYard(server, TO_PAY);
+  await startTrip(driver, trip, { at: hoursAgo(5) });
+  const relief = await firm.hire('driver', { name: 'Sunil More' });
+  await admin.send(tripCalls.update, {
+    ...of(trip),
+    body: { driverMemberId: relief.member.id },
+  });
+  await deliver(admin, far, { at: hoursAgo(2), collectedPaise: 3150_00 });
+  const { takings } = (await readTrip()).consignments.find(({ id }) => id === far.id);
+  expect(takings).toMatchObject([{ memberId: driver.member.id, amountPaise: 3150_00 }]);
+});
