@@ -159,7 +159,7 @@ test('an opening credit shows as one, and clearing it lets the party be deleted'
   await books.admin.send(partyCalls.remove, { params });
 });
 
-test("branches share an invoice by their freight, and their figures add up to the company's", async () => {
+test('branches share an invoice by their freight, and the one that took the money collected it', async () => {
   const { admin, firm } = books;
   const nashik = await admin.send(branchCalls.create, {
     body: { id: randomUUID(), name: 'Nashik', code: 'NSK', city: 'Nashik' },
@@ -180,8 +180,8 @@ test("branches share an invoice by their freight, and their figures add up to th
       .flat()
       .map(Object.values)
   ).toEqual([
-    [TODAY, 105_000, 700, 700 + 333, 10],
-    [TODAY, 210_000, 1400, 667, 20],
+    [TODAY, 105_000, 700, 1700, 30],
+    [TODAY, 210_000, 1400, 0, 0],
     [TODAY, 315_000, 2100, 1700, 30],
   ]);
 });
