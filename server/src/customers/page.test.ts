@@ -63,6 +63,20 @@ test('only the party that pays sees a price, on the page, in the CSV and in a PO
   expect(await statusOf(`${payer}/pods/${pod.id}/pdf`)).toBe(200);
 });
 
+test('a signed paper prints the freight, so only the party that pays gets its picture', async () => {
+  const { firm } = books;
+  const goods = await bookInTransit(firm, { freightTerms: 'to_pay' });
+  const pod = await deliver(firm.admin, goods, { signature: null });
+  const [sender, payer] = [await linkOf(firm.consignor), await linkOf(firm.consignee)];
+  expect(await open(`${sender}/shipments/${goods.id}`)).toContain('Received by');
+  for (const part of ['photo', 'pdf']) {
+    const path = `/pods/${pod.id}/${part}`;
+    expect([await statusOf(sender + path), await statusOf(payer + path)]).toEqual([
+      404, 200,
+    ]);
+  }
+});
+
 test('the price follows the invoice, and a named payer sees the shipment', async () => {
   const { firm } = books;
   const broker = await firm.addParty({ name: 'Broker' });

@@ -83,9 +83,14 @@ export async function readCustomerPods(
     .innerJoin(pods, IS_ITS_PROOF)
     .where(and(chosen, belongsToParty(partyId)))
     .orderBy(pods.ordinal);
-  return rows.map(({ pod, number, pays }) => ({
-    ...pod,
-    number,
-    mayHavePdf: pays || pod.collectedPaise === 0,
-  }));
+  return rows.map(({ pod, number, pays }) => {
+    // With no signature, the photo is of the signed lorry receipt, which prints the freight.
+    const isWithheld = !pays && pod.signaturePath === null;
+    return {
+      ...pod,
+      ...(isWithheld && { photoPath: null }),
+      number,
+      mayHavePdf: !isWithheld && (pays || pod.collectedPaise === 0),
+    };
+  });
 }
