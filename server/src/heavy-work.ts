@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@lorrybook/domain/api/problem';
 import { faultText } from '@lorrybook/domain/language/translate';
 import PQueue from 'p-queue';
@@ -13,6 +13,9 @@ const LANES = {
   rows: { inAll: 4, perCompany: 1, waiting: 200 },
 };
 export type Lane = keyof typeof LANES;
+
+/** The longest that a job of many rows waits for other companies' transactions to end. */
+const GIVE_WAY_MS = 50;
 
 export const busy = (): Refusal =>
   new Refusal(
@@ -48,7 +51,22 @@ export class HeavyWork {
     const { inAll, perCompany, waiting } = LANES[lane];
     const own = this.queue(`${lane} ${companyId}`, perCompany);
     if (own.size >= waiting) throw busy();
-    return own.add(() => this.queue(lane, inAll).add(afterOthers(job)));
+    return own.add(async () => {
+      if (lane === 'rows') await this.giveWay(companyId);
+      return this.queue(lane, inAll).add(afterOthers(job));
+    });
+  }
+
+  /** A call of twenty statements would otherwise wait for a page of rows between each two. */
+  private async giveWay(companyId: string): Promise<void> {
+    const others = [...this.queues].filter(
+      ([key]) => key.startsWith('connections') && !key.endsWith(companyId)
+    );
+    if (others.length === 0) return;
+    await Promise.race([
+      Promise.all(others.map(([, queue]) => queue.onIdle())),
+      sleep(GIVE_WAY_MS),
+    ]);
   }
 
   private queue(key: string, concurrency: number): PQueue {

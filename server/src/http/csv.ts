@@ -12,7 +12,7 @@ import { sendDownload } from './download';
 import type { TransferKind } from './transfers';
 
 /** Other calls wait while a page is read and written, so it is small. */
-const PAGE_ROWS = 200;
+const PAGE_ROWS = 100;
 
 interface CsvDownload<T> {
   companyId: string;
