@@ -14,7 +14,6 @@ import {
   needsReason,
 } from '@lorrybook/domain/hire/kinds';
 import { balanceLabel } from '@lorrybook/domain/hire/wording';
-import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,19 +23,17 @@ import { useBranches } from '@/api/branches';
 import { useMe } from '@/api/session';
 import { BranchField } from '@/components/cash/BranchField';
 import { OfflineNote } from '@/components/invoices/OfflineNote';
+import { PAYOUT_METHODS } from '@/components/invoices/payout-methods';
 import {
   AmountField,
   FormSheet,
   Group,
-  optionsOf,
   SegmentedField,
   TextField,
   toastDone,
   useSchemaForm,
 } from '@/components/kit';
 import { useDrawer } from '@/features/cash/useDrawer';
-
-const METHODS = optionsOf(METHOD_LABELS).filter(({ value }) => value !== 'link');
 
 interface HireItemSheetProps {
   tripId: string;
@@ -94,7 +91,7 @@ export function HireItemSheet({
           control={control}
           name="method"
           label="Method"
-          options={METHODS}
+          options={PAYOUT_METHODS}
         />
       )}
       <Group>

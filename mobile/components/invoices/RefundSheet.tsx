@@ -3,7 +3,6 @@ import { Hash } from '@icons/Hash';
 import { dayField, reasonField } from '@lorrybook/domain/api/fields';
 import { dayDoubt } from '@lorrybook/domain/doubts';
 import { newRefundSchema } from '@lorrybook/domain/invoices/payment-calls';
-import { METHOD_LABELS } from '@lorrybook/domain/invoices/record';
 import { formatRupees } from '@lorrybook/domain/money';
 import type { ReactNode } from 'react';
 import { v4 } from 'uuid';
@@ -14,7 +13,6 @@ import {
   DateField,
   FormSheet,
   Group,
-  optionsOf,
   SegmentedField,
   TextField,
   toastDone,
@@ -22,8 +20,7 @@ import {
 } from '@/components/kit';
 import { paymentOf } from '@/features/invoices/payment-entry';
 import { OfflineNote } from './OfflineNote';
-
-const METHODS = optionsOf(METHOD_LABELS).filter(({ value }) => value !== 'link');
+import { PAYOUT_METHODS } from './payout-methods';
 
 const entrySchema = newRefundSchema.extend({
   reason: reasonField,
@@ -75,7 +72,12 @@ export function RefundSheet({
         emptyAs={0}
         hint={`Up to ${formatRupees(mostPaise)}`}
       />
-      <SegmentedField control={control} name="method" label="Method" options={METHODS} />
+      <SegmentedField
+        control={control}
+        name="method"
+        label="Method"
+        options={PAYOUT_METHODS}
+      />
       <Group note="What they paid stays on its own day.">
         <DateField
           control={control}

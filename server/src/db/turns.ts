@@ -1,4 +1,5 @@
 import type { Member } from '@lorrybook/domain/company/members';
+import { chunksOf } from '@lorrybook/domain/lists';
 import type { Services } from '../services';
 import { asMember, type Work } from './work';
 
@@ -19,8 +20,7 @@ export async function* pagesById<T extends { id: string }>(
   ids: readonly string[],
   read: (work: Work, ids: string[]) => Promise<T[]>
 ): AsyncGenerator<T[]> {
-  for (let start = 0; start < ids.length; start += PAGE_ROWS) {
-    const page = ids.slice(start, start + PAGE_ROWS);
+  for (const page of chunksOf(ids, PAGE_ROWS)) {
     const rows = await inTurn((work) => read(work, page));
     const byId = new Map(rows.map((row) => [row.id, row]));
     yield page.flatMap((id) => byId.get(id) ?? []);
